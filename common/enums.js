@@ -1,0 +1,16 @@
+export const LANGUAGES = ['en', 'es'];
+export const PLATFORMS = ['ios', 'android'];
+export const MEMBER_ROLES = ['student', 'faculty', 'staff'];
+export const STAFF_ROLES = ['dispatcher', 'admin'];
+export const CONTACT_KINDS = ['police', 'emergency', 'nonEmergency'];
+export const MAP_POINT_TYPES = ['building', 'emergencyPhone', 'aed', 'policeOffice'];
+export const RECIPIENT_CHANNELS = ['sms', 'email'];
+export const SHARE_TYPES = ['shareMap', 'imOk'];
+export const TIP_CATEGORIES = ['suspicious', 'theft', 'harassment', 'hazard', 'other'];
+export const TIP_STATUSES = ['received', 'reviewing', 'closed'];
+export const CONVERSATION_STATUSES = ['open', 'closed'];
+export const HELP_REQUEST_KINDS = ['silent', 'call'];
+export const ALERT_SEVERITIES = ['info', 'warning', 'emergency'];
+export const ALERT_MODES = ['live', 'drill', 'test'];
+export const FOLLOW_UP_KINDS = ['update', 'allClear', 'cancel'];
+export const CLERY_CATEGORIES = ['emergencyNotification', 'timelyWarning', 'test', 'general'];

@@ -1,0 +1,40 @@
+const EARTH_RADIUS_M = 6_371_008.8;
+const WALKING_SPEED_M_PER_S = 1.3;
+
+export const METERS_PER_LATITUDE_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
+export const LOW_ACCURACY_THRESHOLD_M = 100;
+
+function toRadians(degrees) {
+  return (degrees * Math.PI) / 180;
+}
+
+/** Returns the haversine distance between two `{lat, lng}` positions. */
+export function getDistanceM(origin, target) {
+  const latitudeTerm = Math.sin(toRadians(target.lat - origin.lat) / 2) ** 2;
+  const longitudeTerm = Math.sin(toRadians(target.lng - origin.lng) / 2) ** 2;
+  const latitudeScale = Math.cos(toRadians(origin.lat)) * Math.cos(toRadians(target.lat));
+  const haversine = Math.min(1, latitudeTerm + latitudeScale * longitudeTerm);
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
+}
+
+/** Moves `position` on a local plane, which is accurate over a few kilometers. */
+export function offsetPosition(position, { eastM = 0, northM = 0 }) {
+  const metersPerLongitudeDegree = METERS_PER_LATITUDE_DEGREE * Math.cos(toRadians(position.lat));
+  return {
+    lat: position.lat + northM / METERS_PER_LATITUDE_DEGREE,
+    lng: position.lng + eastM / metersPerLongitudeDegree,
+  };
+}
+
+export function getWalkingDurationMs(distanceM) {
+  return Math.round((distanceM / WALKING_SPEED_M_PER_S) * 1000);
+}
+
+/** Phones report an unknown `accuracyM` as null, zero or a negative number. */
+export function isAccurateFix({ accuracyM }) {
+  return accuracyM > 0 && accuracyM <= LOW_ACCURACY_THRESHOLD_M;
+}
+
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

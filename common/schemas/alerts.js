@@ -1,0 +1,66 @@
+import * as z from 'zod';
+
+import {
+  campusIdSchema,
+  createIssue,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  timeSchema,
+} from './fields.js';
+import { ALERT_MODES, ALERT_SEVERITIES, CLERY_CATEGORIES, FOLLOW_UP_KINDS } from '../enums.js';
+import { ALERT_BODY_MAX_LENGTH, ALERT_TITLE_MAX_LENGTH } from '../limits.js';
+import { hasPlaceholder } from '../placeholders.js';
+
+function rejectPlaceholders(schema) {
+  return schema.refine(
+    (text) => !hasPlaceholder(text),
+    createIssue('unfilled_placeholder', 'Text contains an unfilled {{placeholder}}')
+  );
+}
+
+function addTranslations(textShape) {
+  return {
+    ...textShape,
+    translations: z.object({ es: z.object(textShape).optional() }).default({}),
+  };
+}
+
+const titleSchema = createTextSchema(1, ALERT_TITLE_MAX_LENGTH);
+const bodySchema = createTextSchema(1, ALERT_BODY_MAX_LENGTH);
+
+const messageShape = {
+  id: idSchema,
+  ...addTranslations({
+    title: rejectPlaceholders(titleSchema),
+    body: rejectPlaceholders(bodySchema),
+  }),
+  expiresAt: timeSchema.nullish(),
+};
+
+export const audienceSchema = z
+  .object({
+    campusIds: z.array(campusIdSchema).max(200).default([]),
+    allCampuses: z.boolean().default(false),
+    mode: z.enum(ALERT_MODES).default('live'),
+  })
+  .refine(
+    ({ campusIds, allCampuses }) => allCampuses === (campusIds.length === 0),
+    createIssue('invalid_target', 'Give either campusIds or allCampuses: true', 'campusIds')
+  );
+
+export const alertSchema = audienceSchema.safeExtend({
+  ...messageShape,
+  severity: z.enum(ALERT_SEVERITIES),
+  cleryCategory: z.enum(CLERY_CATEGORIES).optional(),
+});
+
+export const followUpSchema = z.object({ ...messageShape, kind: z.enum(FOLLOW_UP_KINDS) });
+
+export const alertTemplateSchema = z.object({
+  name: nameSchema,
+  kind: z.enum(['alert', 'allClear']).default('alert'),
+  severity: z.enum(ALERT_SEVERITIES),
+  cleryCategory: z.enum(CLERY_CATEGORIES),
+  ...addTranslations({ title: titleSchema, body: bodySchema }),
+});

@@ -1,0 +1,85 @@
+import * as z from 'zod';
+
+import {
+  campusIdSchema,
+  createIssue,
+  createTextSchema,
+  emailSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nameSchema,
+  phoneSchema,
+} from './fields.js';
+import { CONTACT_KINDS, MAP_POINT_TYPES } from '../enums.js';
+import { GUIDE_BODY_MAX_LENGTH, LABEL_MAX_LENGTH, NOTE_MAX_LENGTH } from '../limits.js';
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:MM');
+
+// `day` 0 is Sunday. A span whose `closesAt` is not after `opensAt` ends on the next day.
+const officeSpanSchema = z.object({
+  day: z.int().min(0).max(6),
+  opensAt: clockTimeSchema,
+  closesAt: clockTimeSchema,
+});
+
+export const districtSchema = z.object({
+  name: nameSchema,
+  timeZone: nameSchema.refine(
+    isTimeZone,
+    createIssue('invalid_time_zone', 'Expected an IANA time zone, such as "America/Chicago"')
+  ),
+  officeHours: z.array(officeSpanSchema).max(50),
+  closedDates: z.array(z.iso.date()).max(500),
+  publicEmergencyNumber: phoneSchema,
+  dutyMailbox: emailSchema,
+});
+
+export const campusChangesSchema = z
+  .object({
+    name: nameSchema,
+    lat: latitudeSchema,
+    lng: longitudeSchema,
+    zoom: z.number().min(1).max(22),
+    mailingLists: z.array(emailSchema).max(50),
+    geocodes: z.array(z.object({ valueName: nameSchema, value: nameSchema })).max(50),
+  })
+  .partial();
+
+export const campusSchema = campusChangesSchema
+  .required({ name: true, lat: true, lng: true, zoom: true })
+  .extend({ id: campusIdSchema, policePhone: phoneSchema });
+
+export const contactSchema = z.object({
+  campusId: campusIdSchema,
+  name: nameSchema,
+  phone: phoneSchema,
+  kind: z.enum(CONTACT_KINDS),
+  description: createTextSchema(0, LABEL_MAX_LENGTH).optional(),
+});
+
+export const mapPointSchema = z.object({
+  campusId: campusIdSchema,
+  type: z.enum(MAP_POINT_TYPES),
+  name: createTextSchema(1, LABEL_MAX_LENGTH),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  notes: createTextSchema(0, NOTE_MAX_LENGTH).nullish(),
+});
+
+const guideTextSchema = z.object({
+  title: nameSchema,
+  bodyMarkdown: createTextSchema(1, GUIDE_BODY_MAX_LENGTH),
+});
+
+export const guideSchema = guideTextSchema.extend({
+  translations: z.object({ es: guideTextSchema.optional() }).optional(),
+  isPublished: z.boolean().optional(),
+});

@@ -1,0 +1,37 @@
+import * as z from 'zod';
+
+import {
+  accuracySchema,
+  createLocatedSchema,
+  createTextSchema,
+  idSchema,
+  timeSchema,
+} from './fields.js';
+import { HELP_REQUEST_KINDS } from '../enums.js';
+import { LABEL_MAX_LENGTH, NAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '../limits.js';
+
+// `callbackPhone` is free text here, so that a mistyped number cannot get a request refused.
+export const helpProfileSchema = z.object({
+  name: createTextSchema(0, NAME_MAX_LENGTH).nullish(),
+  callbackPhone: createTextSchema(0, NAME_MAX_LENGTH).nullish(),
+  accessNeeds: createTextSchema(0, LABEL_MAX_LENGTH).nullish(),
+});
+
+export const helpDetailsSchema = z.object({
+  isHiding: z.boolean().optional(),
+  isHurt: z.boolean().optional(),
+  isFollowed: z.boolean().optional(),
+  room: createTextSchema(0, NAME_MAX_LENGTH).nullish(),
+  note: createTextSchema(0, NOTE_MAX_LENGTH).nullish(),
+});
+
+export const helpRequestSchema = createLocatedSchema({
+  ...helpProfileSchema.shape,
+  ...helpDetailsSchema.shape,
+  id: idSchema,
+  kind: z.enum(HELP_REQUEST_KINDS),
+  accuracyM: accuracySchema,
+  recordedAt: timeSchema.nullish(),
+  requestedAt: timeSchema.optional(),
+  sentAt: timeSchema.optional(),
+});

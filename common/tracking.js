@@ -1,0 +1,53 @@
+import { getDistanceM, isAccurateFix } from './geometry.js';
+import { addDuration, getElapsedMs, SECOND_MS } from './time.js';
+
+export const POINT_INTERVAL_MS = 10 * SECOND_MS;
+export const POINT_DISTANCE_M = 15;
+
+const DRIVING_SPEED_M_PER_S = 8;
+const SPEED_SEGMENT_MS = 10 * SECOND_MS;
+
+export function isPointDue(previousPoint, point) {
+  return (
+    !previousPoint ||
+    getElapsedMs(previousPoint.recordedAt, point.recordedAt) >= POINT_INTERVAL_MS ||
+    getDistanceM(previousPoint, point) >= POINT_DISTANCE_M
+  );
+}
+
+/**
+ * Converts `phoneTime` to the server's clock, given the phone's time `sentAt` of a request that
+ * arrived at `now`. The result is never later than `now`.
+ */
+export function toServerTime(phoneTime, { sentAt, now }) {
+  const ageMs = getElapsedMs(phoneTime, sentAt ?? now);
+  return addDuration(now, -Math.max(0, ageMs));
+}
+
+function findSegmentStart(points, endPoint) {
+  return points.findLast(
+    (point) => getElapsedMs(point.recordedAt, endPoint.recordedAt) >= SPEED_SEGMENT_MS
+  );
+}
+
+function isDrivingSegment(startPoint, endPoint) {
+  const durationS = getElapsedMs(startPoint.recordedAt, endPoint.recordedAt) / SECOND_MS;
+  return getDistanceM(startPoint, endPoint) / durationS >= DRIVING_SPEED_M_PER_S;
+}
+
+/**
+ * Tests the end of `points` (oldest first). Two consecutive segments and their sum must all be
+ * fast, so that one stray fix does not count.
+ */
+export function isAtDrivingSpeed(points) {
+  const accuratePoints = points.filter(isAccurateFix);
+  const lastPoint = accuratePoints.at(-1);
+  const middlePoint = lastPoint && findSegmentStart(accuratePoints, lastPoint);
+  const firstPoint = middlePoint && findSegmentStart(accuratePoints, middlePoint);
+  return (
+    firstPoint !== undefined &&
+    isDrivingSegment(firstPoint, middlePoint) &&
+    isDrivingSegment(middlePoint, lastPoint) &&
+    isDrivingSegment(firstPoint, lastPoint)
+  );
+}

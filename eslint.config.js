@@ -1,0 +1,73 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import universeNative from 'eslint-config-universe/flat/native.js';
+import globals from 'globals';
+
+const SHIPPED_PATHS = ['./index.js', './App.js', './src', './common', './server', './web'];
+
+const IMPORT_ZONES = [
+  { target: SHIPPED_PATHS, from: ['./dev', './test', './bench'] },
+  { target: './common', from: ['./src', './server', './web'] },
+  { target: './server', from: ['./src', './web'] },
+  { target: './web', from: ['./src', './server'] },
+  { target: './src', from: ['./server', './web'] },
+  { target: ['./App.js', './src/*.js', './src/!(adapters)/**'], from: './src/adapters' },
+  { target: './src/components', from: './src/api' },
+  { target: './src/state', from: './src/components' },
+  { target: ['./src/api', './src/adapters'], from: ['./src/components', './src/state'] },
+];
+
+const DEVICE_LIBRARIES = [
+  'expo-*',
+  '!expo-font',
+  '!expo-status-bar',
+  '@bugsnag/*',
+  '@react-native-async-storage/*',
+  '@react-native-community/netinfo',
+  'react-native-maps',
+  'react-native-volume-manager',
+];
+
+function restrictImports(options) {
+  return { 'no-restricted-imports': ['error', options] };
+}
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/']),
+  universeNative,
+  {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    rules: {
+      // `npm run lint` runs Prettier itself.
+      'prettier/prettier': 'off',
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'no-nested-ternary': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['App.js', 'src/**'],
+    ignores: ['src/adapters/**'],
+    rules: restrictImports({
+      paths: [
+        {
+          name: 'react-native',
+          importNames: ['AppState', 'Linking', 'Share', 'Vibration'],
+          message: 'Use the injected service.',
+        },
+      ],
+      patterns: [{ group: DEVICE_LIBRARIES, message: 'Only src/adapters/ imports this library.' }],
+    }),
+  },
+  {
+    files: ['server/src/**'],
+    rules: restrictImports({
+      patterns: [{ regex: '^\\.\\./.*[qQ]ueries\\.js$', message: "Call that feature's service." }],
+    }),
+  },
+  {
+    files: ['*.config.{js,cjs}', 'server/**', 'dev/**', 'test/**', 'bench/**', 'assets/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['web/**', 'dev/**', 'test/**'], languageOptions: { globals: globals.browser } },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);
