@@ -1,0 +1,29 @@
+// Packages that publish JSX, Flow or ES modules only, which Babel must transform.
+const SOURCE_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@bugsnag',
+  '@formatjs',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/app/**/*.test.js', '<rootDir>/test/acceptance/*.test.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${SOURCE_PACKAGE_PREFIXES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+};
