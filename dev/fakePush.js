@@ -1,0 +1,73 @@
+import { selectNotificationChannel } from '@quadlight/common/push.js';
+
+import { createEmitter } from './fakes/emitter.js';
+
+/** The push gateway of the dev server, the dev phone app and the tests. It delivers nothing. */
+export function createFakePush({ platform = 'ios' } = {}) {
+  const messages = createEmitter();
+  const taps = createEmitter();
+  const tokenChanges = createEmitter();
+  let launchTapData = null;
+
+  const gateway = {
+    /** Every argument of `send`. */
+    sentAlerts: [],
+    /** Every notification that the phone showed: `{id, title, body, data, channelId}`. */
+    shownNotifications: [],
+    /** False stands for a build without a push configuration. */
+    isSupported: true,
+    isQuiet: false,
+
+    async register(deviceId) {
+      return gateway.isSupported ? { pushToken: `fake-token-${deviceId}`, platform } : null;
+    },
+    onMessage: messages.subscribe,
+    onTokenChange: tokenChanges.subscribe,
+    onTap(listener) {
+      if (launchTapData) {
+        listener(launchTapData);
+        launchTapData = null;
+      }
+      return taps.subscribe(listener);
+    },
+    /** The server's alert has target `devices`. The phone's has none, and is shown locally. */
+    async send(alert) {
+      gateway.sentAlerts.push(alert);
+      if (!alert.devices) {
+        showOnce({ ...alert, data: { alertId: alert.id } });
+      }
+      return { failedTokens: [], unregisteredTokens: [] };
+    },
+    setQuiet(isQuiet) {
+      gateway.isQuiet = isQuiet;
+    },
+
+    /** Delivers `{title, body, severity?, data}` as the phone's platform would. */
+    receivePush(push) {
+      showOnce(push);
+      messages.emit(push.data);
+    },
+    /** Without an `onTap` listener, this is the tap that launches the app. */
+    tapNotification(data) {
+      launchTapData = taps.hasListeners() ? null : data;
+      taps.emit(data);
+    },
+    rotateToken(pushToken) {
+      tokenChanges.emit({ pushToken, platform });
+    },
+    resetProcessState() {
+      gateway.isQuiet = false;
+      [messages, taps, tokenChanges].forEach((emitter) => emitter.removeListeners());
+    },
+  };
+
+  function showOnce({ title, body, severity, data }) {
+    const id = data.alertId ?? crypto.randomUUID();
+    if (!gateway.shownNotifications.some((notification) => notification.id === id)) {
+      const channelId = selectNotificationChannel({ severity, isQuiet: gateway.isQuiet });
+      gateway.shownNotifications.push({ id, title, body, data, channelId });
+    }
+  }
+
+  return gateway;
+}

@@ -1,0 +1,9 @@
+export function createFakeClipboard() {
+  const copiedTexts = [];
+  return {
+    copiedTexts,
+    async copyText(text) {
+      copiedTexts.push(text);
+    },
+  };
+}

@@ -1,0 +1,9 @@
+export function createFakeCrashReporter() {
+  const reportedErrors = [];
+  return {
+    reportedErrors,
+    reportError(error) {
+      reportedErrors.push(error);
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { createEmitter } from './emitter.js';
+
+const DEFAULT_ACCURACY_M = 8;
+
+/** The phone has no position until `setPosition` gives it one. */
+export function createFakeLocation({ permissions, settings }) {
+  const fixes = createEmitter();
+
+  const location = {
+    /** False makes `getCurrentFix` time out, at once, and stops every stream of fixes. */
+    hasSignal: true,
+
+    getCurrentFix: async () => location.readFix(),
+    getLastKnownFix: async () =>
+      permissions.isGranted('location') ? location.getPosition() : null,
+    watchFixes(listener) {
+      Promise.resolve().then(emitFix);
+      return fixes.subscribe(listener);
+    },
+
+    getPosition: () => settings.get('position') ?? null,
+    /** Moves the phone, and tells `watchFixes` listeners. See also `services.movePhone`. */
+    setPosition({ lat, lng, accuracyM = DEFAULT_ACCURACY_M, recordedAt }) {
+      const time = new Date(recordedAt ?? Date.now());
+      settings.set('position', { lat, lng, accuracyM, recordedAt: time.toISOString() });
+      emitFix();
+    },
+    readFix() {
+      const position = location.getPosition();
+      const hasFix = position && location.hasSignal && permissions.isGranted('location');
+      return hasFix ? { ...position, recordedAt: new Date().toISOString() } : null;
+    },
+    isWatching: fixes.hasListeners,
+    resetProcessState: fixes.removeListeners,
+  };
+
+  function emitFix() {
+    const fix = location.readFix();
+    if (fix) {
+      fixes.emit(fix);
+    }
+  }
+
+  return location;
+}
