@@ -42,6 +42,7 @@ export function createFakeServices({
 }) {
   const settings = openStore('settings');
   const appState = createFakeAppState();
+  const fileStorage = createFakeStorage(openStore('fileStorage'));
   const network = createFakeNetwork();
   const permissions = createFakePermissions(openStore('permissions'));
   const location = createFakeLocation({ permissions, settings });
@@ -62,7 +63,8 @@ export function createFakeServices({
     contactPicker: createFakeContactPicker(),
     crashReporter: createFakeCrashReporter(),
     dialer: createFakeDialer(),
-    files: createFakeFiles({ photos, tileCache }),
+    files: createFakeFiles({ fileStorage, photos, tileCache }),
+    fileStorage,
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(),

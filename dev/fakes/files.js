@@ -1,4 +1,4 @@
-export function createFakeFiles({ photos, tileCache }) {
+export function createFakeFiles({ fileStorage, photos, tileCache }) {
   const sharedFiles = [];
   return {
     /** `{fileName, content}` */
@@ -8,6 +8,7 @@ export function createFakeFiles({ photos, tileCache }) {
       sharedFiles.push({ fileName, content });
     },
     async deleteAllFiles() {
+      fileStorage.items.clear();
       photos.photoFiles.clear();
       tileCache.storedManifest = null;
     },

@@ -1,4 +1,4 @@
-/** Stands for both `storage` and `secureStorage`. `items` is a Map of strings. */
+/** Stands for `storage`, `fileStorage` and `secureStorage`. `items` is a Map of strings. */
 export function createFakeStorage(items) {
   const storage = {
     items,
