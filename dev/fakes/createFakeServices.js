@@ -16,6 +16,7 @@ import { createFakeLocalNotifications } from './localNotifications.js';
 import { createFakeLocale } from './locale.js';
 import { createFakeLocation } from './location.js';
 import { createFakeLocationTracker } from './locationTracker.js';
+import { createFakeMap } from './map/createFakeMap.js';
 import { createFakeNetwork } from './network.js';
 import { createFakePermissions } from './permissions.js';
 import { createFakePhotos } from './photos.js';
@@ -72,6 +73,7 @@ export function createFakeServices({
     localNotifications: createFakeLocalNotifications({ pushGateway, appState }),
     location,
     locationTracker,
+    map: createFakeMap({ serverUrl, network, tileCache }),
     network,
     permissions,
     photos,
