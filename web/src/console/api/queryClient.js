@@ -1,0 +1,48 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { sendRequest } from '../../ui/request.js';
+
+export const SESSION_KEY = ['/staff/session'];
+
+/**
+ * Converts a query key to its URL: strings are path segments and objects are query parameters, so
+ * `['/staff/tips', id, {limit: 5}]` is `/staff/tips/<id>?limit=5`. Empty parameters are left out.
+ */
+export function createUrl(queryKey) {
+  const [basePath, ...segments] = queryKey.filter((part) => typeof part === 'string');
+  const parameters = Object.assign({}, ...queryKey.filter((part) => typeof part === 'object'));
+  const search = new URLSearchParams(Object.entries(parameters).filter(([, value]) => value));
+  const path = [basePath, ...segments.map(encodeURIComponent)].join('/');
+  return search.size > 0 ? `${path}?${search}` : path;
+}
+
+export function fetchQueryKey(queryKey) {
+  return sendRequest(createUrl(queryKey));
+}
+
+/** Tells whether the server may have processed the request, or may accept it when repeated. */
+export function isTransientError(error) {
+  return error.status === 0 || error.status >= 500;
+}
+
+function handleError(error) {
+  if (error.code === 'unauthorized') {
+    queryClient.setQueryData(SESSION_KEY, null);
+  }
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: handleError }),
+  mutationCache: new MutationCache({ onError: handleError }),
+  defaultOptions: {
+    queries: {
+      queryFn: ({ queryKey }) => fetchQueryKey(queryKey),
+      networkMode: 'always',
+      staleTime: 5 * SECOND_MS,
+      retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+    },
+    // By default an offline mutation waits, and would send an alert whenever the network returns.
+    mutations: { networkMode: 'always' },
+  },
+});

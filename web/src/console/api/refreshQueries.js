@@ -1,0 +1,34 @@
+import { hashKey } from '@tanstack/react-query';
+
+import { queryClient } from './queryClient.js';
+
+const REFETCH_GAP_MS = 300;
+
+const refreshesByKeyHash = new Map();
+
+// The server writes an audit entry for each fetch of such a query, so only the user starts one.
+function isUnaudited(query) {
+  return !query.meta?.isAudited;
+}
+
+/**
+ * Refetches the queries under `queryKey`. A burst of calls makes one request at a time, and the
+ * last request always starts after the last call.
+ */
+export async function refreshQueries(queryKey = []) {
+  const keyHash = hashKey(queryKey);
+  if (refreshesByKeyHash.has(keyHash)) {
+    refreshesByKeyHash.get(keyHash).isDue = true;
+    return;
+  }
+  const refresh = { isDue: true };
+  const filters = { queryKey, predicate: isUnaudited };
+  refreshesByKeyHash.set(keyHash, refresh);
+  while (refresh.isDue) {
+    // A request that is already in flight may have been answered before the change.
+    refresh.isDue = queryClient.isFetching(filters) > 0;
+    await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+    await new Promise((resolve) => setTimeout(resolve, REFETCH_GAP_MS));
+  }
+  refreshesByKeyHash.delete(keyHash);
+}

@@ -1,0 +1,20 @@
+import { Alert, Button } from '@mui/material';
+
+import { describeError } from './errorMessages.js';
+
+/** Renders nothing while `error` is absent. */
+export function ErrorAlert({ error, onRetry }) {
+  if (!error) {
+    return null;
+  }
+  const retryButton = onRetry && (
+    <Button size="small" color="inherit" onClick={() => onRetry()}>
+      Try again
+    </Button>
+  );
+  return (
+    <Alert severity="error" action={retryButton}>
+      {describeError(error)}
+    </Alert>
+  );
+}

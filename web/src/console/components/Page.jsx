@@ -1,0 +1,49 @@
+import { mdiArrowLeft } from '@mdi/js';
+import { IconButton, Stack, Typography } from '@mui/material';
+import { Link } from 'react-router';
+
+import { Icon } from './Icon.jsx';
+import { StatusIndicators } from '../shell/StatusIndicators.jsx';
+
+/**
+ * The frame of a signed-in page. With `isFullHeight` it fits the window on a wide screen, and its
+ * columns scroll by themselves.
+ */
+export function Page({ title, actions, backTo, isFullHeight = false, children }) {
+  return (
+    <Stack
+      spacing={2}
+      sx={[
+        { px: { xs: 1.5, sm: 3 }, py: 2.5 },
+        isFullHeight && { flex: { lg: '1 1 0' }, minHeight: { lg: 560 } },
+      ]}>
+      <title>{`${title} · Quadlight`}</title>
+      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1.5 }}>
+        <Stack
+          direction="row"
+          spacing={0.5}
+          sx={{ alignItems: 'center', flexGrow: 1, minWidth: 0, minHeight: 44 }}>
+          {backTo && (
+            <IconButton
+              component={Link}
+              to={backTo}
+              aria-label="Back"
+              sx={{ displayPrint: 'none' }}>
+              <Icon path={mdiArrowLeft} />
+            </IconButton>
+          )}
+          <Typography variant="h1" sx={{ minWidth: 0 }}>
+            {title}
+          </Typography>
+        </Stack>
+        <Stack
+          direction="row"
+          sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1, displayPrint: 'none' }}>
+          <StatusIndicators />
+          {actions}
+        </Stack>
+      </Stack>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,88 @@
+import { MINUTE_MS } from '@quadlight/common/time.js';
+
+const NO_RESPONSE_MESSAGE = 'The server did not answer. Check your connection and try again.';
+const UNKNOWN_ERROR_MESSAGE = 'Something went wrong on the server. Try again in a moment.';
+
+const MESSAGES_BY_CODE = {
+  invalid_request: 'The server could not accept this. Check what you entered and try again.',
+  invalid_character: 'This text has a character that cannot be stored. Type it again.',
+  invalid_phone: 'Enter one phone number, such as (555) 555-0100 ext. 12.',
+  invalid_address: 'Enter a valid phone number or email address.',
+  invalid_time_zone: 'Choose a time zone from the list.',
+  invalid_target: 'Choose at least one campus, or all campuses.',
+  invalid_expiry: 'The end time has already passed. Choose a later one.',
+  invalid_code: 'That code is wrong or has expired. Ask for a new one.',
+  invalid_totp: 'That code is not right. Enter the current one from your authenticator app.',
+  unknown_campus: 'One of these campuses no longer exists. Choose again.',
+  unfilled_placeholder: 'Fill in or remove the part in {{double braces}}.',
+  destination_too_close: 'That destination is too close. Choose one further away.',
+  unauthorized: 'Your session has ended. Sign in again.',
+  invalid_credentials: 'That email and password do not match. Check both and try again.',
+  totp_required: 'Enter the code from your authenticator app.',
+  forbidden: 'Your account cannot do this. Ask an administrator.',
+  not_found: 'This no longer exists. It may have been deleted.',
+  already_exists: 'This already exists. Use a different one.',
+  invalid_state: 'This has changed since you opened it. A colleague may have handled it already.',
+  alert_ended: 'This alert has already ended. Send a new alert instead.',
+  walk_already_open: 'This person already has a walk in progress.',
+  last_police_contact: 'Every campus needs a police number. Add another one first.',
+  campus_in_use: 'People or records still belong to this campus. Move them to another one first.',
+  last_admin: 'The district needs an administrator. Make someone else one first.',
+  walk_ended: 'This walk has ended.',
+  tracking_ended: 'This phone is no longer sharing its location.',
+  link_expired: 'This link has expired or was already used. Ask for a new one.',
+  too_large: 'This is too large to send. Use a smaller file or less text.',
+  unsupported_media_type: 'This kind of file is not supported. Choose another one.',
+  unavailable: 'The server is temporarily unavailable. Try again in a moment.',
+  mail_failed: 'The mail server did not accept the message. Check the mail settings and try again.',
+};
+
+function describeRateLimit({ retryAfterMs = MINUTE_MS }) {
+  const minuteCount = Math.ceil(retryAfterMs / MINUTE_MS);
+  return `Too many attempts. Try again in ${minuteCount > 1 ? `${minuteCount} minutes` : 'a minute'}.`;
+}
+
+/** Returns the user's words for a failed request. */
+export function describeError(error) {
+  if (error.code === 'rate_limit') {
+    return describeRateLimit(error.body);
+  }
+  const fallbackMessage = error.status ? UNKNOWN_ERROR_MESSAGE : NO_RESPONSE_MESSAGE;
+  return MESSAGES_BY_CODE[error.code] ?? fallbackMessage;
+}
+
+function describeMinimum({ origin, minimum }) {
+  if (origin === 'string') {
+    return minimum > 1 ? `Use at least ${minimum} characters.` : 'Fill this in.';
+  }
+  return origin === 'array' ? `Choose at least ${minimum}.` : `Enter ${minimum} or more.`;
+}
+
+function describeMaximum({ origin, maximum }) {
+  const limit = maximum.toLocaleString('en');
+  if (origin === 'string') {
+    return `Shorten this to ${limit} characters.`;
+  }
+  return origin === 'array' ? `Use at most ${limit}.` : `Enter ${limit} or less.`;
+}
+
+/** Returns the user's words for a zod issue. */
+export function describeIssue(issue) {
+  switch (issue.code) {
+    case 'custom':
+      // A refinement without an API code belongs to a form, and its message is written for users.
+      return MESSAGES_BY_CODE[issue.params?.code] ?? issue.message;
+    case 'too_small':
+      return describeMinimum(issue);
+    case 'too_big':
+      return describeMaximum(issue);
+    case 'invalid_value':
+      return 'Choose one.';
+    case 'invalid_type':
+      return issue.expected === 'number' ? 'Enter a number.' : 'Fill this in.';
+    default:
+      return issue.format === 'email'
+        ? 'Enter an email address, such as name@college.edu.'
+        : 'This is not in the expected format.';
+  }
+}

@@ -1,0 +1,22 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+import { useQuery } from '@tanstack/react-query';
+
+import { recordServerTime } from './serverClock.js';
+import { fetchQueryKey } from '../api/queryClient.js';
+
+/** Query options for data that must stay current in a background tab and without the socket. */
+export const POLLING_OPTIONS = {
+  refetchInterval: 15 * SECOND_MS,
+  refetchIntervalInBackground: true,
+};
+
+async function fetchStatus({ queryKey }) {
+  const status = await fetchQueryKey(queryKey);
+  recordServerTime(status.serverTime);
+  return status;
+}
+
+/** Each poll also extends the session, so that an open console stays signed in. */
+export function useServerStatus() {
+  return useQuery({ queryKey: ['/staff/status'], queryFn: fetchStatus, ...POLLING_OPTIONS });
+}

@@ -1,0 +1,56 @@
+import { Box, Button, Stack } from '@mui/material';
+import { Suspense, useRef } from 'react';
+import { Outlet, ScrollRestoration } from 'react-router';
+
+import { DrawerBar } from './DrawerBar.jsx';
+import { Sidebar } from './Sidebar.jsx';
+import { StatusBanners } from './StatusBanners.jsx';
+import { LoadingState } from '../components/LoadingState.jsx';
+
+const SKIP_BUTTON_STYLE = {
+  position: 'fixed',
+  top: 12,
+  left: 12,
+  zIndex: 'tooltip',
+  '&:not(:focus)': { top: -100 },
+};
+const SIDEBAR_COLUMN_STYLE = {
+  display: { xs: 'none', md: 'block' },
+  position: 'sticky',
+  top: 0,
+  height: '100dvh',
+  '@media print': { display: 'none' },
+};
+
+export function Shell() {
+  const mainRef = useRef(null);
+
+  return (
+    <Stack direction="row" sx={{ minHeight: '100dvh' }}>
+      <Button
+        variant="contained"
+        color="secondary"
+        onClick={() => mainRef.current.focus()}
+        sx={SKIP_BUTTON_STYLE}>
+        Skip to content
+      </Button>
+      <Box sx={SIDEBAR_COLUMN_STYLE}>
+        <Sidebar />
+      </Box>
+      <Stack sx={{ flex: 1, minWidth: 0 }}>
+        <Box
+          component="header"
+          sx={{ position: { md: 'sticky' }, top: 0, zIndex: 'appBar', displayPrint: 'none' }}>
+          <DrawerBar />
+          <StatusBanners />
+        </Box>
+        <Stack component="main" ref={mainRef} tabIndex={-1} sx={{ flexGrow: 1, outline: 0 }}>
+          <Suspense fallback={<LoadingState />}>
+            <Outlet />
+          </Suspense>
+        </Stack>
+      </Stack>
+      <ScrollRestoration />
+    </Stack>
+  );
+}

@@ -1,0 +1,46 @@
+import { Alert, Button } from '@mui/material';
+
+import { useSocket } from '../live/SocketProvider.jsx';
+import { useServerStatus } from '../live/useServerStatus.js';
+
+function Banner({ severity = 'warning', title, actionLabel, onAction, children }) {
+  const action = actionLabel && (
+    <Button size="small" variant="outlined" color="inherit" onClick={onAction}>
+      {actionLabel}
+    </Button>
+  );
+  return (
+    <Alert severity={severity} action={action} sx={{ borderRadius: 0, px: { sm: 3 } }}>
+      <strong>{title}</strong> {children}
+    </Alert>
+  );
+}
+
+export function StatusBanners() {
+  const { connectionState, checkConnection } = useSocket();
+  const status = useServerStatus().data;
+
+  return (
+    <>
+      {connectionState === 'disconnected' && (
+        <Banner
+          severity="error"
+          title="The connection to the server is down."
+          actionLabel="Reconnect"
+          onAction={checkConnection}>
+          You may be missing help requests. The console keeps trying.
+        </Banner>
+      )}
+      {status?.isPushFailing && (
+        <Banner title="Push notifications are failing.">
+          Alerts may reach only open apps and mailing lists. Tell your administrator.
+        </Banner>
+      )}
+      {status?.isMailFailing && (
+        <Banner title="Email is failing.">
+          Mailing lists and the duty mailbox may get nothing. Tell your administrator.
+        </Banner>
+      )}
+    </>
+  );
+}

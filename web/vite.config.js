@@ -1,0 +1,19 @@
+import react from '@vitejs/plugin-react';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from 'vite';
+
+const pagePaths = readdirSync(import.meta.dirname)
+  .filter((fileName) => fileName.endsWith('.html'))
+  .map((fileName) => path.join(import.meta.dirname, fileName));
+
+export default defineConfig({
+  plugins: [react()],
+  build: {
+    // The Content-Security-Policy refuses fonts that are inlined as data: URLs.
+    assetsInlineLimit: 0,
+    // The dispatcher pages are one chunk, so that an open console needs no file after a deployment.
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: { input: pagePaths },
+  },
+});
