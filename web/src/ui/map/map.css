@@ -1,5 +1,5 @@
 .campus-map {
-  --map-ground: #eef0e6;
+  --map-ground: #edefe6;
   --map-shadow: 0 1px 4px rgb(0 0 0 / 30%);
 
   height: 100%;

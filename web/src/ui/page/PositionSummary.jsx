@@ -1,0 +1,24 @@
+import { mdiMapMarker } from '@mdi/js';
+import { formatCoordinates } from '@quadlight/common/geometry.js';
+
+import { useLanguage } from './LanguageProvider.jsx';
+import { Icon } from '../Icon.jsx';
+import { describeProximity } from '../proximityText.js';
+
+/** A position in words, when `proximity` is known, and as coordinates. */
+export function PositionSummary({ caption, position, proximity, note }) {
+  const { language, text } = useLanguage();
+  return (
+    <div className="notice tone-info">
+      <Icon path={mdiMapMarker} />
+      <div>
+        {caption && <p className="caption">{caption}</p>}
+        {proximity && <strong>{describeProximity(proximity, language)}</strong>}
+        <p>
+          {text.coordinates}: <span className="coordinates">{formatCoordinates(position)}</span>
+        </p>
+        {note && <p className="caption">{note}</p>}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,167 @@
+body {
+  margin: 0;
+  background: var(--background);
+  color: var(--text);
+  font:
+    1rem/1.4 'Public Sans',
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+h1,
+p,
+ul,
+dl,
+dd {
+  margin: 0;
+}
+
+.stack {
+  display: grid;
+  gap: 12px;
+}
+
+.page-bar {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 2px 2px 2px 6px;
+  border: 1px solid var(--border);
+  border-radius: 28px;
+  background: var(--surface);
+  font-weight: 600;
+}
+
+.page-bar img {
+  border-radius: 50%;
+}
+
+.page-bar > span {
+  flex: 1;
+  line-height: 1.2;
+}
+
+.message-layout {
+  display: flex;
+  flex-direction: column;
+  box-sizing: border-box;
+  max-width: 480px;
+  min-height: min(100dvh, 900px);
+  margin: 0 auto;
+  padding: 16px;
+}
+
+.message-layout main {
+  display: grid;
+  flex: 1;
+  grid-template-rows: 1fr auto;
+}
+
+.message-content {
+  display: grid;
+  align-content: center;
+  gap: 24px;
+  padding: 24px 0;
+}
+
+.message-content [role='status'] {
+  text-align: center;
+}
+
+.message-content h1 {
+  font-size: 1.625rem;
+  line-height: 1.2;
+  text-wrap: balance;
+}
+
+.message-content h1 + p {
+  margin-top: 12px;
+  color: var(--secondaryText);
+}
+
+.map-layout {
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+}
+
+.map-area {
+  position: relative;
+  flex: 1;
+  min-height: 280px;
+}
+
+/* The map continues under the sheet's rounded corners. */
+.map-area .campus-map {
+  position: absolute;
+  inset: 0 0 -16px;
+  height: auto;
+}
+
+.map-area .leaflet-bottom,
+.map-area .recenter-button {
+  margin-bottom: 16px;
+}
+
+.map-overlay {
+  position: relative;
+  z-index: 1;
+  display: grid;
+  gap: 8px;
+  max-width: 448px;
+  padding: 16px;
+  pointer-events: none;
+}
+
+.map-overlay .page-bar,
+.map-overlay .chip {
+  pointer-events: auto;
+}
+
+.chip-row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.sheet {
+  position: relative;
+  overflow: hidden;
+  border-radius: 16px 16px 0 0;
+  background: var(--surface);
+  box-shadow: 0 -2px 12px rgb(0 0 0 / 18%);
+}
+
+.sheet h1 {
+  padding: 16px;
+  background: var(--gold);
+  color: var(--ink);
+  font-size: 1.125rem;
+}
+
+.sheet[data-emergency='true'] h1 {
+  background: var(--red);
+  color: var(--white);
+}
+
+.sheet > .stack {
+  padding: 16px;
+}
+
+@media (min-width: 720px) {
+  .map-layout {
+    flex-direction: row;
+    height: 100dvh;
+  }
+
+  .map-area .campus-map {
+    inset: 0;
+  }
+
+  .sheet {
+    width: 400px;
+    overflow-y: auto;
+    border-radius: 0;
+  }
+}

@@ -1,0 +1,17 @@
+import { getElapsedMs } from '@quadlight/common/time.js';
+
+function applyPoint(walk, { lastPointAt, proximity, serverTime, ...point }) {
+  const lastPoint = walk.points.at(-1);
+  if (lastPoint && getElapsedMs(lastPoint.recordedAt, point.recordedAt) <= 0) {
+    return walk;
+  }
+  return { ...walk, lastPointAt, proximity, serverTime, points: [...walk.points, point] };
+}
+
+/** Returns `walk` after one socket frame. A repeated or older point changes nothing. */
+export function applyWalkFrame(walk, { type, data }) {
+  if (type === 'walk:point') {
+    return applyPoint(walk, data);
+  }
+  return type === 'walk:state' ? { ...walk, ...data } : walk;
+}
