@@ -1,5 +1,5 @@
 // A camera is `{lat, lng, zoom}`. Sizes and paddings are in points.
-export const WORLD_SIZE_AT_ZOOM_0 = 256;
+const WORLD_SIZE_AT_ZOOM_0 = 256;
 export const MAX_MOUNTED_MARKER_COUNT = 150;
 export const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 

@@ -1,0 +1,24 @@
+/** The reasons that iOS shows in its permission prompts, by language and Info.plist key. */
+export const PERMISSION_TEXTS = {
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Quadlight shows where you are on campus, and shares it only when you call or send for help, start a Friend Walk or choose to send it.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'During a Friend Walk or a help request, Quadlight keeps sharing your location while your screen is locked. It stops when that ends.',
+    NSCameraUsageDescription:
+      'Quadlight uses the camera to take a photo for a tip, and its light as a flashlight.',
+    NSPhotoLibraryUsageDescription: 'Quadlight attaches the photo that you choose to your tip.',
+    NSContactsUsageDescription:
+      'Quadlight fills in the number or email of the contact that you choose.',
+  },
+  es: {
+    NSLocationWhenInUseUsageDescription:
+      'Quadlight muestra dónde estás en el campus y solo comparte tu ubicación cuando llamas o pides ayuda, inicias un trayecto acompañado o decides enviarla.',
+    NSLocationAlwaysAndWhenInUseUsageDescription:
+      'Durante un trayecto acompañado o una solicitud de ayuda, Quadlight sigue compartiendo tu ubicación con la pantalla bloqueada. Deja de hacerlo al terminar.',
+    NSCameraUsageDescription:
+      'Quadlight usa la cámara para tomar la foto de un reporte, y su luz como linterna.',
+    NSPhotoLibraryUsageDescription: 'Quadlight adjunta a tu reporte la foto que elijas.',
+    NSContactsUsageDescription: 'Quadlight completa el número o el correo del contacto que elijas.',
+  },
+};

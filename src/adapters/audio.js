@@ -1,0 +1,98 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { VolumeManager } from 'react-native-volume-manager';
+
+import { createTaskQueue } from './support/taskQueue.js';
+import { resolveOrNull } from './support/timeout.js';
+import ringtoneSource from '../../assets/sounds/ringtone.wav';
+import sirenSource from '../../assets/sounds/siren.wav';
+
+const VOLUME_TIMEOUT_MS = 1000;
+
+async function startLoop(source) {
+  // On iOS `playsInSilentMode` defaults to false, although the documentation says otherwise.
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  });
+  const player = createAudioPlayer(source);
+  player.loop = true;
+  player.play();
+  return player;
+}
+
+function releasePlayer(player) {
+  player.pause();
+  player.remove();
+  player.release();
+}
+
+/** Returns the function that restores the volume. A phone that refuses still plays the sound. */
+async function maximizeVolume() {
+  const previous = await resolveOrNull(VolumeManager.getVolume(), VOLUME_TIMEOUT_MS);
+  await resolveOrNull(VolumeManager.setVolume(1), VOLUME_TIMEOUT_MS);
+  return () =>
+    previous && resolveOrNull(VolumeManager.setVolume(previous.volume), VOLUME_TIMEOUT_MS);
+}
+
+// The system pauses playback when headphones are unplugged, as they may be in a struggle.
+function resumeOnPause(player) {
+  return player.addListener('playbackStatusUpdate', ({ isLoaded, isBuffering, playing }) => {
+    if (isLoaded && !isBuffering && !playing) {
+      try {
+        player.play();
+      } catch {
+        // iOS refuses to play during a phone call.
+      }
+    }
+  });
+}
+
+async function playSiren({ title } = {}) {
+  const player = await startLoop(sirenSource);
+  const subscription = resumeOnPause(player);
+  // Without lock screen controls, Android ends background playback after about 3 minutes.
+  player.setActiveForLockScreen(true, { title });
+  const restoreVolume = await maximizeVolume();
+
+  return async () => {
+    subscription.remove();
+    player.clearLockScreenControls();
+    releasePlayer(player);
+    await restoreVolume();
+  };
+}
+
+async function playRingtone() {
+  const player = await startLoop(ringtoneSource);
+  return () => releasePlayer(player);
+}
+
+/** `playSound` resolves to the function that stops it. A stop waits for a start in progress. */
+function createSoundControls(playSound) {
+  const enqueueTask = createTaskQueue();
+  let stopPlayback = null;
+  return {
+    startSound: (options) =>
+      enqueueTask(async () => {
+        stopPlayback ??= await playSound(options);
+      }),
+    stopSound: () =>
+      enqueueTask(async () => {
+        await stopPlayback?.();
+        stopPlayback = null;
+      }),
+  };
+}
+
+export function createAudio() {
+  const siren = createSoundControls(playSiren);
+  const ringtone = createSoundControls(playRingtone);
+  return {
+    /** Takes `{title}`, which the lock screen shows. */
+    startSiren: siren.startSound,
+    stopSiren: siren.stopSound,
+    startRingtone: ringtone.startSound,
+    stopRingtone: ringtone.stopSound,
+  };
+}

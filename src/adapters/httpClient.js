@@ -1,0 +1,9 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+import { create as createAxios } from 'axios';
+
+// axios has no timeout of its own. Uploads and background requests pass theirs.
+const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
+
+export function createHttpClient(serverUrl) {
+  return createAxios({ baseURL: serverUrl, timeout: DEFAULT_TIMEOUT_MS });
+}

@@ -1,0 +1,59 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { toCoordinate, toPosition } from './coordinates.js';
+import { getFittingCamera, getWorldSize } from './viewport.js';
+
+// Apple's map has no zoom level, so a camera becomes a region. The region is a flat strip, which
+// makes the map's width alone decide the scale.
+function toRegion(camera, size) {
+  const longitudeDelta = (360 * size.width) / getWorldSize(camera.zoom);
+  return { ...toCoordinate(camera), longitudeDelta, latitudeDelta: longitudeDelta / 10 };
+}
+
+function toCamera(region, size) {
+  const zoom = Math.log2((360 * size.width) / (region.longitudeDelta * getWorldSize(0)));
+  return { ...toPosition(region), zoom };
+}
+
+/** Gives `ref` the camera methods. Returns the current view, and the props that keep it current. */
+export function useCamera(ref, { initialCamera, padding }) {
+  const mapRef = useRef(null);
+  const isReadyRef = useRef(false);
+  const pendingCameraRef = useRef(null);
+  const [size, setSize] = useState(useWindowDimensions());
+  const [camera, setCamera] = useState(initialCamera);
+  const [initialRegion] = useState(() => toRegion(initialCamera, size));
+
+  // Android ignores a camera change until its map is ready.
+  function animateCamera(nextCamera) {
+    if (isReadyRef.current) {
+      mapRef.current.animateToRegion(toRegion(nextCamera, size));
+    } else {
+      pendingCameraRef.current = nextCamera;
+    }
+  }
+
+  function handleMapReady() {
+    isReadyRef.current = true;
+    if (pendingCameraRef.current) {
+      animateCamera(pendingCameraRef.current);
+      pendingCameraRef.current = null;
+    }
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: ({ lat, lng, zoom = camera.zoom }) => animateCamera({ lat, lng, zoom }),
+    fitPositions: (positions) => animateCamera(getFittingCamera(positions, { size, padding })),
+  }));
+
+  const cameraProps = {
+    ref: mapRef,
+    initialRegion,
+    mapPadding: padding,
+    onMapReady: handleMapReady,
+    onLayout: (event) => setSize(event.nativeEvent.layout),
+    onRegionChangeComplete: (region) => setCamera(toCamera(region, size)),
+  };
+  return { camera, size, cameraProps };
+}

@@ -1,0 +1,33 @@
+import NetInfo from '@react-native-community/netinfo';
+
+/** The state is a hint that triggers retries. It must never keep a request from being tried. */
+export function createNetwork(serverUrl) {
+  const listeners = new Set();
+  let isOnline = true;
+
+  // The default probe goes to Google. This call also drops every earlier NetInfo listener.
+  NetInfo.configure({
+    reachabilityUrl: `${serverUrl}/healthz`,
+    reachabilityTest: async (response) => response.ok,
+    useNativeReachability: false,
+  });
+
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // Null means not known yet.
+    const nextIsOnline = isConnected !== false && isInternetReachable !== false;
+    if (nextIsOnline !== isOnline) {
+      isOnline = nextIsOnline;
+      listeners.forEach((listener) => listener(isOnline));
+    }
+  });
+
+  return {
+    isOnline: () => isOnline,
+    onChange(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { selectNotificationChannel } from '@quadlight/common/push.js';
+import { SECOND_MS } from '@quadlight/common/time.js';
+import * as Notifications from 'expo-notifications';
+
+import { requestNotification } from './notifications/request.js';
+import { toUnsubscribe } from './support/subscription.js';
+import { resolveOrNull } from './support/timeout.js';
+
+const TOKEN_TIMEOUT_MS = 10 * SECOND_MS;
+
+function getData(notification) {
+  return notification.request.content.data ?? {};
+}
+
+function toRegistration(token) {
+  return { pushToken: token.data, platform: token.type };
+}
+
+// Android gives a push that the system displayed no data, and an identifier that contains its tag.
+async function isAlertInTray(alertId) {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  return notifications.some(({ request }) => request.identifier.includes(alertId));
+}
+
+/** Listeners receive a notification's data: `{alertId}`, `{conversationId}` or `{helpRequestId}`. */
+export function createPushGateway() {
+  // An alert can arrive by push, socket and fetch. Whichever adds its id first shows it.
+  const shownAlertIds = new Set();
+  let isQuiet = false;
+
+  function claimAlert(alertId) {
+    const isNew = !shownAlertIds.has(alertId);
+    shownAlertIds.add(alertId);
+    return isNew;
+  }
+
+  function claimTappedAlert(response) {
+    if (response) {
+      claimAlert(getData(response.notification).alertId);
+    }
+  }
+
+  function isShownInForeground(notification) {
+    const { alertId, isBackgroundOnly } = getData(notification);
+    const isAlertPush = alertId && notification.request.trigger?.type === 'push';
+    return isAlertPush ? claimAlert(alertId) : !isBackgroundOnly;
+  }
+
+  // The system hides the notification unless this answers within 3 s, so it does no I/O.
+  async function handleNotification(notification) {
+    const isShown = isShownInForeground(notification);
+    return {
+      shouldShowList: isShown,
+      shouldShowBanner: isShown && !isQuiet,
+      shouldPlaySound: isShown && !isQuiet,
+      shouldSetBadge: false,
+    };
+  }
+
+  Notifications.setNotificationHandler({ handleNotification });
+  Notifications.addNotificationResponseReceivedListener(claimTappedAlert);
+  claimTappedAlert(Notifications.getLastNotificationResponse());
+
+  return {
+    /**
+     * Resolves to `{pushToken, platform}`, or to null with no network or no push configuration. A
+     * token that comes later reaches `onTokenChange`. The native token needs no device id.
+     */
+    async register() {
+      const token = await resolveOrNull(Notifications.getDevicePushTokenAsync(), TOKEN_TIMEOUT_MS);
+      return token && toRegistration(token);
+    },
+
+    onTokenChange: (listener) =>
+      toUnsubscribe(Notifications.addPushTokenListener((token) => listener(toRegistration(token)))),
+
+    onMessage: (listener) =>
+      toUnsubscribe(
+        Notifications.addNotificationReceivedListener((notification) => {
+          if (notification.request.trigger?.type === 'push') {
+            listener(getData(notification));
+          }
+        })
+      ),
+
+    /** `listener` is called at once for a tap that launched the app. */
+    onTap(listener) {
+      function handleResponse(response) {
+        if (response) {
+          Notifications.clearLastNotificationResponse();
+          listener(getData(response.notification));
+        }
+      }
+      handleResponse(Notifications.getLastNotificationResponse());
+      return toUnsubscribe(Notifications.addNotificationResponseReceivedListener(handleResponse));
+    },
+
+    /** Shows an alert that arrived by socket or fetch, unless its push was already shown. */
+    async send({ id, title, body, severity }) {
+      if (!(await isAlertInTray(id)) && claimAlert(id)) {
+        const channelId = selectNotificationChannel({ severity, isQuiet });
+        // `id` is also the push's tag and collapse id, so a later push replaces this notification.
+        await requestNotification({ id, title, body, data: { alertId: id }, channelId });
+      }
+    },
+
+    /** Silences what the app presents. The server silences the pushes that the system presents. */
+    setQuiet(nextIsQuiet) {
+      isQuiet = nextIsQuiet;
+    },
+  };
+}

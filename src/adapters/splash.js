@@ -1,0 +1,7 @@
+import * as SplashScreen from 'expo-splash-screen';
+
+/** Keeps the splash screen up until `hideSplash`. */
+export function createSplash() {
+  SplashScreen.preventAutoHideAsync();
+  return { hideSplash: () => SplashScreen.hide() };
+}
