@@ -25,6 +25,9 @@ export function createFakeLocation({ permissions, settings }) {
       settings.set('position', { lat, lng, accuracyM, recordedAt: time.toISOString() });
       emitFix();
     },
+    setSignal(hasSignal) {
+      location.hasSignal = hasSignal;
+    },
     readFix() {
       const position = location.getPosition();
       const hasFix = position && location.hasSignal && permissions.isGranted('location');

@@ -17,6 +17,7 @@ export function createFakeLocationTracker({ permissions, settings }) {
     },
     isTracking: async () => settings.has('isTracking'),
 
+    isStarted: () => settings.has('isTracking'),
     /** Runs the background task with `fixes` if tracking is on, and waits for it. */
     async deliverFixes(fixes) {
       if (settings.has('isTracking')) {

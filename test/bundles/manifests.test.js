@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { RELEASE_SETTINGS, runExpo } from './expoCli.js';
+
+const config = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']));
+const { infoPlist, entitlements } = config._internal.modResults.ios;
+const { manifest } = config._internal.modResults.android.manifest;
+const [application] = manifest.application;
+
+const IOS_PERMISSION_KEYS = [
+  'NSCameraUsageDescription',
+  'NSContactsUsageDescription',
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+test('Android asks for exactly the permissions that the app uses', () => {
+  const names = manifest['uses-permission']
+    .filter((element) => element.$['tools:node'] !== 'remove')
+    .map((element) => element.$['android:name'].replace('android.permission.', ''));
+
+  assert.deepEqual(names.sort(), [
+    'ACCESS_BACKGROUND_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'READ_CONTACTS',
+    'VIBRATE',
+    // Android 9 and older need this to take a photo.
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('iOS asks for exactly the permissions that the app uses', () => {
+  // expo-dev-client adds the local network key, and an Xcode phase that strips it from a release.
+  const keys = Object.keys(infoPlist).filter(
+    (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription'
+  );
+
+  assert.deepEqual(keys.sort(), IOS_PERMISSION_KEYS);
+});
+
+test('each iOS prompt has our own text in English and Spanish', () => {
+  for (const key of IOS_PERMISSION_KEYS) {
+    assert.match(infoPlist[key], /Quadlight/);
+    assert.match(config.locales.es.ios[key], /Quadlight/);
+  }
+});
+
+test('iOS keeps location and audio running in the background', () => {
+  // expo-task-manager adds 'fetch'.
+  assert.deepEqual(infoPlist.UIBackgroundModes.toSorted(), ['audio', 'fetch', 'location']);
+});
+
+test('an iOS emergency alert may pass a Focus mode', () => {
+  assert.equal(entitlements['com.apple.developer.usernotifications.time-sensitive'], true);
+});
+
+test('a release allows no plain-text connection', () => {
+  assert.deepEqual(infoPlist.NSAppTransportSecurity, { NSAllowsArbitraryLoads: false });
+  assert.equal(application.$['android:usesCleartextTraffic'], undefined);
+});
+
+test('Android backs up none of the app data', () => {
+  assert.equal(application.$['android:allowBackup'], 'false');
+});
+
+test('the Android manifest holds the map key', () => {
+  const element = application['meta-data'].find(
+    (candidate) => candidate.$['android:name'] === 'com.google.android.geo.API_KEY'
+  );
+
+  assert.equal(element.$['android:value'], RELEASE_SETTINGS.ANDROID_MAPS_API_KEY);
+});
