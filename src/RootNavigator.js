@@ -1,0 +1,45 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAtom, useAtomValue } from 'jotai';
+import { useEffect, useState } from 'react';
+import { useTheme } from 'react-native-paper';
+
+import { OnboardingScreen } from './components/Onboarding/OnboardingScreen.js';
+import { SCREENS } from './screens.js';
+import { requestedRouteAtom } from './state/atoms/overlays.js';
+import { isOnboardedAtom } from './state/selectors/profile.js';
+
+const Stack = createNativeStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationRef = useNavigationContainerRef();
+  const isOnboarded = useAtomValue(isOnboardedAtom);
+  const [requestedRoute, setRequestedRoute] = useAtom(requestedRouteAtom);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady && requestedRoute) {
+      setRequestedRoute(null);
+      if (isOnboarded) {
+        navigationRef.navigate(requestedRoute.name, requestedRoute.params);
+      }
+    }
+  }, [isReady, isOnboarded, navigationRef, requestedRoute, setRequestedRoute]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme.navigation}
+      onReady={() => setIsReady(true)}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {isOnboarded ? (
+          SCREENS.map((screenProps) => <Stack.Screen key={screenProps.name} {...screenProps} />)
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+
+import { ApiError, toApiError } from './errors.js';
+
+const DEFAULT_CONFIG = {
+  timeout: 15 * SECOND_MS,
+  // An array becomes a repeated parameter: campus=north&campus=south.
+  paramsSerializer: { indexes: null },
+  validateStatus: (status) => (status >= 200 && status < 300) || status === 304,
+};
+
+/** Returns `{request(axiosConfig)}`, which resolves with a response or rejects with an ApiError. */
+export function createApiClient({ httpClient, signal, token }) {
+  const authHeaders = token ? { Authorization: `Bearer ${token}` } : {};
+
+  return {
+    async request(config) {
+      const headers = { ...authHeaders, ...config.headers };
+      const response = await httpClient
+        .request({ ...DEFAULT_CONFIG, signal, ...config, headers })
+        .catch((error) => Promise.reject(toApiError(error)));
+
+      if (typeof response.data === 'string' && response.data !== '') {
+        throw new ApiError({ code: 'unavailable', message: 'Expected a JSON response body' });
+      }
+      return response;
+    },
+  };
+}
+
+/** Resolves with the response body. */
+export async function requestJson(api, config) {
+  return (await api.request(config)).data;
+}

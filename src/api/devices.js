@@ -1,0 +1,21 @@
+import { requestJson } from './client.js';
+
+export function postDevice(api, { campusId, role }) {
+  return requestJson(api, { method: 'POST', url: '/device', data: { campusId, role } });
+}
+
+export function fetchDevice(api) {
+  return requestJson(api, { url: '/device' });
+}
+
+export function patchDevice(api, changes) {
+  return requestJson(api, { method: 'PATCH', url: '/device', data: changes });
+}
+
+export function postTestEnrollment(api, code) {
+  return requestJson(api, { method: 'POST', url: '/device/test-enrollment', data: { code } });
+}
+
+export function deleteTestEnrollment(api) {
+  return requestJson(api, { method: 'DELETE', url: '/device/test-enrollment' });
+}

@@ -1,0 +1,51 @@
+import { isClosingKind } from '@quadlight/common/alerts.js';
+import { applyTranslation } from '@quadlight/common/text.js';
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { campusesAtom } from '../../state/selectors/directory.js';
+import { languageAtom } from '../../state/selectors/language.js';
+import { campusIdAtom } from '../../state/selectors/profile.js';
+
+// Keyed by kind, mode or severity, in that order of precedence: a drill must not look real.
+const APPEARANCES = {
+  allClear: { icon: 'check-circle', tone: 'success' },
+  cancel: { icon: 'close-circle', tone: 'neutral' },
+  drill: { icon: 'bullhorn', tone: 'info' },
+  test: { icon: 'flask', tone: 'neutral' },
+  emergency: { icon: 'alert-octagon', tone: 'emergency' },
+  warning: { icon: 'alert', tone: 'warning' },
+  info: { icon: 'information', tone: 'info' },
+};
+
+function formatLabel({ mode, kind, severity }, t) {
+  const parts = [
+    mode !== 'live' && t(`alerts.modes.${mode}`),
+    !isClosingKind(kind) && t(`alerts.severities.${severity}`),
+    kind !== 'alert' && t(`alerts.kinds.${kind}`),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+/**
+ * Returns how `alert` is shown, in the member's language. `otherCampusNames` is set only if the
+ * alert is not for the chosen campus.
+ */
+export function useAlertPresentation(alert) {
+  const { t } = useTranslation();
+  const { title, body } = applyTranslation(alert, useAtomValue(languageAtom));
+  const isForChosenCampus = alert.campusIds.includes(useAtomValue(campusIdAtom));
+  const campusNames = useAtomValue(campusesAtom)
+    .filter((campus) => alert.campusIds.includes(campus.id))
+    .map((campus) => campus.name)
+    .join(', ');
+
+  return {
+    ...(APPEARANCES[alert.kind] ?? APPEARANCES[alert.mode] ?? APPEARANCES[alert.severity]),
+    title,
+    body,
+    label: formatLabel(alert, t),
+    campusNames: alert.campusIds.length === 0 ? t('alerts.allCampuses') : campusNames,
+    otherCampusNames: isForChosenCampus ? '' : campusNames,
+  };
+}

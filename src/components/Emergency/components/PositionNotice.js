@@ -1,0 +1,45 @@
+import { formatCoordinates, isAccurateFix } from '@quadlight/common/geometry.js';
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { proximityAtom } from '../../../state/selectors/position.js';
+import { describeProximity } from '../../../text/proximityFormat.js';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition.js';
+import { LocationDeniedNotice } from '../../ui/LocationDeniedNotice.js';
+import { Notice } from '../../ui/Notice.js';
+import { Text } from '../../ui/Text.js';
+
+function describePosition({ status, position, proximity }, t) {
+  if (status !== 'fresh') {
+    const summary = status === 'locating' ? t('location.locating') : t('location.unavailable');
+    return { summary, detail: t('emergency.describeSurroundings') };
+  }
+  const coordinates = formatCoordinates(position);
+  return {
+    summary: proximity ? describeProximity(proximity, t) : t('location.approximate'),
+    detail: isAccurateFix(position) ? coordinates : `${coordinates} · ${t('location.lowAccuracy')}`,
+  };
+}
+
+/** Has the same lines with and without a fix, so that the numbers below do not move under a thumb. */
+export function PositionNotice() {
+  const { t } = useTranslation();
+  const { status, position } = useCurrentPosition();
+  const proximity = useAtomValue(proximityAtom);
+
+  if (status === 'denied') {
+    return <LocationDeniedNotice message={t('emergency.locationDenied')} />;
+  }
+  const { summary, detail } = describePosition({ status, position, proximity }, t);
+  return (
+    <Notice icon="map-marker">
+      <Text variant="bodyMedium" color="secondaryText">
+        {t('emergency.tellThem')}
+      </Text>
+      <Text variant="titleMedium">{summary}</Text>
+      <Text variant="bodyMedium" color="secondaryText" selectable>
+        {detail}
+      </Text>
+    </Notice>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { AlertBanners } from './components/AlertBanners.js';
+import { CampusSwitchOffer } from './components/CampusSwitchOffer.js';
+import { EmergencyButton } from './components/EmergencyButton.js';
+import { HomeBar } from './components/HomeBar.js';
+import { NotificationsNotice } from './components/NotificationsNotice.js';
+import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
+import { TileGrid } from './components/TileGrid.js';
+import { refreshAlerts } from '../../state/actions/alertRefresh.js';
+import { useRefreshControl } from '../hooks/useRefreshControl.js';
+import { ConnectionNotice } from '../ui/ConnectionNotice.js';
+import { Screen } from '../ui/Screen.js';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<HomeBar />} refreshControl={useRefreshControl(refreshAlerts)}>
+      <AlertBanners />
+      <EmergencyButton />
+      <ConnectionNotice message={t('home.offline')} />
+      <CampusSwitchOffer />
+      <NotificationsNotice />
+      <RefusedEntryNotices />
+      <TileGrid />
+    </Screen>
+  );
+}

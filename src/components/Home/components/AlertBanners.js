@@ -1,0 +1,16 @@
+import { selectBannerThreads } from '@quadlight/common/alerts.js';
+import { useAtomValue } from 'jotai';
+
+import { AlertBanner } from './AlertBanner.js';
+import { followedThreadsAtom } from '../../../state/selectors/alerts.js';
+import { useNow } from '../../hooks/useNow.js';
+
+export function AlertBanners() {
+  const threads = useAtomValue(followedThreadsAtom);
+  const now = useNow();
+
+  // Only the first banner shows its body, so that the Emergency button stays in view.
+  return selectBannerThreads(threads, now).map((thread, index) => (
+    <AlertBanner key={thread.id} alert={thread.current} now={now} hasBody={index === 0} />
+  ));
+}

@@ -1,0 +1,9 @@
+import { useAtomValue } from 'jotai';
+
+import { RefusedEntryNotice } from './RefusedEntryNotice.js';
+import { refusedEntriesAtom } from '../../../state/selectors/outbox.js';
+
+export function RefusedEntryNotices() {
+  const entries = useAtomValue(refusedEntriesAtom);
+  return entries.map((entry) => <RefusedEntryNotice key={entry.id} entry={entry} />);
+}

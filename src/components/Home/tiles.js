@@ -1,0 +1,12 @@
+import { startPoliceCountdown } from '../../state/actions/calls.js';
+
+/**
+ * Home's grid, in order. A tile opens `screen` or runs `action(store)`. Its text is at
+ * `home.tiles.<name>`, and a longer accessible name may be at `home.tileLabels.<name>`.
+ * `badgeCountAtom` puts a count on it, which screen readers get from `home.tileBadges.<name>`.
+ */
+export const TILES = [
+  { name: 'callPolice', icon: 'phone', tone: 'emergency', action: startPoliceCountdown },
+  { name: 'maps', icon: 'map', screen: 'CampusMap' },
+  { name: 'notifications', icon: 'bell', screen: 'NotificationHistory' },
+];

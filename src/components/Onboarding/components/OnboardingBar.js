@@ -1,0 +1,39 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { confirmCall } from '../../../state/actions/calls.js';
+import { publicEmergencyContactAtom } from '../../../state/selectors/contacts.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
+import { Button } from '../../ui/Button.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { Logo } from '../../ui/Logo.js';
+import { PillBar } from '../../ui/PillBar.js';
+
+/** Offers the public emergency number on every step: someone may install the app because of one. */
+export function OnboardingBar({ stepIndex, stepCount, onBack }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const contact = useAtomValue(publicEmergencyContactAtom);
+  const isCompact = useIsCompact();
+  const callProps = {
+    icon: 'phone',
+    label: t('call.callNumber', { phone: contact.phone }),
+    onPress: () => confirmCall(store, contact),
+  };
+  const callButton = isCompact ? (
+    <IconButton color="emergency" {...callProps} />
+  ) : (
+    <Button variant="text" tone="emergency" {...callProps} />
+  );
+
+  if (stepIndex === 0) {
+    return <PillBar title={t('common.appName')} leading={<Logo />} trailing={callButton} />;
+  }
+  return (
+    <PillBar
+      title={t('onboarding.step', { stepNumber: stepIndex, stepCount: stepCount - 1 })}
+      leading={<IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+      trailing={callButton}
+    />
+  );
+}

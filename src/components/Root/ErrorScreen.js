@@ -1,0 +1,52 @@
+import { useStore } from 'jotai';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getServices } from '../../state/atoms/services.js';
+import { policeContactAtom, publicEmergencyContactAtom } from '../../state/selectors/contacts.js';
+import { ContactRow } from '../Emergency/ContactRow.js';
+import { useServices } from '../hooks/useServices.js';
+import { Button } from '../ui/Button.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { Screen } from '../ui/Screen.js';
+
+function listContacts(store, t) {
+  try {
+    return [...new Set([store.get(policeContactAtom), store.get(publicEmergencyContactAtom)])];
+  } catch {
+    // The stored contacts may be what caused the error.
+    const phone = getServices(store).config.publicEmergencyNumber;
+    return [{ kind: 'emergency', name: t('emergency.publicName'), phone }];
+  }
+}
+
+/** Replaces the app after a render error. It dials directly, without the navigator or any sheet. */
+export function ErrorScreen({ error, onRetry }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { crashReporter, dialer, splash } = useServices();
+
+  useEffect(() => {
+    splash.hideSplash();
+    crashReporter.reportError(error);
+  }, [crashReporter, error, splash]);
+
+  return (
+    <Screen header={null}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="warning"
+        title={t('errorScreen.title')}
+        message={t('errorScreen.message')}
+      />
+      {listContacts(store, t).map((contact) => (
+        <ContactRow
+          key={contact.phone}
+          contact={contact}
+          onPress={() => dialer.dialNumber(contact.phone)}
+        />
+      ))}
+      <Button variant="outlined" icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useAtomValue } from 'jotai';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { Toast } from './Toast.js';
+import { openModalCountAtom } from '../../state/atoms/overlays.js';
+import { CallPrompt } from '../Emergency/CallPrompt.js';
+
+/** Shows sheets and toasts over `children`. Its portal host puts them inside the error boundary. */
+export function OverlayHost({ children }) {
+  const isModalOpen = useAtomValue(openModalCountAtom) > 0;
+  return (
+    <>
+      <Portal.Host>
+        <View aria-hidden={isModalOpen} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+        <CallPrompt />
+      </Portal.Host>
+      <Toast />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

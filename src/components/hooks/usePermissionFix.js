@@ -1,0 +1,16 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { canPromptFor, fixPermission } from '../../state/actions/permissions.js';
+import { permissionsAtom } from '../../state/atoms/permissions.js';
+
+/** Returns the props of a Button that prompts for the permission `name`, or opens the settings. */
+export function usePermissionFix(name) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const permission = useAtomValue(permissionsAtom)[name];
+  return {
+    label: canPromptFor(permission) ? t('common.turnOn') : t('common.openSettings'),
+    onPress: () => fixPermission(store, name),
+  };
+}

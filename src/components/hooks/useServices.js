@@ -1,0 +1,7 @@
+import { useAtomValue } from 'jotai';
+
+import { servicesAtom } from '../../state/atoms/services.js';
+
+export function useServices() {
+  return useAtomValue(servicesAtom);
+}

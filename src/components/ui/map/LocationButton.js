@@ -1,0 +1,60 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../../state/actions/feedback.js';
+import { locatePhone } from '../../../state/actions/position.js';
+import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { createStylesHook, FLOATING_SHADOW, RADIUS } from '../../../styles/theme.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { IconButton } from '../IconButton.js';
+import { LocationDeniedNotice } from '../LocationDeniedNotice.js';
+import { ModalSheet } from '../ModalSheet.js';
+
+export function LocationButton({ mapRef }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const styles = useStyles();
+  const isGranted = useAtomValue(isLocationGrantedAtom);
+  const [findPosition, isLocating] = useAsyncAction(locatePhone);
+  const [isExplaining, setIsExplaining] = useState(false);
+
+  async function handlePress() {
+    const position = await findPosition();
+    if (position) {
+      mapRef.current?.moveCamera({ lat: position.lat, lng: position.lng });
+    } else if (store.get(isLocationGrantedAtom)) {
+      showToast(store, 'location.noFix');
+    } else {
+      setIsExplaining(true);
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={isGranted ? 'crosshairs-gps' : 'crosshairs-question'}
+        label={t('map.myLocation')}
+        aria-busy={isLocating}
+        disabled={isLocating}
+        onPress={handlePress}
+        style={styles.button}
+      />
+      {isExplaining && !isGranted && (
+        <ModalSheet title={t('map.myLocation')} onClose={() => setIsExplaining(false)}>
+          <LocationDeniedNotice message={t('map.locationDenied')} />
+        </ModalSheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  button: {
+    width: 56,
+    height: 56,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

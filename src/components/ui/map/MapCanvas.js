@@ -1,0 +1,38 @@
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { isNetworkOnlineAtom } from '../../../state/atoms/connection.js';
+import { storedTilesAtom } from '../../../state/atoms/tiles.js';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition.js';
+import { useServices } from '../../hooks/useServices.js';
+import { EmptyState } from '../EmptyState.js';
+
+/** The map with our tiles and the phone's position. It fills its parent and takes MapView's props. */
+export function MapCanvas(mapViewProps) {
+  const { t } = useTranslation();
+  const { isAvailable, MapView } = useServices().map;
+  const { status, position } = useCurrentPosition();
+  const storedTiles = useAtomValue(storedTilesAtom);
+  const isOnline = useAtomValue(isNetworkOnlineAtom);
+
+  if (!isAvailable) {
+    return (
+      <EmptyState
+        icon="map-outline"
+        title={t('map.unavailable')}
+        message={t('map.unavailableMessage')}
+      />
+    );
+  }
+  return (
+    <MapView
+      accessibilityLabel={t('map.map')}
+      position={status === 'fresh' ? position : null}
+      tileVersion={storedTiles?.version ?? null}
+      isOffline={!isOnline}
+      style={StyleSheet.absoluteFill}
+      {...mapViewProps}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { useMemo } from 'react';
+
+import { useMapPointTitle } from './useMapPointTitle.js';
+import { createSearchIndex, searchMapPoints } from '../../../state/rules/mapSearch.js';
+
+/** Returns those of `mapPoints`, a memoized array, whose title matches `query`. */
+export function useMapPointSearch(mapPoints, query) {
+  const getTitle = useMapPointTitle();
+  const searchIndex = useMemo(() => createSearchIndex(mapPoints, getTitle), [mapPoints, getTitle]);
+  return useMemo(() => searchMapPoints(searchIndex, query), [searchIndex, query]);
+}

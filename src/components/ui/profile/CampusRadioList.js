@@ -1,0 +1,12 @@
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { campusesAtom } from '../../../state/selectors/directory.js';
+import { RadioList } from '../RadioList.js';
+
+export function CampusRadioList(radioListProps) {
+  const { t } = useTranslation();
+  const campuses = useAtomValue(campusesAtom);
+  const options = campuses.map(({ id, name }) => ({ value: id, title: name, icon: 'town-hall' }));
+  return <RadioList label={t('profile.campus')} options={options} {...radioListProps} />;
+}

@@ -1,0 +1,98 @@
+import { atom } from 'jotai';
+
+import { createApiClient } from '../../api/client.js';
+import { postDevice } from '../../api/devices.js';
+import { ApiError, isRetryableError } from '../../api/errors.js';
+import { credentialsAtom } from '../atoms/device.js';
+import { profileAtom } from '../atoms/profile.js';
+import { getServices } from '../atoms/services.js';
+import { createSessionAtom, sessionAtom } from '../core/session.js';
+import { isOnboardedAtom } from '../selectors/profile.js';
+
+const CREDENTIALS_KEY = 'credentials';
+
+const lookupAtom = createSessionAtom(() => ({ promise: null }));
+const areCredentialsUnsavedAtom = atom(false);
+
+/** Returns an API client that sends `token`, or no credentials at all without one. */
+export function getApi(store, token) {
+  const { httpClient } = getServices(store);
+  return createApiClient({ httpClient, token, signal: store.get(sessionAtom).signal });
+}
+
+/** After a failed write the credentials keep working from memory, and a later call writes again. */
+export async function saveNewCredentials(store) {
+  if (!store.get(areCredentialsUnsavedAtom)) {
+    return;
+  }
+  const { secureStorage, crashReporter } = getServices(store);
+  try {
+    await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(store.get(credentialsAtom)));
+    store.set(areCredentialsUnsavedAtom, false);
+  } catch (error) {
+    crashReporter.reportError(error);
+  }
+}
+
+export async function clearCredentials(store) {
+  store.set(credentialsAtom, null);
+  store.set(areCredentialsUnsavedAtom, false);
+  await getServices(store).secureStorage.removeItem(CREDENTIALS_KEY);
+}
+
+async function loadOrRegister(store, rejectedToken) {
+  // A read error rejects here: a locked keychain must not be mistaken for an empty one.
+  const saved = JSON.parse(await getServices(store).secureStorage.getItem(CREDENTIALS_KEY));
+  if (!store.get(isOnboardedAtom)) {
+    throw new ApiError({ code: 'cancelled', message: 'No device exists before onboarding' });
+  }
+  if (saved && !rejectedToken) {
+    store.set(credentialsAtom, saved);
+    return saved;
+  }
+  const { id, token } = await postDevice(getApi(store), store.get(profileAtom));
+  store.set(credentialsAtom, { id, token });
+  store.set(areCredentialsUnsavedAtom, true);
+  await saveNewCredentials(store);
+  return { id, token };
+}
+
+// The request that needed the credentials was never sent, so it must not count as refused.
+function toLookupError(error) {
+  return isRetryableError(error) || error.code === 'cancelled'
+    ? error
+    : new ApiError({ code: 'unavailable', message: `No device credentials: ${error.message}` });
+}
+
+/** Resolves with `{id, token}`. It registers if the phone has no token, or only `rejectedToken`. */
+export async function getCredentials(store, rejectedToken) {
+  const credentials = store.get(credentialsAtom);
+  if (credentials && credentials.token !== rejectedToken) {
+    return credentials;
+  }
+  const lookup = store.get(lookupAtom);
+  lookup.promise ??= loadOrRegister(store, rejectedToken)
+    .catch((error) => Promise.reject(toLookupError(error)))
+    .finally(() => {
+      lookup.promise = null;
+    });
+  return lookup.promise;
+}
+
+/** Returns an API client that acts as this device, and registers again if its token is unknown. */
+export function getDeviceApi(store) {
+  return {
+    async request(config) {
+      const { token } = await getCredentials(store);
+      try {
+        return await getApi(store, token).request(config);
+      } catch (error) {
+        if (error.code !== 'unauthorized') {
+          throw error;
+        }
+        const newCredentials = await getCredentials(store, token);
+        return getApi(store, newCredentials.token).request(config);
+      }
+    },
+  };
+}

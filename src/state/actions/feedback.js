@@ -1,0 +1,15 @@
+import { toastAtom } from '../atoms/overlays.js';
+import { isQuietAtom } from '../atoms/quiet.js';
+import { getServices } from '../atoms/services.js';
+
+/** Shows the text at `textKey` for a few seconds, over any screen. */
+export function showToast(store, textKey, values) {
+  store.set(toastAtom, { id: getServices(store).createId(), textKey, values });
+}
+
+/** `kind` is 'selection', 'impact', 'success', 'warning' or 'error'. */
+export function playHaptic(store, kind) {
+  if (!store.get(isQuietAtom)) {
+    getServices(store).haptics.playFeedback(kind);
+  }
+}

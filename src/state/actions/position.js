@@ -1,0 +1,81 @@
+import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
+import { atom } from 'jotai';
+
+import { requestPermission } from './permissions.js';
+import { fixStatusAtom, positionAtom } from '../atoms/position.js';
+import { getServices } from '../atoms/services.js';
+import { freshPositionAtom } from '../selectors/position.js';
+
+export const FIX_TIMEOUT_MS = 10 * SECOND_MS;
+export const FRESH_FIX_MAX_AGE_MS = MINUTE_MS;
+
+const watchAtom = atom(() => ({ subscriberCount: 0, stopWatch: null }));
+
+function getFixAgeMs(fix) {
+  return fix ? getElapsedMs(fix.recordedAt, Date.now()) : Infinity;
+}
+
+/** Keeps the newer of `fix` and the known one. `fallbackStatus` applies if neither is fresh. */
+function recordFix(store, fix, fallbackStatus = store.get(fixStatusAtom)) {
+  // A known fix from the future, after the phone's clock was set back, counts as old.
+  if (fix && getFixAgeMs(fix) <= Math.abs(getFixAgeMs(store.get(positionAtom)))) {
+    store.set(positionAtom, fix);
+  }
+  const isFresh = getFixAgeMs(store.get(positionAtom)) <= FRESH_FIX_MAX_AGE_MS;
+  store.set(fixStatusAtom, isFresh ? 'fresh' : fallbackStatus);
+}
+
+/** Asks for one fix, for at most FIX_TIMEOUT_MS. Resolves with the newest known fix, or null. */
+export async function refreshPosition(store) {
+  const fix = await getServices(store).location.getCurrentFix({ timeoutMs: FIX_TIMEOUT_MS });
+  recordFix(store, fix, 'stale');
+  return store.get(positionAtom);
+}
+
+/** Prompts for the permission if necessary. Resolves with a fresh fix, or null. */
+export async function locatePhone(store) {
+  const isGranted = await requestPermission(store, 'location');
+  recordFix(store, null, 'locating');
+  if (isGranted && !store.get(freshPositionAtom)) {
+    await refreshPosition(store);
+  }
+  return store.get(freshPositionAtom);
+}
+
+function startWatch(store) {
+  const { location } = getServices(store);
+  recordFix(store, null, 'locating');
+  location.getLastKnownFix().then((fix) => recordFix(store, fix));
+  refreshPosition(store);
+
+  const unsubscribe = location.watchFixes((fix) => recordFix(store, fix));
+  // A phone at rest may stream nothing, which only a request tells apart from a lost signal.
+  const interval = setInterval(() => {
+    if (getFixAgeMs(store.get(positionAtom)) > FRESH_FIX_MAX_AGE_MS / 2) {
+      refreshPosition(store);
+    }
+  }, FIX_TIMEOUT_MS);
+
+  return () => {
+    unsubscribe();
+    clearInterval(interval);
+  };
+}
+
+/** Keeps `positionAtom` current until the returned function is called. Callers share one watch. */
+export function watchPosition(store) {
+  const watch = store.get(watchAtom);
+  if (watch.subscriberCount === 0) {
+    watch.stopWatch = startWatch(store);
+  }
+  watch.subscriberCount += 1;
+
+  return () => {
+    watch.subscriberCount -= 1;
+    if (watch.subscriberCount === 0) {
+      watch.stopWatch();
+      // Nothing checks the age of the fix any more, so it must not pass for a fresh one.
+      store.set(fixStatusAtom, 'locating');
+    }
+  };
+}

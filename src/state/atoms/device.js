@@ -1,0 +1,13 @@
+import { atom } from 'jotai';
+
+import { createStoredAtom } from '../core/storedAtoms.js';
+
+/** `{id, token}`, once read from secure storage or issued by the server. */
+export const credentialsAtom = atom(null);
+
+/** `{pushToken, platform}`, or null while the phone has no push token. */
+export const pushRegistrationAtom = atom(null);
+
+export const isTestDeviceAtom = createStoredAtom('isTestDevice', false);
+
+export const deviceSyncStatusAtom = atom('pending');

@@ -1,0 +1,9 @@
+import { atom } from 'jotai';
+
+/** `{id, textKey, values}`, or null. */
+export const toastAtom = atom(null);
+
+export const openModalCountAtom = atom(0);
+
+/** The `{name, params}` of a screen that an action asked the navigator to open, or null. */
+export const requestedRouteAtom = atom(null);

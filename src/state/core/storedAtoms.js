@@ -1,0 +1,101 @@
+import { atom } from 'jotai';
+
+import { showToast } from '../actions/feedback.js';
+import { getServices } from '../atoms/services.js';
+
+const definitionsByAtom = new Map();
+const loadPromiseAtom = atom({ promise: null });
+const lastWritesAtom = atom(() => new Map());
+const unsavedAtomsAtom = atom(() => new Set());
+
+/**
+ * Returns an atom that is kept on the phone as JSON. Change it only with `saveStoredValue`.
+ *
+ * - `isLarge` keeps it in a file, because Android's key-value storage holds 6 MB in total.
+ * - Raise `version` when the format changes. `migrate(value, storedVersion)` converts a value of
+ *   another version; without it, that value is dropped.
+ */
+export function createStoredAtom(key, defaultValue, { isLarge, version = 1, migrate } = {}) {
+  const storedAtom = atom(defaultValue);
+  const serviceName = isLarge ? 'fileStorage' : 'storage';
+  definitionsByAtom.set(storedAtom, { key, defaultValue, serviceName, version, migrate });
+  return storedAtom;
+}
+
+async function loadAtom(store, storedAtom) {
+  const { key, defaultValue, serviceName, version, migrate } = definitionsByAtom.get(storedAtom);
+  const services = getServices(store);
+  const json = await services[serviceName].getItem(key);
+  if (json === null) {
+    return;
+  }
+  try {
+    const item = JSON.parse(json);
+    const value = item.version === version ? item.value : migrate?.(item.value, item.version);
+    store.set(storedAtom, value === undefined ? defaultValue : value);
+  } catch {
+    // The original error could quote the stored text, which must not reach a crash report.
+    services.crashReporter.reportError(new Error(`Stored item "${key}" is malformed`));
+  }
+}
+
+/**
+ * Loads every stored atom, once. It rejects on a read error, so that no default can overwrite what
+ * is stored, and the next call reads again.
+ */
+export function loadStoredState(store) {
+  if (!store.get(loadPromiseAtom).promise) {
+    const loads = [...definitionsByAtom.keys()].map((storedAtom) => loadAtom(store, storedAtom));
+    const promise = Promise.all(loads);
+    store.set(loadPromiseAtom, { promise });
+    promise.catch(() => store.set(loadPromiseAtom, { promise: null }));
+  }
+  return store.get(loadPromiseAtom).promise;
+}
+
+async function writeAtom(store, storedAtom) {
+  const { key, defaultValue, serviceName, version } = definitionsByAtom.get(storedAtom);
+  const storage = getServices(store)[serviceName];
+  const value = store.get(storedAtom);
+  try {
+    await (value === defaultValue
+      ? storage.removeItem(key)
+      : storage.setItem(key, JSON.stringify({ version, value })));
+    store.get(unsavedAtomsAtom).delete(storedAtom);
+    return true;
+  } catch {
+    store.get(unsavedAtomsAtom).add(storedAtom);
+    showToast(store, 'errors.storage');
+    return false;
+  }
+}
+
+// The writes of one atom run in sequence, so that an older value cannot land last.
+function queueWrite(store, storedAtom) {
+  const lastWrites = store.get(lastWritesAtom);
+  const previousWrite = lastWrites.get(storedAtom) ?? Promise.resolve();
+  const nextWrite = previousWrite.then(() => writeAtom(store, storedAtom));
+  lastWrites.set(storedAtom, nextWrite);
+  return nextWrite;
+}
+
+/**
+ * Sets `storedAtom` at once to `update` (a value or an updater function) and resolves with whether
+ * it was written. A failure is shown to the user, and the value stays in memory.
+ */
+export function saveStoredValue(store, storedAtom, update) {
+  store.set(storedAtom, update);
+  return queueWrite(store, storedAtom);
+}
+
+export function retryFailedWrites(store) {
+  store.get(unsavedAtomsAtom).forEach((storedAtom) => queueWrite(store, storedAtom));
+}
+
+export async function clearStoredState(store) {
+  await Promise.all(
+    [...definitionsByAtom].map(([storedAtom, { defaultValue }]) =>
+      saveStoredValue(store, storedAtom, defaultValue)
+    )
+  );
+}

@@ -1,0 +1,3 @@
+import { flushOutbox } from '../actions/outbox.js';
+
+export const outboxFeature = { onResync: flushOutbox };

@@ -1,0 +1,54 @@
+import { parsePhoneNumber } from '@quadlight/common/phoneNumbers.js';
+import { atom } from 'jotai';
+
+import { contactsAtom, districtAtom } from './directory.js';
+import { i18nAtom } from './language.js';
+import { isOffCampusAtom } from './position.js';
+import { campusIdAtom } from './profile.js';
+import { servicesAtom } from '../atoms/services.js';
+
+const campusContactsAtom = atom((get) =>
+  get(contactsAtom)
+    .filter((contact) => contact.campusId === get(campusIdAtom))
+    .sort((first, second) => first.sortOrder - second.sortOrder)
+);
+
+/** Never null: the build has a public emergency number for a phone that has not been online yet. */
+export const publicEmergencyContactAtom = atom((get) => {
+  const phone =
+    get(districtAtom)?.publicEmergencyNumber ?? get(servicesAtom).config.publicEmergencyNumber;
+  const listedContact = get(campusContactsAtom).find(
+    (contact) =>
+      contact.kind !== 'nonEmergency' &&
+      parsePhoneNumber(contact.phone)?.digits === parsePhoneNumber(phone)?.digits
+  );
+  const { t } = get(i18nAtom);
+  return (
+    listedContact ?? {
+      id: 'publicEmergency',
+      kind: 'emergency',
+      name: t('emergency.publicName'),
+      description: t('emergency.publicDescription'),
+      phone,
+    }
+  );
+});
+
+/** The chosen campus's police or, if no number is stored for them, the public emergency contact. */
+export const policeContactAtom = atom(
+  (get) =>
+    get(campusContactsAtom).find((contact) => contact.kind === 'police') ??
+    get(publicEmergencyContactAtom)
+);
+
+/** Always includes the public emergency contact, which comes first off campus. */
+export const emergencyContactsAtom = atom((get) => {
+  const publicContact = get(publicEmergencyContactAtom);
+  const contacts = get(campusContactsAtom).filter((contact) => contact.kind !== 'nonEmergency');
+  const leadingContacts = get(isOffCampusAtom) ? [publicContact] : [];
+  return [...new Set([...leadingContacts, ...contacts, publicContact])];
+});
+
+export const nonEmergencyContactsAtom = atom((get) =>
+  get(campusContactsAtom).filter((contact) => contact.kind === 'nonEmergency')
+);

@@ -1,0 +1,50 @@
+import { getProximity } from '@quadlight/common/proximity.js';
+import { atom } from 'jotai';
+
+import { campusesAtom, mapPointsAtom } from './directory.js';
+import { campusIdAtom } from './profile.js';
+import { permissionsAtom } from '../atoms/permissions.js';
+import { fixStatusAtom, positionAtom } from '../atoms/position.js';
+
+// A coarser fix, such as the system's approximate location, cannot tell on campus from off campus.
+const USABLE_MAX_ACCURACY_M = 400;
+
+export const isLocationGrantedAtom = atom(
+  (get) => get(permissionsAtom).location?.status === 'granted'
+);
+
+/** 'denied', 'locating', 'fresh' or 'stale'. */
+export const positionStatusAtom = atom((get) =>
+  get(isLocationGrantedAtom) ? get(fixStatusAtom) : 'denied'
+);
+
+export const freshPositionAtom = atom((get) =>
+  get(positionStatusAtom) === 'fresh' ? get(positionAtom) : null
+);
+
+/** A fresh fix that is accurate enough to say what is nearby, or null. */
+export const usablePositionAtom = atom((get) => {
+  const position = get(freshPositionAtom);
+  return position?.accuracyM > USABLE_MAX_ACCURACY_M ? null : position;
+});
+
+/** The result of `getProximity` for a usable fix, or null. */
+export const proximityAtom = atom((get) => {
+  const position = get(usablePositionAtom);
+  if (!position) {
+    return null;
+  }
+  return getProximity(position, { campuses: get(campusesAtom), mapPoints: get(mapPointsAtom) });
+});
+
+/** True only when the phone is known to be away from every campus. */
+export const isOffCampusAtom = atom((get) => get(proximityAtom)?.isOnCampus === false);
+
+/** The campus that the phone is on, if that is not the chosen one; otherwise null. */
+export const visitedCampusAtom = atom((get) => {
+  const proximity = get(proximityAtom);
+  if (!proximity?.isOnCampus || proximity.campusId === get(campusIdAtom)) {
+    return null;
+  }
+  return get(campusesAtom).find((campus) => campus.id === proximity.campusId);
+});
