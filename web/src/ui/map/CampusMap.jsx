@@ -30,6 +30,7 @@ export function CampusMap({
   center = DEFAULT_CENTER,
   zoom = 17,
   tileVersion,
+  renderer,
   zoomInLabel = 'Zoom in',
   zoomOutLabel = 'Zoom out',
   children,
@@ -40,6 +41,7 @@ export function CampusMap({
       <MapContainer
         center={center}
         zoom={zoom}
+        renderer={renderer}
         minZoom={2}
         maxZoom={MAP_MAX_ZOOM}
         zoomControl={false}

@@ -1,5 +1,5 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
-import { divIcon } from 'leaflet';
+import { divIcon, DomEvent } from 'leaflet';
 import { useMemo, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Marker } from 'react-leaflet';
@@ -43,7 +43,11 @@ export function DiscMarker({
         keyboard={false}
         draggable={Boolean(onMove)}
         zIndexOffset={isSelected ? 1000 : 0}
-        eventHandlers={{ dragend: ({ target }) => onMove(target.getLatLng().wrap()) }}
+        eventHandlers={{
+          // Leaflet passes the click to the map unless the marker listens for it.
+          click: DomEvent.stopPropagation,
+          dragend: ({ target }) => onMove(target.getLatLng().wrap()),
+        }}
       />
       {createPortal(
         <Disc

@@ -1,0 +1,57 @@
+import { TextField } from '@mui/material';
+import { PASSWORD_MIN_LENGTH } from '@quadlight/common/limits.js';
+import { credentialsSchema } from '@quadlight/common/schemas/staff.js';
+import * as z from 'zod';
+
+import { TotpEnrollment } from './TotpEnrollment.jsx';
+import { Form, FormError, SubmitButton } from '../components/Form.jsx';
+import { FormTextField } from '../components/FormTextField.jsx';
+import { useSchemaForm } from '../components/useSchemaForm.js';
+
+const formSchema = credentialsSchema
+  .extend({ repeatedPassword: z.string() })
+  .refine(({ password, repeatedPassword }) => password === repeatedPassword, {
+    path: ['repeatedPassword'],
+    message: 'The two passwords are different.',
+  })
+  .refine(({ totpCode }) => totpCode !== '', {
+    path: ['totpCode'],
+    message: 'Enter the 6 digits that your app shows.',
+  })
+  .transform(({ password, totpCode }) => ({ password, totpCode }));
+
+export function CredentialsForm({ account: { email, totpSecret, totpUri }, onSubmit }) {
+  const form = useSchemaForm(formSchema, {
+    password: '',
+    repeatedPassword: '',
+    totpCode: totpSecret ? '' : undefined,
+  });
+
+  return (
+    <Form form={form} onSubmit={onSubmit}>
+      <TextField
+        label="Email"
+        value={email}
+        autoComplete="username"
+        slotProps={{ input: { readOnly: true } }}
+      />
+      <FormTextField
+        name="password"
+        label="New password"
+        type="password"
+        autoComplete="new-password"
+        helperText={`At least ${PASSWORD_MIN_LENGTH} characters. A few unrelated words work well.`}
+        autoFocus
+      />
+      <FormTextField
+        name="repeatedPassword"
+        label="Repeat the password"
+        type="password"
+        autoComplete="new-password"
+      />
+      {totpSecret && <TotpEnrollment secret={totpSecret} uri={totpUri} />}
+      <FormError />
+      <SubmitButton>{totpSecret ? 'Finish setup' : 'Save password'}</SubmitButton>
+    </Form>
+  );
+}

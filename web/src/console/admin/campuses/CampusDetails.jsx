@@ -1,0 +1,90 @@
+import { Button } from '@mui/material';
+import { formatCoordinates } from '@quadlight/common/geometry.js';
+import { campusChangesSchema } from '@quadlight/common/schemas/directory.js';
+
+import { DeleteCampusDialog } from './DeleteCampusDialog.jsx';
+import { GeocodesSection } from './GeocodesSection.jsx';
+import { createCampusNameSchema } from './campusNameSchema.js';
+import { mailingListsSchema } from './mailingLists.js';
+import { FormTextField } from '../../components/FormTextField.jsx';
+import { Section } from '../../components/Section.jsx';
+import { useSchemaForm } from '../../components/useSchemaForm.js';
+import { Columns } from '../components/Columns.jsx';
+import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
+import { PageForm } from '../components/PageForm.jsx';
+import { useDialog } from '../components/useDialog.jsx';
+import { useSaveRecord } from '../components/useSaveRecord.js';
+
+const ZOOM_OPTIONS = [
+  { value: 18, label: 'A few buildings' },
+  { value: 17, label: 'A small campus' },
+  { value: 16, label: 'A large campus' },
+  { value: 15, label: 'A very large campus' },
+];
+
+// The API accepts any zoom, so a stored one may be outside the list.
+function listZoomOptions(zoom) {
+  const isListed = ZOOM_OPTIONS.some(({ value }) => value === zoom);
+  return isListed ? ZOOM_OPTIONS : [...ZOOM_OPTIONS, { value: zoom, label: 'A custom area' }];
+}
+
+export function CampusDetails({ campus, otherCampuses }) {
+  const [dialog, openDialog] = useDialog();
+  const schema = campusChangesSchema.pick({ zoom: true, geocodes: true }).extend({
+    name: createCampusNameSchema(otherCampuses),
+    position: coordinatesSchema,
+    mailingLists: mailingListsSchema,
+  });
+  const form = useSchemaForm(schema, {
+    name: campus.name,
+    position: formatCoordinates(campus),
+    zoom: campus.zoom,
+    mailingLists: campus.mailingLists.join('\n'),
+    geocodes: campus.geocodes,
+  });
+  const saveCampus = useSaveRecord({
+    path: '/staff/campuses',
+    recordId: campus.id,
+    refreshPaths: ['/staff/campuses'],
+    successMessage: 'Campus saved',
+  });
+
+  return (
+    <>
+      <PageForm
+        form={form}
+        onSubmit={({ position, ...values }) => saveCampus({ ...values, ...position })}
+        actions={
+          <Button
+            color="error"
+            size="small"
+            onClick={() => openDialog(DeleteCampusDialog, { campus, otherCampuses })}>
+            Delete campus
+          </Button>
+        }>
+        <Columns>
+          <Section title="Name and place">
+            <FormTextField name="name" label="Campus name" autoComplete="off" />
+            <FormTextField
+              name="zoom"
+              label="The map opens on"
+              options={listZoomOptions(campus.zoom)}
+            />
+            <CoordinatesField label="Center of the campus" />
+          </Section>
+          <Section title="Alerts by email">
+            <FormTextField
+              name="mailingLists"
+              label="Mailing lists"
+              multiline
+              minRows={4}
+              helperText="One address a line. Each gets every alert and drill for this campus."
+            />
+          </Section>
+        </Columns>
+        <GeocodesSection />
+      </PageForm>
+      {dialog}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { foldText } from '../components/foldText.js';
+
+const SLUG_MAX_LENGTH = 40;
+
+/** Returns a slug of `name` that is a valid campus id and is not among `existingIds`. */
+export function createCampusId(name, existingIds) {
+  const words = foldText(name)
+    .slice(0, SLUG_MAX_LENGTH)
+    .match(/[a-z0-9]+/g);
+  const slug = words?.join('-') ?? 'campus';
+  let campusId = slug;
+  for (let suffix = 2; existingIds.includes(campusId); suffix += 1) {
+    campusId = `${slug}-${suffix}`;
+  }
+  return campusId;
+}

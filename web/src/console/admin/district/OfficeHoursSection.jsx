@@ -1,0 +1,91 @@
+import { mdiPlus } from '@mdi/js';
+import { Button, Divider, Stack, Typography } from '@mui/material';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+
+import { OfficeSpanFields } from './OfficeSpanFields.jsx';
+import { Section } from '../../components/Section.jsx';
+import { IconAction } from '../components/IconAction.jsx';
+import { ListError } from '../components/ListError.jsx';
+
+const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const MONDAY = 1;
+const WEEKDAYS = [1, 2, 3, 4, 5];
+const DAYS = [...WEEKDAYS, 6, 0];
+const DAY_ROW_STYLE = { alignItems: 'center', flexWrap: 'wrap', columnGap: 1 };
+
+export function OfficeHoursSection() {
+  const { getValues } = useFormContext();
+  const { fields, append, remove, replace } = useFieldArray({ name: 'officeHours' });
+  const isOpenOn = (day) => fields.some((span) => span.day === day);
+
+  function copyMondayToWeekdays() {
+    const spans = getValues('officeHours');
+    const mondaySpans = spans.filter(({ day }) => day === MONDAY);
+    replace([
+      ...WEEKDAYS.flatMap((day) => mondaySpans.map((span) => ({ ...span, day }))),
+      ...spans.filter(({ day }) => !WEEKDAYS.includes(day)),
+    ]);
+  }
+
+  function setAlwaysOpen() {
+    replace(DAYS.map((day) => ({ day, opensAt: '00:00', closesAt: '00:00' })));
+  }
+
+  return (
+    <Section title="Chat office hours">
+      <Typography variant="body2" color="textSecondary">
+        Outside these hours, chat offers the non-emergency number. Help requests arrive at any hour.
+      </Typography>
+      <Stack divider={<Divider />}>
+        {DAYS.map((day) => (
+          <Stack
+            key={day}
+            role="group"
+            aria-label={DAY_NAMES[day]}
+            direction="row"
+            sx={DAY_ROW_STYLE}>
+            <Typography variant="subtitle2" sx={{ width: 80 }}>
+              {DAY_NAMES[day]}
+            </Typography>
+            <IconAction
+              icon={mdiPlus}
+              label="Add hours"
+              subject={DAY_NAMES[day]}
+              onClick={() => append({ day, opensAt: '08:00', closesAt: '17:00' })}
+            />
+            {isOpenOn(day) ? (
+              <Stack sx={{ flex: '1 1 280px' }}>
+                {fields.map(
+                  (span, index) =>
+                    span.day === day && (
+                      <OfficeSpanFields
+                        key={span.id}
+                        name={`officeHours.${index}`}
+                        dayName={DAY_NAMES[day]}
+                        onRemove={() => remove(index)}
+                      />
+                    )
+                )}
+              </Stack>
+            ) : (
+              <Typography color="textSecondary">Closed</Typography>
+            )}
+          </Stack>
+        ))}
+      </Stack>
+      <ListError name="officeHours" />
+      <Stack direction="row" spacing={1} sx={{ flexWrap: 'wrap' }}>
+        <Button
+          variant="outlined"
+          size="small"
+          disabled={!isOpenOn(MONDAY)}
+          onClick={copyMondayToWeekdays}>
+          Copy Monday to weekdays
+        </Button>
+        <Button variant="outlined" size="small" onClick={setAlwaysOpen}>
+          Always open
+        </Button>
+      </Stack>
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  Checkbox,
+  FormControl,
+  FormControlLabel,
+  FormGroup,
+  FormHelperText,
+  FormLabel,
+} from '@mui/material';
+import { campusIdSchema, nameSchema } from '@quadlight/common/schemas/fields.js';
+import { useController } from 'react-hook-form';
+import * as z from 'zod';
+
+import { sendRequest } from '../../../ui/request.js';
+import { useCampuses } from '../../api/directory.js';
+import { useApiMutation } from '../../api/useApiMutation.js';
+import { FormDialog } from '../../components/FormDialog.jsx';
+import { FormTextField } from '../../components/FormTextField.jsx';
+
+const integrationSchema = z.object({ name: nameSchema, defaultCampusIds: z.array(campusIdSchema) });
+
+function DefaultCampusesField() {
+  const campuses = useCampuses().data ?? [];
+  const { value: campusIds, onChange } = useController({ name: 'defaultCampusIds' }).field;
+
+  function toggleCampus(campusId, isChecked) {
+    onChange(isChecked ? [...campusIds, campusId] : campusIds.filter((id) => id !== campusId));
+  }
+
+  return (
+    <FormControl component="fieldset" variant="standard">
+      <FormLabel component="legend">Default campuses</FormLabel>
+      <FormHelperText>For messages that name no area, such as a fire panel’s.</FormHelperText>
+      <FormGroup>
+        {campuses.map(({ id, name }) => (
+          <FormControlLabel
+            key={id}
+            label={name}
+            control={<Checkbox />}
+            checked={campusIds.includes(id)}
+            onChange={(_, isChecked) => toggleCampus(id, isChecked)}
+          />
+        ))}
+      </FormGroup>
+    </FormControl>
+  );
+}
+
+export function NewIntegrationDialog({ onCreated, onClose }) {
+  const creation = useApiMutation(
+    (body) => sendRequest('/staff/integrations', { method: 'POST', body }).then(onCreated),
+    { refreshPaths: ['/staff/integrations'] }
+  );
+  return (
+    <FormDialog
+      title="New key"
+      schema={integrationSchema}
+      defaultValues={{ name: '', defaultCampusIds: [] }}
+      submitLabel="Create key"
+      onSubmit={creation.mutateAsync}
+      onClose={onClose}>
+      <FormTextField
+        name="name"
+        label="Name of the system"
+        helperText="Dispatchers see this on each of its messages."
+        autoComplete="off"
+        autoFocus
+      />
+      <DefaultCampusesField />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,52 @@
+import {
+  mdiAccountMultiple,
+  mdiBookOpenVariant,
+  mdiCog,
+  mdiConnection,
+  mdiHistory,
+  mdiMap,
+} from '@mdi/js';
+
+import { createLazyComponent } from '../../ui/createLazyComponent.js';
+
+export const ADMIN_PAGES = [
+  {
+    path: 'campuses',
+    label: 'Campuses',
+    icon: mdiMap,
+    Component: createLazyComponent(() => import('./campuses/CampusRoutes.jsx'), 'CampusRoutes'),
+  },
+  {
+    path: 'guides',
+    label: 'Guides',
+    icon: mdiBookOpenVariant,
+    Component: createLazyComponent(() => import('./guides/GuideRoutes.jsx'), 'GuideRoutes'),
+  },
+  {
+    path: 'staff',
+    label: 'Staff',
+    icon: mdiAccountMultiple,
+    Component: createLazyComponent(() => import('./staff/StaffPage.jsx'), 'StaffPage'),
+  },
+  {
+    path: 'integrations',
+    label: 'Integrations',
+    icon: mdiConnection,
+    Component: createLazyComponent(
+      () => import('./integrations/IntegrationsPage.jsx'),
+      'IntegrationsPage'
+    ),
+  },
+  {
+    path: 'district',
+    label: 'District settings',
+    icon: mdiCog,
+    Component: createLazyComponent(() => import('./district/DistrictPage.jsx'), 'DistrictPage'),
+  },
+  {
+    path: 'audit-log',
+    label: 'Audit log',
+    icon: mdiHistory,
+    Component: createLazyComponent(() => import('./audit/AuditLogPage.jsx'), 'AuditLogPage'),
+  },
+];

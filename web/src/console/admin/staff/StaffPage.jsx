@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { AccountLinkDialog } from './AccountLinkDialog.jsx';
+import { InvitationDialog } from './InvitationDialog.jsx';
+import { StaffUserRow } from './StaffUserRow.jsx';
+import { RowList } from '../../components/ListRow.jsx';
+import { Page } from '../../components/Page.jsx';
+import { QueryResult } from '../../components/QueryResult.jsx';
+import { AddButton } from '../components/AddButton.jsx';
+import { useDialog } from '../components/useDialog.jsx';
+
+export function StaffPage() {
+  const staffUsersQuery = useQuery({ queryKey: ['/staff/users'] });
+  const [dialog, openDialog] = useDialog();
+  const showLink = (staffUser, link) => openDialog(AccountLinkDialog, { staffUser, link });
+
+  return (
+    <Page
+      title="Staff"
+      actions={
+        <AddButton onClick={() => openDialog(InvitationDialog, { onLink: showLink })}>
+          Invite
+        </AddButton>
+      }>
+      <QueryResult query={staffUsersQuery}>
+        {(staffUsers) => (
+          <RowList label="Staff">
+            {staffUsers.map((staffUser) => (
+              <StaffUserRow
+                key={staffUser.id}
+                staffUser={staffUser}
+                onLink={showLink}
+                openDialog={openDialog}
+              />
+            ))}
+          </RowList>
+        )}
+      </QueryResult>
+      {dialog}
+    </Page>
+  );
+}
