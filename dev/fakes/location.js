@@ -14,6 +14,10 @@ export function createFakeLocation({ permissions, settings }) {
     getLastKnownFix: async () =>
       permissions.isGranted('location') ? location.getPosition() : null,
     watchFixes(listener) {
+      // As on a phone, a watch that starts without the permission never reports.
+      if (!permissions.isGranted('location')) {
+        return () => {};
+      }
       Promise.resolve().then(emitFix);
       return fixes.subscribe(listener);
     },
