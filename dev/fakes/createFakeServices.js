@@ -20,6 +20,7 @@ import { createFakeMap } from './map/createFakeMap.js';
 import { createFakeNetwork } from './network.js';
 import { createFakePermissions } from './permissions.js';
 import { createFakePhotos } from './photos.js';
+import { createFakeScreenReader } from './screenReader.js';
 import { createFakeSplash } from './splash.js';
 import { createFakeStorage } from './storage.js';
 import { createFakeTileCache } from './tileCache.js';
@@ -78,6 +79,7 @@ export function createFakeServices({
     permissions,
     photos,
     pushGateway,
+    screenReader: createFakeScreenReader(),
     secureStorage: createFakeStorage(openStore('secureStorage')),
     splash: createFakeSplash(),
     storage: createFakeStorage(openStore('storage')),

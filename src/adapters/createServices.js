@@ -23,6 +23,7 @@ import { createNetwork } from './network.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import { createPushGateway } from './pushGateway.js';
+import { screenReader } from './screenReader.js';
 import { secureStorage } from './secureStorage.js';
 import { createSplash } from './splash.js';
 import { storage } from './storage.js';
@@ -63,6 +64,7 @@ export function createServices() {
     permissions,
     photos,
     pushGateway: createPushGateway(),
+    screenReader,
     secureStorage,
     splash: createSplash(),
     storage,

@@ -1,0 +1,8 @@
+export function createFakeScreenReader() {
+  const screenReader = {
+    isOn: false,
+
+    isEnabled: async () => screenReader.isOn,
+  };
+  return screenReader;
+}
