@@ -2,7 +2,16 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import universeNative from 'eslint-config-universe/flat/native.js';
 import globals from 'globals';
 
-const SHIPPED_PATHS = ['./index.js', './App.js', './src', './common', './server', './web'];
+const SHIPPED_PATHS = [
+  './index.js',
+  './App.js',
+  './app.config.js',
+  './appConfig',
+  './src',
+  './common',
+  './server',
+  './web',
+];
 
 const IMPORT_ZONES = [
   { target: SHIPPED_PATHS, from: ['./dev', './test', './bench'] },
@@ -65,7 +74,7 @@ export default defineConfig([
     }),
   },
   {
-    files: ['*.config.{js,cjs}', 'server/**', 'dev/**', 'test/**', 'bench/**', 'assets/**'],
+    files: ['*.config.{js,cjs}', 'server/**', 'dev/**', 'test/**', 'bench/**', 'appConfig/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['web/**', 'dev/**', 'test/**'], languageOptions: { globals: globals.browser } },

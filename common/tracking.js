@@ -15,6 +15,14 @@ export function isPointDue(previousPoint, point) {
   );
 }
 
+/** Returns undefined when `points` is empty. */
+export function getNewestPoint(points) {
+  return points.reduce(
+    (newest, point) => (getElapsedMs(newest.recordedAt, point.recordedAt) > 0 ? point : newest),
+    points[0]
+  );
+}
+
 /**
  * Converts `phoneTime` to the server's clock, given the phone's time `sentAt` of a request that
  * arrived at `now`. The result is never later than `now`.

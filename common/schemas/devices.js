@@ -15,7 +15,7 @@ export const deviceChangesSchema = deviceSchema
       .nullable(),
     platform: z.enum(PLATFORMS),
     language: z.enum(LANGUAGES),
-    extraCampusIds: z.array(campusIdSchema).max(200),
+    extraCampusIds: z.array(campusIdSchema).max(100),
     quietForMs: z.number().min(0).max(QUIET_DURATION_MS),
   })
   .partial();
