@@ -1,0 +1,61 @@
+import { addDuration } from '@quadlight/common/time.js';
+
+import {
+  insertAlertMails,
+  insertPushBatches,
+  insertReceipts,
+  listDeliveries,
+  listReceipts,
+} from './queries.js';
+import { listMailingLists, requireCampuses } from '../campuses/service.js';
+import { getAudienceSize, JOB_PRIORITIES } from '../push/service.js';
+import { RETENTION_PERIODS_MS } from '../retention/periods.js';
+
+// The relay's limit of Android tokens per notification.
+const PUSH_BATCH_SIZE = 500;
+
+function listMailAddresses(database, audience) {
+  return audience.mode === 'test' ? [] : listMailingLists(database, audience);
+}
+
+export async function describeAudience({ pool, pushGateway }, audience) {
+  await requireCampuses(pool, audience.campusIds, 'campusIds');
+  const { targetCount, pushTargetCount } = await getAudienceSize(pool, audience);
+  const addresses = await listMailAddresses(pool, audience);
+  const isPushConfigured = pushGateway !== null;
+  return { targetCount, pushTargetCount, mailingListCount: addresses.length, isPushConfigured };
+}
+
+/** Queues the pushes and mails of `alert` in the transaction that stores it. */
+export async function queueDelivery({ jobs, pushGateway }, client, alert, audienceSize) {
+  const createJob = (data) => ({ data, priority: JOB_PRIORITIES[alert.severity] });
+
+  if (pushGateway && audienceSize.pushTargetCount > 0) {
+    const batchPlan = { alertId: alert.id, audienceSize, batchSize: PUSH_BATCH_SIZE };
+    const batches = await insertPushBatches(client, batchPlan);
+    const pushJobs = batches.map(({ id }) =>
+      createJob({ type: 'alertPush', batchId: id, attemptIndex: 0 })
+    );
+    await jobs.enqueueJobs(client, 'push', pushJobs);
+  }
+
+  const mails = await insertAlertMails(client, alert.id, await listMailAddresses(client, alert));
+  const mailJobs = mails.map(({ id }) => createJob({ type: 'alertMail', mailId: id }));
+  await jobs.enqueueJobs(client, 'mail', mailJobs);
+}
+
+export function recordReceipts({ pool, clock }, deviceId, alertIds) {
+  const minSentAt = addDuration(clock.getCurrentTime(), -RETENTION_PERIODS_MS.alertReceipts);
+  return insertReceipts(pool, { deviceId, alertIds, minSentAt });
+}
+
+export async function getReceivedAlertIds(database, deviceId) {
+  const receipts = await listReceipts(database, deviceId);
+  return receipts.map((receipt) => receipt.alertId);
+}
+
+export async function getDeliveriesByAlertId(database, alerts) {
+  const alertIds = alerts.map((alert) => alert.id);
+  const deliveries = await listDeliveries(database, alertIds);
+  return new Map(deliveries.map(({ id, ...counts }) => [id, counts]));
+}

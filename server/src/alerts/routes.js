@@ -1,0 +1,64 @@
+import { alertSchema, followUpSchema } from '@quadlight/common/schemas/alerts.js';
+import * as z from 'zod';
+
+import { exportAlertsCsv } from './csvExport.js';
+import { listTestAlerts } from './queries.js';
+import { sendAlert, sendFollowUp } from './sending.js';
+import { getPublicAlerts, toPublicAlert } from './service.js';
+import { getStaffAlert, listStaffAlerts } from './staffViews.js';
+import { pageSchema } from '../database/paging.js';
+import { runTransaction } from '../database/pool.js';
+import { DEVICE, PUBLIC, STAFF } from '../http/access.js';
+import { campusFilterSchema, parsePathId } from '../http/requests.js';
+import { sendCachedList, sendCreation } from '../http/responses.js';
+
+const publicListSchema = pageSchema.extend({ campus: campusFilterSchema });
+const staffListSchema = pageSchema.extend({ status: z.literal('active').optional() });
+const exportSchema = z.object({
+  campus: campusFilterSchema,
+  from: z.iso.date().optional(),
+  to: z.iso.date().optional(),
+});
+
+export function registerAlertRoutes(app, context) {
+  const { pool } = context;
+
+  async function commitAlert(reply, storeAlert, fields) {
+    const { isCreated } = await runTransaction(pool, (client) =>
+      storeAlert(context, client, reply.request.staffUser, fields)
+    );
+    return sendCreation(reply, { record: await getStaffAlert(context, fields.id), isCreated });
+  }
+
+  app.get('/alerts', PUBLIC, ({ query }, reply) =>
+    sendCachedList(context, reply, 'alerts', async () => {
+      const { campus, ...page } = publicListSchema.parse(query);
+      return (await getPublicAlerts(pool, campus, page)).map(toPublicAlert);
+    })
+  );
+
+  app.get('/device/test-alerts', DEVICE, async ({ device, query }) =>
+    (await listTestAlerts(pool, device.id, pageSchema.parse(query))).map(toPublicAlert)
+  );
+
+  app.post('/staff/alerts', STAFF, ({ body }, reply) =>
+    commitAlert(reply, sendAlert, alertSchema.parse(body))
+  );
+
+  app.post('/staff/alerts/:id/updates', STAFF, (request, reply) => {
+    const fields = { ...followUpSchema.parse(request.body), alertId: parsePathId(request) };
+    return commitAlert(reply, sendFollowUp, fields);
+  });
+
+  app.get('/staff/alerts', STAFF, ({ query }) =>
+    listStaffAlerts(context, staffListSchema.parse(query))
+  );
+
+  app.get('/staff/alerts/:id', STAFF, (request) => getStaffAlert(context, parsePathId(request)));
+
+  app.get('/staff/alerts/export.csv', STAFF, async ({ staffUser, query }, reply) => {
+    const csv = await exportAlertsCsv(context, staffUser, exportSchema.parse(query));
+    reply.header('content-disposition', 'attachment; filename="quadlight-alerts.csv"');
+    return reply.type('text/csv; charset=utf-8').send(csv);
+  });
+}

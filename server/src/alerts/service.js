@@ -1,0 +1,52 @@
+import { groupAlertThreads } from '@quadlight/common/alerts.js';
+
+import { findAlert, listPublicAlerts, listThreadAlerts } from './queries.js';
+import { pickFields } from '../database/rows.js';
+import { requireRecord } from '../errors.js';
+import { DEVICES_TOPIC, getCampusTopic, STAFF_TOPIC } from '../realtime/topics.js';
+import { listTestDeviceTopics } from '../testDevices/service.js';
+
+const PUBLIC_FIELDS = [
+  'id',
+  'parentId',
+  'kind',
+  'mode',
+  'title',
+  'body',
+  'translations',
+  'severity',
+  'campusIds',
+  'sentAt',
+  'expiresAt',
+];
+
+export function toPublicAlert(alert) {
+  return pickFields(alert, PUBLIC_FIELDS);
+}
+
+/** Resolves to the stored rows, which never include a test. */
+export function getPublicAlerts(database, campusIds, page) {
+  return listPublicAlerts(database, campusIds, page);
+}
+
+/** Resolves to the thread `{id, alerts, current}` of `alertId`, with that alert as `alert`. */
+export async function requireThread(database, alertId) {
+  const alert = requireRecord(await findAlert(database, alertId), 'Alert');
+  const [thread] = groupAlertThreads(
+    await listThreadAlerts(database, [alert.parentId ?? alert.id])
+  );
+  return { ...thread, alert };
+}
+
+function listAudienceTopics(database, { mode, campusIds }) {
+  if (mode === 'test') {
+    return listTestDeviceTopics(database);
+  }
+  return campusIds.length === 0 ? [DEVICES_TOPIC] : campusIds.map(getCampusTopic);
+}
+
+export async function forwardAlert({ pool, hub }, { id }) {
+  const alert = await findAlert(pool, id);
+  const topics = [STAFF_TOPIC, ...(await listAudienceTopics(pool, alert))];
+  hub.sendFrame(topics, { type: 'alert:new', data: toPublicAlert(alert) });
+}

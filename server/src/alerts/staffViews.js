@@ -1,0 +1,43 @@
+import { getThreadStatus, groupAlertThreads } from '@quadlight/common/alerts.js';
+
+import { listOriginalAlerts, listThreadAlerts } from './queries.js';
+import { requireThread, toPublicAlert } from './service.js';
+import { getDeliveriesByAlertId } from '../alertDelivery/service.js';
+
+async function loadStaffThreads(database, threadIds) {
+  const alerts = await listThreadAlerts(database, threadIds);
+  const deliveries = await getDeliveriesByAlertId(database, alerts);
+  const staffAlerts = alerts.map((alert) => ({
+    ...toPublicAlert(alert),
+    authorName: alert.authorName,
+    cleryCategory: alert.cleryCategory,
+    delivery: deliveries.get(alert.id),
+  }));
+  return groupAlertThreads(staffAlerts);
+}
+
+function describeAlert(alertId, thread, now) {
+  return {
+    ...thread.alerts.find((alert) => alert.id === alertId),
+    followUps: thread.alerts.filter((alert) => alert.parentId).reverse(),
+    status: getThreadStatus(thread, now),
+  };
+}
+
+export async function getStaffAlert({ pool, clock }, alertId) {
+  const { id: threadId } = await requireThread(pool, alertId);
+  const [thread] = await loadStaffThreads(pool, [threadId]);
+  return describeAlert(alertId, thread, clock.getCurrentTime());
+}
+
+/** Lists one page of threads, or with `status: 'active'` every active one. */
+export async function listStaffAlerts({ pool, clock }, { status, ...page }) {
+  const now = clock.getCurrentTime();
+  const originals = await listOriginalAlerts(pool, status ? { minExpiry: now } : { page });
+  const threadIds = originals.map((alert) => alert.id);
+  const threads = await loadStaffThreads(pool, threadIds);
+  const threadsById = new Map(threads.map((thread) => [thread.id, thread]));
+  return threadIds
+    .map((id) => describeAlert(id, threadsById.get(id), now))
+    .filter((alert) => !status || alert.status === status);
+}

@@ -1,0 +1,65 @@
+// Everything that the server does outside a request: events, jobs and periodic tasks.
+import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
+
+import { mailAccountLink } from './accountLinks/service.js';
+import { mailAlert, pushAlertBatch } from './alertDelivery/jobs.js';
+import { forwardAlert } from './alerts/service.js';
+import { reauthenticateDevices } from './devices/authentication.js';
+import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
+import { forwardHelpRequest } from './helpRequests/events.js';
+import { startScheduler } from './jobs/scheduler.js';
+import { PRESENCE_TOPIC, renewPresence } from './presence/service.js';
+import { pushReply } from './push/replyPush.js';
+import { createEventDispatcher } from './realtime/eventDispatcher.js';
+import { startEventListener } from './realtime/listener.js';
+import { DEVICES_TOPIC } from './realtime/topics.js';
+import { enforceRetention } from './retention/service.js';
+import { renewConnectedSessions } from './sessions/service.js';
+import { probeChannels } from './status/service.js';
+import { forwardWalk, reviewWalks } from './walks/service.js';
+
+const EVENT_HANDLERS = {
+  'alert:new': forwardAlert,
+  'helpRequest:changed': forwardHelpRequest,
+  'walk:changed': forwardWalk,
+  'jobs:queued': ({ jobs }, { queueName }) => jobs.wakeWorker(queueName),
+  'sockets:send': ({ hub }, { topics, frame }) => hub.sendFrame(topics, frame),
+  'sockets:resubscribe': ({ hub }, { topic, topics }) => hub.replaceTopics(topic, topics),
+  'sockets:close': ({ hub }, { topic }) => hub.closeConnections(topic),
+};
+
+const JOB_HANDLERS = {
+  accountLinkMail: mailAccountLink,
+  alertMail: mailAlert,
+  alertPush: pushAlertBatch,
+  dutyDigest: mailDutyDigest,
+  replyPush: pushReply,
+};
+
+export const PERIODIC_TASKS = [
+  { runTask: reviewWalks, intervalMs: 5 * SECOND_MS },
+  { runTask: queueDutyDigest, intervalMs: 2 * SECOND_MS },
+  { runTask: renewPresence, intervalMs: 5 * SECOND_MS },
+  { runTask: renewConnectedSessions, intervalMs: MINUTE_MS },
+  { runTask: probeChannels, intervalMs: MINUTE_MS },
+  { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },
+];
+
+async function recoverMissedEvents(context) {
+  await Promise.all([reauthenticateDevices(context), renewConnectedSessions(context)]);
+  context.hub.sendFrame([PRESENCE_TOPIC, DEVICES_TOPIC], { type: 'resync' });
+}
+
+export async function startBackgroundWork(context) {
+  const { config, logger, jobs } = context;
+  jobs.startWorkers((data) => JOB_HANDLERS[data.type](context, data));
+  const listener = await startEventListener({
+    databaseUrl: config.databaseUrl,
+    logger,
+    onEvent: createEventDispatcher(context, EVENT_HANDLERS),
+    onListening: () => recoverMissedEvents(context),
+  });
+  const scheduler = startScheduler(context, PERIODIC_TASKS);
+
+  return { stop: () => Promise.all([scheduler.stop(), listener.stop()]) };
+}

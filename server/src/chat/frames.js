@@ -1,0 +1,33 @@
+import { idSchema } from '@quadlight/common/schemas/fields.js';
+import { messageSchema } from '@quadlight/common/schemas/messages.js';
+import * as z from 'zod';
+
+import { markMessagesRead, sendMessage } from './messageService.js';
+import { announceTyping } from './service.js';
+import { ApiError } from '../errors.js';
+
+const sendSchema = messageSchema.extend({ conversationId: idSchema });
+const typingSchema = z.object({ on: z.boolean(), conversationId: idSchema.optional() });
+const readSchema = z.object({ messageId: idSchema });
+
+function requireParticipant(connection) {
+  if (!connection.device && !connection.staffUser) {
+    throw new ApiError(403, 'forbidden', 'A watcher cannot use chat');
+  }
+  return connection;
+}
+
+async function handleMessage(context, connection, data) {
+  const participant = requireParticipant(connection);
+  const { record, isCreated } = await sendMessage(context, participant, sendSchema.parse(data));
+  // A new message is broadcast. A repeat is confirmed to its sender only.
+  return isCreated ? undefined : { type: 'message:new', data: record };
+}
+
+export const CHAT_FRAME_HANDLERS = {
+  'message:send': handleMessage,
+  typing: (context, connection, data) =>
+    announceTyping(context, requireParticipant(connection), typingSchema.parse(data)),
+  read: (context, connection, data) =>
+    markMessagesRead(context, requireParticipant(connection), readSchema.parse(data).messageId),
+};

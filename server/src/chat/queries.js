@@ -1,0 +1,56 @@
+import { queryPage } from '../database/paging.js';
+import { insertRow, queryRow, updateRow } from '../database/rows.js';
+
+const SELECT_INBOX = `
+  SELECT conversation.id, conversation.campus_id, status, conversation.created_at, last_message_at,
+    waiting_since, (SELECT role FROM devices WHERE id = device_id) AS member_role,
+    last_message.body AS last_message_body, last_message.sender AS last_sender,
+    (SELECT count(*)::int FROM messages
+     WHERE conversation_id = conversation.id AND sender = 'user' AND read_at IS NULL) AS unread_count,
+    (SELECT name FROM messages JOIN staff_users ON staff_users.id = staff_user_id
+     WHERE conversation_id = conversation.id ORDER BY sent_at DESC LIMIT 1) AS last_staff_name
+  FROM conversations AS conversation LEFT JOIN messages AS last_message
+    ON last_message.conversation_id = conversation.id AND last_message.sent_at = last_message_at
+  WHERE device_id IS NOT NULL`;
+
+export function insertConversation(database, conversation) {
+  return insertRow(database, 'conversations', conversation);
+}
+
+export function upsertDeviceConversation(database, device, now) {
+  return queryRow(
+    database,
+    `INSERT INTO conversations (device_id, campus_id, created_at) VALUES ($1, $2, $3)
+     ON CONFLICT (device_id) DO UPDATE SET campus_id = $2
+     RETURNING id, campus_id, status, created_at, last_message_at`,
+    [device.id, device.campusId, now]
+  );
+}
+
+export function findConversationOwner(database, id) {
+  return queryRow(database, 'SELECT * FROM owned_conversations WHERE id = $1', [id]);
+}
+
+export function findDeviceConversation(database, deviceId) {
+  return queryRow(database, 'SELECT id FROM conversations WHERE device_id = $1', [deviceId]);
+}
+
+export function lockConversation(client, id) {
+  return queryRow(client, 'SELECT * FROM conversations WHERE id = $1 FOR NO KEY UPDATE', [id]);
+}
+
+export function updateConversation(database, id, changes) {
+  return updateRow(database, 'conversations', id, changes);
+}
+
+export function findInboxEntry(database, id) {
+  return queryRow(database, `${SELECT_INBOX} AND conversation.id = $1`, [id]);
+}
+
+/** A chat without messages is not listed. */
+export function listInbox(database, { status, isWaiting }, page) {
+  const sql = `${SELECT_INBOX}
+    AND ($1::text IS NULL OR status = $1) AND (NOT $2 OR waiting_since IS NOT NULL)`;
+  const parameters = [status, isWaiting];
+  return queryPage(database, { sql, parameters, timeColumn: 'last_message_at', page });
+}

@@ -1,0 +1,53 @@
+import { CONVERSATION_STATUSES } from '@quadlight/common/enums.js';
+import { timeSchema } from '@quadlight/common/schemas/fields.js';
+import { messageSchema } from '@quadlight/common/schemas/messages.js';
+import * as z from 'zod';
+
+import { getMessages, sendMessage } from './messageService.js';
+import { findInboxEntry, listInbox, upsertDeviceConversation } from './queries.js';
+import { changeConversationStatus } from './service.js';
+import { pageSchema } from '../database/paging.js';
+import { requireRecord } from '../errors.js';
+import { DEVICE, STAFF } from '../http/access.js';
+import { parsePathId } from '../http/requests.js';
+import { sendCreation } from '../http/responses.js';
+
+const historySchema = z.object({ since: timeSchema.optional() });
+const statusSchema = z.object({ status: z.enum(CONVERSATION_STATUSES) });
+const filterSchema = statusSchema.partial().extend({ isWaiting: z.stringbool().default(false) });
+
+export function registerChatRoutes(app, context) {
+  const { pool, clock } = context;
+
+  function registerMessageRoutes(path, options) {
+    app.get(path, options, (request) =>
+      getMessages(pool, request, parsePathId(request), historySchema.parse(request.query).since)
+    );
+
+    app.post(path, options, async (request, reply) => {
+      const fields = { ...messageSchema.parse(request.body), conversationId: parsePathId(request) };
+      return sendCreation(reply, await sendMessage(context, request, fields));
+    });
+  }
+
+  registerMessageRoutes('/conversations/:id/messages', DEVICE);
+  registerMessageRoutes('/staff/conversations/:id/messages', STAFF);
+
+  app.post('/conversations', DEVICE, ({ device }) =>
+    upsertDeviceConversation(pool, device, clock.getCurrentTime())
+  );
+
+  app.get('/staff/conversations', STAFF, ({ query }) => {
+    const filters = filterSchema.parse(query);
+    return listInbox(pool, filters, filters.isWaiting ? undefined : pageSchema.parse(query));
+  });
+
+  app.get('/staff/conversations/:id', STAFF, async (request) =>
+    requireRecord(await findInboxEntry(pool, parsePathId(request)), 'Conversation')
+  );
+
+  app.patch('/staff/conversations/:id', STAFF, (request) => {
+    const { status } = statusSchema.parse(request.body);
+    return changeConversationStatus(context, request.staffUser, parsePathId(request), status);
+  });
+}

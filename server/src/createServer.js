@@ -1,0 +1,45 @@
+import { startBackgroundWork } from './background.js';
+import { ConfigError } from './config.js';
+import { closeContext, createContext } from './context.js';
+import { createApp } from './http/createApp.js';
+import { createMetricsApp } from './metrics.js';
+import { startSocketServer } from './realtime/socketServer.js';
+import { registerRoutes } from './routes.js';
+
+// Every phone reconnects at once after an outage. The kernel caps this at net.core.somaxconn.
+const LISTEN_BACKLOG = 65_535;
+
+function listenOnPort(app, host, port, settingName) {
+  return app.listen({ host, port, backlog: LISTEN_BACKLOG }).catch((error) => {
+    throw error.code === 'EADDRINUSE'
+      ? new ConfigError(`Port ${port} is in use: set ${settingName} to a free port.`)
+      : error;
+  });
+}
+
+/** Creates the server on `services`: `{clock, mailer, pushGateway, secondFactor}`. */
+export async function createServer({ config, services }) {
+  const app = createApp(config);
+  const context = await createContext({ config, services, logger: app.log });
+  const metricsApp = config.metricsPort === undefined ? null : createMetricsApp(app, context);
+  registerRoutes(app, context);
+  const socketServer = startSocketServer(context, app.server);
+  const backgroundWork = await startBackgroundWork(context);
+
+  /** Resolves to the address that the server listens on. */
+  async function startListening() {
+    if (metricsApp) {
+      await listenOnPort(metricsApp, config.metricsHost, config.metricsPort, 'METRICS_PORT');
+    }
+    return listenOnPort(app, config.host, config.port, 'PORT');
+  }
+
+  /** Finishes the requests and jobs in progress, and then releases everything. */
+  async function stopServer() {
+    await Promise.all([socketServer.stop(), app.close(), metricsApp?.close()]);
+    await backgroundWork.stop();
+    await closeContext(context);
+  }
+
+  return { app, context, startListening, stop: stopServer };
+}

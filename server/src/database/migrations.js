@@ -1,0 +1,29 @@
+import { runner } from 'node-pg-migrate';
+import { fileURLToPath } from 'node:url';
+import pg from 'pg';
+
+import { getConnectionOptions } from './pool.js';
+import { ConfigError } from '../config.js';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies the pending migrations. Of processes that start together, one migrates and the rest wait. */
+export async function migrateDatabase(databaseUrl) {
+  const client = new pg.Client({ ...getConnectionOptions(databaseUrl), query_timeout: 0 });
+  await client.connect().catch((error) => {
+    throw new ConfigError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
+  });
+  try {
+    await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      advisoryLockMode: 'wait',
+      log: () => {},
+    });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,64 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+import { ApiError } from '../errors.js';
+
+// SQLSTATE classes: connection, transaction rollback, insufficient resources, operator intervention.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+
+// pg takes its default from $USER, which a service manager can leave unset.
+pg.defaults.user ??= userInfo().username;
+
+export function getConnectionOptions(databaseUrl) {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    query_timeout: 20_000,
+    keepAlive: true,
+  };
+}
+
+export function createPool(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    ...getConnectionOptions(databaseUrl),
+    max: 12,
+    idleTimeoutMillis: 0,
+    // Releases the row locks of a process that lost its connection in mid-transaction.
+    idle_in_transaction_session_timeout: 20_000,
+  });
+  pool.on('error', (error) => logger.warn({ err: error }, 'Idle database connection failed'));
+  // A checked-out client's failure rejects its query; without a listener it also ends the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+/** Rethrows `error` from pg, as a 503 unless PostgreSQL refused the statement itself. */
+export function throwDatabaseError(error) {
+  if (error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE_PATTERN.test(error.code)) {
+    throw error;
+  }
+  throw new ApiError(503, 'unavailable', 'The database is unavailable; retry the request');
+}
+
+/** Runs one statement on `database`, which is a pool or a transaction's client. */
+export function runQuery(database, sql, parameters) {
+  return database.query(sql, parameters).catch(throwDatabaseError);
+}
+
+/** Runs `callback(client)` in a transaction and resolves to its result after the commit. */
+export async function runTransaction(pool, callback) {
+  const client = await pool.connect().catch(throwDatabaseError);
+  try {
+    await runQuery(client, 'BEGIN');
+    const result = await callback(client);
+    await runQuery(client, 'COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      (rollbackError) => client.release(rollbackError)
+    );
+    throw error;
+  }
+}

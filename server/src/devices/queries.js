@@ -1,0 +1,34 @@
+import { runQuery } from '../database/pool.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+
+export function insertDevice(database, device) {
+  return insertRow(database, 'devices', device);
+}
+
+export function updateDevice(database, id, changes) {
+  return updateRow(database, 'devices', id, changes);
+}
+
+export function listDevicesByTokenHash(database, tokenHashes) {
+  return queryRows(
+    database,
+    'SELECT id, token_hash, campus_id, extra_campus_ids FROM devices WHERE token_hash = ANY($1)',
+    [tokenHashes]
+  );
+}
+
+export function findDeviceProfile(database, id) {
+  return queryRow(
+    database,
+    `SELECT id, campus_id, extra_campus_ids, role, language, platform, push_token, quiet_until,
+       EXISTS (SELECT FROM test_devices WHERE device_id = $1) AS is_test_device, created_at
+     FROM devices WHERE id = $1`,
+    [id]
+  );
+}
+
+export function clearPushTokens(database, pushTokens) {
+  return runQuery(database, 'UPDATE devices SET push_token = NULL WHERE push_token = ANY($1)', [
+    pushTokens,
+  ]);
+}

@@ -1,0 +1,40 @@
+/** An expected refusal. `details` are added to the `{code, message}` response body. */
+export class ApiError extends Error {
+  constructor(status, code, message, details = {}) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.details = details;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}
+
+/** Returns `record`, or throws a 404 that names `recordName`. */
+export function requireRecord(record, recordName) {
+  if (!record) {
+    throw new ApiError(404, 'not_found', `${recordName} not found`);
+  }
+  return record;
+}
+
+/** Another device's record is a 404 too, which hides that it exists. */
+export function requireOwnRecord(record, deviceId, recordName) {
+  return requireRecord(record?.deviceId === deviceId && record, recordName);
+}
+
+export function createUnauthorizedError() {
+  return new ApiError(401, 'unauthorized', 'Credentials are missing or invalid');
+}
+
+export function createUnknownCampusError(field) {
+  return new ApiError(400, 'unknown_campus', `${field} names an unknown campus`, { field });
+}
+
+export function createRateLimitError(retryAfterMs) {
+  return new ApiError(429, 'rate_limit', `Rate limit exceeded; retry in ${retryAfterMs} ms`, {
+    retryAfterMs,
+  });
+}

@@ -1,0 +1,36 @@
+import { queryRow, updateRow } from '../database/rows.js';
+
+/** Returns nothing while another process holds the lock, or when the last digest is too recent. */
+export function lockDigestState(client, maxLastDigestAt) {
+  return queryRow(
+    client,
+    'SELECT id FROM escalation_state WHERE last_digest_at <= $1 FOR UPDATE SKIP LOCKED',
+    [maxLastDigestAt]
+  );
+}
+
+export function updateLastDigestTime(client, lastDigestAt) {
+  return updateRow(client, 'escalation_state', true, { lastDigestAt });
+}
+
+/** Marks everything that is due as escalated, and returns what it marked. */
+export function claimDueItems(client, { now, maxFlaggedAt }) {
+  return queryRow(
+    client,
+    `WITH due_requests AS (
+       UPDATE help_requests SET escalation_due_at = NULL WHERE escalation_due_at <= $1 RETURNING id
+     ), due_walks AS (
+       UPDATE walks SET escalated_at = $1
+       WHERE flagged_at <= $2 AND acknowledged_at IS NULL AND escalated_at IS NULL RETURNING id
+     ), due_chats AS (
+       UPDATE conversations SET needs_escalation = false WHERE needs_escalation RETURNING id
+     ), due_tips AS (
+       UPDATE tips SET needs_escalation = false WHERE needs_escalation RETURNING id
+     )
+     SELECT ARRAY(SELECT id FROM due_requests) AS help_request_ids,
+       (SELECT count(*)::int FROM due_walks) AS walk_count,
+       (SELECT count(*)::int FROM due_chats) AS chat_count,
+       (SELECT count(*)::int FROM due_tips) AS tip_count`,
+    [now, maxFlaggedAt]
+  );
+}

@@ -1,0 +1,27 @@
+import { findHelpRequest, listQueuedHelpRequests } from './queries.js';
+import { toMemberView, toStaffView } from './views.js';
+import { storePresence } from '../presence/service.js';
+import { publishEvent } from '../realtime/events.js';
+import { getDeviceTopic, STAFF_TOPIC } from '../realtime/topics.js';
+
+export function announceHelpRequest(database, id) {
+  return publishEvent(database, { type: 'helpRequest:changed', id });
+}
+
+export async function forwardHelpRequest(context, { id }) {
+  const helpRequest = await findHelpRequest(context.pool, id);
+  await context.hub.sendViews('helpRequest:state', {
+    [STAFF_TOPIC]: () => toStaffView(context, helpRequest),
+    [getDeviceTopic(helpRequest.deviceId)]: () => toMemberView(context, helpRequest),
+  });
+}
+
+/** Tells each member who is waiting for a dispatcher whether a console is connected. */
+export async function announceConsolePresence(context) {
+  await storePresence(context, STAFF_TOPIC);
+  for (const { id, state } of await listQueuedHelpRequests(context.pool)) {
+    if (state === 'open') {
+      await announceHelpRequest(context.pool, id);
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import { queryPage } from '../database/paging.js';
+import { findRow, insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+
+export function findHelpRequest(database, id) {
+  return findRow(database, 'help_requests', id);
+}
+
+/** `submissionId` is the id of the request, or of a repeat that was merged into it. */
+export function lockHelpRequest(client, submissionId) {
+  return queryRow(
+    client,
+    `SELECT * FROM help_requests
+     WHERE id = (SELECT help_request_id FROM help_request_events WHERE id = $1) FOR NO KEY UPDATE`,
+    [submissionId]
+  );
+}
+
+/** Returns the device's open request, or else its latest one. */
+export function lockLatestHelpRequest(client, deviceId) {
+  return queryRow(
+    client,
+    `SELECT * FROM help_requests WHERE device_id = $1
+     ORDER BY ended_at DESC NULLS FIRST LIMIT 1 FOR NO KEY UPDATE`,
+    [deviceId]
+  );
+}
+
+export function insertHelpRequest(database, helpRequest) {
+  return insertRow(database, 'help_requests', helpRequest);
+}
+
+export function updateHelpRequest(database, id, changes) {
+  return updateRow(database, 'help_requests', id, changes);
+}
+
+export function listDeviceHelpRequests(database, deviceId, page) {
+  const sql = 'SELECT * FROM help_requests WHERE device_id = $1';
+  return queryPage(database, { sql, parameters: [deviceId], timeColumn: 'created_at', page });
+}
+
+export function listQueuedHelpRequests(database) {
+  return queryRows(
+    database,
+    'SELECT * FROM help_requests WHERE closed_at IS NULL ORDER BY is_hurt DESC, requested_at'
+  );
+}
+
+export function listClosedHelpRequests(database, page) {
+  const sql = 'SELECT * FROM help_requests WHERE closed_at IS NOT NULL';
+  return queryPage(database, { sql, timeColumn: 'created_at', page });
+}
+
+/** The fixed order keeps two group messages from deadlocking on their conversations. */
+export function listHelpRequestsById(database, ids) {
+  return queryRows(database, 'SELECT * FROM help_requests WHERE id = ANY($1) ORDER BY id', [ids]);
+}
+
+export function insertTimelineEvent(database, event) {
+  return insertRow(database, 'help_request_events', event);
+}
+
+export function listTimeline(database, helpRequestId) {
+  return queryRows(
+    database,
+    `SELECT id, type, staff_name, details, created_at FROM help_request_events
+     WHERE help_request_id = $1 ORDER BY sequence_number`,
+    [helpRequestId]
+  );
+}
+
+export function insertGroupMessageKey(database, id) {
+  return insertRow(database, 'group_messages', { id });
+}

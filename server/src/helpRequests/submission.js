@@ -1,0 +1,90 @@
+import {
+  ACKNOWLEDGEMENT_TIMEOUT_MS,
+  HELP_TRACKING_DURATION_MS,
+  isHelpRequestOpen,
+} from '@quadlight/common/helpRequests.js';
+import { helpDetailsSchema, helpProfileSchema } from '@quadlight/common/schemas/helpRequests.js';
+import { addDuration } from '@quadlight/common/time.js';
+import { toServerTime } from '@quadlight/common/tracking.js';
+
+import { getPositionChanges } from './positions.js';
+import { insertHelpRequest, lockHelpRequest, lockLatestHelpRequest } from './queries.js';
+import { saveHelpRequest } from './service.js';
+import { toMemberView } from './views.js';
+import { createHelpConversation } from '../chat/service.js';
+import { runTransaction } from '../database/pool.js';
+import { lockKey, pickFields } from '../database/rows.js';
+import { requireOwnRecord, requireRecord } from '../errors.js';
+
+const OPTIONAL_FIELDS = Object.keys({ ...helpProfileSchema.shape, ...helpDetailsSchema.shape });
+
+/** A repeat adds to what dispatch knows: a blank field never erases an earlier answer. */
+function pickFilledFields(submission) {
+  const filledFields = OPTIONAL_FIELDS.filter((field) => submission[field]);
+  return pickFields(submission, filledFields);
+}
+
+function getAlarmChanges(helpRequest, submission, now) {
+  const isSilent = submission.kind === 'silent';
+  const staysSilent = helpRequest.kind === 'silent' && isHelpRequestOpen(helpRequest);
+  return {
+    ...pickFilledFields(submission),
+    ...getPositionChanges(helpRequest, submission, { sentAt: submission.sentAt, now }),
+    ...(isSilent && { trackingEndsAt: addDuration(now, HELP_TRACKING_DURATION_MS) }),
+    kind: staysSilent ? 'silent' : submission.kind,
+    state: 'open',
+    requestCount: helpRequest.requestCount + 1,
+    alarmedAt: now,
+    escalationDueAt: helpRequest.escalationDueAt ?? addDuration(now, ACKNOWLEDGEMENT_TIMEOUT_MS),
+    acknowledgedAt: null,
+    acknowledgedBy: null,
+    endedAt: null,
+  };
+}
+
+async function createHelpRequest(client, fields) {
+  const conversation = await createHelpConversation(client, fields);
+  const helpRequest = await insertHelpRequest(client, {
+    ...fields,
+    conversationId: conversation.id,
+    alarmedAt: fields.createdAt,
+  });
+  return requireRecord(helpRequest, 'Help request');
+}
+
+async function storeSubmission(client, device, submission, now) {
+  const { id, kind, sentAt } = submission;
+  const requestedAt = toServerTime(submission.requestedAt ?? sentAt ?? now, { sentAt, now });
+  const latestRequest = await lockLatestHelpRequest(client, device.id);
+  // A cancelled request that dispatch has not seen yet is reopened, so a device has one queue row.
+  const isCreated = !latestRequest || latestRequest.closedAt !== null;
+  const helpRequest = isCreated
+    ? await createHelpRequest(client, {
+        id,
+        kind,
+        requestedAt,
+        createdAt: now,
+        deviceId: device.id,
+        campusId: device.campusId,
+        mutedUntil: latestRequest?.mutedUntil > now ? latestRequest.mutedUntil : null,
+      })
+    : latestRequest;
+  const update = {
+    changes: getAlarmChanges(helpRequest, submission, now),
+    event: { id, type: isCreated ? 'requested' : 'repeated', details: { kind, requestedAt } },
+  };
+  return { helpRequest: await saveHelpRequest(client, helpRequest.id, update, now), isCreated };
+}
+
+export async function submitHelpRequest(context, device, submission) {
+  const { helpRequest, isCreated } = await runTransaction(context.pool, async (client) => {
+    await lockKey(client, `help:${device.id}`);
+    const knownRequest = await lockHelpRequest(client, submission.id);
+    if (knownRequest) {
+      requireOwnRecord(knownRequest, device.id, 'Help request');
+      return { helpRequest: knownRequest, isCreated: false };
+    }
+    return storeSubmission(client, device, submission, context.clock.getCurrentTime());
+  });
+  return { record: await toMemberView(context, helpRequest), isCreated };
+}

@@ -1,0 +1,47 @@
+import fastifyCookie from '@fastify/cookie';
+import fastifyHelmet from '@fastify/helmet';
+import fastifyMultipart from '@fastify/multipart';
+import Fastify, { LogController } from 'fastify';
+
+import { handleError, handleUnknownRoute } from './errorHandler.js';
+
+// The other properties of an error can hold row values, addresses or tokens.
+function serializeError({ name, code, message, stack }) {
+  return { name, code, message, stack };
+}
+
+/** Creates the Fastify instance with its plugins and error handling, and no routes. */
+export function createApp(config) {
+  const app = Fastify({
+    logger: { level: config.logLevel, serializers: { err: serializeError } },
+    // A request log would record when and from where an anonymous tip was sent.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies,
+    requestTimeout: 120_000,
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+
+  // Clients commonly send the JSON content type on a POST or DELETE that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    parseJson(request, text || '{}', done)
+  );
+
+  app.register(fastifyCookie, { hook: false });
+  app.register(fastifyMultipart);
+  app.register(fastifyHelmet, {
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  app.addHook('onRequest', async (request, reply) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' });
+  });
+  return app;
+}

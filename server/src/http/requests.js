@@ -1,0 +1,21 @@
+import { campusIdSchema, idSchema } from '@quadlight/common/schemas/fields.js';
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+
+import { requireRecord } from '../errors.js';
+
+/** Parses a `campus` query parameter that may be absent or repeated into a list of ids. */
+export const campusFilterSchema = z.preprocess(
+  (value) => [value || []].flat(),
+  z.array(campusIdSchema).max(200)
+);
+
+/** Returns the `:id` path parameter. No record has a malformed id, so that is a 404. */
+export function parsePathId(request, schema = idSchema) {
+  return requireRecord(schema.safeParse(request.params.id).data, 'Record');
+}
+
+/** Adds the idempotency key `id` to `schema`. A request without one gets a new id. */
+export function addIdField(schema) {
+  return schema.safeExtend({ id: idSchema.default(randomUUID) });
+}

@@ -1,0 +1,27 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+/** Runs each of `tasks`, `{runTask, intervalMs}`, now and then at its interval. Every process does. */
+export function startScheduler(context, tasks) {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  async function repeatTask({ runTask, intervalMs }) {
+    while (!signal.aborted) {
+      try {
+        await runTask(context);
+      } catch (error) {
+        context.logger.warn({ err: error, task: runTask.name }, 'Periodic task failed');
+      }
+      await sleep(intervalMs, undefined, { signal }).catch(() => {});
+    }
+  }
+
+  const completions = tasks.map(repeatTask);
+
+  function stopScheduler() {
+    controller.abort();
+    return Promise.all(completions);
+  }
+
+  return { stop: stopScheduler };
+}

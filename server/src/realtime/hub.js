@@ -1,0 +1,84 @@
+const MAX_BUFFERED_BYTES = 1024 * 1024;
+const POLICY_VIOLATION = 1008;
+
+export function serializeFrame({ type, data = {} }) {
+  return Buffer.from(JSON.stringify({ type, data }));
+}
+
+export function writeFrame(socket, serializedFrame) {
+  // A peer that has stopped reading would otherwise be buffered without limit.
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+    socket.terminate();
+  } else {
+    socket.send(serializedFrame, { binary: false });
+  }
+}
+
+/** Indexes this process's connections, each `{socket, topics}` and its owner, by topic. */
+export function createHub() {
+  const connectionsByTopic = new Map();
+
+  function addConnection(connection) {
+    for (const topic of connection.topics) {
+      connectionsByTopic.set(topic, getConnections(topic).add(connection));
+    }
+  }
+
+  function removeConnection(connection) {
+    for (const topic of connection.topics) {
+      const connections = getConnections(topic);
+      connections.delete(connection);
+      if (connections.size === 0) {
+        connectionsByTopic.delete(topic);
+      }
+    }
+  }
+
+  function getConnections(topic) {
+    return connectionsByTopic.get(topic) ?? new Set();
+  }
+
+  /** Sends `frame` once to each connection that subscribes to any of `topics`. */
+  function sendFrame(topics, frame) {
+    const serializedFrame = serializeFrame(frame);
+    const connections = new Set(topics.flatMap((topic) => [...getConnections(topic)]));
+    for (const { socket } of connections) {
+      writeFrame(socket, serializedFrame);
+    }
+  }
+
+  /** Sends each topic its own view of a record. A topic without connections creates no view. */
+  function sendViews(type, viewFactoriesByTopic) {
+    return Promise.all(
+      Object.entries(viewFactoriesByTopic)
+        .filter(([topic]) => connectionsByTopic.has(topic))
+        .map(async ([topic, createView]) => sendFrame([topic], { type, data: await createView() }))
+    );
+  }
+
+  /** Subscribes the connections of `topic` to `newTopics` instead of their current ones. */
+  function replaceTopics(topic, newTopics) {
+    for (const connection of [...getConnections(topic)]) {
+      removeConnection(connection);
+      connection.topics = newTopics;
+      addConnection(connection);
+    }
+  }
+
+  function closeConnections(topic) {
+    for (const connection of [...getConnections(topic)]) {
+      removeConnection(connection);
+      connection.socket.close(POLICY_VIOLATION, 'Access ended');
+    }
+  }
+
+  return {
+    addConnection,
+    removeConnection,
+    getConnections,
+    sendFrame,
+    sendViews,
+    replaceTopics,
+    closeConnections,
+  };
+}

@@ -1,0 +1,57 @@
+import { registerAccountLinkRoutes } from './accountLinks/routes.js';
+import { registerAlertDeliveryRoutes } from './alertDelivery/routes.js';
+import { registerAlertTemplateRoutes } from './alertTemplates/routes.js';
+import { registerAlertRoutes } from './alerts/routes.js';
+import { registerAuditRoutes } from './audit/routes.js';
+import { registerCampusRoutes } from './campuses/routes.js';
+import { registerChatRoutes } from './chat/routes.js';
+import { registerContactRoutes } from './contacts/routes.js';
+import { registerDeviceDataRoutes } from './deviceData/routes.js';
+import { registerDeviceRoutes } from './devices/routes.js';
+import { registerDistrictRoutes } from './district/routes.js';
+import { registerGuideRoutes } from './guides/routes.js';
+import { registerHelpRequestRoutes } from './helpRequests/routes.js';
+import { enforceAccess } from './http/access.js';
+import { registerPageRoutes } from './http/pages.js';
+import { registerMapPointRoutes } from './mapPoints/routes.js';
+import { registerSessionRoutes } from './sessions/routes.js';
+import { registerSharingRoutes } from './sharing/routes.js';
+import { registerStaffUserRoutes } from './staffUsers/routes.js';
+import { registerStatusRoutes } from './status/routes.js';
+import { registerTestDeviceRoutes } from './testDevices/routes.js';
+import { registerTipRoutes } from './tips/routes.js';
+import { registerWalkRoutes } from './walks/routes.js';
+
+const FEATURE_ROUTES = [
+  registerAccountLinkRoutes,
+  registerAlertRoutes,
+  registerAlertDeliveryRoutes,
+  registerAlertTemplateRoutes,
+  registerAuditRoutes,
+  registerCampusRoutes,
+  registerChatRoutes,
+  registerContactRoutes,
+  registerDeviceRoutes,
+  registerDeviceDataRoutes,
+  registerDistrictRoutes,
+  registerGuideRoutes,
+  registerHelpRequestRoutes,
+  registerMapPointRoutes,
+  registerPageRoutes,
+  registerSessionRoutes,
+  registerSharingRoutes,
+  registerStaffUserRoutes,
+  registerStatusRoutes,
+  registerTestDeviceRoutes,
+  registerTipRoutes,
+  registerWalkRoutes,
+];
+
+export function registerRoutes(app, context) {
+  for (const registerFeatureRoutes of FEATURE_ROUTES) {
+    app.register(async (scope) => {
+      enforceAccess(scope, context);
+      await registerFeatureRoutes(scope, context);
+    });
+  }
+}

@@ -1,0 +1,38 @@
+import { signInSchema } from '@quadlight/common/schemas/staff.js';
+
+import { signOut } from './service.js';
+import { signIn } from './signIn.js';
+import { pickFields } from '../database/rows.js';
+import { PUBLIC, requireOwnOrigin, SESSION_COOKIE, STAFF } from '../http/access.js';
+import { createSharedRateLimit } from '../rateLimits.js';
+
+const SESSION_FIELDS = ['id', 'email', 'name', 'role'];
+
+export function registerSessionRoutes(app, context) {
+  const { pool, config } = context;
+  const limit = createSharedRateLimit(pool, { name: 'signIn', attemptCount: 10, windowS: 300 });
+  const cookieOptions = {
+    path: '/',
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: config.publicUrl.startsWith('https:'),
+  };
+
+  app.post('/staff/session', PUBLIC, async ({ headers, body }, reply) => {
+    requireOwnOrigin(config, headers);
+    const credentials = signInSchema.parse(body);
+    await limit.consumeAttempt(credentials.email);
+    const { staffUser, token } = await signIn(context, credentials);
+    await limit.resetAttempts(credentials.email);
+    reply.header('set-cookie', app.serializeCookie(SESSION_COOKIE, token, cookieOptions));
+    return pickFields(staffUser, SESSION_FIELDS);
+  });
+
+  app.get('/staff/session', STAFF, ({ staffUser }) => pickFields(staffUser, SESSION_FIELDS));
+
+  app.delete('/staff/session', STAFF, async ({ staffUser }, reply) => {
+    await signOut(context, staffUser);
+    const expiredCookie = app.serializeCookie(SESSION_COOKIE, '', { ...cookieOptions, maxAge: 0 });
+    return reply.header('set-cookie', expiredCookie).code(204).send();
+  });
+}

@@ -1,0 +1,51 @@
+import { recipientSchema, shareEventSchema } from '@quadlight/common/schemas/sharing.js';
+
+import {
+  deleteRecipient,
+  findRecipient,
+  insertOrFindRow,
+  listRecipients,
+  updateRecipient,
+} from './queries.js';
+import { requireOwnRecord } from '../errors.js';
+import { DEVICE } from '../http/access.js';
+import { addIdField, parsePathId } from '../http/requests.js';
+import { sendCreation } from '../http/responses.js';
+
+const newRecipientSchema = addIdField(recipientSchema);
+
+export function registerSharingRoutes(app, { pool, clock }) {
+  async function createOwnRecord(reply, table, fields) {
+    const deviceId = reply.request.device.id;
+    const creation = await insertOrFindRow(pool, table, { ...fields, deviceId });
+    requireOwnRecord(creation.record, deviceId, 'Record');
+    return sendCreation(reply, creation);
+  }
+
+  async function requireRecipient(request) {
+    const recipient = await findRecipient(pool, parsePathId(request));
+    return requireOwnRecord(recipient, request.device.id, 'Recipient');
+  }
+
+  app.get('/recipients', DEVICE, ({ device }) => listRecipients(pool, device.id));
+
+  app.post('/recipients', DEVICE, ({ body }, reply) =>
+    createOwnRecord(reply, 'recipients', newRecipientSchema.parse(body))
+  );
+
+  app.put('/recipients/:id', DEVICE, async (request) => {
+    const { id } = await requireRecipient(request);
+    return updateRecipient(pool, id, recipientSchema.parse(request.body));
+  });
+
+  app.delete('/recipients/:id', DEVICE, async (request, reply) => {
+    const { id } = await requireRecipient(request);
+    await deleteRecipient(pool, id);
+    return reply.code(204).send();
+  });
+
+  app.post('/shares', DEVICE, ({ body }, reply) => {
+    const fields = { ...shareEventSchema.parse(body), createdAt: clock.getCurrentTime() };
+    return createOwnRecord(reply, 'share_events', fields);
+  });
+}

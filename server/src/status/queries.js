@@ -1,0 +1,26 @@
+import { runQuery } from '../database/pool.js';
+import { insertRow, queryRow } from '../database/rows.js';
+
+export function insertFailingCheck(database, check) {
+  return insertRow(database, 'failing_checks', check);
+}
+
+export function deleteFailingCheck(database, { channel, operation }) {
+  return runQuery(database, 'DELETE FROM failing_checks WHERE channel = $1 AND operation = $2', [
+    channel,
+    operation,
+  ]);
+}
+
+export function findStatus(database) {
+  return queryRow(
+    database,
+    `SELECT EXISTS (SELECT FROM failing_checks WHERE channel = 'push') AS is_push_failing,
+       EXISTS (SELECT FROM failing_checks WHERE channel = 'mail') AS is_mail_failing,
+       (SELECT count(*)::int FROM tips WHERE status = 'received') AS new_tip_count`
+  );
+}
+
+export function pingDatabase(database) {
+  return runQuery(database, 'SELECT 1');
+}

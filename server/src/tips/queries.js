@@ -1,0 +1,57 @@
+import { queryPage } from '../database/paging.js';
+import { findRow, insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+
+export function findTip(database, id) {
+  return findRow(database, 'tips', id);
+}
+
+export function insertTip(database, tip) {
+  return insertRow(database, 'tips', tip);
+}
+
+export function updateTip(database, id, changes) {
+  return updateRow(database, 'tips', id, changes);
+}
+
+/** A filter that is absent matches every tip. */
+export function listTips(database, { deviceId, status, campus, category, search }, page) {
+  const sql = `
+    SELECT * FROM tips
+    WHERE ($1::uuid IS NULL OR device_id = $1) AND ($2::text IS NULL OR status = $2)
+      AND ($3::text IS NULL OR campus_id = $3) AND ($4::text IS NULL OR category = $4)
+      AND ($5::text IS NULL OR search_text LIKE lower($5))`;
+  const searchPattern = search ? `%${search.replace(/[\\%_]/g, '\\$&')}%` : null;
+  const parameters = [deviceId, status, campus, category, searchPattern];
+  return queryPage(database, { sql, parameters, timeColumn: 'created_at', page });
+}
+
+export async function countPhotosSince(database, startTime) {
+  const { photoCount } = await queryRow(
+    database,
+    'SELECT count(*)::int AS photo_count FROM tips WHERE has_photo AND created_at > $1',
+    [startTime]
+  );
+  return photoCount;
+}
+
+export function insertTipPhoto(database, photo) {
+  return insertRow(database, 'tip_photos', photo);
+}
+
+export function findTipPhoto(database, tipId) {
+  return queryRow(database, 'SELECT jpeg FROM tip_photos WHERE tip_id = $1', [tipId]);
+}
+
+export function insertTipNote(database, note) {
+  return insertRow(database, 'tip_notes', note);
+}
+
+export function listTipNotes(database, tipId) {
+  return queryRows(
+    database,
+    `SELECT tip_notes.id, note, name AS staff_name, tip_notes.created_at
+     FROM tip_notes JOIN staff_users ON staff_users.id = staff_user_id
+     WHERE tip_id = $1 ORDER BY tip_notes.created_at`,
+    [tipId]
+  );
+}

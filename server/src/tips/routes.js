@@ -1,0 +1,92 @@
+import { TIP_CATEGORIES, TIP_STATUSES } from '@quadlight/common/enums.js';
+import { LABEL_MAX_LENGTH, PHOTO_MAX_SIZE_BYTES } from '@quadlight/common/limits.js';
+import { campusIdSchema, createTextSchema, noteSchema } from '@quadlight/common/schemas/fields.js';
+import { tipSchema } from '@quadlight/common/schemas/tips.js';
+import * as z from 'zod';
+
+import { addTipNote, changeTipStatus, getTipDetail, getTipPhoto, getTips } from './service.js';
+import { submitTip } from './submission.js';
+import { pageSchema } from '../database/paging.js';
+import { authenticateDevice } from '../devices/authentication.js';
+import { DEVICE, getBearerToken, PUBLIC, STAFF } from '../http/access.js';
+import { readMultipartForm } from '../http/multipart.js';
+import { addIdField, parsePathId } from '../http/requests.js';
+import { sendCreation } from '../http/responses.js';
+import { createProcessRateLimit } from '../rateLimits.js';
+
+const formNumberSchema = z
+  .string()
+  .optional()
+  .transform((text) => (text?.trim() ? Number(text) : undefined));
+
+// A form sends every value as text, and each line break as CRLF.
+const tipFormSchema = z
+  .looseObject({
+    anonymous: z.stringbool().default(false),
+    description: z.string().transform((text) => text.replaceAll('\r\n', '\n')),
+    lat: formNumberSchema,
+    lng: formNumberSchema,
+  })
+  .pipe(tipSchema);
+
+const statusSchema = z.object({ status: z.enum(TIP_STATUSES) });
+const tipNoteSchema = addIdField(noteSchema);
+const filterSchema = statusSchema
+  .extend({
+    campus: campusIdSchema,
+    category: z.enum(TIP_CATEGORIES),
+    search: createTextSchema(0, LABEL_MAX_LENGTH),
+  })
+  .partial();
+
+export function registerTipRoutes(app, context) {
+  const { pool, config } = context;
+  const addressLimit = createProcessRateLimit({
+    attemptCount: config.anonymousTipLimit,
+    windowS: 600,
+  });
+
+  async function getSenderId(request, tip) {
+    if (tip.anonymous) {
+      await addressLimit.consumeAttempt(request.ip);
+      return null;
+    }
+    const device = await authenticateDevice(context, getBearerToken(request));
+    return device.id;
+  }
+
+  app.post('/tips', PUBLIC, async (request, reply) => {
+    const form = await readMultipartForm(request, { maxFileSizeBytes: PHOTO_MAX_SIZE_BYTES });
+    const tip = tipFormSchema.parse(form.fields);
+    const deviceId = await getSenderId(request, tip);
+    const photoBytes = form.file?.bytes;
+    return sendCreation(reply, await submitTip(context, { ...tip, deviceId, photoBytes }));
+  });
+
+  app.get('/tips/mine', DEVICE, ({ device, query }) =>
+    getTips(pool, { deviceId: device.id }, pageSchema.parse(query))
+  );
+
+  app.get('/staff/tips', STAFF, ({ query }) =>
+    getTips(pool, filterSchema.parse(query), pageSchema.parse(query))
+  );
+
+  app.get('/staff/tips/:id', STAFF, (request) => getTipDetail(context, parsePathId(request)));
+
+  app.get('/staff/tips/:id/photo', STAFF, async (request, reply) => {
+    const jpeg = await getTipPhoto(pool, parsePathId(request));
+    return reply.type('image/jpeg').send(jpeg);
+  });
+
+  app.patch('/staff/tips/:id', STAFF, async (request) => {
+    const id = parsePathId(request);
+    await changeTipStatus(context, request.staffUser, id, statusSchema.parse(request.body).status);
+    return getTipDetail(context, id);
+  });
+
+  app.post('/staff/tips/:id/notes', STAFF, async (request) => {
+    const id = parsePathId(request);
+    await addTipNote(context, request.staffUser, id, tipNoteSchema.parse(request.body));
+    return getTipDetail(context, id);
+  });
+}

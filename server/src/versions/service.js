@@ -1,0 +1,47 @@
+import { LRUCache } from 'lru-cache';
+
+import { listVersions, updateVersion } from './queries.js';
+import { createBatchLoader } from '../database/batchLoader.js';
+import { publishFrame } from '../realtime/events.js';
+import { DEVICES_TOPIC, STAFF_TOPIC } from '../realtime/topics.js';
+
+/**
+ * Creates a cache that is never stale: each read first loads the resource's version, in a query
+ * that concurrent reads share. It does not depend on the event listener.
+ */
+export function createVersionedCache(pool) {
+  const loadVersionRow = createBatchLoader('resource', () => listVersions(pool));
+  const entries = new LRUCache({ max: 200 });
+
+  async function loadVersion(resource) {
+    const { version } = await loadVersionRow(resource);
+    return version;
+  }
+
+  /** Resolves to `computeValue()`, which runs once for each `key` and version of `resource`. */
+  async function loadValue(resource, key, computeValue) {
+    const version = await loadVersion(resource);
+    const entryKey = `${resource} ${key}`;
+    const entry = entries.get(entryKey);
+    if (entry?.version === version) {
+      return entry.promise;
+    }
+    const promise = computeValue();
+    entries.set(entryKey, { version, promise });
+    promise.catch(() => entries.delete(entryKey));
+    return promise;
+  }
+
+  return { loadVersion, loadValue };
+}
+
+export function invalidateResource(client, resource) {
+  return updateVersion(client, resource);
+}
+
+/** Invalidates `resource`, and tells the open apps and consoles to refetch it. */
+export async function announceDirectoryChange(client, resource) {
+  await invalidateResource(client, resource);
+  const frame = { type: 'directory:changed', data: { resource } };
+  await publishFrame(client, [DEVICES_TOPIC, STAFF_TOPIC], frame);
+}

@@ -1,0 +1,66 @@
+import { queryPage } from '../database/paging.js';
+import { findRow, insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+
+export function findWalk(database, id) {
+  return findRow(database, 'walks', id);
+}
+
+export function findWalkByToken(database, token) {
+  return queryRow(database, 'SELECT * FROM walks WHERE token = $1', [token]);
+}
+
+export function lockWalk(client, id) {
+  return queryRow(client, 'SELECT * FROM walks WHERE id = $1 FOR NO KEY UPDATE', [id]);
+}
+
+export function lockUnendedWalk(client, deviceId) {
+  const sql = 'SELECT * FROM walks WHERE device_id = $1 AND ended_at IS NULL FOR NO KEY UPDATE';
+  return queryRow(client, sql, [deviceId]);
+}
+
+export function insertWalk(database, walk) {
+  return insertRow(database, 'walks', walk);
+}
+
+export function updateWalk(database, id, changes) {
+  return updateRow(database, 'walks', id, changes);
+}
+
+export function listDeviceWalks(database, deviceId, page) {
+  const sql = 'SELECT * FROM walks WHERE device_id = $1';
+  return queryPage(database, { sql, parameters: [deviceId], timeColumn: 'created_at', page });
+}
+
+export function listMonitoredWalks(database) {
+  return queryRows(
+    database,
+    `SELECT * FROM walks WHERE ended_at IS NULL OR flagged_at IS NOT NULL
+     ORDER BY flagged_at NULLS LAST, created_at DESC`
+  );
+}
+
+/** Returns the points that were not stored before, oldest first. */
+export function insertPoints(database, walkId, points) {
+  return queryRows(
+    database,
+    `WITH inserted AS (
+       INSERT INTO walk_points (walk_id, lat, lng, accuracy_m, recorded_at)
+       SELECT $1, point.* FROM json_to_recordset($2)
+         AS point (lat float8, lng float8, "accuracyM" float8, "recordedAt" timestamptz)
+       ON CONFLICT DO NOTHING RETURNING lat, lng, accuracy_m, recorded_at
+     )
+     SELECT * FROM inserted ORDER BY recorded_at`,
+    [walkId, JSON.stringify(points)]
+  );
+}
+
+/** Returns the newest `maxCount` points, or all of them, oldest first. */
+export async function listPoints(database, walkId, maxCount) {
+  const points = await queryRows(
+    database,
+    `SELECT lat, lng, accuracy_m, recorded_at FROM walk_points WHERE walk_id = $1
+     ORDER BY recorded_at DESC LIMIT $2`,
+    [walkId, maxCount]
+  );
+  return points.reverse();
+}

@@ -1,0 +1,53 @@
+// Pure functions from a walk to its next value.
+import {
+  getNextWalkState,
+  getWalkFlags,
+  hasWalkTimedOut,
+  isWalkEventApplied,
+  isWalkOpen,
+} from '@quadlight/common/walks.js';
+
+import { ApiError } from '../errors.js';
+
+const NO_ALARM = { flaggedAt: null, acknowledgedAt: null, acknowledgedBy: null, escalatedAt: null };
+const TIME_FIELDS_BY_EVENT = { accept: 'acceptedAt', start: 'startedAt' };
+
+export function createWalkEndedError(details) {
+  return new ApiError(410, 'walk_ended', 'This walk has ended.', details);
+}
+
+export function createWalkStateError({ state }) {
+  return isWalkOpen({ state })
+    ? new ApiError(409, 'invalid_state', `The request does not apply to a walk that is ${state}`)
+    : createWalkEndedError({ state });
+}
+
+/** A new flag raises the alarm again, also after a dispatcher has acknowledged or closed one. */
+function applyFlags(walk, flags, now) {
+  if (flags.length === 0) {
+    return { ...walk, flags, ...NO_ALARM };
+  }
+  const hasNewFlag = flags.some((flag) => !walk.flags.includes(flag));
+  return hasNewFlag ? { ...walk, flags, ...NO_ALARM, flaggedAt: now } : { ...walk, flags };
+}
+
+/** Applies `event`. A repeat of the event that led to the current state changes nothing. */
+export function applyEvent(walk, event, now) {
+  if (isWalkEventApplied(walk.state, event)) {
+    return walk;
+  }
+  const state = getNextWalkState(walk.state, event);
+  if (!state) {
+    throw createWalkStateError(walk);
+  }
+  const nextWalk = { ...walk, state, [TIME_FIELDS_BY_EVENT[event] ?? 'endedAt']: now };
+  // Expiry is the only event that does not show that somebody is in contact.
+  return event === 'expire' ? nextWalk : applyFlags(nextWalk, [], now);
+}
+
+/** Applies the flags and the expiry that are due at `now`. */
+export function applyClock(walk, now) {
+  const flaggedWalk =
+    walk.state === 'active' ? applyFlags(walk, getWalkFlags(walk, now), now) : walk;
+  return hasWalkTimedOut(walk, now) ? applyEvent(flaggedWalk, 'expire', now) : flaggedWalk;
+}

@@ -1,0 +1,71 @@
+// What the walker, the watcher and staff may each see of a walk.
+import { isWalkOpen } from '@quadlight/common/walks.js';
+
+import { listPoints } from './queries.js';
+import { loadCampuses } from '../campuses/service.js';
+import { getPolicePhone } from '../contacts/service.js';
+import { pickFields } from '../database/rows.js';
+import { getDistrict } from '../district/service.js';
+import { loadProximity } from '../mapPoints/service.js';
+import { hasSubscribers } from '../presence/service.js';
+import { getWatcherTopic } from '../realtime/topics.js';
+
+const PROGRESS_FIELDS = ['state', 'startedAt', 'dueAt', 'lastPointAt', 'flags', 'isDriving'];
+const RECORD_FIELDS = ['id', 'campusId', 'createdAt', 'acceptedAt', 'endedAt', ...PROGRESS_FIELDS];
+const TRIP_FIELDS = ['walkerName', 'destLat', 'destLng', 'destLabel'];
+const CONTACT_FIELDS = ['watcherName', 'channel', 'watcherValue'];
+
+export async function toWalkerView(context, walk) {
+  return {
+    ...pickFields(walk, [...RECORD_FIELDS, ...TRIP_FIELDS, ...CONTACT_FIELDS, 'token']),
+    url: `${context.config.publicUrl}/w/${walk.token}`,
+    isWatched:
+      isWalkOpen(walk) && (await hasSubscribers(context, context.pool, getWatcherTopic(walk.id))),
+    serverTime: context.clock.getCurrentTime(),
+  };
+}
+
+export async function toEndedView(database, { state, campusId, startedAt }) {
+  const isContactLost = state === 'expired' && startedAt !== null;
+  return { state, policePhone: await getPolicePhone(database, campusId), isContactLost };
+}
+
+export async function toWatcherView(context, walk) {
+  const { pool, clock } = context;
+  if (!isWalkOpen(walk)) {
+    return toEndedView(pool, walk);
+  }
+  const [campuses, district, policePhone, [lastPoint]] = await Promise.all([
+    loadCampuses(context),
+    getDistrict(pool),
+    getPolicePhone(pool, walk.campusId),
+    listPoints(pool, walk.id, 1),
+  ]);
+  return {
+    ...pickFields(walk, [...PROGRESS_FIELDS, ...TRIP_FIELDS]),
+    campusName: campuses.find((campus) => campus.id === walk.campusId).name,
+    policePhone,
+    publicEmergencyNumber: district.publicEmergencyNumber,
+    proximity: await loadProximity(context, lastPoint),
+    serverTime: clock.getCurrentTime(),
+  };
+}
+
+export function toMonitorView(walk) {
+  const isFlagged = walk.flaggedAt !== null;
+  return {
+    ...pickFields(walk, [...RECORD_FIELDS, 'flaggedAt', 'acknowledgedAt', 'acknowledgedBy']),
+    isFlagged,
+    isAlarming: isFlagged && walk.acknowledgedAt === null,
+  };
+}
+
+export async function toFlaggedView(context, walk) {
+  const points = await listPoints(context.pool, walk.id);
+  return {
+    ...toMonitorView(walk),
+    ...pickFields(walk, [...TRIP_FIELDS, ...CONTACT_FIELDS]),
+    points,
+    proximity: await loadProximity(context, points.at(-1)),
+  };
+}

@@ -1,0 +1,47 @@
+import { isWalkOpen } from '@quadlight/common/walks.js';
+
+import { findWalkByToken, listPoints } from './queries.js';
+import { applyClock, applyEvent, createWalkEndedError } from './rules.js';
+import { announceWalk, changeWalk } from './service.js';
+import { toEndedView, toWatcherView } from './views.js';
+import { requireRecord } from '../errors.js';
+import { storePresence } from '../presence/service.js';
+import { getWatcherTopic } from '../realtime/topics.js';
+
+const TOKEN_PATTERN = /^[\w-]{32}$/;
+
+async function rejectEndedWalk(database, walk) {
+  if (!isWalkOpen(walk)) {
+    throw createWalkEndedError(await toEndedView(database, walk));
+  }
+}
+
+export async function requireOpenWalk({ pool, clock }, token) {
+  const storedWalk = TOKEN_PATTERN.test(token) && (await findWalkByToken(pool, token));
+  const walk = applyClock(requireRecord(storedWalk, 'Walk'), clock.getCurrentTime());
+  await rejectEndedWalk(pool, walk);
+  return walk;
+}
+
+async function toWatcherResponse(context, walk) {
+  const view = await toWatcherView(context, walk);
+  return isWalkOpen(walk) ? { ...view, points: await listPoints(context.pool, walk.id) } : view;
+}
+
+export async function getWatchedWalk(context, token) {
+  return toWatcherResponse(context, await requireOpenWalk(context, token));
+}
+
+export async function answerInvitation(context, token, event) {
+  const { id } = await requireOpenWalk(context, token);
+  const nextWalk = await changeWalk(context, id, async (walk, { client, now }) => {
+    await rejectEndedWalk(client, walk);
+    return applyEvent(walk, event, now);
+  });
+  return toWatcherResponse(context, nextWalk);
+}
+
+export async function announceWatcherPresence(context, walkId) {
+  await storePresence(context, getWatcherTopic(walkId));
+  await announceWalk(context.pool, walkId);
+}
