@@ -1,0 +1,41 @@
+import pg from 'pg';
+
+import { ConfigError } from '../server/src/config.js';
+import { getConnectionOptions } from '../server/src/database/pool.js';
+
+export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/quadlight_dev';
+
+export function replaceDatabaseName(databaseUrl, name) {
+  return Object.assign(new URL(databaseUrl), { pathname: `/${name}` }).href;
+}
+
+/** Calls `callback(client, name)` on the maintenance database of the server at `databaseUrl`. */
+async function administerDatabase(databaseUrl, callback) {
+  const { host, pathname } = new URL(databaseUrl);
+  const client = new pg.Client(getConnectionOptions(replaceDatabaseName(databaseUrl, 'postgres')));
+  await client.connect().catch((error) => {
+    throw new ConfigError(
+      `Cannot use PostgreSQL at ${host} (${error.message || error.code}): start it, or set DATABASE_URL.`
+    );
+  });
+  try {
+    await callback(client, decodeURIComponent(pathname.slice(1)));
+  } finally {
+    await client.end();
+  }
+}
+
+export function createDatabaseIfMissing(databaseUrl) {
+  return administerDatabase(databaseUrl, async (client, name) => {
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
+    if (rowCount === 0) {
+      await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+    }
+  });
+}
+
+export function dropDatabase(databaseUrl) {
+  return administerDatabase(databaseUrl, (client, name) =>
+    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`)
+  );
+}

@@ -1,0 +1,6 @@
+import { createSecondFactor } from '../server/src/adapters/secondFactor.js';
+
+/** Accepts any code, including none. */
+export function createFakeSecondFactor() {
+  return { ...createSecondFactor(), verifyCode: ({ lastCounter }) => lastCounter + 1 };
+}

@@ -1,0 +1,63 @@
+import fastifyCors from '@fastify/cors';
+
+import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
+import { seedDistrict, seedStaffUsers } from './demo/district.js';
+import { seedQueues } from './demo/queues.js';
+import { createFakePush } from './fakePush.js';
+import { createFakeSecondFactor } from './fakeSecondFactor.js';
+import { startSmtpReceiver } from './smtpReceiver.js';
+import { createServices } from '../server/src/adapters/createServices.js';
+import { parseConfig } from '../server/src/config.js';
+import { createServer } from '../server/src/createServer.js';
+import { runServer } from '../server/src/runServer.js';
+
+function printMail({ to, subject, text }) {
+  console.log(`\nMail to ${to}: ${subject}\n${text}`);
+}
+
+async function loadDevConfig() {
+  const { HOST = '127.0.0.1', PORT = 3000, SMTP_URL } = process.env;
+  return parseConfig({
+    PUBLIC_URL: `http://${HOST}:${PORT}`,
+    MAIL_FROM: 'Quadlight <quadlight@example.edu>',
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: DEV_DATABASE_URL,
+    SMTP_URL: SMTP_URL || (await startSmtpReceiver(printMail)).url,
+  });
+}
+
+async function seedEmptyDatabase(context) {
+  const { rowCount } = await context.pool.query('SELECT FROM staff_users');
+  if (rowCount === 0) {
+    const { admin } = await seedStaffUsers(context);
+    await seedDistrict(context, admin);
+    await context.pool.query('UPDATE guides SET is_published = true');
+    await seedQueues(context);
+  }
+}
+
+// The preview is the only client on another origin. It sends no cookie.
+function allowPreviewOrigin(app) {
+  const { PREVIEW_PORT = 8082 } = process.env;
+  app.register(fastifyCors, {
+    origin: ['localhost', '127.0.0.1'].map((host) => `http://${host}:${PREVIEW_PORT}`),
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag'],
+  });
+  app.addHook('onSend', async (request, reply) => {
+    reply.header('cross-origin-resource-policy', 'cross-origin');
+  });
+}
+
+await runServer(async () => {
+  const config = await loadDevConfig();
+  await createDatabaseIfMissing(config.databaseUrl);
+  const services = { ...createServices(config), secondFactor: createFakeSecondFactor() };
+  services.pushGateway ??= createFakePush();
+  const server = await createServer({ config, services });
+  allowPreviewOrigin(server.app);
+  await seedEmptyDatabase(server.context);
+  console.log(`Dev server listening at ${await server.startListening()}`);
+  return server;
+});

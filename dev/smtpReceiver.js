@@ -1,0 +1,25 @@
+import { simpleParser } from 'mailparser';
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
+
+/** Starts a local SMTP server that calls `onMail({to, subject, text})` and delivers nothing. */
+export async function startSmtpReceiver(onMail) {
+  const receiver = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    async onData(stream, { envelope }, done) {
+      const { subject, text } = await simpleParser(stream);
+      onMail({ to: envelope.rcptTo.map(({ address }) => address).join(', '), subject, text });
+      done();
+    },
+  });
+  // A sender that is killed resets its connection.
+  receiver.on('error', () => {});
+  const listener = receiver.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return {
+    url: `smtp://127.0.0.1:${listener.address().port}`,
+    stop: () => new Promise((resolve) => receiver.close(resolve)),
+  };
+}

@@ -1,0 +1,91 @@
+import { createApiClient, registerDevice } from './apiClient.js';
+import { createTestDatabase } from './database.js';
+import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
+import { createFakePush } from '../../dev/fakePush.js';
+import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
+import { startSmtpReceiver } from '../../dev/smtpReceiver.js';
+import { createServices } from '../../server/src/adapters/createServices.js';
+import { PERIODIC_TASKS } from '../../server/src/background.js';
+import { parseConfig } from '../../server/src/config.js';
+import { createServer } from '../../server/src/createServer.js';
+import { SESSION_COOKIE } from '../../server/src/http/access.js';
+import { createSession } from '../../server/src/sessions/service.js';
+
+function createFakeClock() {
+  const clock = { offsetMs: 0, getCurrentTime: () => new Date(Date.now() + clock.offsetMs) };
+  return clock;
+}
+
+async function createStaffClient(context, staffUser) {
+  // The session is dated far ahead, so that it outlasts any advance of the clock.
+  const futureClock = { getCurrentTime: () => new Date('3000-01-01') };
+  const sessionToken = await createSession({ clock: futureClock }, context.pool, staffUser.id);
+  const headers = { cookie: `${SESSION_COOKIE}=${sessionToken}` };
+  const { id, name } = staffUser;
+  return { ...createApiClient(context.config.publicUrl, { headers }), id, name, sessionToken };
+}
+
+/**
+ * Starts the real server in this process, on a new database that holds the demo district's
+ * settings, campuses, contacts and two staff users. `environment` and `services` are overrides.
+ */
+export async function startTestServer({ environment, services } = {}) {
+  const database = await createTestDatabase();
+  const mails = [];
+  const smtpReceiver = await startSmtpReceiver((mail) => mails.push(mail));
+  const config = parseConfig({
+    DATABASE_URL: database.url,
+    PUBLIC_URL: 'http://localhost',
+    SMTP_URL: smtpReceiver.url,
+    PORT: 0,
+    LOG_LEVEL: 'error',
+    ...environment,
+  });
+  const realServices = createServices(config);
+  const server = await createServer({
+    config,
+    services: {
+      ...realServices,
+      clock: createFakeClock(),
+      pushGateway: realServices.pushGateway ?? createFakePush(),
+      secondFactor: createFakeSecondFactor(),
+      ...services,
+    },
+  });
+  const { app, context } = server;
+  const routes = [];
+  app.addHook('onRoute', (route) => routes.push(route));
+  // The port is known only once the server listens.
+  config.publicUrl = await server.startListening();
+  const { admin, dispatcher } = await seedStaffUsers(context);
+  await seedDistrict(context, admin);
+
+  /** Moves the server's clock, and then runs each periodic task once. */
+  async function advanceClock(durationMs) {
+    context.clock.offsetMs += durationMs;
+    for (const { runTask } of PERIODIC_TASKS) {
+      await runTask(context);
+    }
+  }
+
+  async function stopServer() {
+    await server.stop();
+    await Promise.all([smtpReceiver.stop(), database.drop()]);
+  }
+
+  return {
+    url: config.publicUrl,
+    context,
+    pool: context.pool,
+    clock: context.clock,
+    push: context.pushGateway,
+    mails,
+    routes,
+    visitor: createApiClient(config.publicUrl),
+    admin: await createStaffClient(context, admin),
+    dispatcher: await createStaffClient(context, dispatcher),
+    registerDevice: (profile) => registerDevice(config.publicUrl, profile),
+    advanceClock,
+    stop: stopServer,
+  };
+}
