@@ -8,7 +8,7 @@ const PAIR_PATTERN = new RegExp(`^${ANGLE}[ ,;]+${ANGLE}$`);
 const LINK_PATTERNS = [
   new RegExp(`!3d${DECIMAL}!4d${DECIMAL}`),
   new RegExp(`mlat=${DECIMAL}&mlon=${DECIMAL}`),
-  new RegExp(`[@=/:]${DECIMAL}(?:[,~/]|%2C|%7E)(?:\\+|%20)?${DECIMAL}`, 'i'),
+  new RegExp(`[@=/:]${DECIMAL}(?:[,~/]|%2C|%7E)(?:\\+|%20)?${DECIMAL}(?!\\d|/-?\\d)`, 'i'),
 ];
 
 function extractLinkPair(link) {
@@ -45,7 +45,8 @@ function parseAngle([sign, degrees, minutes = 0, seconds = 0, hemisphere = '']) 
 export function parseCoordinates(text) {
   const isLink = /^\s*(https?|geo):/i.test(text);
   const match = normalizePair(isLink ? extractLinkPair(text) : text).match(PAIR_PATTERN);
-  if (!match) {
+  // "38,65" is more likely one number with a decimal comma than a pair.
+  if (!match || /^-?\d+,\d+$/.test(match[0])) {
     return null;
   }
   const angles = [parseAngle(match.slice(1, 6)), parseAngle(match.slice(6))];
