@@ -1,15 +1,15 @@
 // `name` always starts its sentence, because `unnamedWalker` is capitalized.
 export const SPANISH_TEXT = {
-  pageTitle: 'Camina conmigo',
+  pageTitle: 'Camina con compañía',
   unnamedWalker: 'Tu contacto',
   loading: {
-    title: 'Abriendo la caminata…',
-    failedTitle: 'No se puede abrir la caminata',
+    title: 'Abriendo el recorrido…',
+    failedTitle: 'No se puede abrir el recorrido',
     failedBody: 'Revisa tu conexión. Esta página sigue intentándolo.',
     retry: 'Reintentar',
   },
   invitation: {
-    title: (name) => `${name} te pide que sigas su caminata`,
+    title: (name) => `${name} te pide que sigas su recorrido`,
     body: (campus) => `Desde ${campus}. No necesitas aplicación ni cuenta.`,
     follow: 'Mira dónde está hasta que llegue.',
     keepOpen: 'Mantén esta página abierta y el volumen alto.',
@@ -22,7 +22,7 @@ export const SPANISH_TEXT = {
   waiting: {
     title: 'Aceptaste',
     body: (name) =>
-      `${name} ya puede elegir un destino. Mantén esta página abierta: el mapa aparece cuando empieza la caminata.`,
+      `${name} ya puede elegir un destino. Mantén esta página abierta: el mapa aparece cuando empieza el recorrido.`,
   },
   walk: {
     title: (name, destination) =>
@@ -53,11 +53,11 @@ export const SPANISH_TEXT = {
   },
   overdue: {
     title: (name) => `${name} lleva retraso`,
-    body: 'La caminata dura mucho más de lo previsto. Llama para saber si está bien.',
+    body: 'El recorrido dura mucho más de lo previsto. Llama para saber si está bien.',
   },
   flagged: {
-    title: 'Señalada para la central del campus',
-    body: 'La central ya puede ver esta caminata, pero quizá aún no la haya revisado. Llama si te preocupa.',
+    title: 'Señalado para la central del campus',
+    body: 'La central ya puede ver este recorrido, pero quizá aún no lo haya revisado. Llama si te preocupa.',
   },
   driving: {
     title: (name) => `${name} se mueve a la velocidad de un vehículo`,
@@ -72,20 +72,20 @@ export const SPANISH_TEXT = {
   ended: {
     arrived: { title: 'Llegó', body: 'Tu contacto ya llegó. Gracias por estar pendiente.' },
     cancelled: {
-      title: 'Esta caminata terminó.',
+      title: 'Este recorrido terminó.',
       body: 'Se canceló desde el teléfono de tu contacto. Si no lo esperabas, llama a su teléfono.',
     },
     declined: {
       title: 'Invitación rechazada',
-      body: 'Esta caminata terminó. Tu contacto puede pedírselo a otra persona.',
+      body: 'Este recorrido terminó. Tu contacto puede pedírselo a otra persona.',
     },
     expired: {
-      title: 'Esta caminata terminó.',
-      body: 'La invitación venció antes de empezar la caminata. Tu contacto puede enviar otra.',
+      title: 'Este recorrido terminó.',
+      body: 'La invitación venció antes de empezar el recorrido. Tu contacto puede enviar otra.',
     },
     contactLost: {
       title: 'Se perdió la comunicación',
-      body: 'Esta caminata terminó porque el teléfono de tu contacto dejó de informar. La policía del campus tiene la última ubicación. Si no localizas a tu contacto, llama ahora a la policía del campus.',
+      body: 'Este recorrido terminó porque el teléfono de tu contacto dejó de informar. La policía del campus tiene la última ubicación. Si no localizas a tu contacto, llama ahora a la policía del campus.',
     },
     unknown: {
       title: 'Este enlace no funciona',
