@@ -1,14 +1,14 @@
 // `npm run dev`: the dev server, the web pages, Metro for a phone and the browser preview.
 import { findPortProblem, waitForPort } from './launcher/ports.js';
 import { startProcess, stopProcesses } from './launcher/processes.js';
-import { TEST_LOGINS } from './logins.js';
+import { ADMIN_LOGIN, DISPATCHER_LOGIN } from './logins.js';
 
 const { HOST = '127.0.0.1' } = process.env;
 const PORT = Number(process.env.PORT || 3000);
 const METRO_PORT = Number(process.env.METRO_PORT || 8081);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT || 8082);
 
-const serverUrl = `http://${['127.0.0.1', '0.0.0.0'].includes(HOST) ? 'localhost' : HOST}:${PORT}`;
+const serverUrl = `http://${HOST}:${PORT}`;
 // Expo would otherwise contact its own servers, and fail to start with no network.
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
@@ -50,7 +50,7 @@ Quadlight is running. Press Ctrl-C to stop.
   Staff console   ${serverUrl}/console
   Metro (phone)   http://localhost:${METRO_PORT}
 
-  Admin           ${TEST_LOGINS.admin.email}
-  Dispatcher      ${TEST_LOGINS.dispatcher.email}
-  Password        ${TEST_LOGINS.admin.password}
+  Admin           ${ADMIN_LOGIN.email}
+  Dispatcher      ${DISPATCHER_LOGIN.email}
+  Password        ${ADMIN_LOGIN.password}
 `);
