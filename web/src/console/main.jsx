@@ -5,6 +5,9 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from './App.jsx';
+import { initializeSound } from './alarm/alarmSound.js';
+
+initializeSound();
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>

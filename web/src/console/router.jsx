@@ -1,16 +1,22 @@
 import { createBrowserRouter, Outlet } from 'react-router';
 
+import { ACCOUNT_PAGES } from './account/pages.js';
+import { ADMIN_PAGES } from './admin/pages.js';
+import { AlarmProvider } from './alarm/AlarmProvider.jsx';
+import { DISPATCHER_ROUTES } from './dispatcherRoutes.js';
 import { SocketProvider } from './live/SocketProvider.jsx';
-import { ACCOUNT_PAGES, ADMIN_PAGES } from './pages.js';
 import { SessionGate, useStaffUser } from './session/SessionGate.jsx';
 import { NotFoundPage, RenderErrorPage } from './shell/ErrorPages.jsx';
+import { LazyOutlet } from './shell/LazyOutlet.jsx';
 import { Shell } from './shell/Shell.jsx';
 
 function SignedInLayout() {
   return (
     <SessionGate>
       <SocketProvider>
-        <Shell />
+        <AlarmProvider>
+          <Shell />
+        </AlarmProvider>
       </SocketProvider>
     </SessionGate>
   );
@@ -28,6 +34,7 @@ function createRoutes(pages) {
 const signedInPagesRoute = {
   ErrorBoundary: RenderErrorPage,
   children: [
+    ...DISPATCHER_ROUTES,
     { Component: AdminLayout, children: createRoutes(ADMIN_PAGES) },
     { path: '*', Component: NotFoundPage },
   ],
@@ -36,6 +43,7 @@ const signedInPagesRoute = {
 export const router = createBrowserRouter(
   [
     {
+      Component: LazyOutlet,
       ErrorBoundary: RenderErrorPage,
       children: [
         ...createRoutes(ACCOUNT_PAGES),

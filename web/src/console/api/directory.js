@@ -16,3 +16,7 @@ export function useCampusName() {
   return (campusId) =>
     campuses ? (campuses.find(({ id }) => id === campusId)?.name ?? 'Former campus') : '…';
 }
+
+export function useCampusOptions() {
+  return (useCampuses().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+}

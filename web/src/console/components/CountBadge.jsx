@@ -1,8 +1,16 @@
 import { Chip } from '@mui/material';
 
-export function CountBadge({ count }) {
+export function CountBadge({ count, suffix }) {
   if (!count) {
     return null;
   }
-  return <Chip component="span" size="small" color="secondary" label={count} sx={{ height: 20 }} />;
+  return (
+    <Chip
+      component="span"
+      size="small"
+      color="secondary"
+      label={suffix ? `${count} ${suffix}` : count}
+      sx={{ height: 20 }}
+    />
+  );
 }

@@ -33,12 +33,31 @@ export function Form({ form, onSubmit, children, ...stackProps }) {
   );
 }
 
-export function FormError() {
+export function FormError({ sx }) {
   const message = useFormState().errors.root?.server?.message;
-  return message ? <Alert severity="error">{message}</Alert> : null;
+  return message ? (
+    <Alert severity="error" sx={sx}>
+      {message}
+    </Alert>
+  ) : null;
+}
+
+// A double click that opens a dialog must not also press the button that appears under the pointer.
+function ignoreRepeatedClick(event) {
+  if (event.detail > 1) {
+    event.preventDefault();
+  }
 }
 
 export function SubmitButton(buttonProps) {
   const { isSubmitting } = useFormState();
-  return <Button type="submit" variant="contained" loading={isSubmitting} {...buttonProps} />;
+  return (
+    <Button
+      type="submit"
+      variant="contained"
+      loading={isSubmitting}
+      onClick={ignoreRepeatedClick}
+      {...buttonProps}
+    />
+  );
 }

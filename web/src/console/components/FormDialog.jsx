@@ -5,32 +5,28 @@ import { ConfirmDialog } from './ConfirmDialog.jsx';
 import { Form, FormError, SubmitButton } from './Form.jsx';
 import { useSchemaForm } from './useSchemaForm.js';
 
-/**
- * Open while mounted. It awaits `onSubmit(parsedValues)`, then calls `onClose()` or shows the
- * failure. It asks before it discards changes.
- */
-export function FormDialog({
+/** A dialog around the caller's `form`, open while mounted. It asks before it discards changes. */
+export function FormDialogFrame({
+  form,
   title,
-  schema,
-  defaultValues,
   submitLabel = 'Save',
   submitColor,
+  cancelLabel = 'Cancel',
   maxWidth = 'sm',
+  isRestored = false,
   onSubmit,
   onClose,
   children,
 }) {
-  const form = useSchemaForm(schema, defaultValues);
-  const { isDirty } = form.formState;
+  const hasChanges = form.formState.isDirty || isRestored;
   const [isDiscarding, setIsDiscarding] = useState(false);
 
-  async function submitValues(values) {
-    await onSubmit(values);
-    onClose();
-  }
-
-  function requestClose() {
-    if (isDirty) {
+  function requestClose(event, reason) {
+    // The second click of a double click on the opening button lands on the backdrop.
+    if (reason === 'backdropClick') {
+      return;
+    }
+    if (hasChanges) {
       setIsDiscarding(true);
     } else {
       onClose();
@@ -39,16 +35,16 @@ export function FormDialog({
 
   return (
     <Dialog open maxWidth={maxWidth} onClose={requestClose}>
-      <Form form={form} onSubmit={submitValues} spacing={0} sx={{ minHeight: 0 }}>
+      <Form form={form} onSubmit={onSubmit} spacing={0} sx={{ minHeight: 0 }}>
         <DialogTitle>{title}</DialogTitle>
         <DialogContent>
           <Stack spacing={2} sx={{ pt: 1 }}>
             {children}
-            <FormError />
           </Stack>
         </DialogContent>
+        <FormError sx={{ mx: 3, mt: 1 }} />
         <DialogActions>
-          <Button onClick={requestClose}>Cancel</Button>
+          <Button onClick={requestClose}>{cancelLabel}</Button>
           <SubmitButton color={submitColor}>{submitLabel}</SubmitButton>
         </DialogActions>
       </Form>
@@ -65,4 +61,16 @@ export function FormDialog({
       )}
     </Dialog>
   );
+}
+
+/** Awaits `onSubmit(parsedValues)`, then calls `onClose()` or shows the failure. */
+export function FormDialog({ schema, defaultValues, onSubmit, onClose, ...frameProps }) {
+  const form = useSchemaForm(schema, defaultValues);
+
+  async function submitValues(values) {
+    await onSubmit(values);
+    onClose();
+  }
+
+  return <FormDialogFrame {...frameProps} form={form} onSubmit={submitValues} onClose={onClose} />;
 }

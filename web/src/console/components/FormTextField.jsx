@@ -12,11 +12,19 @@ function CharacterCount({ text, maxLength }) {
 }
 
 /**
- * The field `name` of the surrounding Form. `maxLength` adds a character count and never cuts
- * pasted text. `options`, a list of `{value, label}`, makes it a select.
+ * The field `name` of the surrounding Form. `maxLength` adds a character count, of `countedText` if
+ * given, and never cuts pasted text. `options`, a list of `{value, label}`, makes it a select.
  */
-export function FormTextField({ name, maxLength, options, helperText, ...textFieldProps }) {
-  const { field, fieldState } = useController({ name });
+export function FormTextField({
+  name,
+  maxLength,
+  countedText,
+  options,
+  helperText,
+  onEdit,
+  ...textFieldProps
+}) {
+  const { field, fieldState } = useController({ name, rules: { onChange: onEdit } });
   const { ref, value, ...inputProps } = field;
   const message = fieldState.error?.message ?? helperText;
 
@@ -30,7 +38,7 @@ export function FormTextField({ name, maxLength, options, helperText, ...textFie
       helperText={
         maxLength ? (
           <>
-            <CharacterCount text={value ?? ''} maxLength={maxLength} /> {message}
+            <CharacterCount text={countedText ?? value ?? ''} maxLength={maxLength} /> {message}
           </>
         ) : (
           message

@@ -26,13 +26,13 @@ export function RowList({ label, children }) {
   );
 }
 
-function RowContent({ to, onClick, isSelected, children }) {
-  if (!to && !onClick) {
+function RowContent({ to, children, ...buttonProps }) {
+  if (!to && !buttonProps.onClick) {
     return <Box sx={CONTENT_STYLE}>{children}</Box>;
   }
   const linkProps = to && { component: Link, to };
   return (
-    <ButtonBase {...linkProps} onClick={onClick} aria-current={isSelected} sx={CONTENT_STYLE}>
+    <ButtonBase {...linkProps} {...buttonProps} sx={CONTENT_STYLE}>
       {children}
     </ButtonBase>
   );
@@ -43,10 +43,10 @@ function RowContent({ to, onClick, isSelected, children }) {
  * pressable area, and `actions` are controls beside it.
  */
 export function ListRow({ icon, tone, title, subtitle, trailing, actions, children, ...props }) {
-  const { isUrgent, isSelected, to, onClick } = props;
+  const { isUrgent, isSelected, ...contentProps } = props;
   return (
     <Card component="li" sx={[CARD_STYLE, isUrgent && URGENT_STYLE, isSelected && SELECTED_STYLE]}>
-      <RowContent to={to} onClick={onClick} isSelected={isSelected}>
+      <RowContent {...contentProps} aria-current={isSelected}>
         <IconDisc path={icon} tone={tone} />
         <Box sx={{ flex: 1, minWidth: 0 }}>
           <Typography variant="subtitle1">{title}</Typography>

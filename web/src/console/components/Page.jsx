@@ -3,6 +3,7 @@ import { IconButton, Stack, Typography } from '@mui/material';
 import { Link } from 'react-router';
 
 import { Icon } from './Icon.jsx';
+import { DocumentTitle } from '../shell/DocumentTitle.jsx';
 import { StatusIndicators } from '../shell/StatusIndicators.jsx';
 
 /**
@@ -17,7 +18,7 @@ export function Page({ title, actions, backTo, isFullHeight = false, children })
         { px: { xs: 1.5, sm: 3 }, py: 2.5 },
         isFullHeight && { flex: { lg: '1 1 0' }, minHeight: { lg: 560 } },
       ]}>
-      <title>{`${title} · Quadlight`}</title>
+      <DocumentTitle pageTitle={title} />
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1.5 }}>
         <Stack
           direction="row"

@@ -1,4 +1,5 @@
-import { Chip } from '@mui/material';
+import { mdiAccountCheck } from '@mdi/js';
+import { Chip, Stack } from '@mui/material';
 
 import { Icon } from './Icon.jsx';
 
@@ -12,4 +13,19 @@ export function StatusChip({ label, icon, tone = 'neutral' }) {
       sx={{ bgcolor: `${tone}.container`, color: `${tone}.main` }}
     />
   );
+}
+
+export function ChipRow({ children }) {
+  return (
+    <Stack
+      direction="row"
+      sx={{ flexWrap: 'wrap', gap: 0.5, mt: 0.5, '&:empty': { display: 'none' } }}>
+      {children}
+    </Stack>
+  );
+}
+
+/** Tells colleagues who acknowledged a record. */
+export function OwnerChip({ staffName }) {
+  return <StatusChip tone="info" icon={mdiAccountCheck} label={`${staffName} has it`} />;
 }

@@ -37,6 +37,11 @@ const MESSAGES_BY_CODE = {
   mail_failed: 'The mail server did not accept the message. Check the mail settings and try again.',
 };
 
+const MESSAGES_BY_FORMAT = {
+  email: 'Enter an email address, such as name@college.edu.',
+  date: 'Enter a date.',
+};
+
 function describeRateLimit({ retryAfterMs = MINUTE_MS }) {
   const minuteCount = Math.ceil(retryAfterMs / MINUTE_MS);
   return `Too many attempts. Try again in ${minuteCount > 1 ? `${minuteCount} minutes` : 'a minute'}.`;
@@ -81,8 +86,6 @@ export function describeIssue(issue) {
     case 'invalid_type':
       return issue.expected === 'number' ? 'Enter a number.' : 'Fill this in.';
     default:
-      return issue.format === 'email'
-        ? 'Enter an email address, such as name@college.edu.'
-        : 'This is not in the expected format.';
+      return MESSAGES_BY_FORMAT[issue.format] ?? 'This is not in the expected format.';
   }
 }

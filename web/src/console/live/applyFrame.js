@@ -1,6 +1,14 @@
 import { applyHelpRequest } from './helpQueue.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 
+// An empty parameter object matches every list at `path`, and no other record.
+function listRecordKeys(path, id) {
+  return [
+    [path, {}],
+    [path, id],
+  ];
+}
+
 function listStaleKeys({ type, data }) {
   switch (type) {
     case 'directory:changed':
@@ -9,10 +17,11 @@ function listStaleKeys({ type, data }) {
       return [['/staff/alerts'], ['/staff/setup']];
     case 'message:new':
     case 'read':
+      return listRecordKeys('/staff/conversations', data.conversationId);
     case 'conversation:updated':
-      return [['/staff/conversations']];
+      return listRecordKeys('/staff/conversations', data.id);
     case 'tip:updated':
-      return [['/staff/tips'], ['/staff/status']];
+      return [...listRecordKeys('/staff/tips', data.id), ['/staff/status']];
     case 'walk:state':
       return [['/staff/walks']];
     case 'capDraft:updated':
@@ -20,7 +29,9 @@ function listStaleKeys({ type, data }) {
     case 'testDevice:updated':
       return [['/staff/test-devices']];
     case 'helpRequest:state':
-      return [['/staff/help-requests', data.id]];
+      return data.closedAt
+        ? listRecordKeys('/staff/help-requests', data.id)
+        : [['/staff/help-requests', data.id]];
     default:
       return [];
   }

@@ -15,7 +15,9 @@ let flushTimer = null;
 
 function mergeRecords(helpRequests, recordsById) {
   const entries = helpRequests.map((helpRequest) => [helpRequest.id, helpRequest]);
-  return [...new Map([...entries, ...recordsById]).values()].filter(({ closedAt }) => !closedAt);
+  const records = [...new Map([...entries, ...recordsById]).values()];
+  // Without `serverTime` an unchanged record keeps its identity, and its row does not render again.
+  return records.filter(({ closedAt }) => !closedAt).map(({ serverTime, ...record }) => record);
 }
 
 async function fetchHelpQueue() {

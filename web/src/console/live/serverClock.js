@@ -1,5 +1,8 @@
-import { toEpochMs } from '@quadlight/common/time.js';
+import { SECOND_MS, toEpochMs } from '@quadlight/common/time.js';
+import { useSyncExternalStore } from 'react';
 
+const tickListeners = new Set();
+let tickTimer = null;
 let clockOffsetMs = 0;
 
 export function recordServerTime(serverTime) {
@@ -9,4 +12,19 @@ export function recordServerTime(serverTime) {
 /** Returns the server's clock in epoch milliseconds, so that a wrong local clock alters no age. */
 export function getServerNow() {
   return Date.now() + clockOffsetMs;
+}
+
+// One timer serves every subscriber, so that 300 ages update in one render.
+function subscribeToClock(listener) {
+  tickListeners.add(listener);
+  tickTimer ??= setInterval(
+    () => tickListeners.forEach((notifyListener) => notifyListener()),
+    SECOND_MS
+  );
+  return () => tickListeners.delete(listener);
+}
+
+/** Returns `selectValue(serverNow)`, a primitive, and renders again only when it changes. */
+export function useClockValue(selectValue) {
+  return useSyncExternalStore(subscribeToClock, () => selectValue(getServerNow()));
 }

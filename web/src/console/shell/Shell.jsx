@@ -1,11 +1,12 @@
 import { Box, Button, Stack } from '@mui/material';
-import { Suspense, useRef } from 'react';
-import { Outlet, ScrollRestoration } from 'react-router';
+import { useRef } from 'react';
+import { ScrollRestoration } from 'react-router';
 
 import { DrawerBar } from './DrawerBar.jsx';
+import { LazyOutlet } from './LazyOutlet.jsx';
 import { Sidebar } from './Sidebar.jsx';
 import { StatusBanners } from './StatusBanners.jsx';
-import { LoadingState } from '../components/LoadingState.jsx';
+import { AlarmBanner } from '../alarm/AlarmBanner.jsx';
 
 const SKIP_BUTTON_STYLE = {
   position: 'fixed',
@@ -42,12 +43,11 @@ export function Shell() {
           component="header"
           sx={{ position: { md: 'sticky' }, top: 0, zIndex: 'appBar', displayPrint: 'none' }}>
           <DrawerBar />
+          <AlarmBanner />
           <StatusBanners />
         </Box>
         <Stack component="main" ref={mainRef} tabIndex={-1} sx={{ flexGrow: 1, outline: 0 }}>
-          <Suspense fallback={<LoadingState />}>
-            <Outlet />
-          </Suspense>
+          <LazyOutlet />
         </Stack>
       </Stack>
       <ScrollRestoration />

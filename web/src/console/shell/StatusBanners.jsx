@@ -1,5 +1,6 @@
 import { Alert, Button } from '@mui/material';
 
+import { playTestTone, useSoundState } from '../alarm/alarmSound.js';
 import { useSocket } from '../live/SocketProvider.jsx';
 import { useServerStatus } from '../live/useServerStatus.js';
 
@@ -18,6 +19,7 @@ function Banner({ severity = 'warning', title, actionLabel, onAction, children }
 
 export function StatusBanners() {
   const { connectionState, checkConnection } = useSocket();
+  const soundState = useSoundState();
   const status = useServerStatus().data;
 
   return (
@@ -29,6 +31,11 @@ export function StatusBanners() {
           actionLabel="Reconnect"
           onAction={checkConnection}>
           You may be missing help requests. The console keeps trying.
+        </Banner>
+      )}
+      {soundState === 'blocked' && (
+        <Banner title="Sound is blocked." actionLabel="Turn on sound" onAction={playTestTone}>
+          Your browser plays no alarm until you click on this page.
         </Banner>
       )}
       {status?.isPushFailing && (

@@ -1,5 +1,8 @@
-import { Box, Stack } from '@mui/material';
+import { mdiVolumeHigh, mdiVolumeOff } from '@mdi/js';
+import { Box, Button, Stack, Tooltip } from '@mui/material';
 
+import { playTestTone, useSoundState } from '../alarm/alarmSound.js';
+import { Icon } from '../components/Icon.jsx';
 import { useSocket } from '../live/SocketProvider.jsx';
 
 const CONNECTION_STATES = {
@@ -8,12 +11,29 @@ const CONNECTION_STATES = {
   disconnected: { label: 'Not connected', color: 'error.main' },
 };
 
+const SOUND_STATES = {
+  starting: { label: 'Sound', icon: mdiVolumeHigh, color: 'inherit' },
+  on: { label: 'Sound on', icon: mdiVolumeHigh, color: 'inherit' },
+  blocked: { label: 'Sound off', icon: mdiVolumeOff, color: 'error' },
+};
+
 export function StatusIndicators() {
-  const { label, color } = CONNECTION_STATES[useSocket().connectionState];
+  const connection = CONNECTION_STATES[useSocket().connectionState];
+  const sound = SOUND_STATES[useSoundState()];
+
   return (
     <Stack direction="row" spacing={1} sx={{ alignItems: 'center' }}>
-      <Box sx={{ width: 10, height: 10, borderRadius: '50%', bgcolor: color }} />
-      <span>{label}</span>
+      <Box sx={{ width: 10, height: 10, borderRadius: '50%', bgcolor: connection.color }} />
+      <span>{connection.label}</span>
+      <Tooltip title="Play the alarm once" describeChild>
+        <Button
+          color={sound.color}
+          startIcon={<Icon path={sound.icon} />}
+          onClick={playTestTone}
+          sx={{ px: 1.5, fontWeight: 400 }}>
+          {sound.label}
+        </Button>
+      </Tooltip>
     </Stack>
   );
 }

@@ -1,0 +1,25 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
+/** Checks the current state of `page` against WCAG 2.1 AA, in the dark and the light theme. */
+export async function expectNoAxeViolations(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+    const findings = violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => ({ colorScheme, id, html, failureSummary }))
+    );
+    expect(findings).toEqual([]);
+  }
+}
+
+/** Narrows `page` to 320 px, the width at which WCAG requires content to reflow. */
+export async function expectNoHorizontalScroll(page) {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const scrollContainers = page.locator('html, .MuiDialogContent-root');
+  const measureOverflowPx = (elements) =>
+    Math.max(...elements.map(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth));
+  await expect.poll(() => scrollContainers.evaluateAll(measureOverflowPx)).toBe(0);
+}

@@ -1,0 +1,65 @@
+import { mdiAlarmLight } from '@mdi/js';
+import { Button, Stack, Typography } from '@mui/material';
+import { MINUTE_MS } from '@quadlight/common/time.js';
+import { useEffect, useState } from 'react';
+import { Link } from 'react-router';
+
+import { useAlarms } from './AlarmProvider.jsx';
+import { startAlarmSound } from './alarmSound.js';
+import { Icon } from '../components/Icon.jsx';
+
+const SNOOZE_DURATION_MS = MINUTE_MS;
+const BANNER_STYLE = {
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  gap: 1,
+  px: { xs: 1.5, sm: 3 },
+  py: 1,
+  bgcolor: 'error.fill',
+  color: 'common.white',
+  '& .Mui-focusVisible': { outlineColor: 'white' },
+};
+
+/** Shows and sounds the alarm on every page. */
+export function AlarmBanner() {
+  const { alarms, summary } = useAlarms();
+  const [isSnoozed, setIsSnoozed] = useState(false);
+  const isSounding = alarms.length > 0 && !isSnoozed;
+
+  useEffect(() => (isSounding ? startAlarmSound() : undefined), [isSounding]);
+
+  useEffect(() => {
+    const timer = isSnoozed && setTimeout(() => setIsSnoozed(false), SNOOZE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isSnoozed]);
+
+  if (alarms.length === 0) {
+    // The next emergency must not inherit a snooze that nobody can see.
+    if (isSnoozed) {
+      setIsSnoozed(false);
+    }
+    return null;
+  }
+  return (
+    <Stack direction="row" sx={BANNER_STYLE}>
+      <Icon path={mdiAlarmLight} />
+      <Typography role="alert" variant="subtitle1" sx={{ flex: '1 1 220px' }}>
+        {summary} waiting
+      </Typography>
+      <Button
+        size="small"
+        variant="outlined"
+        color="inherit"
+        onClick={() => setIsSnoozed(!isSnoozed)}>
+        {isSnoozed ? 'End snooze' : 'Snooze 60 s'}
+      </Button>
+      <Button
+        component={Link}
+        to={alarms[0].path}
+        size="small"
+        sx={{ bgcolor: 'common.white', color: 'error.fill' }}>
+        {alarms.length > 1 ? 'Open the first' : 'Open it'}
+      </Button>
+    </Stack>
+  );
+}

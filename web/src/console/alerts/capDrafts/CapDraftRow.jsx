@@ -1,0 +1,39 @@
+import { mdiInboxArrowDown } from '@mdi/js';
+
+import { useCampusName } from '../../api/directory.js';
+import { ElapsedTime } from '../../components/ElapsedTime.jsx';
+import { ListRow } from '../../components/ListRow.jsx';
+import { ChipRow, OwnerChip, StatusChip } from '../../components/StatusChip.jsx';
+import { describeAudience, SEVERITIES } from '../alertLabels.js';
+
+export const DRAFT_TITLES = {
+  alert: 'Incoming alert',
+  update: 'Incoming update',
+  allClear: 'Incoming all clear',
+  cancel: 'Incoming cancellation',
+};
+
+export function CapDraftChips({ draft: { severity, acknowledgedBy } }) {
+  return (
+    <ChipRow>
+      <StatusChip {...SEVERITIES[severity]} />
+      <StatusChip label="Not sent" />
+      {acknowledgedBy && <OwnerChip staffName={acknowledgedBy} />}
+    </ChipRow>
+  );
+}
+
+export function CapDraftRow({ draft }) {
+  return (
+    <ListRow
+      to={`/alerts/drafts/${draft.id}`}
+      icon={mdiInboxArrowDown}
+      tone={SEVERITIES[draft.severity].tone}
+      title={`${DRAFT_TITLES[draft.kind]} · ${draft.title}`}
+      subtitle={`From ${draft.integrationName} · ${describeAudience(draft, useCampusName())}`}
+      trailing={<ElapsedTime since={draft.receivedAt} />}
+      isUrgent={draft.isAlarming}>
+      <CapDraftChips draft={draft} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,74 @@
+import { Alert, Box, Button, Stack } from '@mui/material';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { ComposerFields } from './ComposerFields.jsx';
+import { PhonePreview } from './PhonePreview.jsx';
+import { SendConfirmation } from './SendConfirmation.jsx';
+import { composerSchema, EMPTY_COMPOSER_VALUES } from './composerValues.js';
+import { Form, SubmitButton } from '../../components/Form.jsx';
+import { useToast } from '../../components/Toast.jsx';
+import { useDraftForm } from '../../components/useDraftForm.js';
+import { MODES } from '../alertLabels.js';
+
+const COLUMNS_STYLE = {
+  display: 'grid',
+  gridTemplateColumns: { xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 300px' },
+  alignItems: 'start',
+  gap: { xs: 2, lg: 3 },
+};
+
+/** Composes an alert and sends it to `path`. `expiresAt` is an end time to offer. */
+export function AlertComposer({ path, draftName, initialValues, expiresAt, hasTemplates, onSent }) {
+  const { form, isRestored, discardDraft } = useDraftForm(draftName, composerSchema, {
+    ...EMPTY_COMPOSER_VALUES,
+    ...initialValues,
+    ...(expiresAt && { expiry: expiresAt }),
+  });
+  const { noun, tone } = MODES[useWatch({ control: form.control, name: 'mode' })];
+  const [request, setRequest] = useState(null);
+  const showToast = useToast();
+
+  function handleSent(alert) {
+    discardDraft();
+    showToast(`The ${noun} was sent.`);
+    onSent(alert);
+  }
+
+  return (
+    <>
+      {isRestored && (
+        <Alert
+          severity="info"
+          action={
+            <Button size="small" onClick={discardDraft}>
+              Discard draft
+            </Button>
+          }>
+          This is the draft that you started earlier.
+        </Alert>
+      )}
+      <Form form={form} onSubmit={setRequest}>
+        <Box sx={COLUMNS_STYLE}>
+          <ComposerFields expiresAt={expiresAt} hasTemplates={hasTemplates} />
+          <Stack
+            spacing={2}
+            direction={{ xs: 'column', lg: 'column-reverse' }}
+            sx={{ position: { lg: 'sticky' }, top: 64, width: '100%', maxWidth: 400, mx: 'auto' }}>
+            <SubmitButton color={tone}>Review {noun}</SubmitButton>
+            <PhonePreview />
+          </Stack>
+        </Box>
+      </Form>
+      {request && (
+        <SendConfirmation
+          request={request}
+          path={path}
+          composerForm={form}
+          onSent={handleSent}
+          onClose={() => setRequest(null)}
+        />
+      )}
+    </>
+  );
+}

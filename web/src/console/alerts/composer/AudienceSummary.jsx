@@ -1,0 +1,54 @@
+import { Alert } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+
+import { sendRequest } from '../../../ui/request.js';
+import { useCampusName } from '../../api/directory.js';
+import { FactList } from '../../components/FactList.jsx';
+import { formatCount } from '../../components/countFormat.js';
+import { describeAudience } from '../alertLabels.js';
+
+const AUDIENCE_PATH = '/staff/alerts/audience';
+
+// A slow or failed count never blocks the alert.
+function describeReach({ data: audience, isError }) {
+  if (!audience) {
+    return isError ? 'Could not count the phones' : 'Counting phones…';
+  }
+  const { targetCount, mailingListCount } = audience;
+  const phoneText = formatCount(targetCount, 'phone');
+  return mailingListCount > 0
+    ? `${phoneText} and ${formatCount(mailingListCount, 'mailing list')}`
+    : phoneText;
+}
+
+export function AudienceSummary({ alert: { campusIds, mode }, extraFacts }) {
+  const getCampusName = useCampusName();
+  const body = { campusIds, allCampuses: campusIds.length === 0, mode };
+  const query = useQuery({
+    queryKey: [AUDIENCE_PATH, body],
+    queryFn: () => sendRequest(AUDIENCE_PATH, { method: 'POST', body }),
+    gcTime: 0,
+  });
+
+  return (
+    <>
+      <FactList
+        facts={{
+          To: describeAudience(body, getCampusName),
+          Reach: describeReach(query),
+          ...extraFacts,
+        }}
+      />
+      {mode === 'test' && query.data?.targetCount === 0 && (
+        <Alert severity="warning">
+          No test phone is enrolled, so nobody will get this. Add one under Alerts, Test phones.
+        </Alert>
+      )}
+      {query.data?.isPushConfigured === false && (
+        <Alert severity="warning">
+          Push notifications are not set up. Only open apps and mailing lists will be reached.
+        </Alert>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { useNavigate, useSearchParams } from 'react-router';
+
+import { AlertComposer } from './AlertComposer.jsx';
+import { Page } from '../../components/Page.jsx';
+
+export function NewAlertPage() {
+  const [searchParams] = useSearchParams();
+  const navigate = useNavigate();
+  const mode = searchParams.get('mode') === 'test' ? 'test' : 'live';
+
+  return (
+    <Page title="New alert" backTo="/alerts">
+      <AlertComposer
+        key={mode}
+        path="/staff/alerts"
+        draftName={`alert:${mode}`}
+        initialValues={{ mode }}
+        hasTemplates
+        onSent={({ id }) => navigate(`/alerts/${id}`, { replace: true })}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,92 @@
+import { Box, Card, Link, Stack, Typography } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import { Link as RouterLink } from 'react-router';
+
+import { AlertSummary } from './AlertSummary.jsx';
+import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
+import { Icon } from '../../components/Icon.jsx';
+import { formatCount } from '../../components/countFormat.js';
+import { useDialog } from '../../components/useDialog.jsx';
+import { getAlertAppearance } from '../alertLabels.js';
+import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
+import { PrefilledFollowUpDialog } from '../followUps/PrefilledFollowUpDialog.jsx';
+
+// More cards would push the help requests off the screen.
+const MAX_CARD_COUNT = 2;
+const CARD_STYLE = {
+  display: 'flex',
+  flexShrink: 0,
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  columnGap: 2,
+  rowGap: 1.5,
+  px: 2,
+  py: 1.5,
+  borderWidth: 2,
+};
+
+function isRealEmergency({ mode, severity }) {
+  return mode === 'live' && severity === 'emergency';
+}
+
+function ActiveAlertCard({ alert, onFollowUp }) {
+  const { icon, tone } = getAlertAppearance(alert);
+  const currentAlert = alert.followUps.at(-1) ?? alert;
+  return (
+    <Card
+      component="article"
+      aria-label={alert.title}
+      sx={{ ...CARD_STYLE, borderColor: `${tone}.main` }}>
+      <Stack
+        direction="row"
+        spacing={2}
+        sx={{ flex: '1 1 260px', minWidth: 0, alignItems: 'center' }}>
+        <Icon path={icon} color={tone} />
+        <Box sx={{ minWidth: 0 }}>
+          <Link
+            component={RouterLink}
+            to={`/alerts/${alert.id}`}
+            variant="subtitle1"
+            color="inherit"
+            underline="hover">
+            {currentAlert.title}
+          </Link>
+          <Typography variant="body2" color="textSecondary">
+            <AlertSummary alert={currentAlert} />
+          </Typography>
+        </Box>
+      </Stack>
+      <DeliveryCounts delivery={currentAlert.delivery} />
+      <FollowUpButtons onSelect={onFollowUp} />
+    </Card>
+  );
+}
+
+export function ActiveAlerts() {
+  const { data: activeAlerts = [] } = useQuery({
+    queryKey: ['/staff/alerts', { status: 'active' }],
+    refetchInterval: DELIVERY_POLL_INTERVAL_MS,
+  });
+  const [dialog, openDialog] = useDialog();
+  const alerts = activeAlerts
+    .filter(({ mode }) => mode !== 'test')
+    .sort((first, second) => isRealEmergency(second) - isRealEmergency(first));
+
+  return (
+    <>
+      {alerts.slice(0, MAX_CARD_COUNT).map((alert) => (
+        <ActiveAlertCard
+          key={alert.id}
+          alert={alert}
+          onFollowUp={(kind) => openDialog(PrefilledFollowUpDialog, { alert, kind })}
+        />
+      ))}
+      {alerts.length > MAX_CARD_COUNT && (
+        <Link component={RouterLink} to="/alerts" variant="body2" sx={{ alignSelf: 'end', my: -1 }}>
+          {formatCount(alerts.length - MAX_CARD_COUNT, 'more active alert')}
+        </Link>
+      )}
+      {dialog}
+    </>
+  );
+}

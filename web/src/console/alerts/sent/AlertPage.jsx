@@ -1,0 +1,91 @@
+import { Stack, Typography } from '@mui/material';
+import { isClosingKind } from '@quadlight/common/alerts.js';
+import { useQuery } from '@tanstack/react-query';
+import { Navigate, useParams } from 'react-router';
+
+import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
+import { useCampusName } from '../../api/directory.js';
+import { FactList } from '../../components/FactList.jsx';
+import { Page } from '../../components/Page.jsx';
+import { QueryResult } from '../../components/QueryResult.jsx';
+import { Section } from '../../components/Section.jsx';
+import { StatusChip } from '../../components/StatusChip.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
+import { useTimeFormat } from '../../components/useTimeFormat.js';
+import {
+  CLERY_CATEGORIES,
+  describeAudience,
+  FOLLOW_UPS,
+  MODES,
+  SEVERITIES,
+  THREAD_STATUSES,
+} from '../alertLabels.js';
+import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
+import { PrefilledFollowUpDialog } from '../followUps/PrefilledFollowUpDialog.jsx';
+import { AlertText } from '../text/AlertText.jsx';
+
+function AlertRecord({ alert }) {
+  const { formatDateTime } = useTimeFormat();
+  const getCampusName = useCampusName();
+  return (
+    <Section
+      title={FOLLOW_UPS[alert.kind]?.label ?? 'Original alert'}
+      actions={<DeliveryCounts delivery={alert.delivery} />}>
+      <AlertText alert={alert} />
+      <FactList
+        facts={{
+          To: describeAudience(alert, getCampusName),
+          Sent: formatDateTime(alert.sentAt),
+          By: alert.authorName,
+          'Active until': !isClosingKind(alert.kind) && formatDateTime(alert.expiresAt),
+          'Clery category': CLERY_CATEGORIES[alert.cleryCategory].label,
+        }}
+      />
+    </Section>
+  );
+}
+
+function AlertThread({ alert }) {
+  const [dialog, openDialog] = useDialog();
+  if (alert.parentId) {
+    return <Navigate to={`/alerts/${alert.parentId}`} replace />;
+  }
+  return (
+    <>
+      <Stack direction="row" sx={{ flexWrap: 'wrap', alignItems: 'center', gap: 1.5 }}>
+        <Stack direction="row" spacing={0.5} sx={{ flexGrow: 1 }}>
+          {alert.mode !== 'live' && <StatusChip {...MODES[alert.mode]} />}
+          <StatusChip {...SEVERITIES[alert.severity]} />
+          <StatusChip {...THREAD_STATUSES[alert.status]} />
+        </Stack>
+        {!isClosingKind(alert.status) && (
+          <FollowUpButtons
+            onSelect={(kind) => openDialog(PrefilledFollowUpDialog, { alert, kind })}
+          />
+        )}
+      </Stack>
+      {[alert, ...alert.followUps].reverse().map((threadAlert) => (
+        <AlertRecord key={threadAlert.id} alert={threadAlert} />
+      ))}
+      <Typography variant="body2" color="textSecondary">
+        “Relay accepted” counts the pushes that the push relay took, which may not have arrived.
+        Only “received” is confirmed by phones, and a closed app confirms when it is next opened.
+      </Typography>
+      {dialog}
+    </>
+  );
+}
+
+export function AlertPage() {
+  const { alertId } = useParams();
+  const query = useQuery({
+    queryKey: ['/staff/alerts', alertId],
+    refetchInterval: ({ state }) => Boolean(state.data) && DELIVERY_POLL_INTERVAL_MS,
+  });
+
+  return (
+    <Page title={query.data?.title ?? 'Alert'} backTo="/alerts">
+      <QueryResult query={query}>{(alert) => <AlertThread alert={alert} />}</QueryResult>
+    </Page>
+  );
+}

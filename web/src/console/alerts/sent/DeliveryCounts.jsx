@@ -1,0 +1,34 @@
+import { Stack, Typography } from '@mui/material';
+import { SECOND_MS } from '@quadlight/common/time.js';
+
+/** No event reports a receipt, so the queries that show delivery counts poll. */
+export const DELIVERY_POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+function Count({ count, label, color }) {
+  return (
+    <li>
+      <Typography sx={{ fontSize: '1.25rem', fontWeight: 700, lineHeight: 1.3, color }}>
+        {count.toLocaleString()}{' '}
+      </Typography>
+      <Typography variant="body2" color="textSecondary">
+        {label}
+      </Typography>
+    </li>
+  );
+}
+
+export function DeliveryCounts({ delivery }) {
+  const { targetCount, pushAcceptedCount, pushFailedCount, receivedCount } = delivery;
+  return (
+    <Stack
+      component="ul"
+      aria-label="Delivery"
+      direction="row"
+      sx={{ flexWrap: 'wrap', columnGap: 2, rowGap: 1, m: 0, p: 0, listStyle: 'none' }}>
+      <Count count={targetCount} label="targeted" />
+      <Count count={pushAcceptedCount} label="relay accepted" />
+      <Count count={pushFailedCount} label="failed" color={pushFailedCount > 0 && 'error.main'} />
+      <Count count={receivedCount} label="received" />
+    </Stack>
+  );
+}

@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+
+export const TEMPLATES_PATH = '/staff/alert-templates';
+
+export function useTemplates() {
+  return useQuery({ queryKey: [TEMPLATES_PATH] });
+}

@@ -1,0 +1,68 @@
+import { Box, Stack } from '@mui/material';
+import { ALERT_BODY_MAX_LENGTH, ALERT_TITLE_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { StaleTranslationNotice } from './StaleTranslationNotice.jsx';
+import { fillText } from './textValues.js';
+import { FormTextField } from '../../components/FormTextField.jsx';
+
+export const FIELD_COLUMNS_STYLE = {
+  display: 'grid',
+  gridTemplateColumns: 'repeat(auto-fit, minmax(min(100%, 280px), 1fr))',
+  gap: 2,
+};
+
+const BODY_PROPS = { maxLength: ALERT_BODY_MAX_LENGTH, multiline: true, minRows: 3, maxRows: 12 };
+
+export function AlertTextFields() {
+  const { getValues, setValue } = useFormContext();
+  const filledText = fillText(useWatch());
+
+  function markTranslated(name) {
+    setValue('translatedFrom', { ...getValues('translatedFrom'), [name]: getValues(name) });
+  }
+
+  function getSpanishProps(name) {
+    return {
+      name: `translations.es.${name}`,
+      countedText: filledText.translations.es?.[name],
+      onEdit: () => markTranslated(name),
+      slotProps: { htmlInput: { lang: 'es' } },
+    };
+  }
+
+  return (
+    <>
+      <Box sx={FIELD_COLUMNS_STYLE}>
+        <Stack spacing={1.5}>
+          <FormTextField
+            name="title"
+            label="Title"
+            maxLength={ALERT_TITLE_MAX_LENGTH}
+            countedText={filledText.title}
+          />
+          <FormTextField
+            name="body"
+            label="Message"
+            countedText={filledText.body}
+            {...BODY_PROPS}
+          />
+        </Stack>
+        <Stack spacing={1.5}>
+          <FormTextField
+            label="Spanish title"
+            maxLength={ALERT_TITLE_MAX_LENGTH}
+            {...getSpanishProps('title')}
+          />
+          <FormTextField
+            label="Spanish message"
+            helperText="If empty, everyone gets the English."
+            {...BODY_PROPS}
+            {...getSpanishProps('body')}
+          />
+        </Stack>
+      </Box>
+      <StaleTranslationNotice />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { mdiForum } from '@mdi/js';
+
+import { useCampusName } from '../api/directory.js';
+import { CountBadge } from '../components/CountBadge.jsx';
+import { ElapsedTime } from '../components/ElapsedTime.jsx';
+import { ListRow } from '../components/ListRow.jsx';
+import { UserText } from '../components/UserText.jsx';
+
+// "Staff" alone would read as a console user.
+export const ROLE_LABELS = { student: 'Student', faculty: 'Faculty', staff: 'College staff' };
+
+export function useChatTitle({ memberRole, campusId }) {
+  return `${ROLE_LABELS[memberRole]}, ${useCampusName()(campusId)}`;
+}
+
+export function ChatRow({ conversation, titlePrefix = '', isSelected }) {
+  const { id, unreadCount, waitingSince, lastMessageAt, lastSender, lastStaffName } = conversation;
+
+  return (
+    <ListRow
+      to={`/chats/${id}`}
+      icon={mdiForum}
+      tone={waitingSince ? 'primary' : 'neutral'}
+      title={`${titlePrefix}${useChatTitle(conversation)}`}
+      isSelected={isSelected}
+      trailing={
+        <>
+          <span>
+            {waitingSince && 'Waiting '}
+            <ElapsedTime since={waitingSince ?? lastMessageAt} />
+          </span>
+          <CountBadge count={unreadCount} suffix="unread" />
+        </>
+      }>
+      <UserText variant="body2" color="textSecondary" maxLineCount={2}>
+        {lastSender === 'staff' && `${lastStaffName}: `}
+        {conversation.lastMessageBody}
+      </UserText>
+    </ListRow>
+  );
+}

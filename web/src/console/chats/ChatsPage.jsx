@@ -1,0 +1,91 @@
+import { mdiForum, mdiForumOutline } from '@mdi/js';
+import { Tab, Tabs } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+
+import { ChatRow } from './ChatRow.jsx';
+import { ChatSheet } from './ChatSheet.jsx';
+import { CONVERSATIONS_PATH } from './thread/useMessages.js';
+import { EmptyState } from '../components/EmptyState.jsx';
+import { RowList } from '../components/ListRow.jsx';
+import { Page } from '../components/Page.jsx';
+import { PagedList } from '../components/PagedList.jsx';
+import { QueryResult } from '../components/QueryResult.jsx';
+import { SelectionPrompt } from '../components/SelectionPrompt.jsx';
+import { ColumnCard, Sheet } from '../components/Sheet.jsx';
+import { SplitView } from '../components/SplitView.jsx';
+
+function Inbox({ selectedId }) {
+  const [status, setStatus] = useState('open');
+
+  return (
+    <>
+      <Tabs
+        value={status}
+        onChange={(event, value) => setStatus(value)}
+        aria-label="Chat status"
+        sx={{ flexShrink: 0, borderBottom: 1, borderColor: 'divider' }}>
+        <Tab value="open" label="Open" />
+        <Tab value="closed" label="Closed" />
+      </Tabs>
+      <PagedList
+        queryKey={[CONVERSATIONS_PATH, { status }]}
+        timeField="lastMessageAt"
+        empty={
+          <EmptyState
+            icon={mdiForumOutline}
+            title={`No ${status} chats`}
+            description="A chat opens when someone writes from the app, and stays open until you close it."
+          />
+        }>
+        {(conversations) => (
+          <RowList label="Chats">
+            {conversations.map((conversation) => (
+              <ChatRow
+                key={conversation.id}
+                conversation={conversation}
+                isSelected={conversation.id === selectedId}
+              />
+            ))}
+          </RowList>
+        )}
+      </PagedList>
+    </>
+  );
+}
+
+function ChatCard({ conversationId }) {
+  const query = useQuery({ queryKey: [CONVERSATIONS_PATH, conversationId] });
+  return (
+    <ColumnCard>
+      <Sheet title="Chat" closeTo="/chats">
+        <QueryResult query={query}>
+          {(conversation) => <ChatSheet conversation={conversation} />}
+        </QueryResult>
+      </Sheet>
+    </ColumnCard>
+  );
+}
+
+export function ChatsPage() {
+  const { conversationId } = useParams();
+
+  return (
+    <Page title="Chats" isFullHeight>
+      <SplitView
+        hasSelection={Boolean(conversationId)}
+        list={<Inbox selectedId={conversationId} />}>
+        {conversationId ? (
+          <ChatCard key={conversationId} conversationId={conversationId} />
+        ) : (
+          <SelectionPrompt
+            icon={mdiForum}
+            title="Choose a chat"
+            description="The person sees that their messages were read once you open it."
+          />
+        )}
+      </SplitView>
+    </Page>
+  );
+}

@@ -1,0 +1,17 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useSocket } from '../../live/SocketProvider.jsx';
+
+/** Marks the member's `messages` as read, but only while this tab is visible. */
+export function useReadReceipt(messages = []) {
+  const { connectionState, sendFrame } = useSocket();
+  const isVisible = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const messageId = messages.findLast(({ sender, readAt }) => sender === 'user' && !readAt)?.id;
+
+  useEffect(() => {
+    if (messageId && isVisible && connectionState === 'connected') {
+      sendFrame('read', { messageId });
+    }
+  }, [messageId, isVisible, connectionState, sendFrame]);
+}

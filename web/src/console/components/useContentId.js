@@ -1,0 +1,12 @@
+import { useState } from 'react';
+
+/** Returns `getId(text)`, an idempotency key that a retry repeats and an edit changes. */
+export function useContentId() {
+  const [idsByText] = useState(() => new Map());
+  return (text) => {
+    if (!idsByText.has(text)) {
+      idsByText.set(text, crypto.randomUUID());
+    }
+    return idsByText.get(text);
+  };
+}

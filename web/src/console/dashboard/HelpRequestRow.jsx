@@ -1,0 +1,35 @@
+import { Typography } from '@mui/material';
+import { memo } from 'react';
+
+import { useCampusName } from '../api/directory.js';
+import { ElapsedTime } from '../components/ElapsedTime.jsx';
+import { ListRow } from '../components/ListRow.jsx';
+import { PositionQuality } from '../components/PositionSummary.jsx';
+import { HelpRequestChips } from '../helpRequests/HelpRequestChips.jsx';
+import {
+  describeLocation,
+  describeRequest,
+  getRequestAppearance,
+} from '../helpRequests/helpRequestText.js';
+
+export const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected }) {
+  const { id, state, name, room, requestedAt, positionAt } = helpRequest;
+  const location = describeLocation(helpRequest, useCampusName());
+
+  return (
+    <ListRow
+      {...getRequestAppearance(helpRequest)}
+      to={`/?request=${id}`}
+      title={name ? `Help request · ${name}` : 'Help request'}
+      subtitle={room ? `${location} · ${room}` : location}
+      trailing={<ElapsedTime since={requestedAt} />}
+      isUrgent={state === 'open'}
+      isSelected={isSelected}>
+      {positionAt && <PositionQuality position={helpRequest} positionAt={positionAt} />}
+      <Typography variant="subtitle2" color="error">
+        {describeRequest(helpRequest)}
+      </Typography>
+      <HelpRequestChips helpRequest={helpRequest} />
+    </ListRow>
+  );
+});

@@ -1,0 +1,40 @@
+import { Typography } from '@mui/material';
+
+import { HelpRequestChips } from './HelpRequestChips.jsx';
+import { describeLocation, describeRequest, hasPosition } from './helpRequestText.js';
+import { useCampusName } from '../api/directory.js';
+import { FactList } from '../components/FactList.jsx';
+import { PhoneLink } from '../components/PhoneLink.jsx';
+import { PositionSummary } from '../components/PositionSummary.jsx';
+import { UserText } from '../components/UserText.jsx';
+
+export function HelpRequestDetails({ helpRequest, extraFacts }) {
+  const { proximity, positionAt, room, name, callbackPhone, accessNeeds, note } = helpRequest;
+  const getCampusName = useCampusName();
+
+  return (
+    <>
+      <div>
+        <Typography variant="subtitle1" color="error">
+          {describeRequest(helpRequest)}
+        </Typography>
+        <HelpRequestChips helpRequest={helpRequest} />
+      </div>
+      {hasPosition(helpRequest) ? (
+        <PositionSummary position={helpRequest} proximity={proximity} positionAt={positionAt} />
+      ) : (
+        <Typography variant="subtitle1">{describeLocation(helpRequest, getCampusName)}</Typography>
+      )}
+      {note && <UserText>“{note}”</UserText>}
+      <FactList
+        facts={{
+          'Floor or room': room,
+          'Access needs': accessNeeds,
+          Name: name,
+          'Callback number': callbackPhone && <PhoneLink text={callbackPhone} />,
+          ...extraFacts,
+        }}
+      />
+    </>
+  );
+}

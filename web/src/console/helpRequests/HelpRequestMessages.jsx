@@ -1,0 +1,28 @@
+import { Typography } from '@mui/material';
+import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
+
+import { ChatThread } from '../chats/thread/ChatThread.jsx';
+import { ColumnCard } from '../components/Sheet.jsx';
+
+function getReadOnlyReason(helpRequest) {
+  if (helpRequest.isDeviceDeleted) {
+    return 'The app’s data was deleted on this phone, so it gets no messages.';
+  }
+  return isHelpRequestOpen(helpRequest) ? null : 'This request has ended.';
+}
+
+export function HelpRequestMessages({ helpRequest }) {
+  return (
+    <ColumnCard>
+      <Typography variant="h2" sx={{ px: 2, py: 1.5, borderBottom: 1, borderColor: 'divider' }}>
+        Messages
+      </Typography>
+      <ChatThread
+        key={helpRequest.conversationId}
+        conversationId={helpRequest.conversationId}
+        memberName={helpRequest.name || 'Member'}
+        readOnlyReason={getReadOnlyReason(helpRequest)}
+      />
+    </ColumnCard>
+  );
+}

@@ -1,0 +1,73 @@
+import { Box, Stack, Typography } from '@mui/material';
+import { useQuery } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+
+import { HelpRequestDetails } from './HelpRequestDetails.jsx';
+import { hasPosition, HELP_REQUESTS_PATH } from './helpRequestText.js';
+import { listTimelineEntries } from './timelineEntries.js';
+import { refreshQueries } from '../api/refreshQueries.js';
+import { Columns } from '../components/Columns.jsx';
+import { Page } from '../components/Page.jsx';
+import { PositionMap } from '../components/PositionMap.jsx';
+import { PrintButton } from '../components/PrintButton.jsx';
+import { QueryResult } from '../components/QueryResult.jsx';
+import { Section } from '../components/Section.jsx';
+import { UserText } from '../components/UserText.jsx';
+import { useTimeFormat } from '../components/useTimeFormat.js';
+import { useSocketEvent } from '../live/SocketProvider.jsx';
+
+const ENTRY_STYLE = { pl: 1.5, borderLeft: 3, borderColor: 'divider', breakInside: 'avoid' };
+
+function RequestRecord({ helpRequest }) {
+  const { formatTimestamp } = useTimeFormat();
+  const { positionAt } = helpRequest;
+
+  return (
+    <Columns sx={{ alignItems: 'start' }}>
+      <Section title="Request">
+        <HelpRequestDetails
+          helpRequest={helpRequest}
+          extraFacts={{ 'Last located': positionAt && formatTimestamp(positionAt) }}
+        />
+        {hasPosition(helpRequest) && <PositionMap label="Last position" position={helpRequest} />}
+      </Section>
+      <Section title="Timeline">
+        <Stack component="ol" spacing={2} sx={{ m: 0, p: 0, listStyle: 'none' }}>
+          {listTimelineEntries(helpRequest, formatTimestamp).map(({ id, time, title, text }) => (
+            <Box key={id} component="li" sx={ENTRY_STYLE}>
+              <Typography variant="body2" color="textSecondary">
+                {formatTimestamp(time)}
+              </Typography>
+              <Typography variant="h3">{title}</Typography>
+              <UserText>{text}</UserText>
+            </Box>
+          ))}
+        </Stack>
+      </Section>
+    </Columns>
+  );
+}
+
+export function TimelinePage() {
+  const { helpRequestId } = useParams();
+  const queryKey = [HELP_REQUESTS_PATH, helpRequestId];
+  const query = useQuery({ queryKey, staleTime: 0 });
+  const isQueued = query.isSuccess && !query.data.closedAt;
+
+  useSocketEvent('message:new', ({ conversationId }) => {
+    if (conversationId === query.data?.conversationId) {
+      refreshQueries(queryKey);
+    }
+  });
+
+  return (
+    <Page
+      title="Help request record"
+      backTo={isQueued ? `/?request=${helpRequestId}` : '/help-requests'}
+      actions={<PrintButton />}>
+      <QueryResult query={query}>
+        {(helpRequest) => <RequestRecord helpRequest={helpRequest} />}
+      </QueryResult>
+    </Page>
+  );
+}

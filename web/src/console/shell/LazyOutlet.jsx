@@ -1,0 +1,12 @@
+import { Suspense } from 'react';
+import { Outlet } from 'react-router';
+
+import { LoadingState } from '../components/LoadingState.jsx';
+
+export function LazyOutlet() {
+  return (
+    <Suspense fallback={<LoadingState />}>
+      <Outlet />
+    </Suspense>
+  );
+}

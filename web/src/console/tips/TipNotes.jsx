@@ -1,0 +1,67 @@
+import { Box, Stack, Typography } from '@mui/material';
+import { NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { noteSchema } from '@quadlight/common/schemas/fields.js';
+import { useState } from 'react';
+
+import { TIPS_PATH } from './tipLabels.js';
+import { sendRequest } from '../../ui/request.js';
+import { useApiMutation } from '../api/useApiMutation.js';
+import { Form, FormError, SubmitButton } from '../components/Form.jsx';
+import { FormTextField } from '../components/FormTextField.jsx';
+import { UserText } from '../components/UserText.jsx';
+import { useContentId } from '../components/useContentId.js';
+import { useDraftForm } from '../components/useDraftForm.js';
+import { useTimeFormat } from '../components/useTimeFormat.js';
+
+function NoteForm({ tipId, onAdded }) {
+  const path = `${TIPS_PATH}/${tipId}/notes`;
+  const { form, discardDraft } = useDraftForm(path, noteSchema, { note: '' });
+  const getNoteId = useContentId();
+  const mutation = useApiMutation(
+    ({ note }) => sendRequest(path, { method: 'POST', body: { id: getNoteId(note), note } }),
+    { refreshPaths: [TIPS_PATH] }
+  );
+
+  async function addNote(values) {
+    await mutation.mutateAsync(values);
+    discardDraft();
+    onAdded();
+  }
+
+  return (
+    <Form form={form} onSubmit={addNote} spacing={0.5} sx={{ displayPrint: 'none' }}>
+      <FormTextField
+        name="note"
+        label="New note"
+        helperText="Only staff see notes."
+        maxLength={NOTE_MAX_LENGTH}
+        multiline
+      />
+      <FormError />
+      <SubmitButton sx={{ alignSelf: 'end' }}>Add note</SubmitButton>
+    </Form>
+  );
+}
+
+export function TipNotes({ tip }) {
+  const { formatDateTime } = useTimeFormat();
+  const [addedCount, setAddedCount] = useState(0);
+
+  return (
+    <Stack component="section" aria-label="Internal notes" spacing={1.5} sx={{ mt: 1 }}>
+      <Typography variant="h3">Internal notes</Typography>
+      {tip.notes.map(({ id, note, staffName, createdAt }) => (
+        <Box
+          key={id}
+          component="article"
+          sx={{ p: 1.5, borderRadius: 3, bgcolor: 'background.default' }}>
+          <UserText>{note}</UserText>
+          <Typography variant="body2" color="textSecondary">
+            {staffName} · {formatDateTime(createdAt)}
+          </Typography>
+        </Box>
+      ))}
+      <NoteForm key={addedCount} tipId={tip.id} onAdded={() => setAddedCount(addedCount + 1)} />
+    </Stack>
+  );
+}

@@ -1,0 +1,82 @@
+import { Alert, Box, Button, ButtonGroup, Link } from '@mui/material';
+
+import { TipNotes } from './TipNotes.jsx';
+import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
+import { sendRequest } from '../../ui/request.js';
+import { useCampusName } from '../api/directory.js';
+import { useApiMutation } from '../api/useApiMutation.js';
+import { FactList } from '../components/FactList.jsx';
+import { PositionMap } from '../components/PositionMap.jsx';
+import { PositionSummary } from '../components/PositionSummary.jsx';
+import { PrintButton } from '../components/PrintButton.jsx';
+import { SheetActions, SheetContent } from '../components/Sheet.jsx';
+import { UserText } from '../components/UserText.jsx';
+import { useTimeFormat } from '../components/useTimeFormat.js';
+
+const PHOTO_STYLE = { display: 'block', maxWidth: '100%', maxHeight: 320, borderRadius: 4 };
+
+function StatusButtons({ tip }) {
+  const mutation = useApiMutation(
+    (status) => sendRequest(`${TIPS_PATH}/${tip.id}`, { method: 'PATCH', body: { status } }),
+    { refreshPaths: [TIPS_PATH, '/staff/status'], hasErrorToast: true }
+  );
+  return (
+    <ButtonGroup aria-label="Tip status" disableElevation sx={{ flexGrow: 1 }}>
+      {Object.entries(TIP_STATUSES).map(([status, { label }]) => (
+        <Button
+          key={status}
+          variant={status === tip.status ? 'contained' : 'outlined'}
+          aria-pressed={status === tip.status}
+          onClick={() => status !== tip.status && mutation.mutate(status)}
+          sx={{ px: { xs: 1.5, sm: 2.5 } }}>
+          {label}
+        </Button>
+      ))}
+    </ButtonGroup>
+  );
+}
+
+export function TipSheet({ tip }) {
+  const { formatDateTime } = useTimeFormat();
+  const getCampusName = useCampusName();
+  const photoUrl = `${TIPS_PATH}/${tip.id}/photo`;
+
+  return (
+    <>
+      <SheetActions>
+        <StatusButtons tip={tip} />
+        <PrintButton />
+      </SheetActions>
+      <SheetContent>
+        <UserText>{tip.description}</UserText>
+        <FactList
+          facts={{
+            Category: TIP_CATEGORIES[tip.category].label,
+            Campus: getCampusName(tip.campusId),
+            Status: TIP_STATUSES[tip.status].label,
+            Written: formatDateTime(tip.writtenAt),
+            Arrived: formatDateTime(tip.createdAt),
+            Sender: tip.anonymous ? 'Anonymous' : 'Can see the status',
+          }}
+        />
+        {tip.isPhotoOmitted && (
+          <Alert severity="warning">
+            This tip had a photo, which was not stored because the daily photo limit was reached.
+          </Alert>
+        )}
+        {tip.hasPhoto && (
+          <Link href={photoUrl} target="_blank" sx={{ alignSelf: 'start' }}>
+            <Box component="img" src={photoUrl} alt="Photo sent with the tip" sx={PHOTO_STYLE} />
+          </Link>
+        )}
+        {tip.lat !== null && (
+          <>
+            <PositionSummary position={tip} proximity={tip.proximity} />
+            <PositionMap label="Location of the tip" position={tip} />
+          </>
+        )}
+        <TipNotes tip={tip} />
+      </SheetContent>
+    </>
+  );
+}

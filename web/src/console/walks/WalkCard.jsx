@@ -1,0 +1,86 @@
+import { mdiCheckCircle, mdiFlagCheckered } from '@mdi/js';
+import { Typography } from '@mui/material';
+import { getDestination } from '@quadlight/common/walks.js';
+import { useQuery } from '@tanstack/react-query';
+
+import { WalkActions, WALKS_PATH } from './WalkActions.jsx';
+import { WalkDetails } from './WalkDetails.jsx';
+import { describeFlags, WalkChips } from './WalkRow.jsx';
+import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
+import { FitToContent } from '../../ui/map/FitToContent.jsx';
+import { PathLine } from '../../ui/map/PathLine.jsx';
+import { EmptyState } from '../components/EmptyState.jsx';
+import { QueryResult } from '../components/QueryResult.jsx';
+import { ColumnCard, Sheet, SheetContent } from '../components/Sheet.jsx';
+import { SheetMap, TrackedPosition } from '../components/SheetMap.jsx';
+import { WALKS_QUERY } from '../live/useQueue.js';
+
+function WalkMap({ details }) {
+  const { points, lastPointAt } = details;
+  const destination = getDestination(details);
+  return (
+    <SheetMap label="Map of the walk">
+      <PathLine points={points} />
+      <DiscMarker position={destination} icon={mdiFlagCheckered} label="Destination" />
+      {points.length > 0 && <TrackedPosition position={points.at(-1)} positionAt={lastPointAt} />}
+      <FitToContent positions={[...points, destination]} />
+    </SheetMap>
+  );
+}
+
+function FlaggedWalk({ walk, closeTo }) {
+  // Each fetch is one audit entry: it happens when the dispatcher opens the walk or asks again.
+  const query = useQuery({
+    queryKey: [WALKS_PATH, walk.id],
+    meta: { isAudited: true },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  return (
+    <>
+      <Sheet title="Flagged walk" closeTo={closeTo}>
+        <WalkActions walk={walk} />
+        <SheetContent>
+          <div>
+            <Typography variant="subtitle1" color="error">
+              {describeFlags(walk)}
+            </Typography>
+            <WalkChips walk={walk} />
+          </div>
+          <QueryResult query={query}>
+            {(details) => (
+              <WalkDetails walk={walk} details={details} onRefresh={() => query.refetch()} />
+            )}
+          </QueryResult>
+        </SheetContent>
+      </Sheet>
+      {query.data && <WalkMap details={query.data} />}
+    </>
+  );
+}
+
+export function WalkCard({ walkId, closeTo }) {
+  const query = useQuery(WALKS_QUERY);
+  const walk = query.data?.find(({ id, isFlagged }) => id === walkId && isFlagged);
+
+  return (
+    <ColumnCard>
+      {walk ? (
+        <FlaggedWalk walk={walk} closeTo={closeTo} />
+      ) : (
+        <Sheet title="Walk" closeTo={closeTo}>
+          <QueryResult query={query}>
+            {() => (
+              <EmptyState
+                icon={mdiCheckCircle}
+                title="This walk is no longer flagged"
+                description="The walker is back on track or ended the walk, or a dispatcher closed it."
+              />
+            )}
+          </QueryResult>
+        </Sheet>
+      )}
+    </ColumnCard>
+  );
+}

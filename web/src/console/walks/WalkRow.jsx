@@ -1,0 +1,67 @@
+import { mdiWalk } from '@mdi/js';
+
+import { useCampusName } from '../api/directory.js';
+import { ElapsedTime } from '../components/ElapsedTime.jsx';
+import { ListRow } from '../components/ListRow.jsx';
+import { ChipRow, OwnerChip } from '../components/StatusChip.jsx';
+
+const STATE_LABELS = {
+  invited: 'Waiting for a friend to accept',
+  accepted: 'Choosing a destination',
+  active: 'Walking',
+  arrived: 'Arrived',
+  cancelled: 'Cancelled',
+  expired: 'Contact lost',
+};
+
+const FLAG_LABELS = { noSignal: 'Phone stopped reporting', overdue: 'Overdue' };
+
+export function describeFlags({ state, flags }) {
+  const labels = flags.map((flag) => FLAG_LABELS[flag]);
+  return (state === 'active' ? labels : [STATE_LABELS[state], ...labels]).join(' · ');
+}
+
+export function WalkChips({ walk: { isAlarming, acknowledgedBy } }) {
+  return (
+    <ChipRow>{acknowledgedBy && !isAlarming && <OwnerChip staffName={acknowledgedBy} />}</ChipRow>
+  );
+}
+
+function WalkSubtitle({ walk: { campusId, lastPointAt } }) {
+  const campusName = useCampusName()(campusId);
+  if (!lastPointAt) {
+    return campusName;
+  }
+  return (
+    <>
+      {campusName} · last update <ElapsedTime since={lastPointAt} /> ago
+    </>
+  );
+}
+
+/** Only a flagged walk opens, at `to`. */
+export function WalkRow({ walk, to, isSelected }) {
+  if (!walk.isFlagged) {
+    return (
+      <ListRow
+        icon={mdiWalk}
+        title={STATE_LABELS[walk.state]}
+        subtitle={<WalkSubtitle walk={walk} />}
+        trailing={<ElapsedTime since={walk.startedAt ?? walk.createdAt} />}
+      />
+    );
+  }
+  return (
+    <ListRow
+      to={to}
+      icon={mdiWalk}
+      tone={walk.isAlarming ? 'error' : 'warning'}
+      title={`Flagged walk · ${describeFlags(walk)}`}
+      subtitle={<WalkSubtitle walk={walk} />}
+      trailing={<ElapsedTime since={walk.flaggedAt} />}
+      isUrgent={walk.isAlarming}
+      isSelected={isSelected}>
+      <WalkChips walk={walk} />
+    </ListRow>
+  );
+}
