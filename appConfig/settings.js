@@ -7,7 +7,7 @@ const BUGSNAG_KEY_PATTERN = /^[0-9a-f]{32}$/i;
 
 const DEVELOPMENT_DEFAULTS = {
   SERVER_URL: 'http://localhost:3000',
-  BUNDLE_ID: 'edu.example.quadlight',
+  BUNDLE_ID: 'edu.quadlight.app',
 };
 
 function createServerUrlSchema(protocol, error) {

@@ -38,6 +38,7 @@ export function createFakePush({ platform = 'ios' } = {}) {
       }
       return { failedTokens: [], unregisteredTokens: [] };
     },
+    async checkHealth() {},
     setQuiet(isQuiet) {
       gateway.isQuiet = isQuiet;
     },
