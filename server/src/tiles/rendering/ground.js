@@ -1,0 +1,24 @@
+import { getWorldUnitsPerMeter } from './mercator.js';
+
+// The ground hides the phone's own map, so it reaches no farther than this from a mapped area.
+const GROUND_MARGIN_M = 40;
+const DIRECTION_COUNT = 32;
+
+const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
+  const angle = (2 * Math.PI * (index + 0.5)) / DIRECTION_COUNT;
+  return { x: Math.cos(angle), y: Math.sin(angle) };
+});
+
+function findExtremePoint(ring, direction) {
+  const getExtent = (point) => point[0] * direction.x + point[1] * direction.y;
+  return ring.reduce((best, point) => (getExtent(point) > getExtent(best) ? point : best));
+}
+
+/** Approximates the convex hull of `ring`, widened by the ground margin, in world coordinates. */
+export function createGroundRing(ring) {
+  const margin = GROUND_MARGIN_M * getWorldUnitsPerMeter(ring[0][1]);
+  return DIRECTIONS.map((direction) => {
+    const [x, y] = findExtremePoint(ring, direction);
+    return [x + margin * direction.x, y + margin * direction.y];
+  });
+}
