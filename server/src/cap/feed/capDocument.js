@@ -1,0 +1,66 @@
+import { isAlertForCampuses, isClosingKind } from '@quadlight/common/alerts.js';
+
+import { createDocument, createElement } from '../../xml/createElement.js';
+import { toCapSeverity } from '../severities.js';
+
+const CAP_NAMESPACE = 'urn:oasis:names:tc:emergency:cap:1.2';
+const MESSAGE_TYPES = { alert: 'Alert', update: 'Update', allClear: 'Update', cancel: 'Cancel' };
+const URGENCIES = { emergency: 'Immediate', warning: 'Expected', info: 'Unknown' };
+const LOCALES = {
+  en: { languageTag: 'en-US', event: 'Campus alert' },
+  es: { languageTag: 'es-US', event: 'Alerta del campus' },
+};
+
+/** CAP allows neither fractional seconds nor "Z", and writes UTC as "-00:00". */
+export function formatCapTime(time) {
+  return time.toISOString().replace(/\.\d+Z$/, '-00:00');
+}
+
+function createArea({ id, name, lat, lng, radiusM }) {
+  return createElement('area', [
+    createElement('areaDesc', name),
+    createElement('circle', `${lat.toFixed(5)},${lng.toFixed(5)} ${radiusM / 1000}`),
+    // A campus's own geocodes are not sent: they would widen the area to its county.
+    createElement('geocode', [
+      createElement('valueName', 'QuadlightCampus'),
+      createElement('value', id),
+    ]),
+  ]);
+}
+
+function createInfo(alert, [language, { title, body }], { publisher, campuses }) {
+  return createElement('info', [
+    createElement('language', LOCALES[language].languageTag),
+    createElement('category', 'Safety'),
+    createElement('event', LOCALES[language].event),
+    alert.kind === 'allClear' && createElement('responseType', 'AllClear'),
+    createElement('urgency', isClosingKind(alert.kind) ? 'Past' : URGENCIES[alert.severity]),
+    createElement('severity', toCapSeverity(alert.severity)),
+    createElement('certainty', alert.kind === 'cancel' ? 'Unlikely' : 'Likely'),
+    createElement('expires', formatCapTime(alert.expiresAt)),
+    createElement('senderName', publisher.name),
+    createElement('headline', title),
+    createElement('description', body),
+    ...campuses.filter((campus) => isAlertForCampuses(alert, [campus.id])).map(createArea),
+  ]);
+}
+
+/** Returns the CAP 1.2 document of `alert`, which follows `earlierAlerts` in its thread. */
+export function createCapDocument(alert, { earlierAlerts, publisher, campuses }) {
+  const sender = `quadlight@${new URL(publisher.url).hostname}`;
+  const references = earlierAlerts.map(
+    ({ id, sentAt }) => `${sender},${id},${formatCapTime(sentAt)}`
+  );
+  const texts = Object.entries({ en: alert, ...alert.translations });
+  const children = [
+    createElement('identifier', alert.id),
+    createElement('sender', sender),
+    createElement('sent', formatCapTime(alert.sentAt)),
+    createElement('status', alert.mode === 'live' ? 'Actual' : 'Exercise'),
+    createElement('msgType', MESSAGE_TYPES[alert.kind]),
+    createElement('scope', 'Public'),
+    references.length > 0 && createElement('references', references.join(' ')),
+    ...texts.map((text) => createInfo(alert, text, { publisher, campuses })),
+  ];
+  return createDocument('alert', children, CAP_NAMESPACE);
+}

@@ -1,0 +1,20 @@
+import { loadAtomFeed, loadCapDocument } from './service.js';
+import { PUBLIC } from '../../http/access.js';
+import { campusFilterSchema, parsePathId } from '../../http/requests.js';
+import { addEtag, sendWithEtag } from '../../http/responses.js';
+
+function sendXml(reply, mediaType, xml) {
+  return sendWithEtag(reply, addEtag({ body: xml, type: `${mediaType}; charset=utf-8` }));
+}
+
+export function registerFeedRoutes(app, context) {
+  app.get('/feeds/cap.atom', PUBLIC, async ({ query }, reply) => {
+    const xml = await loadAtomFeed(context, campusFilterSchema.parse(query.campus));
+    return sendXml(reply, 'application/atom+xml', xml);
+  });
+
+  app.get('/feeds/cap/:id.xml', PUBLIC, async (request, reply) => {
+    const xml = await loadCapDocument(context, parsePathId(request));
+    return sendXml(reply, 'application/cap+xml', xml);
+  });
+}

@@ -1,0 +1,35 @@
+import { createAtomFeed } from './atomFeed.js';
+import { createCapDocument } from './capDocument.js';
+import { getPublicAlerts, requireThread } from '../../alerts/service.js';
+import { requireCampuses } from '../../campuses/service.js';
+import { getDistrict } from '../../district/service.js';
+import { requireRecord } from '../../errors.js';
+import { loadCampusAreas } from '../campusAreas/service.js';
+
+const FEED_ENTRY_COUNT = 100;
+
+async function loadPublisher({ cache, config, pool }) {
+  const district = await cache.loadValue('district', 'record', () => getDistrict(pool));
+  return { name: district.name ?? 'Quadlight', url: config.publicUrl };
+}
+
+/** An unknown campus is refused: a sign with a mistyped address would otherwise just stay blank. */
+export async function loadAtomFeed(context, campusIds) {
+  const { cache, pool } = context;
+  const publisher = await loadPublisher(context);
+  return cache.loadValue('alerts', `atom ${campusIds} ${publisher.name}`, async () => {
+    await requireCampuses(pool, campusIds, 'campus');
+    const alerts = await getPublicAlerts(pool, campusIds, { limit: FEED_ENTRY_COUNT });
+    return createAtomFeed(alerts, { publisher, campusIds });
+  });
+}
+
+export async function loadCapDocument(context, alertId) {
+  const thread = await requireThread(context.pool, alertId);
+  const alert = requireRecord(thread.alert.mode === 'test' ? null : thread.alert, 'Alert');
+  return createCapDocument(alert, {
+    earlierAlerts: thread.alerts.filter(({ sentAt }) => sentAt < alert.sentAt).reverse(),
+    publisher: await loadPublisher(context),
+    campuses: await loadCampusAreas(context),
+  });
+}

@@ -1,0 +1,31 @@
+import { parseCapMessage } from './parseCapMessage.js';
+import { receiveCapMessage } from './service.js';
+import { getBearerToken, PUBLIC } from '../../http/access.js';
+import { authenticateIntegration } from '../../integrations/service.js';
+
+const MEDIA_TYPES = ['application/cap+xml', 'application/xml', 'text/xml'];
+const MESSAGE_MAX_SIZE_BYTES = 1024 * 1024;
+
+function getCharset({ headers }) {
+  return headers['content-type']?.match(/;\s*charset="?([\w.:-]+)/i)?.[1];
+}
+
+export function registerInboundRoute(app, context) {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser(
+    MEDIA_TYPES,
+    { parseAs: 'buffer', bodyLimit: MESSAGE_MAX_SIZE_BYTES },
+    async (request, bytes) => bytes
+  );
+
+  // The key is checked before the body is read.
+  app.decorateRequest('integration', null);
+  app.addHook('onRequest', async (request) => {
+    request.integration = await authenticateIntegration(context, getBearerToken(request));
+  });
+
+  app.post('/integrations/cap', PUBLIC, (request) => {
+    const message = parseCapMessage(request.body ?? Buffer.alloc(0), getCharset(request));
+    return receiveCapMessage(context, request.integration, message);
+  });
+}

@@ -1,0 +1,83 @@
+import { addDuration, DAY_MS } from '@quadlight/common/time.js';
+
+import { createDraftContent } from './draftContent.js';
+import { findHeaderIgnoreReason, findNewMessageIgnoreReason } from './ignoreReasons.js';
+import { matchCampuses } from './matchCampuses.js';
+import {
+  deleteMessagesBefore,
+  findLatestMessage,
+  insertMessage,
+  listRelatedMessages,
+  mergeThreads,
+} from './queries.js';
+import { isDuplicate, isSuperseded, listReferencedThreadIds } from './references.js';
+import { runTransaction } from '../../database/pool.js';
+import { loadCampusAreas } from '../campusAreas/service.js';
+import { lockDrafts, replaceThreadDrafts } from '../drafts/service.js';
+
+const MESSAGE_RETENTION_MS = 90 * DAY_MS;
+
+function createIgnoredOutcome(reason) {
+  return { outcome: 'ignored', reason, campusIds: [] };
+}
+
+async function processMessage(client, message, { integration, campuses, now }) {
+  const { key, sentAt } = message;
+  const referenceKeys = message.references.map((reference) => reference.key);
+  const relatedMessages = await listRelatedMessages(client, integration.id, [
+    key,
+    ...referenceKeys,
+  ]);
+  if (isDuplicate(message, relatedMessages)) {
+    return createIgnoredOutcome('duplicate');
+  }
+  const threadIds = listReferencedThreadIds(message, relatedMessages);
+  const previousMessage = await findLatestMessage(client, threadIds);
+  if (isSuperseded(message, { relatedMessages, previousMessage })) {
+    return createIgnoredOutcome('superseded');
+  }
+
+  const defaultCampusIds = previousMessage?.campusIds ?? integration.defaultCampusIds;
+  const matchedMessage = {
+    ...message,
+    infos: matchCampuses(message.infos, { campuses, defaultCampusIds }),
+  };
+  const reason = previousMessage ? null : findNewMessageIgnoreReason(matchedMessage, now);
+  if (reason) {
+    return createIgnoredOutcome(reason);
+  }
+
+  const record = await insertMessage(client, {
+    ...createDraftContent(matchedMessage, previousMessage, now),
+    integrationId: integration.id,
+    threadId: previousMessage?.threadId,
+    key,
+    referenceKeys,
+    sentAt,
+    receivedAt: now,
+  });
+  await mergeThreads(client, threadIds, record.threadId);
+  await replaceThreadDrafts(client, record);
+  return { outcome: 'draft', campusIds: record.campusIds };
+}
+
+/** Turns a parsed CAP `message` into drafts or ignores it, and resolves to the outcome. */
+export async function receiveCapMessage(context, integration, message) {
+  const reason = findHeaderIgnoreReason(message);
+  if (reason) {
+    return createIgnoredOutcome(reason);
+  }
+  const campuses = await loadCampusAreas(context);
+  return runTransaction(context.pool, async (client) => {
+    await lockDrafts(client);
+    return processMessage(client, message, {
+      integration,
+      campuses,
+      now: context.clock.getCurrentTime(),
+    });
+  });
+}
+
+export function deleteOldCapMessages({ pool, clock }) {
+  return deleteMessagesBefore(pool, addDuration(clock.getCurrentTime(), -MESSAGE_RETENTION_MS));
+}
