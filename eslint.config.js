@@ -44,7 +44,11 @@ export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/']),
   universeNative,
   {
-    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    languageOptions: {
+      ecmaVersion: 'latest',
+      parserOptions: { ecmaVersion: 'latest' },
+      globals: { AbortController: 'readonly' },
+    },
     rules: {
       // `npm run lint` runs Prettier itself.
       'prettier/prettier': 'off',

@@ -9,6 +9,7 @@ import { announceConversation, getSenderType, requireConversation } from './serv
 import { recordAuditEntry } from '../audit/service.js';
 import { runTransaction } from '../database/pool.js';
 import { createRateLimitError, requireRecord } from '../errors.js';
+import { announceHelpRequest } from '../helpRequests/events.js';
 import { isConsoleConnected } from '../presence/service.js';
 import { queueReplyPush } from '../push/replyPush.js';
 import { publishFrame } from '../realtime/events.js';
@@ -41,6 +42,13 @@ async function getWaitingChanges(context, client, { device }, conversation) {
     waitingSince: conversation.waitingSince ?? context.clock.getCurrentTime(),
     needsEscalation: conversation.needsEscalation || !(await isConsoleConnected(context, client)),
   };
+}
+
+/** A help request's row in the queue shows its number of unread messages. */
+async function announceUnreadCount(client, { helpRequestId }) {
+  if (helpRequestId) {
+    await announceHelpRequest(client, helpRequestId);
+  }
 }
 
 async function announceMessage(client, { ownerDeviceId }, message) {
@@ -76,6 +84,7 @@ export async function storeMessage(context, client, participant, request) {
     await queueReplyPush(context, client, ownership, id);
   } else {
     await enforceRateLimit(client, conversationId, now);
+    await announceUnreadCount(client, ownership);
   }
 
   const sentAt = getLatestTime([now, addDuration(conversation.lastMessageAt ?? 0, 1)]);
@@ -114,6 +123,7 @@ export function markMessagesRead({ pool, clock }, participant, messageId) {
     if (await updateReadTimes(client, message, receipt)) {
       const data = { ...receipt, messageId, conversationId: ownership.id };
       await publishFrame(client, listRecordTopics(ownership.ownerDeviceId), { type: 'read', data });
+      await announceUnreadCount(client, ownership);
     }
   });
 }

@@ -25,7 +25,7 @@ async function applyStaffUpdate(context, staffUser, id, { action, getUpdate }) {
     await recordAuditEntry(client, staffUser, { action, subjectId: helpRequest.id });
     return { ...update, event: { ...update.event, staffName: staffUser.name } };
   });
-  return toStaffView(context, nextRequest);
+  return toStaffView(context, await findHelpRequest(context.pool, nextRequest.id));
 }
 
 /** The first dispatcher to acknowledge keeps the request. */

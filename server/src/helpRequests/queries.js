@@ -1,8 +1,15 @@
 import { queryPage } from '../database/paging.js';
-import { findRow, insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+
+const SELECT_WITH_UNREAD_COUNT = `
+  SELECT *, (
+    SELECT count(*)::int FROM messages
+    WHERE conversation_id = help_requests.conversation_id AND sender = 'user' AND read_at IS NULL
+  ) AS unread_count
+  FROM help_requests`;
 
 export function findHelpRequest(database, id) {
-  return findRow(database, 'help_requests', id);
+  return queryRow(database, `${SELECT_WITH_UNREAD_COUNT} WHERE id = $1`, [id]);
 }
 
 /** `submissionId` is the id of the request, or of a repeat that was merged into it. */
@@ -41,12 +48,12 @@ export function listDeviceHelpRequests(database, deviceId, page) {
 export function listQueuedHelpRequests(database) {
   return queryRows(
     database,
-    'SELECT * FROM help_requests WHERE closed_at IS NULL ORDER BY is_hurt DESC, requested_at'
+    `${SELECT_WITH_UNREAD_COUNT} WHERE closed_at IS NULL ORDER BY is_hurt DESC, requested_at`
   );
 }
 
 export function listClosedHelpRequests(database, page) {
-  const sql = 'SELECT * FROM help_requests WHERE closed_at IS NOT NULL';
+  const sql = `${SELECT_WITH_UNREAD_COUNT} WHERE closed_at IS NOT NULL`;
   return queryPage(database, { sql, timeColumn: 'created_at', page });
 }
 

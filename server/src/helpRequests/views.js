@@ -28,7 +28,14 @@ const MEMBER_FIELDS = [
   'endedAt',
   'trackingEndsAt',
 ];
-const STAFF_FIELDS = [...MEMBER_FIELDS, 'requestCount', 'acknowledgedBy', 'mutedUntil', 'closedAt'];
+const STAFF_FIELDS = [
+  ...MEMBER_FIELDS,
+  'requestCount',
+  'unreadCount',
+  'acknowledgedBy',
+  'mutedUntil',
+  'closedAt',
+];
 
 export async function toMemberView(context, helpRequest) {
   return {

@@ -1,0 +1,56 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { promisify } from 'node:util';
+
+import { waitUntil } from './waitUntil.js';
+
+export async function findFreePort() {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address();
+  await new Promise((resolve) => listener.close(resolve));
+  return port;
+}
+
+/** Runs the production entry point. `environment` needs DATABASE_URL and SMTP_URL. */
+export async function startServerProcess(environment, { nodeArguments = [] } = {}) {
+  const port = environment.PORT ?? (await findFreePort());
+  const url = `http://127.0.0.1:${port}`;
+  const settings = { PORT: port, PUBLIC_URL: url, ...environment };
+  const child = spawn(process.execPath, [...nodeArguments, 'server/index.js'], {
+    env: { ...process.env, ...settings },
+    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
+  });
+  const exit = once(child, 'exit');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', (chunk) => (output += chunk));
+  }
+
+  await waitUntil(() => output.includes(`listening at ${url}`) || child.exitCode !== null);
+  if (child.exitCode !== null) {
+    throw new Error(`server/index.js exited with code ${child.exitCode}: ${output}`);
+  }
+
+  /** Resolves to the exit code. */
+  async function stopProcess(signal = 'SIGTERM') {
+    child.kill(signal);
+    const [exitCode] = await exit;
+    return exitCode;
+  }
+
+  return { url, child, environment: settings, getOutput: () => output, stop: stopProcess };
+}
+
+/** Resolves to the standard output of server/cli.js. */
+export async function runCli(environment, ...commandArguments) {
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ['server/cli.js', ...commandArguments],
+    {
+      env: { ...process.env, ...environment },
+    }
+  );
+  return stdout;
+}
