@@ -11,7 +11,7 @@ const ALL_CLEAR_TEXT = {
   translations: {
     es: {
       title: 'Fin de la alerta',
-      body: 'La situación ha terminado. Puede volver a sus actividades normales.',
+      body: 'La situación ha terminado. Puedes volver a tus actividades normales.',
     },
   },
 };
@@ -22,7 +22,7 @@ const CANCEL_TEXT = {
   translations: {
     es: {
       title: 'Enviada por error',
-      body: 'Esta alerta se envió por error. Por favor, ignórela.',
+      body: 'Esta alerta se envió por error. Por favor, ignórala.',
     },
   },
 };
