@@ -23,7 +23,7 @@ export const MODES = {
     noun: 'drill',
     icon: mdiWhistle,
     tone: 'warning',
-    description: 'It reaches everyone on the chosen campuses, and its text starts with DRILL.',
+    description: 'Everyone on the chosen campuses gets it, marked DRILL.',
   },
   test: {
     label: 'Test',

@@ -3,7 +3,7 @@ import { Alert, Button } from '@mui/material';
 import { describeError } from './errorMessages.js';
 
 /** Renders nothing while `error` is absent. */
-export function ErrorAlert({ error, onRetry }) {
+export function ErrorAlert({ error, title, onRetry }) {
   if (!error) {
     return null;
   }
@@ -14,6 +14,7 @@ export function ErrorAlert({ error, onRetry }) {
   );
   return (
     <Alert severity="error" action={retryButton}>
+      {title && <strong>{title} </strong>}
       {describeError(error)}
     </Alert>
   );

@@ -18,15 +18,15 @@ export function FormDialogFrame({
   onClose,
   children,
 }) {
-  const hasChanges = form.formState.isDirty || isRestored;
+  const { isDirty, isSubmitting } = form.formState;
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   function requestClose(event, reason) {
     // The second click of a double click on the opening button lands on the backdrop.
-    if (reason === 'backdropClick') {
+    if (reason === 'backdropClick' || isSubmitting) {
       return;
     }
-    if (hasChanges) {
+    if (isDirty || isRestored) {
       setIsDiscarding(true);
     } else {
       onClose();
@@ -44,7 +44,9 @@ export function FormDialogFrame({
         </DialogContent>
         <FormError sx={{ mx: 3, mt: 1 }} />
         <DialogActions>
-          <Button onClick={requestClose}>{cancelLabel}</Button>
+          <Button disabled={isSubmitting} onClick={requestClose}>
+            {cancelLabel}
+          </Button>
           <SubmitButton color={submitColor}>{submitLabel}</SubmitButton>
         </DialogActions>
       </Form>

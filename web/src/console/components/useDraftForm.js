@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useSchemaForm } from './useSchemaForm.js';
 import { useStorageKey } from './useStoredState.js';
+import { createId } from '../api/createId.js';
 
 /**
  * Returns a form whose values survive a reload, a change of page and an ended session. The values
@@ -9,7 +10,7 @@ import { useStorageKey } from './useStoredState.js';
  */
 export function useDraftForm(draftName, schema, initialValues) {
   const storageKey = useStorageKey(draftName);
-  const createValues = () => ({ ...initialValues, id: crypto.randomUUID() });
+  const createValues = () => ({ ...initialValues, id: createId() });
   const [storedValues, setStoredValues] = useState(() =>
     JSON.parse(sessionStorage.getItem(storageKey))
   );

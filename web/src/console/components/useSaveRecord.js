@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { sendRequest } from '../../ui/request.js';
+import { createId } from '../api/createId.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 
 /**
@@ -8,7 +9,7 @@ import { useApiMutation } from '../api/useApiMutation.js';
  * is no `recordId`. The other options are those of useApiMutation.
  */
 export function useSaveRecord({ path, recordId, updateMethod = 'PATCH', ...mutationOptions }) {
-  const [newRecordId] = useState(() => crypto.randomUUID());
+  const [newRecordId] = useState(createId);
   const attemptCountRef = useRef(0);
 
   function updateRecord(id, values) {

@@ -5,10 +5,12 @@ import {
   mdiMessageText,
   mdiOfficeBuilding,
 } from '@mdi/js';
-import { Box, IconButton, Tooltip } from '@mui/material';
+import { Box } from '@mui/material';
+import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 
 import { HelpRequestRow } from './HelpRequestRow.jsx';
 import { Icon } from '../components/Icon.jsx';
+import { IconAction } from '../components/IconAction.jsx';
 import { ListRow, RowList } from '../components/ListRow.jsx';
 import { formatCount } from '../components/countFormat.js';
 
@@ -46,11 +48,15 @@ export function BuildingGroup({ group, isExpanded, selectedId, onToggle, onMessa
         aria-expanded={isExpanded}
         onClick={onToggle}
         actions={
-          <Tooltip title={`Message everyone: ${group.name}`}>
-            <IconButton size="large" color="primary" onClick={onMessage}>
-              <Icon path={mdiMessageText} />
-            </IconButton>
-          </Tooltip>
+          group.helpRequests.some(isHelpRequestOpen) && (
+            <IconAction
+              icon={mdiMessageText}
+              label="Message everyone"
+              subject={group.name}
+              color="primary"
+              onClick={onMessage}
+            />
+          )
         }
       />
       {listedRequests.length > 0 && (

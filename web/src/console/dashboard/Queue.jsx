@@ -45,7 +45,7 @@ export function Queue({ queue, grouping, selectedId }) {
   return (
     <>
       <QueueHeader grouping={grouping} />
-      <ErrorAlert error={error} onRetry={refreshQueries} />
+      <ErrorAlert error={error} title="This queue may be incomplete." onRetry={refreshQueries} />
       <RowList label="Needs attention">
         <HelpRequestRows helpRequests={helpRequests} grouping={grouping} selectedId={selectedId} />
         {sortOldestFirst(walks, 'flaggedAt').map((walk) => (

@@ -20,7 +20,7 @@ function Banner({ severity = 'warning', title, actionLabel, onAction, children }
 export function StatusBanners() {
   const { connectionState, checkConnection } = useSocket();
   const soundState = useSoundState();
-  const status = useServerStatus().data;
+  const { data: status, isError, refetch } = useServerStatus();
 
   return (
     <>
@@ -31,6 +31,15 @@ export function StatusBanners() {
           actionLabel="Reconnect"
           onAction={checkConnection}>
           You may be missing help requests. The console keeps trying.
+        </Banner>
+      )}
+      {connectionState === 'connected' && isError && (
+        <Banner
+          severity="error"
+          title="The server is not answering."
+          actionLabel="Try again"
+          onAction={() => refetch()}>
+          What you see may be out of date.
         </Banner>
       )}
       {soundState === 'blocked' && (

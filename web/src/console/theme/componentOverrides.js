@@ -6,6 +6,8 @@ const PILL_RADIUS_PX = 24;
 
 function createGlobalStyles({ vars }) {
   return {
+    // Keeps a focused field clear of the sticky banners.
+    html: { scrollPaddingTop: 120 },
     body: { overflowWrap: 'break-word' },
     'a:focus-visible, [tabindex="0"]:focus-visible, body .Mui-focusVisible': {
       outline: `3px solid ${vars.palette.info.main}`,
@@ -62,6 +64,9 @@ export const COMPONENT_OVERRIDES = {
       root: ({ theme }) => ({
         borderRadius: FIELD_RADIUS_PX,
         background: theme.vars.palette.background.paper,
+      }),
+      input: ({ theme }) => ({
+        '&::placeholder': { color: theme.vars.palette.text.secondary, opacity: 1 },
       }),
       notchedOutline: ({ theme }) => ({ borderColor: theme.vars.palette.outline }),
     },

@@ -56,7 +56,7 @@ export function TipSheet({ tip }) {
             Status: TIP_STATUSES[tip.status].label,
             Written: formatDateTime(tip.writtenAt),
             Arrived: formatDateTime(tip.createdAt),
-            Sender: tip.anonymous ? 'Anonymous' : 'Can see the status',
+            Anonymous: tip.anonymous ? 'Yes' : 'No, sees the status',
           }}
         />
         {tip.isPhotoOmitted && (

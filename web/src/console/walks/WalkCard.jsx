@@ -1,11 +1,10 @@
 import { mdiCheckCircle, mdiFlagCheckered } from '@mdi/js';
-import { Typography } from '@mui/material';
 import { getDestination } from '@quadlight/common/walks.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { WalkActions, WALKS_PATH } from './WalkActions.jsx';
 import { WalkDetails } from './WalkDetails.jsx';
-import { describeFlags, WalkChips } from './WalkRow.jsx';
+import { WalkStatus } from './WalkRow.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
 import { PathLine } from '../../ui/map/PathLine.jsx';
@@ -42,12 +41,7 @@ function FlaggedWalk({ walk, closeTo }) {
       <Sheet title="Flagged walk" closeTo={closeTo}>
         <WalkActions walk={walk} />
         <SheetContent>
-          <div>
-            <Typography variant="subtitle1" color="error">
-              {describeFlags(walk)}
-            </Typography>
-            <WalkChips walk={walk} />
-          </div>
+          <WalkStatus walk={walk} />
           <QueryResult query={query}>
             {(details) => (
               <WalkDetails walk={walk} details={details} onRefresh={() => query.refetch()} />

@@ -1,4 +1,5 @@
 import { mdiWalk } from '@mdi/js';
+import { Typography } from '@mui/material';
 
 import { useCampusName } from '../api/directory.js';
 import { ElapsedTime } from '../components/ElapsedTime.jsx';
@@ -16,14 +17,19 @@ const STATE_LABELS = {
 
 const FLAG_LABELS = { noSignal: 'Phone stopped reporting', overdue: 'Overdue' };
 
-export function describeFlags({ state, flags }) {
+function describeFlags({ state, flags }) {
   const labels = flags.map((flag) => FLAG_LABELS[flag]);
   return (state === 'active' ? labels : [STATE_LABELS[state], ...labels]).join(' · ');
 }
 
-export function WalkChips({ walk: { isAlarming, acknowledgedBy } }) {
+export function WalkStatus({ walk }) {
   return (
-    <ChipRow>{acknowledgedBy && !isAlarming && <OwnerChip staffName={acknowledgedBy} />}</ChipRow>
+    <div>
+      <Typography variant="subtitle2" color="error">
+        {describeFlags(walk)}
+      </Typography>
+      <ChipRow>{!walk.isAlarming && <OwnerChip staffName={walk.acknowledgedBy} />}</ChipRow>
+    </div>
   );
 }
 
@@ -56,12 +62,12 @@ export function WalkRow({ walk, to, isSelected }) {
       to={to}
       icon={mdiWalk}
       tone={walk.isAlarming ? 'error' : 'warning'}
-      title={`Flagged walk · ${describeFlags(walk)}`}
+      title="Flagged walk"
       subtitle={<WalkSubtitle walk={walk} />}
       trailing={<ElapsedTime since={walk.flaggedAt} />}
       isUrgent={walk.isAlarming}
       isSelected={isSelected}>
-      <WalkChips walk={walk} />
+      <WalkStatus walk={walk} />
     </ListRow>
   );
 }

@@ -17,7 +17,7 @@ function describeReach({ data: audience, isError }) {
   const { targetCount, mailingListCount } = audience;
   const phoneText = formatCount(targetCount, 'phone');
   return mailingListCount > 0
-    ? `${phoneText} and ${formatCount(mailingListCount, 'mailing list')}`
+    ? `${phoneText}, ${formatCount(mailingListCount, 'mailing list')}`
     : phoneText;
 }
 

@@ -1,4 +1,5 @@
 import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
+import { useWatch } from 'react-hook-form';
 
 import { FormTextField } from '../../components/FormTextField.jsx';
 import { formatCount } from '../../components/countFormat.js';
@@ -25,9 +26,11 @@ export function getExpiryTime(expiry) {
 /** Offers durations, and also `expiresAt` when given. */
 export function ExpiryField({ expiresAt }) {
   const { formatRecentTime } = useTimeFormat();
-  const timeOptions = expiresAt
-    ? [{ value: expiresAt, label: `Until ${formatRecentTime(expiresAt)}` }]
-    : [];
+  // A restored draft may hold another time than `expiresAt`.
+  const times = new Set([expiresAt, useWatch({ name: 'expiry' })]);
+  const timeOptions = [...times]
+    .filter((value) => typeof value === 'string')
+    .map((value) => ({ value, label: `Until ${formatRecentTime(value)}` }));
   return (
     <FormTextField
       name="expiry"

@@ -2,6 +2,7 @@ import { applyModeLabel } from '@quadlight/common/modeLabels.js';
 import { useState } from 'react';
 
 import { sendRequest } from '../../../ui/request.js';
+import { createId } from '../../api/createId.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import { isSameText } from '../text/textValues.js';
 
@@ -36,7 +37,7 @@ export function useSendAlert({ path, form, onSent }) {
     if (isResultOf(alert, request)) {
       onSent(alert);
     } else {
-      form.setValue('id', crypto.randomUUID());
+      form.setValue('id', createId());
       setEarlierAlert(alert);
     }
   }

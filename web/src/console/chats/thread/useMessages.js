@@ -1,6 +1,7 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 
 import { sendRequest } from '../../../ui/request.js';
+import { createId } from '../../api/createId.js';
 import { createUrl } from '../../api/queryClient.js';
 import { refreshQueries } from '../../api/refreshQueries.js';
 import { useStoredState } from '../../components/useStoredState.js';
@@ -32,7 +33,7 @@ export function useMessages(conversationId) {
   const unlistedReplies = replies.filter(({ id }) => !listedIds.has(id));
 
   function sendMessage(body) {
-    const reply = { id: crypto.randomUUID(), body };
+    const reply = { id: createId(), body };
     setReplies([...unlistedReplies, reply]);
     mutation.mutate(reply);
   }
