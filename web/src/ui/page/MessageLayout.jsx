@@ -18,7 +18,7 @@ export function MessageLayout({ icon, tone = 'info', title, body, actions, child
           </div>
           {children}
         </div>
-        <div className="stack">{actions}</div>
+        {actions && <div className="stack message-actions">{actions}</div>}
       </main>
     </div>
   );

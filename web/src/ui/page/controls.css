@@ -22,7 +22,7 @@
 
 .button {
   min-height: 52px;
-  padding: 6px 20px;
+  padding: 6px 12px;
   color: var(--primary);
   cursor: pointer;
 }

@@ -49,7 +49,7 @@ dd {
   max-width: 480px;
   min-height: min(100dvh, 900px);
   margin: 0 auto;
-  padding: 16px;
+  padding: 16px 16px 0;
 }
 
 .message-layout main {
@@ -78,6 +78,14 @@ dd {
 .message-content h1 + p {
   margin-top: 12px;
   color: var(--secondaryText);
+  text-wrap: balance;
+}
+
+.message-actions {
+  position: sticky;
+  bottom: 0;
+  padding: 8px 0 16px;
+  background: var(--background);
 }
 
 .map-layout {

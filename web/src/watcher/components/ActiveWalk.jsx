@@ -1,4 +1,5 @@
 import { mdiFlagCheckered } from '@mdi/js';
+import { isAccurateFix } from '@quadlight/common/geometry.js';
 import { getDestination } from '@quadlight/common/walks.js';
 
 import { CallPoliceLink } from './CallPoliceLink.jsx';
@@ -44,7 +45,10 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
         hasStoppedReporting ? text.stoppedReporting.heading : text.walk.title(name, walk.destLabel)
       }
       isEmergency={hasStoppedReporting}
-      positions={position ? [position, destination] : [destination]}
+      positions={[
+        destination,
+        ...points.filter((point) => point === position || isAccurateFix(point)),
+      ]}
       chips={<WalkChips isLive={isLive} alarmCause={alarmCause} />}
       layers={
         <>
@@ -68,10 +72,14 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
         <>
           {position && <WalkProgress position={position} destination={destination} ageMs={ageMs} />}
           <WalkerPosition walk={walk} caption={!isLive && text.walk.lastPosition} />
-          <CallPoliceLink phone={walk.policePhone} isUrgent={flags.length > 0} />
         </>
       )}
-      {position && <OpenInMapsLink position={position} />}
+      <div className="button-row">
+        {!hasStoppedReporting && (
+          <CallPoliceLink phone={walk.policePhone} isUrgent={flags.length > 0} />
+        )}
+        {position && <OpenInMapsLink position={position} />}
+      </div>
     </MapLayout>
   );
 }

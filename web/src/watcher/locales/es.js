@@ -29,7 +29,7 @@ export const SPANISH_TEXT = {
       destination ? `${name} camina hacia ${destination}` : `${name} va en camino`,
     destination: 'Destino',
     live: 'En vivo',
-    notLive: 'Sin actualizar',
+    notLive: 'Sin datos',
     distance: 'por recorrer',
     duration: 'para llegar',
     lastUpdate: 'último dato',
@@ -40,7 +40,7 @@ export const SPANISH_TEXT = {
     readOut: 'Última ubicación conocida. Léela en voz alta:',
     lowAccuracy: (distance) => `Precisión baja: puede variar hasta ${distance}.`,
   },
-  sound: { enabled: 'Sonido activado', enable: 'Activar sonido', silence: 'Silenciar la alarma' },
+  sound: { enabled: 'Con sonido', enable: 'Activar sonido', silence: 'Silenciar' },
   offline: {
     title: 'Se cortó tu conexión',
     body: 'Esta página no se actualiza hasta que vuelva a conectarse. Puede que su teléfono esté bien. Si te preocupa, llama a tu contacto.',

@@ -3,11 +3,11 @@ import { Box, List, ListItem, Typography } from '@mui/material';
 
 import { describeAuditAction } from './auditText.js';
 import { EmptyState } from '../../components/EmptyState.jsx';
+import { Introduction } from '../../components/Introduction.jsx';
 import { Page } from '../../components/Page.jsx';
 import { PagedList } from '../../components/PagedList.jsx';
 import { Section } from '../../components/Section.jsx';
 import { useTimeFormat } from '../../components/useTimeFormat.js';
-import { Introduction } from '../components/Introduction.jsx';
 
 const ENTRY_STYLE = { alignItems: 'baseline', gap: 1.5, borderTop: 1, borderColor: 'divider' };
 

@@ -6,14 +6,14 @@ import { DeleteCampusDialog } from './DeleteCampusDialog.jsx';
 import { GeocodesSection } from './GeocodesSection.jsx';
 import { createCampusNameSchema } from './campusNameSchema.js';
 import { mailingListsSchema } from './mailingLists.js';
+import { Columns } from '../../components/Columns.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
 import { Section } from '../../components/Section.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
+import { useSaveRecord } from '../../components/useSaveRecord.js';
 import { useSchemaForm } from '../../components/useSchemaForm.js';
-import { Columns } from '../components/Columns.jsx';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
 import { PageForm } from '../components/PageForm.jsx';
-import { useDialog } from '../components/useDialog.jsx';
-import { useSaveRecord } from '../components/useSaveRecord.js';
 
 const ZOOM_OPTIONS = [
   { value: 18, label: 'A few buildings' },

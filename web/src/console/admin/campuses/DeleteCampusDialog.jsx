@@ -7,7 +7,7 @@ import { createUrl } from '../../api/queryClient.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
-import { formatCount } from '../components/formatCount.js';
+import { formatCount } from '../../components/countFormat.js';
 
 export function DeleteCampusDialog({ campus, otherCampuses, onClose }) {
   const navigate = useNavigate();

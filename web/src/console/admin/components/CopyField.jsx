@@ -1,8 +1,8 @@
 import { mdiContentCopy } from '@mdi/js';
 import { InputAdornment, TextField } from '@mui/material';
 
-import { IconAction } from './IconAction.jsx';
 import { useCopyText } from './useCopyText.js';
+import { IconAction } from '../../components/IconAction.jsx';
 
 export function CopyField({ label, value, helperText }) {
   const copyText = useCopyText();

@@ -6,8 +6,8 @@ import { useWatch } from 'react-hook-form';
 import { CONTACT_KIND_STYLES } from './contactKinds.js';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
-import { listOptions } from '../components/selectOptions.js';
-import { useSaveRecord } from '../components/useSaveRecord.js';
+import { listOptions } from '../../components/selectOptions.js';
+import { useSaveRecord } from '../../components/useSaveRecord.js';
 
 function describeDialing(phone) {
   const number = parsePhoneNumber(phone);

@@ -2,9 +2,9 @@ import { mdiArrowDown, mdiArrowUp, mdiDelete, mdiPencil } from '@mdi/js';
 
 import { ContactDialog } from './ContactDialog.jsx';
 import { CONTACT_KIND_STYLES } from './contactKinds.js';
+import { DeleteDialog } from '../../components/DeleteDialog.jsx';
+import { IconAction } from '../../components/IconAction.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
-import { DeleteDialog } from '../components/DeleteDialog.jsx';
-import { IconAction } from '../components/IconAction.jsx';
 
 function DeleteContactDialog({ contact, onClose }) {
   return (

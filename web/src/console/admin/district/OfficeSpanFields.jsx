@@ -3,7 +3,7 @@ import { Stack } from '@mui/material';
 import { useWatch } from 'react-hook-form';
 
 import { FormTextField } from '../../components/FormTextField.jsx';
-import { IconAction } from '../components/IconAction.jsx';
+import { IconAction } from '../../components/IconAction.jsx';
 
 const TIME_FIELD_PROPS = {
   type: 'time',

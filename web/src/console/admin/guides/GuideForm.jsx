@@ -6,13 +6,13 @@ import { useNavigate } from 'react-router';
 import * as z from 'zod';
 
 import { GuideTextFields } from './GuideTextFields.jsx';
+import { DeleteDialog } from '../../components/DeleteDialog.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { Section } from '../../components/Section.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
+import { useSaveRecord } from '../../components/useSaveRecord.js';
 import { useSchemaForm } from '../../components/useSchemaForm.js';
-import { DeleteDialog } from '../components/DeleteDialog.jsx';
 import { PageForm } from '../components/PageForm.jsx';
-import { useDialog } from '../components/useDialog.jsx';
-import { useSaveRecord } from '../components/useSaveRecord.js';
 
 function omitBlankTranslation(values) {
   const isBlank = Object.values(values.translations.es).every((text) => text.trim() === '');

@@ -2,10 +2,10 @@ import { mdiKey } from '@mdi/js';
 import { Button } from '@mui/material';
 
 import { useCampusName } from '../../api/directory.js';
+import { DeleteDialog } from '../../components/DeleteDialog.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { StatusChip } from '../../components/StatusChip.jsx';
 import { useTimeFormat } from '../../components/useTimeFormat.js';
-import { DeleteDialog } from '../components/DeleteDialog.jsx';
 
 function RevokeDialog({ integration: { id, name }, onClose }) {
   return (

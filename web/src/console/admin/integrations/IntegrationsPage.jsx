@@ -5,15 +5,15 @@ import { useQuery } from '@tanstack/react-query';
 import { ApiKeyDialog } from './ApiKeyDialog.jsx';
 import { IntegrationRow } from './IntegrationRow.jsx';
 import { NewIntegrationDialog } from './NewIntegrationDialog.jsx';
+import { AddButton } from '../../components/AddButton.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
+import { Introduction } from '../../components/Introduction.jsx';
 import { RowList } from '../../components/ListRow.jsx';
 import { Page } from '../../components/Page.jsx';
 import { QueryResult } from '../../components/QueryResult.jsx';
 import { Section } from '../../components/Section.jsx';
-import { AddButton } from '../components/AddButton.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
 import { CopyField } from '../components/CopyField.jsx';
-import { Introduction } from '../components/Introduction.jsx';
-import { useDialog } from '../components/useDialog.jsx';
 
 export function IntegrationsPage() {
   const integrationsQuery = useQuery({ queryKey: ['/staff/integrations'] });

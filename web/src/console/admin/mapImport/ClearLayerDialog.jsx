@@ -6,7 +6,7 @@ import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
-import { listOptions } from '../components/selectOptions.js';
+import { listOptions } from '../../components/selectOptions.js';
 
 const formSchema = z.object({ layer: z.enum(Object.keys(MAP_LAYERS)) });
 

@@ -4,7 +4,7 @@ import { useNavigate } from 'react-router';
 import { MAP_LAYERS } from './mapLayers.js';
 import { ErrorAlert } from '../../components/ErrorAlert.jsx';
 import { useToast } from '../../components/Toast.jsx';
-import { formatCount } from '../components/formatCount.js';
+import { formatCount } from '../../components/countFormat.js';
 
 const SAMPLE_NAME_COUNT = 3;
 

@@ -9,12 +9,12 @@ import { PreviewLayer } from './PreviewLayer.jsx';
 import { SkippedFeatures } from './SkippedFeatures.jsx';
 import { MAP_LAYERS } from './mapLayers.js';
 import { useMapImport } from './useMapImport.js';
+import { Columns } from '../../components/Columns.jsx';
+import { Introduction } from '../../components/Introduction.jsx';
 import { LoadingState } from '../../components/LoadingState.jsx';
 import { Section } from '../../components/Section.jsx';
-import { Columns } from '../components/Columns.jsx';
-import { Introduction } from '../components/Introduction.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
 import { LiveCampusMap } from '../components/LiveCampusMap.jsx';
-import { useDialog } from '../components/useDialog.jsx';
 
 export function MapImport({ campus }) {
   const mapImport = useMapImport(campus.id);

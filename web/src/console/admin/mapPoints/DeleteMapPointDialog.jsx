@@ -1,4 +1,4 @@
-import { DeleteDialog } from '../components/DeleteDialog.jsx';
+import { DeleteDialog } from '../../components/DeleteDialog.jsx';
 
 export function DeleteMapPointDialog({ mapPoint, onClose }) {
   return (

@@ -7,12 +7,12 @@ import { MapPointLayer } from './MapPointLayer.jsx';
 import { MapPointList } from './MapPointList.jsx';
 import { MoveOutcome } from './MoveOutcome.jsx';
 import { useMapPoints } from './useMapPoints.js';
+import { AddButton } from '../../components/AddButton.jsx';
+import { Columns } from '../../components/Columns.jsx';
+import { Introduction } from '../../components/Introduction.jsx';
 import { QueryResult } from '../../components/QueryResult.jsx';
-import { AddButton } from '../components/AddButton.jsx';
-import { Columns } from '../components/Columns.jsx';
-import { Introduction } from '../components/Introduction.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
 import { LiveCampusMap } from '../components/LiveCampusMap.jsx';
-import { useDialog } from '../components/useDialog.jsx';
 
 const MAP_CARD_STYLE = {
   position: 'relative',

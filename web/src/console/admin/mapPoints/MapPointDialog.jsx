@@ -6,9 +6,9 @@ import { mapPointSchema } from '@quadlight/common/schemas/directory.js';
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
+import { listOptions } from '../../components/selectOptions.js';
+import { useSaveRecord } from '../../components/useSaveRecord.js';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
-import { listOptions } from '../components/selectOptions.js';
-import { useSaveRecord } from '../components/useSaveRecord.js';
 
 function createFormSchema(campus) {
   const limitText = formatDistance(MAP_IMPORT_MAX_DISTANCE_M, navigator.language);

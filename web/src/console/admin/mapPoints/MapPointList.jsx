@@ -6,8 +6,8 @@ import { MapPointRow } from './MapPointRow.jsx';
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { RowList } from '../../components/ListRow.jsx';
+import { formatCount } from '../../components/countFormat.js';
 import { foldText } from '../components/foldText.js';
-import { formatCount } from '../components/formatCount.js';
 
 const PAGE_SIZE = 30;
 

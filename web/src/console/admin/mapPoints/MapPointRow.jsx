@@ -2,8 +2,8 @@ import { mdiDelete, mdiPencil } from '@mdi/js';
 import { truncateText } from '@quadlight/common/text.js';
 
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
+import { IconAction } from '../../components/IconAction.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
-import { IconAction } from '../components/IconAction.jsx';
 
 const NOTES_EXCERPT_LENGTH = 60;
 

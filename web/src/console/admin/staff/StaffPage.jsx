@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { AccountLinkDialog } from './AccountLinkDialog.jsx';
 import { InvitationDialog } from './InvitationDialog.jsx';
 import { StaffUserRow } from './StaffUserRow.jsx';
+import { AddButton } from '../../components/AddButton.jsx';
 import { RowList } from '../../components/ListRow.jsx';
 import { Page } from '../../components/Page.jsx';
 import { QueryResult } from '../../components/QueryResult.jsx';
-import { AddButton } from '../components/AddButton.jsx';
-import { useDialog } from '../components/useDialog.jsx';
+import { useDialog } from '../../components/useDialog.jsx';
 
 export function StaffPage() {
   const staffUsersQuery = useQuery({ queryKey: ['/staff/users'] });

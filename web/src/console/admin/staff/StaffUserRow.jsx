@@ -7,10 +7,10 @@ import {
   NewLinkDialog,
 } from './StaffUserDialogs.jsx';
 import { STAFF_ROLE_STYLES } from './staffRoles.js';
+import { IconAction } from '../../components/IconAction.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { StatusChip } from '../../components/StatusChip.jsx';
 import { useStaffUser } from '../../session/SessionGate.jsx';
-import { IconAction } from '../components/IconAction.jsx';
 
 function listActions({ isDisabled, isInvited }) {
   if (isDisabled) {
