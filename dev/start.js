@@ -1,4 +1,6 @@
 // `npm run dev`: the dev server, the web pages, Metro for a phone and the browser preview.
+import { mkdir } from 'node:fs/promises';
+
 import { findPortProblem, waitForPort } from './launcher/ports.js';
 import { startProcess, stopProcesses } from './launcher/processes.js';
 import { ADMIN_LOGIN, DISPATCHER_LOGIN } from './logins.js';
@@ -21,6 +23,8 @@ if (portProblem) {
 for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
   process.on(signal, () => stopProcesses(0));
 }
+
+await mkdir(new URL('../web/dist', import.meta.url), { recursive: true });
 
 // The server starts alone, so that its message about PostgreSQL is the only output on a failure.
 startProcess({

@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 const ROOT_URL = new URL('../..', import.meta.url);
+// Routine lines from Expo and React would push the addresses off the screen.
+const HIDDEN_LINE_PATTERN =
+  /^\s*$|^(Starting (project|Metro)|Waiting on|Logs for|Development-level|Performance opt)|DevTools|appParams|rootTag/;
 
 const runningChildren = new Set();
 let isStopping = false;
@@ -36,7 +39,7 @@ export function startProcess({ label, command: [program, ...programArguments], e
 
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', (line) => {
-      if (line.trim() && !isStopping) {
+      if (!isStopping && !HIDDEN_LINE_PATTERN.test(line)) {
         console.log(`[${label}] ${line}`);
       }
     });

@@ -2,6 +2,7 @@ import { selectNotificationChannel } from '@quadlight/common/push.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
 import * as Notifications from 'expo-notifications';
 
+import { ensureChannels } from './notifications/channels.js';
 import { requestNotification } from './notifications/request.js';
 import { toUnsubscribe } from './support/subscription.js';
 import { resolveOrNull } from './support/timeout.js';
@@ -67,6 +68,8 @@ export function createPushGateway() {
      * token that comes later reaches `onTokenChange`. The native token needs no device id.
      */
     async register() {
+      // Android plays a push whose channel is missing as an ordinary notification.
+      await ensureChannels();
       const token = await resolveOrNull(Notifications.getDevicePushTokenAsync(), TOKEN_TIMEOUT_MS);
       return token && toRegistration(token);
     },
@@ -97,10 +100,16 @@ export function createPushGateway() {
 
     /** Shows an alert that arrived by socket or fetch, unless its push was already shown. */
     async send({ id, title, body, severity }) {
-      if (!(await isAlertInTray(id)) && claimAlert(id)) {
-        const channelId = selectNotificationChannel({ severity, isQuiet });
+      if ((await isAlertInTray(id)) || !claimAlert(id)) {
+        return;
+      }
+      const channelId = selectNotificationChannel({ severity, isQuiet });
+      try {
         // `id` is also the push's tag and collapse id, so a later push replaces this notification.
         await requestNotification({ id, title, body, data: { alertId: id }, channelId });
+      } catch (error) {
+        shownAlertIds.delete(id);
+        throw error;
       }
     },
 

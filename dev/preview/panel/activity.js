@@ -8,7 +8,8 @@ const COMPOSER_LABELS = { sms: 'Text to', email: 'Email to', share: 'Share sheet
 
 /** Returns what the fakes recorded, as `{key, title, text?, onTap?}`. */
 export function listRecords(services) {
-  const { appState, clipboard, composers, dialer, files, links, pushGateway } = services;
+  const { appState, clipboard, composers, dialer, files, links, permissions, pushGateway } =
+    services;
 
   const recordLists = [
     dialer.dialedNumbers.map((phone) => ({ title: `Dialer opened with ${phone}` })),
@@ -24,6 +25,10 @@ export function listRecords(services) {
       title: `${COMPOSER_LABELS[channel]} ${recipient}`,
       text: [subject, body].filter(Boolean).join('\n'),
     })),
+    Array(permissions.settingsOpenCount).fill({
+      title: 'System settings opened',
+      text: 'Change the permission above.',
+    }),
     links.openedUrls.map((text) => ({ title: 'Link opened', text })),
     clipboard.copiedTexts.map((text) => ({ title: 'Copied', text })),
     files.sharedFiles.map(({ fileName, content }) => ({

@@ -33,7 +33,7 @@
 }
 
 .panel button:disabled {
-  opacity: 0.6;
+  color: #8794a8;
   cursor: default;
 }
 

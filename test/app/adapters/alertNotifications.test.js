@@ -60,6 +60,15 @@ test('a push that follows the local notification is hidden', async () => {
   expect(Object.values(behavior)).not.toContain(true);
 });
 
+test('a push is still shown when the local notification failed', async () => {
+  scheduleNotificationAsync.mockRejectedValueOnce(new Error('Failed to schedule'));
+  await expect(gateway.send(ALERT)).rejects.toThrow('Failed to schedule');
+
+  const behavior = await receiveInForeground(createNotification({ alertId: 'a1' }));
+
+  expect(behavior.shouldShowBanner).toBe(true);
+});
+
 test('the local notification itself is shown in the foreground', async () => {
   await gateway.send(ALERT);
 

@@ -1,4 +1,6 @@
+import { NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { createPushGateway } from '../../../src/adapters/pushGateway.js';
 
@@ -19,6 +21,16 @@ test('register resolves to null in a build with no push configuration', async ()
   Notifications.getDevicePushTokenAsync.mockRejectedValueOnce(new Error('No FirebaseApp'));
 
   expect(await createPushGateway().register('d1')).toBeNull();
+});
+
+test('on Android, register creates every channel that the server can name', async () => {
+  Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ type: 'android', data: 'token' });
+
+  await createPushGateway().register('d1');
+
+  const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  const serverChannelIds = expect.arrayContaining(Object.values(NOTIFICATION_CHANNELS));
+  expect(channelIds).toEqual(Platform.select({ android: serverChannelIds, ios: [] }));
 });
 
 test('a rotated token reaches the listener', () => {
