@@ -1,6 +1,8 @@
 import fastifyCors from '@fastify/cors';
 
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
+import { seedCampusMaps } from './demo/campusMaps.js';
+import { seedCapDraft } from './demo/capDraft.js';
 import { seedDistrict, seedStaffUsers } from './demo/district.js';
 import { seedQueues } from './demo/queues.js';
 import { createFakePush } from './fakePush.js';
@@ -33,6 +35,8 @@ async function seedEmptyDatabase(context) {
     const { admin } = await seedStaffUsers(context);
     await seedDistrict(context, admin);
     await context.pool.query('UPDATE guides SET is_published = true');
+    await seedCampusMaps(context, admin);
+    await seedCapDraft(context, admin);
     await seedQueues(context);
   }
 }

@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { mailAccountLink } from './accountLinks/service.js';
 import { mailAlert, pushAlertBatch } from './alertDelivery/jobs.js';
 import { forwardAlert } from './alerts/service.js';
+import { deleteOldCapMessages } from './cap/inbound/service.js';
 import { reauthenticateDevices } from './devices/authentication.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
 import { forwardHelpRequest } from './helpRequests/events.js';
@@ -18,6 +19,12 @@ import { renewConnectedSessions } from './sessions/service.js';
 import { probeChannels } from './status/service.js';
 import { forwardWalk, reviewWalks } from './walks/service.js';
 
+/** Reloads each connection's access and subscriptions, and then tells its client to refetch. */
+async function resyncConnections(context) {
+  await Promise.all([reauthenticateDevices(context), renewConnectedSessions(context)]);
+  context.hub.sendFrame([PRESENCE_TOPIC, DEVICES_TOPIC], { type: 'resync' });
+}
+
 const EVENT_HANDLERS = {
   'alert:new': forwardAlert,
   'helpRequest:changed': forwardHelpRequest,
@@ -25,6 +32,7 @@ const EVENT_HANDLERS = {
   'jobs:queued': ({ jobs }, { queueName }) => jobs.wakeWorker(queueName),
   'sockets:send': ({ hub }, { topics, frame }) => hub.sendFrame(topics, frame),
   'sockets:resubscribe': ({ hub }, { topic, topics }) => hub.replaceTopics(topic, topics),
+  'sockets:resync': resyncConnections,
   'sockets:close': ({ hub }, { topic }) => hub.closeConnections(topic),
 };
 
@@ -43,12 +51,8 @@ export const PERIODIC_TASKS = [
   { runTask: renewConnectedSessions, intervalMs: MINUTE_MS },
   { runTask: probeChannels, intervalMs: MINUTE_MS },
   { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },
+  { runTask: deleteOldCapMessages, intervalMs: 5 * MINUTE_MS },
 ];
-
-async function recoverMissedEvents(context) {
-  await Promise.all([reauthenticateDevices(context), renewConnectedSessions(context)]);
-  context.hub.sendFrame([PRESENCE_TOPIC, DEVICES_TOPIC], { type: 'resync' });
-}
 
 export async function startBackgroundWork(context) {
   const { config, logger, jobs } = context;
@@ -57,7 +61,7 @@ export async function startBackgroundWork(context) {
     databaseUrl: config.databaseUrl,
     logger,
     onEvent: createEventDispatcher(context, EVENT_HANDLERS),
-    onListening: () => recoverMissedEvents(context),
+    onListening: () => resyncConnections(context),
   });
   const scheduler = startScheduler(context, PERIODIC_TASKS);
 

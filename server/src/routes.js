@@ -4,6 +4,7 @@ import { registerAlertTemplateRoutes } from './alertTemplates/routes.js';
 import { registerAlertRoutes } from './alerts/routes.js';
 import { registerAuditRoutes } from './audit/routes.js';
 import { registerCampusRoutes } from './campuses/routes.js';
+import { registerCapRoutes } from './cap/routes.js';
 import { registerChatRoutes } from './chat/routes.js';
 import { registerContactRoutes } from './contacts/routes.js';
 import { registerDeviceDataRoutes } from './deviceData/routes.js';
@@ -13,12 +14,15 @@ import { registerGuideRoutes } from './guides/routes.js';
 import { registerHelpRequestRoutes } from './helpRequests/routes.js';
 import { enforceAccess } from './http/access.js';
 import { registerPageRoutes } from './http/pages.js';
+import { registerIntegrationRoutes } from './integrations/routes.js';
+import { registerMapImportRoutes } from './mapImports/routes.js';
 import { registerMapPointRoutes } from './mapPoints/routes.js';
 import { registerSessionRoutes } from './sessions/routes.js';
 import { registerSharingRoutes } from './sharing/routes.js';
 import { registerStaffUserRoutes } from './staffUsers/routes.js';
 import { registerStatusRoutes } from './status/routes.js';
 import { registerTestDeviceRoutes } from './testDevices/routes.js';
+import { registerTileRoutes } from './tiles/routes.js';
 import { registerTipRoutes } from './tips/routes.js';
 import { registerWalkRoutes } from './walks/routes.js';
 
@@ -29,6 +33,7 @@ const FEATURE_ROUTES = [
   registerAlertTemplateRoutes,
   registerAuditRoutes,
   registerCampusRoutes,
+  registerCapRoutes,
   registerChatRoutes,
   registerContactRoutes,
   registerDeviceRoutes,
@@ -36,6 +41,8 @@ const FEATURE_ROUTES = [
   registerDistrictRoutes,
   registerGuideRoutes,
   registerHelpRequestRoutes,
+  registerIntegrationRoutes,
+  registerMapImportRoutes,
   registerMapPointRoutes,
   registerPageRoutes,
   registerSessionRoutes,
@@ -43,6 +50,7 @@ const FEATURE_ROUTES = [
   registerStaffUserRoutes,
   registerStatusRoutes,
   registerTestDeviceRoutes,
+  registerTileRoutes,
   registerTipRoutes,
   registerWalkRoutes,
 ];

@@ -13,6 +13,7 @@ import { recordAuditEntry } from '../audit/service.js';
 import { createPoliceContact, getPolicePhone } from '../contacts/service.js';
 import { runTransaction } from '../database/pool.js';
 import { ApiError, createUnknownCampusError, requireRecord } from '../errors.js';
+import { publishEvent } from '../realtime/events.js';
 import { announceDirectoryChange } from '../versions/service.js';
 
 /** Resolves to every campus, with its private fields. Do not call it inside a transaction. */
@@ -80,6 +81,7 @@ export function removeCampus({ pool }, staffUser, id, { moveTo }) {
     if (moveTo) {
       await requireCampuses(client, [moveTo], 'moveTo');
       await moveDependentRows(client, id, moveTo);
+      await publishEvent(client, { type: 'sockets:resync' });
     }
     if (await hasDependentRows(client, id)) {
       const message = `Campus ${id} has devices or records; set moveTo to another campus`;

@@ -11,7 +11,7 @@ export function recordCheckResult(database, check, { isFailing }) {
 async function probeChannel({ pool, logger }, channel, adapter) {
   let isFailing = false;
   try {
-    await adapter?.checkHealth?.();
+    await adapter?.checkHealth();
   } catch (error) {
     logger.warn({ err: error, channel }, 'Health probe failed');
     isFailing = true;
