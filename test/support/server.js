@@ -1,5 +1,6 @@
 import { createApiClient, registerDevice } from './apiClient.js';
 import { createTestDatabase } from './database.js';
+import { waitUntil } from './waitUntil.js';
 import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
@@ -33,14 +34,13 @@ export async function startTestServer({ environment, services } = {}) {
   const database = await createTestDatabase();
   const mails = [];
   const smtpReceiver = await startSmtpReceiver((mail) => mails.push(mail));
-  const config = parseConfig({
+  const settings = {
     DATABASE_URL: database.url,
     PUBLIC_URL: 'http://localhost',
     SMTP_URL: smtpReceiver.url,
-    PORT: 0,
-    LOG_LEVEL: 'error',
     ...environment,
-  });
+  };
+  const config = parseConfig({ PORT: 0, LOG_LEVEL: 'error', ...settings });
   const realServices = createServices(config);
   const server = await createServer({
     config,
@@ -68,6 +68,19 @@ export async function startTestServer({ environment, services } = {}) {
     }
   }
 
+  /** Runs every queued job, and the retries that it queues, without their delays. */
+  function drainJobs() {
+    return waitUntil(async () => {
+      const { pool, jobs } = context;
+      await pool.query(
+        "UPDATE pgboss.job SET start_after = now() WHERE state < 'active' AND start_after > now()"
+      );
+      ['push', 'mail'].forEach(jobs.wakeWorker);
+      const { rowCount } = await pool.query("SELECT FROM pgboss.job WHERE state <= 'active'");
+      return rowCount === 0;
+    });
+  }
+
   async function stopServer() {
     await server.stop();
     await Promise.all([smtpReceiver.stop(), database.drop()]);
@@ -75,6 +88,7 @@ export async function startTestServer({ environment, services } = {}) {
 
   return {
     url: config.publicUrl,
+    environment: settings,
     context,
     pool: context.pool,
     clock: context.clock,
@@ -86,6 +100,7 @@ export async function startTestServer({ environment, services } = {}) {
     dispatcher: await createStaffClient(context, dispatcher),
     registerDevice: (profile) => registerDevice(config.publicUrl, profile),
     advanceClock,
+    drainJobs,
     stop: stopServer,
   };
 }

@@ -1,0 +1,137 @@
+import { DAY_MS, MINUTE_MS } from '@quadlight/common/time.js';
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { TOTP } from 'otpauth';
+
+import { createSecondFactor } from '../../../server/src/adapters/secondFactor.js';
+import { assertError } from '../../support/assertions.js';
+import { startFileServer } from '../../support/hooks.js';
+import { runCli } from '../../support/serverProcess.js';
+import { waitUntil } from '../../support/waitUntil.js';
+
+const server = await startFileServer({ services: { secondFactor: createSecondFactor() } });
+const { visitor, admin } = server;
+const password = 'a long enough password';
+
+const extractToken = (text) => text.match(/#([\w-]+)/)[1];
+const redeemLink = (fields) => visitor.post('/account/link-redemptions', { password, ...fields });
+const signIn = (email, totpCode) => visitor.post('/staff/session', { email, password, totpCode });
+
+function generateCode(secret) {
+  return new TOTP({ secret }).generate({ timestamp: server.clock.getCurrentTime().getTime() });
+}
+
+async function waitForMailedToken(email, subjectPattern) {
+  const mail = await waitUntil(() =>
+    server.mails.find(({ to, subject }) => to === email && subjectPattern.test(subject))
+  );
+  return extractToken(mail.text);
+}
+
+async function inviteUser() {
+  const email = `${randomUUID()}@example.org`;
+  const { body } = await admin.post('/staff/users', { email, name: 'Sam', role: 'dispatcher' });
+  const token = extractToken(body.link.url);
+  const { totpSecret } = (await visitor.post('/account/link-lookups', { token })).body;
+  return { id: body.id, email, token, totpSecret };
+}
+
+async function enrollUser() {
+  const user = await inviteUser();
+  const { body } = await redeemLink({ token: user.token, totpCode: generateCode(user.totpSecret) });
+  await server.advanceClock(MINUTE_MS);
+  return { ...user, ...body };
+}
+
+test('an enrolled user signs in with a code', async () => {
+  const { email, totpSecret } = await enrollUser();
+
+  assert.equal((await signIn(email, generateCode(totpSecret))).status, 200);
+});
+
+test('a password alone does not sign in', async () => {
+  assertError(await signIn((await enrollUser()).email), 401, 'totp_required');
+});
+
+test('a code works once', async () => {
+  const { email, totpSecret } = await enrollUser();
+  const code = generateCode(totpSecret);
+
+  const responses = await Promise.all([signIn(email, code), signIn(email, code)]);
+
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 401]);
+});
+
+test('a recovery code works once', async () => {
+  const { email, recoveryCodes } = await enrollUser();
+  const code = recoveryCodes[0].toLowerCase();
+
+  const responses = [await signIn(email, code), await signIn(email, code)];
+
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    [200, 401]
+  );
+});
+
+test('an invitation cannot be redeemed without a matching code', async () => {
+  assertError(await redeemLink({ token: (await inviteUser()).token }), 400, 'invalid_totp');
+});
+
+test('redeeming the mailed link ends the copied one', async () => {
+  const { email, token, totpSecret } = await inviteUser();
+
+  await redeemLink({
+    token: await waitForMailedToken(email, /Set up/),
+    totpCode: generateCode(totpSecret),
+  });
+
+  assertError(await redeemLink({ token }), 410, 'link_expired');
+});
+
+test('an invitation expires after 3 days', async () => {
+  const { token } = await inviteUser();
+
+  await server.advanceClock(3 * DAY_MS);
+
+  assertError(await redeemLink({ token }), 410, 'link_expired');
+});
+
+test('disabling an account ends its invitation', async () => {
+  const { id, token } = await inviteUser();
+
+  await admin.patch(`/staff/users/${id}`, { isDisabled: true });
+
+  assertError(await redeemLink({ token }), 410, 'link_expired');
+});
+
+test('a password reset keeps the second factor', async () => {
+  const { email } = await enrollUser();
+  const newPassword = 'another long password';
+  await visitor.post('/account/password-resets', { email });
+
+  await redeemLink({ token: await waitForMailedToken(email, /Reset/), password: newPassword });
+
+  assertError(
+    await visitor.post('/staff/session', { email, password: newPassword }),
+    401,
+    'totp_required'
+  );
+});
+
+test('a reset request does not reveal an unknown account', async () => {
+  const response = await visitor.post('/account/password-resets', { email: 'nobody@example.org' });
+
+  assert.equal(response.status, 204);
+});
+
+test('the CLI reset gives a link that enrolls a new second factor', async () => {
+  const { email, totpSecret } = await enrollUser();
+  server.clock.offsetMs = 0;
+
+  const token = extractToken(await runCli(server.environment, 'reset-second-factor', email));
+
+  const { body } = await visitor.post('/account/link-lookups', { token });
+  assert.ok(body.totpSecret && body.totpSecret !== totpSecret);
+});

@@ -1,0 +1,149 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { assertError, assertFields } from '../../support/assertions.js';
+import { startFileServer } from '../../support/hooks.js';
+import { postAlert } from '../../support/records.js';
+
+const server = await startFileServer();
+const { admin, visitor } = server;
+
+async function createCampus() {
+  const campus = {
+    id: randomUUID(),
+    name: 'West',
+    lat: 38,
+    lng: -121,
+    zoom: 16,
+    policePhone: '555-0150 ext. 2',
+  };
+  await admin.post('/staff/campuses', campus);
+  return campus;
+}
+
+async function listContacts(campusId) {
+  return (await visitor.get(`/contacts?campus=${campusId}`)).body;
+}
+
+function postContact(campusId, fields) {
+  return admin.post('/staff/contacts', {
+    campusId,
+    name: 'Desk',
+    phone: '555-0151',
+    kind: 'police',
+    ...fields,
+  });
+}
+
+test('a new campus has its police contact', async () => {
+  const { id, policePhone } = await createCampus();
+
+  assertFields((await listContacts(id))[0], { kind: 'police', phone: policePhone });
+});
+
+test('another campus cannot take an existing id', async () => {
+  const campus = await createCampus();
+
+  assertError(
+    await admin.post('/staff/campuses', { ...campus, name: 'East' }),
+    409,
+    'already_exists'
+  );
+});
+
+test('the public list omits mailing lists', async () => {
+  const { body } = await visitor.get('/campuses');
+
+  assert.deepEqual(Object.keys(body[0]), ['id', 'name', 'lat', 'lng', 'zoom']);
+});
+
+test('an unchanged list answers 304', async () => {
+  const { headers } = await visitor.get('/contacts');
+
+  const response = await visitor.get('/contacts', { 'if-none-match': `W/${headers.get('etag')}` });
+
+  assert.equal(response.status, 304);
+});
+
+test('an open app is told of a change', async () => {
+  const socket = await (await server.registerDevice()).openSocket();
+
+  await postContact('north');
+
+  assert.deepEqual(await socket.waitForFrame('directory:changed'), { resource: 'contacts' });
+});
+
+test('an undialable number is refused', async () => {
+  assertError(await postContact('north', { phone: 'ask the desk' }), 400, 'invalid_phone');
+});
+
+test('the last police contact cannot change its kind', async () => {
+  const [contact] = await listContacts((await createCampus()).id);
+
+  const response = await admin.patch(`/staff/contacts/${contact.id}`, { kind: 'emergency' });
+
+  assertError(response, 409, 'last_police_contact');
+});
+
+test('simultaneous deletions leave one police contact', async () => {
+  const { id } = await createCampus();
+  await postContact(id);
+
+  await Promise.all(
+    (await listContacts(id)).map((contact) => admin.delete(`/staff/contacts/${contact.id}`))
+  );
+
+  assert.equal((await listContacts(id)).length, 1);
+});
+
+test('contacts follow the saved order', async () => {
+  const { id } = await createCampus();
+  const { body: contact } = await postContact(id);
+
+  await admin.put(`/staff/campuses/${id}/contact-order`, { contactIds: [contact.id] });
+
+  assert.deepEqual(
+    (await listContacts(id)).map(({ name }) => name),
+    ['Desk', 'College Police']
+  );
+});
+
+test('a campus with devices cannot simply be deleted', async () => {
+  const { id } = await createCampus();
+  await server.registerDevice({ campusId: id });
+
+  assertError(await admin.delete(`/staff/campuses/${id}`), 409, 'campus_in_use');
+});
+
+test("an open app of a merged campus gets the new campus's alerts", async () => {
+  const { id } = await createCampus();
+  const socket = await (await server.registerDevice({ campusId: id })).openSocket();
+
+  await admin.delete(`/staff/campuses/${id}?moveTo=north`);
+  await socket.waitForFrame('resync');
+  const { body: alert } = await postAlert(admin);
+
+  assertFields(await socket.waitForFrame('alert:new'), { id: alert.id });
+});
+
+test('only a published guide is public', async () => {
+  await admin.post('/staff/guides', { title: 'Draft', bodyMarkdown: 'Text' });
+  const { body: guide } = await admin.post('/staff/guides', {
+    title: 'Flood',
+    bodyMarkdown: 'Text',
+  });
+
+  await admin.patch(`/staff/guides/${guide.id}`, { isPublished: true });
+
+  assert.deepEqual(
+    (await visitor.get('/guides')).body.map(({ title }) => title),
+    ['Flood']
+  );
+});
+
+test('an accepted test mail completes its set-up step', async () => {
+  await admin.post('/staff/district/test-mail');
+
+  assertFields((await admin.get('/staff/setup')).body, { hasTestMail: true });
+});

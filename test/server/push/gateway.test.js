@@ -1,0 +1,123 @@
+import { addDuration, HOUR_MS } from '@quadlight/common/time.js';
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { createPushGateway } from '../../../server/src/adapters/pushGateway.js';
+import { assertFields } from '../../support/assertions.js';
+import { startTestRelay } from '../../support/relay.js';
+
+const IPHONE = { pushToken: 'ios-1', platform: 'ios', language: 'en', isQuiet: false };
+const ANDROID = { ...IPHONE, pushToken: 'android-1', platform: 'android' };
+const NOW = new Date('2030-01-01T00:00:00Z');
+
+let relay;
+beforeEach(async (context) => {
+  relay = await startTestRelay();
+  context.after(() => relay.stop());
+});
+
+function sendAlert(devices, fields) {
+  const config = { pushRelayUrl: relay.url, iosBundleId: 'edu.example.safety' };
+  return createPushGateway(config, { getCurrentTime: () => NOW }).send({
+    id: 'alert-1',
+    title: 'Lockdown',
+    body: 'Lock the door.',
+    translations: {},
+    severity: 'emergency',
+    expiresAt: addDuration(NOW, HOUR_MS),
+    data: { alertId: 'alert-1' },
+    devices,
+    ...fields,
+  });
+}
+
+test('an iOS emergency is time-sensitive, with the emergency sound', async () => {
+  await sendAlert([IPHONE]);
+
+  assertFields(relay.notifications[0], {
+    tokens: ['ios-1'],
+    platform: 1,
+    topic: 'edu.example.safety',
+    push_type: 'alert',
+    collapse_id: 'alert-1',
+    expiration: 1_893_459_600,
+    interruption_level: 'time-sensitive',
+    sound: 'emergency.wav',
+    data: { body: { alertId: 'alert-1' } },
+  });
+});
+
+test('an Android emergency uses the emergency channel and no topic', async () => {
+  await sendAlert([ANDROID]);
+
+  assertFields(relay.notifications[0], {
+    platform: 2,
+    priority: 'high',
+    topic: undefined,
+    android: { ttl: '3600s', notification: { channel_id: 'emergency_v1', tag: 'alert-1' } },
+  });
+});
+
+test('a quiet iPhone gets a passive push without sound', async () => {
+  await sendAlert([{ ...IPHONE, isQuiet: true }]);
+
+  assertFields(relay.notifications[0], { interruption_level: 'passive', sound: undefined });
+});
+
+test('a quiet Android phone gets the silent channel', async () => {
+  await sendAlert([{ ...ANDROID, isQuiet: true }]);
+
+  assert.equal(relay.notifications[0].android.notification.channel_id, 'silent_v1');
+});
+
+test('a Spanish device gets the Spanish text', async () => {
+  const translations = { es: { title: 'Cierre', body: 'Cierra la puerta.' } };
+
+  await sendAlert([{ ...IPHONE, language: 'es' }], { translations });
+
+  assertFields(relay.notifications[0], { title: 'Cierre', message: 'Cierra la puerta.' });
+});
+
+test('a Spanish device gets the English text when there is no other', async () => {
+  await sendAlert([{ ...IPHONE, language: 'es' }]);
+
+  assertFields(relay.notifications[0], { title: 'Lockdown' });
+});
+
+test('the longest text fits twice in a push of 4,096 bytes', async () => {
+  await sendAlert([ANDROID], { title: '😀'.repeat(100), body: '😀'.repeat(2000) });
+
+  assert.ok(Buffer.byteLength(JSON.stringify(relay.notifications[0])) * 2 < 4096);
+});
+
+for (const error of ['Unregistered', 'Requested entity was not found.']) {
+  test(`the error "${error}" marks a token as unregistered`, async () => {
+    relay.errorsByToken.set('ios-1', error);
+
+    assert.deepEqual(await sendAlert([IPHONE]), {
+      failedTokens: [],
+      unregisteredTokens: ['ios-1'],
+    });
+  });
+}
+
+const FAILED_RESPONSES = {
+  'a configuration error': {
+    logs: [{ type: 'failed-push', token: 'ios-1', error: 'BadDeviceToken' }],
+  },
+  'a disabled platform': { counts: 0 },
+  'a failure without a token': { logs: [{ type: 'failed-push', token: '', error: 'denied' }] },
+  'a masked token': { logs: [{ type: 'failed-push', token: '**s-*', error: 'Unregistered' }] },
+  'an unexpected body': { counts: 'many' },
+};
+
+for (const [description, response] of Object.entries(FAILED_RESPONSES)) {
+  test(`${description} fails the push and keeps the token`, async () => {
+    relay.beforeResponse = () => response;
+
+    assert.deepEqual(await sendAlert([IPHONE]), {
+      failedTokens: ['ios-1'],
+      unregisteredTokens: [],
+    });
+  });
+}
