@@ -19,7 +19,14 @@ const FILE_SUFFIXES_BY_SCALE = { 1: '', 2: '@2x', 3: '@3x' };
 
 const MARKERS = {
   aed: { iconPath: mdiHeartFlash, color: red, radius: 16 },
-  building: { iconPath: mdiOfficeBuilding, color: LIGHT_COLORS.secondaryText, radius: 11 },
+  // The tiles print a building's name at its position, so its disc is drawn above that.
+  building: {
+    iconPath: mdiOfficeBuilding,
+    color: LIGHT_COLORS.secondaryText,
+    radius: 7,
+    size: 64,
+    offsetY: -20,
+  },
   destination: { iconPath: mdiFlagCheckered, color: navy, radius: 19 },
   'emergency-phone': { iconPath: mdiPhoneAlert, color: blue, radius: 16 },
   pin: { iconPath: mdiMapMarker, color: navy, radius: 19 },
@@ -37,7 +44,12 @@ function drawDisc({ iconPath = '', color, radius, borderColor = white }) {
 
 /** Returns the map's marker images at each screen scale, by path. */
 export async function renderMarkers() {
-  const selectedStyle = { radius: SELECTED_RADIUS, borderColor: gold, size: SELECTED_IMAGE_SIZE };
+  const selectedStyle = {
+    radius: SELECTED_RADIUS,
+    borderColor: gold,
+    size: SELECTED_IMAGE_SIZE,
+    offsetY: 0,
+  };
   const discs = [
     ...Object.entries(MARKERS),
     ...SELECTABLE_MARKER_NAMES.map((name) => [
@@ -48,8 +60,8 @@ export async function renderMarkers() {
   ];
 
   const imagesByPath = {};
-  for (const [name, { size = IMAGE_SIZE, ...disc }] of discs) {
-    const viewBox = `${-size / 2} ${-size / 2} ${size} ${size}`;
+  for (const [name, { size = IMAGE_SIZE, offsetY = 0, ...disc }] of discs) {
+    const viewBox = `${-size / 2} ${-size / 2 - offsetY} ${size} ${size}`;
     for (const [scale, suffix] of Object.entries(FILE_SUFFIXES_BY_SCALE)) {
       const image = await renderSvg(drawDisc(disc), { viewBox, sizePx: size * scale });
       imagesByPath[`markers/${name}${suffix}.png`] = image;

@@ -3,7 +3,7 @@ import { offsetPosition } from '@quadlight/common/geometry.js';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { getCenteredFrame } from './centeredFrame.js';
-import { getMarkerImage } from '../../../src/adapters/map/markerImages.js';
+import { getMarkerImage, getMarkerZIndex } from '../../../src/adapters/map/markerImages.js';
 
 const DOT_IMAGE_SIZE = 28;
 
@@ -13,11 +13,15 @@ export function FakePositionDot({ position, toViewPoint }) {
   return (
     <>
       <View style={[styles.accuracy, getCenteredFrame(point, 2 * (edgePoint.x - point.x))]} />
-      <Image source={getMarkerImage('position')} style={getCenteredFrame(point, DOT_IMAGE_SIZE)} />
+      <Image
+        source={getMarkerImage('position')}
+        style={[styles.dot, getCenteredFrame(point, DOT_IMAGE_SIZE)]}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   accuracy: { borderRadius: '50%', backgroundColor: BRAND_COLORS.blue, opacity: 0.15 },
+  dot: { zIndex: getMarkerZIndex('position'), pointerEvents: 'none' },
 });

@@ -12,7 +12,7 @@ export function PhoneSection({ phoneId, services: { appState, locale, network },
 
   function handleReset() {
     erasePhone(phoneId);
-    onRestart();
+    location.reload();
   }
 
   return (

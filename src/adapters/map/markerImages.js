@@ -19,6 +19,11 @@ const SELECTED_IMAGES = {
   emergencyPhone: emergencyPhoneSelected,
   policeOffice: policeOfficeSelected,
 };
+const Z_INDEXES = { building: 1, other: 2, position: 3, selected: 4 };
+
+export function getMarkerZIndex(kind, isSelected = false) {
+  return Z_INDEXES[isSelected ? 'selected' : kind] ?? Z_INDEXES.other;
+}
 
 export function getMarkerImage(kind, isSelected = false) {
   return (isSelected ? SELECTED_IMAGES : IMAGES)[kind];
