@@ -1,7 +1,6 @@
 import { addDuration, DAY_MS } from '@quadlight/common/time.js';
 
 import { formatCapTime } from '../../server/src/cap/feed/capDocument.js';
-import { parseCapMessage } from '../../server/src/cap/inbound/parseCapMessage.js';
 import { receiveCapMessage } from '../../server/src/cap/inbound/service.js';
 import { createIntegration } from '../../server/src/integrations/service.js';
 
@@ -37,5 +36,5 @@ export async function seedCapDraft(context, admin = null) {
   const fields = { name: 'County weather office', defaultCampusIds: [] };
   const integration = await createIntegration(context, admin, fields);
   const xml = createWindAdvisory(context.clock.getCurrentTime());
-  await receiveCapMessage(context, integration, parseCapMessage(Buffer.from(xml)));
+  await receiveCapMessage(context, integration, { bytes: Buffer.from(xml) });
 }

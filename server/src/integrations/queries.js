@@ -1,16 +1,12 @@
 import { queryRow, queryRows } from '../database/rows.js';
 
-const COLUMNS = 'id, name, default_campus_ids, created_at, revoked_at';
+// Default campuses that have since been deleted are left out.
+const COLUMNS = `id, name, created_at, revoked_at,
+  array(SELECT id FROM campuses WHERE id = ANY(default_campus_ids) ORDER BY name)
+    AS default_campus_ids`;
 
-/** Leaves out the default campuses that have since been deleted. */
 export function listIntegrations(database) {
-  return queryRows(
-    database,
-    `SELECT id, name, created_at, revoked_at,
-       array(SELECT id FROM campuses WHERE id = ANY(default_campus_ids) ORDER BY name)
-         AS default_campus_ids
-     FROM integrations ORDER BY created_at DESC, name`
-  );
+  return queryRows(database, `SELECT ${COLUMNS} FROM integrations ORDER BY created_at DESC, name`);
 }
 
 export function findActiveIntegration(database, keyHash) {

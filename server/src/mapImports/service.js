@@ -1,6 +1,6 @@
 import { DEFAULT_FEATURE_NAMES } from './defaultNames.js';
 import { deleteFeatures, insertFeatures, listImportKeys } from './queries.js';
-import { runImportTask } from './workerPool.js';
+import { runImportTask } from './runImportTask.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { loadCampuses } from '../campuses/service.js';
 import { runTransaction } from '../database/pool.js';

@@ -5,9 +5,10 @@ import { createScene } from './rendering/scene.js';
 
 let cachedScene = null;
 
-function getScene({ version, featuresJson }) {
+function getScene({ version, jsonLines }) {
   if (cachedScene?.version !== version) {
-    const features = JSON.parse(Buffer.from(featuresJson).toString());
+    const lines = Buffer.from(jsonLines).toString().split('\n').filter(Boolean);
+    const features = lines.map((line) => JSON.parse(line));
     cachedScene = { version, ...createScene(features) };
   }
   return cachedScene;

@@ -45,13 +45,12 @@ export function supersedePendingDrafts(client, threadId) {
   );
 }
 
-/** Returns the ids of the original alerts that were sent from the drafts of a thread. */
-export async function listSentAlertIds(database, threadId) {
-  const rows = await queryRows(
+/** Lists the drafts of a thread that were sent as new alerts. */
+export function listSentOriginalDrafts(database, threadId) {
+  return queryRows(
     database,
-    `SELECT DISTINCT coalesce(parent_alert_id, alert_id) AS id FROM ${DRAFTS_WITH_MESSAGES}
-     WHERE thread_id = $1 AND status = 'sent'`,
+    `SELECT alert_id, severity, draft.campus_ids FROM ${DRAFTS_WITH_MESSAGES}
+     WHERE thread_id = $1 AND status = 'sent' AND parent_alert_id IS NULL`,
     [threadId]
   );
-  return rows.map((row) => row.id);
 }

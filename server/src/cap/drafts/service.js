@@ -3,7 +3,7 @@ import { isClosingKind } from '@quadlight/common/alerts.js';
 import {
   findDraft,
   insertDraft,
-  listSentAlertIds,
+  listSentOriginalDrafts,
   supersedePendingDrafts,
   updateDraft,
 } from './queries.js';
@@ -30,18 +30,22 @@ function announceDraft(client, { id }) {
   return publishFrame(client, [STAFF_TOPIC], { type: 'capDraft:updated', data: { id } });
 }
 
-async function listOpenAlerts(client, threadId) {
-  const threads = [];
-  for (const alertId of await listSentAlertIds(client, threadId)) {
-    threads.push(await requireThread(client, alertId));
+async function listOpenBroadcasts(client, threadId) {
+  const broadcasts = [];
+  for (const draft of await listSentOriginalDrafts(client, threadId)) {
+    const { alert, current } = await requireThread(client, draft.alertId);
+    if (!isClosingKind(current.kind)) {
+      broadcasts.push({ draft, alert });
+    }
   }
-  return threads.filter(({ current }) => !isClosingKind(current.kind)).map(({ alert }) => alert);
+  return broadcasts;
 }
 
 /** Replaces the pending drafts of a thread with those of its new `message`. */
 export async function replaceThreadDrafts(client, message) {
   await supersedePendingDrafts(client, message.threadId);
-  for (const target of listDraftTargets(message, await listOpenAlerts(client, message.threadId))) {
+  const broadcasts = await listOpenBroadcasts(client, message.threadId);
+  for (const target of listDraftTargets(message, broadcasts)) {
     await announceDraft(client, await insertDraft(client, { ...target, messageId: message.id }));
   }
 }

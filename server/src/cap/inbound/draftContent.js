@@ -23,7 +23,7 @@ function summarizeInfos(allInfos, now) {
     kind: mainInfo.isAllClear ? 'allClear' : 'update',
     severity: toAlertSeverity(infos[0].severity),
     expiresAt: mainInfo.expiresAt,
-    campusIds: [...new Set(infos.flatMap((info) => info.campusIds))],
+    campusIds: [...new Set(infosInEffect.flatMap((info) => info.campusIds))],
   };
 }
 

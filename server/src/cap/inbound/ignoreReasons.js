@@ -1,4 +1,4 @@
-import { hasLocatedInfo } from './matchCampuses.js';
+import { hasLocatedInfo } from './infoCampuses.js';
 
 // The Emergency Alert System sends its tests with the status Actual.
 const TEST_EVENT_CODES = ['RWT', 'RMT', 'NPT', 'NAT', 'NST', 'DMO'];

@@ -1,4 +1,3 @@
-import { parseCapMessage } from './parseCapMessage.js';
 import { receiveCapMessage } from './service.js';
 import { getBearerToken, PUBLIC } from '../../http/access.js';
 import { authenticateIntegration } from '../../integrations/service.js';
@@ -25,7 +24,7 @@ export function registerInboundRoute(app, context) {
   });
 
   app.post('/integrations/cap', PUBLIC, (request) => {
-    const message = parseCapMessage(request.body ?? Buffer.alloc(0), getCharset(request));
-    return receiveCapMessage(context, request.integration, message);
+    const document = { bytes: request.body ?? Buffer.alloc(0), charset: getCharset(request) };
+    return receiveCapMessage(context, request.integration, document);
   });
 }

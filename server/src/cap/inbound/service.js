@@ -1,8 +1,8 @@
-import { addDuration, DAY_MS } from '@quadlight/common/time.js';
+import { addDuration, DAY_MS, SECOND_MS } from '@quadlight/common/time.js';
 
 import { createDraftContent } from './draftContent.js';
 import { findHeaderIgnoreReason, findNewMessageIgnoreReason } from './ignoreReasons.js';
-import { matchCampuses } from './matchCampuses.js';
+import { addInfoCampuses } from './infoCampuses.js';
 import {
   deleteMessagesBefore,
   findLatestMessage,
@@ -12,16 +12,25 @@ import {
 } from './queries.js';
 import { isDuplicate, isSuperseded, listReferencedThreadIds } from './references.js';
 import { runTransaction } from '../../database/pool.js';
+import { ApiError } from '../../errors.js';
+import { createThreadPool } from '../../threads/threadPool.js';
 import { loadCampusAreas } from '../campusAreas/service.js';
 import { lockDrafts, replaceThreadDrafts } from '../drafts/service.js';
 
 const MESSAGE_RETENTION_MS = 90 * DAY_MS;
 
+const threadPool = createThreadPool(new URL('../reading/worker.js', import.meta.url), {
+  threadCount: 2,
+  maxQueueSize: 100,
+  taskTimeoutMs: 20 * SECOND_MS,
+  idleTimeoutMs: DAY_MS,
+});
+
 function createIgnoredOutcome(reason) {
   return { outcome: 'ignored', reason, campusIds: [] };
 }
 
-async function processMessage(client, message, { integration, campuses, now }) {
+async function processMessage(client, message, { integration, now }) {
   const { key, sentAt } = message;
   const referenceKeys = message.references.map((reference) => reference.key);
   const relatedMessages = await listRelatedMessages(client, integration.id, [
@@ -40,7 +49,7 @@ async function processMessage(client, message, { integration, campuses, now }) {
   const defaultCampusIds = previousMessage?.campusIds ?? integration.defaultCampusIds;
   const matchedMessage = {
     ...message,
-    infos: matchCampuses(message.infos, { campuses, defaultCampusIds }),
+    infos: addInfoCampuses(message.infos, defaultCampusIds),
   };
   const reason = previousMessage ? null : findNewMessageIgnoreReason(matchedMessage, now);
   if (reason) {
@@ -61,20 +70,20 @@ async function processMessage(client, message, { integration, campuses, now }) {
   return { outcome: 'draft', campusIds: record.campusIds };
 }
 
-/** Turns a parsed CAP `message` into drafts or ignores it, and resolves to the outcome. */
-export async function receiveCapMessage(context, integration, message) {
+/** Turns the CAP document `bytes` into drafts or ignores it, and resolves to the outcome. */
+export async function receiveCapMessage(context, integration, { bytes, charset }) {
+  const task = { bytes, charset, campuses: await loadCampusAreas(context) };
+  const { message, refusal } = await threadPool.runTask('readCapMessage', task);
+  if (refusal) {
+    throw new ApiError(400, refusal.code, refusal.message);
+  }
   const reason = findHeaderIgnoreReason(message);
   if (reason) {
     return createIgnoredOutcome(reason);
   }
-  const campuses = await loadCampusAreas(context);
   return runTransaction(context.pool, async (client) => {
     await lockDrafts(client);
-    return processMessage(client, message, {
-      integration,
-      campuses,
-      now: context.clock.getCurrentTime(),
-    });
+    return processMessage(client, message, { integration, now: context.clock.getCurrentTime() });
   });
 }
 

@@ -8,10 +8,10 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_LENGTH = 65_536;
 const MAX_COLUMN_COUNT = 1000;
 
-/** Returns the non-empty rows as `{cells, rowNumber, delimiter}`. */
-function parseRows(text, options) {
-  let recordCount = 0;
-  return parseCsv(text, {
+/** Returns the first `maxRowCount` non-empty rows as `{cells, rowNumber, delimiter}`. */
+function parseRows(text, { maxRowCount, ...options }) {
+  const rows = [];
+  parseCsv(text, {
     ...options,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
@@ -19,11 +19,14 @@ function parseRows(text, options) {
     skip_empty_lines: true,
     trim: true,
     on_record: (cells, context) => {
-      recordCount += 1;
-      const rowNumber = recordCount + context.empty_lines;
-      return cells.some(Boolean) ? { cells, rowNumber, delimiter: options.delimiter } : null;
+      if (rows.length < maxRowCount && cells.some(Boolean)) {
+        const rowNumber = context.records + context.empty_lines;
+        rows.push({ cells, rowNumber, delimiter: options.delimiter });
+      }
+      return null;
     },
   });
+  return rows;
 }
 
 function isNumeric(cell) {
@@ -47,7 +50,7 @@ function findHeader(text) {
   const rows = DELIMITERS.flatMap((delimiter) =>
     parseRows(text.slice(0, HEADER_SEARCH_LENGTH), {
       delimiter,
-      to: HEADER_SEARCH_ROW_COUNT,
+      maxRowCount: HEADER_SEARCH_ROW_COUNT,
       skip_records_with_error: true,
     })
   );
@@ -88,7 +91,7 @@ export function readCsv(bytes, maxRecordCount) {
   const columnNames = createColumnNames(header);
   const records = parseRows(text, {
     delimiter: header.delimiter,
-    to: HEADER_SEARCH_ROW_COUNT + maxRecordCount,
+    maxRowCount: HEADER_SEARCH_ROW_COUNT + maxRecordCount,
   })
     .filter((row) => row.rowNumber > header.rowNumber)
     .map((row) => createRecord(row, columnNames));

@@ -34,30 +34,12 @@ function isCampusInArea(campus, { polygons, circles, geocodes }) {
   );
 }
 
-function isLocated({ polygons, circles, geocodes }) {
-  return polygons.length + circles.length + geocodes.length > 0;
-}
-
-export function hasLocatedInfo(infos) {
-  return infos.some((info) => isLocated(info.area));
-}
-
-/** Returns `infos`, each with the `campusIds` that it applies to. */
-export function matchCampuses(infos, { campuses, defaultCampusIds }) {
-  const listCampusIds = (isIncluded) => campuses.filter(isIncluded).map((campus) => campus.id);
-  const isDefault = (campus) => defaultCampusIds.includes(campus.id);
-  const matchedInfos = infos.map((info) => ({
-    ...info,
-    campusIds: listCampusIds(
-      (campus) =>
-        isCampusInArea(campus, info.area) || (info.area.hasUnreadableShape && isDefault(campus))
-    ),
-  }));
-
-  // A translation often leaves out the area that another info of the message states.
-  const isMatched = (campus) => matchedInfos.some((info) => info.campusIds.includes(campus.id));
-  const fallbackIds = listCampusIds(hasLocatedInfo(infos) ? isMatched : isDefault);
-  return matchedInfos.map((info) =>
-    isLocated(info.area) ? info : { ...info, campusIds: fallbackIds }
-  );
+/** Replaces the shapes and geocodes of `area` with the ids of the `campuses` that they cover. */
+export function matchArea(area, campuses) {
+  const { polygons, circles, geocodes, ...otherFields } = area;
+  return {
+    ...otherFields,
+    isLocated: polygons.length + circles.length + geocodes.length > 0,
+    campusIds: campuses.filter((campus) => isCampusInArea(campus, area)).map(({ id }) => id),
+  };
 }

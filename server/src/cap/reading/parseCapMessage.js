@@ -8,7 +8,7 @@ import { hashToken } from '../../tokens.js';
 import { parseXml } from '../../xml/parseXml.js';
 
 const NAMESPACE_PATTERN = /^urn:oasis:names:tc:emergency:cap:1\.[12]$/;
-const MAX_TAG_COUNT = 30_000;
+const MAX_TAG_COUNT = 100_000;
 const MAX_REFERENCE_COUNT = 500;
 const ERROR_MAX_LENGTH = 300;
 

@@ -1,0 +1,17 @@
+export function hasLocatedInfo(infos) {
+  return infos.some((info) => info.area.isLocated);
+}
+
+/** Returns `infos`, whose areas are matched, each with the `campusIds` that it applies to. */
+export function addInfoCampuses(infos, defaultCampusIds) {
+  const listAreaCampusIds = ({ area }) =>
+    area.hasUnreadableShape ? [...area.campusIds, ...defaultCampusIds] : area.campusIds;
+  // A translation often leaves out the area that another info of the message states.
+  const fallbackIds = hasLocatedInfo(infos)
+    ? [...new Set(infos.flatMap(listAreaCampusIds))]
+    : defaultCampusIds;
+  return infos.map((info) => ({
+    ...info,
+    campusIds: info.area.isLocated ? listAreaCampusIds(info) : fallbackIds,
+  }));
+}
