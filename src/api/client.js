@@ -1,9 +1,6 @@
-import { SECOND_MS } from '@quadlight/common/time.js';
-
 import { ApiError, toApiError } from './errors.js';
 
 const DEFAULT_CONFIG = {
-  timeout: 15 * SECOND_MS,
   // An array becomes a repeated parameter: campus=north&campus=south.
   paramsSerializer: { indexes: null },
   validateStatus: (status) => (status >= 200 && status < 300) || status === 304,

@@ -1,14 +1,15 @@
 import { deviceSchema } from '@quadlight/common/schemas/devices.js';
 import { useState } from 'react';
 
+import { CampusStep } from './components/CampusStep.js';
 import { OnboardingBar } from './components/OnboardingBar.js';
 import { PermissionsStep } from './components/PermissionsStep.js';
-import { ProfileStep } from './components/ProfileStep.js';
+import { RoleStep } from './components/RoleStep.js';
 import { WelcomeStep } from './components/WelcomeStep.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';
 import { useSchemaForm } from '../ui/form/useSchemaForm.js';
 
-const STEPS = [WelcomeStep, ProfileStep, PermissionsStep];
+const STEPS = [WelcomeStep, CampusStep, RoleStep, PermissionsStep];
 
 export function OnboardingScreen() {
   const form = useSchemaForm(deviceSchema);

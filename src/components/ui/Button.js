@@ -49,7 +49,7 @@ const useStyles = createStylesHook(({ colors }, tone) => ({
     borderRadius: RADIUS.pill,
   },
   filled: { minHeight: 52, backgroundColor: tone.fill },
-  outlined: { minHeight: 52, borderWidth: 1, borderColor: colors.outline },
+  outlined: { minWidth: 120, minHeight: 52, borderWidth: 1, borderColor: colors.outline },
   text: { paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
   filledContent: { color: tone.onFill },

@@ -4,7 +4,7 @@ import { atom } from 'jotai';
 import { requestPermission } from './permissions.js';
 import { fixStatusAtom, positionAtom } from '../atoms/position.js';
 import { getServices } from '../atoms/services.js';
-import { freshPositionAtom } from '../selectors/position.js';
+import { freshPositionAtom, isLocationGrantedAtom } from '../selectors/position.js';
 
 export const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 export const FRESH_FIX_MAX_AGE_MS = MINUTE_MS;
@@ -34,7 +34,8 @@ export async function refreshPosition(store) {
 
 /** Prompts for the permission if necessary. Resolves with a fresh fix, or null. */
 export async function locatePhone(store) {
-  const isGranted = await requestPermission(store, 'location');
+  const isGranted =
+    store.get(isLocationGrantedAtom) || (await requestPermission(store, 'location'));
   recordFix(store, null, 'locating');
   if (isGranted && !store.get(freshPositionAtom)) {
     await refreshPosition(store);

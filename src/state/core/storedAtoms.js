@@ -88,8 +88,9 @@ export function saveStoredValue(store, storedAtom, update) {
   return queueWrite(store, storedAtom);
 }
 
-export function retryFailedWrites(store) {
-  store.get(unsavedAtomsAtom).forEach((storedAtom) => queueWrite(store, storedAtom));
+export async function retryFailedWrites(store) {
+  const unsavedAtoms = [...store.get(unsavedAtomsAtom)];
+  await Promise.all(unsavedAtoms.map((storedAtom) => queueWrite(store, storedAtom)));
 }
 
 export async function clearStoredState(store) {

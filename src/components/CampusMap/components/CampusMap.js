@@ -10,6 +10,7 @@ import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { MapScreen } from '../../ui/map/MapScreen.js';
 import { SearchBar } from '../../ui/map/SearchBar.js';
 import { useCampusPoints } from '../useCampusPoints.js';
+import { useListMode } from '../useListMode.js';
 
 const SELECTED_POINT_ZOOM = 18;
 
@@ -19,7 +20,7 @@ export function CampusMap({ campus, onSelectCampus }) {
   const [query, setQuery] = useState('');
   const [types, setTypes] = useState([]);
   const [selectedId, setSelectedId] = useState(null);
-  const [isListMode, setIsListMode] = useState(false);
+  const [isListMode, setIsListMode] = useListMode();
   const { mapPoints, markers, isCampusMapped } = useCampusPoints(campus.id, types);
   const selectedPoint = mapPoints.find((mapPoint) => mapPoint.id === selectedId);
   const isSearching = query.trim() !== '';

@@ -17,7 +17,8 @@ export function OnboardingBar({ stepIndex, stepCount, onBack }) {
   const isCompact = useIsCompact();
   const callProps = {
     icon: 'phone',
-    label: t('call.callNumber', { phone: contact.phone }),
+    label: t('emergency.title'),
+    accessibilityHint: t('call.callNumber', { phone: contact.phone }),
     onPress: () => confirmCall(store, contact),
   };
   const callButton = isCompact ? (

@@ -21,6 +21,7 @@ export function MapScreen({ mapRef, mapProps, header, chips, controls, overlay, 
       <View aria-hidden={Boolean(overlay)} collapsable={false} style={StyleSheet.absoluteFill}>
         <MapCanvas ref={mapRef} padding={{ top, bottom }} {...mapProps} />
       </View>
+      <SafeAreaView edges={['top']} style={styles.statusBarScrim} />
       <KeyboardAvoidingView behavior="padding" style={overlay ? styles.screen : styles.layer}>
         <SafeAreaView
           edges={['top', 'left', 'right']}
@@ -55,6 +56,14 @@ export function MapScreen({ mapRef, mapProps, header, chips, controls, overlay, 
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  // The tiles are light in both themes, and the status bar's text is not.
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    opacity: 0.8,
+    backgroundColor: colors.background,
+  },
   layer: { flex: 1, pointerEvents: 'box-none' },
   column: {
     alignSelf: 'center',

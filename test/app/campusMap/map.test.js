@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { addMapPoint, openCampusMap } from '../../support/app/campusMap.js';
+import { listTexts } from '../../support/app/queries.js';
+import { pressButton, pressControl } from '../../support/app/renderApp.js';
+
+function listMarkerLabels({ map }) {
+  return map
+    .getShownProps()
+    .markers.map((marker) => marker.label)
+    .sort();
+}
+
+test('a pin opens its details with the distance', async () => {
+  await openCampusMap();
+
+  await pressButton('AED · Library');
+
+  expect(screen.getByText('First floor, beside the front desk')).toBeOnTheScreen();
+  expect(screen.getByText('260 ft away · 1 min walk')).toBeOnTheScreen();
+});
+
+test("walking directions open in the platform's maps app", async () => {
+  const { services } = await openCampusMap();
+
+  await pressButton('AED · Library');
+  await pressButton('Walking directions');
+
+  const expectedUrl = Platform.select({
+    ios: 'https://maps.apple.com/?daddr=38.65072,-121.35000&dirflg=w',
+    android: expect.stringContaining('destination=38.65072,-121.35000&travelmode=walking'),
+  });
+  expect(services.links.openedUrls).toEqual([expectedUrl]);
+});
+
+test('a filter leaves only the pins of its type', async () => {
+  const { services } = await openCampusMap();
+
+  await pressControl('checkbox', 'AEDs');
+
+  expect(listMarkerLabels(services)).toEqual(['AED · Gym', 'AED · Library']);
+});
+
+test('a search result opens that building', async () => {
+  const { user } = await openCampusMap();
+
+  await user.type(screen.getByRole('searchbox'), 'CHAVEZ');
+  await pressButton(/César Chávez Hall/);
+
+  expect(screen.getByRole('heading', { name: 'César Chávez Hall' })).toBeOnTheScreen();
+});
+
+test('a search with no result says what to try', async () => {
+  const { user } = await openCampusMap();
+
+  await user.type(screen.getByRole('searchbox'), 'zzz');
+
+  expect(screen.getByText('No matches')).toBeOnTheScreen();
+});
+
+test('the list is sorted by distance', async () => {
+  await openCampusMap();
+
+  await pressButton('List');
+
+  expect(listTexts(/Library|Gym|Lot B|Hall/)).toEqual([
+    'Library',
+    'AED · Library',
+    'Emergency phone · Lot B',
+    'AED · Gym',
+    'César Chávez Hall',
+  ]);
+});
+
+test('a screen reader user gets the list first', async () => {
+  await openCampusMap({
+    preparePhone: ({ screenReader }) => Object.assign(screenReader, { isOn: true }),
+  });
+
+  expect(await screen.findByText('AED · Gym')).toBeOnTheScreen();
+});
+
+test("viewing another campus's map does not change the member's campus", async () => {
+  const { services } = await openCampusMap();
+
+  await pressButton('North Campus, show another campus');
+  await pressControl('radio', 'South Campus');
+  expect(listMarkerLabels(services)).toEqual(['Welding Shop']);
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'North Campus, change campus' })).toBeOnTheScreen();
+});
+
+test('a point that an admin adds appears on the open map', async () => {
+  await openCampusMap();
+
+  await addMapPoint({ type: 'policeOffice', name: 'Police Annex', northM: 10 });
+
+  expect(await screen.findByRole('button', { name: 'Police Annex' })).toBeOnTheScreen();
+});
+
+test('a build without a map key shows a notice, and its list still works', async () => {
+  await openCampusMap({ preparePhone: ({ map }) => Object.assign(map, { isAvailable: false }) });
+  expect(screen.getByText("The map isn't available")).toBeOnTheScreen();
+
+  await pressButton('List');
+
+  expect(screen.getByText('AED · Gym')).toBeOnTheScreen();
+});

@@ -1,0 +1,54 @@
+import * as fc from 'fast-check';
+
+import { createSearchIndex, searchMapPoints } from '../../../src/state/rules/mapSearch.js';
+
+const NAMES = [
+  'Stewart Hall',
+  'Performing Arts Center',
+  'Art Studios',
+  'César Chávez Library',
+  "St. Mary's Annex",
+  'Math/Science (B-2)',
+];
+
+function searchNames(query, names = NAMES) {
+  const searchIndex = createSearchIndex(names.map((name) => ({ name })));
+  return searchMapPoints(searchIndex, query).map((mapPoint) => mapPoint.name);
+}
+
+test.each([
+  ['CESAR chavez', 'César Chávez Library'],
+  ['stéwart', 'Stewart Hall'],
+  ['  library   cesar ', 'César Chávez Library'],
+  ['st marys', "St. Mary's Annex"],
+  ['Mary’s', "St. Mary's Annex"],
+  ['math science', 'Math/Science (B-2)'],
+  ['(b-2', 'Math/Science (B-2)'],
+])('"%s" finds %s', (query, expectedName) => {
+  expect(searchNames(query)).toEqual([expectedName]);
+});
+
+test('a name prefix ranks above a word prefix, and that above a match inside a word', () => {
+  expect(searchNames('art')).toEqual(['Art Studios', 'Performing Arts Center', 'Stewart Hall']);
+});
+
+test('an empty query lists every point by name', () => {
+  expect(searchNames('', ['Gym', 'Área Verde', 'bookstore'])).toEqual([
+    'Área Verde',
+    'bookstore',
+    'Gym',
+  ]);
+});
+
+test('any prefix of a name finds it exactly once', () => {
+  const property = fc.property(
+    fc.string({ unit: 'grapheme-composite' }),
+    fc.nat(12),
+    (name, length) => {
+      const query = Array.from(name).slice(0, length).join('');
+      expect(searchNames(query, [name])).toEqual([name]);
+    }
+  );
+
+  fc.assert(property, { seed: 3, numRuns: 500 });
+});

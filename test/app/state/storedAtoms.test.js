@@ -1,0 +1,126 @@
+import { toastAtom } from '../../../src/state/atoms/overlays.js';
+import {
+  clearStoredState,
+  createStoredAtom,
+  loadStoredState,
+  retryFailedWrites,
+  saveStoredValue,
+} from '../../../src/state/core/storedAtoms.js';
+import { createAppStore } from '../../../src/state/createAppStore.js';
+import { createPhone, loadStore } from '../../support/app/phone.js';
+
+const noteAtom = createStoredAtom('note', 'default');
+const largeAtom = createStoredAtom('large', [], { isLarge: true });
+const migratedAtom = createStoredAtom('migrated', [], { version: 2, migrate: (value) => [value] });
+
+let services;
+
+beforeEach(() => {
+  services = createPhone();
+});
+
+async function readAfterRestart(storedAtom) {
+  return (await loadStore(services)).get(storedAtom);
+}
+
+test('a saved value is there after a restart', async () => {
+  await saveStoredValue(await loadStore(services), noteAtom, 'saved');
+
+  expect(await readAfterRestart(noteAtom)).toBe('saved');
+});
+
+test('a large value stays out of key-value storage', async () => {
+  await saveStoredValue(await loadStore(services), largeAtom, [1, 2]);
+
+  expect(services.storage.items.size).toBe(0);
+  expect(await readAfterRestart(largeAtom)).toEqual([1, 2]);
+});
+
+test('a slow write does not overwrite a later one', async () => {
+  const store = await loadStore(services);
+  const { setItem } = services.storage;
+  let laterWrite;
+  jest.spyOn(services.storage, 'setItem').mockImplementationOnce(async (key, json) => {
+    laterWrite = saveStoredValue(store, noteAtom, 'second');
+    await new Promise(setImmediate);
+    await setItem(key, json);
+  });
+
+  await saveStoredValue(store, noteAtom, 'first');
+  await laterWrite;
+
+  expect(await readAfterRestart(noteAtom)).toBe('second');
+});
+
+test('a failed write is reported to the caller and the user', async () => {
+  const store = await loadStore(services);
+  services.storage.writeError = new Error('Disk full');
+
+  expect(await saveStoredValue(store, noteAtom, 'unsaved')).toBe(false);
+  expect(store.get(toastAtom).textKey).toBe('errors.storage');
+});
+
+test('a failed write is repeated once storage works again', async () => {
+  const store = await loadStore(services);
+  services.storage.writeError = new Error('Disk full');
+  await saveStoredValue(store, noteAtom, 'delayed');
+
+  services.storage.writeError = null;
+  await retryFailedWrites(store);
+
+  expect(await readAfterRestart(noteAtom)).toBe('delayed');
+});
+
+test('loading again does not undo a change', async () => {
+  const store = await loadStore(services);
+  await saveStoredValue(store, noteAtom, 'stored');
+  store.set(noteAtom, 'newer');
+
+  await loadStoredState(store);
+
+  expect(store.get(noteAtom)).toBe('newer');
+});
+
+test('a read error rejects the load, and the next load reads again', async () => {
+  await saveStoredValue(await loadStore(services), noteAtom, 'saved');
+  const store = createAppStore(services);
+  services.storage.readError = new Error('Storage is locked');
+  await expect(loadStoredState(store)).rejects.toThrow('Storage is locked');
+
+  services.storage.readError = null;
+  await loadStoredState(store);
+
+  expect(store.get(noteAtom)).toBe('saved');
+});
+
+test('a malformed item is reported without its text', async () => {
+  services.storage.items.set('note', '{private text');
+
+  expect(await readAfterRestart(noteAtom)).toBe('default');
+  expect(services.crashReporter.reportedErrors).toEqual([
+    new Error('Stored item "note" is malformed'),
+  ]);
+});
+
+test('a value of an older version is migrated', async () => {
+  services.storage.items.set('migrated', JSON.stringify({ version: 1, value: 'single' }));
+
+  expect(await readAfterRestart(migratedAtom)).toEqual(['single']);
+});
+
+test('a value of another version is dropped when there is no migration', async () => {
+  services.storage.items.set('note', JSON.stringify({ version: 7, value: { text: 'other' } }));
+
+  expect(await readAfterRestart(noteAtom)).toBe('default');
+});
+
+test('clearing removes every value from memory and storage', async () => {
+  const store = await loadStore(services);
+  await saveStoredValue(store, noteAtom, 'saved');
+  await saveStoredValue(store, largeAtom, [1]);
+
+  await clearStoredState(store);
+
+  expect([store.get(noteAtom), store.get(largeAtom)]).toEqual(['default', []]);
+  expect([...services.storage.items, ...services.fileStorage.items]).toEqual([]);
+});

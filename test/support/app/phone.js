@@ -1,0 +1,38 @@
+import './environment.js';
+import { Dimensions } from 'react-native';
+
+import { nodeRequire } from './nodeRequire.js';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
+import { loadStoredState } from '../../../src/state/core/storedAtoms.js';
+import { createAppStore } from '../../../src/state/createAppStore.js';
+
+const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+// Every request in flight listens to the session's abort signal, and Node warns past ten.
+nodeRequire('node:events').setMaxListeners(100);
+
+beforeEach(() => setWindow({}));
+
+/** Overrides any of the screen's `width`, `height` and `fontScale` for the current test. */
+export function setWindow(overrides) {
+  const window = { ...DEFAULT_WINDOW, ...overrides };
+  Dimensions.set({ window, screen: window });
+}
+
+/** Returns the fake services of a new phone. Without `serverUrl` it is offline. */
+export function createPhone(serverUrl) {
+  const services = createFakeServices({
+    serverUrl,
+    httpClient: nodeRequire('axios').create({ baseURL: serverUrl, proxy: false }),
+    WebSocket: nodeRequire('ws'),
+  });
+  services.network.setOnline(serverUrl !== undefined);
+  return services;
+}
+
+/** Returns the store of a launch without a UI, as a background task has it. */
+export async function loadStore(services = createPhone()) {
+  const store = createAppStore(services);
+  await loadStoredState(store);
+  return store;
+}

@@ -1,0 +1,47 @@
+// Runs the real server outside Jest's sandbox. server.js sends it `{id, name, parameters}` messages.
+import { queryRows } from '../../../server/src/database/rows.js';
+import { postAlert, postFollowUp } from '../records.js';
+import { startTestServer } from '../server.js';
+import { startTcpProxy } from '../tcpProxy.js';
+
+let server;
+// The phone connects through this proxy, so that the server can go down and return on one port.
+let proxy;
+
+async function readSuccessBody(responsePromise) {
+  const { status, body } = await responsePromise;
+  if (status >= 400) {
+    throw new Error(`Staff request failed with status ${status}: ${JSON.stringify(body)}`);
+  }
+  return body;
+}
+
+const COMMANDS = {
+  async startServer() {
+    server = await startTestServer();
+    proxy = await startTcpProxy(server.url);
+    return { url: server.url, phoneUrl: new URL(proxy.url).origin };
+  },
+  async stopServer() {
+    await proxy.stop();
+    await server.stop();
+  },
+  setReachable: (isReachable) =>
+    isReachable ? proxy.restoreConnections() : proxy.cutConnections(),
+  advanceClock: (durationMs) => server.advanceClock(durationMs),
+  requestAsStaff: (...parameters) => readSuccessBody(server.admin.sendRequest(...parameters)),
+  sendAlert: (fields) => readSuccessBody(postAlert(server.dispatcher, fields)),
+  sendFollowUp: (...parameters) => readSuccessBody(postFollowUp(server.dispatcher, ...parameters)),
+  queryRows: (sql, values) => queryRows(server.pool, sql, values),
+  listPushes: () => server.push.sentAlerts,
+  listMails: () => server.mails,
+};
+
+process.on('message', async ({ id, name, parameters }) => {
+  try {
+    process.send({ id, result: await COMMANDS[name](...parameters) });
+  } catch (error) {
+    process.send({ id, errorMessage: error.stack });
+  }
+});
+process.on('disconnect', () => process.exit());
