@@ -8,16 +8,21 @@ import { NotificationsNotice } from './components/NotificationsNotice.js';
 import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
 import { refreshAlerts } from '../../state/actions/alertRefresh.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';
 import { Screen } from '../ui/Screen.js';
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
+
   return (
     <Screen header={<HomeBar />} refreshControl={useRefreshControl(refreshAlerts)}>
+      {/* With large text, a banner would push the button out of view. */}
+      {isCompact && <EmergencyButton />}
       <AlertBanners />
-      <EmergencyButton />
+      {!isCompact && <EmergencyButton />}
       <ConnectionNotice message={t('home.offline')} />
       <CampusSwitchOffer />
       <NotificationsNotice />

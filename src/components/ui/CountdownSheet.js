@@ -9,7 +9,7 @@ import { playHaptic } from '../../state/actions/feedback.js';
 import { createStylesHook } from '../../styles/theme.js';
 import { useCountdown } from '../hooks/useCountdown.js';
 
-export const COUNTDOWN_SECONDS = 3;
+const COUNTDOWN_SECONDS = 3;
 
 /**
  * Counts down from its mount and then calls `onComplete`, which the `skipLabel` button does at once.

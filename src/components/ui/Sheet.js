@@ -35,7 +35,7 @@ export function Sheet({ title, onClose, footer, children }) {
       </View>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}
         keyboardShouldPersistTaps="handled">
         {children}
       </ScrollView>
@@ -66,5 +66,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  contentAboveFooter: { paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

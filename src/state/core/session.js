@@ -5,7 +5,7 @@ const sessionNumberAtom = atom(0);
 /** Requests and timers belong to a session, so that none of them outlives a reset of the app. */
 export const sessionAtom = atom((get) => {
   get(sessionNumberAtom);
-  return new globalThis.AbortController();
+  return new AbortController();
 });
 
 /** Cancels every request in flight and every scheduled action, and begins a new session. */

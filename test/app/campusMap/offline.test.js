@@ -1,12 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { syncTiles } from '../../../src/state/actions/tiles.js';
+import { storedTilesAtom } from '../../../src/state/atoms/tiles.js';
 import { addMapPoint, openCampusMap, renderMappedApp } from '../../support/app/campusMap.js';
 import { pressButton, restartApp } from '../../support/app/renderApp.js';
 
-test('after an offline launch the map has its pins and its stored tiles', async () => {
+async function renderAppWithStoredTiles() {
   const { services, store } = await renderMappedApp();
-  await syncTiles(store);
+  await waitFor(() => expect(store.get(storedTilesAtom)).not.toBeNull());
+  return services;
+}
+
+test('after an offline launch the map has its pins and its stored tiles', async () => {
+  const services = await renderAppWithStoredTiles();
   services.network.setOnline(false);
   await restartApp(services);
 
@@ -44,8 +49,7 @@ test('an interrupted download is resumed', async () => {
 });
 
 test('a change to the map stores the new tiles', async () => {
-  const { services, store } = await renderMappedApp();
-  await syncTiles(store);
+  const services = await renderAppWithStoredTiles();
   const { version } = services.tileCache.storedManifest;
 
   await addMapPoint({ type: 'building', name: 'Observatory', northM: 300 });

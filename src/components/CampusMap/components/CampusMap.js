@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CampusPointList } from './CampusPointList.js';
 import { MapControls } from './MapControls.js';
 import { MapPointSheet } from './MapPointSheet.js';
+import { OfflineMapStatus } from './OfflineMapStatus.js';
 import { TypeFilterChips } from './TypeFilterChips.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { MapScreen } from '../../ui/map/MapScreen.js';
@@ -75,6 +76,7 @@ export function CampusMap({ campus, onSelectCampus }) {
           />
         )
       }
+      status={!isListShown && <OfflineMapStatus campusId={campus.id} />}
       controls={
         !selectedPoint && (
           <MapControls

@@ -8,10 +8,10 @@ import { CONTENT_MAX_WIDTH, createStylesHook, SPACING } from '../../../styles/th
 
 /**
  * The frame of a full-screen map. From the top: `header` (a PillBar or SearchBar), a row of `chips`,
- * `controls` beside the location button, and `sheet`. `overlay`, such as a list of search results,
- * covers the map without unmounting it. `mapRef` and `mapProps` go to the MapView.
+ * a `status` chip and `controls` beside the location button, and `sheet`. `overlay`, such as search
+ * results, covers the map without unmounting it. `mapRef` and `mapProps` go to the MapView.
  */
-export function MapScreen({ mapRef, mapProps, header, chips, controls, overlay, sheet }) {
+export function MapScreen({ mapRef, mapProps, header, chips, status, controls, overlay, sheet }) {
   const styles = useStyles();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
@@ -44,7 +44,10 @@ export function MapScreen({ mapRef, mapProps, header, chips, controls, overlay, 
           onLayout={(event) => setBottom(event.nativeEvent.layout.height)}
           style={[styles.column, styles.footer]}>
           <View style={styles.controlRow}>
-            <View style={styles.controls}>{controls}</View>
+            <View style={styles.layer}>
+              <View style={styles.controls}>{status}</View>
+              <View style={styles.controls}>{controls}</View>
+            </View>
             {!overlay && <LocationButton mapRef={mapRef} />}
           </View>
           {sheet}
@@ -84,7 +87,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   controls: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
