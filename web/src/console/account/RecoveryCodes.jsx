@@ -9,13 +9,14 @@ import { Icon } from '../components/Icon.jsx';
 
 const CODE_LIST_STYLE = {
   display: 'grid',
-  gridTemplateColumns: 'repeat(auto-fit, minmax(9rem, 1fr))',
+  gridTemplateColumns: 'repeat(auto-fit, minmax(10.25rem, 1fr))',
   gap: 1,
   m: 0,
   p: 2,
   borderRadius: 3,
   bgcolor: 'background.default',
   fontFamily: 'monospace',
+  fontSize: '0.875rem',
   listStyle: 'none',
   textAlign: 'center',
 };
@@ -60,6 +61,9 @@ export function RecoveryCodes({ codes }) {
       <Button variant="contained" disabled={!areSaved} component={Link} to="/" replace>
         Continue to sign in
       </Button>
+      <Typography variant="body2" color="textSecondary">
+        The code that you just entered is used up. Sign in with the next one that your app shows.
+      </Typography>
     </AuthLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { Button } from '@mui/material';
+import { Button, Stack } from '@mui/material';
 import { formatCoordinates } from '@quadlight/common/geometry.js';
 import { campusChangesSchema } from '@quadlight/common/schemas/directory.js';
 
@@ -62,7 +62,7 @@ export function CampusDetails({ campus, otherCampuses }) {
             Delete campus
           </Button>
         }>
-        <Columns>
+        <Columns sx={{ alignItems: 'start' }}>
           <Section title="Name and place">
             <FormTextField name="name" label="Campus name" autoComplete="off" />
             <FormTextField
@@ -72,17 +72,19 @@ export function CampusDetails({ campus, otherCampuses }) {
             />
             <CoordinatesField label="Center of the campus" />
           </Section>
-          <Section title="Alerts by email">
-            <FormTextField
-              name="mailingLists"
-              label="Mailing lists"
-              multiline
-              minRows={4}
-              helperText="One address a line. Each gets every alert and drill for this campus."
-            />
-          </Section>
+          <Stack spacing={2}>
+            <Section title="Alerts by email">
+              <FormTextField
+                name="mailingLists"
+                label="Mailing lists"
+                multiline
+                minRows={2}
+                helperText="One address a line. Each gets every alert and drill for this campus."
+              />
+            </Section>
+            <GeocodesSection />
+          </Stack>
         </Columns>
-        <GeocodesSection />
       </PageForm>
       {dialog}
     </>

@@ -1,10 +1,19 @@
-import { Alert, Card, GlobalStyles, Stack, Typography } from '@mui/material';
+import { Alert, GlobalStyles, Stack, Typography } from '@mui/material';
 
 import { UnsavedChangesPrompt } from './UnsavedChangesPrompt.jsx';
 import { Form, FormError, SubmitButton } from '../../components/Form.jsx';
 
 // Keeps a focused field from scrolling under the sticky bar.
 const SCROLL_PADDING_STYLES = { html: { scrollPaddingBottom: 120 } };
+const BAR_STYLE = {
+  position: 'sticky',
+  bottom: 0,
+  zIndex: 2,
+  py: 1.5,
+  borderTop: 1,
+  borderColor: 'divider',
+  bgcolor: 'background.default',
+};
 
 /** A page's Form that guards its unsaved changes. A sticky bar holds `warning` and `actions`. */
 export function PageForm({ form, onSubmit, actions, warning, children }) {
@@ -20,22 +29,20 @@ export function PageForm({ form, onSubmit, actions, warning, children }) {
   return (
     <Form form={form} onSubmit={submitValues}>
       {children}
-      <Card sx={{ position: 'sticky', bottom: 12, zIndex: 2, p: 1.5, boxShadow: 2 }}>
-        <Stack spacing={1}>
-          <FormError />
-          {warning && <Alert severity="warning">{warning}</Alert>}
-          <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
-            {actions}
-            <Typography
-              variant="body2"
-              color="textSecondary"
-              sx={{ display: { xs: 'none', sm: 'block' }, flex: 1, textAlign: 'right' }}>
-              {isDirty && 'Not saved yet'}
-            </Typography>
-            <SubmitButton sx={{ ml: 'auto' }}>Save</SubmitButton>
-          </Stack>
+      <Stack spacing={1} sx={BAR_STYLE}>
+        <FormError />
+        {warning && <Alert severity="warning">{warning}</Alert>}
+        <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
+          {actions}
+          <Typography
+            variant="body2"
+            color="textSecondary"
+            sx={{ display: { xs: 'none', sm: 'block' }, flex: 1, textAlign: 'right' }}>
+            {isDirty && 'Not saved yet'}
+          </Typography>
+          <SubmitButton sx={{ ml: 'auto' }}>Save</SubmitButton>
         </Stack>
-      </Card>
+      </Stack>
       <GlobalStyles styles={SCROLL_PADDING_STYLES} />
       <UnsavedChangesPrompt hasChanges={isDirty} />
     </Form>

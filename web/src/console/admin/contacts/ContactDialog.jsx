@@ -4,9 +4,9 @@ import { contactSchema } from '@quadlight/common/schemas/directory.js';
 import { useWatch } from 'react-hook-form';
 
 import { CONTACT_KIND_STYLES } from './contactKinds.js';
+import { FormChoices } from '../../components/FormChoices.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
-import { listOptions } from '../../components/selectOptions.js';
 import { useSaveRecord } from '../../components/useSaveRecord.js';
 
 function describeDialing(phone) {
@@ -42,7 +42,7 @@ export function ContactDialog({ contact, onClose }) {
       onClose={onClose}>
       <FormTextField name="name" label="Name" autoComplete="off" autoFocus />
       <PhoneField />
-      <FormTextField name="kind" label="Kind" options={listOptions(CONTACT_KIND_STYLES)} />
+      <FormChoices name="kind" label="Kind" choices={CONTACT_KIND_STYLES} />
       <FormTextField
         name="description"
         label="Description (optional)"

@@ -1,11 +1,4 @@
-import {
-  Checkbox,
-  FormControl,
-  FormControlLabel,
-  FormGroup,
-  FormHelperText,
-  FormLabel,
-} from '@mui/material';
+import { Checkbox, FormHelperText } from '@mui/material';
 import { campusIdSchema, nameSchema } from '@quadlight/common/schemas/fields.js';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
@@ -13,6 +6,7 @@ import * as z from 'zod';
 import { sendRequest } from '../../../ui/request.js';
 import { useCampuses } from '../../api/directory.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
+import { ChoiceGroup, ChoicePill } from '../../components/FormChoices.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
 
@@ -27,21 +21,20 @@ function DefaultCampusesField() {
   }
 
   return (
-    <FormControl component="fieldset" variant="standard">
-      <FormLabel component="legend">Default campuses</FormLabel>
-      <FormHelperText>For messages that name no area, such as a fire panel’s.</FormHelperText>
-      <FormGroup>
-        {campuses.map(({ id, name }) => (
-          <FormControlLabel
-            key={id}
-            label={name}
-            control={<Checkbox />}
-            checked={campusIds.includes(id)}
-            onChange={(_, isChecked) => toggleCampus(id, isChecked)}
-          />
-        ))}
-      </FormGroup>
-    </FormControl>
+    <ChoiceGroup label="Default campuses">
+      {campuses.map(({ id, name }) => (
+        <ChoicePill
+          key={id}
+          label={name}
+          control={<Checkbox />}
+          checked={campusIds.includes(id)}
+          onChange={(_, isChecked) => toggleCampus(id, isChecked)}
+        />
+      ))}
+      <FormHelperText sx={{ width: '100%' }}>
+        For messages that name no area, such as a fire panel’s.
+      </FormHelperText>
+    </ChoiceGroup>
   );
 }
 

@@ -53,7 +53,7 @@ export function MapImport({ campus }) {
             <Alert severity="info">Choose what the file contains to see its preview.</Alert>
           )}
         </Section>
-        <Card sx={{ height: { xs: 320, lg: 'auto' }, minHeight: { lg: 520 } }}>
+        <Card sx={{ height: { xs: 320, lg: 'auto' }, minHeight: { lg: 480 } }}>
           <LiveCampusMap campus={campus} label="Import preview">
             {preview.isSuccess && (
               <PreviewLayer key={preview.submittedAt} features={preview.data.features} />

@@ -4,9 +4,9 @@ import { MAP_IMPORT_MAX_DISTANCE_M } from '@quadlight/common/limits.js';
 import { mapPointSchema } from '@quadlight/common/schemas/directory.js';
 
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
+import { FormChoices } from '../../components/FormChoices.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
-import { listOptions } from '../../components/selectOptions.js';
 import { useSaveRecord } from '../../components/useSaveRecord.js';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
 
@@ -50,7 +50,7 @@ export function MapPointDialog({ campus, mapPoint, onSaved, onClose }) {
       onSubmit={submitValues}
       onClose={onClose}>
       <FormTextField name="name" label="Name" autoComplete="off" autoFocus />
-      <FormTextField name="type" label="Type" options={listOptions(MAP_POINT_STYLES)} />
+      <FormChoices name="type" label="Type" choices={MAP_POINT_STYLES} />
       <FormTextField
         name="notes"
         label="Notes (optional)"

@@ -41,7 +41,7 @@ export function MapPointLayer({ mapPoints, selectedId, onSelect, onMove, onMapCl
           position={mapPoint}
           icon={MAP_POINT_STYLES[mapPoint.type].icon}
           color={MAP_POINT_STYLES[mapPoint.type].color}
-          label={mapPoint.name}
+          label={`${MAP_POINT_STYLES[mapPoint.type].label}: ${mapPoint.name}`}
           isSelected={mapPoint === selectedPoint}
           onClick={() => onSelect(mapPoint.id)}
           onMove={(position) => onMove({ mapPoint, position })}

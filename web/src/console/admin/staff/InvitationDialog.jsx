@@ -2,6 +2,7 @@ import { staffUserSchema } from '@quadlight/common/schemas/staff.js';
 
 import { RoleField } from './RoleField.jsx';
 import { sendRequest } from '../../../ui/request.js';
+import { createId } from '../../api/createId.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
@@ -9,7 +10,7 @@ import { FormTextField } from '../../components/FormTextField.jsx';
 export function InvitationDialog({ onLink, onClose }) {
   // Each attempt has its own id, because the unique email already prevents a duplicate.
   async function inviteStaffUser(values) {
-    const body = { id: crypto.randomUUID(), ...values };
+    const body = { id: createId(), ...values };
     const { link, ...staffUser } = await sendRequest('/staff/users', { method: 'POST', body });
     onLink(staffUser, link);
   }

@@ -1,4 +1,4 @@
-import { mdiAccountCheck, mdiAccountOff, mdiEmailSync, mdiLockReset, mdiPencil } from '@mdi/js';
+import { Button } from '@mui/material';
 
 import {
   DisableStaffUserDialog,
@@ -7,21 +7,20 @@ import {
   NewLinkDialog,
 } from './StaffUserDialogs.jsx';
 import { STAFF_ROLE_STYLES } from './staffRoles.js';
-import { IconAction } from '../../components/IconAction.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { StatusChip } from '../../components/StatusChip.jsx';
 import { useStaffUser } from '../../session/SessionGate.jsx';
 
 function listActions({ isDisabled, isInvited }) {
   if (isDisabled) {
-    return [{ label: 'Enable', icon: mdiAccountCheck, Dialog: EnableStaffUserDialog }];
+    return [{ label: 'Enable', Dialog: EnableStaffUserDialog }];
   }
   return [
     isInvited
-      ? { label: 'Invite again', icon: mdiEmailSync, Dialog: NewLinkDialog }
-      : { label: 'Reset password', icon: mdiLockReset, Dialog: NewLinkDialog },
-    { label: 'Edit', icon: mdiPencil, Dialog: EditStaffUserDialog },
-    { label: 'Disable', icon: mdiAccountOff, Dialog: DisableStaffUserDialog },
+      ? { label: 'Invite again', Dialog: NewLinkDialog }
+      : { label: 'Reset password', Dialog: NewLinkDialog },
+    { label: 'Edit', Dialog: EditStaffUserDialog },
+    { label: 'Disable', Dialog: DisableStaffUserDialog },
   ];
 }
 
@@ -34,14 +33,15 @@ export function StaffUserRow({ staffUser, onLink, openDialog }) {
       tone={isDisabled ? 'neutral' : 'primary'}
       title={isSignedInUser ? `${name} (you)` : name}
       subtitle={`${STAFF_ROLE_STYLES[role].label} · ${email}`}
-      actions={listActions(staffUser).map(({ label, icon, Dialog }) => (
-        <IconAction
+      actions={listActions(staffUser).map(({ label, Dialog }) => (
+        <Button
           key={label}
-          icon={icon}
-          label={label}
-          subject={name}
+          size="small"
+          aria-label={`${label}: ${name}`}
           onClick={() => openDialog(Dialog, { staffUser, onLink })}
-        />
+          sx={{ px: 1.25 }}>
+          {label}
+        </Button>
       ))}>
       {isDisabled && <StatusChip label="Disabled" />}
       {!isDisabled && isInvited && <StatusChip label="Invited" tone="warning" />}
