@@ -3,6 +3,12 @@
   padding: 47px 0 34px !important;
 }
 
+/* A phone draws no focus ring around a text field. */
+input:not([type='checkbox']),
+textarea {
+  outline: none;
+}
+
 .preview {
   color-scheme: light dark;
   display: flex;
