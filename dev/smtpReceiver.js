@@ -8,10 +8,12 @@ export async function startSmtpReceiver(onMail) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, { envelope }, done) {
-      const { subject, text } = await simpleParser(stream);
-      onMail({ to: envelope.rcptTo.map(({ address }) => address).join(', '), subject, text });
-      done();
+    onData(stream, { envelope }, done) {
+      const to = envelope.rcptTo.map(({ address }) => address).join(', ');
+      simpleParser(stream).then(({ subject, text }) => {
+        onMail({ to, subject, text });
+        done();
+      }, done);
     },
   });
   // A sender that is killed resets its connection.

@@ -8,6 +8,7 @@ import { registerRoutes } from './routes.js';
 
 // Every phone reconnects at once after an outage. The kernel caps this at net.core.somaxconn.
 const LISTEN_BACKLOG = 65_535;
+const DRAIN_INTERVAL_MS = 100;
 
 function listenOnPort(app, host, port, settingName) {
   return app.listen({ host, port, backlog: LISTEN_BACKLOG }).catch((error) => {
@@ -36,7 +37,10 @@ export async function createServer({ config, services }) {
 
   /** Finishes the requests and jobs in progress, and then releases everything. */
   async function stopServer() {
+    // A connection whose request ends after close() would stay open for its keep-alive timeout.
+    const timer = setInterval(() => app.server.closeIdleConnections(), DRAIN_INTERVAL_MS);
     await Promise.all([socketServer.stop(), app.close(), metricsApp?.close()]);
+    clearInterval(timer);
     await backgroundWork.stop();
     await closeContext(context);
   }

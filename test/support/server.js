@@ -1,7 +1,6 @@
-import { createApiClient, registerDevice } from './apiClient.js';
 import { createTestDatabase } from './database.js';
+import { seedTestDistrict } from './seed.js';
 import { waitUntil } from './waitUntil.js';
-import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
 import { startSmtpReceiver } from '../../dev/smtpReceiver.js';
@@ -9,21 +8,10 @@ import { createServices } from '../../server/src/adapters/createServices.js';
 import { PERIODIC_TASKS } from '../../server/src/background.js';
 import { parseConfig } from '../../server/src/config.js';
 import { createServer } from '../../server/src/createServer.js';
-import { SESSION_COOKIE } from '../../server/src/http/access.js';
-import { createSession } from '../../server/src/sessions/service.js';
 
 function createFakeClock() {
   const clock = { offsetMs: 0, getCurrentTime: () => new Date(Date.now() + clock.offsetMs) };
   return clock;
-}
-
-async function createStaffClient(context, staffUser) {
-  // The session is dated far ahead, so that it outlasts any advance of the clock.
-  const futureClock = { getCurrentTime: () => new Date('3000-01-01') };
-  const sessionToken = await createSession({ clock: futureClock }, context.pool, staffUser.id);
-  const headers = { cookie: `${SESSION_COOKIE}=${sessionToken}` };
-  const { id, name } = staffUser;
-  return { ...createApiClient(context.config.publicUrl, { headers }), id, name, sessionToken };
 }
 
 /**
@@ -57,8 +45,7 @@ export async function startTestServer({ environment, services } = {}) {
   app.addHook('onRoute', (route) => routes.push(route));
   // The port is known only once the server listens.
   config.publicUrl = await server.startListening();
-  const { admin, dispatcher } = await seedStaffUsers(context);
-  await seedDistrict(context, admin);
+  const createClients = await seedTestDistrict(context);
 
   /** Moves the server's clock, and then runs each periodic task once. */
   async function advanceClock(durationMs) {
@@ -95,10 +82,7 @@ export async function startTestServer({ environment, services } = {}) {
     push: context.pushGateway,
     mails,
     routes,
-    visitor: createApiClient(config.publicUrl),
-    admin: await createStaffClient(context, admin),
-    dispatcher: await createStaffClient(context, dispatcher),
-    registerDevice: (profile) => registerDevice(config.publicUrl, profile),
+    ...createClients(config.publicUrl),
     advanceClock,
     drainJobs,
     stop: stopServer,

@@ -1,12 +1,10 @@
 import { queryRow, updateRow } from '../database/rows.js';
 
-/** Returns nothing while another process holds the lock, or when the last digest is too recent. */
+/** Returns nothing when the last digest is too recent. */
 export function lockDigestState(client, maxLastDigestAt) {
-  return queryRow(
-    client,
-    'SELECT id FROM escalation_state WHERE last_digest_at <= $1 FOR UPDATE SKIP LOCKED',
-    [maxLastDigestAt]
-  );
+  return queryRow(client, 'SELECT id FROM escalation_state WHERE last_digest_at <= $1 FOR UPDATE', [
+    maxLastDigestAt,
+  ]);
 }
 
 export function updateLastDigestTime(client, lastDigestAt) {

@@ -49,7 +49,7 @@ export function findSessionUser(database, tokenHash, now) {
 export function extendSessions(database, sessionIds, expiresAt) {
   return queryRows(
     database,
-    'UPDATE staff_sessions SET expires_at = $2 WHERE id = ANY($1) RETURNING id',
+    'UPDATE staff_sessions SET expires_at = greatest(expires_at, $2) WHERE id = ANY($1) RETURNING id',
     [sessionIds, expiresAt]
   );
 }

@@ -18,7 +18,7 @@ export async function getMonitoredWalks({ pool, clock }) {
 function accessFlaggedWalk(context, staffUser, id, { action, summary, getChanges }) {
   return changeWalk(context, id, async (walk, { client, now }) => {
     if (!walk.flaggedAt) {
-      throw new ApiError(403, 'forbidden', `Walk ${id} is not flagged`);
+      throw new ApiError(403, 'walk_not_flagged', `Walk ${id} is not flagged`);
     }
     await recordAuditEntry(client, staffUser, { action, subjectId: id, summary });
     return { ...walk, ...getChanges?.(walk, now) };

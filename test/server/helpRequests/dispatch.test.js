@@ -1,0 +1,150 @@
+import { HOUR_MS } from '@quadlight/common/time.js';
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { beforeEach, test } from 'node:test';
+
+import { assertFields } from '../../support/assertions.js';
+import { startForEachTest } from '../../support/hooks.js';
+import { postHelpRequest } from '../../support/records.js';
+
+const server = startForEachTest();
+
+let device;
+let request;
+beforeEach(async () => {
+  device = await server.registerDevice();
+  request = (await postHelpRequest(device)).body;
+});
+
+const postAction = (action, staff = server.dispatcher) =>
+  staff.post(`/staff/help-requests/${request.id}/${action}`);
+const cancelRequest = () => device.post(`/device/help-requests/${request.id}/cancel`);
+const listQueue = async () => (await server.dispatcher.get('/staff/help-requests')).body;
+const getDetail = async () =>
+  (await server.dispatcher.get(`/staff/help-requests/${request.id}`)).body;
+
+test('the member learns that no console is connected', () => {
+  assert.equal(request.isConsoleConnected, false);
+});
+
+test('the member learns when a console connects', async () => {
+  const socket = await device.openSocket();
+
+  await server.dispatcher.openSocket();
+
+  assertFields(await socket.waitForFrame('helpRequest:state', (data) => data.isConsoleConnected), {
+    state: 'open',
+  });
+});
+
+test('an acknowledgement reaches the member without a name', async () => {
+  const socket = await device.openSocket();
+
+  await postAction('acknowledge');
+
+  assertFields(await socket.waitForFrame('helpRequest:state', (data) => data.acknowledgedAt), {
+    state: 'acknowledged',
+    acknowledgedBy: undefined,
+  });
+});
+
+test('the first dispatcher to acknowledge keeps the request', async () => {
+  await postAction('acknowledge');
+
+  assertFields((await postAction('acknowledge', server.admin)).body, {
+    acknowledgedBy: server.dispatcher.name,
+  });
+});
+
+test('a cancellation does not stop the alarm', async () => {
+  await cancelRequest();
+
+  assertFields((await listQueue())[0], { state: 'cancelled', isAlarming: true });
+});
+
+test('a cancellation leaves the queue once a dispatcher has seen it', async () => {
+  await cancelRequest();
+
+  await postAction('acknowledge');
+
+  assert.deepEqual(await listQueue(), []);
+});
+
+test("a muted device's next request is listed without an alarm", async () => {
+  await postAction('mute');
+  await postAction('resolve');
+
+  await postHelpRequest(device);
+
+  assertFields((await listQueue())[0], { state: 'open', isAlarming: false });
+});
+
+test('a mute ends after an hour', async () => {
+  await postAction('mute');
+
+  await server.advanceClock(HOUR_MS);
+
+  assertFields((await listQueue())[0], { isAlarming: true });
+});
+
+test('a member who is hurt is listed first', async () => {
+  const { body: hurtRequest } = await postHelpRequest(await server.registerDevice(), {
+    isHurt: true,
+  });
+
+  assert.deepEqual(
+    (await listQueue()).map(({ id }) => id),
+    [hurtRequest.id, request.id]
+  );
+});
+
+test("a member's message counts as unread on the queue row", async () => {
+  await device.post(`/conversations/${request.conversationId}/messages`, { body: 'Room 204' });
+
+  assertFields((await listQueue())[0], { unreadCount: 1 });
+});
+
+test('a group message acknowledges nobody', async () => {
+  await server.dispatcher.post('/staff/help-requests/messages', {
+    helpRequestIds: [request.id],
+    body: 'Stay inside.',
+  });
+
+  assertFields(await getDetail(), { state: 'open' });
+});
+
+test('a repeated group message is stored once', async () => {
+  const message = { id: randomUUID(), helpRequestIds: [request.id], body: 'Stay inside.' };
+
+  await Promise.all(
+    [1, 2].map(() => server.dispatcher.post('/staff/help-requests/messages', message))
+  );
+
+  assert.deepEqual(
+    (await getDetail()).messages.map(({ body }) => body),
+    ['Stay inside.']
+  );
+});
+
+test('the last reply to a resolved silent request is pushed silently', async () => {
+  await device.patch('/device', { pushToken: 'phone' });
+  await postAction('resolve');
+
+  await server.dispatcher.post(`/staff/conversations/${request.conversationId}/messages`, {
+    body: 'Police are outside.',
+  });
+  await server.drainJobs();
+
+  assertFields(server.push.sentAlerts[0].devices[0], { isQuiet: true });
+});
+
+test('the timeline lists each step in order', async () => {
+  await device.patch(`/device/help-requests/${request.id}`, { room: '204' });
+  await postAction('acknowledge');
+  await postAction('resolve');
+
+  assert.deepEqual(
+    (await getDetail()).timeline.map(({ type }) => type),
+    ['requested', 'updated', 'acknowledged', 'resolved']
+  );
+});

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+
+import {
+  createActiveWalk,
+  createPoint,
+  postAlert,
+  postHelpRequest,
+  postTip,
+  postWalkPoints,
+} from '../../support/records.js';
+
+/** Creates a device with every kind of record. Its texts, except the help request's, hold `marker`. */
+export async function createDeviceWithRecords({ registerDevice, dispatcher, drainJobs }) {
+  const marker = randomUUID();
+  const device = await registerDevice({ pushToken: marker, platform: 'ios' });
+  const { body: enrollment } = await dispatcher.post('/staff/test-devices', { label: 'Desk' });
+  await device.post('/device/test-enrollment', enrollment);
+  await device.post('/recipients', { name: marker, channel: 'sms', value: '555-0142' });
+  await device.post('/shares', { id: randomUUID(), type: 'imOk', recipient: '', message: marker });
+
+  const { body: alert } = await postAlert(dispatcher);
+  await device.post('/device/alert-receipts', { alertIds: [alert.id] });
+
+  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'gray' } });
+  const { body: tip } = await postTip(device, {
+    description: marker,
+    photo: await image.jpeg().toBuffer(),
+  });
+
+  const { body: chat } = await device.post('/conversations');
+  await device.post(`/conversations/${chat.id}/messages`, { body: marker });
+  await dispatcher.post(`/staff/conversations/${chat.id}/messages`, { body: marker });
+
+  const walk = await createActiveWalk(device);
+  await postWalkPoints(device, walk, [createPoint()]);
+
+  const { body: helpRequest } = await postHelpRequest(device);
+  await dispatcher.post(`/staff/help-requests/${helpRequest.id}/mute`);
+  await drainJobs();
+  return { device, marker, alert, tip, walk, helpRequest };
+}

@@ -1,0 +1,105 @@
+import { HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { assertError, assertFields } from '../../support/assertions.js';
+import { startFileServer } from '../../support/hooks.js';
+import { createActiveWalk, createPoint, postWalkPoints } from '../../support/records.js';
+
+const server = await startFileServer();
+const { dispatcher } = server;
+
+let device;
+let walk;
+beforeEach(async () => {
+  device = await server.registerDevice();
+  walk = await createActiveWalk(device);
+  await postWalkPoints(device, walk, [createPoint()]);
+});
+
+async function findMonitorRow() {
+  return (await dispatcher.get('/staff/walks')).body.find(({ id }) => id === walk.id);
+}
+
+async function reportAfter(durationMs) {
+  await server.advanceClock(durationMs);
+  await postWalkPoints(device, walk, [createPoint()]);
+}
+
+test('staff cannot open a walk that is not flagged', async () => {
+  assertError(await dispatcher.get(`/staff/walks/${walk.id}`), 403, 'forbidden');
+});
+
+test('the monitor list holds no name, contact or position', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+
+  assert.doesNotMatch(JSON.stringify(await findMonitorRow()), /Maya|Jordan|555-555|-121\.|Lot B/);
+});
+
+test('five minutes without a point are told to the watcher', async () => {
+  const socket = await server.visitor.openSocket(`walkToken=${walk.token}`);
+
+  await server.advanceClock(5 * MINUTE_MS);
+
+  assertFields(await socket.waitForFrame('walk:state', ({ flags }) => flags.length > 0), {
+    flags: ['noSignal'],
+  });
+});
+
+test('a new point clears the flag', async () => {
+  await reportAfter(5 * MINUTE_MS);
+
+  assertFields(await findMonitorRow(), { flags: [], isAlarming: false });
+});
+
+test('a 5-minute walk is overdue after 20 minutes', async () => {
+  await reportAfter(20 * MINUTE_MS);
+
+  assertFields(await findMonitorRow(), { flags: ['overdue'], isAlarming: true });
+});
+
+test('extending clears the overdue flag', async () => {
+  await reportAfter(20 * MINUTE_MS);
+
+  assertFields((await device.post(`/device/walks/${walk.id}/extend`)).body, { flags: [] });
+});
+
+test('a second flag alarms again after an acknowledgement', async () => {
+  await reportAfter(20 * MINUTE_MS);
+  await dispatcher.post(`/staff/walks/${walk.id}/acknowledge`);
+
+  await server.advanceClock(5 * MINUTE_MS);
+
+  assertFields(await findMonitorRow(), { isAlarming: true });
+});
+
+test('each view of a flagged walk is audited', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+
+  await dispatcher.get(`/staff/walks/${walk.id}`);
+
+  assertFields((await server.admin.get('/staff/audit-entries')).body[0], {
+    action: 'walk.view',
+    subjectId: walk.id,
+  });
+});
+
+test('a flagged walk stays listed after it expires', async () => {
+  await server.advanceClock(HOUR_MS);
+
+  assertFields(await findMonitorRow(), { state: 'expired', isFlagged: true });
+});
+
+test('the watcher of a walk that expired while active learns that contact was lost', async () => {
+  await server.advanceClock(HOUR_MS);
+
+  assertFields((await server.visitor.get(`/walks/${walk.token}`)).body, { isContactLost: true });
+});
+
+test('closing with a note takes an expired walk off the list', async () => {
+  await server.advanceClock(HOUR_MS);
+
+  await dispatcher.post(`/staff/walks/${walk.id}/close`, { note: 'Reached by phone.' });
+
+  assert.equal(await findMonitorRow(), undefined);
+});

@@ -1,0 +1,43 @@
+import { createApiClient, registerDevice } from './apiClient.js';
+import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
+import { SESSION_COOKIE } from '../../server/src/http/access.js';
+import { createSession } from '../../server/src/sessions/service.js';
+
+// A session that is dated far ahead outlasts any advance of the test clock.
+const FUTURE_CLOCK = { getCurrentTime: () => new Date('3000-01-01') };
+
+async function signInDirectly({ pool }, { id, name }) {
+  return { id, name, sessionToken: await createSession({ clock: FUTURE_CLOCK }, pool, id) };
+}
+
+function createStaffClient(url, session) {
+  const headers = { cookie: `${SESSION_COOKIE}=${session.sessionToken}` };
+  return { ...createApiClient(url, { headers }), ...session };
+}
+
+/** Seeds the demo district without its maps and queues, and resolves to `createClients(url)`. */
+export async function seedTestDistrict(context) {
+  const { admin, dispatcher } = await seedStaffUsers(context);
+  await seedDistrict(context, admin);
+  const adminSession = await signInDirectly(context, admin);
+  const dispatcherSession = await signInDirectly(context, dispatcher);
+
+  return (url) => ({
+    visitor: createApiClient(url),
+    admin: createStaffClient(url, adminSession),
+    dispatcher: createStaffClient(url, dispatcherSession),
+    registerDevice: (profile) => registerDevice(url, profile),
+  });
+}
+
+/** Inserts North Campus devices whose token and push token are both "device-<number>". */
+export function insertDevices(pool, deviceCount) {
+  return pool.query(
+    `INSERT INTO devices (token_hash, push_token, platform, campus_id, role, created_at)
+     SELECT translate(encode(sha256(token::bytea), 'base64'), '+/=', '-_'), token,
+       (ARRAY['ios', 'android'])[number % 2 + 1], 'north', 'student', now()
+     FROM generate_series(1, $1) AS number, concat('device-', number) AS token
+     RETURNING id, push_token AS token`,
+    [deviceCount]
+  );
+}
