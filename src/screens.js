@@ -1,3 +1,7 @@
+import { SCREENS as HELP_SCREENS } from './areas/help/screens.js';
+import { SCREENS as REPORTS_SCREENS } from './areas/reports/screens.js';
+import { SCREENS as SHARING_SCREENS } from './areas/sharing/screens.js';
+import { SCREENS as WALK_SCREENS } from './areas/walk/screens.js';
 import { AlertDetailScreen } from './components/Alerts/AlertDetailScreen.js';
 import { NotificationHistoryScreen } from './components/Alerts/NotificationHistoryScreen.js';
 import { CampusMapScreen } from './components/CampusMap/CampusMapScreen.js';
@@ -11,4 +15,8 @@ export const SCREENS = [
   { name: 'CampusMap', component: CampusMapScreen },
   { name: 'EmergencyOptions', component: EmergencyOptionsScreen },
   { name: 'NotificationHistory', component: NotificationHistoryScreen },
+  ...HELP_SCREENS,
+  ...REPORTS_SCREENS,
+  ...SHARING_SCREENS,
+  ...WALK_SCREENS,
 ];

@@ -4,6 +4,10 @@ import { deviceFeature } from './device.js';
 import { directoryFeature } from './directory.js';
 import { outboxFeature } from './outbox.js';
 import { pushFeature } from './push.js';
+import { FEATURES as HELP_FEATURES } from '../../areas/help/features.js';
+import { FEATURES as REPORTS_FEATURES } from '../../areas/reports/features.js';
+import { FEATURES as SHARING_FEATURES } from '../../areas/sharing/features.js';
+import { FEATURES as WALK_FEATURES } from '../../areas/walk/features.js';
 
 /**
  * A feature connects events from outside the UI to its actions. Each member is optional, and each
@@ -29,4 +33,8 @@ export const FEATURES = [
   directoryFeature,
   outboxFeature,
   pushFeature,
+  ...HELP_FEATURES,
+  ...REPORTS_FEATURES,
+  ...SHARING_FEATURES,
+  ...WALK_FEATURES,
 ];
