@@ -2,7 +2,7 @@ import { getTileBounds, getWorldSizePx, getWorldUnitsPerMeter, toTilePixels } fr
 import { EDGE_WIDTH_PX, LINE_WIDTHS, MARKER_RADIUS_PX, TILE_COLORS } from './style.js';
 import { createElement } from '../../xml/createElement.js';
 
-const MIN_SEGMENT_LENGTH_PX = 1.5;
+const MIN_SEGMENT_LENGTH_PX = 2.5;
 const DETAIL_MIN_ZOOM = 16;
 
 function formatPoint([x, y]) {

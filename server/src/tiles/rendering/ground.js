@@ -22,3 +22,16 @@ export function createGroundRing(ring) {
     return [x + margin * direction.x, y + margin * direction.y];
   });
 }
+
+export function isPavement({ layer }) {
+  return layer === 'path' || layer === 'road';
+}
+
+/** Sets `hasOpaqueGround`. A campus with no paths or roads lets those of the phone's map show. */
+export function addGroundOpacity(features) {
+  const pavedCampusIds = new Set(features.filter(isPavement).map((feature) => feature.campusId));
+  return features.map((feature) => ({
+    ...feature,
+    hasOpaqueGround: pavedCampusIds.has(feature.campusId),
+  }));
+}

@@ -34,7 +34,7 @@ function getFootprintSize({ type, coordinates }) {
   return Math.sqrt((east - west) * (south - north));
 }
 
-function createCandidate({ campusId, name, lat, lng, geometry }) {
+function createCandidate({ campusId, name, lat, lng, geometry, hasOpaqueGround }) {
   const lines = wrapText(name);
   return {
     campusId,
@@ -42,6 +42,8 @@ function createCandidate({ campusId, name, lat, lng, geometry }) {
     widthEm: Math.max(...lines.map(measureTextEm)),
     anchor: projectPosition([lng, lat]),
     hasFootprint: Boolean(geometry),
+    // A halo doubles the time to draw a label, and is needed only over the phone's own map.
+    hasHalo: !geometry || !hasOpaqueGround,
     footprintSize: geometry ? getFootprintSize(geometry) : 0,
   };
 }
@@ -66,7 +68,9 @@ function isVisibleAtZoom({ hasFootprint, footprintSize, widthEm }, zoom) {
   return !hasFootprint || zoom === TILE_MAX_ZOOM || widthEm * getFontSizePx(zoom) <= maxWidthPx;
 }
 
-function createLabel({ campusId, lines, widthEm, anchor: [x, anchorY], hasFootprint }, zoom) {
+function createLabel(candidate, zoom) {
+  const { lines, widthEm, hasFootprint } = candidate;
+  const [x, anchorY] = candidate.anchor;
   const pixelSize = 1 / getWorldSizePx(zoom);
   const fontSize = getFontSizePx(zoom) * pixelSize;
   const halfWidth = (widthEm * fontSize) / 2;
@@ -77,7 +81,7 @@ function createLabel({ campusId, lines, widthEm, anchor: [x, anchorY], hasFootpr
     [x - halfWidth, y - halfHeight],
     [x + halfWidth, y + halfHeight],
   ]);
-  return { campusId, lines, center: [x, y], ...padBounds(bounds, LABEL_PADDING_PX * pixelSize) };
+  return { ...candidate, center: [x, y], ...padBounds(bounds, LABEL_PADDING_PX * pixelSize) };
 }
 
 /**

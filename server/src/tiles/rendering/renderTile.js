@@ -10,13 +10,12 @@ import { createElement } from '../../xml/createElement.js';
 // The distance from the middle of a line of text to its baseline.
 const BASELINE_OFFSET_EM = 0.35;
 
-const LABEL_STYLE = {
-  fill: TILE_COLORS.label,
+const LABEL_STYLE = { fill: TILE_COLORS.label, 'text-anchor': 'middle' };
+const HALO_STYLE = {
   stroke: TILE_COLORS.labelHalo,
   'stroke-width': 4,
   'stroke-linejoin': 'round',
   'paint-order': 'stroke',
-  'text-anchor': 'middle',
 };
 
 function renderPng(elements) {
@@ -25,14 +24,15 @@ function renderPng(elements) {
 
 const TRANSPARENT_TILE = renderPng([]);
 
-function drawLabel({ lines, center }, tile) {
+function drawLabel({ lines, center, hasHalo }, tile) {
   const fontSizePx = getFontSizePx(tile.z);
   const [x, centerY] = toTilePixels(center, tile);
   const elements = lines.map((line, index) => {
     const offsetEm = (index - (lines.length - 1) / 2) * LINE_HEIGHT_EM + BASELINE_OFFSET_EM;
     return createElement('text', line, { x, y: centerY + offsetEm * fontSizePx });
   });
-  return createElement('g', elements, { ...LABEL_STYLE, 'font-size': fontSizePx });
+  const style = { ...LABEL_STYLE, ...(hasHalo && HALO_STYLE), 'font-size': fontSizePx };
+  return createElement('g', elements, style);
 }
 
 /** Returns the PNG of `tile` (`{z, x, y}`). */

@@ -1,6 +1,7 @@
 import RBush from 'rbush';
 
 import { padBounds } from './bounds.js';
+import { addGroundOpacity } from './ground.js';
 import { createLabelCandidates, layOutLabels } from './labels.js';
 import { getTileBounds, getWorldSizePx, getWorldUnitsPerMeter } from './mercator.js';
 import { createShapes } from './shapes.js';
@@ -16,8 +17,9 @@ function getShapeSearchBounds(tile) {
 
 /** Indexes `features` (`{campusId, layer, name, lat, lng, geometry}`) for look-up by tile. */
 export function createScene(features) {
-  const shapeIndex = new RBush().load(createShapes(features));
-  const labelCandidates = createLabelCandidates(features);
+  const styledFeatures = addGroundOpacity(features);
+  const shapeIndex = new RBush().load(styledFeatures.flatMap(createShapes));
+  const labelCandidates = createLabelCandidates(styledFeatures);
   const labelIndexesByZoom = {};
 
   return {

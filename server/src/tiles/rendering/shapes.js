@@ -1,5 +1,5 @@
 import { getBounds } from './bounds.js';
-import { createGroundRing } from './ground.js';
+import { createGroundRing, isPavement } from './ground.js';
 import { projectPosition } from './mercator.js';
 
 // A tile draws only the pieces of a long line whose bounds reach it.
@@ -12,12 +12,9 @@ function splitLine(line) {
   );
 }
 
-function isPavement({ layer }) {
-  return layer === 'path' || layer === 'road';
-}
-
-function createFeatureShapes(feature, groundKind) {
-  const { campusId, layer, geometry } = feature;
+/** Converts `feature` to shapes: `{kind, campusId, lines}` with their bounds, in world coordinates. */
+export function createShapes(feature) {
+  const { campusId, layer, geometry, hasOpaqueGround } = feature;
   const createShape = (kind, lines) => ({ kind, campusId, lines, ...getBounds(lines[0]) });
   if (!geometry) {
     return [createShape('marker', [[projectPosition([feature.lng, feature.lat])]])];
@@ -27,24 +24,11 @@ function createFeatureShapes(feature, groundKind) {
     const pieces = members.flatMap((line) => splitLine(line.map(projectPosition)));
     return pieces.map((piece) => createShape(layer, [piece]));
   }
+  const groundKind = hasOpaqueGround ? 'ground' : 'translucentGround';
   return members.flatMap((polygon) => {
     const rings = polygon.map((ring) => ring.map(projectPosition));
     return isPavement(feature)
       ? [createShape('plaza', rings)]
       : [createShape(groundKind, [createGroundRing(rings[0])]), createShape(layer, rings)];
   });
-}
-
-/**
- * Converts features to shapes: `{kind, campusId, lines}` with their bounds, in world coordinates.
- * The ground of a campus with no paths or roads is translucent, to show those of the phone's map.
- */
-export function createShapes(features) {
-  const pavedCampusIds = new Set(features.filter(isPavement).map((feature) => feature.campusId));
-  return features.flatMap((feature) =>
-    createFeatureShapes(
-      feature,
-      pavedCampusIds.has(feature.campusId) ? 'ground' : 'translucentGround'
-    )
-  );
 }
