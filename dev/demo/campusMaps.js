@@ -35,7 +35,8 @@ export async function seedCampusMaps(context, admin = null) {
   for (const plan of [NORTH_PLAN, CENTRAL_PLAN, SOUTH_PLAN]) {
     for (const layer of Object.keys(plan.layers)) {
       const bytes = createLayerFile(plan, layer);
-      await importMapFile(context, admin, { campusId: plan.campusId, layer, bytes });
+      const columns = layer === 'building' ? { notes: 'notes' } : {};
+      await importMapFile(context, admin, { campusId: plan.campusId, layer, bytes, columns });
     }
   }
 }

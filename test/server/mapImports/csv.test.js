@@ -47,7 +47,9 @@ test('a WKT polygon becomes a footprint', async () => {
 });
 
 test('the preview names the available and the used columns', async () => {
-  const { columns } = await map.previewFile('Building,Location,Y,X\nGym,Lobby,38.65,-121.35');
+  const { columns } = await map.previewFile('Building,Location,Y,X\nGym,Lobby,38.65,-121.35', {
+    layer: 'aed',
+  });
 
   assert.deepEqual(columns, {
     available: ['Building', 'Location', 'Y', 'X'],

@@ -19,7 +19,7 @@ const WALKWAY = { geometry: createLineGeometry([0, 0], [50, 50]) };
 test('an imported footprint becomes a map point at its middle', async () => {
   const map = await createCampusMap(server);
 
-  await map.importFeatures([{ ...LIBRARY, notes: 'Open late' }]);
+  await map.importFeatures([LIBRARY]);
 
   const [{ id, campusId, ...point }] = await map.listPoints();
   assert.deepEqual(point, {
@@ -27,8 +27,20 @@ test('an imported footprint becomes a map point at its middle', async () => {
     name: 'Library',
     lat: 38.65,
     lng: -121.35,
-    notes: 'Open late',
+    notes: null,
   });
+});
+
+test("a building's notes are not published unless their column is chosen", async () => {
+  const map = await createCampusMap(server);
+
+  await map.importFeatures([{ ...GYM, notes: 'Leased to the city' }]);
+  await map.importFeatures([{ ...LIBRARY, notes: 'Open late' }], { columns: { notes: 'notes' } });
+
+  assert.deepEqual(
+    (await map.listPoints()).map(({ notes }) => notes),
+    [null, 'Open late']
+  );
 });
 
 test('a dry run counts the features and stores nothing', async () => {

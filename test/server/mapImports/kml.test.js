@@ -29,7 +29,8 @@ test('an HTML description becomes plain notes', async () => {
   const html = `<b>Caf&eacute;</b> & shop<br>Floor 1<a href="#" onclick="go()">More</a><script>go()</script>`;
 
   const { features } = await map.previewFile(
-    createKml(`<description><![CDATA[${html}]]></description>${POINT}`)
+    createKml(`<description><![CDATA[${html}]]></description>${POINT}`),
+    { layer: 'aed' }
   );
 
   assert.equal(features[0].notes, 'Café & shop\nFloor 1');

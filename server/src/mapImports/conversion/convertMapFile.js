@@ -9,10 +9,12 @@ import { readMapFile } from '../formats/readMapFile.js';
  * columns}`. A refusal has `columns` only if the file could be read.
  */
 export function convertMapFile(bytes, { layer, campus, columnOverrides = {} }) {
+  // A facilities office's notes on a building are internal, such as its lease, and ours are public.
+  const overrides = layer === 'building' ? { notes: null, ...columnOverrides } : columnOverrides;
   let columns;
   try {
     const table = readMapFile(bytes);
-    columns = { available: table.columnNames, used: chooseColumns(table, columnOverrides) };
+    columns = { available: table.columnNames, used: chooseColumns(table, overrides) };
     assertUsableColumns(table, columns.used);
     const result = convertRecords(table, { columns: columns.used, layer, campus });
     if (result.features.length === 0) {
