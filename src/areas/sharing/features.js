@@ -1,1 +1,3 @@
-export const FEATURES = [];
+import { recipientsFeature } from '../../state/features/recipients.js';
+
+export const FEATURES = [recipientsFeature];
