@@ -1,5 +1,6 @@
 import { createStore } from 'jotai';
 
+import { recordFixes } from './actions/trackPoints.js';
 import { deviceLanguageTagsAtom } from './atoms/language.js';
 import { servicesAtom } from './atoms/services.js';
 import { featuresAtom } from './core/events.js';
@@ -11,5 +12,6 @@ export function createAppStore(services) {
   store.set(servicesAtom, services);
   store.set(featuresAtom, FEATURES);
   store.set(deviceLanguageTagsAtom, services.locale.getLanguageTags());
+  services.locationTracker.setFixHandler((fixes) => recordFixes(store, fixes));
   return store;
 }

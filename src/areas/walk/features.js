@@ -1,1 +1,3 @@
-export const FEATURES = [];
+import { trackingFeature } from '../../state/features/tracking.js';
+
+export const FEATURES = [trackingFeature];

@@ -1,0 +1,31 @@
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from './Notice.js';
+import { reconcileTracker } from '../../state/actions/tracks.js';
+import { trackingProblemAtom } from '../../state/selectors/tracking.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { usePermissionFix } from '../hooks/usePermissionFix.js';
+import { useRetryAction } from '../hooks/useRetryAction.js';
+
+/** For a screen whose record is being tracked. It appears while the phone cannot do that properly. */
+export function TrackingNotice() {
+  const { t } = useTranslation();
+  const problem = useAtomValue(trackingProblemAtom);
+  const permissionAction = usePermissionFix('location');
+  const retryAction = useRetryAction(reconcileTracker);
+  const title = problem && t(`tracking.problems.${problem}.title`);
+  useAnnouncement(title);
+
+  return (
+    problem && (
+      <Notice
+        tone="warning"
+        icon={problem === 'approximate' ? 'map-marker-question' : 'map-marker-off'}
+        title={title}
+        message={t(`tracking.problems.${problem}.message`)}
+        actions={[problem === 'failed' ? retryAction : permissionAction]}
+      />
+    )
+  );
+}

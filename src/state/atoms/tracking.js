@@ -1,0 +1,10 @@
+import { atom } from 'jotai';
+
+import { createStoredAtom } from '../core/storedAtoms.js';
+
+/** One track for each record that receives the phone's position, oldest first. See `createTrack`. */
+export const tracksAtom = createStoredAtom('tracks', [], { isLarge: true });
+
+export const hasTrackerFailedAtom = atom(false);
+
+export const pointUploadStatusAtom = atom('pending');
