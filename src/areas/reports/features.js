@@ -1,1 +1,4 @@
-export const FEATURES = [];
+import { chatFeature } from '../../state/features/chat.js';
+import { conversationsFeature } from '../../state/features/conversations.js';
+
+export const FEATURES = [chatFeature, conversationsFeature];

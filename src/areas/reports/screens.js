@@ -1,1 +1,3 @@
-export const SCREENS = [];
+import { ChatScreen } from '../../components/Chat/ChatScreen.js';
+
+export const SCREENS = [{ name: 'Chat', component: ChatScreen }];

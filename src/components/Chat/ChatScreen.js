@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'jotai';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChatAvailability } from './components/ChatAvailability.js';
+import { resumeChat } from '../../state/actions/chat.js';
+import { CHAT_KEY } from '../../state/atoms/conversations.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { IconButton } from '../ui/IconButton.js';
+import { PillBar } from '../ui/PillBar.js';
+import { Screen } from '../ui/Screen.js';
+import { MessageInput } from '../ui/chat/MessageInput.js';
+import { MessageThread } from '../ui/chat/MessageThread.js';
+
+export function ChatScreen() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    resumeChat(store);
+  }, [store]);
+
+  const emergencyButton = (
+    <IconButton
+      icon="phone-alert"
+      color="emergency"
+      label={t('chat.emergencyOptions')}
+      onPress={() => navigation.navigate('EmergencyOptions')}
+    />
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={<PillBar title={t('chat.title')} trailing={emergencyButton} />}
+      footer={<MessageInput conversationKey={CHAT_KEY} outboxType="chatMessage" />}>
+      <ChatAvailability />
+      <MessageThread
+        conversationKey={CHAT_KEY}
+        intro={
+          <EmptyState icon="forum" title={t('chat.introTitle')} message={t('chat.introMessage')} />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { MINUTE_MS } from '@quadlight/common/time.js';
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+
+import { OfficeHoursSheet } from './OfficeHoursSheet.js';
+import { localeAtom } from '../../../state/selectors/language.js';
+import { SPACING } from '../../../styles/theme.js';
+import { formatSpans, formatTimeZone, listOfficeDays } from '../../../text/officeHoursFormat.js';
+import { useNow } from '../../hooks/useNow.js';
+import { Badge } from '../../ui/Badge.js';
+import { Text } from '../../ui/Text.js';
+import { Touchable } from '../../ui/Touchable.js';
+
+const STATUS_TONES = { open: 'success', closed: 'warning', unknown: 'neutral' };
+
+/** Shows `status` and today's hours, and opens those of the week. */
+export function OfficeHoursButton({ district, status }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const locale = useAtomValue(localeAtom);
+  const now = useNow(MINUTE_MS);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [{ spans }] = listOfficeDays(district, now);
+  const hours = formatSpans(spans, locale, t);
+  const timeZone = formatTimeZone(now, district.timeZone, locale);
+
+  return (
+    <>
+      <Touchable
+        accessibilityHint={t('chat.hours.showWeek')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.button}>
+        <View style={styles.summary}>
+          <Badge tone={STATUS_TONES[status]} label={t(`chat.hours.statuses.${status}`)} />
+          <Text variant="bodyMedium" color="secondaryText" style={styles.hours}>
+            {spans.length > 0
+              ? t('chat.hours.summary', { hours, timeZone })
+              : t('chat.hours.showWeek')}
+          </Text>
+        </View>
+        <Icon source="chevron-down" size={22} color={colors.secondaryText} />
+      </Touchable>
+      {isSheetOpen && (
+        <OfficeHoursSheet district={district} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  hours: { flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+// The server's times are ISO 8601 strings in UTC, so they compare as text.
+const STORED_MESSAGE_MAX_COUNT = 2000;
+
+export function createConversation(id) {
+  return { id, messages: [], fetchedUntil: null, seenUntil: null };
+}
+
+/** The id breaks a tie, so that the order does not depend on the order of arrival. */
+function compareMessages(first, second) {
+  return `${first.sentAt} ${first.id}` < `${second.sentAt} ${second.id}` ? -1 : 1;
+}
+
+/** Leaves `fetchedUntil` as it is, because messages before `newMessages` may have been missed. */
+export function addMessages(conversation, newMessages) {
+  const messagesById = new Map(conversation.messages.map((message) => [message.id, message]));
+  for (const message of newMessages) {
+    // Only `readAt` ever changes, and a late copy must not undo it.
+    if (!messagesById.get(message.id)?.readAt) {
+      messagesById.set(message.id, message);
+    }
+  }
+  const messages = [...messagesById.values()].sort(compareMessages);
+  return { ...conversation, messages: messages.slice(-STORED_MESSAGE_MAX_COUNT) };
+}
+
+/** `fetchedMessages` is the response to a request from `getFetchCursor(conversation)`. */
+export function addFetchedMessages(conversation, fetchedMessages) {
+  const fetchedUntil = fetchedMessages.at(-1)?.sentAt ?? conversation.fetchedUntil;
+  return { ...addMessages(conversation, fetchedMessages), fetchedUntil };
+}
+
+/** Returns the `since` that covers every missed message and missed read receipt, or null. */
+export function getFetchCursor({ messages, fetchedUntil }) {
+  if (fetchedUntil === null) {
+    return null;
+  }
+  const firstUnread = messages.find((message) => !message.readAt && message.sentAt < fetchedUntil);
+  return firstUnread?.sentAt ?? fetchedUntil;
+}
+
+/** Marks the other side's messages as read by `reader`, up to the one with `messageId`. */
+export function applyReadReceipt(conversation, { messageId, reader, readAt }) {
+  const lastIndex = conversation.messages.findIndex((message) => message.id === messageId);
+  const messages = conversation.messages.map((message, index) => {
+    const isNewlyRead = index <= lastIndex && message.sender !== reader && !message.readAt;
+    return isNewlyRead ? { ...message, readAt } : message;
+  });
+  return { ...conversation, messages };
+}
+
+/** Returns the staff messages for which the server has no read receipt. */
+function listUnconfirmedReplies({ messages }) {
+  return messages.filter((message) => message.sender === 'staff' && !message.readAt);
+}
+
+function isSeen({ seenUntil }, message) {
+  return seenUntil !== null && message.sentAt <= seenUntil;
+}
+
+export function listUnreadReplies(conversation) {
+  return listUnconfirmedReplies(conversation).filter((message) => !isSeen(conversation, message));
+}
+
+/** Returns the last staff message that the member has seen without the server knowing. */
+export function findReplyToConfirm(conversation) {
+  return listUnconfirmedReplies(conversation).findLast((message) => isSeen(conversation, message));
+}

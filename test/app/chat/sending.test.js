@@ -1,0 +1,124 @@
+import { MESSAGE_MAX_LENGTH, MESSAGES_PER_MINUTE } from '@quadlight/common/limits.js';
+import { MINUTE_MS } from '@quadlight/common/time.js';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  listShownMessages,
+  listStoredMessages,
+  openChat,
+  sendMessage,
+  typeMessage,
+} from '../../support/app/chat.js';
+import { pressButton, renderOnboardedApp, restartApp } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
+
+const SENT_PATTERN = /· Sent$/;
+const RATE_LIMIT_PATTERN = /^Not sent\. That's too many messages in a minute/;
+
+async function sendMessageOverRateLimit(text) {
+  await server.queryRows(
+    `INSERT INTO messages (id, conversation_id, sender, body, sent_at)
+     SELECT gen_random_uuid(), id, 'user', 'Earlier', created_at - number * interval '1 ms'
+     FROM conversations, generate_series(1, $1) AS number`,
+    [MESSAGES_PER_MINUTE]
+  );
+  await sendMessage(text);
+  await screen.findByText(RATE_LIMIT_PATTERN);
+}
+
+test('a message reaches the server trimmed, and is shown as sent', async () => {
+  await openChat();
+
+  await sendMessage('  Hello \n');
+
+  await screen.findByText(SENT_PATTERN);
+  expect(await listStoredMessages()).toMatchObject([{ sender: 'user', body: 'Hello' }]);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+test('a blank message cannot be sent', async () => {
+  await openChat();
+
+  await typeMessage('   ');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a message over the limit is blocked with the limit', async () => {
+  await openChat();
+
+  await typeMessage('a'.repeat(MESSAGE_MAX_LENGTH + 1));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Use at most 1,000 characters.');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('the limit counts an emoji as one character', async () => {
+  await openChat();
+
+  await sendMessage('🙂'.repeat(MESSAGE_MAX_LENGTH));
+
+  expect(await screen.findByText(SENT_PATTERN)).toBeOnTheScreen();
+});
+
+test('a draft survives a restart', async () => {
+  const { services } = await openChat();
+  await typeMessage('The door of');
+
+  await restartApp(services);
+  await pressButton('Chat');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('The door of');
+});
+
+test('offline, the chat says "Not connected" and offers a call', async () => {
+  const { services } = await openChat();
+
+  services.network.setOnline(false);
+  await screen.findByText('Not connected');
+  await pressButton('Call (555) 555-0112');
+  await pressButton(/^Call/);
+
+  expect(services.dialer.dialedNumbers).toEqual(['(555) 555-0112']);
+});
+
+test('first messages written offline survive a restart and are sent in order', async () => {
+  const { services } = await renderOnboardedApp();
+  services.network.setOnline(false);
+  await pressButton('Chat');
+  await sendMessage('First');
+  await sendMessage('Second');
+
+  await restartApp(services);
+  await pressButton('Chat');
+  await screen.findByText(/^Not sent yet/);
+  services.network.setOnline(true);
+
+  await waitFor(async () =>
+    expect(await listStoredMessages()).toMatchObject([{ body: 'First' }, { body: 'Second' }])
+  );
+  expect(listShownMessages()).toEqual(['You: First', 'You: Second']);
+});
+
+test('a rate-limited message can be retried after a restart', async () => {
+  const { services } = await openChat();
+  await sendMessageOverRateLimit('One more');
+
+  await restartApp(services);
+  await server.advanceClock(MINUTE_MS);
+  await pressButton('Review');
+  await pressButton('Try again');
+
+  await waitFor(async () => expect((await listStoredMessages()).at(-1).body).toBe('One more'));
+  expect(screen.queryByText(RATE_LIMIT_PATTERN)).toBeNull();
+});
+
+test('a refused message can be discarded', async () => {
+  await openChat();
+  await sendMessageOverRateLimit('One more');
+
+  await pressButton('Discard');
+  await pressButton('Discard');
+
+  expect(listShownMessages()).not.toContain('You: One more');
+});
