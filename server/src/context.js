@@ -12,20 +12,30 @@ export async function createContext({ config, services, logger }) {
   const { databaseUrl } = config;
   await migrateDatabase(databaseUrl);
   const pool = createPool(databaseUrl, logger);
+  const priorityPool = createPool(databaseUrl, logger);
   return {
     ...services,
     config,
     logger,
     pool,
+    priorityPool,
     processId: randomUUID(),
     hub: createHub(),
-    cache: createVersionedCache(pool),
-    loadDevice: createDeviceLoader(pool),
+    cache: createVersionedCache(priorityPool),
+    loadDevice: createDeviceLoader(priorityPool),
     jobs: await createJobQueue({ databaseUrl, pool, logger }),
   };
 }
 
-export async function closeContext({ jobs, pool }) {
+/**
+ * Returns `context` on its second pool. When every phone opens at once, their queries queue on the
+ * first, and urgent work must not wait behind them.
+ */
+export function toPriorityContext(context) {
+  return { ...context, pool: context.priorityPool };
+}
+
+export async function closeContext({ jobs, pool, priorityPool }) {
   await jobs.stop();
-  await pool.end();
+  await Promise.all([pool.end(), priorityPool.end()]);
 }

@@ -1,6 +1,6 @@
 import { startBackgroundWork } from './background.js';
 import { ConfigError } from './config.js';
-import { closeContext, createContext } from './context.js';
+import { closeContext, createContext, toPriorityContext } from './context.js';
 import { createApp } from './http/createApp.js';
 import { createMetricsApp } from './metrics.js';
 import { startSocketServer } from './realtime/socketServer.js';
@@ -25,7 +25,7 @@ export async function createServer({ config, services }) {
   const metricsApp = config.metricsPort === undefined ? null : createMetricsApp(app, context);
   registerRoutes(app, context);
   const socketServer = startSocketServer(context, app.server);
-  const backgroundWork = await startBackgroundWork(context);
+  const backgroundWork = await startBackgroundWork(toPriorityContext(context));
 
   /** Resolves to the address that the server listens on. */
   async function startListening() {

@@ -7,6 +7,7 @@ import { registerCampusRoutes } from './campuses/routes.js';
 import { registerCapRoutes } from './cap/routes.js';
 import { registerChatRoutes } from './chat/routes.js';
 import { registerContactRoutes } from './contacts/routes.js';
+import { toPriorityContext } from './context.js';
 import { registerDeviceDataRoutes } from './deviceData/routes.js';
 import { registerDeviceRoutes } from './devices/routes.js';
 import { registerDistrictRoutes } from './district/routes.js';
@@ -28,7 +29,6 @@ import { registerWalkRoutes } from './walks/routes.js';
 
 const FEATURE_ROUTES = [
   registerAccountLinkRoutes,
-  registerAlertRoutes,
   registerAlertDeliveryRoutes,
   registerAlertTemplateRoutes,
   registerAuditRoutes,
@@ -45,21 +45,26 @@ const FEATURE_ROUTES = [
   registerMapImportRoutes,
   registerMapPointRoutes,
   registerPageRoutes,
-  registerSessionRoutes,
   registerSharingRoutes,
   registerStaffUserRoutes,
-  registerStatusRoutes,
   registerTestDeviceRoutes,
   registerTileRoutes,
   registerTipRoutes,
   registerWalkRoutes,
 ];
 
-export function registerRoutes(app, context) {
-  for (const registerFeatureRoutes of FEATURE_ROUTES) {
+const PRIORITY_ROUTES = [registerAlertRoutes, registerSessionRoutes, registerStatusRoutes];
+
+function registerFeatures(app, context, features) {
+  for (const registerFeatureRoutes of features) {
     app.register(async (scope) => {
-      enforceAccess(scope, context);
+      enforceAccess(scope, toPriorityContext(context));
       await registerFeatureRoutes(scope, context);
     });
   }
+}
+
+export function registerRoutes(app, context) {
+  registerFeatures(app, context, FEATURE_ROUTES);
+  registerFeatures(app, toPriorityContext(context), PRIORITY_ROUTES);
 }

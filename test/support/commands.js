@@ -3,12 +3,10 @@
 /** Runs in the child: answers the parent's calls to the functions of `commands`. */
 export function serveCommands(commands) {
   process.on('message', async ({ id, name, parameters }) => {
-    if (name in commands) {
-      try {
-        process.send({ id, result: await commands[name](...parameters) });
-      } catch (error) {
-        process.send({ id, errorMessage: error.stack });
-      }
+    try {
+      process.send({ id, result: await commands[name](...parameters) });
+    } catch (error) {
+      process.send({ id, errorMessage: error.stack });
     }
   });
   process.on('disconnect', () => process.exit());

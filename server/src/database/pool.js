@@ -21,7 +21,7 @@ export function getConnectionOptions(databaseUrl) {
 export function createPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     ...getConnectionOptions(databaseUrl),
-    max: 12,
+    max: 8,
     idleTimeoutMillis: 0,
     // Releases the row locks of a process that lost its connection in mid-transaction.
     idle_in_transaction_session_timeout: 20_000,

@@ -20,6 +20,7 @@ import {
   saveHelpDetails,
 } from './memberService.js';
 import { submitHelpRequest } from './submission.js';
+import { toPriorityContext } from '../context.js';
 import { pageSchema } from '../database/paging.js';
 import { DEVICE, STAFF } from '../http/access.js';
 import { addIdField, parsePathId } from '../http/requests.js';
@@ -34,10 +35,6 @@ const groupMessageSchema = addIdField(
 function registerMemberRoutes(app, context) {
   app.post('/help-requests', DEVICE, async ({ device, body }, reply) =>
     sendCreation(reply, await submitHelpRequest(context, device, helpRequestSchema.parse(body)))
-  );
-
-  app.get('/device/help-requests', DEVICE, ({ device, query }) =>
-    getDeviceHelpRequests(context, device.id, pageSchema.parse(query))
   );
 
   app.patch('/device/help-requests/:id', DEVICE, (request) => {
@@ -87,6 +84,10 @@ function registerDispatchRoutes(app, context) {
 }
 
 export function registerHelpRequestRoutes(app, context) {
-  registerMemberRoutes(app, context);
-  registerDispatchRoutes(app, context);
+  registerMemberRoutes(app, toPriorityContext(context));
+  registerDispatchRoutes(app, toPriorityContext(context));
+
+  app.get('/device/help-requests', DEVICE, ({ device, query }) =>
+    getDeviceHelpRequests(context, device.id, pageSchema.parse(query))
+  );
 }

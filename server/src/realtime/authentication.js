@@ -1,4 +1,5 @@
 import { getSessionTopic, getWatcherTopic, listDeviceTopics, STAFF_TOPIC } from './topics.js';
+import { toPriorityContext } from '../context.js';
 import { authenticateDevice } from '../devices/authentication.js';
 import { ApiError, createUnauthorizedError } from '../errors.js';
 import { announceConsolePresence } from '../helpRequests/events.js';
@@ -49,5 +50,5 @@ export function authenticateUpgrade(context, { url, headers }) {
   if (query.has('walkToken')) {
     return connectWatcher(context, query.get('walkToken'));
   }
-  return connectStaff(context, headers);
+  return connectStaff(toPriorityContext(context), headers);
 }

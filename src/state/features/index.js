@@ -22,6 +22,7 @@ import { FEATURES as WALK_FEATURES } from '../../areas/walk/features.js';
  * - `onReset`: the member's data is about to be erased. Stored atoms and files need no handler.
  * - `frames`: `(store, data)` by socket frame type.
  * - `pushes`, `taps`: `(store, value)` by key of a notification's data, on arrival and on a tap.
+ * - `trackTypes`: by track type, the handlers that tracking.js describes.
  * - `outboxTypes`: by entry type, `{send(store, entry), onSent?(store, entry, result),
  *   onDiscard?(store, entry), isUrgent?, reviewScreen?}`. `send` must be idempotent. Home shows a
  *   refused entry with the text at `outbox.refused.<type>`, and links to `reviewScreen`.

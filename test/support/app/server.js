@@ -1,27 +1,13 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 
-const pendingCalls = new Map();
+import { connectCommands } from '../commands.js';
+
 let childProcess;
-let callCount = 0;
+let callCommand;
 
 function createCommand(name) {
-  return (...parameters) =>
-    new Promise((resolve, reject) => {
-      callCount += 1;
-      pendingCalls.set(callCount, { resolve, reject });
-      childProcess.send({ id: callCount, name, parameters });
-    });
-}
-
-function settleCall({ id, result, errorMessage }) {
-  const { resolve, reject } = pendingCalls.get(id);
-  pendingCalls.delete(id);
-  if (errorMessage) {
-    reject(new Error(errorMessage));
-  } else {
-    resolve(result);
-  }
+  return (...parameters) => callCommand(name, ...parameters);
 }
 
 /** The real server, in a child process of the test file. Each test gets a new demo district. */
@@ -47,11 +33,7 @@ export const server = {
 
 beforeAll(() => {
   childProcess = fork(path.join(__dirname, 'serverWorker.js'), { execArgv: [] });
-  childProcess.on('message', settleCall);
-  childProcess.on('exit', (exitCode) => {
-    const errorMessage = `The server process exited with code ${exitCode}`;
-    [...pendingCalls.keys()].forEach((id) => settleCall({ id, errorMessage }));
-  });
+  callCommand = connectCommands(childProcess);
 });
 
 beforeEach(async () => {

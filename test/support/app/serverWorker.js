@@ -1,5 +1,6 @@
 // Runs the real server outside Jest's sandbox. server.js sends it `{id, name, parameters}` messages.
 import { queryRows } from '../../../server/src/database/rows.js';
+import { serveCommands } from '../commands.js';
 import { postAlert, postFollowUp } from '../records.js';
 import { startTestServer } from '../server.js';
 import { startTcpProxy } from '../tcpProxy.js';
@@ -37,11 +38,4 @@ const COMMANDS = {
   listMails: () => server.mails,
 };
 
-process.on('message', async ({ id, name, parameters }) => {
-  try {
-    process.send({ id, result: await COMMANDS[name](...parameters) });
-  } catch (error) {
-    process.send({ id, errorMessage: error.stack });
-  }
-});
-process.on('disconnect', () => process.exit());
+serveCommands(COMMANDS);
