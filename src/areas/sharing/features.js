@@ -1,3 +1,6 @@
+import { deletionFeature } from '../../state/features/deletion.js';
 import { recipientsFeature } from '../../state/features/recipients.js';
+import { sharesFeature } from '../../state/features/shares.js';
+import { toolsFeature } from '../../state/features/tools.js';
 
-export const FEATURES = [recipientsFeature];
+export const FEATURES = [deletionFeature, recipientsFeature, sharesFeature, toolsFeature];

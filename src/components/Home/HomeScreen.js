@@ -8,6 +8,7 @@ import { NotificationsNotice } from './components/NotificationsNotice.js';
 import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
 import { refreshAlerts } from '../../state/actions/alertRefresh.js';
+import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';
@@ -24,6 +25,7 @@ export function HomeScreen() {
       <AlertBanners />
       {!isCompact && <EmergencyButton />}
       <ConnectionNotice message={t('home.offline')} />
+      <DeletionNotice />
       <CampusSwitchOffer />
       <NotificationsNotice />
       <RefusedEntryNotices />

@@ -7,6 +7,7 @@ import { credentialsAtom } from '../atoms/device.js';
 import { profileAtom } from '../atoms/profile.js';
 import { getServices } from '../atoms/services.js';
 import { createSessionAtom, sessionAtom } from '../core/session.js';
+import { isDeletionPendingAtom } from '../selectors/deletion.js';
 import { isOnboardedAtom } from '../selectors/profile.js';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -40,15 +41,31 @@ export async function clearCredentials(store) {
   await getServices(store).secureStorage.removeItem(CREDENTIALS_KEY);
 }
 
+// A read error rejects: a locked keychain must not be mistaken for an empty one.
+async function loadCredentials(store) {
+  return JSON.parse(await getServices(store).secureStorage.getItem(CREDENTIALS_KEY));
+}
+
+/** Resolves with `{id, token}`, or with null if the phone has none. It never registers. */
+export async function readCredentials(store) {
+  await Promise.allSettled([store.get(lookupAtom).promise]);
+  return store.get(credentialsAtom) ?? loadCredentials(store);
+}
+
 async function loadOrRegister(store, rejectedToken) {
-  // A read error rejects here: a locked keychain must not be mistaken for an empty one.
-  const saved = JSON.parse(await getServices(store).secureStorage.getItem(CREDENTIALS_KEY));
+  const saved = await loadCredentials(store);
   if (!store.get(isOnboardedAtom)) {
     throw new ApiError({ code: 'cancelled', message: 'No device exists before onboarding' });
   }
   if (saved && !rejectedToken) {
     store.set(credentialsAtom, saved);
     return saved;
+  }
+  if (store.get(isDeletionPendingAtom)) {
+    throw new ApiError({
+      code: 'cancelled',
+      message: 'No registration while a deletion is pending',
+    });
   }
   const { id, token } = await postDevice(getApi(store), store.get(profileAtom));
   store.set(credentialsAtom, { id, token });

@@ -1,7 +1,7 @@
 import { formatPositionMessage } from '../../text/positionMessage.js';
 import { getServices } from '../atoms/services.js';
-import { knownPositionAtom, knownProximityAtom } from '../selectors/knownPosition.js';
 import { i18nAtom, localeAtom } from '../selectors/language.js';
+import { knownPositionAtom, knownProximityAtom } from '../selectors/position.js';
 
 /** Returns the lines of a message for the newest known fix, however old, or null without one. */
 export function getPositionMessage(store) {

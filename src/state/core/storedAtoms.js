@@ -12,13 +12,14 @@ const unsavedAtomsAtom = atom(() => new Set());
  * Returns an atom that is kept on the phone as JSON. Change it only with `saveStoredValue`.
  *
  * - `isLarge` keeps it in a file, because Android's key-value storage holds 6 MB in total.
+ * - `isKeptOnReset` exempts it from `clearStoredState`.
  * - Raise `version` when the format changes. `migrate(value, storedVersion)` converts a value of
  *   another version; without it, that value is dropped.
  */
-export function createStoredAtom(key, defaultValue, { isLarge, version = 1, migrate } = {}) {
+export function createStoredAtom(key, defaultValue, { isLarge, version = 1, ...options } = {}) {
   const storedAtom = atom(defaultValue);
   const serviceName = isLarge ? 'fileStorage' : 'storage';
-  definitionsByAtom.set(storedAtom, { key, defaultValue, serviceName, version, migrate });
+  definitionsByAtom.set(storedAtom, { key, defaultValue, serviceName, version, ...options });
   return storedAtom;
 }
 
@@ -95,8 +96,8 @@ export async function retryFailedWrites(store) {
 
 export async function clearStoredState(store) {
   await Promise.all(
-    [...definitionsByAtom].map(([storedAtom, { defaultValue }]) =>
-      saveStoredValue(store, storedAtom, defaultValue)
-    )
+    [...definitionsByAtom]
+      .filter(([, { isKeptOnReset }]) => !isKeptOnReset)
+      .map(([storedAtom, { defaultValue }]) => saveStoredValue(store, storedAtom, defaultValue))
   );
 }

@@ -9,6 +9,10 @@ import { fixStatusAtom, positionAtom } from '../atoms/position.js';
 // A coarser fix, such as the system's approximate location, cannot tell on campus from off campus.
 const USABLE_MAX_ACCURACY_M = 400;
 
+function dropCoarseFix(position) {
+  return position?.accuracyM > USABLE_MAX_ACCURACY_M ? null : position;
+}
+
 export const isLocationGrantedAtom = atom(
   (get) => get(permissionsAtom).location?.status === 'granted'
 );
@@ -18,24 +22,29 @@ export const positionStatusAtom = atom((get) =>
   get(isLocationGrantedAtom) ? get(fixStatusAtom) : 'denied'
 );
 
+/** The newest fix, however old. It is null while location is denied. */
+export const knownPositionAtom = atom((get) =>
+  get(isLocationGrantedAtom) ? get(positionAtom) : null
+);
+
 export const freshPositionAtom = atom((get) =>
   get(positionStatusAtom) === 'fresh' ? get(positionAtom) : null
 );
 
 /** A fresh fix that is accurate enough to say what is nearby, or null. */
-export const usablePositionAtom = atom((get) => {
-  const position = get(freshPositionAtom);
-  return position?.accuracyM > USABLE_MAX_ACCURACY_M ? null : position;
-});
+export const usablePositionAtom = atom((get) => dropCoarseFix(get(freshPositionAtom)));
 
-/** The result of `getProximity` for a usable fix, or null. */
-export const proximityAtom = atom((get) => {
-  const position = get(usablePositionAtom);
+/** The result of `getProximity` for the known fix, or null if there is none or it is too coarse. */
+export const knownProximityAtom = atom((get) => {
+  const position = dropCoarseFix(get(knownPositionAtom));
   if (!position) {
     return null;
   }
   return getProximity(position, { campuses: get(campusesAtom), mapPoints: get(mapPointsAtom) });
 });
+
+/** The result of `getProximity` for a usable fix, or null. */
+export const proximityAtom = atom((get) => get(freshPositionAtom) && get(knownProximityAtom));
 
 /** True only when the phone is known to be away from every campus. */
 export const isOffCampusAtom = atom((get) => get(proximityAtom)?.isOnCampus === false);

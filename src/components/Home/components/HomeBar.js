@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Icon } from 'react-native-paper';
 import { saveProfile } from '../../../state/actions/profile.js';
 import { campusAtom } from '../../../state/selectors/directory.js';
 import { SPACING } from '../../../styles/theme.js';
+import { IconButton } from '../../ui/IconButton.js';
 import { Logo } from '../../ui/Logo.js';
 import { BAR_MAX_FONT_SCALE, PillBar } from '../../ui/PillBar.js';
 import { Text } from '../../ui/Text.js';
@@ -16,12 +18,20 @@ import { CampusPickerSheet } from '../../ui/profile/CampusPickerSheet.js';
 export function HomeBar() {
   const { t } = useTranslation();
   const store = useStore();
+  const navigation = useNavigation();
   const campus = useAtomValue(campusAtom);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const campusName = campus?.name ?? t('home.chooseCampus');
+  const settingsButton = (
+    <IconButton
+      icon="cog"
+      label={t('settings.title')}
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
 
   return (
-    <PillBar leading={<Logo />}>
+    <PillBar leading={<Logo />} trailing={settingsButton}>
       <Touchable
         aria-label={t('profile.changeCampus', { campusName })}
         onPress={() => setIsPickerOpen(true)}

@@ -1,0 +1,17 @@
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import policiesByLanguage from '../../locales/privacyPolicy.json';
+import { languageAtom } from '../../state/selectors/language.js';
+import { Markdown } from '../ui/Markdown.js';
+import { Screen } from '../ui/Screen.js';
+
+export function PrivacyPolicyScreen() {
+  const { t } = useTranslation();
+  const language = useAtomValue(languageAtom);
+  return (
+    <Screen title={t('privacyPolicy.title')}>
+      <Markdown source={policiesByLanguage[language]} />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { removeRecipient, saveRecipient } from '../../state/actions/recipients.js';
+import { recipientsAtom } from '../../state/atoms/recipients.js';
+import { findByAddress } from '../../state/rules/recipients.js';
+import { Button } from '../ui/Button.js';
+import { ConfirmSheet } from '../ui/ConfirmSheet.js';
+import { Screen } from '../ui/Screen.js';
+import { DiscardPrompt } from '../ui/form/DiscardPrompt.js';
+import { useSchemaForm } from '../ui/form/useSchemaForm.js';
+import { RecipientEntry } from '../ui/recipients/RecipientEntry.js';
+import { EMPTY_RECIPIENT_ENTRY, recipientEntrySchema } from '../ui/recipients/entrySchemas.js';
+
+const formSchema = z.object({ recipient: recipientEntrySchema });
+
+function DeleteButton({ name, onDelete }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        variant="text"
+        tone="emergency"
+        icon="delete"
+        label={t('savedRecipients.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('savedRecipients.deleteTitle', { name })}
+          message={t('savedRecipients.deleteMessage')}
+          action={{
+            label: t('savedRecipients.confirmDelete'),
+            tone: 'emergency',
+            onPress: onDelete,
+          }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Edits the route's `recipient`, or adds one if that is null. */
+export function RecipientFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const savedRecipient = route.params.recipient;
+  const otherRecipients = useAtomValue(recipientsAtom).filter(
+    ({ id }) => id !== savedRecipient?.id
+  );
+  const [isDone, setIsDone] = useState(false);
+  const form = useSchemaForm(formSchema, {
+    defaultValues: { recipient: { ...EMPTY_RECIPIENT_ENTRY, ...savedRecipient } },
+  });
+
+  // Leaving waits for the render that turns the DiscardPrompt off.
+  useEffect(() => {
+    if (isDone) {
+      navigation.goBack();
+    }
+  }, [isDone, navigation]);
+
+  function handleSave({ recipient }) {
+    const duplicate = findByAddress(otherRecipients, recipient);
+    if (duplicate) {
+      const message = t('savedRecipients.duplicate', { name: duplicate.name });
+      form.setError('recipient.value', { message }, { shouldFocus: true });
+    } else {
+      saveRecipient(store, { ...recipient, id: savedRecipient?.id });
+      setIsDone(true);
+    }
+  }
+
+  function handleDelete() {
+    removeRecipient(store, savedRecipient.id);
+    setIsDone(true);
+  }
+
+  return (
+    <Screen
+      title={savedRecipient ? t('savedRecipients.edit') : t('savedRecipients.add')}
+      footer={<Button label={t('savedRecipients.save')} onPress={form.handleSubmit(handleSave)} />}>
+      <RecipientEntry form={form} hasSavedRecipients={false} />
+      {savedRecipient && !isDone && (
+        <DeleteButton name={savedRecipient.name} onDelete={handleDelete} />
+      )}
+      <DiscardPrompt isEnabled={form.formState.isDirty && !isDone} />
+    </Screen>
+  );
+}

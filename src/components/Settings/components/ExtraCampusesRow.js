@@ -1,0 +1,46 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { SheetRow } from './SheetRow.js';
+import { saveProfile } from '../../../state/actions/profile.js';
+import { profileAtom } from '../../../state/atoms/profile.js';
+import { campusesAtom } from '../../../state/selectors/directory.js';
+import { CheckboxRow } from '../../ui/CheckboxRow.js';
+
+export function ExtraCampusesRow() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { campusId, extraCampusIds } = useAtomValue(profileAtom);
+  const otherCampuses = useAtomValue(campusesAtom).filter(({ id }) => id !== campusId);
+  const extraCampuses = otherCampuses.filter(({ id }) => extraCampusIds.includes(id));
+
+  function setFollowed(id, isFollowed) {
+    const otherIds = extraCampusIds.filter((extraId) => extraId !== id);
+    saveProfile(store, { extraCampusIds: isFollowed ? [...otherIds, id] : otherIds });
+  }
+
+  if (otherCampuses.length === 0) {
+    return null;
+  }
+  return (
+    <SheetRow
+      icon="bell-plus"
+      title={t('settings.extraCampuses.title')}
+      description={
+        extraCampuses.map(({ name }) => name).join(', ') || t('settings.extraCampuses.none')
+      }
+      message={t('settings.extraCampuses.message')}
+      renderContent={() =>
+        otherCampuses.map(({ id, name }) => (
+          <CheckboxRow
+            key={id}
+            icon="town-hall"
+            title={name}
+            isChecked={extraCampusIds.includes(id)}
+            onChange={(isFollowed) => setFollowed(id, isFollowed)}
+          />
+        ))
+      }
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { MESSAGE_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { createTextSchema } from '@quadlight/common/schemas/fields.js';
+import { useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { ComposeButton } from './components/ComposeButton.js';
+import { IncludedPosition } from './components/IncludedPosition.js';
+import { PendingShares } from './components/PendingShares.js';
+import { sendImOk } from '../../state/actions/shares.js';
+import { PillBar } from '../ui/PillBar.js';
+import { Screen } from '../ui/Screen.js';
+import { SectionHeader } from '../ui/SectionHeader.js';
+import { DiscardPrompt } from '../ui/form/DiscardPrompt.js';
+import { TextField } from '../ui/form/TextField.js';
+import { useSchemaForm } from '../ui/form/useSchemaForm.js';
+import { RecipientEntry } from '../ui/recipients/RecipientEntry.js';
+import { EMPTY_RECIPIENT_ENTRY, optionalNameEntrySchema } from '../ui/recipients/entrySchemas.js';
+
+const formSchema = z.object({
+  recipient: optionalNameEntrySchema,
+  message: createTextSchema(1, MESSAGE_MAX_LENGTH),
+  hasPosition: z.boolean(),
+});
+
+export function ImOkScreen() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const form = useSchemaForm(formSchema, {
+    defaultValues: {
+      recipient: EMPTY_RECIPIENT_ENTRY,
+      message: t('imOk.defaultMessage'),
+      hasPosition: true,
+    },
+  });
+
+  async function handleSubmit(values) {
+    if (await sendImOk(store, values)) {
+      // The values stay, for a resend or the next person, but no longer count as unsent.
+      form.reset(values);
+    }
+  }
+
+  return (
+    <Screen
+      header={<PillBar title={t('imOk.title')} trailing={<PendingShares type="imOk" />} />}
+      footer={<ComposeButton form={form} onSubmit={handleSubmit} />}>
+      <IncludedPosition control={form.control} />
+      <SectionHeader title={t('shares.sendTo')} />
+      <RecipientEntry form={form} nameLabel={t('shares.optionalName')} />
+      <TextField
+        control={form.control}
+        name="message"
+        label={t('imOk.message')}
+        maxLength={MESSAGE_MAX_LENGTH}
+        multiline
+      />
+      <DiscardPrompt isEnabled={form.formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PowerButton } from './components/PowerButton.js';
+import { useQuietConfirmation } from './useQuietConfirmation.js';
+import { startPoliceCountdown } from '../../state/actions/calls.js';
+import { startSiren, stopSiren } from '../../state/actions/tools.js';
+import { isSirenOnAtom } from '../../state/atoms/tools.js';
+import { useScreenKeptOn } from '../hooks/useScreenKeptOn.js';
+import { Button } from '../ui/Button.js';
+import { Screen } from '../ui/Screen.js';
+import { Text } from '../ui/Text.js';
+
+export function AlarmScreen() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const isOn = useAtomValue(isSirenOnAtom);
+  const [requestStart, quietSheet] = useQuietConfirmation('alarm', () => startSiren(store));
+
+  useScreenKeptOn(isOn);
+  // The siren must not outlive the screen that has its stop button.
+  useEffect(() => () => stopSiren(store), [store]);
+
+  function callPolice() {
+    stopSiren(store);
+    startPoliceCountdown(store);
+  }
+
+  const callButton = (
+    <Button
+      variant="outlined"
+      tone="emergency"
+      icon="phone"
+      label={t('call.callPolice')}
+      onPress={callPolice}
+    />
+  );
+  return (
+    <Screen title={t('alarm.title')} footer={callButton}>
+      {isOn ? (
+        <PowerButton
+          icon="stop"
+          tone="emergency"
+          label={t('alarm.stop')}
+          onPress={() => stopSiren(store)}
+        />
+      ) : (
+        <PowerButton icon="bullhorn" label={t('alarm.start')} onPress={() => requestStart()} />
+      )}
+      <Text aria-live="polite" variant="titleLarge" isCentered>
+        {isOn ? t('alarm.on') : t('alarm.off')}
+      </Text>
+      <Text color="secondaryText" isCentered>
+        {t('alarm.hint')}
+      </Text>
+      {quietSheet}
+    </Screen>
+  );
+}

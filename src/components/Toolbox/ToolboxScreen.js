@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ScheduledCallNotice } from './components/ScheduledCallNotice.js';
+import { ToolCard } from './components/ToolCard.js';
+import { startSiren, turnOnLight } from '../../state/actions/tools.js';
+import { scheduledFakeCallAtom } from '../../state/atoms/tools.js';
+import { SPACING } from '../../styles/theme.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Screen } from '../ui/Screen.js';
+import { SectionHeader } from '../ui/SectionHeader.js';
+
+const TOOL_CARDS = [
+  { textKey: 'flashlight', icon: 'flashlight', screen: 'Flashlight', startAction: turnOnLight },
+  {
+    textKey: 'alarm',
+    icon: 'bullhorn',
+    tone: 'emergency',
+    screen: 'Alarm',
+    startAction: startSiren,
+  },
+];
+
+function ToolRow({ textKey, icon, screen }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={icon}
+      title={t(`${textKey}.title`)}
+      description={t(`${textKey}.summary`)}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
+}
+
+export function ToolboxScreen() {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const scheduledCall = useAtomValue(scheduledFakeCallAtom);
+
+  return (
+    <Screen title={t('toolbox.title')}>
+      <View style={[styles.cards, !isCompact && styles.row]}>
+        {TOOL_CARDS.map((card) => (
+          <ToolCard key={card.screen} {...card} style={!isCompact && styles.column} />
+        ))}
+      </View>
+      {scheduledCall ? (
+        <ScheduledCallNotice call={scheduledCall} />
+      ) : (
+        <ToolRow textKey="fakeCall" icon="phone-incoming" screen="FakeCall" />
+      )}
+      <ToolRow textKey="guides" icon="book-open-variant" screen="Guides" />
+      <SectionHeader title={t('toolbox.shortcuts')} />
+      <ToolRow textKey="shareLocation" icon="map-marker-radius" screen="ShareLocation" />
+      <ToolRow textKey="imOk" icon="check-circle" screen="ImOk" />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
+import { useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { cancelScheduledFakeCall } from '../../../state/actions/fakeCall.js';
+import { formatDuration } from '../../../text/durationFormat.js';
+import { useNow } from '../../hooks/useNow.js';
+import { Notice } from '../../ui/Notice.js';
+
+export function ScheduledCallNotice({ call: { callerName, ringsAt } }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const remainingMs = getElapsedMs(useNow(SECOND_MS), ringsAt);
+  return (
+    <Notice
+      icon="phone-clock"
+      title={t('fakeCall.scheduledTitle', { callerName })}
+      message={t('fakeCall.ringsIn', { duration: formatDuration(remainingMs) })}
+      actions={[{ label: t('fakeCall.cancel'), onPress: () => cancelScheduledFakeCall(store) }]}
+    />
+  );
+}

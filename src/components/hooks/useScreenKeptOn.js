@@ -1,0 +1,8 @@
+import { useEffect } from 'react';
+
+import { useServices } from './useServices.js';
+
+export function useScreenKeptOn(isEnabled = true) {
+  const { keepAwake } = useServices();
+  useEffect(() => (isEnabled ? keepAwake.keepScreenOn() : undefined), [isEnabled, keepAwake]);
+}
