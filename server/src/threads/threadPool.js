@@ -18,18 +18,33 @@ export function createThreadPool(
     // The default mode blocks a thread's event loop, whose turns free native memory.
     atomics: 'disabled',
   });
+  let isStopped = false;
 
   async function runTask(name, task) {
-    if (pool.queueSize >= maxQueueSize) {
-      throw new ApiError(503, 'unavailable', `The ${name} queue is full; retry the request`);
+    if (isStopped || pool.queueSize >= maxQueueSize) {
+      throw new ApiError(
+        503,
+        'unavailable',
+        `The ${name} queue is full or closed; retry the request`
+      );
     }
     const signal = AbortSignal.timeout(taskTimeoutMs);
     return pool.run(task, { name, signal }).catch((error) => {
-      throw signal.aborted
-        ? new ApiError(503, 'unavailable', `${name} did not finish in ${taskTimeoutMs} ms`)
-        : error;
+      if (isStopped) {
+        throw new ApiError(503, 'unavailable', `${name} was cancelled by the server's shutdown`);
+      }
+      if (signal.aborted) {
+        throw new ApiError(503, 'unavailable', `${name} did not finish in ${taskTimeoutMs} ms`);
+      }
+      throw error;
     });
   }
 
-  return { runTask, stop: () => pool.destroy() };
+  /** Cancels the remaining tasks. Once the server has drained, no client is waiting for them. */
+  function stopThreads() {
+    isStopped = true;
+    return pool.destroy();
+  }
+
+  return { runTask, stop: stopThreads };
 }

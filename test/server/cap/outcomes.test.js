@@ -76,6 +76,7 @@ const REFUSED_DOCUMENTS = [
   ['another CAP version', createMessage({ version: '1.0' }).xml, /namespace/],
   ['no identifier', createMessage({ identifier: undefined }).xml, /<identifier>/],
   ['a time without an offset', createMessage({ sent: '2026-03-01T12:00:00' }).xml, /<sent>/],
+  ['1,001 infos', createMessage({ infos: Array(1001).fill({}) }).xml, /<info>/],
   ['an unknown status', createMessage({ status: 'Real' }).xml, /<status>/],
 ];
 

@@ -9,6 +9,7 @@ import { parseXml } from '../../xml/parseXml.js';
 
 const NAMESPACE_PATTERN = /^urn:oasis:names:tc:emergency:cap:1\.[12]$/;
 const MAX_TAG_COUNT = 100_000;
+const MAX_INFO_COUNT = 1000;
 const MAX_REFERENCE_COUNT = 500;
 const ERROR_MAX_LENGTH = 300;
 
@@ -83,6 +84,10 @@ export function parseCapMessage(bytes, defaultEncoding) {
   if (root.localName !== 'alert' || !NAMESPACE_PATTERN.test(root.namespaceURI)) {
     throw createCapError('The root element must be <alert> in the CAP 1.1 or 1.2 namespace');
   }
+  const infoElements = listChildren(root, 'info');
+  if (infoElements.length > MAX_INFO_COUNT) {
+    throw createCapError(`A message may have at most ${MAX_INFO_COUNT} <info> elements`);
+  }
   const identifier = requireValue(readText(root, 'identifier'), 'identifier', 'present');
   const sender = requireValue(readText(root, 'sender'), 'sender', 'present');
   return {
@@ -94,6 +99,6 @@ export function parseCapMessage(bytes, defaultEncoding) {
     scope: readEnum(root, 'scope', SCOPES),
     note: readText(root, 'note'),
     references: parseReferences(readText(root, 'references')),
-    infos: listChildren(root, 'info').map(parseInfo),
+    infos: infoElements.map(parseInfo),
   };
 }
