@@ -42,9 +42,9 @@ async function seedEmptyDatabase(context) {
 }
 
 // The preview is the only client on another origin. It sends no cookie.
-function allowPreviewOrigin(app) {
+async function allowPreviewOrigin(app) {
   const { PREVIEW_PORT = 8082 } = process.env;
-  app.register(fastifyCors, {
+  await app.register(fastifyCors, {
     origin: ['localhost', '127.0.0.1'].map((host) => `http://${host}:${PREVIEW_PORT}`),
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['etag'],
@@ -60,7 +60,7 @@ await runServer(async () => {
   const services = { ...createServices(config), secondFactor: createFakeSecondFactor() };
   services.pushGateway ??= createFakePush();
   const server = await createServer({ config, services });
-  allowPreviewOrigin(server.app);
+  await allowPreviewOrigin(server.app);
   await seedEmptyDatabase(server.context);
   console.log(`Dev server listening at ${await server.startListening()}`);
   return server;

@@ -23,12 +23,12 @@ export async function createServer({ config, services }) {
   const app = createApp(config);
   const context = await createContext({ config, services, logger: app.log });
   const metricsApp = config.metricsPort === undefined ? null : createMetricsApp(app, context);
-  registerRoutes(app, context);
   const socketServer = startSocketServer(context, app.server);
   const backgroundWork = await startBackgroundWork(toPriorityContext(context));
 
-  /** Resolves to the address that the server listens on. */
+  /** Resolves to the server's address. A plugin added to `app` before this applies to every route. */
   async function startListening() {
+    registerRoutes(app, context);
     if (metricsApp) {
       await listenOnPort(metricsApp, config.metricsHost, config.metricsPort, 'METRICS_PORT');
     }

@@ -26,6 +26,11 @@ export function createProcessRateLimit({ attemptCount, windowS }) {
   return wrapLimiter(new RateLimiterMemory({ points: attemptCount, duration: windowS }));
 }
 
+/** Creates a limit, far above real use, that keeps one device from filling the database. */
+export function createDeviceWriteLimit() {
+  return createProcessRateLimit({ attemptCount: 1000, windowS: 3600 });
+}
+
 /** Creates a limit that all server processes share. */
 export function createSharedRateLimit(pool, { name, attemptCount, windowS }) {
   return wrapLimiter(

@@ -57,14 +57,12 @@ const PRIORITY_ROUTES = [registerAlertRoutes, registerSessionRoutes, registerSta
 
 function registerFeatures(app, context, features) {
   for (const registerFeatureRoutes of features) {
-    app.register(async (scope) => {
-      enforceAccess(scope, toPriorityContext(context));
-      await registerFeatureRoutes(scope, context);
-    });
+    app.register(async (scope) => registerFeatureRoutes(scope, context));
   }
 }
 
 export function registerRoutes(app, context) {
+  enforceAccess(app, toPriorityContext(context));
   registerFeatures(app, context, FEATURE_ROUTES);
   registerFeatures(app, toPriorityContext(context), PRIORITY_ROUTES);
 }

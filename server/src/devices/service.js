@@ -3,6 +3,7 @@ import { addDuration } from '@quadlight/common/time.js';
 import { clearPushTokens, findDeviceProfile, insertDevice, updateDevice } from './queries.js';
 import { requireCampuses } from '../campuses/service.js';
 import { runTransaction } from '../database/pool.js';
+import { lockKey } from '../database/rows.js';
 import { requireRecord } from '../errors.js';
 import { publishEvent } from '../realtime/events.js';
 import { getDeviceTopic, listDeviceTopics } from '../realtime/topics.js';
@@ -32,6 +33,7 @@ export function changeDevice({ pool, clock }, id, { quietForMs, ...changes }) {
     }
     if (changes.pushToken) {
       // A reinstalled app can keep its push token, which its former device must give up.
+      await lockKey(client, `pushToken:${changes.pushToken}`);
       await clearPushTokens(client, [changes.pushToken]);
     }
     if (quietForMs !== undefined) {

@@ -35,7 +35,7 @@ export function enforceAccess(app, context) {
 
   app.addHook('onRequest', async (request) => {
     const { access = 'admin' } = request.routeOptions.config;
-    if (access === 'public') {
+    if (access === 'public' || request.is404) {
       return;
     }
     if (access === 'device') {

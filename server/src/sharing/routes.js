@@ -11,12 +11,16 @@ import { requireOwnRecord } from '../errors.js';
 import { DEVICE } from '../http/access.js';
 import { addIdField, parsePathId } from '../http/requests.js';
 import { sendCreation } from '../http/responses.js';
+import { createDeviceWriteLimit } from '../rateLimits.js';
 
 const newRecipientSchema = addIdField(recipientSchema);
 
 export function registerSharingRoutes(app, { pool, clock }) {
+  const deviceLimit = createDeviceWriteLimit();
+
   async function createOwnRecord(reply, table, fields) {
     const deviceId = reply.request.device.id;
+    await deviceLimit.consumeAttempt(deviceId);
     const creation = await insertOrFindRow(pool, table, { ...fields, deviceId });
     requireOwnRecord(creation.record, deviceId, 'Record');
     return sendCreation(reply, creation);

@@ -2,7 +2,8 @@ import { HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import { LRUCache } from 'lru-cache';
 
 import { loadSnapshot } from './snapshot.js';
-import { requireCampuses } from '../campuses/service.js';
+import { loadCampuses } from '../campuses/service.js';
+import { createUnknownCampusError } from '../errors.js';
 import { addEtag, serializeWithEtag } from '../http/responses.js';
 import { createThreadPool } from '../threads/threadPool.js';
 
@@ -36,7 +37,10 @@ export function createTileService(context) {
   }
 
   async function loadManifest(campusId) {
-    const [campus] = await requireCampuses(context.pool, [campusId], 'campus');
+    const campus = (await loadCampuses(context)).find(({ id }) => id === campusId);
+    if (!campus) {
+      throw createUnknownCampusError('campus');
+    }
     const snapshot = await loadSnapshot(context);
     const createResponse = async () => {
       const tiles = await threadPool.runTask('listSnapshotTiles', { snapshot, campus });

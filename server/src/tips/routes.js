@@ -12,7 +12,7 @@ import { DEVICE, getBearerToken, PUBLIC, STAFF } from '../http/access.js';
 import { readMultipartForm } from '../http/multipart.js';
 import { addIdField, parsePathId } from '../http/requests.js';
 import { sendCreation } from '../http/responses.js';
-import { createProcessRateLimit } from '../rateLimits.js';
+import { createDeviceWriteLimit, createProcessRateLimit } from '../rateLimits.js';
 
 const formNumberSchema = z
   .string()
@@ -45,6 +45,7 @@ export function registerTipRoutes(app, context) {
     attemptCount: config.anonymousTipLimit,
     windowS: 600,
   });
+  const deviceLimit = createDeviceWriteLimit();
 
   async function getSenderId(request, tip) {
     if (tip.anonymous) {
@@ -52,6 +53,7 @@ export function registerTipRoutes(app, context) {
       return null;
     }
     const device = await authenticateDevice(context, getBearerToken(request));
+    await deviceLimit.consumeAttempt(device.id);
     return device.id;
   }
 

@@ -5,13 +5,15 @@ import { createBatchLoader } from '../database/batchLoader.js';
 import { publishFrame } from '../realtime/events.js';
 import { DEVICES_TOPIC, STAFF_TOPIC } from '../realtime/topics.js';
 
+const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
+
 /**
  * Creates a cache that is never stale: each read first loads the resource's version, in a query
  * that concurrent reads share. It does not depend on the event listener.
  */
 export function createVersionedCache(pool) {
   const loadVersionRow = createBatchLoader('resource', () => listVersions(pool));
-  const entries = new LRUCache({ max: 200 });
+  const entries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
 
   async function loadVersion(resource) {
     const { version } = await loadVersionRow(resource);
@@ -27,8 +29,12 @@ export function createVersionedCache(pool) {
       return entry.promise;
     }
     const promise = computeValue();
-    entries.set(entryKey, { version, promise });
-    promise.catch(() => entries.delete(entryKey));
+    entries.set(entryKey, { version, promise }, { size: 1 });
+    // Only responses count toward the size: their keys come from URLs, so their number is open.
+    promise.then(
+      (value) => entries.set(entryKey, { version, promise }, { size: value.body?.length ?? 1 }),
+      () => entries.delete(entryKey)
+    );
     return promise;
   }
 
