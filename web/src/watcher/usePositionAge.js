@@ -9,7 +9,7 @@ import { useCurrentTime } from '../ui/useCurrentTime.js';
  * this page may be the one that missed updates, so `hasStoppedReporting` waits until the server
  * confirms the gap.
  */
-export function usePositionAge({ walk, clockOffsetMs, onRefresh }) {
+export function usePositionAge({ walk, isOffline, clockOffsetMs, onRefresh }) {
   const updatedAt = walk.lastPointAt ?? walk.startedAt;
   const confirmedAgeMs = getElapsedMs(updatedAt, walk.serverTime);
   const estimatedAgeMs = getElapsedMs(updatedAt, useCurrentTime() + clockOffsetMs);
@@ -23,5 +23,7 @@ export function usePositionAge({ walk, clockOffsetMs, onRefresh }) {
     }
   }, [isStale, hasStoppedReporting, onRefresh]);
 
-  return { ageMs, isStale, hasStoppedReporting };
+  // Offline, the page cannot know that a confirmed gap goes on.
+  const knownAgeMs = isOffline && hasStoppedReporting ? confirmedAgeMs : ageMs;
+  return { ageMs: knownAgeMs, isStale, hasStoppedReporting };
 }

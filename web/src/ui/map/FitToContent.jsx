@@ -43,7 +43,7 @@ export function FitToContent({ positions, maxZoom = 18, topInsetPx = 0, label = 
   }
 
   const handleContentChange = useEffectEvent(() => fitBounds(map));
-  useEffect(() => handleContentChange(), [boundsKey, isFollowing]);
+  useEffect(() => handleContentChange(), [boundsKey, isFollowing, topInsetPx]);
 
   if (isFollowing || !boundsKey) {
     return null;

@@ -23,7 +23,7 @@
   border-color: var(--outline);
   background: var(--surface);
   color: var(--text);
-  font-size: 0.75rem;
+  font-size: 12px;
   text-shadow: none;
 }
 

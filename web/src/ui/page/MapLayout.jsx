@@ -1,18 +1,34 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+
 import { useLanguage } from './LanguageProvider.jsx';
 import { PageBar } from './PageBar.jsx';
 import { CampusMap } from '../map/CampusMap.jsx';
 import { FitToContent } from '../map/FitToContent.jsx';
 
-const OVERLAY_HEIGHT_PX = 104;
+// The overlay grows with the text size and the language.
+function useHeightPx(elementRef) {
+  const [heightPx, setHeightPx] = useState(0);
+  useLayoutEffect(() => {
+    const element = elementRef.current;
+    const updateHeight = () => setHeightPx(element.offsetHeight);
+    const observer = new ResizeObserver(updateHeight);
+    observer.observe(element);
+    updateHeight();
+    return () => observer.disconnect();
+  }, [elementRef]);
+  return heightPx;
+}
 
 /** A map that keeps `positions` in view, above a sheet with `title` and `children`. */
 export function MapLayout({ title, isEmergency = false, positions, layers, chips, children }) {
   const { text } = useLanguage();
+  const overlayRef = useRef(null);
+  const overlayHeightPx = useHeightPx(overlayRef);
   return (
     <main className="map-layout">
       <title>{`${title} · Quadlight`}</title>
       <div className="map-area">
-        <div className="map-overlay">
+        <div ref={overlayRef} className="map-overlay">
           <PageBar />
           <div className="chip-row">{chips}</div>
         </div>
@@ -21,11 +37,7 @@ export function MapLayout({ title, isEmergency = false, positions, layers, chips
           center={positions[0]}
           zoomInLabel={text.zoomIn}
           zoomOutLabel={text.zoomOut}>
-          <FitToContent
-            positions={positions}
-            topInsetPx={OVERLAY_HEIGHT_PX}
-            label={text.recenter}
-          />
+          <FitToContent positions={positions} topInsetPx={overlayHeightPx} label={text.recenter} />
           {layers}
         </CampusMap>
       </div>

@@ -97,7 +97,7 @@ dd {
 .map-area {
   position: relative;
   flex: 1;
-  min-height: 280px;
+  min-height: 17.5rem;
 }
 
 /* The map continues under the sheet's rounded corners. */
@@ -118,7 +118,7 @@ dd {
   display: grid;
   gap: 8px;
   max-width: 448px;
-  padding: 16px;
+  margin: 16px;
   pointer-events: none;
 }
 

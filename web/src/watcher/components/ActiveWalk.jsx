@@ -30,6 +30,7 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
   const { text } = useLanguage();
   const { ageMs, isStale, hasStoppedReporting } = usePositionAge({
     walk,
+    isOffline,
     clockOffsetMs,
     onRefresh,
   });

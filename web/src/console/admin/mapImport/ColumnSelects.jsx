@@ -41,6 +41,7 @@ export function ColumnSelects({ columns: { available, used }, onChange }) {
             select
             size="small"
             label={COLUMN_LABELS[key]}
+            helperText={key === 'notes' && 'Everyone can read notes.'}
             value={available.indexOf(used[key])}
             onChange={(event) => selectColumn(key, event.target.value)}>
             <MenuItem value={NO_COLUMN_INDEX}>

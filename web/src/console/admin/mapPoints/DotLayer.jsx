@@ -6,13 +6,14 @@ import { useMap } from 'react-leaflet';
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
 import { bindTextTooltip } from '../../../ui/map/bindTextTooltip.js';
 
-const DOT_OPTIONS = {
-  radius: 4,
-  weight: 1,
-  color: BRAND_COLORS.white,
-  fillOpacity: 1,
-  bubblingMouseEvents: false,
-};
+const DOT_OPTIONS = { radius: 5, weight: 1, color: BRAND_COLORS.white, bubblingMouseEvents: false };
+
+// A building's dot lies on its label in the tiles, which must stay readable.
+function getDotStyle(type) {
+  return type === 'building'
+    ? { stroke: false, fillColor: BRAND_COLORS.blue, fillOpacity: 0.35 }
+    : { fillColor: MAP_POINT_STYLES[type].color, fillOpacity: 1 };
+}
 
 /** Draws thousands of `mapPoints` without a React component for each. */
 export function DotLayer({ mapPoints, onSelect }) {
@@ -21,7 +22,7 @@ export function DotLayer({ mapPoints, onSelect }) {
 
   useEffect(() => {
     const dots = mapPoints.map(({ id, type, name, lat, lng }) => {
-      const options = { ...DOT_OPTIONS, fillColor: MAP_POINT_STYLES[type].color };
+      const options = { ...DOT_OPTIONS, ...getDotStyle(type) };
       const dot = circleMarker({ lat, lng }, options).on('click', () => handleClick(id));
       return bindTextTooltip(dot, name);
     });

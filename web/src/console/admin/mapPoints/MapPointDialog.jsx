@@ -56,7 +56,7 @@ export function MapPointDialog({ campus, mapPoint, onSaved, onClose }) {
         label="Notes (optional)"
         multiline
         maxRows={6}
-        helperText="How to find it, such as “First floor, beside the front desk”."
+        helperText="Tells everyone how to find it, such as “First floor, beside the front desk”."
       />
       <CoordinatesField label="Coordinates" />
     </FormDialog>

@@ -1,0 +1,31 @@
+import { getButton } from './interactions.js';
+import { postMapPoint } from './mapData.js';
+import { postAlert } from '../../support/records.js';
+import { expect, test } from '../../support/web/fixtures.js';
+
+test('the newest entry says who did what, in plain words', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await postAlert(server.dispatcher);
+
+  await openConsole('/audit-log', server.admin);
+
+  await expect(page.getByRole('main').getByRole('listitem').first()).toContainText(
+    /Dana Ortiz sent an alert\s*Gas leak in Science/
+  );
+});
+
+test('"Show older" loads the entries past the first page', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await Promise.all(Array.from({ length: 50 }, () => postMapPoint(server.admin)));
+  await openConsole('/audit-log', server.admin);
+
+  await getButton(page, 'Show older').click();
+
+  await expect(page.getByText('changed the district settings')).toBeVisible();
+});

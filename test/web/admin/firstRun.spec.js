@@ -1,0 +1,69 @@
+import { fillFields, getButton, saveForm } from './interactions.js';
+import { BUILDINGS_CSV, chooseMapFile } from './mapData.js';
+import { startSmtpReceiver } from '../../../dev/smtpReceiver.js';
+import { registerDevice } from '../../support/apiClient.js';
+import { createTestDatabase } from '../../support/database.js';
+import { runCli, startServerProcess } from '../../support/serverProcess.js';
+import { expect, test as baseTest } from '../../support/web/fixtures.js';
+import { signInAfterSetup, submitAccountSetup } from '../account/accountSteps.js';
+
+const ADMIN_EMAIL = 'chief@college.example';
+
+const test = baseTest.extend({
+  server: async ({ serverOptions: { environment } }, provideFixture) => {
+    const database = await createTestDatabase();
+    const smtpReceiver = await startSmtpReceiver(() => {});
+    const server = await startServerProcess({
+      DATABASE_URL: database.url,
+      SMTP_URL: smtpReceiver.url,
+      ...environment,
+    });
+    await provideFixture(server);
+    await server.stop();
+    await Promise.all([smtpReceiver.stop(), database.drop()]);
+  },
+});
+
+async function openSetupStep(page, title) {
+  await page.getByRole('link', { name: 'Dashboard' }).click();
+  await page.getByRole('link', { name: `To do ${title}` }).click();
+}
+
+test('an empty production server goes from the CLI’s first admin to a campus that the app can choose', async ({
+  page,
+  server,
+}) => {
+  const cliOutput = await runCli(server.environment, 'create-admin', ADMIN_EMAIL, 'Riley Park');
+  await page.goto(cliOutput.match(/http\S+/)[0]);
+  const { nextTotpCode } = await submitAccountSetup(page);
+  await signInAfterSetup(page, ADMIN_EMAIL, nextTotpCode);
+  await expect(page.getByText('0 of 7 done')).toBeVisible();
+
+  await openSetupStep(page, 'Enter the district’s settings');
+  await fillFields(page, {
+    'District name': 'Cedar District',
+    'Public emergency number': '555-0199',
+    'Duty mailbox': 'duty@college.example',
+  });
+  await saveForm(page, 'Settings saved');
+  await getButton(page, 'Send a test email').click();
+  await expect(page.getByText('The mail server accepted it')).toBeVisible();
+
+  await openSetupStep(page, 'Add a campus');
+  await getButton(page, 'Add campus').click();
+  await fillFields(page, {
+    'Campus name': 'Cedar Hill',
+    'Police phone number': '(555) 555-0141',
+    'Center of the campus': '38.65, -121.35',
+  });
+  await page.keyboard.press('Enter');
+  await chooseMapFile(page, BUILDINGS_CSV);
+  await getButton(page, 'Import 2 buildings').click();
+  await expect(page.getByText('Imported 2 buildings')).toBeVisible();
+
+  const device = await registerDevice(server.url, { campusId: 'cedar-hill' });
+  expect((await device.get('/campuses')).body).toMatchObject([{ name: 'Cedar Hill' }]);
+  expect((await device.get('/device')).body.campusId).toBe('cedar-hill');
+  expect((await device.get('/contacts')).body).toMatchObject([{ phone: '(555) 555-0141' }]);
+  expect((await device.get('/mappoints')).body).toHaveLength(2);
+});

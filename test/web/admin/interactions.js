@@ -1,0 +1,54 @@
+import {
+  expect,
+  expectNoAxeViolations,
+  expectNoHorizontalScroll,
+} from '../../support/web/fixtures.js';
+
+const MAX_TAB_COUNT = 100;
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(scope, label) {
+  return scope.getByLabel(label, { exact: true });
+}
+
+export function getRows(page, listName) {
+  return page.getByRole('list', { name: listName, exact: true }).getByRole('listitem');
+}
+
+export async function fillFields(scope, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await getField(scope, label).fill(value);
+  }
+}
+
+export async function chooseOption(page, label, option) {
+  await page.getByRole('combobox', { name: label }).click();
+  await page.getByRole('option', { name: option, exact: true }).click();
+}
+
+/** Presses Save and waits for the toast `message`. */
+export async function saveForm(page, message) {
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(message)).toBeVisible();
+}
+
+/** Reaches `control` with the Tab key alone, and presses `key` on it. */
+export async function pressByKeyboard(control, key = 'Enter') {
+  const { keyboard } = control.page();
+  const isFocused = () => control.evaluate((element) => element === document.activeElement);
+  for (let tabCount = 0; tabCount < MAX_TAB_COUNT && !(await isFocused()); tabCount += 1) {
+    await keyboard.press('Tab');
+  }
+  await expect(control).toBeFocused();
+  await keyboard.press(key);
+}
+
+/** Waits for `content`, and then checks its page with axe in both themes and at 320 px. */
+export async function expectAccessible(content) {
+  await expect(content).toBeVisible();
+  await expectNoAxeViolations(content.page());
+  await expectNoHorizontalScroll(content.page());
+}

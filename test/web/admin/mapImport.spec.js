@@ -1,0 +1,118 @@
+import { MAP_IMPORT_MAX_SIZE_BYTES } from '@quadlight/common/limits.js';
+
+import { chooseOption, getButton, getRows } from './interactions.js';
+import { BUILDINGS_CSV, chooseMapFile, listMapPoints, postMapPoint } from './mapData.js';
+import { expect, test } from '../../support/web/fixtures.js';
+
+test.beforeEach(({ server, openConsole }) => openConsole('/campuses/north/import', server.admin));
+
+test('the preview stores nothing', async ({ page, server }) => {
+  await chooseMapFile(page, BUILDINGS_CSV);
+
+  await expect(page.getByText('2 buildings to add')).toBeVisible();
+  expect(await listMapPoints(server)).toEqual([]);
+});
+
+test('the preview draws a footprint on the map, with its name as text', async ({ page }) => {
+  const ring =
+    '-121.351 38.649, -121.349 38.649, -121.349 38.651, -121.351 38.651, -121.351 38.649';
+  await chooseMapFile(page, `Name,WKT\nR&amp;D Hall,"POLYGON ((${ring}))"`);
+  await expect(page.getByText('1 building to add')).toBeVisible();
+
+  await page.getByRole('region', { name: 'Import preview' }).hover();
+
+  await expect(page.getByRole('tooltip')).toHaveText('R&amp;D Hall');
+});
+
+test('a skipped row is listed with its number and reason', async ({ page }) => {
+  await chooseMapFile(page, BUILDINGS_CSV);
+
+  await expect(page.getByRole('cell')).toHaveText(['3', 'Annex', 'It has no coordinates.']);
+});
+
+test('skipped rows past the first 25 are on the next page', async ({ page }) => {
+  await chooseMapFile(page, `${BUILDINGS_CSV}${'\nShed,SHD,,'.repeat(24)}\nKiosk,KSK,,`);
+
+  await getButton(page, 'Go to next page').click();
+
+  await expect(page.getByRole('cell', { name: 'Kiosk' })).toBeVisible();
+});
+
+test('a confirmed import appears on the campus map', async ({ page }) => {
+  await chooseMapFile(page, BUILDINGS_CSV);
+
+  await getButton(page, 'Import 2 buildings').click();
+
+  await expect(getRows(page, 'Map points')).toHaveText([/Gym/, /Library/]);
+});
+
+test('the import uses a changed name column', async ({ page }) => {
+  await chooseMapFile(page, BUILDINGS_CSV);
+
+  await chooseOption(page, 'Name column', 'Code');
+  await expect(page.getByText('LIB · GYM')).toBeVisible();
+  await getButton(page, 'Import 2 buildings').click();
+
+  await expect(getRows(page, 'Map points')).toHaveText([/GYM/, /LIB/]);
+});
+
+test('the same file a second time has nothing to add', async ({ page }) => {
+  await chooseMapFile(page, BUILDINGS_CSV);
+  await getButton(page, 'Import 2 buildings').click();
+  await expect(getRows(page, 'Map points')).toHaveCount(2);
+
+  await page.getByRole('tab', { name: 'Import' }).click();
+  await chooseMapFile(page, BUILDINGS_CSV);
+
+  await expect(page.getByText('Nothing new to add')).toBeVisible();
+});
+
+test('swapped axes are corrected with one click', async ({ page }) => {
+  await chooseMapFile(page, 'Name,Lat,Long\nLibrary,-121.3502,38.6503');
+
+  await getButton(page, 'Swap the two columns').click();
+
+  await expect(page.getByText('1 building to add')).toBeVisible();
+});
+
+test('projected coordinates are refused with their cause', async ({ page }) => {
+  await chooseMapFile(page, 'Name,Lat,Long\nLibrary,4279000,643500');
+
+  await expect(page.getByRole('main').getByRole('alert')).toContainText('WGS 84');
+});
+
+test('a file of another place leads to the campus’s coordinates', async ({ page }) => {
+  await chooseMapFile(page, 'Name,Lat,Long\nLibrary,45.1,-93.2');
+
+  await page.getByRole('link', { name: 'Check the campus’s coordinates' }).click();
+
+  await expect(page.getByLabel('Center of the campus')).toBeVisible();
+});
+
+test('a file over 20 MB is refused without an upload', async ({ page }) => {
+  await page.route('**/map-imports', (route) => route.abort());
+
+  await chooseMapFile(page, Buffer.alloc(MAP_IMPORT_MAX_SIZE_BYTES + 1));
+
+  await expect(page.getByText('This file is too large')).toBeVisible();
+});
+
+test('a preview that fails can be tried again', async ({ page }) => {
+  await page.route('**/map-imports', (route) => route.abort(), { times: 1 });
+  await chooseMapFile(page, BUILDINGS_CSV);
+
+  await getButton(page, 'Try again').click();
+
+  await expect(page.getByText('2 buildings to add')).toBeVisible();
+});
+
+test('clearing a layer keeps the other layers', async ({ page, server }) => {
+  await postMapPoint(server.admin, { type: 'aed' });
+  await postMapPoint(server.admin, { type: 'building' });
+
+  await getButton(page, 'Clear a layer').click();
+  await chooseOption(page, 'Layer', 'AEDs');
+  await getButton(page, 'Clear layer').click();
+
+  await expect.poll(() => listMapPoints(server)).toMatchObject([{ type: 'building' }]);
+});
