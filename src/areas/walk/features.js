@@ -1,3 +1,4 @@
 import { trackingFeature } from '../../state/features/tracking.js';
+import { walksFeature } from '../../state/features/walks.js';
 
-export const FEATURES = [trackingFeature];
+export const FEATURES = [trackingFeature, walksFeature];

@@ -1,1 +1,3 @@
-export const SCREENS = [];
+import { FriendWalkScreen } from '../../components/FriendWalk/FriendWalkScreen.js';
+
+export const SCREENS = [{ name: 'FriendWalk', component: FriendWalkScreen }];

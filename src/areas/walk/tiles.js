@@ -1,1 +1,1 @@
-export const TILES = [];
+export const TILES = [{ name: 'friendWalk', icon: 'walk', screen: 'FriendWalk' }];

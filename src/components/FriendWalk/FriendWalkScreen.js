@@ -1,0 +1,32 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useEffect } from 'react';
+
+import { ActiveWalk } from './components/ActiveWalk.js';
+import { DestinationPicker } from './components/DestinationPicker.js';
+import { EndedWalk } from './components/EndedWalk.js';
+import { InvitationForm } from './components/InvitationForm.js';
+import { PendingInvitation } from './components/PendingInvitation.js';
+import { dismissConfirmedEnding } from '../../state/actions/walkProgress.js';
+import { refreshWalk } from '../../state/actions/walkSync.js';
+import { walkPhaseAtom } from '../../state/selectors/walks.js';
+
+const COMPONENTS_BY_PHASE = {
+  setup: InvitationForm,
+  invited: PendingInvitation,
+  accepted: DestinationPicker,
+  active: ActiveWalk,
+};
+
+/** One route for every phase, so that Back never leads to a phase that is over. */
+export function FriendWalkScreen() {
+  const store = useStore();
+  const PhaseComponent = COMPONENTS_BY_PHASE[useAtomValue(walkPhaseAtom)] ?? EndedWalk;
+
+  useEffect(() => {
+    // After a reinstall or a lost response, only the server knows of an open walk.
+    refreshWalk(store);
+    return () => dismissConfirmedEnding(store);
+  }, [store]);
+
+  return <PhaseComponent />;
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { PHASE_APPEARANCES } from './appearances.js';
+import { useIsDue } from './useIsDue.js';
+import { getCheckInDelayMs, getSignalLossDelayMs } from '../../state/rules/walks.js';
+import { trackingProblemAtom } from '../../state/selectors/tracking.js';
+import {
+  drivingPromptAtom,
+  isWalkEndPendingAtom,
+  walkPhaseAtom,
+  watcherNameAtom,
+  watcherStatusAtom,
+} from '../../state/selectors/walks.js';
+import { ListRow } from '../ui/ListRow.js';
+
+const HIDDEN_PHASES = ['setup', 'arrived', 'cancelled'];
+
+function BannerRow({ titleKey = 'walk.title', descriptionKey, ...appearance }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const watcherName = useAtomValue(watcherNameAtom);
+  return (
+    <ListRow
+      title={t(titleKey)}
+      description={t(descriptionKey, { watcherName })}
+      onPress={() => navigation.navigate('FriendWalk')}
+      {...appearance}
+    />
+  );
+}
+
+function ActiveBannerRow() {
+  const trackingProblem = useAtomValue(trackingProblemAtom);
+  const watcherStatus = useAtomValue(watcherStatusAtom);
+  const isDrivingPromptOpen = useAtomValue(drivingPromptAtom) === 'open';
+  const isCheckInDue = useIsDue(getCheckInDelayMs);
+  const isSignalLost = useIsDue(getSignalLossDelayMs);
+  const warningKey = [
+    isCheckInDue && 'walk.checkIn.title',
+    trackingProblem && `tracking.problems.${trackingProblem}.title`,
+    isSignalLost && 'walk.signalLoss.title',
+    isDrivingPromptOpen && 'walk.driving.title',
+  ].find(Boolean);
+
+  return (
+    <BannerRow
+      icon={warningKey ? 'alert' : 'walk'}
+      tone={warningKey ? 'warning' : 'info'}
+      titleKey="walk.active.title"
+      descriptionKey={warningKey ?? `walk.watcher.${watcherStatus}`}
+    />
+  );
+}
+
+/** Home's link to an open walk, or to an ending that the walker needs to know about. */
+export function WalkBanner() {
+  const phase = useAtomValue(walkPhaseAtom);
+  const isEndPending = useAtomValue(isWalkEndPendingAtom);
+
+  if (phase === 'active') {
+    return <ActiveBannerRow />;
+  }
+  if (isEndPending && phase !== 'setup') {
+    return <BannerRow icon="clock-outline" tone="warning" descriptionKey="walk.endPending.title" />;
+  }
+  return (
+    !HIDDEN_PHASES.includes(phase) && (
+      <BannerRow descriptionKey={`walk.${phase}.title`} {...PHASE_APPEARANCES[phase]} />
+    )
+  );
+}

@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DestinationPrompt } from './DestinationPrompt.js';
+import { StartSheet } from './StartSheet.js';
+import { WalkMap } from './WalkMap.js';
+import { WatcherChip } from './WatcherChip.js';
+import { walkCampusAtom } from '../../../state/selectors/walks.js';
+import { useCampusPoints } from '../../CampusMap/useCampusPoints.js';
+import { useListMode } from '../../CampusMap/useListMode.js';
+import { useBackHandler } from '../../hooks/useBackHandler.js';
+import { useServices } from '../../hooks/useServices.js';
+import { Chip } from '../../ui/Chip.js';
+import { MapPointList } from '../../ui/map/MapPointList.js';
+import { SearchBar } from '../../ui/map/SearchBar.js';
+import { useMapPointSearch } from '../../ui/map/useMapPointSearch.js';
+
+const DESTINATION_TYPES = ['building'];
+
+export function DestinationPicker() {
+  const { t } = useTranslation();
+  const hasMap = useServices().map.isAvailable;
+  const campus = useAtomValue(walkCampusAtom);
+  const [query, setQuery] = useState('');
+  const [destination, setDestination] = useState(null);
+  const [isListMode, setIsListMode] = useListMode();
+  const { mapPoints: buildings, markers } = useCampusPoints(campus.id, DESTINATION_TYPES);
+  const matches = useMapPointSearch(buildings, query);
+  const isSearching = query.trim() !== '';
+  const isListShown = isSearching || (!destination && (isListMode || !hasMap));
+
+  function selectBuilding({ lat, lng, name }) {
+    setQuery('');
+    setDestination({ lat, lng, label: name });
+  }
+
+  function handleMarkerPress(markerId) {
+    const building = buildings.find(({ id }) => id === markerId);
+    if (building) {
+      selectBuilding(building);
+    }
+  }
+
+  const clearDestination = () => setDestination(null);
+  useBackHandler(
+    isSearching ? () => setQuery('') : clearDestination,
+    useIsFocused() && (isSearching || Boolean(destination))
+  );
+
+  const sheet = destination ? (
+    <StartSheet destination={destination} onClose={clearDestination} />
+  ) : (
+    <DestinationPrompt />
+  );
+  return (
+    <WalkMap
+      destination={destination}
+      markers={markers}
+      mapProps={{
+        onPress: ({ lat, lng }) => setDestination({ lat, lng, label: null }),
+        onMarkerPress: handleMarkerPress,
+      }}
+      header={
+        <SearchBar label={t('walk.destination.search')} query={query} onChangeQuery={setQuery} />
+      }
+      chips={!isSearching && <WatcherChip />}
+      overlay={isListShown && <MapPointList mapPoints={matches} onSelect={selectBuilding} />}
+      controls={
+        hasMap &&
+        !destination &&
+        !isSearching && (
+          <Chip
+            icon={isListMode ? 'map' : 'office-building'}
+            label={isListMode ? t('map.map') : t('map.filters.building')}
+            onPress={() => setIsListMode(!isListMode)}
+          />
+        )
+      }
+      sheet={!isSearching && sheet}
+    />
+  );
+}

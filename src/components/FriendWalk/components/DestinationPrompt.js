@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { CancelWalkButton } from './CancelWalkButton.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useServices } from '../../hooks/useServices.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { Text } from '../../ui/Text.js';
+import { useWalkText } from '../useWalkText.js';
+
+export function DestinationPrompt() {
+  const { t } = useTranslation();
+  const hasMap = useServices().map.isAvailable;
+  const { title, message } = useWalkText('accepted');
+  useAnnouncement(title);
+
+  return (
+    <Sheet title={title}>
+      <Text>{hasMap ? t('walk.destination.hint') : message}</Text>
+      <CancelWalkButton variant="outlined" label={t('walk.cancel.action')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { LocationAccessNotice } from './LocationAccessNotice.js';
+import { inviteWatcher } from '../../../state/actions/walkInvitations.js';
+import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { describeError } from '../../../text/errorMessages.js';
+import { Button } from '../../ui/Button.js';
+import { ConnectionNotice } from '../../ui/ConnectionNotice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { FieldError } from '../../ui/form/FieldError.js';
+import { TextField } from '../../ui/form/TextField.js';
+import { RecipientEntry } from '../../ui/recipients/RecipientEntry.js';
+import { useInvitationForm } from '../useInvitationForm.js';
+
+export function InvitationForm() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const isLocationGranted = useAtomValue(isLocationGrantedAtom);
+  const form = useInvitationForm();
+  const { errors, isSubmitting } = form.formState;
+
+  async function submitInvitation(values) {
+    try {
+      await inviteWatcher(store, values);
+    } catch (error) {
+      form.setError('root', { message: describeError(error, t) });
+    }
+  }
+
+  const footer = (
+    <>
+      <FieldError message={errors.root?.message} />
+      <Button
+        icon="send"
+        label={t('walk.setup.send')}
+        disabled={!isLocationGranted}
+        isLoading={isSubmitting}
+        onPress={form.handleSubmit(submitInvitation)}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('walk.title')} footer={footer}>
+      <LocationAccessNotice />
+      <ConnectionNotice message={t('walk.setup.offline')} />
+      <Text role="heading" variant="headlineSmall">
+        {t('walk.setup.title')}
+      </Text>
+      <Text color="secondaryText">{t('walk.setup.message')}</Text>
+      <RecipientEntry form={form} nameLabel={t('walk.setup.watcherName')} />
+      <TextField
+        control={form.control}
+        name="walkerName"
+        label={t('walk.setup.walkerName')}
+        hint={t('walk.setup.walkerNameHint')}
+        autoCapitalize="words"
+        autoComplete="given-name"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { formatDistance } from '@quadlight/common/distanceFormat.js';
+import { ARRIVAL_RADIUS_M, isArrivalFix } from '@quadlight/common/walks.js';
+import { atom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LocationAccessNotice } from './LocationAccessNotice.js';
+import { StartButton } from './StartButton.js';
+import { WalkNotice } from './WalkNotice.js';
+import { localeAtom } from '../../../state/selectors/language.js';
+import { freshPositionAtom, isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { Notice } from '../../ui/Notice.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { WalkingDistance } from '../../ui/map/WalkingDistance.js';
+import { formatDestinationTitle } from '../destinations.js';
+import { useWalkText } from '../useWalkText.js';
+
+function selectIsTooClose(destination) {
+  return atom((get) => {
+    const position = get(freshPositionAtom);
+    return position !== null && isArrivalFix(position, destination);
+  });
+}
+
+export function StartSheet({ destination, onClose }) {
+  const { t } = useTranslation();
+  const locale = useAtomValue(localeAtom);
+  const isLocationGranted = useAtomValue(isLocationGrantedAtom);
+  const isTooClose = useAtomValue(useMemo(() => selectIsTooClose(destination), [destination]));
+  const privacyText = useWalkText('privacy');
+  const title = formatDestinationTitle(destination, t);
+  useAnnouncement(title);
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <StartButton destination={destination} disabled={isTooClose || !isLocationGranted} />
+      }>
+      <WalkingDistance destination={destination} />
+      <LocationAccessNotice />
+      {isTooClose ? (
+        <WalkNotice
+          icon="map-marker-radius"
+          textName="tooClose"
+          values={{ distance: formatDistance(ARRIVAL_RADIUS_M, locale) }}
+        />
+      ) : (
+        <Notice icon="shield-account" {...privacyText} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { formatDistance } from '@quadlight/common/distanceFormat.js';
+import { getDistanceM, getWalkingDurationMs } from '@quadlight/common/geometry.js';
+import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { walkAtom } from '../../../state/atoms/walks.js';
+import { toServerTimeMs } from '../../../state/rules/walks.js';
+import { localeAtom } from '../../../state/selectors/language.js';
+import { freshPositionAtom } from '../../../state/selectors/position.js';
+import { SPACING } from '../../../styles/theme.js';
+import { formatDuration } from '../../../text/durationFormat.js';
+import { useNow } from '../../hooks/useNow.js';
+import { Text } from '../../ui/Text.js';
+
+/** `value` is null while it is unknown. */
+function Statistic({ value, label }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      aria-label={`${value ?? t('walk.progress.unknown')} ${label}`}
+      style={styles.statistic}>
+      <Text variant="headlineSmall" style={styles.value}>
+        {value ?? '–'}
+      </Text>
+      <Text variant="bodyMedium" color="secondaryText">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function formatEstimate(distanceM, t) {
+  const minuteCount = Math.max(1, Math.ceil(getWalkingDurationMs(distanceM) / MINUTE_MS));
+  return t('walk.progress.minutes', { minuteCount });
+}
+
+function RemainingStatistics({ destination }) {
+  const { t } = useTranslation();
+  const locale = useAtomValue(localeAtom);
+  const position = useAtomValue(freshPositionAtom);
+  const distanceM = position && getDistanceM(position, destination);
+  return (
+    <>
+      <Statistic
+        value={position && formatDistance(distanceM, locale)}
+        label={t('walk.progress.distance')}
+      />
+      <Statistic
+        value={position && formatEstimate(distanceM, t)}
+        label={t('walk.progress.estimate')}
+      />
+    </>
+  );
+}
+
+function ElapsedStatistic() {
+  const { t } = useTranslation();
+  const walk = useAtomValue(walkAtom);
+  const elapsedMs = getElapsedMs(walk.startedAt, toServerTimeMs(walk, useNow(SECOND_MS)));
+  return (
+    <Statistic value={formatDuration(Math.max(0, elapsedMs))} label={t('walk.progress.elapsed')} />
+  );
+}
+
+export function WalkProgress({ destination }) {
+  return (
+    <View style={styles.row}>
+      <RemainingStatistics destination={destination} />
+      <ElapsedStatistic />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  statistic: { flexGrow: 1, minWidth: 80 },
+  value: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,32 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LinkButtons } from './LinkButtons.js';
+import { watcherNameAtom, watcherStatusAtom } from '../../../state/selectors/walks.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { Chip } from '../../ui/Chip.js';
+import { ModalSheet } from '../../ui/ModalSheet.js';
+import { Text } from '../../ui/Text.js';
+import { WATCHER_APPEARANCES } from '../appearances.js';
+
+/** Says whether anyone is watching. A tap explains that, and offers the link again. */
+export function WatcherChip() {
+  const { t } = useTranslation();
+  const status = useAtomValue(watcherStatusAtom);
+  const watcherName = useAtomValue(watcherNameAtom);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = t(`walk.watcher.${status}`, { watcherName });
+  useAnnouncement(label);
+
+  return (
+    <>
+      <Chip label={label} onPress={() => setIsSheetOpen(true)} {...WATCHER_APPEARANCES[status]} />
+      {isSheetOpen && (
+        <ModalSheet title={label} footer={<LinkButtons />} onClose={() => setIsSheetOpen(false)}>
+          <Text>{t(`walk.watcherDetails.${status}`, { watcherName })}</Text>
+        </ModalSheet>
+      )}
+    </>
+  );
+}
