@@ -9,6 +9,7 @@ import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
 import { refreshAlerts } from '../../state/actions/alertRefresh.js';
 import { DeletionNotice } from '../Settings/DeletionNotice.js';
+import { WalkBanner } from '../FriendWalk/WalkBanner.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';
@@ -26,6 +27,7 @@ export function HomeScreen() {
       {!isCompact && <EmergencyButton />}
       <ConnectionNotice message={t('home.offline')} />
       <DeletionNotice />
+      <WalkBanner />
       <CampusSwitchOffer />
       <NotificationsNotice />
       <RefusedEntryNotices />

@@ -19,12 +19,13 @@ function scheduleNotification(store, { textName, ...options }) {
     title: t(`walk.${textName}.title`, { watcherName }),
     body: t(`walk.${textName}.message`, { watcherName }),
     data: { walkId },
+    sound: store.get(isQuietAtom) ? 'none' : 'default',
     ...options,
   });
 }
 
 function canRemind(store) {
-  return getWalkPhase(store.get(walkAtom)) === 'active' && !store.get(isQuietAtom);
+  return getWalkPhase(store.get(walkAtom)) === 'active';
 }
 
 async function syncReminder(store, { id, textName, getDelayMs }) {
@@ -39,15 +40,15 @@ async function syncReminder(store, { id, textName, getDelayMs }) {
   }
 }
 
-/** Makes the scheduled reminders match the walk. A quiet phone has none. */
+/** Makes the scheduled reminders match the walk. */
 export const syncWalkReminders = createSyncAction((store) =>
   Promise.all(REMINDERS.map((reminder) => syncReminder(store, reminder)))
 );
 
-/** Shows the texts at `walk.<textName>` now, unless the app is on screen or the phone is quiet. */
+/** Shows the texts at `walk.<textName>` now, unless the app is on screen. */
 export async function notifyWalker(store, textName) {
   const { appState, crashReporter } = getServices(store);
-  if (!appState.isForeground() && !store.get(isQuietAtom)) {
+  if (!appState.isForeground()) {
     const notification = { id: UPDATE_NOTIFICATION_ID, textName, delayMs: 0 };
     await scheduleNotification(store, notification).catch(crashReporter.reportError);
   }

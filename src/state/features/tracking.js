@@ -16,4 +16,6 @@ export const trackingFeature = {
   onLaunch: reconcileTracker,
   onForeground: reconcileTracker,
   onResync: uploadPoints,
+  // It runs asynchronously, by when the reset has erased the tracks.
+  onReset: reconcileTracker,
 };

@@ -21,7 +21,7 @@ export function CancelWalkButton(buttonProps) {
         <ConfirmSheet
           {...text}
           action={{
-            label: t('walk.cancel.action'),
+            label: t('walk.cancel.confirm'),
             tone: 'emergency',
             onPress: () => endWalk(store, 'cancel'),
           }}

@@ -60,9 +60,7 @@ function ElapsedStatistic() {
   const { t } = useTranslation();
   const walk = useAtomValue(walkAtom);
   const elapsedMs = getElapsedMs(walk.startedAt, toServerTimeMs(walk, useNow(SECOND_MS)));
-  return (
-    <Statistic value={formatDuration(Math.max(0, elapsedMs))} label={t('walk.progress.elapsed')} />
-  );
+  return <Statistic value={formatDuration(elapsedMs)} label={t('walk.progress.elapsed')} />;
 }
 
 export function WalkProgress({ destination }) {

@@ -1,0 +1,100 @@
+import { MINUTE_MS } from '@quadlight/common/time.js';
+import { waitFor } from '@testing-library/react-native';
+
+import { resetApp } from '../../../src/state/actions/lifecycle.js';
+import { findTrack, startTrack, stopTrack } from '../../../src/state/actions/tracks.js';
+import { endWalk } from '../../../src/state/actions/walkProgress.js';
+import { featuresAtom } from '../../../src/state/core/events.js';
+import {
+  createWalker,
+  launchFeatures,
+  launchInBackground,
+  listServerPath,
+  prepareActiveWalk,
+  walkTo,
+} from '../../support/app/walk.js';
+
+// Its record is unknown to the server, so its points stay buffered.
+const UNSENT_TRACK = { id: 'unsent', type: 'unsent' };
+const UNSENT_FEATURE = { trackTypes: { unsent: { getUrl: () => null } } };
+
+let app;
+let locationTracker;
+
+beforeEach(async () => {
+  app = await createWalker();
+  app.store.set(featuresAtom, (features) => [...features, UNSENT_FEATURE]);
+  ({ locationTracker } = app.services);
+});
+
+function waitForTracker(isStarted) {
+  return waitFor(() => expect(locationTracker.isStarted()).toBe(isStarted));
+}
+
+test('a track buffers until its record exists, without holding up another', async () => {
+  await prepareActiveWalk(app);
+  await startTrack(app.store, UNSENT_TRACK);
+
+  await walkTo(app, 20);
+
+  expect(findTrack(app.store, UNSENT_TRACK.id).pendingPoints).toHaveLength(1);
+  expect(await listServerPath()).toEqual([0, 20]);
+});
+
+test('the tracker runs until the last track has stopped', async () => {
+  await prepareActiveWalk(app);
+  await startTrack(app.store, UNSENT_TRACK);
+
+  await endWalk(app.store, 'arrive');
+  expect(locationTracker.isStarted()).toBe(true);
+
+  await stopTrack(app.store, UNSENT_TRACK.id);
+  expect(locationTracker.isStarted()).toBe(false);
+});
+
+test('a track stops at its end time', async () => {
+  await startTrack(app.store, { ...UNSENT_TRACK, durationMs: MINUTE_MS });
+
+  await walkTo(app, 20, { durationMs: MINUTE_MS });
+
+  expect(locationTracker.isStarted()).toBe(false);
+});
+
+test('starting a track again moves its end time and keeps its points', async () => {
+  await startTrack(app.store, { ...UNSENT_TRACK, durationMs: 10 * MINUTE_MS });
+  await walkTo(app, 20, { durationMs: 6 * MINUTE_MS });
+
+  await startTrack(app.store, { ...UNSENT_TRACK, durationMs: 10 * MINUTE_MS });
+  await walkTo(app, 40, { durationMs: 6 * MINUTE_MS });
+
+  expect(findTrack(app.store, UNSENT_TRACK.id).pendingPoints).toHaveLength(2);
+});
+
+test.each([
+  ['launch', () => launchFeatures(app.services)],
+  ['foreground', () => app.services.appState.setForeground(true)],
+])('a tracker that the system stopped starts again at the next %s', async (_, resumeApp) => {
+  await prepareActiveWalk(app);
+  await locationTracker.stopTracking();
+
+  await resumeApp();
+
+  await waitForTracker(true);
+});
+
+test('a tracker with no track is stopped by its next fix', async () => {
+  launchInBackground(app.services);
+  await locationTracker.startTracking();
+
+  await walkTo(app, 20);
+
+  expect(locationTracker.isStarted()).toBe(false);
+});
+
+test('erasing the phone’s data stops the tracker', async () => {
+  await prepareActiveWalk(app);
+
+  await resetApp(app.store);
+
+  await waitForTracker(false);
+});

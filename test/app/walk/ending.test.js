@@ -1,0 +1,114 @@
+import { HOUR_MS } from '@quadlight/common/time.js';
+import { waitFor } from '@testing-library/react-native';
+
+import { prepareApp } from '../../../src/state/actions/lifecycle.js';
+import { endWalk } from '../../../src/state/actions/walkProgress.js';
+import { outboxAtom } from '../../../src/state/atoms/outbox.js';
+import { walkPhaseAtom } from '../../../src/state/selectors/walks.js';
+import { server } from '../../support/app/server.js';
+import {
+  createWalker,
+  DESTINATION_DISTANCE_M,
+  inviteFriend,
+  launchFeatures,
+  launchInBackground,
+  listServerPath,
+  listServerStates,
+  prepareActiveWalk,
+  recordUploads,
+  shiftPhoneClock,
+  waitForPhase,
+  walkTo,
+} from '../../support/app/walk.js';
+
+let app;
+
+beforeEach(async () => {
+  app = await prepareActiveWalk(await createWalker());
+});
+
+async function endWalkOffline(endEvent) {
+  app.services.network.setOnline(false);
+  await walkTo(app, 20);
+  await endWalk(app.store, endEvent);
+}
+
+function waitForServerState(state) {
+  return waitFor(async () => expect(await listServerStates()).toEqual([state]));
+}
+
+describe.each([
+  ['arrive', 'arrived'],
+  ['cancel', 'cancelled'],
+])('%s while offline', (endEvent, state) => {
+  test('stops the tracker at once', async () => {
+    await endWalkOffline(endEvent);
+
+    expect(app.services.locationTracker.isStarted()).toBe(false);
+  });
+
+  test('reaches the server after a restart', async () => {
+    await endWalkOffline(endEvent);
+    await launchFeatures(app.services);
+
+    app.services.network.setOnline(true);
+
+    await waitForServerState(state);
+  });
+});
+
+test('no point is sent after the end, not even a buffered one', async () => {
+  await endWalkOffline('cancel');
+  const uploads = recordUploads(app);
+
+  app.services.network.setOnline(true);
+  await walkTo(app, 40);
+  await waitForServerState('cancelled');
+
+  expect(uploads).toEqual([]);
+  expect(await listServerPath()).toEqual([0]);
+});
+
+test('the phone keeps no point of an ended walk', async () => {
+  await endWalkOffline('arrive');
+
+  expect([...app.services.fileStorage.items.values()].join()).not.toContain('recordedAt');
+});
+
+test('a new invitation first delivers the pending end of the previous walk', async () => {
+  await endWalkOffline('cancel');
+  const store = launchInBackground(app.services);
+  await prepareApp(store);
+  app.services.network.setOnline(true);
+
+  await inviteFriend({ store });
+
+  expect(await listServerStates()).toEqual(['cancelled', 'invited']);
+});
+
+test('an arrival that is delivered after the expiry becomes lost contact', async () => {
+  await endWalkOffline('arrive');
+  await server.advanceClock(HOUR_MS);
+
+  app.services.network.setOnline(true);
+
+  await waitForPhase(app.store, 'contactLost');
+  await waitFor(() => expect(app.store.get(outboxAtom)).toEqual([]));
+});
+
+test('a 500 m-accuracy fix at the destination ends nothing', async () => {
+  await walkTo(app, DESTINATION_DISTANCE_M, { accuracyM: 500 });
+
+  expect(await listServerPath()).toEqual([0, DESTINATION_DISTANCE_M]);
+  expect(app.store.get(walkPhaseAtom)).toBe('active');
+});
+
+test('an arrival from hours ago is not shown at the next launch', async () => {
+  await walkTo(app, DESTINATION_DISTANCE_M);
+  launchInBackground(app.services);
+  shiftPhoneClock(2 * HOUR_MS);
+
+  const store = await launchFeatures(app.services);
+
+  expect(store.get(walkPhaseAtom)).toBe('setup');
+});
