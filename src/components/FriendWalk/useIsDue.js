@@ -1,16 +1,26 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
-import { atom, useAtomValue } from 'jotai';
-import { useMemo } from 'react';
+import { useStore } from 'jotai';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import { walkAtom } from '../../state/atoms/walks.js';
-import { useNow } from '../hooks/useNow.js';
 
-/** Tells whether `getDelayMs(walk, nowMs)` has run out. A point alone does not re-render it. */
+/** Tells whether `getDelayMs(walk, nowMs)` has run out. It re-renders only when that changes. */
 export function useIsDue(getDelayMs) {
-  const nowMs = useNow(SECOND_MS);
-  const isDueAtom = useMemo(
-    () => atom((get) => get(walkAtom) !== null && getDelayMs(get(walkAtom), nowMs) <= 0),
-    [getDelayMs, nowMs]
+  const store = useStore();
+  const subscribe = useCallback(
+    (listener) => {
+      const interval = setInterval(listener, SECOND_MS);
+      const unsubscribe = store.sub(walkAtom, listener);
+      return () => {
+        clearInterval(interval);
+        unsubscribe();
+      };
+    },
+    [store]
   );
-  return useAtomValue(isDueAtom);
+
+  return useSyncExternalStore(subscribe, () => {
+    const walk = store.get(walkAtom);
+    return walk !== null && getDelayMs(walk, Date.now()) <= 0;
+  });
 }

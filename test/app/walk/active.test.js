@@ -114,7 +114,10 @@ test('after a kill, Home leads back to the walk, which is still tracked', async 
 });
 
 test('at 200% text on a narrow phone, the actions remain and every control is named', async () => {
+  await pressButton('Back');
   setWindow({ width: 320, fontScale: 2 });
+
+  await pressWalkTile();
 
   expect(await screen.findByRole('button', { name: 'Call Police' })).toBeVisible();
   expect(listUnnamedControls()).toEqual([]);
