@@ -22,9 +22,6 @@ export const isBackgroundLocationExplainedAtom = createStoredAtom(
   false
 );
 
-/** The values of an invitation form that the walker left without sending, or null. */
-export const invitationDraftAtom = atom(null);
-
 export const isWalkStartingAtom = atom(false);
 
 /** Whether the server has described the walk since the socket last opened or closed. */

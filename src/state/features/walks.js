@@ -11,7 +11,7 @@ import {
 } from '../actions/walkSync.js';
 import { socketStatusAtom } from '../atoms/connection.js';
 import { isQuietAtom } from '../atoms/quiet.js';
-import { invitationDraftAtom, isWalkCurrentAtom } from '../atoms/walks.js';
+import { isWalkCurrentAtom } from '../atoms/walks.js';
 import { walkPhaseAtom } from '../selectors/walks.js';
 
 export const walksFeature = {
@@ -27,7 +27,6 @@ export const walksFeature = {
   onForeground: dismissOldEnding,
   onResync: refreshOpenWalk,
   onConnectionFailure: refreshOpenWalk,
-  onReset: (store) => store.set(invitationDraftAtom, null),
   frames: { 'walk:state': receiveWalk },
   taps: { walkId: (store) => openScreen(store, 'FriendWalk') },
   outboxTypes: {

@@ -6,7 +6,6 @@ import { answerInvitation, inviteFriend, listServerStates } from '../../support/
 import {
   fillInvitation,
   openFriendWalk,
-  pressWalkTile,
   sendInvitation,
   setLocationPermission,
 } from '../../support/app/walkScreens.js';
@@ -42,12 +41,12 @@ test('an invitation that fails offline says so and keeps the form', async () => 
   expect(screen.getByLabelText("Friend's name")).toHaveDisplayValue('Sam');
 });
 
-test('leaving the form keeps what was typed', async () => {
+test('leaving the form asks before discarding what was typed', async () => {
   await openFriendWalk();
   await fillInvitation();
 
   await pressButton('Back');
-  await pressWalkTile();
+  await pressButton('Keep editing');
 
   expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue('916 555 0142');
 });

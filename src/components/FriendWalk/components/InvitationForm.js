@@ -1,25 +1,34 @@
+import { nameSchema } from '@quadlight/common/schemas/fields.js';
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 
 import { LocationAccessNotice } from './LocationAccessNotice.js';
 import { inviteWatcher } from '../../../state/actions/walkInvitations.js';
+import { walkerNameAtom } from '../../../state/atoms/walks.js';
 import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { Button } from '../../ui/Button.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
+import { DiscardPrompt } from '../../ui/form/DiscardPrompt.js';
 import { FieldError } from '../../ui/form/FieldError.js';
 import { TextField } from '../../ui/form/TextField.js';
+import { useSchemaForm } from '../../ui/form/useSchemaForm.js';
 import { RecipientEntry } from '../../ui/recipients/RecipientEntry.js';
-import { useInvitationForm } from '../useInvitationForm.js';
+import { EMPTY_RECIPIENT_ENTRY, recipientEntrySchema } from '../../ui/recipients/entrySchemas.js';
+
+const invitationSchema = z.object({ recipient: recipientEntrySchema, walkerName: nameSchema });
 
 export function InvitationForm() {
   const { t } = useTranslation();
   const store = useStore();
   const isLocationGranted = useAtomValue(isLocationGrantedAtom);
-  const form = useInvitationForm();
-  const { errors, isSubmitting } = form.formState;
+  const form = useSchemaForm(invitationSchema, {
+    defaultValues: { recipient: EMPTY_RECIPIENT_ENTRY, walkerName: store.get(walkerNameAtom) },
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   async function submitInvitation(values) {
     try {
@@ -59,6 +68,7 @@ export function InvitationForm() {
         autoComplete="given-name"
         autoCorrect={false}
       />
+      <DiscardPrompt isEnabled={isDirty} />
     </Screen>
   );
 }
