@@ -25,6 +25,8 @@ export function useOfficeStatus() {
       refreshResource(store, 'district').then(() => setHasRevalidated(true));
     }
   }, [store, isVisible, now]);
+  // Hours can pass in the background.
+  useEffect(() => () => setHasRevalidated(false), [isVisible]);
 
   if (!hasRevalidated || syncStatus !== 'succeeded' || !district) {
     return 'unknown';

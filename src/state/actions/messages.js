@@ -11,7 +11,7 @@ import { messageDraftsAtom } from '../atoms/conversations.js';
 import { createSessionAtom, scheduleAction } from '../core/session.js';
 import { saveStoredValue } from '../core/storedAtoms.js';
 
-export const CONFIRMATION_TIMEOUT_MS = 3 * SECOND_MS;
+const CONFIRMATION_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** The `{resolve, reject}` of each unanswered `message:send` frame, by message id. */
 const pendingFramesAtom = createSessionAtom(() => new Map());

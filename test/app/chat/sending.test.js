@@ -2,6 +2,9 @@ import { MESSAGE_MAX_LENGTH, MESSAGES_PER_MINUTE } from '@quadlight/common/limit
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { closeSocket } from '../../../src/state/actions/connection.js';
+import { getConversation } from '../../../src/state/actions/conversations.js';
+import { CHAT_KEY } from '../../../src/state/atoms/conversations.js';
 import {
   listShownMessages,
   listStoredMessages,
@@ -98,6 +101,19 @@ test('first messages written offline survive a restart and are sent in order', a
     expect(await listStoredMessages()).toMatchObject([{ body: 'First' }, { body: 'Second' }])
   );
   expect(listShownMessages()).toEqual(['You: First', 'You: Second']);
+});
+
+test('without a socket, a message whose HTTP reply is lost is stored and shown once', async () => {
+  const { services, store } = await openChat();
+  const { id } = getConversation(store, CHAT_KEY);
+  closeSocket(store);
+  services.httpClient.dropNextResponse(`POST /conversations/${id}/messages`);
+
+  await sendMessage('Hello');
+
+  await screen.findByText(SENT_PATTERN);
+  expect(await listStoredMessages()).toHaveLength(1);
+  expect(listShownMessages()).toEqual(['You: Hello']);
 });
 
 test('a rate-limited message can be retried after a restart', async () => {

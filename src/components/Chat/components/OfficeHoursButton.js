@@ -9,6 +9,7 @@ import { OfficeHoursSheet } from './OfficeHoursSheet.js';
 import { localeAtom } from '../../../state/selectors/language.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatSpans, formatTimeZone, listOfficeDays } from '../../../text/officeHoursFormat.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Badge } from '../../ui/Badge.js';
 import { Text } from '../../ui/Text.js';
@@ -22,10 +23,13 @@ export function OfficeHoursButton({ district, status }) {
   const { colors } = useTheme();
   const locale = useAtomValue(localeAtom);
   const now = useNow(MINUTE_MS);
+  const isCompact = useIsCompact();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [{ spans }] = listOfficeDays(district, now);
   const hours = formatSpans(spans, locale, t);
   const timeZone = formatTimeZone(now, district.timeZone, locale);
+  const summary =
+    spans.length > 0 ? t('chat.hours.summary', { hours, timeZone }) : t('chat.hours.showWeek');
 
   return (
     <>
@@ -35,11 +39,11 @@ export function OfficeHoursButton({ district, status }) {
         style={styles.button}>
         <View style={styles.summary}>
           <Badge tone={STATUS_TONES[status]} label={t(`chat.hours.statuses.${status}`)} />
-          <Text variant="bodyMedium" color="secondaryText" style={styles.hours}>
-            {spans.length > 0
-              ? t('chat.hours.summary', { hours, timeZone })
-              : t('chat.hours.showWeek')}
-          </Text>
+          {!isCompact && (
+            <Text variant="bodyMedium" color="secondaryText" style={styles.hours}>
+              {summary}
+            </Text>
+          )}
         </View>
         <Icon source="chevron-down" size={22} color={colors.secondaryText} />
       </Touchable>

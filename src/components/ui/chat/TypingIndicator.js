@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { staffTypingAtom } from '../../../state/atoms/conversations.js';
+import { isDisconnectedAtom } from '../../../state/selectors/connection.js';
 import { SPACING } from '../../../styles/theme.js';
 import { Badge } from '../Badge.js';
 
 export function TypingIndicator({ conversationKey }) {
   const { t } = useTranslation();
   const isTyping = useAtomValue(staffTypingAtom)[conversationKey];
+  const isDisconnected = useAtomValue(isDisconnectedAtom);
 
-  if (!isTyping) {
+  if (!isTyping || isDisconnected) {
     return null;
   }
   return (

@@ -1,0 +1,8 @@
+import { useAtomValue } from 'jotai';
+
+import { TipForm } from './components/TipForm.js';
+import { tipDraftRevisionAtom } from '../../state/atoms/tips.js';
+
+export function ReportTipScreen() {
+  return <TipForm key={useAtomValue(tipDraftRevisionAtom)} />;
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue, useStore } from 'jotai';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PinSheet } from './components/PinSheet.js';
+import { updateTipDraft } from '../../state/actions/tipDraft.js';
+import { campusAtom, campusesAtom } from '../../state/selectors/directory.js';
+import { campusBuildingsAtom } from '../../state/selectors/tips.js';
+import { useBackHandler } from '../hooks/useBackHandler.js';
+import { MapPointList } from '../ui/map/MapPointList.js';
+import { MapScreen } from '../ui/map/MapScreen.js';
+import { SearchBar } from '../ui/map/SearchBar.js';
+import { useMapPointSearch } from '../ui/map/useMapPointSearch.js';
+
+export function TipPinScreen() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useNavigation();
+  const mapRef = useRef(null);
+  const [firstCampus] = useAtomValue(campusesAtom);
+  const campus = useAtomValue(campusAtom) ?? firstCampus;
+  const [pin, setPin] = useState(null);
+  const [query, setQuery] = useState('');
+  const buildings = useMapPointSearch(useAtomValue(campusBuildingsAtom), query);
+  const isSearching = query.trim() !== '';
+
+  function movePin({ lat, lng }) {
+    setPin({ source: 'pin', lat, lng });
+  }
+
+  function selectBuilding({ lat, lng }) {
+    setQuery('');
+    movePin({ lat, lng });
+    mapRef.current?.moveCamera({ lat, lng });
+  }
+
+  function confirmPin() {
+    updateTipDraft(store, { location: pin });
+    navigation.goBack();
+  }
+
+  useBackHandler(() => setQuery(''), isSearching);
+  return (
+    <MapScreen
+      mapRef={mapRef}
+      mapProps={{
+        initialCamera: campus,
+        markers: pin ? [{ ...pin, id: 'pin', kind: 'pin', label: t('tips.pin.marker') }] : [],
+        onPress: movePin,
+      }}
+      header={<SearchBar label={t('tips.pin.search')} query={query} onChangeQuery={setQuery} />}
+      overlay={isSearching && <MapPointList mapPoints={buildings} onSelect={selectBuilding} />}
+      sheet={!isSearching && <PinSheet pin={pin} onConfirm={confirmPin} />}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { discardTipDraft } from '../../../state/actions/tipDraft.js';
+import { hasTipDraftAtom } from '../../../state/selectors/tips.js';
+import { SPACING } from '../../../styles/theme.js';
+import { DiscardButton } from '../../ui/DiscardButton.js';
+import { Text } from '../../ui/Text.js';
+
+export function DraftControls() {
+  const { t } = useTranslation();
+  const store = useStore();
+  return (
+    useAtomValue(hasTipDraftAtom) && (
+      <View style={styles.row}>
+        <Text variant="bodyMedium" color="secondaryText" style={styles.note}>
+          {t('tips.draft.note')}
+        </Text>
+        <DiscardButton
+          label={t('tips.draft.discard')}
+          title={t('tips.draft.discardTitle')}
+          message={t('tips.draft.discardMessage')}
+          onDiscard={() => discardTipDraft(store)}
+        />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  note: { flexGrow: 1, flexBasis: 120, marginLeft: SPACING.xs },
+});

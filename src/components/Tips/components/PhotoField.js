@@ -1,0 +1,63 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormSection } from './FormSection.js';
+import { PhotoPreview } from './PhotoPreview.js';
+import { ProgressLine } from './ProgressLine.js';
+import { pickDraftPhoto, setDraftPhoto } from '../../../state/actions/tipDraft.js';
+import { permissionsAtom } from '../../../state/atoms/permissions.js';
+import { pendingAttachmentAtom } from '../../../state/atoms/tips.js';
+import { draftPhotoIdAtom } from '../../../state/selectors/tips.js';
+import { usePermissionFix } from '../../hooks/usePermissionFix.js';
+import { Chip } from '../../ui/Chip.js';
+import { Notice } from '../../ui/Notice.js';
+
+const SOURCE_ICONS = { camera: 'camera', library: 'image' };
+
+export function PhotoField() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const photoId = useAtomValue(draftPhotoIdAtom);
+  const pendingAttachment = useAtomValue(pendingAttachmentAtom);
+  const isCameraGranted = useAtomValue(permissionsAtom).camera?.status === 'granted';
+  const permissionFix = usePermissionFix('camera');
+  const [lastSource, setLastSource] = useState(null);
+
+  async function pickPhoto(source) {
+    await pickDraftPhoto(store, source);
+    setLastSource(source);
+  }
+
+  if (photoId) {
+    return (
+      <FormSection title={t('tips.photo.label')}>
+        <PhotoPreview photoId={photoId} onRemove={() => setDraftPhoto(store, null)} />
+      </FormSection>
+    );
+  }
+
+  const chips = Object.entries(SOURCE_ICONS).map(([source, icon]) => (
+    <Chip
+      key={source}
+      icon={icon}
+      label={t(`tips.photo.${source}`)}
+      disabled={pendingAttachment !== null}
+      onPress={() => pickPhoto(source)}
+    />
+  ));
+  return (
+    <FormSection title={t('tips.photo.label')} chips={chips}>
+      {pendingAttachment in SOURCE_ICONS && <ProgressLine label={t('tips.photo.preparing')} />}
+      {lastSource === 'camera' && !isCameraGranted && (
+        <Notice
+          tone="warning"
+          icon="camera-off"
+          title={t('tips.photo.denied')}
+          message={t('tips.photo.deniedMessage')}
+          actions={[permissionFix]}
+        />
+      )}
+    </FormSection>
+  );
+}

@@ -1,0 +1,23 @@
+import { tipContentSchema } from '@quadlight/common/schemas/tips.js';
+import { useStore } from 'jotai';
+import { useEffect } from 'react';
+
+import { updateTipDraft } from '../../state/actions/tipDraft.js';
+import { tipDraftAtom } from '../../state/atoms/tips.js';
+import { useSchemaForm } from '../ui/form/useSchemaForm.js';
+
+/** Returns a form that starts from the stored draft and writes each change back to it. */
+export function useTipForm() {
+  const store = useStore();
+  const { category, description, anonymous } = store.get(tipDraftAtom);
+  const defaultValues = { category, description, anonymous };
+  const form = useSchemaForm(tipContentSchema, { defaultValues });
+  const { subscribe } = form;
+
+  useEffect(() => {
+    const callback = ({ values }) => updateTipDraft(store, values);
+    return subscribe({ formState: { values: true }, callback });
+  }, [store, subscribe]);
+
+  return form;
+}

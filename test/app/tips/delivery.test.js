@@ -1,0 +1,95 @@
+import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
+import { screen } from '@testing-library/react-native';
+
+import { listTexts } from '../../support/app/queries.js';
+import { pressButton, restartApp } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
+import {
+  listStoredTips,
+  openTipForm,
+  sendTip,
+  TIP_DESCRIPTION,
+  waitForStoredTip,
+} from '../../support/app/tips.js';
+
+async function openMyTipsWithSentTip() {
+  const app = await openTipForm();
+  await sendTip();
+  const tip = await waitForStoredTip();
+  await pressButton('My Tips');
+  return { ...app, tip };
+}
+
+test('a pending tip and its photo survive a restart', async () => {
+  const { services } = await openTipForm();
+  services.network.setOnline(false);
+  await sendTip({ hasPhoto: true });
+  await screen.findByText('Your tip is pending');
+
+  await restartApp(services);
+  await screen.findByRole('button', { name: 'Report a Tip, 1 pending' });
+  services.network.setOnline(true);
+
+  await screen.findByLabelText('Report a Tip');
+  expect(await listStoredTips()).toMatchObject([{ description: TIP_DESCRIPTION, hasPhoto: true }]);
+});
+
+test.each([false, true])(
+  'a lost reply creates no second tip (anonymous: %s)',
+  async (isAnonymous) => {
+    const { services } = await openTipForm();
+    services.httpClient.dropNextResponse('POST /tips');
+
+    await sendTip({ isAnonymous });
+    await waitForStoredTip();
+    await pressButton('My Tips');
+
+    expect(await listStoredTips()).toHaveLength(1);
+    expect(listTexts(/Code \w{6}$/)).toHaveLength(1);
+  }
+);
+
+test('dispatch gets the time of writing, although the clock of the phone is wrong', async () => {
+  const { services } = await openTipForm();
+  jest.setSystemTime(Date.now() + 5 * HOUR_MS);
+  services.network.setOnline(false);
+  await sendTip();
+  await screen.findByText('Your tip is pending');
+
+  jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+  services.network.setOnline(true);
+
+  const { writtenAt, createdAt } = await waitForStoredTip();
+  expect(Math.round(getElapsedMs(writtenAt, createdAt) / HOUR_MS)).toBe(2);
+});
+
+test('a status change reaches My Tips live', async () => {
+  const { tip } = await openMyTipsWithSentTip();
+
+  await server.requestAsStaff('PATCH', `/staff/tips/${tip.id}`, { status: 'reviewing' });
+
+  expect(await screen.findByText('Being reviewed')).toBeOnTheScreen();
+});
+
+test('a status change that was missed offline arrives on reconnecting', async () => {
+  const { services, tip } = await openMyTipsWithSentTip();
+  services.network.setOnline(false);
+  await server.requestAsStaff('PATCH', `/staff/tips/${tip.id}`, { status: 'closed' });
+
+  services.network.setOnline(true);
+
+  expect(await screen.findByText('Closed')).toBeOnTheScreen();
+});
+
+test('the code of a sent tip can be copied offline, after a restart', async () => {
+  const { services, tip } = await openMyTipsWithSentTip();
+  services.network.setOnline(false);
+
+  await restartApp(services);
+  await pressButton('Report a Tip');
+  await pressButton('My Tips');
+  await pressButton(TIP_DESCRIPTION);
+  await pressButton('Copy code');
+
+  expect(services.clipboard.copiedTexts).toEqual([tip.refCode]);
+});
