@@ -10,6 +10,13 @@ function serializeError({ name, code, message, stack }) {
   return { name, code, message, stack };
 }
 
+/** HTTP clients set a default content type even on a POST or DELETE that has no body. */
+function removeUnusedContentType({ headers }) {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+    delete headers['content-type'];
+  }
+}
+
 /** Creates the Fastify instance with its plugins and error handling, and no routes. */
 export function createApp(config) {
   const app = Fastify({
@@ -23,12 +30,6 @@ export function createApp(config) {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
 
-  // Clients commonly send the JSON content type on a POST or DELETE that has no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
-    parseJson(request, text || '{}', done)
-  );
-
   app.register(fastifyCookie, { hook: false });
   app.register(fastifyMultipart);
   app.register(fastifyHelmet, {
@@ -41,6 +42,7 @@ export function createApp(config) {
     },
   });
   app.addHook('onRequest', async (request, reply) => {
+    removeUnusedContentType(request.raw);
     reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' });
   });
   return app;

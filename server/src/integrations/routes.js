@@ -1,14 +1,8 @@
-import { campusIdSchema, nameSchema } from '@quadlight/common/schemas/fields.js';
-import * as z from 'zod';
+import { integrationSchema } from '@quadlight/common/schemas/directory.js';
 
 import { listIntegrations } from './queries.js';
 import { createIntegration, revokeIntegration } from './service.js';
 import { parsePathId } from '../http/requests.js';
-
-const integrationSchema = z.object({
-  name: nameSchema,
-  defaultCampusIds: z.array(campusIdSchema).max(200).default([]),
-});
 
 export function registerIntegrationRoutes(app, context) {
   app.get('/staff/integrations', () => listIntegrations(context.pool));

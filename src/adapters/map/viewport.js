@@ -1,3 +1,5 @@
+import { fromWorldPoint, toWorldPoint } from '@quadlight/common/mercator.js';
+
 // A camera is `{lat, lng, zoom}`. Sizes and paddings are in points.
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 export const MAX_MOUNTED_MARKER_COUNT = 150;
@@ -12,19 +14,13 @@ export function getWorldSize(zoom) {
 
 /** Converts a position to Web Mercator points at `zoom`. */
 export function projectPosition({ lat, lng }, zoom) {
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
-  return {
-    x: (lng / 360 + 0.5) * getWorldSize(zoom),
-    y: (0.5 - mercatorY / (2 * Math.PI)) * getWorldSize(zoom),
-  };
+  const [x, y] = toWorldPoint([lng, lat]).map((value) => value * getWorldSize(zoom));
+  return { x, y };
 }
 
 export function unprojectPoint({ x, y }, zoom) {
-  const mercatorY = (0.5 - y / getWorldSize(zoom)) * 2 * Math.PI;
-  return {
-    lat: (Math.atan(Math.sinh(mercatorY)) * 180) / Math.PI,
-    lng: (x / getWorldSize(zoom) - 0.5) * 360,
-  };
+  const [lng, lat] = fromWorldPoint([x, y].map((value) => value / getWorldSize(zoom)));
+  return { lat, lng };
 }
 
 function fitAxis(coordinates, availableLength) {

@@ -1,10 +1,11 @@
+import { toWorldPoint } from '@quadlight/common/mercator.js';
 import { truncateText } from '@quadlight/common/text.js';
 import { TILE_MAX_ZOOM } from '@quadlight/common/tiles.js';
 import RBush from 'rbush';
 
 import { getBounds, padBounds } from './bounds.js';
 import { measureTextEm } from './font.js';
-import { getWorldSizePx, projectPosition } from './mercator.js';
+import { getWorldSizePx } from './mercator.js';
 import { MARKER_RADIUS_PX } from './style.js';
 import { DEFAULT_FEATURE_NAMES } from '../../mapImports/defaultNames.js';
 
@@ -29,8 +30,8 @@ function wrapText(text) {
 /** Returns the side, in world units, of a square as large as the bounds of `geometry`. */
 function getFootprintSize({ type, coordinates }) {
   const { minX, minY, maxX, maxY } = getBounds(coordinates.flat(type === 'Polygon' ? 1 : 2));
-  const [west, south] = projectPosition([minX, minY]);
-  const [east, north] = projectPosition([maxX, maxY]);
+  const [west, south] = toWorldPoint([minX, minY]);
+  const [east, north] = toWorldPoint([maxX, maxY]);
   return Math.sqrt((east - west) * (south - north));
 }
 
@@ -40,7 +41,7 @@ function createCandidate({ campusId, name, lat, lng, geometry, hasOpaqueGround }
     campusId,
     lines,
     widthEm: Math.max(...lines.map(measureTextEm)),
-    anchor: projectPosition([lng, lat]),
+    anchor: toWorldPoint([lng, lat]),
     hasFootprint: Boolean(geometry),
     // A halo doubles the time to draw a label, and is needed only over the phone's own map.
     hasHalo: !geometry || !hasOpaqueGround,

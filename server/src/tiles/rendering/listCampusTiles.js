@@ -1,6 +1,5 @@
+import { toWorldPoint } from '@quadlight/common/mercator.js';
 import { TILE_MAX_ZOOM, TILE_MIN_ZOOM } from '@quadlight/common/tiles.js';
-
-import { projectPosition } from './mercator.js';
 
 // Bounds what a phone downloads, however far a campus's features are scattered.
 export const MAX_TILES_PER_ZOOM = 600;
@@ -18,7 +17,7 @@ function hasCampusContent(scene, tile, campusId) {
 
 /** Returns the `[z, x, y]` of the tiles that show `campus`, by zoom and then from its center out. */
 export function listCampusTiles(scene, campus) {
-  const [centerX, centerY] = projectPosition([campus.lng, campus.lat]);
+  const [centerX, centerY] = toWorldPoint([campus.lng, campus.lat]);
   const getCenterDistance = ({ z, x, y }) =>
     Math.hypot(x + 0.5 - centerX * 2 ** z, y + 0.5 - centerY * 2 ** z);
 

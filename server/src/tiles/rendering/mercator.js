@@ -1,15 +1,7 @@
 import { METERS_PER_LATITUDE_DEGREE } from '@quadlight/common/geometry.js';
 import { TILE_SIZE_PX } from '@quadlight/common/tiles.js';
 
-// "World" coordinates are Web Mercator, from [0, 0] in the northwest to [1, 1] in the southeast.
-
 const EQUATOR_LENGTH_M = 360 * METERS_PER_LATITUDE_DEGREE;
-const MAX_LATITUDE = 85.0511;
-
-export function projectPosition([lng, lat]) {
-  const latitudeRadians = (Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * Math.PI) / 180;
-  return [lng / 360 + 0.5, 0.5 - Math.asinh(Math.tan(latitudeRadians)) / (2 * Math.PI)];
-}
 
 export function getWorldUnitsPerMeter(worldY) {
   return Math.cosh((0.5 - worldY) * 2 * Math.PI) / EQUATOR_LENGTH_M;

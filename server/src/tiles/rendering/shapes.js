@@ -1,6 +1,7 @@
+import { toWorldPoint } from '@quadlight/common/mercator.js';
+
 import { getBounds } from './bounds.js';
 import { createGroundRing, isPavement } from './ground.js';
-import { projectPosition } from './mercator.js';
 
 // A tile draws only the pieces of a long line whose bounds reach it.
 const SEGMENTS_PER_PIECE = 8;
@@ -17,16 +18,16 @@ export function createShapes(feature) {
   const { campusId, layer, geometry, hasOpaqueGround } = feature;
   const createShape = (kind, lines) => ({ kind, campusId, lines, ...getBounds(lines[0]) });
   if (!geometry) {
-    return [createShape('marker', [[projectPosition([feature.lng, feature.lat])]])];
+    return [createShape('marker', [[toWorldPoint([feature.lng, feature.lat])]])];
   }
   const members = geometry.type.startsWith('Multi') ? geometry.coordinates : [geometry.coordinates];
   if (geometry.type.endsWith('LineString')) {
-    const pieces = members.flatMap((line) => splitLine(line.map(projectPosition)));
+    const pieces = members.flatMap((line) => splitLine(line.map(toWorldPoint)));
     return pieces.map((piece) => createShape(layer, [piece]));
   }
   const groundKind = hasOpaqueGround ? 'ground' : 'translucentGround';
   return members.flatMap((polygon) => {
-    const rings = polygon.map((ring) => ring.map(projectPosition));
+    const rings = polygon.map((ring) => ring.map(toWorldPoint));
     return isPavement(feature)
       ? [createShape('plaza', rings)]
       : [createShape(groundKind, [createGroundRing(rings[0])]), createShape(layer, rings)];

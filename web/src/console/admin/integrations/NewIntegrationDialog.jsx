@@ -1,7 +1,6 @@
 import { Checkbox, FormHelperText } from '@mui/material';
-import { campusIdSchema, nameSchema } from '@quadlight/common/schemas/fields.js';
+import { integrationSchema } from '@quadlight/common/schemas/directory.js';
 import { useController } from 'react-hook-form';
-import * as z from 'zod';
 
 import { sendRequest } from '../../../ui/request.js';
 import { useCampuses } from '../../api/directory.js';
@@ -9,8 +8,6 @@ import { useApiMutation } from '../../api/useApiMutation.js';
 import { ChoiceGroup, ChoicePill } from '../../components/FormChoices.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
-
-const integrationSchema = z.object({ name: nameSchema, defaultCampusIds: z.array(campusIdSchema) });
 
 function DefaultCampusesField() {
   const campuses = useCampuses().data ?? [];
