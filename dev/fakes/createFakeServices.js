@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createFakeAppState } from './appState.js';
+import { createFakeAppearance } from './appearance.js';
 import { createFakeAudio } from './audio.js';
 import { createFakeClipboard } from './clipboard.js';
 import { createFakeComposers } from './composers.js';
@@ -58,6 +59,7 @@ export function createFakeServices({
     createId: () => crypto.randomUUID(),
     httpClient: createFakeHttpClient({ httpClient, network }),
     WebSocket: createFakeWebSocket({ WebSocket, network }),
+    appearance: createFakeAppearance(),
     appState,
     audio: createFakeAudio(),
     clipboard: createFakeClipboard(),

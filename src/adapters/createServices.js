@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { appState } from './appState.js';
+import { appearance } from './appearance.js';
 import { createAudio } from './audio.js';
 import { clipboard } from './clipboard.js';
 import { composers } from './composers.js';
@@ -43,6 +44,7 @@ export function createServices() {
     createId: () => randomUUID(),
     httpClient: createHttpClient(serverUrl),
     WebSocket: globalThis.WebSocket,
+    appearance,
     appState,
     audio: createAudio(),
     clipboard,

@@ -4,10 +4,12 @@ import { PublicSans_600SemiBold } from '@expo-google-fonts/public-sans/600SemiBo
 import { PublicSans_700Bold } from '@expo-google-fonts/public-sans/700Bold';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { DARK_THEME, LIGHT_THEME } from './theme.js';
+import { DARK_THEME, LIGHT_THEME, QUIET_THEME } from './theme.js';
+import { isQuietAtom } from '../state/atoms/quiet.js';
 
 const FONT_ASSETS = {
   PublicSans_400Regular,
@@ -17,12 +19,13 @@ const FONT_ASSETS = {
 };
 
 export function ThemeProvider({ children }) {
-  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const systemTheme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const theme = useAtomValue(isQuietAtom) ? QUIET_THEME : systemTheme;
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   return (
     <PaperProvider theme={theme}>
-      <StatusBar style="auto" />
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
       {/* After a font error the app still has to work, with the system font. */}
       {areFontsLoaded || fontError ? children : null}
     </PaperProvider>

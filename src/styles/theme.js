@@ -61,16 +61,18 @@ function createTones(palette, isDark) {
   };
 }
 
-function createTheme(paperTheme, navigationTheme, palette) {
+function createTheme(name, paperTheme, navigationTheme, palette) {
   const { background, surface, text, secondaryText, primary, border } = palette;
   return {
     ...paperTheme,
+    name,
     fonts,
     tones: createTones(palette, paperTheme.dark),
     colors: {
       ...paperTheme.colors,
       ...BRAND_COLORS,
-      ...palette,
+      sheetHeader: BRAND_COLORS.gold,
+      onSheetHeader: BRAND_COLORS.ink,
       onBackground: text,
       onSurface: text,
       onSurfaceVariant: secondaryText,
@@ -85,6 +87,7 @@ function createTheme(paperTheme, navigationTheme, palette) {
       inverseOnSurface: surface,
       inversePrimary: palette.infoContainer,
       backdrop: 'rgba(5, 10, 18, 0.6)',
+      ...palette,
     },
     navigation: {
       ...navigationTheme,
@@ -93,17 +96,26 @@ function createTheme(paperTheme, navigationTheme, palette) {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, DefaultTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme('light', MD3LightTheme, DefaultTheme, LIGHT_COLORS);
+export const DARK_THEME = createTheme('dark', MD3DarkTheme, DarkTheme, DARK_COLORS);
+
+/** The dark theme without its two bright surfaces, the sheet header and the toast. */
+export const QUIET_THEME = createTheme('quiet', MD3DarkTheme, DarkTheme, {
+  ...DARK_COLORS,
+  sheetHeader: DARK_COLORS.border,
+  onSheetHeader: DARK_COLORS.text,
+  inverseSurface: DARK_COLORS.border,
+  inverseOnSurface: DARK_COLORS.text,
+});
 
 /**
- * Returns a hook `useStyles(toneName?)`. `defineStyles(theme, tone)` runs once for each color scheme
- * and tone in use.
+ * Returns a hook `useStyles(toneName?)`. `defineStyles(theme, tone)` runs once for each theme and
+ * tone in use.
  */
 export function createStylesHook(defineStyles) {
   const styleSheets = new Map();
   function getStyleSheet(theme, toneName) {
-    const key = `${theme.dark}:${toneName}`;
+    const key = `${theme.name}:${toneName}`;
     if (!styleSheets.has(key)) {
       styleSheets.set(key, StyleSheet.create(defineStyles(theme, theme.tones[toneName])));
     }

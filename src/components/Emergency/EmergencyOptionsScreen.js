@@ -6,11 +6,16 @@ import { PositionNotice } from './components/PositionNotice.js';
 import { confirmCall } from '../../state/actions/calls.js';
 import { emergencyContactsAtom, nonEmergencyContactsAtom } from '../../state/selectors/contacts.js';
 import { isLocationGrantedAtom } from '../../state/selectors/position.js';
+import { SendForHelpRow } from '../Help/SendForHelpRow.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
+import { ListRow } from '../ui/ListRow.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 
-export function EmergencyOptionsScreen() {
+// However many numbers a campus lists, the silent request stays in view.
+const LEADING_CONTACT_COUNT = 2;
+
+export function EmergencyOptionsScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useStore();
   const emergencyContacts = useAtomValue(emergencyContactsAtom);
@@ -29,12 +34,22 @@ export function EmergencyOptionsScreen() {
     <Screen title={t('emergency.title')}>
       {isPositionFirst && <PositionNotice />}
       <SectionHeader title={t('emergency.emergencySection')} />
-      {emergencyContacts.map(renderContact)}
+      {emergencyContacts.slice(0, LEADING_CONTACT_COUNT).map(renderContact)}
+      <SendForHelpRow title={t('help.start')} />
+      {emergencyContacts.slice(LEADING_CONTACT_COUNT).map(renderContact)}
       {!isPositionFirst && <PositionNotice />}
       {nonEmergencyContacts.length > 0 && (
         <SectionHeader title={t('emergency.nonEmergencySection')} />
       )}
       {nonEmergencyContacts.map(renderContact)}
+      <SectionHeader title={t('emergency.preparationSection')} />
+      <ListRow
+        icon="card-account-details"
+        isPale
+        title={t('help.profile.title')}
+        description={t('help.profile.summary')}
+        onPress={() => navigation.navigate('HelpProfile')}
+      />
     </Screen>
   );
 }

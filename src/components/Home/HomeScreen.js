@@ -9,6 +9,8 @@ import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
 import { refreshAlerts } from '../../state/actions/alertRefresh.js';
 import { WalkBanner } from '../FriendWalk/WalkBanner.js';
+import { HelpRequestBanner } from '../Help/HelpRequestBanner.js';
+import { QuietNotice } from '../Help/QuietNotice.js';
 import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
@@ -25,6 +27,8 @@ export function HomeScreen() {
       {isCompact && <EmergencyButton />}
       <AlertBanners />
       {!isCompact && <EmergencyButton />}
+      <HelpRequestBanner />
+      <QuietNotice />
       <ConnectionNotice message={t('home.offline')} />
       <DeletionNotice />
       <WalkBanner />

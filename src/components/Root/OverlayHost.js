@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { Toast } from './Toast.js';
 import { openModalCountAtom } from '../../state/atoms/overlays.js';
 import { CallPrompt } from '../Emergency/CallPrompt.js';
+import { HelpCountdown } from '../Help/HelpCountdown.js';
 
 /** Shows sheets and toasts over `children`. Its portal host puts them inside the error boundary. */
 export function OverlayHost({ children }) {
@@ -16,6 +17,7 @@ export function OverlayHost({ children }) {
           {children}
         </View>
         <CallPrompt />
+        <HelpCountdown />
       </Portal.Host>
       <Toast />
     </>

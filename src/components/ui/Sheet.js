@@ -23,14 +23,19 @@ export function Sheet({ title, onClose, footer, children }) {
         <Text
           role="heading"
           variant="titleLarge"
-          color="ink"
+          color="onSheetHeader"
           numberOfLines={3}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.title}>
           {title}
         </Text>
         {onClose && (
-          <IconButton icon="close" color="ink" label={t('common.close')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            color="onSheetHeader"
+            label={t('common.close')}
+            onPress={onClose}
+          />
         )}
       </View>
       <ScrollView
@@ -62,7 +67,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: 56,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
-    backgroundColor: colors.gold,
+    backgroundColor: colors.sheetHeader,
   },
   title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg },

@@ -1,14 +1,28 @@
+import { submitHelpRequest } from './helpSubmission.js';
+import { updateKnownPosition } from './helpTracking.js';
 import { callPromptAtom } from '../atoms/calls.js';
 import { getServices } from '../atoms/services.js';
 import { policeContactAtom } from '../selectors/contacts.js';
 
+/** Tells whether a call to `contact` also sends a help request. */
+export function isCallReported(contact) {
+  return contact.kind === 'police';
+}
+
+function openCallPrompt(store, step, contact) {
+  store.set(callPromptAtom, { step, contact });
+  if (isCallReported(contact)) {
+    updateKnownPosition(store);
+  }
+}
+
 /** Opens the confirm sheet for `contact`, which is `{name, phone, kind, description?}`. */
 export function confirmCall(store, contact) {
-  store.set(callPromptAtom, { step: 'confirm', contact });
+  openCallPrompt(store, 'confirm', contact);
 }
 
 export function startPoliceCountdown(store) {
-  store.set(callPromptAtom, { step: 'countdown', contact: store.get(policeContactAtom) });
+  openCallPrompt(store, 'countdown', store.get(policeContactAtom));
 }
 
 export function closeCallPrompt(store) {
@@ -18,7 +32,12 @@ export function closeCallPrompt(store) {
 /** Opens the dialer. If it does not open, as on a tablet, the number is shown instead. */
 export async function dialContact(store, contact) {
   closeCallPrompt(store);
-  const isDialerOpen = await getServices(store).dialer.dialNumber(contact.phone);
+  // Neither waits for the other: the system can suspend the app as soon as the dialer is open.
+  const dialerPromise = getServices(store).dialer.dialNumber(contact.phone);
+  if (isCallReported(contact)) {
+    submitHelpRequest(store, 'call');
+  }
+  const isDialerOpen = await dialerPromise;
   if (!isDialerOpen) {
     store.set(callPromptAtom, { step: 'noDialer', contact });
   }

@@ -1,5 +1,5 @@
+import { areHapticsMutedAtom } from '../atoms/haptics.js';
 import { toastAtom } from '../atoms/overlays.js';
-import { isQuietAtom } from '../atoms/quiet.js';
 import { getServices } from '../atoms/services.js';
 
 /** Shows the text at `textKey` for a few seconds, over any screen. */
@@ -9,7 +9,7 @@ export function showToast(store, textKey, values) {
 
 /** `kind` is 'selection', 'impact', 'success', 'warning' or 'error'. */
 export function playHaptic(store, kind) {
-  if (!store.get(isQuietAtom)) {
+  if (!store.get(areHapticsMutedAtom)) {
     getServices(store).haptics.playFeedback(kind);
   }
 }

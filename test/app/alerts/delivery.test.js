@@ -2,7 +2,7 @@ import { NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveProfile } from '../../../src/state/actions/profile.js';
-import { isQuietAtom } from '../../../src/state/atoms/quiet.js';
+import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
 import {
   pressButton,
   renderApp,
@@ -97,7 +97,7 @@ test('a push tapped offline shows its alert once the network returns', async () 
 
 test('in quiet mode an emergency uses the silent channel', async () => {
   const { services, store } = await renderOnboardedApp();
-  store.set(isQuietAtom, true);
+  startQuietPeriod(store);
 
   await server.sendAlert();
 

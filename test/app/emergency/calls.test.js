@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { isQuietAtom } from '../../../src/state/atoms/quiet.js';
+import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
 import { listTexts } from '../../support/app/queries.js';
 import { pressButton, renderOnboardedApp, restartApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
@@ -88,14 +88,19 @@ test('the public emergency number is listed once when it is also a contact', asy
   expect(listTexts(/0199/)).toEqual(['555.555.0199']);
 });
 
-test.each([
-  [false, true],
-  [true, false],
-])('with quiet mode %s, countdown haptics are %s', async (isQuiet, expected) => {
-  const { services, store } = await renderOnboardedApp();
-  store.set(isQuietAtom, isQuiet);
+test('the countdown plays haptics', async () => {
+  const { services } = await renderOnboardedApp();
 
   await pressButton('Call College Police');
 
-  expect(services.haptics.playedFeedback.includes('impact')).toBe(expected);
+  expect(services.haptics.playedFeedback).toContain('impact');
+});
+
+test('in quiet mode the countdown plays no haptics', async () => {
+  const { services, store } = await renderOnboardedApp();
+  startQuietPeriod(store);
+
+  await pressButton('Call College Police');
+
+  expect(services.haptics.playedFeedback).toEqual([]);
 });

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 import { Notice } from '../../ui/Notice.js';
 import { Text } from '../../ui/Text.js';
+import { useCallReportNote } from '../useCallReportNote.js';
 
 export function CallConfirmSheet({ contact, hasDialerFailed, onCall, onCancel }) {
   const { t } = useTranslation();
   const { name, description, phone, kind } = contact;
   const extension = parsePhoneNumber(phone)?.extension;
+  const reportNote = useCallReportNote(contact);
   const tone = kind === 'nonEmergency' ? 'primary' : 'emergency';
 
   return (
@@ -32,6 +34,7 @@ export function CallConfirmSheet({ contact, hasDialerFailed, onCall, onCancel })
         {description ? <Text color="secondaryText">{description}</Text> : null}
       </View>
       {extension && <Text>{t('call.extension', { extension })}</Text>}
+      {reportNote && <Text>{reportNote}</Text>}
     </ConfirmSheet>
   );
 }

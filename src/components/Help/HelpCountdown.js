@@ -1,0 +1,27 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { sendSilentRequest, stopHelpCountdown } from '../../state/actions/helpSubmission.js';
+import { isHelpCountdownActiveAtom } from '../../state/atoms/help.js';
+import { isLocationGrantedAtom } from '../../state/selectors/position.js';
+import { CountdownSheet } from '../ui/CountdownSheet.js';
+
+/** Shows the sheet that `startHelpCountdown` asked for, over any screen. */
+export function HelpCountdown() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const isLocationGranted = useAtomValue(isLocationGrantedAtom);
+
+  return (
+    useAtomValue(isHelpCountdownActiveAtom) && (
+      <CountdownSheet
+        title={t('help.countdown.title')}
+        message={isLocationGranted ? t('help.countdown.located') : t('help.countdown.unlocated')}
+        skipLabel={t('help.countdown.sendNow')}
+        skipIcon="message-alert"
+        onComplete={() => sendSilentRequest(store)}
+        onCancel={() => stopHelpCountdown(store)}
+      />
+    )
+  );
+}

@@ -1,0 +1,58 @@
+import { LABEL_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { helpProfileSchema } from '@quadlight/common/schemas/helpRequests.js';
+import { useStore } from 'jotai';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { saveHelpProfile } from '../../state/actions/helpProfile.js';
+import { helpProfileAtom } from '../../state/atoms/help.js';
+import { Button } from '../ui/Button.js';
+import { Notice } from '../ui/Notice.js';
+import { Screen } from '../ui/Screen.js';
+import { TextField } from '../ui/form/TextField.js';
+import { useSchemaForm } from '../ui/form/useSchemaForm.js';
+
+/** Saves on each keystroke, so that leaving the screen loses nothing. */
+export function HelpProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { control, handleSubmit, subscribe } = useSchemaForm(helpProfileSchema, {
+    mode: 'onChange',
+    defaultValues: store.get(helpProfileAtom),
+  });
+
+  useEffect(() => {
+    const callback = ({ values }) => saveHelpProfile(store, values);
+    return subscribe({ formState: { values: true }, callback });
+  }, [store, subscribe]);
+
+  return (
+    <Screen
+      title={t('help.profile.title')}
+      footer={<Button label={t('help.done')} onPress={handleSubmit(() => navigation.goBack())} />}>
+      <Notice icon="lock" message={t('help.profile.privacy')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('help.profile.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="callbackPhone"
+        label={t('help.profile.callbackPhone')}
+        autoComplete="tel"
+        inputMode="tel"
+      />
+      <TextField
+        control={control}
+        name="accessNeeds"
+        label={t('help.profile.accessNeeds')}
+        hint={t('help.profile.accessNeedsHint')}
+        maxLength={LABEL_MAX_LENGTH}
+        multiline
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { CancelRequestButton } from './components/CancelRequestButton.js';
+import { EndedRequestActions } from './components/EndedRequestActions.js';
+import { RequestPanel } from './components/RequestPanel.js';
+import { startHelpCountdown } from '../../state/actions/helpSubmission.js';
+import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../../state/atoms/help.js';
+import { isRequestActive } from '../../state/rules/helpRequests.js';
+import { hasHelpMessagesAtom } from '../../state/selectors/help.js';
+import { createStylesHook, SPACING } from '../../styles/theme.js';
+import { usePositionWatch } from '../hooks/usePositionWatch.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { PillBar } from '../ui/PillBar.js';
+import { Screen } from '../ui/Screen.js';
+import { MessageInput } from '../ui/chat/MessageInput.js';
+import { MessageThread } from '../ui/chat/MessageThread.js';
+
+export function HelpRequestScreen() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const styles = useStyles();
+  const request = useAtomValue(helpRequestAtom);
+  const hasMessages = useAtomValue(hasHelpMessagesAtom);
+  usePositionWatch();
+
+  if (!request) {
+    const action = { label: t('help.start'), onPress: () => startHelpCountdown(store) };
+    return (
+      <Screen title={t('help.title')}>
+        <EmptyState icon="message-alert" title={t('help.noRequest')} action={action} />
+      </Screen>
+    );
+  }
+  const isActive = isRequestActive(request);
+  const messageInput = (
+    <MessageInput
+      conversationKey={HELP_CONVERSATION_KEY}
+      outboxType="helpMessage"
+      placeholder={t('help.messagePlaceholder')}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<PillBar title={t('help.title')} trailing={isActive && <CancelRequestButton />} />}
+      footer={isActive ? messageInput : <EndedRequestActions request={request} />}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        keyboardShouldPersistTaps="handled"
+        style={hasMessages && styles.panelAboveThread}
+        contentContainerStyle={styles.panelContent}>
+        <RequestPanel request={request} />
+      </ScrollView>
+      {hasMessages && <MessageThread conversationKey={HELP_CONVERSATION_KEY} />}
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  // A share of the height, so that the status and the newest message both fit above the keyboard.
+  panelAboveThread: {
+    flexGrow: 0,
+    maxHeight: '58%',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  panelContent: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+}));

@@ -1,0 +1,25 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { QuietNotice } from './QuietNotice.js';
+import { startQuietPeriod } from '../../state/actions/quiet.js';
+import { quietUntilMsAtom } from '../../state/atoms/quiet.js';
+import { ListRow } from '../ui/ListRow.js';
+
+/** Offers a quiet period, explained by `note`, or shows the one in progress. */
+export function QuietControl({ note }) {
+  const { t } = useTranslation();
+  const store = useStore();
+
+  return useAtomValue(quietUntilMsAtom) === null ? (
+    <ListRow
+      icon="volume-off"
+      isPale
+      title={t('quiet.start')}
+      description={note}
+      onPress={() => startQuietPeriod(store)}
+    />
+  ) : (
+    <QuietNotice />
+  );
+}

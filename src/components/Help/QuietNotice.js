@@ -1,0 +1,32 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { endQuietPeriod } from '../../state/actions/quiet.js';
+import { quietUntilMsAtom } from '../../state/atoms/quiet.js';
+import { pendingQuietCountAtom } from '../../state/selectors/help.js';
+import { localeAtom } from '../../state/selectors/language.js';
+import { formatTime } from '../../text/timeFormat.js';
+import { Notice } from '../ui/Notice.js';
+
+/** The server chooses the sound of a push, so a change counts only once the server has it. */
+export function QuietNotice() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const locale = useAtomValue(localeAtom);
+  const quietUntilMs = useAtomValue(quietUntilMsAtom);
+  const isConfirmed = useAtomValue(pendingQuietCountAtom) === 0;
+
+  if (quietUntilMs === null) {
+    return !isConfirmed && <Notice tone="warning" icon="volume-off" message={t('quiet.ending')} />;
+  }
+  const status = isConfirmed ? 'confirmed' : 'unconfirmed';
+  return (
+    <Notice
+      tone={isConfirmed ? 'info' : 'warning'}
+      icon="volume-off"
+      title={t(`quiet.${status}.title`, { time: formatTime(quietUntilMs, locale) })}
+      message={t(`quiet.${status}.message`)}
+      actions={[{ label: t('quiet.end'), onPress: () => endQuietPeriod(store) }]}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { MINUTE_MS } from '@quadlight/common/time.js';
+import { useAtomValue, useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { StatusLine } from './StatusLine.js';
+import { extendHelpTracking } from '../../../state/actions/helpChanges.js';
+import { getServerAgeMs } from '../../../state/rules/helpRequests.js';
+import { helpTrackAtom } from '../../../state/selectors/help.js';
+import { localeAtom } from '../../../state/selectors/language.js';
+import { trackingProblemAtom } from '../../../state/selectors/tracking.js';
+import { formatAge, formatTime } from '../../../text/timeFormat.js';
+import { useNow } from '../../hooks/useNow.js';
+import { Notice } from '../../ui/Notice.js';
+import { TrackingNotice } from '../../ui/TrackingNotice.js';
+
+const EXTENSION_OFFER_MS = 10 * MINUTE_MS;
+const LIVE_POSITION_MAX_AGE_MS = MINUTE_MS;
+
+/** Says "live" only while the server confirms that it has a recent position. */
+function describeSharing({ record, now, time }, t) {
+  if (!record?.positionAt) {
+    return t('help.location.missing');
+  }
+  const ageMs = getServerAgeMs(record, record.positionAt, now);
+  return ageMs > LIVE_POSITION_MAX_AGE_MS
+    ? t('help.location.old', { age: formatAge(now - ageMs, now, t) })
+    : t('help.location.live', { time });
+}
+
+export function LocationSharing({ record }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const now = useNow();
+  const track = useAtomValue(helpTrackAtom);
+  const isDenied = useAtomValue(trackingProblemAtom) === 'denied';
+  const endMs = track ? track.endMs - track.clockOffsetMs : now;
+  const time = formatTime(endMs, useAtomValue(localeAtom));
+  const hasEnded = endMs <= now;
+
+  return (
+    <>
+      <TrackingNotice />
+      {!isDenied && endMs - now <= EXTENSION_OFFER_MS && (
+        <Notice
+          tone="warning"
+          icon="map-marker-alert"
+          title={hasEnded ? t('help.location.ended') : t('help.location.ending', { time })}
+          actions={[{ label: t('help.location.extend'), onPress: () => extendHelpTracking(store) }]}
+        />
+      )}
+      {!isDenied && !hasEnded && (
+        <StatusLine icon="map-marker" message={describeSharing({ record, now, time }, t)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { helpDetailsSchema } from '@quadlight/common/schemas/helpRequests.js';
+import { useStore } from 'jotai';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { saveHelpDetails } from '../../../state/actions/helpChanges.js';
+import { Button } from '../../ui/Button.js';
+import { Chip } from '../../ui/Chip.js';
+import { ModalSheet } from '../../ui/ModalSheet.js';
+import { TextField } from '../../ui/form/TextField.js';
+import { useSchemaForm } from '../../ui/form/useSchemaForm.js';
+
+const roomSchema = helpDetailsSchema.pick({ room: true });
+
+/** The form outlives its sheet, so that closing the sheet keeps what was typed. */
+export function RoomChip({ room }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const [isEditing, setIsEditing] = useState(false);
+  const { control, handleSubmit } = useSchemaForm(roomSchema, { defaultValues: { room } });
+
+  const submitRoom = handleSubmit((changes) => {
+    saveHelpDetails(store, changes);
+    setIsEditing(false);
+  });
+
+  return (
+    <>
+      <Chip
+        tone="info"
+        icon="door"
+        label={room || t('help.room.label')}
+        aria-label={room ? t('help.room.value', { room }) : t('help.room.label')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <ModalSheet
+          title={t('help.room.title')}
+          onClose={() => setIsEditing(false)}
+          footer={<Button label={t('help.room.send')} onPress={submitRoom} />}>
+          <TextField
+            control={control}
+            name="room"
+            label={t('help.room.label')}
+            hint={t('help.room.hint')}
+            autoFocus
+            enterKeyHint="send"
+            onSubmitEditing={submitRoom}
+          />
+        </ModalSheet>
+      )}
+    </>
+  );
+}

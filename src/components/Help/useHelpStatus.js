@@ -1,0 +1,39 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+import { useAtomValue } from 'jotai';
+
+import { isNetworkOnlineAtom } from '../../state/atoms/connection.js';
+import { helpSyncStatusAtom } from '../../state/atoms/help.js';
+import { getHelpStatus, isRequestActive } from '../../state/rules/helpRequests.js';
+import { isDisconnectedAtom } from '../../state/selectors/connection.js';
+import { isSubmissionQueuedAtom } from '../../state/selectors/help.js';
+import { useNow } from '../hooks/useNow.js';
+
+// `needsAlternative` marks the statuses in which the member should not rely on dispatch alone.
+const PRESENTATIONS = {
+  sending: { icon: 'send', tone: 'info' },
+  unreachable: { icon: 'cloud-off-outline', tone: 'warning', needsAlternative: true },
+  failed: { icon: 'alert-circle', tone: 'warning', needsAlternative: true },
+  waiting: { icon: 'timer-sand', tone: 'info' },
+  noConsole: { icon: 'account-off', tone: 'warning', needsAlternative: true },
+  unanswered: { icon: 'clock-alert', tone: 'warning', needsAlternative: true },
+  acknowledged: { icon: 'account-check', tone: 'success' },
+  cancelling: { icon: 'clock-outline', tone: 'neutral' },
+  cancelled: { icon: 'close-circle', tone: 'neutral' },
+  resolved: { icon: 'check-circle', tone: 'neutral' },
+};
+
+/** Returns `{status, icon, tone, isOutdated, needsAlternative}` for `request`. */
+export function useHelpStatus(request) {
+  const status = getHelpStatus(request, {
+    now: useNow(SECOND_MS),
+    isQueued: useAtomValue(isSubmissionQueuedAtom),
+    isOnline: useAtomValue(isNetworkOnlineAtom),
+  });
+  const isDisconnected = useAtomValue(isDisconnectedAtom);
+  const hasPollFailed = useAtomValue(helpSyncStatusAtom) === 'failed';
+  const isOutdated =
+    isDisconnected && hasPollFailed && isRequestActive(request) && request.record !== null;
+  const { icon, tone, needsAlternative = isOutdated } = PRESENTATIONS[status];
+
+  return { status, icon, tone, isOutdated, needsAlternative };
+}

@@ -1,0 +1,44 @@
+import { getProximity } from '@quadlight/common/proximity.js';
+import { atom } from 'jotai';
+
+import { selectMessageRows, selectUnreadCount } from './conversations.js';
+import { campusesAtom, mapPointsAtom } from './directory.js';
+import { selectOutboxEntries, selectPendingCount } from './outbox.js';
+import { knownPositionAtom } from './position.js';
+import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../atoms/help.js';
+import { tracksAtom } from '../atoms/tracking.js';
+import { hasRequestEnded } from '../rules/helpRequests.js';
+
+const messageRowsAtom = selectMessageRows(HELP_CONVERSATION_KEY);
+
+export const submissionEntriesAtom = selectOutboxEntries('helpSubmission');
+export const detailEntriesAtom = selectOutboxEntries('helpDetails');
+export const cancellationEntriesAtom = selectOutboxEntries('helpCancellation');
+export const helpMessageEntriesAtom = selectOutboxEntries('helpMessage');
+export const pendingExtensionCountAtom = selectPendingCount('helpExtension');
+export const pendingHelpMessageCountAtom = selectPendingCount('helpMessage');
+export const pendingQuietCountAtom = selectPendingCount('quietPeriod');
+
+export const unreadHelpCountAtom = selectUnreadCount(HELP_CONVERSATION_KEY);
+export const hasHelpMessagesAtom = atom((get) => get(messageRowsAtom).length > 0);
+
+export const isSubmissionQueuedAtom = atom((get) =>
+  get(submissionEntriesAtom).some(
+    (entry) => entry.id === get(helpRequestAtom)?.submissionId && !entry.refusal
+  )
+);
+
+export const hasUnfinishedRequestAtom = atom((get) => {
+  const request = get(helpRequestAtom);
+  return request !== null && !hasRequestEnded(request);
+});
+
+export const helpTrackAtom = atom((get) => get(tracksAtom).find((track) => track.type === 'help'));
+
+/** Unlike isOffCampusAtom it trusts an old fix, and a coarse one that is far enough from campus. */
+export const wasLastOffCampusAtom = atom((get) => {
+  const position = get(knownPositionAtom);
+  const directory = { campuses: get(campusesAtom), mapPoints: get(mapPointsAtom) };
+  const proximity = position && getProximity(position, directory);
+  return proximity?.isOnCampus === false && proximity.campusDistanceM > (position.accuracyM ?? 0);
+});
