@@ -9,6 +9,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .preview {
   color-scheme: light dark;
   display: flex;

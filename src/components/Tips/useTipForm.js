@@ -15,8 +15,8 @@ export function useTipForm() {
   const { subscribe } = form;
 
   useEffect(() => {
-    const callback = ({ values }) => updateTipDraft(store, values);
-    return subscribe({ formState: { values: true }, callback });
+    const saveValues = ({ values }) => updateTipDraft(store, values);
+    return subscribe({ formState: { values: true }, callback: saveValues });
   }, [store, subscribe]);
 
   return form;

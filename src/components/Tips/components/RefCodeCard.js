@@ -30,8 +30,7 @@ export function RefCodeCard({ refCode }) {
         <Text
           variant="headlineLarge"
           aria-label={spelledCode}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+
           style={styles.code}>
           {refCode}
         </Text>
