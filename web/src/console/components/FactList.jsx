@@ -6,23 +6,24 @@ export function FactList({ facts }) {
     <Box
       component="dl"
       sx={{
-        display: 'grid',
-        gridTemplateColumns: 'repeat(auto-fill, minmax(160px, 1fr))',
-        gap: 1.5,
+        display: 'flex',
+        flexWrap: 'wrap',
+        columnGap: 3,
+        rowGap: 1.5,
         m: 0,
         '&:empty': { display: 'none' },
       }}>
       {Object.entries(facts)
         .filter(([, value]) => value)
         .map(([label, value]) => (
-          <div key={label}>
+          <Box key={label} sx={{ minWidth: { xs: 100, sm: 156 }, maxWidth: '100%' }}>
             <Typography component="dt" variant="body2" color="textSecondary">
               {label}
             </Typography>
             <Typography component="dd" sx={{ fontWeight: 600 }}>
               {value}
             </Typography>
-          </div>
+          </Box>
         ))}
     </Box>
   );

@@ -13,13 +13,13 @@ import { StatusIndicators } from '../shell/StatusIndicators.jsx';
 export function Page({ title, actions, backTo, isFullHeight = false, children }) {
   return (
     <Stack
-      spacing={2}
+      spacing={{ xs: 1.5, sm: 2 }}
       sx={[
-        { px: { xs: 1.5, sm: 3 }, py: 2.5 },
+        { px: { xs: 1.5, sm: 3 }, py: { xs: 1.5, sm: 2.5 } },
         isFullHeight && { flex: { lg: '1 1 0' }, minHeight: { lg: 560 } },
       ]}>
       <DocumentTitle pageTitle={title} />
-      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1.5 }}>
+      <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
         <Stack
           direction="row"
           spacing={0.5}
@@ -37,12 +37,12 @@ export function Page({ title, actions, backTo, isFullHeight = false, children })
             {title}
           </Typography>
         </Stack>
-        <Stack
-          direction="row"
-          sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 1, displayPrint: 'none' }}>
-          <StatusIndicators />
-          {actions}
-        </Stack>
+        <StatusIndicators />
+        {actions && (
+          <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, displayPrint: 'none' }}>
+            {actions}
+          </Stack>
+        )}
       </Stack>
       {children}
     </Stack>

@@ -30,6 +30,7 @@ export function DashboardPage() {
   const [searchParams] = useSearchParams();
   const walkId = searchParams.get('walk');
   const requestId = searchParams.get('request') ?? '';
+  const selectedId = requestId || walkId;
   const queue = useQueue();
   const grouping = useBuildingGroups(queue.helpRequests);
   const requestQuery = useSelectedRequest(queue.helpRequests, requestId);
@@ -37,13 +38,13 @@ export function DashboardPage() {
 
   return (
     <Page title="Dashboard" actions={<NewAlertButton />} isFullHeight>
-      <ActiveAlerts />
+      <ActiveAlerts sx={{ display: { xs: selectedId ? 'none' : 'flex', lg: 'flex' } }} />
       <SplitView
         columns={helpRequest ? '10fr 11fr 9fr' : '21fr 20fr'}
-        hasSelection={Boolean(requestId || walkId)}
+        hasSelection={Boolean(selectedId)}
         list={
           <>
-            <Queue queue={queue} grouping={grouping} selectedId={requestId || walkId} />
+            <Queue queue={queue} grouping={grouping} selectedId={selectedId} />
             <SetupChecklist />
           </>
         }>

@@ -2,26 +2,47 @@ import { Typography } from '@mui/material';
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { MESSAGE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { messageSchema } from '@quadlight/common/schemas/messages.js';
+import { useState } from 'react';
 
 import { sendRequest } from '../../ui/request.js';
+import { createId } from '../api/createId.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { FormDialog } from '../components/FormDialog.jsx';
 import { FormTextField } from '../components/FormTextField.jsx';
 import { useToast } from '../components/Toast.jsx';
 import { formatCount } from '../components/countFormat.js';
-import { useContentId } from '../components/useContentId.js';
 import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
+
+/**
+ * Returns `sendGroupMessage(helpRequestIds, body)`, which resolves to the number of recipients. A
+ * retry repeats each earlier batch under its own id, and sends a new batch to whoever joined since.
+ */
+function useGroupMessage() {
+  const [batchesByBody] = useState(() => new Map());
+
+  return async (helpRequestIds, body) => {
+    const batches = batchesByBody.get(body) ?? [];
+    const batchedIds = new Set(batches.flatMap((batch) => batch.helpRequestIds));
+    const newIds = helpRequestIds.filter((id) => !batchedIds.has(id));
+    if (newIds.length > 0) {
+      batches.push({ id: createId(), helpRequestIds: newIds, body });
+    }
+    batchesByBody.set(body, batches);
+    const results = await Promise.all(
+      batches.map((batch) =>
+        sendRequest(`${HELP_REQUESTS_PATH}/messages`, { method: 'POST', body: batch })
+      )
+    );
+    return results.reduce((sum, { sentCount }) => sum + sentCount, 0);
+  };
+}
 
 export function GroupMessageDialog({ group, onClose }) {
   const helpRequestIds = group.helpRequests.filter(isHelpRequestOpen).map(({ id }) => id);
-  const getMessageId = useContentId();
+  const sendGroupMessage = useGroupMessage();
   const showToast = useToast();
-
   const mutation = useApiMutation(async ({ body }) => {
-    const { sentCount } = await sendRequest(`${HELP_REQUESTS_PATH}/messages`, {
-      method: 'POST',
-      body: { id: getMessageId(body), helpRequestIds, body },
-    });
+    const sentCount = await sendGroupMessage(helpRequestIds, body);
     showToast(`Message sent to ${formatCount(sentCount, 'phone')}.`);
   });
 

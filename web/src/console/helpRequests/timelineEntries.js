@@ -19,7 +19,7 @@ function describeDetails(details, formatTimestamp) {
     .map(([name, label]) => `${label}: ${details[name] ? 'yes' : 'no'}`);
   const phrases = [
     KINDS[details.kind]?.label,
-    details.requestedAt && `Pressed ${formatTimestamp(details.requestedAt)}`,
+    details.requestedAt && `Made on the phone ${formatTimestamp(details.requestedAt)}`,
     ...answers,
     details.room && `Floor or room: ${details.room}`,
     details.note,

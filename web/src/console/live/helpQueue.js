@@ -39,7 +39,7 @@ export const HELP_QUEUE_QUERY = queryOptions({
 function flushRecords() {
   clearTimeout(flushTimer);
   flushTimer = null;
-  queryClient.setQueryData(QUEUE_KEY, (queue) => queue && mergeRecords(queue, pendingRecords));
+  queryClient.setQueryData(QUEUE_KEY, (queue = []) => mergeRecords(queue, pendingRecords));
   pendingRecords.clear();
 }
 

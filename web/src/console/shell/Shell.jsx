@@ -13,6 +13,7 @@ const SKIP_BUTTON_STYLE = {
   top: 12,
   left: 12,
   zIndex: 'tooltip',
+  displayPrint: 'none',
   '&:not(:focus)': { top: -100 },
 };
 const SIDEBAR_COLUMN_STYLE = {

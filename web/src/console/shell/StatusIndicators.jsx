@@ -22,7 +22,10 @@ export function StatusIndicators() {
   const sound = SOUND_STATES[useSoundState()];
 
   return (
-    <Stack direction="row" spacing={1} sx={{ alignItems: 'center' }}>
+    <Stack
+      direction="row"
+      spacing={1}
+      sx={{ alignItems: 'center', order: { xs: 1, sm: 0 }, displayPrint: 'none' }}>
       <Box sx={{ width: 10, height: 10, borderRadius: '50%', bgcolor: connection.color }} />
       <span>{connection.label}</span>
       <Tooltip title="Play the alarm once" describeChild>

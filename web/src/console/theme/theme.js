@@ -1,4 +1,4 @@
-import { createTheme } from '@mui/material';
+import { createTheme, darken } from '@mui/material';
 import { BRAND_COLORS, DARK_COLORS, LIGHT_COLORS } from '@quadlight/common/colors.js';
 
 import { COMPONENT_OVERRIDES } from './componentOverrides.js';
@@ -7,6 +7,7 @@ import { COMPONENT_OVERRIDES } from './componentOverrides.js';
 function createPalette(colors) {
   const createTone = (main, container, fill) => ({
     main,
+    dark: darken(main, 0.12),
     container,
     fill,
     contrastText: colors.onPrimary,

@@ -1,31 +1,28 @@
 import { Box, Stack, Typography } from '@mui/material';
 import { NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { noteSchema } from '@quadlight/common/schemas/fields.js';
-import { useState } from 'react';
 
 import { TIPS_PATH } from './tipLabels.js';
 import { sendRequest } from '../../ui/request.js';
+import { createId } from '../api/createId.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { Form, FormError, SubmitButton } from '../components/Form.jsx';
 import { FormTextField } from '../components/FormTextField.jsx';
 import { UserText } from '../components/UserText.jsx';
-import { useContentId } from '../components/useContentId.js';
 import { useDraftForm } from '../components/useDraftForm.js';
 import { useTimeFormat } from '../components/useTimeFormat.js';
 
-function NoteForm({ tipId, onAdded }) {
+function NoteForm({ tipId }) {
   const path = `${TIPS_PATH}/${tipId}/notes`;
   const { form, discardDraft } = useDraftForm(path, noteSchema, { note: '' });
-  const getNoteId = useContentId();
   const mutation = useApiMutation(
-    ({ note }) => sendRequest(path, { method: 'POST', body: { id: getNoteId(note), note } }),
+    ({ note }) => sendRequest(path, { method: 'POST', body: { id: form.getValues('id'), note } }),
     { refreshPaths: [TIPS_PATH] }
   );
 
   async function addNote(values) {
     await mutation.mutateAsync(values);
     discardDraft();
-    onAdded();
   }
 
   return (
@@ -36,6 +33,8 @@ function NoteForm({ tipId, onAdded }) {
         helperText="Only staff see notes."
         maxLength={NOTE_MAX_LENGTH}
         multiline
+        // A retry repeats the id, and an edited note must not.
+        onEdit={() => form.setValue('id', createId())}
       />
       <FormError />
       <SubmitButton sx={{ alignSelf: 'end' }}>Add note</SubmitButton>
@@ -45,7 +44,6 @@ function NoteForm({ tipId, onAdded }) {
 
 export function TipNotes({ tip }) {
   const { formatDateTime } = useTimeFormat();
-  const [addedCount, setAddedCount] = useState(0);
 
   return (
     <Stack component="section" aria-label="Internal notes" spacing={1.5} sx={{ mt: 1 }}>
@@ -61,7 +59,7 @@ export function TipNotes({ tip }) {
           </Typography>
         </Box>
       ))}
-      <NoteForm key={addedCount} tipId={tip.id} onAdded={() => setAddedCount(addedCount + 1)} />
+      <NoteForm tipId={tip.id} />
     </Stack>
   );
 }

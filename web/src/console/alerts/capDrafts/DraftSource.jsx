@@ -35,7 +35,7 @@ function DismissDialog({ id, onClose }) {
   );
 }
 
-export function DraftSource({ draft }) {
+export function DraftSource({ draft, isPending }) {
   const { id, title, fullText, isAlarming } = draft;
   const [dialog, openDialog] = useDialog();
   const { formatRecentTime } = useTimeFormat();
@@ -44,21 +44,23 @@ export function DraftSource({ draft }) {
     <Section
       title={title}
       actions={
-        <>
-          {isAlarming && (
-            <ActionButton
-              listPath={CAP_DRAFTS_PATH}
-              id={id}
-              action="acknowledge"
-              variant="contained"
-              color="error">
-              Acknowledge
-            </ActionButton>
-          )}
-          <Button variant="outlined" onClick={() => openDialog(DismissDialog, { id })}>
-            Dismiss
-          </Button>
-        </>
+        isPending && (
+          <>
+            {isAlarming && (
+              <ActionButton
+                listPath={CAP_DRAFTS_PATH}
+                id={id}
+                action="acknowledge"
+                variant="contained"
+                color="error">
+                Acknowledge
+              </ActionButton>
+            )}
+            <Button variant="outlined" onClick={() => openDialog(DismissDialog, { id })}>
+              Dismiss
+            </Button>
+          </>
+        )
       }>
       <CapDraftChips draft={draft} />
       <FactList

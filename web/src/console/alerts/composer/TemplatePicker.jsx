@@ -17,7 +17,9 @@ export function TemplatePicker() {
 
   function applyTemplate(template) {
     const { id, severity, cleryCategory } = template;
-    const values = { ...createTextValues(template), templateId: id, severity, cleryCategory };
+    // A building that was typed for the previous template still applies.
+    const { placeholderValues, ...textValues } = createTextValues(template);
+    const values = { ...textValues, templateId: id, severity, cleryCategory };
     Object.entries(values).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
     clearErrors();
   }

@@ -2,7 +2,9 @@ import { Button, Stack } from '@mui/material';
 
 export function FollowUpButtons({ onSelect }) {
   return (
-    <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, displayPrint: 'none' }}>
+    <Stack
+      direction="row"
+      sx={{ flexWrap: 'wrap', gap: 1, displayPrint: 'none', '& > *': { flexGrow: 1 } }}>
       <Button onClick={() => onSelect('cancel')} sx={{ px: 1.5 }}>
         Sent in error
       </Button>

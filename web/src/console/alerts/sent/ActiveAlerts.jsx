@@ -62,7 +62,7 @@ function ActiveAlertCard({ alert, onFollowUp }) {
   );
 }
 
-export function ActiveAlerts() {
+export function ActiveAlerts({ sx }) {
   const { data: activeAlerts = [] } = useQuery({
     queryKey: ['/staff/alerts', { status: 'active' }],
     refetchInterval: DELIVERY_POLL_INTERVAL_MS,
@@ -73,7 +73,7 @@ export function ActiveAlerts() {
     .sort((first, second) => isRealEmergency(second) - isRealEmergency(first));
 
   return (
-    <>
+    <Stack spacing={1} sx={{ ...sx, '&:empty': { display: 'none' } }}>
       {alerts.slice(0, MAX_CARD_COUNT).map((alert) => (
         <ActiveAlertCard
           key={alert.id}
@@ -82,11 +82,11 @@ export function ActiveAlerts() {
         />
       ))}
       {alerts.length > MAX_CARD_COUNT && (
-        <Link component={RouterLink} to="/alerts" variant="body2" sx={{ alignSelf: 'end', my: -1 }}>
+        <Link component={RouterLink} to="/alerts" variant="body2" sx={{ alignSelf: 'end' }}>
           {formatCount(alerts.length - MAX_CARD_COUNT, 'more active alert')}
         </Link>
       )}
       {dialog}
-    </>
+    </Stack>
   );
 }

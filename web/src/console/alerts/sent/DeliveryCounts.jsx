@@ -10,7 +10,7 @@ function Count({ count, label, color }) {
       <Typography sx={{ fontSize: '1.25rem', fontWeight: 700, lineHeight: 1.3, color }}>
         {count.toLocaleString()}{' '}
       </Typography>
-      <Typography variant="body2" color="textSecondary">
+      <Typography color="textSecondary" sx={{ typography: { xs: 'caption', sm: 'body2' } }}>
         {label}
       </Typography>
     </li>
@@ -24,7 +24,14 @@ export function DeliveryCounts({ delivery }) {
       component="ul"
       aria-label="Delivery"
       direction="row"
-      sx={{ flexWrap: 'wrap', columnGap: 2, rowGap: 1, m: 0, p: 0, listStyle: 'none' }}>
+      sx={{
+        flexWrap: 'wrap',
+        columnGap: { xs: 1.5, sm: 2 },
+        rowGap: 1,
+        m: 0,
+        p: 0,
+        listStyle: 'none',
+      }}>
       <Count count={targetCount} label="targeted" />
       <Count count={pushAcceptedCount} label="relay accepted" />
       <Count count={pushFailedCount} label="failed" color={pushFailedCount > 0 && 'error.main'} />

@@ -12,6 +12,12 @@ export const FIELD_COLUMNS_STYLE = {
   gap: 2,
 };
 
+// A title wraps, so that all of it is visible before it is sent.
+const TITLE_PROPS = {
+  maxLength: ALERT_TITLE_MAX_LENGTH,
+  multiline: true,
+  onKeyDown: (event) => event.key === 'Enter' && event.preventDefault(),
+};
 const BODY_PROPS = { maxLength: ALERT_BODY_MAX_LENGTH, multiline: true, minRows: 3, maxRows: 12 };
 
 export function AlertTextFields() {
@@ -38,7 +44,7 @@ export function AlertTextFields() {
           <FormTextField
             name="title"
             label="Title"
-            maxLength={ALERT_TITLE_MAX_LENGTH}
+            {...TITLE_PROPS}
             countedText={filledText.title}
           />
           <FormTextField
@@ -49,11 +55,7 @@ export function AlertTextFields() {
           />
         </Stack>
         <Stack spacing={1.5}>
-          <FormTextField
-            label="Spanish title"
-            maxLength={ALERT_TITLE_MAX_LENGTH}
-            {...getSpanishProps('title')}
-          />
+          <FormTextField label="Spanish title" {...TITLE_PROPS} {...getSpanishProps('title')} />
           <FormTextField
             label="Spanish message"
             helperText="If empty, everyone gets the English."

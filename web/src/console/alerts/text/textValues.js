@@ -25,10 +25,13 @@ export function isTranslationStale(values) {
   return hasSpanishText(values) && ['title', 'body'].some(isChanged);
 }
 
-/** Returns `{title, body, translations}` after `convertText(text, language)`, less empty Spanish. */
+/**
+ * Returns `{title, body, translations}` after `convertText(text, language)`. A title becomes one
+ * line, and an empty translation is left out.
+ */
 export function mapText(source, convertText = (text) => text) {
   const convertFields = ({ title, body }, language) => ({
-    title: convertText(title, language),
+    title: convertText(title.replace(/\s*\n\s*/g, ' '), language),
     body: convertText(body, language),
   });
   return {

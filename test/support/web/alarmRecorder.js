@@ -1,0 +1,37 @@
+function recordInPage() {
+  const playingSources = new Set();
+  const { start, stop } = AudioBufferSourceNode.prototype;
+  Object.assign(AudioBufferSourceNode.prototype, {
+    start() {
+      playingSources.add(this);
+      start.call(this);
+    },
+    stop() {
+      playingSources.delete(this);
+      stop.call(this);
+    },
+  });
+  window.isAlarmSounding = () =>
+    [...playingSources].some(
+      ({ loop, context, buffer }) =>
+        loop && context.state === 'running' && buffer.getChannelData(0).some(Boolean)
+    );
+
+  window.notificationBodies = [];
+  window.Notification = class extends Notification {
+    constructor(title, options) {
+      super(title, options);
+      window.notificationBodies.push(options.body);
+    }
+  };
+}
+
+/** Call before the page loads. It observes the page's real audio sources and notifications. */
+export async function recordAlarms(page) {
+  await page.context().grantPermissions(['notifications']);
+  await page.addInitScript(recordInPage);
+  return {
+    isSounding: () => page.evaluate(() => window.isAlarmSounding()),
+    listNotifications: () => page.evaluate(() => window.notificationBodies),
+  };
+}

@@ -1,0 +1,31 @@
+// `scope` is a page or a locator. A button's or field's name is matched exactly.
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function getField(scope, name) {
+  return scope.getByRole('textbox', { name, exact: true });
+}
+
+export function getRows(scope, listName) {
+  return scope.getByRole('list', { name: listName, exact: true }).getByRole('listitem');
+}
+
+export function getQueueRows(page) {
+  return getRows(page, 'Needs attention');
+}
+
+export function getMessages(page) {
+  return page.getByRole('log').getByRole('article');
+}
+
+export async function selectOption(page, label, optionName) {
+  await page.getByRole('combobox', { name: label }).click();
+  await page.getByRole('option', { name: optionName }).click();
+}
+
+export async function sendReply(page, body) {
+  await getField(page, 'Reply').fill(body);
+  await getField(page, 'Reply').press('Enter');
+}

@@ -1,0 +1,195 @@
+import { formatCoordinates, offsetPosition } from '@quadlight/common/geometry.js';
+import { createMapsUrl } from '@quadlight/common/mapLinks.js';
+import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
+
+import { createPoint, NORTH_CAMPUS } from '../../support/records.js';
+import { expect, test as baseTest } from '../../support/web/fixtures.js';
+import {
+  getButton,
+  getField,
+  getMessages,
+  getQueueRows,
+  getRows,
+  sendReply,
+} from '../../support/web/locators.js';
+import {
+  createBuildings,
+  createHelpRequest,
+  LIBRARY,
+  postMemberMessage,
+} from '../../support/web/queueRecords.js';
+
+const test = baseTest.extend({
+  /** `openRequest(fields)` creates a help request and opens it from the queue. */
+  openRequest: ({ page, server, openConsole }, provideFixture) =>
+    provideFixture(async (fields) => {
+      await createBuildings(server);
+      await openConsole();
+      const helpRequest = await createHelpRequest(server, fields);
+      await getQueueRows(page).click();
+      return helpRequest;
+    }),
+});
+
+function getSheet(page) {
+  return page.getByRole('region', { name: 'Help request', exact: true });
+}
+
+async function resolveRequest(page) {
+  await getButton(page, 'Resolve').click();
+  await getField(page, 'What happened?').fill('Escorted to the car.');
+  await getButton(page.getByRole('dialog'), 'Resolve').click();
+  await page.getByText('Nothing needs attention').waitFor();
+}
+
+test('a position shows its building, accuracy and age', async ({ page, openRequest }) => {
+  await openRequest(createPoint({ ...LIBRARY, accuracyM: 15, ageMs: 10 * MINUTE_MS + 5000 }));
+
+  await expect(getSheet(page)).toContainText('Near Library, North Campus');
+  await expect(getSheet(page)).toContainText(/Within 49 ft · located 1\d min ago/);
+});
+
+test('an off-campus position shows its distance, coordinates and a maps link', async ({
+  page,
+  openRequest,
+}) => {
+  const position = offsetPosition(NORTH_CAMPUS, { northM: 3219 });
+  await openRequest(position);
+
+  await expect(getSheet(page)).toContainText('Off campus, 2 mi from North Campus');
+  await expect(getSheet(page)).toContainText(formatCoordinates(position));
+  await expect(page.getByRole('link', { name: 'Open in maps' })).toHaveAttribute(
+    'href',
+    createMapsUrl(position)
+  );
+});
+
+test('a call without a position claims neither a call nor a location', async ({
+  page,
+  openRequest,
+}) => {
+  await openRequest({ kind: 'call' });
+
+  await expect(getSheet(page)).toContainText(/Opened the dialer.*No location/);
+});
+
+test('the member’s details are shown as text', async ({ page, openRequest }) => {
+  const fields = {
+    name: '<b>Ana</b>',
+    callbackPhone: 'ask at desk',
+    accessNeeds: 'Deaf',
+    room: '204',
+  };
+  await openRequest(fields);
+
+  for (const text of Object.values(fields)) {
+    await expect(getSheet(page)).toContainText(text);
+  }
+});
+
+test('a late request shows its delay', async ({ page, openRequest }) => {
+  const sentAt = new Date();
+  await openRequest({ sentAt, requestedAt: addDuration(sentAt, -12 * MINUTE_MS) });
+
+  await expect(getSheet(page)).toContainText('Arrived 12 min late');
+});
+
+test('the member’s request is acknowledged by the button and not by opening it', async ({
+  page,
+  openRequest,
+}) => {
+  const { device } = await openRequest();
+  const getState = async () => (await device.get('/device/help-requests')).body[0].state;
+  await page.getByText('No messages yet.').waitFor();
+  expect(await getState()).toBe('open');
+
+  await getButton(page, 'Acknowledge').click();
+
+  await expect.poll(getState).toBe('acknowledged');
+});
+
+test('colleagues see who has a request', async ({ page, server, openRequest }) => {
+  const { id } = await openRequest();
+
+  await server.admin.post(`/staff/help-requests/${id}/acknowledge`);
+
+  await expect(getQueueRows(page)).toContainText(`${server.admin.name} has it`);
+});
+
+test('a cancellation stays in the queue until it is acknowledged', async ({
+  page,
+  openRequest,
+}) => {
+  const { id, device } = await openRequest();
+  await device.post(`/device/help-requests/${id}/cancel`);
+  await expect(getQueueRows(page)).toContainText('Cancelled on the phone');
+
+  await getButton(page, 'Acknowledge the cancellation').click();
+
+  await expect(page.getByText('Nothing needs attention')).toBeVisible();
+});
+
+test('a message to a request that is not open on screen shows in the queue', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const { device, conversationId } = await createHelpRequest(server);
+  await openConsole();
+
+  await postMemberMessage(device, conversationId, 'Someone is at the door.');
+
+  await expect(getQueueRows(page)).toContainText('1 new message');
+});
+
+test('a request from a deleted device says that it gets no messages', async ({
+  page,
+  openRequest,
+}) => {
+  const { device } = await openRequest();
+
+  await device.delete('/device');
+
+  await expect(page.getByText('so it gets no messages')).toBeVisible();
+});
+
+test('a marker on the map opens its request', async ({ page, server, openConsole }) => {
+  await createHelpRequest(server, { ...LIBRARY, name: 'Ana' });
+  await openConsole();
+
+  await getButton(page, 'Help request: On North Campus').click();
+
+  await expect(getSheet(page)).toContainText('Ana');
+});
+
+test('a past request keeps its events and messages in order', async ({ page, openRequest }) => {
+  const { id, device } = await openRequest();
+  await device.patch(`/device/help-requests/${id}`, { isHiding: true });
+  await getButton(page, 'Acknowledge').click();
+  await getButton(page, 'Acknowledged').waitFor();
+  await sendReply(page, 'We are coming.');
+  await expect(getMessages(page)).toHaveText([/Dana Ortiz/]);
+  await resolveRequest(page);
+
+  await page.getByRole('link', { name: 'Past requests' }).click();
+  await getRows(page, 'Past help requests').click();
+
+  await expect(page.getByRole('region', { name: 'Timeline' }).getByRole('listitem')).toHaveText([
+    /Request received/,
+    /Hiding: yes/,
+    /Acknowledged by Dana Ortiz/,
+    /Message from Dana Ortiz.*We are coming/,
+    /Resolved by Dana Ortiz.*Escorted to the car/,
+  ]);
+});
+
+test('a printed timeline leaves out the console around it', async ({ page, openRequest }) => {
+  await openRequest();
+  await page.getByRole('link', { name: 'Timeline' }).click();
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(page.getByText('Request received')).toBeVisible();
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await expect(page.getByRole('button')).toHaveCount(0);
+});

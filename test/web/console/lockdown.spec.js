@@ -1,0 +1,120 @@
+import { expect, test } from '../../support/web/fixtures.js';
+import { getButton, getField, getQueueRows, getRows } from '../../support/web/locators.js';
+import { dropNextResponse } from '../../support/web/network.js';
+import {
+  ARTS,
+  createBuildings,
+  createHelpRequest,
+  LIBRARY,
+} from '../../support/web/queueRecords.js';
+
+function createRequests(server, count, position) {
+  const fields = { ...position, accuracyM: 10 };
+  return Promise.all(Array.from({ length: count }, () => createHelpRequest(server, fields)));
+}
+
+function getGroup(page, buildingName) {
+  return getButton(getQueueRows(page), new RegExp(`^${buildingName}, North Campus`));
+}
+
+async function listMessageBodies({ device, conversationId }) {
+  const { body: messages } = await device.get(`/conversations/${conversationId}/messages`);
+  return messages.map(({ body }) => body);
+}
+
+async function messageLibrary(page) {
+  await page.getByRole('switch', { name: 'Group by building' }).check();
+  await getButton(page, 'Message everyone: Library, North Campus').click();
+  await getField(page, 'Message').fill('Stay hidden.');
+  await getButton(page, 'Send to 2 phones').click();
+}
+
+test.beforeEach(async ({ server, openConsole }) => {
+  await createBuildings(server);
+  await openConsole();
+});
+
+test('300 requests are grouped by building, and a group lists them all', async ({
+  page,
+  server,
+}) => {
+  for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) {
+    await createRequests(server, 10, LIBRARY);
+    await createRequests(server, 5, ARTS);
+  }
+
+  await expect(getGroup(page, 'Library')).toContainText('200 requests');
+  await getGroup(page, 'Arts').click();
+
+  await expect(getRows(page, 'Arts, North Campus')).toHaveCount(100);
+});
+
+test('a collapsed group still lists a hurt person, ahead of other groups', async ({
+  page,
+  server,
+}) => {
+  await createRequests(server, 9, LIBRARY);
+  await createRequests(server, 2, ARTS);
+
+  await createHelpRequest(server, { ...ARTS, isHurt: true });
+
+  await expect(getQueueRows(page).first()).toContainText('Arts, North Campus3 requests · 1 hurt');
+  await expect(getRows(page, 'Arts, North Campus')).toHaveText([/Hurt/]);
+});
+
+test('a group message reaches that building only', async ({ page, server }) => {
+  const helpRequests = [
+    ...(await createRequests(server, 2, LIBRARY)),
+    ...(await createRequests(server, 1, ARTS)),
+  ];
+
+  await messageLibrary(page);
+
+  await page.getByText('Message sent to 2 phones.').waitFor();
+  expect(await Promise.all(helpRequests.map(listMessageBodies))).toEqual([
+    ['Stay hidden.'],
+    ['Stay hidden.'],
+    [],
+  ]);
+});
+
+test('a group message acknowledges nobody', async ({ page, server }) => {
+  await createRequests(server, 2, LIBRARY);
+
+  await messageLibrary(page);
+
+  await page.getByText('Message sent to 2 phones.').waitFor();
+  const { body: queue } = await server.admin.get('/staff/help-requests');
+  expect(queue).toMatchObject([{ state: 'open' }, { state: 'open' }]);
+});
+
+test('a group message that is retried after a lost response arrives once', async ({
+  page,
+  server,
+}) => {
+  const [helpRequest] = await createRequests(server, 2, LIBRARY);
+  await dropNextResponse(page, '**/help-requests/messages');
+  await messageLibrary(page);
+  await page.getByText('The server did not answer').waitFor();
+
+  await getButton(page, 'Send to 2 phones').click();
+
+  await page.getByText('Message sent to 2 phones.').waitFor();
+  expect(await listMessageBodies(helpRequest)).toEqual(['Stay hidden.']);
+});
+
+test('a retried group message reaches a person who joined the group since', async ({
+  page,
+  server,
+}) => {
+  await createRequests(server, 2, LIBRARY);
+  await dropNextResponse(page, '**/help-requests/messages');
+  await messageLibrary(page);
+  await page.getByText('The server did not answer').waitFor();
+  const [lateRequest] = await createRequests(server, 1, LIBRARY);
+
+  await getButton(page, 'Send to 3 phones').click();
+
+  await page.getByText('Message sent to 3 phones.').waitFor();
+  expect(await listMessageBodies(lateRequest)).toEqual(['Stay hidden.']);
+});

@@ -1,0 +1,95 @@
+import { createPoint } from '../../support/records.js';
+import { expect, test } from '../../support/web/fixtures.js';
+import { getQueueRows } from '../../support/web/locators.js';
+import {
+  ARTS,
+  createBuildings,
+  createChat,
+  createFlaggedWalk,
+  createHelpRequest,
+  createTip,
+  LIBRARY,
+} from '../../support/web/queueRecords.js';
+
+test('the queue is ordered by urgency and then by age', async ({ page, server, openConsole }) => {
+  await openConsole();
+
+  await createTip(server, { description: 'The older tip' });
+  await createTip(server, { description: 'The newer tip' });
+  await createChat(server);
+  await createFlaggedWalk(server);
+  await createHelpRequest(server, { name: 'Older' });
+  await createHelpRequest(server, { name: 'Newer' });
+  await createHelpRequest(server, { isHurt: true });
+
+  await expect(getQueueRows(page)).toHaveText([
+    /Hurt/,
+    /Older/,
+    /Newer/,
+    /Flagged walk/,
+    /Chat/,
+    /older tip/,
+    /newer tip/,
+  ]);
+});
+
+test('the sidebar counts what is waiting', async ({ page, server, openConsole }) => {
+  await openConsole('/alerts');
+
+  await Promise.all([createTip(server), createChat(server), createHelpRequest(server)]);
+
+  for (const name of ['Dashboard 3', 'Tips 1', 'Chats 1']) {
+    await expect(page.getByRole('link', { name })).toBeVisible();
+  }
+});
+
+test('an admin’s Dashboard shows the set-up checklist', async ({ page, server, openConsole }) => {
+  await openConsole('/', server.admin);
+
+  await expect(page.getByRole('region', { name: 'Set up your district' })).toBeVisible();
+});
+
+test('a moving request is updated from its event, without a fetch', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await createBuildings(server);
+  const { id, device } = await createHelpRequest(server, { ...ARTS, accuracyM: 10 });
+  await openConsole();
+  await expect(getQueueRows(page)).toHaveText([/Near Arts/]);
+  await page.route('**/staff/help-requests', (route) => route.abort());
+
+  await device.post(`/device/help-requests/${id}/points`, { points: [createPoint(LIBRARY)] });
+
+  await expect(getQueueRows(page)).toHaveText([/Near Library/]);
+});
+
+test('a slow fetch does not overwrite a newer event', async ({ page, server, openConsole }) => {
+  await createHelpRequest(server, { name: 'Fetched' });
+  const { body: staleQueue } = await server.admin.get('/staff/help-requests');
+  const heldRoutes = [];
+  await page.route('**/staff/help-requests', (route) => heldRoutes.push(route));
+  await openConsole();
+  await createHelpRequest(server, { name: 'Streamed' });
+  // The socket delivers in order, so the tip's row proves that the request's event has arrived.
+  await createTip(server);
+  await expect(getQueueRows(page).last()).toContainText('Tip');
+
+  await heldRoutes.at(-1).fulfill({ json: staleQueue });
+
+  await expect(getQueueRows(page)).toHaveText([/Fetched/, /Streamed/, /Tip/]);
+});
+
+test('a request’s event alarms although the queue has never loaded', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await page.route('**/staff/help-requests', (route) => route.abort());
+  await openConsole();
+
+  await createHelpRequest(server);
+
+  await expect(page).toHaveTitle(/^ALARM: 1 help request/);
+});

@@ -1,0 +1,89 @@
+import { expect, test } from '@playwright/test';
+import { ALERT_MODES, FOLLOW_UP_KINDS } from '@quadlight/common/enums.js';
+import { ALERT_BODY_MAX_LENGTH, ALERT_TITLE_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { applyModeLabel } from '@quadlight/common/modeLabels.js';
+import { followUpSchema } from '@quadlight/common/schemas/alerts.js';
+import * as fc from 'fast-check';
+import { readFileSync } from 'node:fs';
+
+import { createFollowUpText } from '../../../web/src/console/alerts/followUps/followUpText.js';
+import { createId } from '../../../web/src/console/api/createId.js';
+import { describeError } from '../../../web/src/console/components/errorMessages.js';
+import { groupByBuilding } from '../../../web/src/console/helpRequests/helpRequestOrder.js';
+
+const PROPERTY_OPTIONS = { seed: 1 };
+
+const helpRequestsArbitrary = fc.uniqueArray(
+  fc.record({
+    id: fc.uuid(),
+    isHurt: fc.boolean(),
+    state: fc.constantFrom('open', 'acknowledged', 'cancelled'),
+    requestedAt: fc.nat(3).map((timeMs) => new Date(timeMs).toISOString()),
+    proximity: fc.option(
+      fc.record({
+        isOnCampus: fc.boolean(),
+        campusName: fc.constantFrom('North', 'South'),
+        buildingName: fc.constantFrom('Library', 'Arts', null),
+      })
+    ),
+  }),
+  { selector: ({ id }) => id }
+);
+
+function createTextArbitrary(maxLength) {
+  return fc
+    .tuple(fc.constantFrom('a', 'ñ', '🚨'), fc.integer({ min: 1, max: maxLength }))
+    .map(([character, length]) => character.repeat(length));
+}
+
+const TEXT_SHAPE = {
+  title: createTextArbitrary(ALERT_TITLE_MAX_LENGTH),
+  body: createTextArbitrary(ALERT_BODY_MAX_LENGTH),
+};
+
+const alertArbitrary = fc
+  .record({
+    ...TEXT_SHAPE,
+    mode: fc.constantFrom(...ALERT_MODES),
+    translations: fc.record({ es: fc.record(TEXT_SHAPE) }, { requiredKeys: [] }),
+    followUps: fc.constant([]),
+  })
+  .map(applyModeLabel);
+
+test('grouping lists every help request once', () => {
+  const property = fc.property(helpRequestsArbitrary, (helpRequests) => {
+    const listIds = (records) => records.map(({ id }) => id).sort();
+    const groupedRequests = groupByBuilding(helpRequests).flatMap((group) => group.helpRequests);
+    expect(listIds(groupedRequests)).toEqual(listIds(helpRequests));
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('the order of the queue does not depend on the order of arrival', () => {
+  const property = fc.property(helpRequestsArbitrary, (helpRequests) => {
+    expect(groupByBuilding(helpRequests.toReversed())).toEqual(groupByBuilding(helpRequests));
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('the prefilled follow-up of any alert is valid', () => {
+  const property = fc.property(
+    alertArbitrary,
+    fc.constantFrom(...FOLLOW_UP_KINDS),
+    (alert, kind) => {
+      const followUp = { id: createId(), kind, ...createFollowUpText(alert, kind) };
+      expect(followUpSchema.safeParse(followUp).error).toBeUndefined();
+    }
+  );
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('every error code of the API reference has its own words', () => {
+  const codes = readFileSync('docs/api.md', 'utf8')
+    .match(/^\| [45]\d\d .*/gm)
+    .flatMap((row) => row.match(/(?<=`)\w+(?=`)/g));
+  const describeCode = (code) => describeError({ status: 400, code, body: {} });
+
+  expect(codes).toContain('rate_limit');
+  expect(codes.filter((code) => describeCode(code) === describeCode('unlisted'))).toEqual([]);
+});
