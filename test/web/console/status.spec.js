@@ -1,7 +1,9 @@
+import { postWalk } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getButton } from '../../support/web/locators.js';
 import { interceptSocket } from '../../support/web/network.js';
-import { createHelpRequest } from '../../support/web/queueRecords.js';
+import { createFlaggedWalk, createHelpRequest } from '../../support/web/queueRecords.js';
+import { setVisibility } from '../../support/web/visibility.js';
 
 async function failHealthCheck() {
   throw new Error('The health check failed');
@@ -43,6 +45,23 @@ test('a request made while the connection is down alarms when it returns', async
 
   await expect(page.getByText('The connection to the server is down.')).toBeHidden();
   await expect(page).toHaveTitle(/^ALARM: 1 help request/);
+});
+
+test('a hidden tab catches up after requests failed', async ({ page, server, openConsole }) => {
+  const socket = await interceptSocket(page);
+  await openConsole();
+  await setVisibility(page, 'hidden');
+  await page.route('**/staff/walks', (route) => route.abort(), { times: 1 });
+  const failure = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/walks'));
+  await postWalk(await server.registerDevice());
+  await failure;
+  await socket.block();
+  await expect(page).toHaveTitle(/^NOT CONNECTED/);
+  await createFlaggedWalk(server);
+
+  socket.unblock();
+
+  await expect(page).toHaveTitle(/^ALARM: 1 flagged walk/);
 });
 
 test('a failing push relay is reported', async ({ page, server, openConsole }) => {

@@ -8,6 +8,8 @@ import { App } from './App.jsx';
 import { initializeSound } from './alarm/alarmSound.js';
 
 initializeSound();
+// Chromium does not freeze a background tab that holds a lock.
+navigator.locks?.request('console', { mode: 'shared' }, () => new Promise(() => {}));
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { sendRequest } from '../../ui/request.js';
 
@@ -31,6 +31,9 @@ function handleError(error) {
     queryClient.setQueryData(SESSION_KEY, null);
   }
 }
+
+// The library pauses polling and retries in a hidden tab, where the console must still alarm.
+focusManager.setFocused(true);
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: handleError }),

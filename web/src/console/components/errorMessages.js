@@ -28,6 +28,7 @@ const MESSAGES_BY_CODE = {
   last_police_contact: 'Every campus needs a police number. Add another one first.',
   campus_in_use: 'People or records still belong to this campus. Move them to another one first.',
   last_admin: 'The district needs an administrator. Make someone else one first.',
+  walk_not_flagged: 'This walk is no longer flagged, so its details are private again.',
   walk_ended: 'This walk has ended.',
   tracking_ended: 'This phone is no longer sharing its location.',
   link_expired: 'This link has expired or was already used. Ask for a new one.',

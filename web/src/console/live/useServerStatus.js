@@ -4,11 +4,8 @@ import { useQuery } from '@tanstack/react-query';
 import { recordServerTime } from './serverClock.js';
 import { fetchQueryKey } from '../api/queryClient.js';
 
-/** Query options for data that must stay current in a background tab and without the socket. */
-export const POLLING_OPTIONS = {
-  refetchInterval: 15 * SECOND_MS,
-  refetchIntervalInBackground: true,
-};
+/** Query options for data that must stay current without the socket. */
+export const POLLING_OPTIONS = { refetchInterval: 15 * SECOND_MS };
 
 async function fetchStatus({ queryKey }) {
   const status = await fetchQueryKey(queryKey);

@@ -21,11 +21,11 @@ function ParentAlert({ draft, ...dialogProps }) {
   return (
     <QueryResult query={query}>
       {(alert) => (
-        <Section title="It follows up this alert of ours">
+        <Section title="The alert that it changes">
           <AlertText alert={alert} />
           {isClosingKind(alert.status) ? (
             <Typography color="textSecondary">
-              That alert has ended. Dismiss this message.
+              This alert has ended, so it cannot be followed up.
             </Typography>
           ) : (
             <FollowUpButtons

@@ -62,7 +62,7 @@ export function DraftSource({ draft, isPending }) {
           </>
         )
       }>
-      <CapDraftChips draft={draft} />
+      {isPending && <CapDraftChips draft={draft} />}
       <FactList
         facts={{
           From: draft.integrationName,

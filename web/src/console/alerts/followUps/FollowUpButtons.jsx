@@ -4,7 +4,12 @@ export function FollowUpButtons({ onSelect }) {
   return (
     <Stack
       direction="row"
-      sx={{ flexWrap: 'wrap', gap: 1, displayPrint: 'none', '& > *': { flexGrow: 1 } }}>
+      sx={{
+        flexWrap: 'wrap',
+        gap: 1,
+        displayPrint: 'none',
+        '& > *': { flexGrow: { xs: 1, sm: 0 } },
+      }}>
       <Button onClick={() => onSelect('cancel')} sx={{ px: 1.5 }}>
         Sent in error
       </Button>

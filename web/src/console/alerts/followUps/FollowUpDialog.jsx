@@ -41,10 +41,10 @@ export function FollowUpDialog({ alert, kind, text, expiresAt, path, onSent, onC
     onClose();
   }
 
-  function handleSent({ title }) {
-    showToast(`Sent “${title}”`);
+  function handleSent(followUp) {
+    showToast(`Sent “${followUp.title}”`);
     closeDialog();
-    onSent?.();
+    onSent?.(followUp);
   }
 
   return (
