@@ -26,6 +26,13 @@ export function DeleteDataScreen() {
     setHasFailed(!hasStarted);
   }
 
+  if (isPending && !isDeleting) {
+    return (
+      <Screen title={t('deletion.title')}>
+        <DeletionNotice />
+      </Screen>
+    );
+  }
   const controls = (
     <>
       {hasFailed && <FieldError message={t('deletion.failed')} />}
@@ -39,9 +46,7 @@ export function DeleteDataScreen() {
     </>
   );
   return (
-    <Screen
-      title={t('deletion.title')}
-      footer={isPending && !isDeleting ? <DeletionNotice /> : controls}>
+    <Screen title={t('deletion.title')} footer={controls}>
       <FactList textKey="deletion.deleted" icon="close-circle" color="emergency" />
       <FactList textKey="deletion.kept" icon="archive" color="secondaryText" />
       {isConfirming && (

@@ -21,13 +21,18 @@ function renderHeading(node, children, parents, styles) {
   );
 }
 
-const RENDER_RULES = {
-  ...Object.fromEntries(HEADING_TYPES.map((type) => [type, renderHeading])),
-  link: (node, children, parents, styles) => (
+function renderLink(node, children, parents, styles) {
+  return (
     <Link key={node.key} url={node.attributes.href} style={styles.link}>
       {children}
     </Link>
-  ),
+  );
+}
+
+const RENDER_RULES = {
+  ...Object.fromEntries(HEADING_TYPES.map((type) => [type, renderHeading])),
+  link: renderLink,
+  blocklink: renderLink,
   // An image would be missing offline, and would tell its host who reads the page.
   image: () => null,
   // As in the console's preview, a single line break is a space.

@@ -7,7 +7,7 @@ import { deletionStatusAtom } from '../atoms/deletion.js';
 import { getServices } from '../atoms/services.js';
 import { saveStoredValue } from '../core/storedAtoms.js';
 import { createSyncAction } from '../core/syncAction.js';
-import { hasUrgentEntryAtom } from '../selectors/deletion.js';
+import { newestUrgentEntryIdAtom } from '../selectors/deletion.js';
 
 function hasStatus(store, status) {
   return store.get(deletionStatusAtom) === status;
@@ -75,7 +75,7 @@ export async function startDeletion(store) {
 
 /** A request for help needs a device, and must not be erased with the outbox. */
 export function interruptDeletionIfUrgent(store) {
-  if (hasStatus(store, 'unconfirmed') && store.get(hasUrgentEntryAtom)) {
+  if (hasStatus(store, 'unconfirmed') && store.get(newestUrgentEntryIdAtom)) {
     saveStoredValue(store, deletionStatusAtom, 'interrupted');
   }
 }

@@ -8,6 +8,10 @@ export const isDeletionPendingAtom = atom((get) =>
   ['unconfirmed', 'confirmed'].includes(get(deletionStatusAtom))
 );
 
-export const hasUrgentEntryAtom = atom((get) =>
-  get(outboxAtom).some((entry) => !entry.refusal && get(outboxTypesAtom)[entry.type]?.isUrgent)
-);
+/** The id of the newest urgent entry that is waiting in the outbox, or null. */
+export const newestUrgentEntryIdAtom = atom((get) => {
+  const urgentEntries = get(outboxAtom).filter(
+    (entry) => !entry.refusal && get(outboxTypesAtom)[entry.type]?.isUrgent
+  );
+  return urgentEntries.at(-1)?.id ?? null;
+});

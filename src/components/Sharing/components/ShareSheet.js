@@ -1,36 +1,28 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PositionDetails } from './PositionDetails.js';
-import { ShareRecipientSheet } from './ShareRecipientSheet.js';
+import { ShareChannelButton } from './ShareChannelButton.js';
 import { shareLocation } from '../../../state/actions/shares.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';
 import { Sheet } from '../../ui/Sheet.js';
 import { Text } from '../../ui/Text.js';
-import { CHANNEL_ICONS } from '../../ui/recipients/channels.js';
 
 export function ShareSheet({ summary }) {
   const { t } = useTranslation();
   const [openShareSheet, isShareSheetOpen] = useAsyncAction(shareLocation);
-  const [channel, setChannel] = useState(null);
 
   return (
     <Sheet title={summary.title}>
       <PositionDetails summary={summary} />
-      <Button
-        icon={CHANNEL_ICONS.sms}
-        label={t('shareLocation.byText')}
-        onPress={() => setChannel('sms')}
-      />
+      <ShareChannelButton channel="sms" label={t('shareLocation.byText')} />
       <View style={styles.row}>
-        <Button
+        <ShareChannelButton
+          channel="email"
           variant="outlined"
-          icon={CHANNEL_ICONS.email}
           label={t('recipients.channels.email')}
-          onPress={() => setChannel('email')}
           style={styles.button}
         />
         <Button
@@ -45,7 +37,6 @@ export function ShareSheet({ summary }) {
       <Text variant="bodyMedium" color="secondaryText" isCentered>
         {t('shareLocation.hint')}
       </Text>
-      {channel && <ShareRecipientSheet channel={channel} onClose={() => setChannel(null)} />}
     </Sheet>
   );
 }

@@ -93,8 +93,8 @@ export function RecipientEntry({ form, nameLabel, hasSavedRecipients = true }) {
 }
 
 const styles = StyleSheet.create({
-  entry: { gap: SPACING.sm },
+  entry: { gap: SPACING.md },
   // The chips scroll to the edges of the screen.
-  chipRow: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  chipRow: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -1,0 +1,57 @@
+import { DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { RETENTION_PERIODS_MS } from '../../../server/src/retention/periods.js';
+import policiesByLanguage from '../../../src/locales/privacyPolicy.json';
+
+const POLICY_PATHS = { en: 'PRIVACY_POLICY.md', es: 'docs/PRIVACY_POLICY.es.md' };
+const YEAR_MS = 365 * DAY_MS;
+const UNITS_MS = {
+  hour: HOUR_MS,
+  hora: HOUR_MS,
+  day: DAY_MS,
+  día: DAY_MS,
+  year: YEAR_MS,
+  año: YEAR_MS,
+};
+const PERIOD_PATTERN = new RegExp(`(\\d+)\\s(${Object.keys(UNITS_MS).join('|')})`, 'g');
+
+const SECTIONS = [
+  { en: 'Alerts you received', es: 'Alertas que recibiste', recordTypes: ['alertReceipts'] },
+  { en: 'Share Location', es: 'Compartir ubicación', recordTypes: ['shareEvents'] },
+  { en: 'Friend Walk', es: 'Recorrido', recordTypes: ['walkPoints', 'walks'] },
+  { en: 'Tips', es: 'Reportes', recordTypes: ['tips'] },
+  { en: 'Chat', es: 'Chat', recordTypes: ['chatMessages'] },
+  { en: 'Help requests', es: 'Solicitudes de ayuda', recordTypes: ['helpRequests'] },
+  { en: 'Staff activity log', es: 'Registro de actividad', recordTypes: ['auditEntries'] },
+];
+
+function readPolicy(language) {
+  return readFileSync(path.join(__dirname, '../../..', POLICY_PATHS[language]), 'utf8');
+}
+
+function listStatedPeriodsMs(policy, heading) {
+  const section = policy.split(/^#+ /m).find((text) => text.startsWith(heading));
+  return Array.from(section.matchAll(PERIOD_PATTERN), ([, count, unit]) => count * UNITS_MS[unit]);
+}
+
+describe.each(Object.keys(POLICY_PATHS))('the policy in "%s"', (language) => {
+  test('is the one in the app (regenerate it with node dev/assets/privacyPolicy.js)', () => {
+    expect(policiesByLanguage[language]).toBe(readPolicy(language));
+  });
+
+  test.each(SECTIONS)("states the server's periods under $en", (section) => {
+    expect(listStatedPeriodsMs(readPolicy(language), section[language])).toEqual(
+      section.recordTypes.map((recordType) => RETENTION_PERIODS_MS[recordType])
+    );
+  });
+});
+
+test('every record type that the server keeps for a period has a section', () => {
+  const retainedTypes = Object.keys(RETENTION_PERIODS_MS).filter(
+    (recordType) => RETENTION_PERIODS_MS[recordType] > 0
+  );
+
+  expect(SECTIONS.flatMap((section) => section.recordTypes).sort()).toEqual(retainedTypes.sort());
+});
