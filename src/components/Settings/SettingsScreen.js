@@ -23,6 +23,7 @@ export function SettingsScreen() {
       <ProfileSection />
       <SettingsSection title={t('settings.sections.safety')}>
         <ScreenRow screen="Recipients" textKey="savedRecipients" icon="account-multiple" />
+        <ScreenRow screen="HelpProfile" textKey="help.profile" icon="card-account-details" />
       </SettingsSection>
       <PermissionsSection />
       <SettingsSection title={t('settings.sections.data')}>

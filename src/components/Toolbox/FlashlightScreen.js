@@ -10,11 +10,10 @@ import { turnOffLight, turnOnLight } from '../../state/actions/tools.js';
 import { isForegroundAtom } from '../../state/atoms/lifecycle.js';
 import { permissionsAtom } from '../../state/atoms/permissions.js';
 import { isLightOnAtom } from '../../state/atoms/tools.js';
-import { usePermissionFix } from '../hooks/usePermissionFix.js';
 import { useScreenKeptOn } from '../hooks/useScreenKeptOn.js';
 import { useServices } from '../hooks/useServices.js';
 import { CheckboxRow } from '../ui/CheckboxRow.js';
-import { Notice } from '../ui/Notice.js';
+import { PermissionNotice } from '../ui/PermissionNotice.js';
 import { Screen } from '../ui/Screen.js';
 
 export function FlashlightScreen() {
@@ -24,7 +23,6 @@ export function FlashlightScreen() {
   const isOn = useAtomValue(isLightOnAtom);
   const isForeground = useAtomValue(isForegroundAtom);
   const isCameraGranted = useAtomValue(permissionsAtom).camera.status === 'granted';
-  const permissionFix = usePermissionFix('camera');
   const [isScreenChosen, setIsScreenChosen] = useState(false);
   const [requestStart, quietSheet] = useQuietConfirmation('flashlight', () => turnOnLight(store));
   const canUseTorch = hasTorch && isCameraGranted;
@@ -63,12 +61,11 @@ export function FlashlightScreen() {
         />
       )}
       {hasTorch && !isCameraGranted && (
-        <Notice
-          tone="warning"
+        <PermissionNotice
+          name="camera"
           icon="camera-off"
           title={t('flashlight.denied.title')}
           message={t('flashlight.denied.message')}
-          actions={[permissionFix]}
         />
       )}
       {quietSheet}

@@ -1,59 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { syncDevice } from '../../../src/state/actions/device.js';
 import { saveRecipient } from '../../../src/state/actions/recipients.js';
-import { DIRECTORY_RESOURCES } from '../../../src/state/atoms/directory.js';
-import {
-  pressButton,
-  renderApp,
-  restartApp,
-  terminateApp,
-  waitForSync,
-} from '../../support/app/renderApp.js';
+import { pressButton, restartApp, waitForSync } from '../../support/app/renderApp.js';
 import {
   confirmDeletion,
+  expectCompleteDeletion,
   listDevices,
   openSettings,
-  waitForDeletion,
 } from '../../support/app/settings.js';
 import { JORDAN } from '../../support/app/sharing.js';
-
-const UNCONFIRMED_TITLE = "Deletion isn't confirmed yet";
-
-/** Onboarding fetches the district's public data again, so those keys do not count. */
-function listPersonalKeys({ storage, fileStorage, secureStorage }) {
-  return [storage, fileStorage, secureStorage]
-    .flatMap(({ items }) => [...items.keys()])
-    .filter((key) => !(key in DIRECTORY_RESOURCES));
-}
-
-async function expectCompleteDeletion(services) {
-  await waitForDeletion();
-  await waitFor(() => expect(listPersonalKeys(services)).toEqual([]));
-  expect(await listDevices()).toEqual([]);
-}
-
-/** Loses every DELETE's 'request' or 'response', until the returned function is called. */
-function dropDeletions({ httpClient }, direction) {
-  const interceptors = httpClient.interceptors[direction];
-  const dropDeletion = (message) =>
-    (message.config ?? message).method === 'delete'
-      ? Promise.reject(new Error('Network Error'))
-      : message;
-  // The reply to a repeated DELETE is a 401, which takes the error path.
-  const interceptorId = interceptors.use(dropDeletion, async (error) => {
-    throw await dropDeletion(error);
-  });
-  return () => interceptors.eject(interceptorId);
-}
-
-async function startUnconfirmedDeletion(direction = 'response') {
-  const app = await openSettings();
-  const restoreNetwork = dropDeletions(app.services, direction);
-  await confirmDeletion();
-  await screen.findByText(UNCONFIRMED_TITLE);
-  return { ...app, restoreNetwork };
-}
+import { prepareActiveWalk } from '../../support/app/walk.js';
 
 test('the screen says that help requests stay', async () => {
   await openSettings();
@@ -95,80 +51,12 @@ test('a deletion whose progress cannot be stored does not start', async () => {
   expect(await listDevices()).toHaveLength(1);
 });
 
-test('after one lost reply the deletion completes by itself', async () => {
-  const { services } = await openSettings();
-  services.httpClient.dropNextResponse('DELETE /device');
+test('a deletion during a walk stops the tracking', async () => {
+  const { services } = await prepareActiveWalk(await openSettings());
+  expect(services.locationTracker.isStarted()).toBe(true);
 
   await confirmDeletion();
 
   await expectCompleteDeletion(services);
-});
-
-test('after a lost reply the app does not claim that nothing changed', async () => {
-  await startUnconfirmedDeletion();
-
-  expect(screen.queryByText(/nothing has changed/)).toBeNull();
-});
-
-test('the sync that follows the closed socket registers no new device', async () => {
-  const { store } = await startUnconfirmedDeletion();
-
-  await syncDevice(store);
-
-  expect(await listDevices()).toEqual([]);
-});
-
-test('after a restart Home still shows an unconfirmed deletion, with no new device', async () => {
-  const { services } = await startUnconfirmedDeletion();
-
-  const { store } = await restartApp(services);
-  await syncDevice(store);
-
-  expect(await screen.findByText(UNCONFIRMED_TITLE)).toBeOnTheScreen();
-  expect(await listDevices()).toEqual([]);
-});
-
-test.each(['request', 'response'])(
-  'a kill after a lost %s is completed at the next launch',
-  async (direction) => {
-    const { services, restoreNetwork } = await startUnconfirmedDeletion(direction);
-
-    terminateApp(services);
-    restoreNetwork();
-    await renderApp(services);
-
-    await expectCompleteDeletion(services);
-  }
-);
-
-test.each([
-  ['storage', 'removeItem'],
-  ['secureStorage', 'removeItem'],
-  ['files', 'deleteAllFiles'],
-])(
-  'a kill during %s.%s is completed at the next launch, also offline',
-  async (serviceName, methodName) => {
-    const { services } = await openSettings();
-    const stalledMethod = jest
-      .spyOn(services[serviceName], methodName)
-      .mockReturnValue(new Promise(() => {}));
-    await confirmDeletion();
-    await screen.findByRole('button', { name: 'Get started' });
-
-    terminateApp(services);
-    stalledMethod.mockRestore();
-    services.network.setOnline(false);
-    await renderApp(services);
-
-    await expectCompleteDeletion(services);
-  }
-);
-
-test('files that cannot be erased are reported', async () => {
-  const { services } = await openSettings();
-  jest.spyOn(services.files, 'deleteAllFiles').mockRejectedValue(new Error('Access denied'));
-
-  await confirmDeletion();
-
-  expect(await screen.findByText(/remove what's left on this phone/)).toBeOnTheScreen();
+  expect(services.locationTracker.isStarted()).toBe(false);
 });

@@ -22,6 +22,14 @@ test("About shows the version and the district's name", async () => {
   expect(screen.getByText(/Alder Valley College District/)).toBeOnTheScreen();
 });
 
+test('a row opens the details that are sent with a help request', async () => {
+  await openSettings();
+
+  await pressButton('My emergency details');
+
+  expect(await screen.findByLabelText('Callback number')).toBeOnTheScreen();
+});
+
 test.each([
   ['en', /Privacy policy/, 'What the district stores'],
   ['es', /Política de privacidad/, 'Qué guarda el distrito'],

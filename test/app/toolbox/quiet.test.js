@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ringFakeCall } from '../../../src/state/actions/fakeCall.js';
-import { isQuietAtom } from '../../../src/state/atoms/quiet.js';
+import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { pressButton } from '../../support/app/renderApp.js';
 import { openToolbox, startFakeCallTimer } from '../../support/app/toolbox.js';
@@ -25,24 +25,20 @@ const TOOLS = [
   },
 ];
 
-function startQuietMode(store) {
-  store.set(isQuietAtom, true);
-}
-
 describe.each(TOOLS)('the $name', ({ startTool, isRunning }) => {
   test('stops when the phone becomes quiet', async () => {
     const { services, store } = await openToolbox();
     await startTool();
     await waitFor(() => expect(isRunning(services)).toBe(true));
 
-    startQuietMode(store);
+    await startQuietPeriod(store);
 
     await waitFor(() => expect(isRunning(services)).toBe(false));
   });
 
   test('starts on a quiet phone only after a confirmation', async () => {
     const { services, store } = await openToolbox();
-    startQuietMode(store);
+    await startQuietPeriod(store);
 
     await startTool();
     await screen.findByText('Your phone is being kept quiet');
@@ -58,7 +54,7 @@ test('a fake call that was scheduled before the phone became quiet never rings',
   await startFakeCallTimer();
   await screen.findByRole('button', { name: 'Settings' });
 
-  startQuietMode(store);
+  await startQuietPeriod(store);
   await advanceTimers(5 * MINUTE_MS);
 
   expect(services.audio.isRingtonePlaying).toBe(false);
@@ -69,7 +65,7 @@ test('a ringing fake call ends when the phone becomes quiet', async () => {
   ringFakeCall(store, 'Mom');
   await screen.findByText('Incoming call');
 
-  startQuietMode(store);
+  await startQuietPeriod(store);
 
   expect(await screen.findByText('Safety Toolbox')).toBeOnTheScreen();
   expect(services.audio.isRingtonePlaying).toBe(false);

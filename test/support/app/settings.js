@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, renderOnboardedApp } from './renderApp.js';
 import { server } from './server.js';
+import { DIRECTORY_RESOURCES } from '../../../src/state/atoms/directory.js';
 
 export async function openSettings(options) {
   const app = await renderOnboardedApp(options);
@@ -19,6 +20,19 @@ export async function confirmDeletion() {
 export async function waitForDeletion() {
   await screen.findByText('Your data was deleted.');
   await screen.findByRole('button', { name: 'Get started' });
+}
+
+/** Onboarding fetches the district's public data again, so those keys do not count. */
+function listPersonalKeys({ storage, fileStorage, secureStorage }) {
+  return [storage, fileStorage, secureStorage]
+    .flatMap(({ items }) => [...items.keys()])
+    .filter((key) => !(key in DIRECTORY_RESOURCES));
+}
+
+export async function expectCompleteDeletion(services) {
+  await waitForDeletion();
+  await waitFor(() => expect(listPersonalKeys(services)).toEqual([]));
+  expect(await listDevices()).toEqual([]);
 }
 
 export function listDevices() {
