@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+
+import { replyAsStaff, sendMessage, waitForShownMessages } from '../../support/app/chat.js';
+import { advanceTimers } from '../../support/app/environment.js';
+import {
+  cancelRequest,
+  COUNTDOWN_MS,
+  getQueuedRequest,
+  holdNextRequest,
+  listQueue,
+  renderDeliveredRequest,
+  renderLocatedApp,
+  renderOfflineRequest,
+  runStaffAction,
+  sendRequestFromHome,
+  waitForEmptyOutbox,
+  waitForQueuedRequest,
+  waitForStatus,
+} from '../../support/app/help.js';
+import { pressButton, pressControl } from '../../support/app/renderApp.js';
+
+async function repeatRequest() {
+  await pressButton('Ask for help again');
+  await advanceTimers(COUNTDOWN_MS);
+}
+
+test('a request cancelled offline still reaches dispatch, as cancelled', async () => {
+  const { services } = await renderOfflineRequest();
+  await cancelRequest();
+  await waitForStatus('cancelling');
+
+  services.network.setOnline(true);
+
+  await waitForStatus('cancelled');
+  expect(await listQueue()).toMatchObject([{ state: 'cancelled', isAlarming: true }]);
+});
+
+test('declining the confirmation keeps the request open', async () => {
+  const { store } = await renderDeliveredRequest();
+
+  await pressButton('Cancel request');
+  await pressButton('I still need help');
+
+  await waitForEmptyOutbox(store);
+  expect(await listQueue()).toMatchObject([{ state: 'open' }]);
+});
+
+test('asking again after a resolution starts a request with no answers or messages', async () => {
+  const { store } = await renderDeliveredRequest();
+  await pressControl('checkbox', "I'm hurt");
+  await sendMessage('First');
+  await waitForEmptyOutbox(store);
+  await runStaffAction('resolve');
+
+  await repeatRequest();
+  await sendMessage('Second');
+
+  await waitForEmptyOutbox(store);
+  await waitForShownMessages(['You: Second']);
+  expect(await getQueuedRequest()).toMatchObject({ isHurt: false, messages: [{ body: 'Second' }] });
+});
+
+test('asking again withdraws a cancellation that was not sent', async () => {
+  const { services, store } = await renderOfflineRequest();
+  await cancelRequest();
+  await repeatRequest();
+
+  services.network.setOnline(true);
+
+  await waitForEmptyOutbox(store);
+  const { timeline } = await getQueuedRequest();
+  expect(timeline.map(({ type }) => type)).toEqual(['requested', 'repeated']);
+});
+
+test('a delayed cancellation does not end the request made after it', async () => {
+  const { services } = await renderDeliveredRequest();
+  const releaseCancellation = holdNextRequest(services, '/cancel');
+  await cancelRequest();
+  await repeatRequest();
+  await waitForStatus('noConsole');
+
+  releaseCancellation();
+
+  await waitForQueuedRequest({ state: 'open', requestCount: 3 });
+});
+
+test('a delayed submission does not reopen the request cancelled after it', async () => {
+  const { services } = await renderLocatedApp();
+  const releaseSubmission = holdNextRequest(services, '/help-requests');
+  await pressButton('Call College Police');
+  await advanceTimers(COUNTDOWN_MS);
+  await sendRequestFromHome();
+  await cancelRequest();
+  await waitForStatus('cancelled');
+
+  releaseSubmission();
+
+  await waitForQueuedRequest({ state: 'cancelled', requestCount: 2 });
+});
+
+test('an answer that arrives after the resolution leaves nothing in the outbox', async () => {
+  const { services, store } = await renderDeliveredRequest();
+  services.network.setOnline(false);
+  await pressControl('checkbox', "I'm hurt");
+  await runStaffAction('resolve');
+
+  services.network.setOnline(true);
+
+  await waitForStatus('resolved');
+  await waitForEmptyOutbox(store);
+});
+
+test('Done removes an ended request from Home', async () => {
+  await renderDeliveredRequest();
+  await runStaffAction('resolve');
+
+  await pressButton('Done');
+
+  await screen.findByRole('button', { name: 'Emergency' });
+  expect(screen.queryByText('Your help request')).toBeNull();
+});
+
+test("tapping a push shows a dispatcher's message on a dismissed request", async () => {
+  const { services } = await renderDeliveredRequest();
+  await cancelRequest();
+  await pressButton('Done');
+  await replyAsStaff('Are you safe?');
+
+  services.pushGateway.tapNotification({ helpRequestId: (await getQueuedRequest()).id });
+
+  expect(await screen.findByText('Are you safe?')).toBeOnTheScreen();
+});

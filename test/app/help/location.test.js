@@ -1,0 +1,118 @@
+import { offsetPosition } from '@quadlight/common/geometry.js';
+import { MINUTE_MS } from '@quadlight/common/time.js';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  CAMPUS_CENTER,
+  cancelRequest,
+  listQueue,
+  renderDeliveredRequest,
+  renderOfflineRequest,
+  runStaffAction,
+  sendRequestFromHome,
+  waitForQueuedRequest,
+  waitForStatus,
+} from '../../support/app/help.js';
+import { loadStore } from '../../support/app/phone.js';
+import { pressButton, renderOnboardedApp, terminateApp } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
+
+const NEW_POSITION = offsetPosition(CAMPUS_CENTER, { northM: 100 });
+
+/** Moves both clocks without firing each timer in between, as for a suspended app. */
+async function skipMinutes({ appState }, minuteCount) {
+  appState.setForeground(false);
+  await server.advanceClock(minuteCount * MINUTE_MS);
+  jest.setSystemTime(Date.now() + minuteCount * MINUTE_MS);
+  appState.setForeground(true);
+}
+
+function waitForStoppedTracker({ locationTracker }) {
+  return waitFor(() => expect(locationTracker.isStarted()).toBe(false));
+}
+
+test('the position streams to dispatch', async () => {
+  const { services } = await renderDeliveredRequest();
+
+  await services.movePhone(NEW_POSITION);
+
+  await waitForQueuedRequest(NEW_POSITION);
+  expect(screen.getByText(/^Sharing your live location until/)).toBeOnTheScreen();
+});
+
+test('a position recorded offline follows the request', async () => {
+  const { services } = await renderOfflineRequest();
+  await services.movePhone(NEW_POSITION);
+
+  services.network.setOnline(true);
+
+  await waitForQueuedRequest(NEW_POSITION);
+});
+
+test('the location task delivers a queued request with no screen mounted', async () => {
+  const { services } = await renderOfflineRequest();
+  terminateApp(services);
+  services.network.setOnline(true);
+  await loadStore(services);
+
+  await services.movePhone(NEW_POSITION);
+
+  await waitForQueuedRequest({ kind: 'silent', ...NEW_POSITION });
+});
+
+test('sharing stops after 60 minutes', async () => {
+  const { services } = await renderDeliveredRequest();
+
+  await skipMinutes(services, 60);
+  await services.movePhone(NEW_POSITION);
+
+  await screen.findByText('Location sharing has stopped');
+  await waitForStoppedTracker(services);
+  expect(await listQueue()).toMatchObject([CAMPUS_CENTER]);
+});
+
+test.each([55, 70])('sharing can be extended after %i minutes', async (minuteCount) => {
+  const { services } = await renderDeliveredRequest();
+  await skipMinutes(services, minuteCount);
+
+  await pressButton('Share for another hour');
+  await skipMinutes(services, 30);
+  await services.movePhone(NEW_POSITION);
+
+  await waitForQueuedRequest(NEW_POSITION);
+});
+
+test('a cancellation stops sharing, offline too', async () => {
+  const { services } = await renderOfflineRequest();
+  expect(services.locationTracker.isStarted()).toBe(true);
+
+  await cancelRequest();
+
+  await waitForStoppedTracker(services);
+});
+
+test('a resolution stops sharing', async () => {
+  const { services } = await renderDeliveredRequest();
+  expect(services.locationTracker.isStarted()).toBe(true);
+
+  await runStaffAction('resolve');
+
+  await waitForStoppedTracker(services);
+});
+
+test('without a fix the screen says that dispatch has no location', async () => {
+  await renderOnboardedApp();
+
+  await sendRequestFromHome();
+  await waitForStatus('noConsole');
+
+  expect(screen.getByText(/^Dispatch doesn't have your location/)).toBeOnTheScreen();
+});
+
+test('an old position is not called live', async () => {
+  const { services } = await renderDeliveredRequest();
+
+  await skipMinutes(services, 5);
+
+  expect(await screen.findByText(/last reached dispatch 5 min ago/)).toBeOnTheScreen();
+});

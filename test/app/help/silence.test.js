@@ -1,0 +1,86 @@
+import { DARK_COLORS, LIGHT_COLORS } from '@quadlight/common/colors.js';
+import { HOUR_MS } from '@quadlight/common/time.js';
+import { screen } from '@testing-library/react-native';
+
+import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
+import { startSiren } from '../../../src/state/actions/tools.js';
+import { isSirenOnAtom } from '../../../src/state/atoms/tools.js';
+import {
+  renderDeliveredRequest,
+  renderLocatedApp,
+  runStaffAction,
+  sendRequestFromHome,
+  startCountdownFromHome,
+  waitForStatus,
+} from '../../support/app/help.js';
+import { pressButton, restartApp } from '../../support/app/renderApp.js';
+
+test('on a phone in light mode the countdown is dark, the keyboard included', async () => {
+  const { services } = await renderLocatedApp();
+
+  await startCountdownFromHome();
+
+  expect(screen.getByText('Sending for help')).toHaveStyle({ color: DARK_COLORS.text });
+  expect(services.appearance.isDarkForced).toBe(true);
+});
+
+test('a cancelled countdown restores the theme and the sound', async () => {
+  const { services } = await renderLocatedApp();
+  await startCountdownFromHome();
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('College Police')).toHaveStyle({ color: LIGHT_COLORS.text });
+  expect(services.appearance.isDarkForced).toBe(false);
+  expect(services.pushGateway.isQuiet).toBe(false);
+});
+
+test('quiet mode has no gap between the countdown and the request', async () => {
+  const { services } = await renderLocatedApp();
+  const setQuietSpy = jest.spyOn(services.pushGateway, 'setQuiet');
+
+  await sendRequestFromHome();
+  await waitForStatus('noConsole');
+
+  expect(setQuietSpy.mock.calls).toEqual([[true]]);
+});
+
+test('the request cancels scheduled local notifications', async () => {
+  const { services } = await renderLocatedApp();
+  await services.localNotifications.scheduleNotification({ id: 'reminder', delayMs: HOUR_MS });
+
+  await sendRequestFromHome();
+
+  expect(services.localNotifications.scheduledNotifications).toEqual([]);
+});
+
+test('the tap stops a siren that was started during a quiet period', async () => {
+  const { store } = await renderLocatedApp();
+  startQuietPeriod(store);
+  await startSiren(store);
+
+  await startCountdownFromHome();
+
+  expect(store.get(isSirenOnAtom)).toBe(false);
+});
+
+test('the app is still dark and silent after a restart', async () => {
+  const { services } = await renderDeliveredRequest();
+
+  await restartApp(services);
+
+  expect(await waitForStatus('noConsole')).toHaveStyle({ color: DARK_COLORS.text });
+  expect(services.appearance.isDarkForced).toBe(true);
+  expect(services.pushGateway.isQuiet).toBe(true);
+});
+
+test('a resolution leaves the screen dark until the member presses Done', async () => {
+  const { services } = await renderDeliveredRequest();
+  await runStaffAction('resolve');
+  await waitForStatus('resolved');
+  expect(services.appearance.isDarkForced).toBe(true);
+
+  await pressButton('Done');
+
+  expect(services.appearance.isDarkForced).toBe(false);
+});

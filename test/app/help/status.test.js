@@ -1,0 +1,132 @@
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
+import { screen } from '@testing-library/react-native';
+
+import { closeSocket } from '../../../src/state/actions/connection.js';
+import { HELP_POLL_INTERVAL_MS } from '../../../src/state/actions/helpPolling.js';
+import { receiveHelpRecord, refreshHelpRequest } from '../../../src/state/actions/helpRecords.js';
+import { helpRequestAtom } from '../../../src/state/atoms/help.js';
+import { advanceTimers } from '../../support/app/environment.js';
+import {
+  connectConsole,
+  COUNTDOWN_MS,
+  holdNextRequest,
+  PUBLIC_NUMBER,
+  renderDeliveredRequest,
+  renderLocatedApp,
+  runStaffAction,
+  sendRequestFromHome,
+  waitForQueuedRequest,
+  waitForStatus,
+} from '../../support/app/help.js';
+import { pressButton } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
+
+function queryTextButton() {
+  return screen.queryByRole('button', { name: `Text ${PUBLIC_NUMBER}` });
+}
+
+async function renderWaitingRequest() {
+  const consoleSocket = await connectConsole();
+  const app = await renderLocatedApp();
+  await sendRequestFromHome();
+  await waitForStatus('waiting');
+  return { ...app, consoleSocket };
+}
+
+async function renderAcknowledgedRequest() {
+  const app = await renderDeliveredRequest();
+  const openRecord = app.store.get(helpRequestAtom).record;
+  await runStaffAction('acknowledge');
+  await waitForStatus('acknowledged');
+  return { ...app, openRecord };
+}
+
+test('a request is not called received until the server has answered', async () => {
+  await connectConsole();
+  const { services } = await renderLocatedApp();
+  const releaseRequest = holdNextRequest(services, '/help-requests');
+
+  await sendRequestFromHome();
+  await waitForStatus('sending');
+  releaseRequest();
+
+  expect(await waitForStatus('waiting')).toBeOnTheScreen();
+});
+
+test('after 30 s without an acknowledgement it says so and offers the public number', async () => {
+  await renderWaitingRequest();
+  expect(queryTextButton()).toBeNull();
+
+  await advanceTimers(ACKNOWLEDGEMENT_TIMEOUT_MS);
+
+  await waitForStatus('unanswered');
+  expect(queryTextButton()).toBeOnTheScreen();
+});
+
+test('when the last console disconnects it says so and offers the public number', async () => {
+  const { consoleSocket } = await renderWaitingRequest();
+
+  consoleSocket.close();
+
+  await waitForStatus('noConsole');
+  expect(queryTextButton()).toBeOnTheScreen();
+});
+
+test('an acknowledgement withdraws the offer on campus', async () => {
+  await renderAcknowledgedRequest();
+
+  expect(queryTextButton()).toBeNull();
+});
+
+test('a stale record does not undo the acknowledgement', async () => {
+  const { store, openRecord } = await renderAcknowledgedRequest();
+
+  await receiveHelpRecord(store, openRecord);
+
+  expect(store.get(helpRequestAtom).record.state).toBe('acknowledged');
+});
+
+test('a repeated request does not show the earlier acknowledgement', async () => {
+  const { services, store } = await renderAcknowledgedRequest();
+  const acknowledgedRecord = store.get(helpRequestAtom).record;
+  services.network.setOnline(false);
+
+  await pressButton('Back');
+  await pressButton(/Send for help/);
+  await advanceTimers(COUNTDOWN_MS);
+  await receiveHelpRecord(store, acknowledgedRecord);
+
+  expect(await waitForStatus('unreachable')).toBeOnTheScreen();
+});
+
+test('the status is polled while the socket is down', async () => {
+  const { store } = await renderDeliveredRequest();
+  closeSocket(store);
+  await refreshHelpRequest(store);
+
+  await runStaffAction('acknowledge');
+  await advanceTimers(HELP_POLL_INTERVAL_MS);
+
+  expect(await waitForStatus('acknowledged')).toBeOnTheScreen();
+});
+
+test('a connection lost after the acknowledgement is said, with the public number', async () => {
+  const { services } = await renderAcknowledgedRequest();
+
+  services.network.setOnline(false);
+  await advanceTimers(HELP_POLL_INTERVAL_MS);
+
+  expect(await screen.findByText(/^Connection lost/)).toBeOnTheScreen();
+  expect(queryTextButton()).toBeOnTheScreen();
+});
+
+test('a request that the server has lost says so, and can be sent again', async () => {
+  const { services } = await renderAcknowledgedRequest();
+  await server.queryRows('DELETE FROM help_requests');
+  services.appState.setForeground(true);
+  await waitForStatus('failed');
+
+  await pressButton('Try again');
+
+  await waitForQueuedRequest({ kind: 'silent', state: 'open' });
+});
