@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { SPACING } from '../../../styles/theme.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { Card } from '../../ui/Card.js';
 import { Text } from '../../ui/Text.js';
 
@@ -10,6 +11,7 @@ import { Text } from '../../ui/Text.js';
 export function FactList({ textKey, icon, color }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const items = Object.values(t(`${textKey}.items`, { returnObjects: true }));
 
   return (
@@ -19,7 +21,7 @@ export function FactList({ textKey, icon, color }) {
       </Text>
       {items.map((item) => (
         <View key={item} style={styles.row}>
-          <Icon source={icon} size={22} color={colors[color]} />
+          {!isCompact && <Icon source={icon} size={22} color={colors[color]} />}
           <Text style={styles.text}>{item}</Text>
         </View>
       ))}

@@ -1,12 +1,14 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { localeAtom } from '../../../state/selectors/language.js';
 import { SHARE_OUTBOXES } from '../../../state/selectors/shares.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatDateTime } from '../../../text/timeFormat.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
+import { IconButton } from '../../ui/IconButton.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { ModalSheet } from '../../ui/ModalSheet.js';
 import { OutboxBadge } from '../../ui/OutboxBadge.js';
@@ -17,12 +19,23 @@ function PendingButton({ entries }) {
   const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
   const [isListOpen, setIsListOpen] = useState(false);
+  const isCompact = useIsCompact();
+  const openList = () => setIsListOpen(true);
 
   return (
     <>
-      <Touchable onPress={() => setIsListOpen(true)} style={styles.button}>
-        <OutboxBadge entry={entries.at(-1)} />
-      </Touchable>
+      {isCompact ? (
+        <IconButton
+          icon="clock-outline"
+          color="warning"
+          label={t('outbox.pending')}
+          onPress={openList}
+        />
+      ) : (
+        <Touchable onPress={openList} style={styles.button}>
+          <OutboxBadge entry={entries.at(-1)} />
+        </Touchable>
+      )}
       {isListOpen && (
         <ModalSheet title={t('shares.pendingTitle')} onClose={() => setIsListOpen(false)}>
           <Text>{t('shares.pendingMessage')}</Text>
@@ -30,9 +43,11 @@ function PendingButton({ entries }) {
             <ListRow
               key={entry.id}
               title={entry.payload.recipient || t('shareLocation.otherApp')}
-              description={formatDateTime(entry.createdAt, locale)}
-              trailing={<OutboxBadge entry={entry} />}
-            />
+              description={formatDateTime(entry.createdAt, locale)}>
+              <View style={styles.badge}>
+                <OutboxBadge entry={entry} />
+              </View>
+            </ListRow>
           ))}
         </ModalSheet>
       )}
@@ -47,5 +62,6 @@ export function PendingShares({ type }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
+  badge: { marginTop: SPACING.xs },
+  button: { justifyContent: 'center', paddingHorizontal: SPACING.sm },
 });

@@ -4,14 +4,19 @@ import { View } from 'react-native';
 
 import { CHANNEL_ICONS } from './channels.js';
 import { createStylesHook, RADIUS } from '../../../styles/theme.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { Button } from '../Button.js';
 
 export function ChannelSelector({ value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
 
   return (
-    <View role="radiogroup" aria-label={t('recipients.channel')} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={t('recipients.channel')}
+      style={[styles.group, !isCompact && styles.row]}>
       {RECIPIENT_CHANNELS.map((channel) => {
         const isChecked = channel === value;
         return (
@@ -24,7 +29,7 @@ export function ChannelSelector({ value, onChange }) {
             icon={isChecked ? 'check' : CHANNEL_ICONS[channel]}
             label={t(`recipients.channels.${channel}`)}
             onPress={() => onChange(channel)}
-            style={[styles.option, isChecked && styles.checked]}
+            style={[styles.option, !isCompact && styles.column, isChecked && styles.checked]}
           />
         );
       })}
@@ -34,12 +39,13 @@ export function ChannelSelector({ value, onChange }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   group: {
-    flexDirection: 'row',
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  option: { flex: 1, borderWidth: 1, borderColor: colors.surface },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  option: { borderWidth: 1, borderColor: colors.surface },
   checked: { borderColor: colors.primary, backgroundColor: colors.infoContainer },
 }));
