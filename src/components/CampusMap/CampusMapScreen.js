@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CampusMap } from './components/CampusMap.js';
-import { MissingMapPoints } from './components/MissingMapPoints.js';
 import { campusesAtom } from '../../state/selectors/directory.js';
 import { campusIdAtom } from '../../state/selectors/profile.js';
 import { Screen } from '../ui/Screen.js';
+import { MissingMapPoints } from '../ui/map/MissingMapPoints.js';
 
 /** Opens on the chosen campus. Viewing another one does not change the member's profile. */
 export function CampusMapScreen() {

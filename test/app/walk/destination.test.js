@@ -85,3 +85,12 @@ test('a start that fails offline says so, and is retried with no second explanat
 
   expect(await screen.findByRole('button', { name: "I've arrived" })).toBeVisible();
 });
+
+test('a walker with notifications off is told that no reminder will appear', async () => {
+  const { services } = await openWithPin(200);
+
+  services.permissions.setPermission('notifications', 'denied');
+  services.appState.setForeground(true);
+
+  expect(await screen.findByText(/you won't be asked if you're OK/)).toBeVisible();
+});

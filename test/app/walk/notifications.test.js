@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { waitFor } from '@testing-library/react-native';
 
+import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
 import { endWalk, extendWalk } from '../../../src/state/actions/walkProgress.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
@@ -82,6 +83,14 @@ test('ending the walk cancels its reminders', async () => {
   await endWalk(app.store, 'arrive');
 
   expect(listScheduled()).toEqual([]);
+});
+
+test('a quiet period silences the reminders that are already scheduled', async () => {
+  await prepareActiveWalk(app);
+
+  await startQuietPeriod(app.store);
+
+  await waitFor(() => expect(listScheduled().map(({ sound }) => sound)).toEqual(['none', 'none']));
 });
 
 test('a locked phone announces the automatic arrival', async () => {

@@ -2,11 +2,11 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingMapPoints } from './MissingMapPoints.js';
 import { sortByDistance } from '../../../state/rules/mapSearch.js';
 import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
 import { LocationDeniedNotice } from '../../ui/LocationDeniedNotice.js';
 import { MapPointList } from '../../ui/map/MapPointList.js';
+import { MissingMapPoints } from '../../ui/map/MissingMapPoints.js';
 import { useMapPointSearch } from '../../ui/map/useMapPointSearch.js';
 import { useSortOrigin } from '../useSortOrigin.js';
 

@@ -1,7 +1,7 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { WalkActions } from './WalkActions.js';
 import { WalkMap } from './WalkMap.js';
 import { WalkProgress } from './WalkProgress.js';
 import { WalkWarnings } from './WalkWarnings.js';
@@ -11,27 +11,83 @@ import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { PillBar } from '../../ui/PillBar.js';
 import { Sheet } from '../../ui/Sheet.js';
 import { formatDestinationTitle } from '../destinations.js';
+import { CancelWalkButton } from './CancelWalkButton.js';
+import { startPoliceCountdown } from '../../../state/actions/calls.js';
+import { startHelpCountdown } from '../../../state/actions/helpSubmission.js';
+import { endWalk } from '../../../state/actions/walkProgress.js';
+import { SPACING } from '../../../styles/theme.js';
+import { Button } from '../../ui/Button.js';
+import { Chip } from '../../ui/Chip.js';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** The less room there is, the more buttons scroll with the warnings. Call Police never does. */
+function WalkSheet({ destination }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const isCompact = useIsCompact();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+
+  const arriveButton = (
+    <Button icon="check" label={t('walk.arrive')} onPress={() => endWalk(store, 'arrive')} />
+  );
+  const cancelButton = (
+    <CancelWalkButton
+      variant="outlined"
+      label={t('common.cancel')}
+      style={!isCompact && styles.rowButton}
+    />
+  );
+  const footer = (
+    <>
+      {!isShort && arriveButton}
+      <View style={styles.row}>
+        {!isCompact && cancelButton}
+        <Button
+          tone="emergency"
+          icon="phone"
+          label={t('home.tiles.callPolice')}
+          onPress={() => startPoliceCountdown(store)}
+          style={styles.rowButton}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Sheet title={formatDestinationTitle(destination, t)} footer={footer}>
+      <WalkWarnings />
+      {!isCompact && <WalkProgress destination={destination} />}
+      {isShort && arriveButton}
+      {isCompact && <WalkProgress destination={destination} />}
+      {isCompact && cancelButton}
+    </Sheet>
+  );
+}
 
 export function ActiveWalk() {
   const { t } = useTranslation();
+  const store = useStore();
   const destination = useAtomValue(walkDestinationAtom);
-  // With large text a fixed footer would leave no room for the warnings, so it scrolls with them.
-  const isCompact = useIsCompact();
 
   return (
     <WalkMap
       destination={destination}
       header={<PillBar title={t('walk.title')} />}
       chips={<WatcherChip />}
-      sheet={
-        <Sheet
-          title={formatDestinationTitle(destination, t)}
-          footer={!isCompact && <WalkActions />}>
-          <WalkWarnings />
-          {isCompact && <WalkActions />}
-          <WalkProgress destination={destination} />
-        </Sheet>
+      controls={
+        <Chip
+          tone="emergency"
+          icon="message-alert"
+          label={t('help.start')}
+          onPress={() => startHelpCountdown(store)}
+        />
       }
+      sheet={<WalkSheet destination={destination} />}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  rowButton: { flex: 1 },
+});

@@ -14,6 +14,7 @@ import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Chip } from '../../ui/Chip.js';
 import { MapPointList } from '../../ui/map/MapPointList.js';
+import { MissingMapPoints } from '../../ui/map/MissingMapPoints.js';
 import { SearchBar } from '../../ui/map/SearchBar.js';
 import { useMapPointSearch } from '../../ui/map/useMapPointSearch.js';
 
@@ -49,6 +50,12 @@ export function DestinationPicker() {
     useIsFocused() && (isSearching || Boolean(destination))
   );
 
+  const list =
+    buildings.length > 0 ? (
+      <MapPointList mapPoints={matches} onSelect={selectBuilding} />
+    ) : (
+      <MissingMapPoints />
+    );
   const sheet = destination ? (
     <StartSheet destination={destination} onClose={clearDestination} />
   ) : (
@@ -66,7 +73,7 @@ export function DestinationPicker() {
         <SearchBar label={t('walk.destination.search')} query={query} onChangeQuery={setQuery} />
       }
       chips={!isSearching && <WatcherChip />}
-      overlay={isListShown && <MapPointList mapPoints={matches} onSelect={selectBuilding} />}
+      overlay={isListShown && list}
       controls={
         hasMap &&
         !destination &&

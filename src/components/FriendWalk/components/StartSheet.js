@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { LocationAccessNotice } from './LocationAccessNotice.js';
 import { StartButton } from './StartButton.js';
 import { WalkNotice } from './WalkNotice.js';
+import { permissionsAtom } from '../../../state/atoms/permissions.js';
 import { localeAtom } from '../../../state/selectors/language.js';
 import { freshPositionAtom, isLocationGrantedAtom } from '../../../state/selectors/position.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { usePermissionFix } from '../../hooks/usePermissionFix.js';
 import { Notice } from '../../ui/Notice.js';
 import { Sheet } from '../../ui/Sheet.js';
 import { WalkingDistance } from '../../ui/map/WalkingDistance.js';
@@ -21,6 +23,12 @@ function selectIsTooClose(destination) {
     const position = get(freshPositionAtom);
     return position !== null && isArrivalFix(position, destination);
   });
+}
+
+function RemindersOffNotice() {
+  const isGranted = useAtomValue(permissionsAtom).notifications.status === 'granted';
+  const fixAction = usePermissionFix('notifications');
+  return !isGranted && <WalkNotice icon="bell-off" textName="remindersOff" actions={[fixAction]} />;
 }
 
 export function StartSheet({ destination, onClose }) {
@@ -48,8 +56,9 @@ export function StartSheet({ destination, onClose }) {
           values={{ distance: formatDistance(ARRIVAL_RADIUS_M, locale) }}
         />
       ) : (
-        <Notice icon="shield-account" {...privacyText} />
+        <Notice {...privacyText} />
       )}
+      <RemindersOffNotice />
     </Sheet>
   );
 }

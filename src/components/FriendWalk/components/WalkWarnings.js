@@ -2,12 +2,16 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { WALK_EXTENSION_MS } from '@quadlight/common/walks.js';
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { WalkNotice } from './WalkNotice.js';
 import { closeDrivingPrompt, endWalk, extendWalk } from '../../../state/actions/walkProgress.js';
 import { getCheckInDelayMs, getSignalLossDelayMs } from '../../../state/rules/walks.js';
+import { trackingProblemAtom } from '../../../state/selectors/tracking.js';
 import { drivingPromptAtom, isWalkFlaggedAtom } from '../../../state/selectors/walks.js';
+import { SPACING } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { Button } from '../../ui/Button.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';
 import { TrackingNotice } from '../../ui/TrackingNotice.js';
 import { useIsDue } from '../useIsDue.js';
@@ -16,9 +20,20 @@ function CheckInPrompt() {
   const { t } = useTranslation();
   const isDue = useIsDue(getCheckInDelayMs);
   const [runExtendWalk, isLoading] = useAsyncAction(extendWalk);
-  const label = t('walk.checkIn.extend', { minuteCount: WALK_EXTENSION_MS / MINUTE_MS });
-  const actions = [{ label, isLoading, onPress: () => runExtendWalk() }];
-  return isDue && <WalkNotice icon="clock-alert" textName="checkIn" actions={actions} />;
+  return (
+    isDue && (
+      <WalkNotice textName="checkIn">
+        <Button
+          tone="warning"
+          icon="clock-plus"
+          label={t('walk.checkIn.extend', { minuteCount: WALK_EXTENSION_MS / MINUTE_MS })}
+          isLoading={isLoading}
+          onPress={() => runExtendWalk()}
+          style={styles.extendButton}
+        />
+      </WalkNotice>
+    )
+  );
 }
 
 function DrivingPrompt() {
@@ -34,11 +49,13 @@ function DrivingPrompt() {
 
 function SignalNotice() {
   const { t } = useTranslation();
-  return useIsDue(getSignalLossDelayMs) ? (
-    <WalkNotice icon="signal-off" textName="signalLoss" />
-  ) : (
-    <ConnectionNotice message={t('walk.active.offline')} />
-  );
+  const isTrackingProperly = useAtomValue(trackingProblemAtom) === null;
+  const isSignalLost = useIsDue(getSignalLossDelayMs);
+
+  if (isSignalLost) {
+    return <WalkNotice icon="signal-off" textName="signalLoss" />;
+  }
+  return isTrackingProperly && <ConnectionNotice message={t('walk.active.offline')} />;
 }
 
 /** None of these is modal, so that a question never covers Call Police. */
@@ -54,3 +71,7 @@ export function WalkWarnings() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  extendButton: { marginTop: SPACING.sm },
+});

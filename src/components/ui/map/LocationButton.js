@@ -1,5 +1,5 @@
 import { useAtomValue, useStore } from 'jotai';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../state/actions/feedback.js';
@@ -11,7 +11,7 @@ import { IconButton } from '../IconButton.js';
 import { LocationDeniedNotice } from '../LocationDeniedNotice.js';
 import { ModalSheet } from '../ModalSheet.js';
 
-export function LocationButton({ mapRef }) {
+export const LocationButton = memo(function LocationButton({ mapRef }) {
   const { t } = useTranslation();
   const store = useStore();
   const styles = useStyles();
@@ -47,7 +47,7 @@ export function LocationButton({ mapRef }) {
       )}
     </>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   button: {

@@ -1,6 +1,6 @@
 import { refreshDirectory } from '../../../state/actions/directory.js';
 import { DIRECTORY_RESOURCES } from '../../../state/atoms/directory.js';
-import { MissingContent } from '../../ui/MissingContent.js';
+import { MissingContent } from '../MissingContent.js';
 
 export function MissingMapPoints() {
   return (
