@@ -1,3 +1,4 @@
+import { hasSilentRequestAtom } from '../atoms/help.js';
 import { isQuietAtom } from '../atoms/quiet.js';
 import { getServices } from '../atoms/services.js';
 import { walkAtom } from '../atoms/walks.js';
@@ -25,7 +26,7 @@ function scheduleNotification(store, { textName, ...options }) {
 }
 
 function canRemind(store) {
-  return getWalkPhase(store.get(walkAtom)) === 'active';
+  return getWalkPhase(store.get(walkAtom)) === 'active' && !store.get(hasSilentRequestAtom);
 }
 
 async function syncReminder(store, { id, textName, getDelayMs }) {
@@ -40,15 +41,15 @@ async function syncReminder(store, { id, textName, getDelayMs }) {
   }
 }
 
-/** Makes the scheduled reminders match the walk. */
+/** Makes the scheduled reminders match the walk. A silent help request leaves none. */
 export const syncWalkReminders = createSyncAction((store) =>
   Promise.all(REMINDERS.map((reminder) => syncReminder(store, reminder)))
 );
 
-/** Shows the texts at `walk.<textName>` now, unless the app is on screen. */
+/** Shows the texts at `walk.<textName>` to a walker who is not looking at the app. */
 export async function notifyWalker(store, textName) {
   const { appState, crashReporter } = getServices(store);
-  if (!appState.isForeground()) {
+  if (!appState.isForeground() && !store.get(hasSilentRequestAtom)) {
     const notification = { id: UPDATE_NOTIFICATION_ID, textName, delayMs: 0 };
     await scheduleNotification(store, notification).catch(crashReporter.reportError);
   }

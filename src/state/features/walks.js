@@ -10,6 +10,7 @@ import {
   syncWalkTrack,
 } from '../actions/walkSync.js';
 import { socketStatusAtom } from '../atoms/connection.js';
+import { hasSilentRequestAtom } from '../atoms/help.js';
 import { isQuietAtom } from '../atoms/quiet.js';
 import { isWalkCurrentAtom } from '../atoms/walks.js';
 import { walkPhaseAtom } from '../selectors/walks.js';
@@ -18,6 +19,7 @@ export const walksFeature = {
   subscribe: (store) => [
     store.sub(socketStatusAtom, () => store.set(isWalkCurrentAtom, false)),
     store.sub(isQuietAtom, () => syncWalkReminders(store)),
+    store.sub(hasSilentRequestAtom, () => syncWalkReminders(store)),
   ],
   onLaunch(store) {
     syncWalkTrack(store);
