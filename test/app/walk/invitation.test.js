@@ -2,7 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { walkAtom } from '../../../src/state/atoms/walks.js';
 import { pressButton } from '../../support/app/renderApp.js';
-import { answerInvitation, inviteFriend, listServerStates } from '../../support/app/walk.js';
+import {
+  answerInvitation,
+  createWalker,
+  inviteFriend,
+  listServerStates,
+} from '../../support/app/walk.js';
 import {
   fillInvitation,
   openFriendWalk,
@@ -107,4 +112,14 @@ test('a declined invitation offers another friend, with the first name remembere
 
   expect(await screen.findByLabelText('Your first name')).toHaveDisplayValue('Alex');
   expect(screen.getByLabelText("Friend's name")).toHaveDisplayValue('');
+});
+
+test('a Spanish phone writes the invitation in Spanish', async () => {
+  const app = await createWalker();
+  app.services.locale.setLanguageTags(['es-US']);
+  app.services.appState.setForeground(true);
+
+  await inviteFriend(app);
+
+  expect(app.services.composers.composedMessages[0].body).toMatch(/^Soy Alex\./);
 });

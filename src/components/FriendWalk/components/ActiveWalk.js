@@ -1,93 +1,42 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { WalkMap } from './WalkMap.js';
-import { WalkProgress } from './WalkProgress.js';
-import { WalkWarnings } from './WalkWarnings.js';
+import { WalkSheet } from './WalkSheet.js';
 import { WatcherChip } from './WatcherChip.js';
-import { walkDestinationAtom } from '../../../state/selectors/walks.js';
-import { useIsCompact } from '../../hooks/useIsCompact.js';
-import { PillBar } from '../../ui/PillBar.js';
-import { Sheet } from '../../ui/Sheet.js';
-import { formatDestinationTitle } from '../destinations.js';
-import { CancelWalkButton } from './CancelWalkButton.js';
-import { startPoliceCountdown } from '../../../state/actions/calls.js';
 import { startHelpCountdown } from '../../../state/actions/helpSubmission.js';
-import { endWalk } from '../../../state/actions/walkProgress.js';
-import { SPACING } from '../../../styles/theme.js';
-import { Button } from '../../ui/Button.js';
+import { walkDestinationAtom } from '../../../state/selectors/walks.js';
 import { Chip } from '../../ui/Chip.js';
+import { PillBar } from '../../ui/PillBar.js';
 
-const SHORT_WINDOW_HEIGHT = 700;
+// In a narrower window the location button would cut off the end of the full label.
+const FULL_LABEL_MIN_WIDTH = 375;
 
-/** The less room there is, the more buttons scroll with the warnings. Call Police never does. */
-function WalkSheet({ destination }) {
+function HelpChip() {
   const { t } = useTranslation();
   const store = useStore();
-  const isCompact = useIsCompact();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
-
-  const arriveButton = (
-    <Button icon="check" label={t('walk.arrive')} onPress={() => endWalk(store, 'arrive')} />
-  );
-  const cancelButton = (
-    <CancelWalkButton
-      variant="outlined"
-      label={t('common.cancel')}
-      style={!isCompact && styles.rowButton}
-    />
-  );
-  const footer = (
-    <>
-      {!isShort && arriveButton}
-      <View style={styles.row}>
-        {!isCompact && cancelButton}
-        <Button
-          tone="emergency"
-          icon="phone"
-          label={t('home.tiles.callPolice')}
-          onPress={() => startPoliceCountdown(store)}
-          style={styles.rowButton}
-        />
-      </View>
-    </>
-  );
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <Sheet title={formatDestinationTitle(destination, t)} footer={footer}>
-      <WalkWarnings />
-      {!isCompact && <WalkProgress destination={destination} />}
-      {isShort && arriveButton}
-      {isCompact && <WalkProgress destination={destination} />}
-      {isCompact && cancelButton}
-    </Sheet>
+    <Chip
+      tone="emergency"
+      icon="message-alert"
+      label={width / fontScale < FULL_LABEL_MIN_WIDTH ? t('walk.sendForHelp') : t('help.start')}
+      onPress={() => startHelpCountdown(store)}
+    />
   );
 }
 
 export function ActiveWalk() {
   const { t } = useTranslation();
-  const store = useStore();
   const destination = useAtomValue(walkDestinationAtom);
-
   return (
     <WalkMap
       destination={destination}
       header={<PillBar title={t('walk.title')} />}
       chips={<WatcherChip />}
-      controls={
-        <Chip
-          tone="emergency"
-          icon="message-alert"
-          label={t('help.start')}
-          onPress={() => startHelpCountdown(store)}
-        />
-      }
+      controls={<HelpChip />}
       sheet={<WalkSheet destination={destination} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  rowButton: { flex: 1 },
-});

@@ -1,0 +1,64 @@
+import { useStore } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { WalkProgress } from './WalkProgress.js';
+import { WalkWarnings } from './WalkWarnings.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { formatDestinationTitle } from '../destinations.js';
+import { CancelWalkButton } from './CancelWalkButton.js';
+import { startPoliceCountdown } from '../../../state/actions/calls.js';
+import { endWalk } from '../../../state/actions/walkProgress.js';
+import { SPACING } from '../../../styles/theme.js';
+import { Button } from '../../ui/Button.js';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+/** The less room there is, the more buttons scroll with the warnings. Call Police never does. */
+export function WalkSheet({ destination }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const isCompact = useIsCompact();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+
+  const arriveButton = (
+    <Button icon="check" label={t('walk.arrive')} onPress={() => endWalk(store, 'arrive')} />
+  );
+  const cancelButton = (
+    <CancelWalkButton
+      variant="outlined"
+      label={t('common.cancel')}
+      style={!isCompact && styles.rowButton}
+    />
+  );
+  const footer = (
+    <>
+      {!isShort && arriveButton}
+      <View style={styles.row}>
+        {!isCompact && cancelButton}
+        <Button
+          tone="emergency"
+          icon="phone"
+          label={t('home.tiles.callPolice')}
+          onPress={() => startPoliceCountdown(store)}
+          style={styles.rowButton}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Sheet title={formatDestinationTitle(destination, t)} footer={footer}>
+      <WalkWarnings />
+      {!isCompact && <WalkProgress destination={destination} />}
+      {isShort && arriveButton}
+      {isCompact && <WalkProgress destination={destination} />}
+      {isCompact && cancelButton}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  rowButton: { flex: 1 },
+});
