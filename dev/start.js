@@ -34,7 +34,10 @@ startProcess({
 });
 await waitForPort(PORT, HOST);
 
-startProcess({ label: 'web', command: ['vite', 'build', 'web', '--watch', '--logLevel', 'warn'] });
+startProcess({
+  label: 'web',
+  command: ['vite', 'build', 'web', '--watch', '--mode', 'development', '--logLevel', 'warn'],
+});
 startProcess({
   label: 'phone',
   command: ['expo', 'start', '--dev-client', '--port', METRO_PORT],
