@@ -7,7 +7,7 @@ import { openFriendWalk } from '../../support/app/walkScreens.js';
 
 async function openWithPin(northM) {
   const app = await openFriendWalk(prepareAcceptedWalk);
-  await screen.findByText('Tap the map, or search for a building.');
+  await screen.findByText(/^Tap the map/);
   app.services.map.pressMap(getRoutePosition(northM));
   return app;
 }

@@ -1,6 +1,8 @@
+import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { CancelWalkButton } from './CancelWalkButton.js';
+import { watcherNameAtom } from '../../../state/selectors/walks.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Sheet } from '../../ui/Sheet.js';
@@ -10,12 +12,13 @@ import { useWalkText } from '../useWalkText.js';
 export function DestinationPrompt() {
   const { t } = useTranslation();
   const hasMap = useServices().map.isAvailable;
+  const watcherName = useAtomValue(watcherNameAtom);
   const { title, message } = useWalkText('accepted');
   useAnnouncement(title);
 
   return (
     <Sheet title={title}>
-      <Text>{hasMap ? t('walk.destination.hint') : message}</Text>
+      <Text>{hasMap ? t('walk.destination.hint', { watcherName }) : message}</Text>
       <CancelWalkButton variant="outlined" label={t('walk.cancel.action')} />
     </Sheet>
   );
