@@ -99,9 +99,10 @@ function createTheme(name, paperTheme, navigationTheme, palette) {
 export const LIGHT_THEME = createTheme('light', MD3LightTheme, DefaultTheme, LIGHT_COLORS);
 export const DARK_THEME = createTheme('dark', MD3DarkTheme, DarkTheme, DARK_COLORS);
 
-/** The dark theme without its two bright surfaces, the sheet header and the toast. */
+/** The dark theme with its bright surfaces dimmed: primary fills, sheet headers and toasts. */
 export const QUIET_THEME = createTheme('quiet', MD3DarkTheme, DarkTheme, {
   ...DARK_COLORS,
+  primary: '#84A7DE',
   sheetHeader: DARK_COLORS.border,
   onSheetHeader: DARK_COLORS.text,
   inverseSurface: DARK_COLORS.border,

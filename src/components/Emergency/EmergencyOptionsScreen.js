@@ -12,9 +12,6 @@ import { ListRow } from '../ui/ListRow.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 
-// However many numbers a campus lists, the silent request stays in view.
-const LEADING_CONTACT_COUNT = 2;
-
 export function EmergencyOptionsScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useStore();
@@ -23,6 +20,8 @@ export function EmergencyOptionsScreen({ navigation }) {
   const isCompact = useIsCompact();
   // Neither large text nor a request for a permission may push the numbers out of view.
   const isPositionFirst = useAtomValue(isLocationGrantedAtom) && !isCompact;
+  // Nor may the numbers push the silent request out of view.
+  const leadingContactCount = isCompact ? 1 : 2;
 
   function renderContact(contact) {
     return (
@@ -34,9 +33,9 @@ export function EmergencyOptionsScreen({ navigation }) {
     <Screen title={t('emergency.title')}>
       {isPositionFirst && <PositionNotice />}
       <SectionHeader title={t('emergency.emergencySection')} />
-      {emergencyContacts.slice(0, LEADING_CONTACT_COUNT).map(renderContact)}
+      {emergencyContacts.slice(0, leadingContactCount).map(renderContact)}
       <SendForHelpRow title={t('help.start')} />
-      {emergencyContacts.slice(LEADING_CONTACT_COUNT).map(renderContact)}
+      {emergencyContacts.slice(leadingContactCount).map(renderContact)}
       {!isPositionFirst && <PositionNotice />}
       {nonEmergencyContacts.length > 0 && (
         <SectionHeader title={t('emergency.nonEmergencySection')} />

@@ -1,6 +1,6 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 
 import { CancelRequestButton } from './components/CancelRequestButton.js';
 import { EndedRequestActions } from './components/EndedRequestActions.js';
@@ -9,13 +9,14 @@ import { startHelpCountdown } from '../../state/actions/helpSubmission.js';
 import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../../state/atoms/help.js';
 import { isRequestActive } from '../../state/rules/helpRequests.js';
 import { hasHelpMessagesAtom } from '../../state/selectors/help.js';
-import { createStylesHook, SPACING } from '../../styles/theme.js';
+import { createStylesHook } from '../../styles/theme.js';
 import { usePositionWatch } from '../hooks/usePositionWatch.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { PillBar } from '../ui/PillBar.js';
 import { Screen } from '../ui/Screen.js';
 import { MessageInput } from '../ui/chat/MessageInput.js';
 import { MessageThread } from '../ui/chat/MessageThread.js';
+import { TypingIndicator } from '../ui/chat/TypingIndicator.js';
 
 export function HelpRequestScreen() {
   const { t } = useTranslation();
@@ -47,26 +48,26 @@ export function HelpRequestScreen() {
       isScrollable={false}
       header={<PillBar title={t('help.title')} trailing={isActive && <CancelRequestButton />} />}
       footer={isActive ? messageInput : <EndedRequestActions request={request} />}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        persistentScrollbar
-        keyboardShouldPersistTaps="handled"
-        style={hasMessages && styles.panelAboveThread}
-        contentContainerStyle={styles.panelContent}>
-        <RequestPanel request={request} />
-      </ScrollView>
-      {hasMessages && <MessageThread conversationKey={HELP_CONVERSATION_KEY} />}
+      <RequestPanel request={request} style={hasMessages && styles.panelAboveThread} />
+      {hasMessages ? (
+        <View style={styles.thread}>
+          <MessageThread conversationKey={HELP_CONVERSATION_KEY} />
+        </View>
+      ) : (
+        <TypingIndicator conversationKey={HELP_CONVERSATION_KEY} />
+      )}
     </Screen>
   );
 }
 
+// With the keyboard open, the panel shrinks first, so that the newest messages stay readable.
 const useStyles = createStylesHook(({ colors }) => ({
-  // A share of the height, so that the status and the newest message both fit above the keyboard.
-  panelAboveThread: {
-    flexGrow: 0,
-    maxHeight: '58%',
-    borderBottomWidth: 1,
+  panelAboveThread: { flexGrow: 0, maxHeight: '60%' },
+  thread: {
+    flexGrow: 1,
+    flexBasis: 168,
+    maxHeight: '100%',
+    borderTopWidth: 1,
     borderColor: colors.border,
   },
-  panelContent: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));

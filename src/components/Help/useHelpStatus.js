@@ -2,10 +2,8 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 import { useAtomValue } from 'jotai';
 
 import { isNetworkOnlineAtom } from '../../state/atoms/connection.js';
-import { helpSyncStatusAtom } from '../../state/atoms/help.js';
 import { getHelpStatus, isRequestActive } from '../../state/rules/helpRequests.js';
-import { isDisconnectedAtom } from '../../state/selectors/connection.js';
-import { isSubmissionQueuedAtom } from '../../state/selectors/help.js';
+import { isHelpContactLostAtom, isSubmissionQueuedAtom } from '../../state/selectors/help.js';
 import { useNow } from '../hooks/useNow.js';
 
 // `needsAlternative` marks the statuses in which the member should not rely on dispatch alone.
@@ -24,15 +22,12 @@ const PRESENTATIONS = {
 
 /** Returns `{status, icon, tone, isOutdated, needsAlternative}` for `request`. */
 export function useHelpStatus(request) {
-  const status = getHelpStatus(request, {
-    now: useNow(SECOND_MS),
-    isQueued: useAtomValue(isSubmissionQueuedAtom),
-    isOnline: useAtomValue(isNetworkOnlineAtom),
-  });
-  const isDisconnected = useAtomValue(isDisconnectedAtom);
-  const hasPollFailed = useAtomValue(helpSyncStatusAtom) === 'failed';
-  const isOutdated =
-    isDisconnected && hasPollFailed && isRequestActive(request) && request.record !== null;
+  const now = useNow(SECOND_MS);
+  const isQueued = useAtomValue(isSubmissionQueuedAtom);
+  const isOnline = useAtomValue(isNetworkOnlineAtom);
+  const isContactLost = useAtomValue(isHelpContactLostAtom);
+  const status = getHelpStatus(request, { now, isQueued, isOnline });
+  const isOutdated = isContactLost && isRequestActive(request) && request.record !== null;
   const { icon, tone, needsAlternative = isOutdated } = PRESENTATIONS[status];
 
   return { status, icon, tone, isOutdated, needsAlternative };

@@ -4,6 +4,7 @@ import { queueReceipts } from './alertReceipts.js';
 import { playHaptic, showToast } from './feedback.js';
 import { alertsAtom } from '../atoms/alerts.js';
 import { permissionsAtom } from '../atoms/permissions.js';
+import { isQuietAtom } from '../atoms/quiet.js';
 import { getServices } from '../atoms/services.js';
 import { saveStoredValue } from '../core/storedAtoms.js';
 import { mergeAlerts } from '../rules/alertHistory.js';
@@ -34,12 +35,15 @@ export function announceAlert(store, alert) {
   }
   const { pushGateway, crashReporter } = getServices(store);
   const { id, title, body } = applyTranslation(alert, store.get(languageAtom));
+  const canNotify = store.get(permissionsAtom).notifications?.status === 'granted';
 
-  if (store.get(permissionsAtom).notifications?.status === 'granted') {
+  if (canNotify) {
     pushGateway
       .send({ id, title, body, severity: alert.severity })
       .catch(crashReporter.reportError);
-  } else {
+  }
+  // A quiet notification has no banner, so the member would not see it arrive.
+  if (!canNotify || store.get(isQuietAtom)) {
     showToast(store, 'alerts.newAlert', { title });
     playHaptic(store, 'warning');
   }

@@ -1,5 +1,6 @@
 // The outbox handlers of a help request.
 import { getDeviceApi } from './credentials.js';
+import { updateHelpRequest } from './helpChanges.js';
 import {
   handleMissingRecord,
   receiveHelpRecord,
@@ -13,7 +14,8 @@ import { uploadPoints } from './trackPoints.js';
 import { ApiError } from '../../api/errors.js';
 import { patchHelpRequest, postHelpAction, postHelpRequest } from '../../api/helpRequests.js';
 import { helpRequestAtom } from '../atoms/help.js';
-import { pendingHelpMessageCountAtom } from '../selectors/help.js';
+import { pickDetails } from '../rules/helpRequests.js';
+import { detailEntriesAtom, pendingHelpMessageCountAtom } from '../selectors/help.js';
 
 const REQUEST_ENDED_CODES = ['invalid_state', 'tracking_ended'];
 
@@ -21,11 +23,18 @@ function isOfLatestSubmission(store, entry) {
   return entry.subject === store.get(helpRequestAtom)?.submissionId;
 }
 
+/** A submission can reopen a cancelled request, whose answers dispatch still sees. */
+function adoptServerDetails(store, record) {
+  const unsentChanges = store.get(detailEntriesAtom).map((entry) => entry.payload.changes);
+  updateHelpRequest(store, { details: Object.assign(pickDetails(record), ...unsentChanges) });
+}
+
 export async function sendSubmission(store, entry) {
   const sentAt = new Date().toISOString();
   const record = await postHelpRequest(getDeviceApi(store), { ...entry.payload, sentAt });
 
   if (isOfLatestSubmission(store, entry) && !store.get(helpRequestAtom).record) {
+    adoptServerDetails(store, record);
     await storeHelpRecord(store, record);
   }
   restoreOpenRequest(store);

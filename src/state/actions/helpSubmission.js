@@ -19,9 +19,11 @@ export function removeHelpConversation(store) {
   return removeConversation(store, getConversation(store, HELP_CONVERSATION_KEY)?.id);
 }
 
-function discardSupersededEntries(store) {
+/** A call leaves a cancellation queued, or the server's request would stay a silent one. */
+function discardSupersededEntries(store, kind) {
+  const cancellations = kind === 'silent' ? store.get(cancellationEntriesAtom) : [];
   const refusedSubmissions = store.get(submissionEntriesAtom).filter((entry) => entry.refusal);
-  for (const entry of [...store.get(cancellationEntriesAtom), ...refusedSubmissions]) {
+  for (const entry of [...cancellations, ...refusedSubmissions]) {
     discardOutboxEntry(store, entry.id);
   }
 }
@@ -42,7 +44,7 @@ export function submitHelpRequest(store, kind) {
     ...store.get(knownPositionAtom),
   };
 
-  discardSupersededEntries(store);
+  discardSupersededEntries(store, kind);
   addToOutbox(store, { type: 'helpSubmission', id, payload });
   saveStoredValue(store, helpRequestAtom, request);
   if (!isRequestActive(previousRequest)) {

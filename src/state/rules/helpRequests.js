@@ -44,15 +44,19 @@ export function getServerAgeMs(record, serverTime, now) {
   return getElapsedMs(serverTime, record.serverTime) + recordAgeMs;
 }
 
+export function pickDetails({ isHiding, isHurt, isFollowed, room }) {
+  return { isHiding, isHurt, isFollowed, room: room ?? '' };
+}
+
 /** Returns the request for a `record` that the phone has no copy of. */
 export function createRequestFromRecord(record) {
-  const { id, kind, state, isHiding, isHurt, isFollowed, room, alarmedAt, receivedAt } = record;
+  const { id, kind, state, alarmedAt, receivedAt } = record;
   const ageMs = getServerAgeMs(record, alarmedAt, receivedAt);
   return {
     kind,
     submissionId: id,
     requestedAt: addDuration(receivedAt, -ageMs).toISOString(),
-    details: { isHiding, isHurt, isFollowed, room: room ?? '' },
+    details: pickDetails(record),
     isCancelled: state === 'cancelled',
     record,
   };

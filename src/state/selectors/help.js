@@ -1,11 +1,13 @@
 import { getProximity } from '@quadlight/common/proximity.js';
 import { atom } from 'jotai';
 
+import { isDisconnectedAtom } from './connection.js';
 import { selectMessageRows, selectUnreadCount } from './conversations.js';
 import { campusesAtom, mapPointsAtom } from './directory.js';
 import { selectOutboxEntries, selectPendingCount } from './outbox.js';
 import { knownPositionAtom } from './position.js';
-import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../atoms/help.js';
+import { isNetworkOnlineAtom } from '../atoms/connection.js';
+import { HELP_CONVERSATION_KEY, helpRequestAtom, helpSyncStatusAtom } from '../atoms/help.js';
 import { tracksAtom } from '../atoms/tracking.js';
 import { hasRequestEnded } from '../rules/helpRequests.js';
 
@@ -32,6 +34,12 @@ export const hasUnfinishedRequestAtom = atom((get) => {
   const request = get(helpRequestAtom);
   return request !== null && !hasRequestEnded(request);
 });
+
+/** A closed socket alone is not enough, since polling may still work. */
+export const isHelpContactLostAtom = atom(
+  (get) =>
+    get(isDisconnectedAtom) && (!get(isNetworkOnlineAtom) || get(helpSyncStatusAtom) === 'failed')
+);
 
 export const helpTrackAtom = atom((get) => get(tracksAtom).find((track) => track.type === 'help'));
 

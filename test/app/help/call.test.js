@@ -6,6 +6,7 @@ import { replyAsStaff, sendMessage } from '../../support/app/chat.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
   CAMPUS_CENTER,
+  cancelRequest,
   COUNTDOWN_MS,
   holdNextRequest,
   listQueue,
@@ -110,6 +111,19 @@ test('a silent request upgrades the call', async () => {
   await sendRequestFromHome();
 
   await waitForQueuedRequest({ kind: 'silent', requestCount: 2 });
+});
+
+test('a call after an unsent cancellation leaves dispatch with an open call', async () => {
+  const { services } = await renderDeliveredRequest();
+  services.network.setOnline(false);
+  await cancelRequest();
+  await pressButton('Back');
+  await pressButton(/College Police/);
+  await pressButton('Call');
+
+  services.network.setOnline(true);
+
+  await waitForQueuedRequest({ kind: 'call', state: 'open' });
 });
 
 test('a call during a silent request keeps it quiet and tracked', async () => {

@@ -72,6 +72,18 @@ test('asking again withdraws a cancellation that was not sent', async () => {
   expect(timeline.map(({ type }) => type)).toEqual(['requested', 'repeated']);
 });
 
+test('a reopened request shows the answers that dispatch still has', async () => {
+  await renderDeliveredRequest();
+  await pressControl('checkbox', "I'm hurt");
+  await cancelRequest();
+  await waitForStatus('cancelled');
+
+  await repeatRequest();
+  await waitForStatus('noConsole');
+
+  expect(screen.getByRole('checkbox', { name: "I'm hurt" })).toBeChecked();
+});
+
 test('a delayed cancellation does not end the request made after it', async () => {
   const { services } = await renderDeliveredRequest();
   const releaseCancellation = holdNextRequest(services, '/cancel');

@@ -15,7 +15,7 @@ import {
 import { listTexts, listUnnamedControls } from '../../support/app/queries.js';
 import { pressButton, pressControl, renderOnboardedApp } from '../../support/app/renderApp.js';
 
-const OFF_CAMPUS_TITLE = `You're off campus. Call or text ${PUBLIC_NUMBER}`;
+const OFF_CAMPUS_TITLE = `Off campus: call or text ${PUBLIC_NUMBER}`;
 
 test('with no network the public number can be called', async () => {
   const { services } = await renderOfflineRequest();
@@ -72,7 +72,7 @@ test.each([8, 3000])(
     await runStaffAction('acknowledge');
     await waitForStatus('acknowledged');
 
-    expect(listTexts(/off campus\.|work everywhere|has seen this/)).toEqual([
+    expect(listTexts(/^Off campus:|work everywhere|has seen this/)).toEqual([
       OFF_CAMPUS_TITLE,
       "Texting this number doesn't work everywhere. Call if you can.",
       STATUS_TITLES.acknowledged,

@@ -1,4 +1,5 @@
 import { DARK_COLORS, LIGHT_COLORS } from '@quadlight/common/colors.js';
+import { NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
 import { HOUR_MS } from '@quadlight/common/time.js';
 import { screen } from '@testing-library/react-native';
 
@@ -14,6 +15,7 @@ import {
   waitForStatus,
 } from '../../support/app/help.js';
 import { pressButton, restartApp } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
 
 test('on a phone in light mode the countdown is dark, the keyboard included', async () => {
   const { services } = await renderLocatedApp();
@@ -62,6 +64,18 @@ test('the tap stops a siren that was started during a quiet period', async () =>
   await startCountdownFromHome();
 
   expect(store.get(isSirenOnAtom)).toBe(false);
+});
+
+test('an alert during a request is shown with no sound or vibration', async () => {
+  const { services } = await renderDeliveredRequest();
+
+  await server.sendAlert({ title: 'Evacuate now' });
+
+  await screen.findByText('New alert: Evacuate now');
+  expect(services.haptics.playedFeedback).toEqual([]);
+  expect(services.pushGateway.shownNotifications).toMatchObject([
+    { channelId: NOTIFICATION_CHANNELS.silent },
+  ]);
 });
 
 test('the app is still dark and silent after a restart', async () => {

@@ -111,9 +111,9 @@ test('the status is polled while the socket is down', async () => {
 });
 
 test('a connection lost after the acknowledgement is said, with the public number', async () => {
-  const { services } = await renderAcknowledgedRequest();
+  await renderAcknowledgedRequest();
 
-  services.network.setOnline(false);
+  await server.setReachable(false);
   await advanceTimers(HELP_POLL_INTERVAL_MS);
 
   expect(await screen.findByText(/^Connection lost/)).toBeOnTheScreen();

@@ -29,7 +29,7 @@ export function CancelRequestButton() {
           message={t('help.cancel.message')}
           action={{
             label: t('help.cancel.confirm'),
-            tone: 'emergency',
+            tone: 'neutral',
             onPress: () => cancelHelpRequest(store),
           }}
           cancelLabel={t('help.cancel.keep')}

@@ -1,49 +1,68 @@
-import { useAtomValue, useStore } from 'jotai';
+import { useAtomValue } from 'jotai';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmergencyNumberOffer } from './EmergencyNumberOffer.js';
 import { LocationSharing } from './LocationSharing.js';
 import { QuickAnswers } from './QuickAnswers.js';
 import { StatusCard } from './StatusCard.js';
 import { StatusLine } from './StatusLine.js';
-import { startHelpCountdown } from '../../../state/actions/helpSubmission.js';
 import { isRequestActive } from '../../../state/rules/helpRequests.js';
 import { wasLastOffCampusAtom } from '../../../state/selectors/help.js';
-import { Button } from '../../ui/Button.js';
+import { SPACING } from '../../../styles/theme.js';
+import { AlertBanners } from '../../Home/components/AlertBanners.js';
 import { QuietControl } from '../QuietControl.js';
+import { SendForHelpRow } from '../SendForHelpRow.js';
 import { useHelpStatus } from '../useHelpStatus.js';
 
 /** Everything about `request` but its messages, most urgent first. */
-export function RequestPanel({ request }) {
+export function RequestPanel({ request, style }) {
   const { t } = useTranslation();
-  const store = useStore();
+  const scrollRef = useRef(null);
   const { needsAlternative, ...presentation } = useHelpStatus(request);
   const isOffCampus = useAtomValue(wasLastOffCampusAtom);
+  const { kind, record } = request;
   const isActive = isRequestActive(request);
-  const isSilent = request.kind === 'silent';
+
+  // Nothing sounds or vibrates, so a change is noticed only if it is in view.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0 });
+  }, [presentation.status, needsAlternative, isOffCampus]);
 
   return (
-    <>
+    <ScrollView
+      ref={scrollRef}
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      style={style}
+      contentContainerStyle={styles.content}>
       {isOffCampus && <EmergencyNumberOffer isOffCampus />}
-      <StatusCard kind={request.kind} {...presentation} />
+      <StatusCard kind={kind} {...presentation} />
       {needsAlternative && !isOffCampus && <EmergencyNumberOffer />}
       {isActive && <QuickAnswers request={request} />}
-      {isActive && isSilent && (
+      {isActive && kind === 'silent' && (
         <>
-          <LocationSharing record={request.record} />
+          <LocationSharing record={record} />
           <StatusLine icon="volume-off" message={t('help.quietNote')} />
         </>
       )}
-      {isActive && !isSilent && (
-        <Button
-          variant="outlined"
-          tone="emergency"
-          icon="message-alert"
-          label={t('help.start')}
-          onPress={() => startHelpCountdown(store)}
-        />
+      {isActive && kind === 'call' && (
+        <>
+          <StatusLine
+            icon="map-marker"
+            message={record?.positionAt ? t('help.location.once') : t('help.location.missing')}
+          />
+          <SendForHelpRow title={t('help.start')} />
+        </>
       )}
-      {!isActive && isSilent && <QuietControl note={t('help.quietEndNote')} />}
-    </>
+      {!isActive && kind === 'silent' && <QuietControl note={t('help.quietEndNote')} />}
+      <AlertBanners />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -17,7 +17,10 @@ export function RoomChip({ room }) {
   const { t } = useTranslation();
   const store = useStore();
   const [isEditing, setIsEditing] = useState(false);
-  const { control, handleSubmit } = useSchemaForm(roomSchema, { defaultValues: { room } });
+  const { control, handleSubmit } = useSchemaForm(roomSchema, {
+    values: { room },
+    resetOptions: { keepDirtyValues: true },
+  });
 
   const submitRoom = handleSubmit((changes) => {
     saveHelpDetails(store, changes);
