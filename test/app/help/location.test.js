@@ -109,6 +109,14 @@ test('without a fix the screen says that dispatch has no location', async () => 
   expect(screen.getByText(/^Dispatch doesn't have your location/)).toBeOnTheScreen();
 });
 
+test('the position is not called live without a connection', async () => {
+  const { services } = await renderDeliveredRequest();
+
+  services.network.setOnline(false);
+
+  expect(await screen.findByText(/last reached dispatch/)).toBeOnTheScreen();
+});
+
 test('an old position is not called live', async () => {
   const { services } = await renderDeliveredRequest();
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusLine } from './StatusLine.js';
 import { extendHelpTracking } from '../../../state/actions/helpChanges.js';
 import { getServerAgeMs } from '../../../state/rules/helpRequests.js';
-import { helpTrackAtom } from '../../../state/selectors/help.js';
+import { helpTrackAtom, isHelpContactLostAtom } from '../../../state/selectors/help.js';
 import { localeAtom } from '../../../state/selectors/language.js';
 import { trackingProblemAtom } from '../../../state/selectors/tracking.js';
 import { formatAge, formatTime } from '../../../text/timeFormat.js';
@@ -17,12 +17,12 @@ const EXTENSION_OFFER_MS = 10 * MINUTE_MS;
 const LIVE_POSITION_MAX_AGE_MS = MINUTE_MS;
 
 /** Says "live" only while the server confirms that it has a recent position. */
-function describeSharing({ record, now, time }, t) {
+function describeSharing({ record, isContactLost, now, time }, t) {
   if (!record?.positionAt) {
     return t('help.location.missing');
   }
   const ageMs = getServerAgeMs(record, record.positionAt, now);
-  return ageMs > LIVE_POSITION_MAX_AGE_MS
+  return isContactLost || ageMs > LIVE_POSITION_MAX_AGE_MS
     ? t('help.location.old', { age: formatAge(now - ageMs, now, t) })
     : t('help.location.live', { time });
 }
@@ -33,9 +33,11 @@ export function LocationSharing({ record }) {
   const now = useNow();
   const track = useAtomValue(helpTrackAtom);
   const isDenied = useAtomValue(trackingProblemAtom) === 'denied';
+  const isContactLost = useAtomValue(isHelpContactLostAtom);
   const endMs = track ? track.endMs - track.clockOffsetMs : now;
   const time = formatTime(endMs, useAtomValue(localeAtom));
   const hasEnded = endMs <= now;
+  const message = describeSharing({ record, isContactLost, now, time }, t);
 
   return (
     <>
@@ -48,9 +50,7 @@ export function LocationSharing({ record }) {
           actions={[{ label: t('help.location.extend'), onPress: () => extendHelpTracking(store) }]}
         />
       )}
-      {!isDenied && !hasEnded && (
-        <StatusLine icon="map-marker" message={describeSharing({ record, now, time }, t)} />
-      )}
+      {!isDenied && !hasEnded && <StatusLine icon="map-marker" message={message} />}
     </>
   );
 }
