@@ -22,8 +22,8 @@ export function HelpProfileScreen({ navigation }) {
   });
 
   useEffect(() => {
-    const callback = ({ values }) => saveHelpProfile(store, values);
-    return subscribe({ formState: { values: true }, callback });
+    const saveValues = ({ values }) => saveHelpProfile(store, values);
+    return subscribe({ formState: { values: true }, callback: saveValues });
   }, [store, subscribe]);
 
   return (

@@ -78,6 +78,16 @@ test('an alert during a request is shown with no sound or vibration', async () =
   ]);
 });
 
+test('the map is dimmed in quiet mode', async () => {
+  const { store } = await renderLocatedApp();
+  await pressButton('Maps');
+  expect(screen.queryByTestId('quietOverlay')).toBeNull();
+
+  startQuietPeriod(store);
+
+  expect(await screen.findByTestId('quietOverlay')).toBeOnTheScreen();
+});
+
 test('the app is still dark and silent after a restart', async () => {
   const { services } = await renderDeliveredRequest();
 

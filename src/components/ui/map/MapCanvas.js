@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { QuietOverlay } from './QuietOverlay.js';
 import { isNetworkOnlineAtom } from '../../../state/atoms/connection.js';
 import { storedTilesAtom } from '../../../state/atoms/tiles.js';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition.js';
@@ -26,13 +27,16 @@ export function MapCanvas(mapViewProps) {
     );
   }
   return (
-    <MapView
-      accessibilityLabel={t('map.map')}
-      position={status === 'fresh' ? position : null}
-      tileVersion={storedTiles?.version ?? null}
-      isOffline={!isOnline}
-      style={StyleSheet.absoluteFill}
-      {...mapViewProps}
-    />
+    <>
+      <MapView
+        accessibilityLabel={t('map.map')}
+        position={status === 'fresh' ? position : null}
+        tileVersion={storedTiles?.version ?? null}
+        isOffline={!isOnline}
+        style={StyleSheet.absoluteFill}
+        {...mapViewProps}
+      />
+      <QuietOverlay />
+    </>
   );
 }
