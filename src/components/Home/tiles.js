@@ -1,8 +1,8 @@
-import { TILES as HELP_TILES } from '../../areas/help/tiles.js';
-import { TILES as REPORTS_TILES } from '../../areas/reports/tiles.js';
-import { TILES as SHARING_TILES } from '../../areas/sharing/tiles.js';
-import { TILES as WALK_TILES } from '../../areas/walk/tiles.js';
 import { startPoliceCountdown } from '../../state/actions/calls.js';
+import { CHAT_KEY } from '../../state/atoms/conversations.js';
+import { selectUnreadCount } from '../../state/selectors/conversations.js';
+import { selectPendingCount } from '../../state/selectors/outbox.js';
+import { SHARE_OUTBOXES } from '../../state/selectors/shares.js';
 
 /**
  * Home's grid, in order. A tile opens `screen` or runs `action(store)`. Its text is at
@@ -11,10 +11,27 @@ import { startPoliceCountdown } from '../../state/actions/calls.js';
  */
 export const TILES = [
   { name: 'callPolice', icon: 'phone', tone: 'emergency', action: startPoliceCountdown },
+  { name: 'friendWalk', icon: 'walk', screen: 'FriendWalk' },
+  {
+    name: 'reportTip',
+    icon: 'message-alert',
+    screen: 'ReportTip',
+    badgeCountAtom: selectPendingCount('tip'),
+  },
+  { name: 'chat', icon: 'forum', screen: 'Chat', badgeCountAtom: selectUnreadCount(CHAT_KEY) },
   { name: 'maps', icon: 'map', screen: 'CampusMap' },
+  { name: 'toolbox', icon: 'toolbox', screen: 'Toolbox' },
+  {
+    name: 'shareLocation',
+    icon: 'map-marker-radius',
+    screen: 'ShareLocation',
+    badgeCountAtom: SHARE_OUTBOXES.shareMap.pendingCountAtom,
+  },
+  {
+    name: 'imOk',
+    icon: 'check-circle',
+    screen: 'ImOk',
+    badgeCountAtom: SHARE_OUTBOXES.imOk.pendingCountAtom,
+  },
   { name: 'notifications', icon: 'bell', screen: 'NotificationHistory' },
-  ...HELP_TILES,
-  ...REPORTS_TILES,
-  ...SHARING_TILES,
-  ...WALK_TILES,
 ];

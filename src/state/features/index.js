@@ -1,13 +1,20 @@
 import { alertsFeature } from './alerts.js';
+import { chatFeature } from './chat.js';
 import { connectionFeature } from './connection.js';
+import { conversationsFeature } from './conversations.js';
+import { deletionFeature } from './deletion.js';
 import { deviceFeature } from './device.js';
 import { directoryFeature } from './directory.js';
+import { helpFeature } from './help.js';
 import { outboxFeature } from './outbox.js';
 import { pushFeature } from './push.js';
-import { FEATURES as HELP_FEATURES } from '../../areas/help/features.js';
-import { FEATURES as REPORTS_FEATURES } from '../../areas/reports/features.js';
-import { FEATURES as SHARING_FEATURES } from '../../areas/sharing/features.js';
-import { FEATURES as WALK_FEATURES } from '../../areas/walk/features.js';
+import { quietFeature } from './quiet.js';
+import { recipientsFeature } from './recipients.js';
+import { sharesFeature } from './shares.js';
+import { tipsFeature } from './tips.js';
+import { toolsFeature } from './tools.js';
+import { trackingFeature } from './tracking.js';
+import { walksFeature } from './walks.js';
 
 /**
  * A feature connects events from outside the UI to its actions. Each member is optional, and each
@@ -34,8 +41,15 @@ export const FEATURES = [
   directoryFeature,
   outboxFeature,
   pushFeature,
-  ...HELP_FEATURES,
-  ...REPORTS_FEATURES,
-  ...SHARING_FEATURES,
-  ...WALK_FEATURES,
+  helpFeature,
+  quietFeature,
+  chatFeature,
+  conversationsFeature,
+  tipsFeature,
+  deletionFeature,
+  recipientsFeature,
+  sharesFeature,
+  toolsFeature,
+  trackingFeature,
+  walksFeature,
 ];

@@ -1,9 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { createI18n } from '../../../src/text/createI18n.js';
-
-const [en, es] = ['en', 'es'].map((language) => createI18n(language).getResourceBundle(language));
+import en from '../../../src/locales/en.json';
+import es from '../../../src/locales/es.json';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../../../src');
 const KEY_USE_PATTERN = /(?:\bt\(|showToast\(store, )'([\w.]+)'/g;

@@ -1,1 +1,0 @@
-export const TILES = [{ name: 'friendWalk', icon: 'walk', screen: 'FriendWalk' }];
