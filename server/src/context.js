@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { migrateDatabase } from './database/migrations.js';
 import { createPool } from './database/pool.js';
-import { createDeviceLoader } from './devices/authentication.js';
+import { createDeviceLoaders } from './devices/authentication.js';
 import { createJobQueue } from './jobs/jobQueue.js';
 import { createHub } from './realtime/hub.js';
 import { createVersionedCache } from './versions/service.js';
@@ -22,7 +22,7 @@ export async function createContext({ config, services, logger }) {
     processId: randomUUID(),
     hub: createHub(),
     cache: createVersionedCache(priorityPool),
-    loadDevice: createDeviceLoader(priorityPool),
+    deviceLoaders: createDeviceLoaders(priorityPool),
     jobs: await createJobQueue({ databaseUrl, pool, logger }),
   };
 }

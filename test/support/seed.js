@@ -32,12 +32,13 @@ export async function seedTestDistrict(context) {
 
 /** Inserts North Campus devices whose token and push token are both "device-<number>". */
 export function insertDevices(pool, deviceCount) {
-  return pool.query(
-    `INSERT INTO devices (token_hash, push_token, platform, campus_id, role, created_at)
+  return pool.query({
+    text: `INSERT INTO devices (token_hash, push_token, platform, campus_id, role, created_at)
      SELECT translate(encode(sha256(token::bytea), 'base64'), '+/=', '-_'), token,
        (ARRAY['ios', 'android'])[number % 2 + 1], 'north', 'student', now()
      FROM generate_series(1, $1) AS number, concat('device-', number) AS token
      RETURNING id, push_token AS token`,
-    [deviceCount]
-  );
+    values: [deviceCount],
+    query_timeout: 120_000,
+  });
 }

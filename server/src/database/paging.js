@@ -3,10 +3,16 @@ import * as z from 'zod';
 
 import { queryRows } from './rows.js';
 
+const MAX_PAGE_SIZE = 500;
 const SMALLEST_ID = '00000000-0000-0000-0000-000000000000';
 
 export const pageSchema = z.object({
-  limit: z.coerce.number().int().min(1).max(500).default(100),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(100)
+    .transform((limit) => Math.min(limit, MAX_PAGE_SIZE)),
   before: timeSchema.optional(),
   beforeId: idSchema.optional(),
 });

@@ -3,8 +3,9 @@ import pg from 'pg';
 
 import { ApiError } from '../errors.js';
 
-// SQLSTATE classes: connection, transaction rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+// SQLSTATE classes: connection, transaction rollback, insufficient resources, operator intervention;
+// and the codes for a read-only standby and an idle transaction's timeout.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
 
 // pg takes its default from $USER, which a service manager can leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -22,6 +23,8 @@ export function createPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     ...getConnectionOptions(databaseUrl),
     max: 8,
+    // Statements that are awaited together take one round trip, and still run in order.
+    pipeline: true,
     idleTimeoutMillis: 0,
     // Releases the row locks of a process that lost its connection in mid-transaction.
     idle_in_transaction_session_timeout: 20_000,
@@ -37,7 +40,12 @@ export function throwDatabaseError(error) {
   if (error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE_PATTERN.test(error.code)) {
     throw error;
   }
-  throw new ApiError(503, 'unavailable', 'The database is unavailable; retry the request');
+  const apiError = new ApiError(
+    503,
+    'unavailable',
+    'The database is unavailable; retry the request'
+  );
+  throw Object.assign(apiError, { cause: error });
 }
 
 /** Runs one statement on `database`, which is a pool or a transaction's client. */

@@ -3,8 +3,14 @@ import pg from 'pg';
 
 import { runQuery } from './pool.js';
 
+const propertyNamesByColumn = new Map();
+
 function toPropertyName(columnName) {
-  return columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+  if (!propertyNamesByColumn.has(columnName)) {
+    const propertyName = columnName.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+    propertyNamesByColumn.set(columnName, propertyName);
+  }
+  return propertyNamesByColumn.get(columnName);
 }
 
 function toColumnName(propertyName) {

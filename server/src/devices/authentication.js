@@ -4,12 +4,19 @@ import { createUnauthorizedError } from '../errors.js';
 import { DEVICES_TOPIC, getDeviceTopic, listDeviceTopics } from '../realtime/topics.js';
 import { hashToken } from '../tokens.js';
 
-export function createDeviceLoader(pool) {
-  return createBatchLoader('tokenHash', (tokenHashes) => listDevicesByTokenHash(pool, tokenHashes));
+// Node accepts one connection per event loop turn, so upgrades can share a query only by waiting.
+const UPGRADE_BATCH_WINDOW_MS = 15;
+
+export function createDeviceLoaders(pool) {
+  const listDevices = (tokenHashes) => listDevicesByTokenHash(pool, tokenHashes);
+  return {
+    request: createBatchLoader('tokenHash', listDevices),
+    upgrade: createBatchLoader('tokenHash', listDevices, { windowMs: UPGRADE_BATCH_WINDOW_MS }),
+  };
 }
 
-export async function authenticateDevice({ loadDevice }, token) {
-  const device = token && (await loadDevice(hashToken(token)));
+export async function authenticateDevice({ deviceLoaders }, token, loaderName = 'request') {
+  const device = token && (await deviceLoaders[loaderName](hashToken(token)));
   if (!device) {
     throw createUnauthorizedError();
   }
@@ -17,10 +24,10 @@ export async function authenticateDevice({ loadDevice }, token) {
 }
 
 /** Applies the campus changes and deletions whose events this process may have missed. */
-export function reauthenticateDevices({ hub, loadDevice }) {
+export function reauthenticateDevices({ hub, deviceLoaders }) {
   return Promise.all(
     Array.from(hub.getConnections(DEVICES_TOPIC), async ({ device: { id, tokenHash } }) => {
-      const device = await loadDevice(tokenHash);
+      const device = await deviceLoaders.request(tokenHash);
       if (device) {
         hub.replaceTopics(getDeviceTopic(id), listDeviceTopics(device));
       } else {

@@ -1,9 +1,20 @@
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import fastifyMultipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 
 import { handleError, handleUnknownRoute } from './errorHandler.js';
+
+// Created once: @fastify/helmet parses the policy again for each request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      fontSrc: ["'self'", 'data:'],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      upgradeInsecureRequests: null,
+    },
+  },
+});
 
 // The other properties of an error can hold row values, addresses or tokens.
 function serializeError({ name, code, message, stack }) {
@@ -25,6 +36,8 @@ export function createApp(config) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
     requestTimeout: 120_000,
+    // A request that arrives during the drain is served.
+    return503OnClosing: false,
     frameworkErrors: handleError,
   });
   app.setErrorHandler(handleError);
@@ -32,15 +45,9 @@ export function createApp(config) {
 
   app.register(fastifyCookie, { hook: false });
   app.register(fastifyMultipart);
-  app.register(fastifyHelmet, {
-    contentSecurityPolicy: {
-      directives: {
-        fontSrc: ["'self'", 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done)
+  );
   app.addHook('onRequest', async (request, reply) => {
     removeUnusedContentType(request.raw);
     reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' });

@@ -8,7 +8,7 @@ import { PRESENCE_TOPIC } from '../presence/service.js';
 import { announceWatcherPresence, requireOpenWalk } from '../walks/watcherService.js';
 
 async function connectDevice(context, query) {
-  const device = await authenticateDevice(context, query.get('token'));
+  const device = await authenticateDevice(context, query.get('token'), 'upgrade');
   if (device.id !== query.get('deviceId')) {
     throw createUnauthorizedError();
   }

@@ -17,6 +17,7 @@ export function writeFrame(socket, serializedFrame) {
 /** Indexes this process's connections, each `{socket, topics}` and its owner, by topic. */
 export function createHub() {
   const connectionsByTopic = new Map();
+  let frameNumber = 0;
 
   function addConnection(connection) {
     for (const topic of connection.topics) {
@@ -41,9 +42,14 @@ export function createHub() {
   /** Sends `frame` once to each connection that subscribes to any of `topics`. */
   function sendFrame(topics, frame) {
     const serializedFrame = serializeFrame(frame);
-    const connections = new Set(topics.flatMap((topic) => [...getConnections(topic)]));
-    for (const { socket } of connections) {
-      writeFrame(socket, serializedFrame);
+    frameNumber += 1;
+    for (const topic of topics) {
+      for (const connection of getConnections(topic)) {
+        if (connection.lastFrameNumber !== frameNumber) {
+          connection.lastFrameNumber = frameNumber;
+          writeFrame(connection.socket, serializedFrame);
+        }
+      }
     }
   }
 
