@@ -1,5 +1,5 @@
 import { getDistanceM, isAccurateFix } from './geometry.js';
-import { addDuration, getElapsedMs, SECOND_MS } from './time.js';
+import { addDuration, getElapsedMs, SECOND_MS, toEpochMs } from './time.js';
 
 export const POINT_INTERVAL_MS = 10 * SECOND_MS;
 export const POINT_DISTANCE_M = 15;
@@ -25,11 +25,11 @@ export function getNewestPoint(points) {
 
 /**
  * Converts `phoneTime` to the server's clock, given the phone's time `sentAt` of a request that
- * arrived at `now`. The result is never later than `now`.
+ * arrived at `now`. The result is between the epoch and `now`.
  */
 export function toServerTime(phoneTime, { sentAt, now }) {
   const ageMs = getElapsedMs(phoneTime, sentAt ?? now);
-  return addDuration(now, -Math.max(0, ageMs));
+  return addDuration(now, -Math.min(Math.max(0, ageMs), toEpochMs(now)));
 }
 
 function findSegmentStart(points, endPoint) {

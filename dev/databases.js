@@ -27,6 +27,8 @@ async function administerDatabase(databaseUrl, callback) {
 
 export function createDatabaseIfMissing(databaseUrl) {
   return administerDatabase(databaseUrl, async (client, name) => {
+    // Dev servers can start together. The lock ends with the connection.
+    await client.query('SELECT pg_advisory_lock(hashtext($1))', [name]);
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
     if (rowCount === 0) {
       await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);

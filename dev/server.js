@@ -11,6 +11,8 @@ import { startSmtpReceiver } from './smtpReceiver.js';
 import { createServices } from '../server/src/adapters/createServices.js';
 import { parseConfig } from '../server/src/config.js';
 import { createServer } from '../server/src/createServer.js';
+import { runTransaction } from '../server/src/database/pool.js';
+import { lockKey } from '../server/src/database/rows.js';
 import { runServer } from '../server/src/runServer.js';
 
 function printMail({ to, subject, text }) {
@@ -61,7 +63,10 @@ await runServer(async () => {
   services.pushGateway ??= createFakePush();
   const server = await createServer({ config, services });
   await allowPreviewOrigin(server.app);
-  await seedEmptyDatabase(server.context);
+  await runTransaction(server.context.pool, async (client) => {
+    await lockKey(client, 'demo-seed');
+    await seedEmptyDatabase(server.context);
+  });
   console.log(`Dev server listening at ${await server.startListening()}`);
   return server;
 });

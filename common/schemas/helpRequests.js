@@ -32,6 +32,6 @@ export const helpRequestSchema = createLocatedSchema({
   kind: z.enum(HELP_REQUEST_KINDS),
   accuracyM: accuracySchema,
   recordedAt: timeSchema.nullish(),
-  requestedAt: timeSchema.optional(),
-  sentAt: timeSchema.optional(),
+  requestedAt: timeSchema.nullish(),
+  sentAt: timeSchema.nullish(),
 });

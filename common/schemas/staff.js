@@ -5,7 +5,7 @@ import { STAFF_ROLES } from '../enums.js';
 import { PASSWORD_MIN_LENGTH } from '../limits.js';
 
 const passwordSchema = z.string().max(1024);
-const totpCodeSchema = z.string().max(50).optional();
+const totpCodeSchema = z.string().max(50).nullish();
 
 export const signInSchema = z.object({
   email: emailSchema,

@@ -11,6 +11,6 @@ const pointSchema = z.object({
 });
 
 export const pointBatchSchema = z.object({
-  sentAt: timeSchema.optional(),
+  sentAt: timeSchema.nullish(),
   points: z.array(pointSchema).max(POINTS_PER_BATCH),
 });

@@ -41,7 +41,8 @@ CREATE INDEX ON help_requests (escalation_due_at) WHERE escalation_due_at IS NOT
 
 CREATE VIEW owned_conversations AS
 SELECT conversations.id, coalesce(conversations.device_id, request.device_id) AS owner_device_id,
-  request.id AS help_request_id, request.kind AS help_request_kind
+  request.id AS help_request_id, request.kind AS help_request_kind,
+  request.closed_at AS help_request_closed_at
 FROM conversations LEFT JOIN help_requests AS request ON request.conversation_id = conversations.id;
 
 -- The id of a 'requested' or 'repeated' event is the idempotency key that the phone sent.

@@ -9,6 +9,7 @@ import { reauthenticateDevices } from './devices/authentication.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
 import { forwardHelpRequest } from './helpRequests/events.js';
 import { startScheduler } from './jobs/scheduler.js';
+import { skipRefusedAddress } from './mail/service.js';
 import { PRESENCE_TOPIC, renewPresence } from './presence/service.js';
 import { pushReply } from './push/replyPush.js';
 import { createEventDispatcher } from './realtime/eventDispatcher.js';
@@ -37,10 +38,10 @@ const EVENT_HANDLERS = {
 };
 
 const JOB_HANDLERS = {
-  accountLinkMail: mailAccountLink,
-  alertMail: mailAlert,
+  accountLinkMail: skipRefusedAddress(mailAccountLink),
+  alertMail: skipRefusedAddress(mailAlert),
   alertPush: pushAlertBatch,
-  dutyDigest: mailDutyDigest,
+  dutyDigest: skipRefusedAddress(mailDutyDigest),
   replyPush: pushReply,
 };
 

@@ -30,10 +30,8 @@ import { registerWalkRoutes } from './walks/routes.js';
 const FEATURE_ROUTES = [
   registerAccountLinkRoutes,
   registerAlertDeliveryRoutes,
-  registerAlertTemplateRoutes,
   registerAuditRoutes,
   registerCampusRoutes,
-  registerCapRoutes,
   registerChatRoutes,
   registerContactRoutes,
   registerDeviceRoutes,
@@ -53,7 +51,13 @@ const FEATURE_ROUTES = [
   registerWalkRoutes,
 ];
 
-const PRIORITY_ROUTES = [registerAlertRoutes, registerSessionRoutes, registerStatusRoutes];
+const PRIORITY_ROUTES = [
+  registerAlertRoutes,
+  registerAlertTemplateRoutes,
+  registerCapRoutes,
+  registerSessionRoutes,
+  registerStatusRoutes,
+];
 
 function registerFeatures(app, context, features) {
   for (const registerFeatureRoutes of features) {

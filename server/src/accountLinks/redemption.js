@@ -24,7 +24,7 @@ function createRecoveryCode() {
 async function enrollSecondFactor({ secondFactor, clock }, client, link, totpCode) {
   const totpLastCounter = secondFactor.verifyCode({
     secret: link.totpSecret,
-    code: normalizeReadableCode(totpCode),
+    code: normalizeReadableCode(totpCode ?? ''),
     lastCounter: 0,
     now: clock.getCurrentTime(),
   });
@@ -47,7 +47,7 @@ export async function describeAccountLink(context, token) {
 }
 
 /** Sets the password and the second factor together, so no account can sign in with only one. */
-export function redeemAccountLink(context, { token, password, totpCode = '' }) {
+export function redeemAccountLink(context, { token, password, totpCode }) {
   return runTransaction(context.pool, async (client) => {
     const link = await requireLink(context, client, token);
     const recoveryCodes = link.totpSecret

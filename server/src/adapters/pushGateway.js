@@ -25,6 +25,7 @@ function classifyTokens(tokens, { counts, logs }) {
   return {
     failedTokens: refusedTokens.filter((token) => !isUnregistered(token)),
     unregisteredTokens: refusedTokens.filter(isUnregistered),
+    cause: failures[0]?.error ?? `The relay counted ${counts} of ${tokens.length} pushes`,
   };
 }
 
@@ -49,8 +50,8 @@ export function createPushGateway({ pushRelayUrl, iosBundleId }, clock) {
         body: JSON.stringify({ notifications: [notification] }),
       });
       return classifyTokens(notification.tokens, responseSchema.parse(JSON.parse(text)));
-    } catch {
-      return { failedTokens: notification.tokens, unregisteredTokens: [] };
+    } catch (error) {
+      return { failedTokens: notification.tokens, unregisteredTokens: [], cause: error.message };
     }
   }
 
@@ -63,6 +64,8 @@ export function createPushGateway({ pushRelayUrl, iosBundleId }, clock) {
       return {
         failedTokens: results.flatMap((result) => result.failedTokens),
         unregisteredTokens: results.flatMap((result) => result.unregisteredTokens),
+        // An error from Apple can quote a URL that holds the token.
+        causes: results.map((result) => result.cause.replace(/[\w:-]{32,}/g, '…')),
       };
     },
     checkHealth: () => requestRelay('/healthz'),

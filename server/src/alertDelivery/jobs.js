@@ -7,7 +7,13 @@ import { requireThread, toPublicAlert } from '../alerts/service.js';
 import { runTransaction } from '../database/pool.js';
 import { getDistrict } from '../district/service.js';
 import { sendMail } from '../mail/service.js';
-import { getBatchTargets, JOB_PRIORITIES, pushToDevices, queuePushRetry } from '../push/service.js';
+import {
+  getBatchTargets,
+  JOB_PRIORITIES,
+  pushToDevices,
+  queuePushRetry,
+  recordPushHealth,
+} from '../push/service.js';
 
 /** Resolves to null once the alert has expired, or an all-clear or cancellation has followed it. */
 async function findDeliverableAlert({ pool, clock }, alertId) {
@@ -34,6 +40,10 @@ export async function pushAlertBatch(context, data) {
       await queuePushRetry(context, client, { data, priority: JOB_PRIORITIES[alert.severity] });
     }
   });
+  // A retry holds only tokens that failed, so it says nothing about the relay.
+  if (data.attemptIndex === 0) {
+    await recordPushHealth(context.pool, result);
+  }
 }
 
 function formatAlertMail(alert, district) {

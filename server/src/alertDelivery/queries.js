@@ -26,7 +26,7 @@ export async function recordPushAttempt(database, batch, result) {
     [
       batch.id,
       batch.attemptCount,
-      result.acceptedCount,
+      result.acceptedDevices.length,
       result.unregisteredCount,
       result.failedDevices.map((device) => device.sequenceNumber),
     ]

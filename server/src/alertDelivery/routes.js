@@ -4,13 +4,14 @@ import { idSchema } from '@quadlight/common/schemas/fields.js';
 import * as z from 'zod';
 
 import { describeAudience, recordReceipts } from './service.js';
+import { toPriorityContext } from '../context.js';
 import { DEVICE, STAFF } from '../http/access.js';
 
 const receiptsSchema = z.object({ alertIds: z.array(idSchema).max(RECEIPTS_PER_REQUEST) });
 
 export function registerAlertDeliveryRoutes(app, context) {
   app.post('/staff/alerts/audience', STAFF, ({ body }) =>
-    describeAudience(context, audienceSchema.parse(body))
+    describeAudience(toPriorityContext(context), audienceSchema.parse(body))
   );
 
   app.post('/device/alert-receipts', DEVICE, async ({ device, body }, reply) => {

@@ -21,9 +21,16 @@ import { invalidateResource } from '../versions/service.js';
 const INHERITED_FIELDS = ['severity', 'mode', 'cleryCategory', 'campusIds', 'campusNames'];
 
 /** Stores the alert that `buildFields()` resolves to, unless `id` was sent before. */
-async function storeOnce(context, client, { id, staffUser, buildFields }) {
+async function storeOnce(
+  context,
+  client,
+  { request: { id, kind = 'alert' }, staffUser, buildFields }
+) {
   await lockKey(client, `alert:${id}`);
   const existingAlert = await findAlert(client, id);
+  if (existingAlert && existingAlert.kind !== kind) {
+    throw new ApiError(409, 'already_exists', `id ${id} belongs to another alert`, { field: 'id' });
+  }
   if (existingAlert) {
     return { record: existingAlert, isCreated: false };
   }
@@ -66,7 +73,7 @@ export function sendAlert(context, client, staffUser, { allCampuses, ...request 
     };
   }
 
-  return storeOnce(context, client, { id: request.id, staffUser, buildFields });
+  return storeOnce(context, client, { request, staffUser, buildFields });
 }
 
 /** An update keeps its thread's expiry, but lasts long enough to be delivered and read. */
@@ -96,5 +103,5 @@ export function sendFollowUp(context, client, staffUser, { alertId, ...request }
     };
   }
 
-  return storeOnce(context, client, { id: request.id, staffUser, buildFields });
+  return storeOnce(context, client, { request, staffUser, buildFields });
 }

@@ -8,7 +8,7 @@ import { lockConversation, updateConversation } from './queries.js';
 import { announceConversation, getSenderType, requireConversation } from './service.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { runTransaction } from '../database/pool.js';
-import { createRateLimitError, requireRecord } from '../errors.js';
+import { ApiError, createRateLimitError, requireRecord } from '../errors.js';
 import { announceHelpRequest } from '../helpRequests/events.js';
 import { isConsoleConnected } from '../presence/service.js';
 import { queueReplyPush } from '../push/replyPush.js';
@@ -30,6 +30,13 @@ async function enforceRateLimit(client, conversationId, now) {
   const memberMessages = recentMessages.filter((message) => message.sender === 'user');
   if (memberMessages.length >= MESSAGES_PER_MINUTE) {
     throw createRateLimitError(MINUTE_MS - getElapsedMs(memberMessages[0].sentAt, now));
+  }
+}
+
+/** No queue shows a closed request, so a message to it must not be confirmed as sent. */
+function rejectClosedHelpRequest({ helpRequestId, helpRequestClosedAt }) {
+  if (helpRequestClosedAt) {
+    throw new ApiError(409, 'invalid_state', `Help request ${helpRequestId} is closed`);
   }
 }
 
@@ -83,6 +90,7 @@ export async function storeMessage(context, client, participant, request) {
     });
     await queueReplyPush(context, client, ownership, id);
   } else {
+    rejectClosedHelpRequest(ownership);
     await enforceRateLimit(client, conversationId, now);
     await announceUnreadCount(client, ownership);
   }

@@ -6,6 +6,7 @@ import * as z from 'zod';
 import { getMessages, sendMessage } from './messageService.js';
 import { findInboxEntry, listInbox, upsertDeviceConversation } from './queries.js';
 import { changeConversationStatus } from './service.js';
+import { toPriorityContext } from '../context.js';
 import { pageSchema } from '../database/paging.js';
 import { requireRecord } from '../errors.js';
 import { DEVICE, STAFF } from '../http/access.js';
@@ -18,20 +19,26 @@ const filterSchema = statusSchema.partial().extend({ isWaiting: z.stringbool().d
 
 export function registerChatRoutes(app, context) {
   const { pool, clock } = context;
+  const priorityContext = toPriorityContext(context);
 
-  function registerMessageRoutes(path, options) {
+  function registerMessageRoutes(path, options, historyPool) {
     app.get(path, options, (request) =>
-      getMessages(pool, request, parsePathId(request), historySchema.parse(request.query).since)
+      getMessages(
+        historyPool,
+        request,
+        parsePathId(request),
+        historySchema.parse(request.query).since
+      )
     );
 
     app.post(path, options, async (request, reply) => {
       const fields = { ...messageSchema.parse(request.body), conversationId: parsePathId(request) };
-      return sendCreation(reply, await sendMessage(context, request, fields));
+      return sendCreation(reply, await sendMessage(priorityContext, request, fields));
     });
   }
 
-  registerMessageRoutes('/conversations/:id/messages', DEVICE);
-  registerMessageRoutes('/staff/conversations/:id/messages', STAFF);
+  registerMessageRoutes('/conversations/:id/messages', DEVICE, pool);
+  registerMessageRoutes('/staff/conversations/:id/messages', STAFF, priorityContext.pool);
 
   app.post('/conversations', DEVICE, ({ device }) =>
     upsertDeviceConversation(pool, device, clock.getCurrentTime())

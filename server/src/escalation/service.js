@@ -4,7 +4,7 @@ import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 import { claimDueItems, lockDigestState, updateLastDigestTime } from './queries.js';
 import { runTransaction } from '../database/pool.js';
 import { getDistrict } from '../district/service.js';
-import { saveHelpRequest } from '../helpRequests/service.js';
+import { changeHelpRequest } from '../helpRequests/service.js';
 import { sendMail } from '../mail/service.js';
 import { JOB_PRIORITIES } from '../push/service.js';
 
@@ -42,7 +42,7 @@ export function queueDutyDigest({ pool, clock, jobs }) {
 
 /** The mail holds counts and a link, and no personal details. */
 export async function mailDutyDigest(context, items) {
-  const { pool, clock, config } = context;
+  const { pool, config } = context;
   const { dutyMailbox } = await getDistrict(pool);
   const lines = describeItems(items);
   await sendMail(context, {
@@ -51,7 +51,6 @@ export async function mailDutyDigest(context, items) {
     text: `Waiting for a dispatcher:\n\n${lines.join('\n')}\n\n${config.publicUrl}/console\n`,
   });
   for (const id of items.helpRequestIds) {
-    const update = { changes: {}, event: { type: 'escalated' } };
-    await saveHelpRequest(pool, id, update, clock.getCurrentTime());
+    await changeHelpRequest(context, id, () => ({ changes: {}, event: { type: 'escalated' } }));
   }
 }

@@ -5,7 +5,7 @@ import {
   findHelpRequest,
   insertGroupMessageKey,
   listClosedHelpRequests,
-  listHelpRequestsById,
+  listReachableHelpRequests,
   listQueuedHelpRequests,
   listTimeline,
 } from './queries.js';
@@ -63,7 +63,7 @@ export function muteHelpRequest(context, staffUser, id) {
 
 export function sendGroupMessage(context, staffUser, { id, helpRequestIds, body }) {
   return runTransaction(context.pool, async (client) => {
-    const helpRequests = await listHelpRequestsById(client, helpRequestIds);
+    const helpRequests = await listReachableHelpRequests(client, helpRequestIds);
     if (await insertGroupMessageKey(client, id)) {
       for (const { conversationId } of helpRequests) {
         await storeMessage(context, client, { staffUser }, { conversationId, body });

@@ -58,8 +58,12 @@ export function listClosedHelpRequests(database, page) {
 }
 
 /** The fixed order keeps two group messages from deadlocking on their conversations. */
-export function listHelpRequestsById(database, ids) {
-  return queryRows(database, 'SELECT * FROM help_requests WHERE id = ANY($1) ORDER BY id', [ids]);
+export function listReachableHelpRequests(database, ids) {
+  return queryRows(
+    database,
+    'SELECT * FROM help_requests WHERE id = ANY($1) AND device_id IS NOT NULL ORDER BY id',
+    [ids]
+  );
 }
 
 export function insertTimelineEvent(database, event) {

@@ -5,11 +5,12 @@ import { requireRecord } from '../errors.js';
 
 /** Stores `changes` and the optional timeline `event`, and announces the request. */
 export async function saveHelpRequest(client, id, { changes, event }, now) {
-  if (event) {
-    await insertTimelineEvent(client, { ...event, helpRequestId: id, createdAt: now });
-  }
-  await announceHelpRequest(client, id);
-  return updateHelpRequest(client, id, changes);
+  const [helpRequest] = await Promise.all([
+    updateHelpRequest(client, id, changes),
+    event && insertTimelineEvent(client, { ...event, helpRequestId: id, createdAt: now }),
+    announceHelpRequest(client, id),
+  ]);
+  return helpRequest;
 }
 
 /**

@@ -52,10 +52,9 @@ async function createHelpRequest(client, fields) {
   return requireRecord(helpRequest, 'Help request');
 }
 
-async function storeSubmission(client, device, submission, now) {
+async function storeSubmission(client, { device, submission, latestRequest, now }) {
   const { id, kind, sentAt } = submission;
   const requestedAt = toServerTime(submission.requestedAt ?? sentAt ?? now, { sentAt, now });
-  const latestRequest = await lockLatestHelpRequest(client, device.id);
   // A cancelled request that dispatch has not seen yet is reopened, so a device has one queue row.
   const isCreated = !latestRequest || latestRequest.closedAt !== null;
   const helpRequest = isCreated
@@ -70,7 +69,7 @@ async function storeSubmission(client, device, submission, now) {
       })
     : latestRequest;
   const update = {
-    changes: getAlarmChanges(helpRequest, submission, now),
+    changes: { ...getAlarmChanges(helpRequest, submission, now), campusId: device.campusId },
     event: { id, type: isCreated ? 'requested' : 'repeated', details: { kind, requestedAt } },
   };
   return { helpRequest: await saveHelpRequest(client, helpRequest.id, update, now), isCreated };
@@ -78,13 +77,17 @@ async function storeSubmission(client, device, submission, now) {
 
 export async function submitHelpRequest(context, device, submission) {
   const { helpRequest, isCreated } = await runTransaction(context.pool, async (client) => {
-    await lockKey(client, `help:${device.id}`);
-    const knownRequest = await lockHelpRequest(client, submission.id);
+    const [, knownRequest, latestRequest] = await Promise.all([
+      lockKey(client, `help:${device.id}`),
+      lockHelpRequest(client, submission.id),
+      lockLatestHelpRequest(client, device.id),
+    ]);
     if (knownRequest) {
       requireOwnRecord(knownRequest, device.id, 'Help request');
       return { helpRequest: knownRequest, isCreated: false };
     }
-    return storeSubmission(client, device, submission, context.clock.getCurrentTime());
+    const now = context.clock.getCurrentTime();
+    return storeSubmission(client, { device, submission, latestRequest, now });
   });
   return { record: await toMemberView(context, helpRequest), isCreated };
 }

@@ -1,10 +1,21 @@
 import { addIdField, parsePathId } from './requests.js';
 import { sendCreation } from './responses.js';
+import { pickFields } from '../database/rows.js';
 
 /** Registers POST `path`, and PUT, PATCH and DELETE `path`/:id, on a record editor. */
 export function registerEditorRoutes(app, { path, options = {}, schema, editor }) {
   const creationSchema = addIdField(schema);
-  const changeSchemas = { PUT: schema, PATCH: schema.partial() };
+  const partialSchema = schema.partial();
+
+  // A partial schema still fills in defaults, which would overwrite the stored values.
+  function parseChanges({ method, body }) {
+    return method === 'PUT'
+      ? schema.parse(body)
+      : pickFields(
+          partialSchema.parse(body),
+          Object.keys(schema.shape).filter((field) => field in body)
+        );
+  }
 
   app.post(path, options, async ({ staffUser, body }, reply) =>
     sendCreation(reply, await editor.createRecord(staffUser, creationSchema.parse(body)))
@@ -12,10 +23,10 @@ export function registerEditorRoutes(app, { path, options = {}, schema, editor }
 
   app.route({
     ...options,
-    method: Object.keys(changeSchemas),
+    method: ['PUT', 'PATCH'],
     url: `${path}/:id`,
     handler(request) {
-      const changes = changeSchemas[request.method].parse(request.body);
+      const changes = parseChanges(request);
       return editor.updateRecord(request.staffUser, parsePathId(request), changes);
     },
   });

@@ -14,6 +14,9 @@ function convertValidationError({ issues: [issue] }) {
 /** Converts any thrown value to an ApiError, and logs it when it is a fault of the server. */
 export function toApiError(error, logger) {
   if (error instanceof ApiError) {
+    if (error.cause) {
+      logger.warn({ err: error.cause }, error.message);
+    }
     return error;
   }
   if (error instanceof ZodError) {

@@ -15,7 +15,9 @@ export async function readMultipartForm(request, { maxFileSizeBytes }) {
   try {
     for await (const part of request.parts({ limits: { ...limits, fileSize: maxFileSizeBytes } })) {
       if (part.type === 'file') {
-        form.file = { name: part.filename, bytes: await part.toBuffer() };
+        const bytes = await part.toBuffer();
+        // A browser sends a part without a name or content when no file was chosen.
+        form.file = part.filename || bytes.length > 0 ? { name: part.filename, bytes } : undefined;
       } else {
         form.fields[part.fieldname] = part.value;
       }

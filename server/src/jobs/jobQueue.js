@@ -14,9 +14,10 @@ const QUEUES = [
     options: { expireInSeconds: 15, retryLimit: 20, retryDelay: 1 },
   },
   {
+    // A fixed delay, for about a day: with backoff, an urgent mail would outwait a short outage.
     name: 'mail',
     workerCount: 4,
-    options: { expireInSeconds: 90, retryLimit: 12, retryDelay: 2, retryBackoff: true },
+    options: { expireInSeconds: 90, retryLimit: 8640, retryDelay: 10 },
   },
 ];
 

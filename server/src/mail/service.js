@@ -11,3 +11,15 @@ export async function sendMail({ pool, mailer }, mail) {
   }
   await recordCheckResult(pool, check, { isFailing: false });
 }
+
+/** Wraps a mail job so that it is not retried once the SMTP server has refused its address for good. */
+export function skipRefusedAddress(runMailJob) {
+  return (context, data) =>
+    runMailJob(context, data).catch((error) => {
+      const isRefused = error.code === 'EENVELOPE' && error.responseCode >= 500;
+      if (!isRefused) {
+        throw error;
+      }
+      context.logger.error({ err: error, jobType: data.type }, 'Mail address refused');
+    });
+}

@@ -1,3 +1,4 @@
+import { PLATFORMS } from '@quadlight/common/enums.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
 
 import { countAudience, listBatchTargets } from './queries.js';
@@ -18,17 +19,33 @@ export function getBatchTargets({ pool, clock }, alert, batch) {
 }
 
 /** Pushes `content` to `devices`. A device in `failedDevices` is worth a retry. */
-export async function pushToDevices({ pool, pushGateway }, content, devices) {
-  const { failedTokens, unregisteredTokens } = await pushGateway.send({ ...content, devices });
-  const acceptedCount = devices.length - failedTokens.length - unregisteredTokens.length;
+export async function pushToDevices({ pool, pushGateway, logger }, content, devices) {
+  const { failedTokens, unregisteredTokens, causes } = await pushGateway.send({
+    ...content,
+    devices,
+  });
+  if (failedTokens.length > 0) {
+    logger.warn({ failedCount: failedTokens.length, causes }, 'The relay did not accept pushes');
+  }
   await removePushTokens(pool, unregisteredTokens);
-  const isFailing = acceptedCount === 0 && failedTokens.length > 0;
-  await recordCheckResult(pool, { channel: 'push', operation: 'send' }, { isFailing });
+  const refusedTokens = new Set([...failedTokens, ...unregisteredTokens]);
   return {
-    acceptedCount,
-    unregisteredCount: unregisteredTokens.length,
+    acceptedDevices: devices.filter((device) => !refusedTokens.has(device.pushToken)),
     failedDevices: devices.filter((device) => failedTokens.includes(device.pushToken)),
+    unregisteredCount: unregisteredTokens.length,
   };
+}
+
+/** Each platform has its own credentials, so one can fail while the other works. */
+export async function recordPushHealth(database, { acceptedDevices, failedDevices }) {
+  for (const platform of PLATFORMS) {
+    const isOnPlatform = (device) => device.platform === platform;
+    const hasAccepted = acceptedDevices.some(isOnPlatform);
+    if (hasAccepted || failedDevices.some(isOnPlatform)) {
+      const check = { channel: 'push', operation: `send:${platform}` };
+      await recordCheckResult(database, check, { isFailing: !hasAccepted });
+    }
+  }
 }
 
 /** Queues `job` again with backoff, unless `job.data.attemptIndex` was its last attempt. */

@@ -6,7 +6,9 @@ export function createEventDispatcher(context, handlers) {
   const lastRunsById = new Map();
 
   return async function dispatchEvent(event) {
-    const runHandler = () => handlers[event.type](context, event);
+    const attemptHandler = async () => handlers[event.type](context, event);
+    // A second failure makes every client refetch, which is costly, so one is retried first.
+    const runHandler = () => attemptHandler().catch(attemptHandler);
     if (!event.id) {
       return runHandler();
     }

@@ -3,6 +3,7 @@ import { WebSocketServer } from 'ws';
 
 import { authenticateUpgrade } from './authentication.js';
 import { receiveFrame } from './frames.js';
+import { toPriorityContext } from '../context.js';
 import { toApiError } from '../http/errorHandler.js';
 
 const MAX_FRAME_SIZE_BYTES = 16 * 1024;
@@ -38,6 +39,7 @@ function checkLiveness(socket) {
 
 export function startSocketServer(context, httpServer) {
   const { hub, logger } = context;
+  const priorityContext = toPriorityContext(context);
   const server = new WebSocketServer({
     noServer: true,
     maxPayload: MAX_FRAME_SIZE_BYTES,
@@ -58,7 +60,7 @@ export function startSocketServer(context, httpServer) {
     socket.on('pong', markAlive);
     socket.on('message', (bytes) => {
       socket.idleIntervalCount = 0;
-      receiveFrame(context, connection, bytes);
+      receiveFrame(priorityContext, connection, bytes);
     });
     socket.on('close', () => {
       hub.removeConnection(connection);

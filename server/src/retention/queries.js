@@ -1,6 +1,6 @@
 import { runQuery } from '../database/pool.js';
 
-// $1 is the cutoff time. A record that still waits for a dispatcher is never deleted.
+// $1 is the cutoff time. A record that waits for a dispatcher is kept, but a walk's points are not.
 const DELETE_STATEMENTS = {
   walkPoints: 'DELETE FROM walk_points USING walks WHERE walks.id = walk_id AND ended_at <= $1',
   walks: 'DELETE FROM walks WHERE ended_at <= $1 AND flagged_at IS NULL',

@@ -6,8 +6,13 @@ const KEY_SIZE_BYTES = 32;
 
 const runScrypt = promisify(scrypt);
 
+let lastDerivation = Promise.resolve();
+
+// One at a time: a flood of sign-ins would otherwise occupy the threads that DNS and files need.
 function deriveKey(password, salt, cost) {
-  return runScrypt(password.normalize('NFKC'), salt, KEY_SIZE_BYTES, cost);
+  const startDerivation = () => runScrypt(password.normalize('NFKC'), salt, KEY_SIZE_BYTES, cost);
+  lastDerivation = lastDerivation.then(startDerivation, startDerivation);
+  return lastDerivation;
 }
 
 /** The hash records its cost, so that a later release can raise SCRYPT_COST. */

@@ -29,7 +29,7 @@ async function verifySecondFactor({ secondFactor, clock }, client, staffUser, ty
 }
 
 /** Resolves to `{staffUser, token}`. */
-export async function signIn(context, { email, password, totpCode = '' }) {
+export async function signIn(context, { email, password, totpCode }) {
   const credentials = await findCredentials(context.pool, email);
   const isPasswordValid = await verifyPassword(password, credentials?.passwordHash);
 
@@ -38,7 +38,7 @@ export async function signIn(context, { email, password, totpCode = '' }) {
     if (!staffUser) {
       throw new ApiError(401, 'invalid_credentials', 'email or password is wrong');
     }
-    await verifySecondFactor(context, client, staffUser, totpCode);
+    await verifySecondFactor(context, client, staffUser, totpCode ?? '');
     await recordAuditEntry(client, staffUser, { action: 'session.create' });
     return { staffUser, token: await createSession(context, client, staffUser.id) };
   });

@@ -11,6 +11,7 @@ import {
 import { addWalkPoints } from './pointService.js';
 import { createWalk, endWalk, extendWalk, getDeviceWalks, startWalk } from './walkerService.js';
 import { answerInvitation, getWatchedWalk } from './watcherService.js';
+import { toPriorityContext } from '../context.js';
 import { pageSchema } from '../database/paging.js';
 import { DEVICE, PUBLIC, STAFF } from '../http/access.js';
 import { parsePathId } from '../http/requests.js';
@@ -79,5 +80,5 @@ function registerMonitorRoutes(app, context) {
 export function registerWalkRoutes(app, context) {
   registerWalkerRoutes(app, context);
   registerWatcherRoutes(app, context);
-  registerMonitorRoutes(app, context);
+  registerMonitorRoutes(app, toPriorityContext(context));
 }

@@ -107,7 +107,7 @@ export function getWalkPoints(database, walkId) {
 }
 
 /** Tells the watcher that the open walk of a device which is being deleted is cancelled. */
-export async function dismissWatchers(client, deviceId) {
+export async function disconnectWatchers(client, deviceId) {
   const walk = await lockUnendedWalk(client, deviceId);
   if (walk) {
     const data = await toEndedView(client, { ...walk, state: 'cancelled' });

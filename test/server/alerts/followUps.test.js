@@ -73,3 +73,20 @@ test('an alert expires after 24 hours by default', async () => {
 
   assert.equal(await isListedAsActive(alert.id), false);
 });
+
+test("a follow-up with its original's id is not reported as sent", async () => {
+  const { body: alert } = await postAlert(dispatcher);
+
+  assert.equal((await postFollowUp(dispatcher, alert.id, { id: alert.id })).status, 409);
+});
+
+test('renaming the all-clear template keeps its kind and its Spanish text', async () => {
+  const { body: templates } = await dispatcher.get('/staff/alert-templates');
+  const template = templates.find(({ kind }) => kind === 'allClear');
+
+  const { body } = await dispatcher.patch(`/staff/alert-templates/${template.id}`, {
+    name: 'Over',
+  });
+
+  assert.deepEqual(body, { ...template, name: 'Over' });
+});

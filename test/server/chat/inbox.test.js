@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { openChat } from './support.js';
+import { pushReply } from '../../../server/src/push/replyPush.js';
 import { assertFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 
@@ -72,11 +73,14 @@ test('an unread reply is pushed without its text', async () => {
 });
 
 test('a reply that was read is not pushed', async () => {
-  const chat = await openChat(server, { pushToken: randomUUID() });
+  const chat = await openChat(server);
   const socket = await chat.device.openSocket();
-
-  socket.sendFrame('read', { messageId: (await chat.postReply()).body.id });
+  const { id: messageId } = (await chat.postReply()).body;
+  socket.sendFrame('read', { messageId });
   await socket.waitForFrame('read');
+  await chat.device.patch('/device', { pushToken: randomUUID() });
+
+  await pushReply(server.context, { messageId });
 
   assert.deepEqual(await listPushes(chat), []);
 });

@@ -43,11 +43,12 @@ for (const [fault, handleConnection] of Object.entries(CONNECTION_HANDLERS)) {
     const server = await cluster.startProcess({
       SMTP_URL: `smtp://${await startFaultyPeer(context, handleConnection)}`,
     });
-    const mailingLists = Array.from({ length: 20 }, (_, index) => `list${index}@example.org`);
+    const mailingLists = Array.from({ length: 50 }, (_, index) => `list${index}@example.org`);
     await server.admin.patch('/staff/campuses/north', { mailingLists });
+    await Promise.all([postAlert(server.dispatcher), postAlert(server.dispatcher)]);
     await server.registerDevice({ pushToken: 'phone', platform: 'ios' });
 
-    await postAlert(server.dispatcher);
+    await postAlert(server.dispatcher, { severity: 'info' });
 
     assertFields(await waitUntil(() => cluster.relay.notifications[0]), { tokens: ['phone'] });
   });

@@ -24,13 +24,13 @@ for (const frame of ['{', 'null', '{"type":"constructor"}', '{"type":"typing"}']
 }
 
 test('an oversized frame closes only its own socket', async () => {
-  const [sender, bystander] = [await openDeviceSocket(), await openDeviceSocket()];
+  const [sender, otherClient] = [await openDeviceSocket(), await openDeviceSocket()];
 
   sender.socket.send('a'.repeat(20_000));
   const closeCode = await sender.waitForClose();
-  bystander.sendFrame('ping');
+  otherClient.sendFrame('ping');
 
-  assert.deepEqual([closeCode, await bystander.waitForFrame('pong')], [1009, {}]);
+  assert.deepEqual([closeCode, await otherClient.waitForFrame('pong')], [1009, {}]);
 });
 
 test('a socket that never reads is dropped', async () => {

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 
-import { assertFields } from '../../support/assertions.js';
+import { assertError, assertFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postHelpRequest } from '../../support/records.js';
 
@@ -147,4 +147,14 @@ test('the timeline lists each step in order', async () => {
     (await getDetail()).timeline.map(({ type }) => type),
     ['requested', 'updated', 'acknowledged', 'resolved']
   );
+});
+
+test('a message to a closed request is refused, since nobody would see it', async () => {
+  await postAction('resolve');
+
+  const response = await device.post(`/conversations/${request.conversationId}/messages`, {
+    body: 'He is back',
+  });
+
+  assertError(response, 409, 'invalid_state');
 });

@@ -93,3 +93,9 @@ test('a chat is mailed when no console is connected', async () => {
 
   assert.deepEqual(await listSubjectsAfter(0), ['1 unanswered chat']);
 });
+
+test('a request is not mailed before 30 s', async () => {
+  await requestHelp();
+
+  assert.deepEqual(await listSubjectsAfter(0), []);
+});

@@ -105,3 +105,16 @@ test('extending resumes tracking', async () => {
 
   assert.equal((await postPoints(request, [createPoint()])).status, 200);
 });
+
+test("a repeat moves the request to the device's current campus", async () => {
+  await postHelpRequest(device, { kind: 'call' });
+  await device.patch('/device', { campusId: 'south' });
+
+  assertFields((await postHelpRequest(device)).body, { campusId: 'south' });
+});
+
+test('a request with impossible phone times is still accepted', async () => {
+  const times = { requestedAt: '1970-01-01T00:00:00Z', sentAt: '8999-12-31T00:00:00Z' };
+
+  assert.equal((await postHelpRequest(device, times)).status, 201);
+});

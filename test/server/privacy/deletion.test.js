@@ -66,3 +66,12 @@ test('the export holds every kind of record', async () => {
     receivedAlertIds: 1,
   });
 });
+
+test("only the audit log keeps the id of a deleted device's tip that staff handled", async () => {
+  const { device, tip } = await createDeviceWithRecords(server);
+  await server.dispatcher.post(`/staff/tips/${tip.id}/notes`, { note: 'Checked' });
+
+  await device.delete('/device');
+
+  assert.deepEqual(await listTablesContaining(server.pool, tip.id), ['public.audit_entries']);
+});

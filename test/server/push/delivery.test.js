@@ -138,3 +138,21 @@ test('the status reports a relay that accepts nothing', async () => {
 
   assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
 });
+
+test('the status reports a platform that fails while the other works', async () => {
+  await Promise.all([registerPhone('android'), registerPhone('iphone', { platform: 'ios' })]);
+  relay.errorsByToken.set('iphone', 'ExpiredProviderToken');
+
+  await deliverAlert();
+
+  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
+});
+
+test('one bad token among good ones is not a failing relay', async () => {
+  await Promise.all([registerPhone('accepted'), registerPhone('refused')]);
+  relay.errorsByToken.set('refused', 'BadDeviceToken');
+
+  await deliverAlert();
+
+  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: false });
+});

@@ -14,7 +14,7 @@ const server = await startFileServer();
 const JSON_HEADERS = { 'content-type': 'application/json' };
 const NESTING_DEPTH = 5000;
 
-const hostileTexts = fc.constantFrom(
+const malformedTexts = fc.constantFrom(
   '',
   ' ',
   'a\0b',
@@ -32,9 +32,9 @@ const hostileTexts = fc.constantFrom(
 );
 
 // JSON source text, so that it can hold values that JSON.stringify cannot produce.
-const hostileValues = fc.oneof(
-  hostileTexts.map((text) => JSON.stringify(text)),
-  hostileTexts.map((text) => JSON.stringify([text])),
+const malformedValues = fc.oneof(
+  malformedTexts.map((text) => JSON.stringify(text)),
+  malformedTexts.map((text) => JSON.stringify([text])),
   fc.constantFrom(
     '1e999',
     '1e308',
@@ -62,7 +62,7 @@ const enumFields = fc.record({
 /** Generates the JSON text of a valid body with one field replaced. */
 function createMutatedBodies(extraFields) {
   const fieldNames = fc.constantFrom(...Object.keys(createValidBody()), ...OTHER_FIELDS);
-  return fc.tuple(enumFields, fieldNames, hostileValues).map(([enums, fieldName, value]) => {
+  return fc.tuple(enumFields, fieldNames, malformedValues).map(([enums, fieldName, value]) => {
     const validText = JSON.stringify({ ...createValidBody(), ...enums, ...extraFields });
     return `${validText.slice(0, -1)},"${fieldName}":${value}}`;
   });
@@ -84,11 +84,11 @@ for (const { method, url, name } of inputRoutes) {
         .constantFrom('%00', '%ED%A0%80', '1e999', '..%2F')
         .map((text) => url.replace(/:\w+|\*/g, text))
     );
-    const queries = fc.dictionary(fc.constantFrom(...QUERY_FIELDS), hostileTexts, { maxKeys: 2 });
+    const queries = fc.dictionary(fc.constantFrom(...QUERY_FIELDS), malformedTexts, { maxKeys: 2 });
     const bodies =
       method === 'GET'
         ? fc.constant(undefined)
-        : fc.oneof({ weight: 9, arbitrary: createMutatedBodies() }, hostileValues);
+        : fc.oneof({ weight: 9, arbitrary: createMutatedBodies() }, malformedValues);
 
     const property = fc.asyncProperty(paths, queries, bodies, async (path, query, body) =>
       assertHandled(
@@ -109,7 +109,7 @@ test('malformed frames get no internal error', async () => {
   const { device, frameIds } = await createOwner(server);
   const client = await device.openSocket();
   const frames = fc.oneof(
-    hostileValues,
+    malformedValues,
     fc.uint8Array(),
     fc
       .tuple(fc.constantFrom(...Object.keys(FRAME_HANDLERS)), createMutatedBodies(frameIds))
@@ -133,7 +133,7 @@ test('malformed frames get no internal error', async () => {
 test('malformed tip fields and photos get no server error', async () => {
   const fields = fc.dictionary(
     fc.constantFrom('id', 'campusId', 'description', 'lat', 'lng', 'writtenAt', 'sentAt'),
-    hostileTexts,
+    malformedTexts,
     { maxKeys: 2 }
   );
   const jpegSignature = [0xff, 0xd8, 0xff, 0xe0];
