@@ -40,10 +40,9 @@ export async function pushAlertBatch(context, data) {
       await queuePushRetry(context, client, { data, priority: JOB_PRIORITIES[alert.severity] });
     }
   });
-  // A retry holds only tokens that failed, so it says nothing about the relay.
-  if (data.attemptIndex === 0) {
-    await recordPushHealth(context.pool, result);
-  }
+  // A retry holds only tokens that failed before, so its failures say nothing about the relay.
+  const failedDevices = data.attemptIndex === 0 ? result.failedDevices : [];
+  await recordPushHealth(context.pool, { ...result, failedDevices });
 }
 
 function formatAlertMail(alert, district) {

@@ -16,7 +16,7 @@ export async function sendMail({ pool, mailer }, mail) {
 export function skipRefusedAddress(runMailJob) {
   return (context, data) =>
     runMailJob(context, data).catch((error) => {
-      const isRefused = error.code === 'EENVELOPE' && error.responseCode >= 500;
+      const isRefused = error.command === 'RCPT TO' && error.responseCode >= 500;
       if (!isRefused) {
         throw error;
       }

@@ -12,7 +12,7 @@ function getAudienceParameters({ mode, campusIds }) {
 /** `timeParameter` is the placeholder of the current time. */
 function selectPushTargets(timeParameter) {
   return `
-    SELECT sequence_number, push_token, platform, language,
+    SELECT sequence_number, push_token, coalesce(platform, 'android') AS platform, language,
       coalesce(quiet_until > ${timeParameter}, false) OR EXISTS (
         SELECT FROM help_requests WHERE device_id = devices.id AND kind = 'silent' AND ended_at IS NULL
       ) AS is_quiet

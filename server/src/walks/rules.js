@@ -41,8 +41,8 @@ export function applyEvent(walk, event, now) {
     throw createWalkStateError(walk);
   }
   const nextWalk = { ...walk, state, [TIME_FIELDS_BY_EVENT[event] ?? 'endedAt']: now };
-  // Expiry is the only event that does not show that somebody is in contact.
-  return event === 'expire' ? nextWalk : applyFlags(nextWalk, [], now);
+  // Neither a cancellation nor an expiry says that the walker is safe, so their flags stay.
+  return event === 'arrive' ? applyFlags(nextWalk, [], now) : nextWalk;
 }
 
 /** Applies the flags and the expiry that are due at `now`. */

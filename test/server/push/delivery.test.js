@@ -156,3 +156,9 @@ test('one bad token among good ones is not a failing relay', async () => {
 
   assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: false });
 });
+
+test('an accepted retry clears the failing status', async () => {
+  await countAttemptsAround(() => {});
+
+  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: false });
+});

@@ -103,3 +103,19 @@ test('closing with a note takes an expired walk off the list', async () => {
 
   assert.equal(await findMonitorRow(), undefined);
 });
+
+test('cancelling a flagged walk does not take it off the list', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+
+  await device.post(`/device/walks/${walk.id}/cancel`);
+
+  assertFields(await findMonitorRow(), { state: 'cancelled', isAlarming: true });
+});
+
+test('arriving clears the flag', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+
+  await device.post(`/device/walks/${walk.id}/arrive`);
+
+  assert.equal(await findMonitorRow(), undefined);
+});
