@@ -1,4 +1,5 @@
 import fastifyStatic from '@fastify/static';
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { PUBLIC } from './access.js';
@@ -13,7 +14,10 @@ const FILES_BY_ROUTE = {
 };
 
 export async function registerPageRoutes(app) {
-  await app.register(fastifyStatic, { root: WEB_DIRECTORY, serve: false });
+  if (!existsSync(WEB_DIRECTORY)) {
+    app.log.warn('web/dist is missing, so no page is served: run `npm run build`');
+  }
+  await app.register(fastifyStatic, { root: WEB_DIRECTORY, serve: false, suppressWarning: true });
 
   app.get('/', PUBLIC, (request, reply) => reply.redirect('/console'));
 

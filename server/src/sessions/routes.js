@@ -10,7 +10,11 @@ const SESSION_FIELDS = ['id', 'email', 'name', 'role'];
 
 export function registerSessionRoutes(app, context) {
   const { pool, config } = context;
-  const limit = createSharedRateLimit(pool, { name: 'signIn', attemptCount: 10, windowS: 300 });
+  const createLimit = (name, attemptCount) =>
+    createSharedRateLimit(pool, { name, attemptCount, windowS: 300 });
+  // One address runs out first, so it cannot lock a dispatcher out by itself.
+  const clientLimit = createLimit('signInClient', 10);
+  const accountLimit = createLimit('signInAccount', 30);
   const cookieOptions = {
     path: '/',
     httpOnly: true,
@@ -18,12 +22,15 @@ export function registerSessionRoutes(app, context) {
     secure: config.publicUrl.startsWith('https:'),
   };
 
-  app.post('/staff/session', PUBLIC, async ({ headers, body }, reply) => {
+  app.post('/staff/session', PUBLIC, async ({ headers, body, ip }, reply) => {
     requireOwnOrigin(config, headers);
     const credentials = signInSchema.parse(body);
-    await limit.consumeAttempt(credentials.email);
+    const clientKey = `${credentials.email} ${ip}`;
+    await clientLimit.consumeAttempt(clientKey);
+    await accountLimit.consumeAttempt(credentials.email);
     const { staffUser, token } = await signIn(context, credentials);
-    await limit.resetAttempts(credentials.email);
+    await clientLimit.resetAttempts(clientKey);
+    await accountLimit.resetAttempts(credentials.email);
     reply.header('set-cookie', app.serializeCookie(SESSION_COOKIE, token, cookieOptions));
     return pickFields(staffUser, SESSION_FIELDS);
   });

@@ -52,6 +52,16 @@ test('the eleventh sign-in attempt is throttled', async () => {
   assertError(await visitor.post('/staff/session', credentials), 429, 'rate_limit');
 });
 
+test('failed attempts from one address do not lock out another', async () => {
+  const guess = { ...DISPATCHER_LOGIN, password: 'x' };
+  const headers = { 'x-forwarded-for': '192.0.2.1' };
+  await Promise.all(
+    Array.from({ length: 40 }, () => visitor.post('/staff/session', guess, headers))
+  );
+
+  assert.equal((await visitor.post('/staff/session', DISPATCHER_LOGIN)).status, 200);
+});
+
 test("a staff request from another site's origin is refused", async () => {
   assertError(await dispatcher.get('/staff/tips', OTHER_ORIGIN), 403, 'forbidden');
 });
