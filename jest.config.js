@@ -1,3 +1,5 @@
+import { MAX_WORKER_COUNT } from './test/support/workers.js';
+
 // Packages that publish JSX, Flow or ES modules only, which Babel must transform.
 const SOURCE_PACKAGE_PREFIXES = [
   'react-native',
@@ -25,5 +27,7 @@ function createProject(platform) {
 
 export default {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: MAX_WORKER_COUNT,
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 180_000,
 };

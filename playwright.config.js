@@ -1,13 +1,14 @@
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './test/support/chromium.js';
+import { MAX_WORKER_COUNT } from './test/support/workers.js';
 
 export default defineConfig({
   testDir: 'test/web',
   testMatch: '**/*.spec.js',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: MAX_WORKER_COUNT,
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: 'list',

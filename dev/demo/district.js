@@ -11,8 +11,11 @@ const CAMPUS_SERVICES = [
   { name: 'Counseling', description: 'Confidential', lastDigit: 4 },
 ];
 
+// Tests seed a database each, and the hash is slow by design.
+let passwordHash;
+
 export async function seedStaffUsers({ pool, secondFactor }) {
-  const passwordHash = await hashPassword(ADMIN_LOGIN.password);
+  passwordHash ??= await hashPassword(ADMIN_LOGIN.password);
   const insertStaffUser = ({ email }, name, role) =>
     insertRow(pool, 'staff_users', {
       email,
