@@ -9,7 +9,10 @@ export function AlertsLayout() {
 
   return (
     <Page title="Alerts" actions={<NewAlertButton />}>
-      <Tabs value={tabName} variant="scrollable" sx={{ borderBottom: 1, borderColor: 'divider' }}>
+      <Tabs
+        value={tabName}
+        aria-label="Alert sections"
+        sx={{ borderBottom: 1, borderColor: 'divider' }}>
         <Tab component={Link} to="/alerts" value="sent" label="Sent" />
         <Tab component={Link} to="/alerts/templates" value="templates" label="Templates" />
         <Tab component={Link} to="/alerts/test-phones" value="test-phones" label="Test phones" />

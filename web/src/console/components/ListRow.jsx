@@ -8,7 +8,7 @@ const URGENT_STYLE = { bgcolor: 'error.container', borderColor: 'error.main' };
 const SELECTED_STYLE = { outline: '2px solid', outlineColor: 'primary.main', outlineOffset: -2 };
 const CONTENT_STYLE = {
   display: 'flex',
-  flex: '1 1 240px',
+  flex: '1 1 220px',
   alignItems: 'center',
   gap: 1.5,
   minWidth: 0,

@@ -26,6 +26,13 @@ function useSelectedRequest(helpRequests, requestId) {
   return { data: helpRequests.find(({ id }) => id === requestId) ?? data, error, isError, refetch };
 }
 
+function getColumns({ helpRequest, walkId }) {
+  if (helpRequest) {
+    return '10fr 11fr 9fr';
+  }
+  return walkId ? '1fr 2fr' : '21fr 20fr';
+}
+
 export function DashboardPage() {
   const [searchParams] = useSearchParams();
   const walkId = searchParams.get('walk');
@@ -40,7 +47,7 @@ export function DashboardPage() {
     <Page title="Dashboard" actions={<NewAlertButton />} isFullHeight>
       <ActiveAlerts sx={{ display: { xs: selectedId ? 'none' : 'flex', lg: 'flex' } }} />
       <SplitView
-        columns={helpRequest ? '10fr 11fr 9fr' : '21fr 20fr'}
+        columns={getColumns({ helpRequest, walkId })}
         hasSelection={Boolean(selectedId)}
         list={
           <>

@@ -85,6 +85,14 @@ export const COMPONENT_OVERRIDES = {
       action: { paddingTop: 0, flexShrink: 0 },
     },
   },
+  MuiTab: {
+    styleOverrides: {
+      root: ({ theme }) => ({
+        '&.Mui-focusVisible': { outlineOffset: -3 },
+        [theme.breakpoints.down('sm')]: { minWidth: 0, paddingInline: 10 },
+      }),
+    },
+  },
   MuiChip: { styleOverrides: { root: { fontWeight: 600 } } },
   MuiDialog: {
     defaultProps: { fullWidth: true },

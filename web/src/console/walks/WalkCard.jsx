@@ -1,4 +1,5 @@
 import { mdiCheckCircle, mdiFlagCheckered } from '@mdi/js';
+import { Box } from '@mui/material';
 import { getDestination } from '@quadlight/common/walks.js';
 import { useQuery } from '@tanstack/react-query';
 
@@ -13,6 +14,17 @@ import { QueryResult } from '../components/QueryResult.jsx';
 import { ColumnCard, Sheet, SheetContent } from '../components/Sheet.jsx';
 import { SheetMap, TrackedPosition } from '../components/SheetMap.jsx';
 import { WALKS_QUERY } from '../live/useQueue.js';
+
+// On a wide screen the map is beside the sheet, at its full height.
+const LAYOUT_STYLE = {
+  display: { xs: 'flex', lg: 'grid' },
+  flex: '1 1 auto',
+  flexDirection: 'column',
+  gridTemplate: 'minmax(0, 1fr) / minmax(0, 1fr) 380px',
+  minHeight: 0,
+  // The sheet's buttons must not move when the map loads.
+  '& > section': { gridColumn: 2 },
+};
 
 function WalkMap({ details }) {
   const { points, lastPointAt } = details;
@@ -37,7 +49,7 @@ function FlaggedWalk({ walk, closeTo }) {
   });
 
   return (
-    <>
+    <Box sx={LAYOUT_STYLE}>
       <Sheet title="Flagged walk" closeTo={closeTo}>
         <WalkActions walk={walk} />
         <SheetContent>
@@ -50,7 +62,7 @@ function FlaggedWalk({ walk, closeTo }) {
         </SheetContent>
       </Sheet>
       {query.data && <WalkMap details={query.data} />}
-    </>
+    </Box>
   );
 }
 

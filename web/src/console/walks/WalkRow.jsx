@@ -1,8 +1,9 @@
-import { mdiWalk } from '@mdi/js';
-import { Typography } from '@mui/material';
+import { mdiMapMarker, mdiWalk } from '@mdi/js';
+import { Chip, Typography } from '@mui/material';
 
 import { useCampusName } from '../api/directory.js';
 import { ElapsedTime } from '../components/ElapsedTime.jsx';
+import { Icon } from '../components/Icon.jsx';
 import { ListRow } from '../components/ListRow.jsx';
 import { ChipRow, OwnerChip } from '../components/StatusChip.jsx';
 
@@ -22,13 +23,16 @@ function describeFlags({ state, flags }) {
   return (state === 'active' ? labels : [STATE_LABELS[state], ...labels]).join(' · ');
 }
 
-export function WalkStatus({ walk }) {
+export function WalkStatus({ walk, children }) {
   return (
     <div>
       <Typography variant="subtitle2" color="error">
         {describeFlags(walk)}
       </Typography>
-      <ChipRow>{!walk.isAlarming && <OwnerChip staffName={walk.acknowledgedBy} />}</ChipRow>
+      <ChipRow>
+        {children}
+        {!walk.isAlarming && <OwnerChip staffName={walk.acknowledgedBy} />}
+      </ChipRow>
     </div>
   );
 }
@@ -42,6 +46,20 @@ function WalkSubtitle({ walk: { campusId, lastPointAt } }) {
     <>
       {campusName} · last update <ElapsedTime since={lastPointAt} /> ago
     </>
+  );
+}
+
+// Each view of a position is audited, so no map shows a walk until its row is pressed.
+function MapPrompt() {
+  return (
+    <Chip
+      component="span"
+      size="small"
+      color="primary"
+      icon={<Icon path={mdiMapMarker} />}
+      label="Show on map"
+      sx={{ cursor: 'inherit' }}
+    />
   );
 }
 
@@ -67,7 +85,9 @@ export function WalkRow({ walk, to, isSelected }) {
       trailing={<ElapsedTime since={walk.flaggedAt} />}
       isUrgent={walk.isAlarming}
       isSelected={isSelected}>
-      <WalkStatus walk={walk} />
+      <WalkStatus walk={walk}>
+        <MapPrompt />
+      </WalkStatus>
     </ListRow>
   );
 }

@@ -45,7 +45,7 @@ export function WalksPage() {
   return (
     <Page title="Walks" isFullHeight>
       <SplitView
-        columns="1fr 1fr"
+        columns="1fr 2fr"
         hasSelection={Boolean(walkId)}
         list={<WalkList selectedId={walkId} />}>
         {walkId ? (

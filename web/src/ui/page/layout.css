@@ -157,7 +157,14 @@ dd {
   padding: 16px;
 }
 
-@media (min-width: 720px) {
+/* At 200% zoom or on a rotated phone, sticky buttons would cover the heading. */
+@media (max-height: 500px) {
+  .message-actions {
+    position: static;
+  }
+}
+
+@media (min-width: 720px), (min-width: 600px) and (orientation: landscape) {
   .map-layout {
     flex-direction: row;
     height: 100dvh;
@@ -168,7 +175,7 @@ dd {
   }
 
   .sheet {
-    width: 400px;
+    width: min(400px, 50%);
     overflow-y: auto;
     border-radius: 0;
   }

@@ -39,11 +39,6 @@ export function CampusPage() {
             label={label}
             component={Link}
             to={`/campuses/${campusId}/${path}`}
-            sx={{
-              minWidth: 0,
-              px: { xs: 1.25, sm: 3 },
-              '&.Mui-focusVisible': { outlineOffset: -3 },
-            }}
           />
         ))}
       </Tabs>

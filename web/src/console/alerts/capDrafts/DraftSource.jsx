@@ -4,6 +4,7 @@ import { useNavigate } from 'react-router';
 import { CapDraftChips } from './CapDraftRow.jsx';
 import { useRecordAction } from '../../api/useRecordAction.js';
 import { ActionButton } from '../../components/ActionButton.jsx';
+import { AddressText } from '../../components/AddressText.jsx';
 import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
 import { FactList } from '../../components/FactList.jsx';
 import { Section } from '../../components/Section.jsx';
@@ -66,7 +67,7 @@ export function DraftSource({ draft, isPending }) {
       <FactList
         facts={{
           From: draft.integrationName,
-          Sender: draft.sender,
+          Sender: <AddressText address={draft.sender} />,
           Received: formatRecentTime(draft.receivedAt),
           'Valid until': draft.expiresAt && formatRecentTime(draft.expiresAt),
         }}

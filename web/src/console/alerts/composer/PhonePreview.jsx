@@ -50,12 +50,14 @@ function Notification({ title, body }) {
 export function PhonePreview() {
   const values = useWatch();
   const [language, setLanguage] = useState('en');
-  const text = applyTranslation(
-    applyModeLabel({ ...fillText(values), mode: values.mode }),
-    language
-  );
-  const title = text.title || 'Your title';
-  const body = text.body || 'Say what happened, where, and what to do.';
+  const filledText = fillText(values);
+  const labeledText = applyModeLabel({
+    mode: values.mode,
+    title: filledText.title || 'Your title',
+    body: filledText.body || 'Say what happened, where, and what to do.',
+    translations: filledText.translations,
+  });
+  const { title, body } = applyTranslation(labeledText, language);
 
   return (
     <Stack component="section" aria-label="Phone preview" spacing={1}>
