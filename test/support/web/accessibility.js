@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 /** Checks the current state of `page` against WCAG 2.1 AA, in the dark and the light theme. */
-export async function expectNoAxeViolations(page) {
+async function expectNoAxeViolations(page) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
@@ -16,10 +16,17 @@ export async function expectNoAxeViolations(page) {
 }
 
 /** Narrows `page` to 320 px, the width at which WCAG requires content to reflow. */
-export async function expectNoHorizontalScroll(page) {
+async function expectNoHorizontalScroll(page) {
   await page.setViewportSize({ width: 320, height: 640 });
   const scrollContainers = page.locator('html, .MuiDialogContent-root');
   const measureOverflowPx = (elements) =>
     Math.max(...elements.map(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth));
   await expect.poll(() => scrollContainers.evaluateAll(measureOverflowPx)).toBe(0);
+}
+
+/** Waits for `content`, and then checks its page with axe in both themes and at 320 px. */
+export async function expectAccessible(content) {
+  await expect(content).toBeVisible();
+  await expectNoAxeViolations(content.page());
+  await expectNoHorizontalScroll(content.page());
 }

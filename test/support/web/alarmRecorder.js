@@ -1,9 +1,11 @@
 function recordInPage() {
   const playingSources = new Set();
+  window.toneCount = 0;
   const { start, stop } = AudioBufferSourceNode.prototype;
   Object.assign(AudioBufferSourceNode.prototype, {
     start() {
       playingSources.add(this);
+      window.toneCount += 1;
       start.call(this);
     },
     stop() {
@@ -32,6 +34,7 @@ export async function recordAlarms(page) {
   await page.addInitScript(recordInPage);
   return {
     isSounding: () => page.evaluate(() => window.isAlarmSounding()),
+    countTones: () => page.evaluate(() => window.toneCount),
     listNotifications: () => page.evaluate(() => window.notificationBodies),
   };
 }

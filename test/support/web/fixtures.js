@@ -4,10 +4,9 @@ import { SESSION_COOKIE } from '../../../server/src/http/access.js';
 import { startTestServer } from '../server.js';
 
 export { expect };
-export { expectNoAxeViolations, expectNoHorizontalScroll } from './accessibility.js';
 
 /** Gives the browser context of `page` the session of `staffUser`, such as `server.admin`. */
-export function signIn(page, server, staffUser) {
+function signIn(page, server, staffUser) {
   const cookie = { name: SESSION_COOKIE, value: staffUser.sessionToken, url: server.url };
   return page.context().addCookies([cookie]);
 }

@@ -19,13 +19,3 @@ export function getQueueRows(page) {
 export function getMessages(page) {
   return page.getByRole('log').getByRole('article');
 }
-
-export async function selectOption(page, label, optionName) {
-  await page.getByRole('combobox', { name: label }).click();
-  await page.getByRole('option', { name: optionName }).click();
-}
-
-export async function sendReply(page, body) {
-  await getField(page, 'Reply').fill(body);
-  await getField(page, 'Reply').press('Enter');
-}

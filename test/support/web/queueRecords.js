@@ -3,7 +3,6 @@ import { NO_SIGNAL_FLAG_DELAY_MS } from '@quadlight/common/walks.js';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
-import { formatCapTime } from '../../../server/src/cap/feed/capDocument.js';
 import {
   createActiveWalk,
   createPoint,
@@ -12,14 +11,14 @@ import {
   postTip,
   postWalkPoints,
 } from '../records.js';
+import { postMapPoint } from './mapData.js';
 
 export const LIBRARY = offsetPosition(NORTH_CAMPUS, { northM: 95 });
 export const ARTS = offsetPosition(NORTH_CAMPUS, { eastM: -95 });
 
 export async function createBuildings(server) {
   for (const [name, position] of Object.entries({ Library: LIBRARY, Arts: ARTS })) {
-    const building = { id: randomUUID(), campusId: 'north', type: 'building', name, ...position };
-    await server.admin.post('/staff/mappoints', building);
+    await postMapPoint(server.admin, { type: 'building', name, ...position });
   }
 }
 
@@ -59,35 +58,4 @@ export async function createFlaggedWalk(server) {
   await postWalkPoints(device, walk, [createPoint()]);
   await server.advanceClock(NO_SIGNAL_FLAG_DELAY_MS);
   return { ...walk, device };
-}
-
-/**
- * Creates an integration for North Campus. Resolves to `postCapMessage(fields)`, which resolves to
- * the pending draft. A message of another `msgType` than Alert refers to the first one.
- */
-export async function createCapSender(server) {
-  const integration = { name: 'Weather office', defaultCampusIds: ['north'] };
-  const { apiKey } = (await server.admin.post('/staff/integrations', integration)).body;
-  const headers = { authorization: `Bearer ${apiKey}`, 'content-type': 'application/cap+xml' };
-  const sent = formatCapTime(new Date());
-
-  return async ({
-    msgType = 'Alert',
-    headline = 'Tornado warning',
-    description = 'Take cover.',
-  } = {}) => {
-    const references = `<references>weather@example.org,Alert,${sent}</references>`;
-    const xml = `<alert xmlns="urn:oasis:names:tc:emergency:cap:1.2">
-      <identifier>${msgType}</identifier><sender>weather@example.org</sender><sent>${sent}</sent>
-      <status>Actual</status><msgType>${msgType}</msgType><scope>Public</scope>
-      ${msgType === 'Alert' ? '' : references}
-      <info>
-        <category>Met</category><event>Tornado</event><urgency>Immediate</urgency>
-        <severity>Extreme</severity><certainty>Observed</certainty>
-        <headline>${headline}</headline><description>${description}</description>
-      </info>
-    </alert>`;
-    await server.visitor.post('/integrations/cap', xml, headers);
-    return (await server.dispatcher.get('/staff/cap-drafts')).body[0];
-  };
 }

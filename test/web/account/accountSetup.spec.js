@@ -9,8 +9,10 @@ import {
   submitAccountSetup,
 } from './accountSteps.js';
 import { createSecondFactor } from '../../../server/src/adapters/secondFactor.js';
+import { expectAccessible } from '../../support/web/accessibility.js';
 import { expect, test } from '../../support/web/fixtures.js';
-import { expectAccessible, fillFields, getButton, getField } from '../admin/interactions.js';
+import { fillFields } from '../../support/web/interactions.js';
+import { getButton, getField } from '../../support/web/locators.js';
 
 const INVITEE = { email: 'sam@college.example', name: 'Sam Lee', role: 'dispatcher' };
 

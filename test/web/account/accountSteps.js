@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { TOTP } from 'otpauth';
 
 import { expect } from '../../support/web/fixtures.js';
-import { fillFields, getButton, getField, getRows } from '../admin/interactions.js';
+import { fillFields } from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
 
 export const NEW_PASSWORD = randomUUID();
 

@@ -1,8 +1,10 @@
 import { fillPassword, NEW_PASSWORD } from './accountSteps.js';
 import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
 import { waitUntil } from '../../support/waitUntil.js';
+import { expectAccessible } from '../../support/web/accessibility.js';
 import { expect, test } from '../../support/web/fixtures.js';
-import { expectAccessible, fillFields, getButton } from '../admin/interactions.js';
+import { fillFields } from '../../support/web/interactions.js';
+import { getButton } from '../../support/web/locators.js';
 
 async function requestReset(page, email) {
   await fillFields(page, { Email: email });

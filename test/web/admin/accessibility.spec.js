@@ -1,6 +1,8 @@
-import { expectAccessible, fillFields, getButton } from './interactions.js';
-import { BUILDINGS_CSV, chooseMapFile, postMapPoint } from './mapData.js';
+import { expectAccessible } from '../../support/web/accessibility.js';
 import { test } from '../../support/web/fixtures.js';
+import { fillFields } from '../../support/web/interactions.js';
+import { getButton } from '../../support/web/locators.js';
+import { BUILDINGS_CSV, chooseMapFile, postMapPoint } from '../../support/web/mapData.js';
 
 // Each row is a path, the buttons to press on it, and text of the resulting state.
 const STATES = [
@@ -10,7 +12,7 @@ const STATES = [
   ['/campuses/north', ['AED: Lobby'], '1 point'],
   ['/campuses/south', [], 'No map points yet'],
   ['/campuses/north', ['Edit: Lobby'], 'Edit point'],
-  ['/campuses/north', ['Delete: Lobby'], 'Delete Lobby?'],
+  ['/campuses/north', ['Delete: Lobby'], 'Delete “Lobby”?'],
   ['/campuses/north/import', ['Clear a layer'], 'This deletes everything'],
   ['/campuses/north/contacts', [], 'Security desk'],
   ['/campuses/north/contacts', ['Edit: Counseling'], 'Edit contact'],

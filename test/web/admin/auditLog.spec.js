@@ -1,7 +1,7 @@
-import { getButton } from './interactions.js';
-import { postMapPoint } from './mapData.js';
 import { postAlert } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { getButton } from '../../support/web/locators.js';
+import { postMapPoint } from '../../support/web/mapData.js';
 
 test('the newest entry says who did what, in plain words', async ({
   page,

@@ -1,12 +1,7 @@
-import {
-  fillFields,
-  getButton,
-  getField,
-  getRows,
-  pressByKeyboard,
-  saveForm,
-} from './interactions.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { fillFields, pressByKeyboard, saveForm } from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
+import { dropNextResponse } from '../../support/web/network.js';
 
 async function listContactNames(server) {
   return (await server.visitor.get('/contacts?campus=north')).body.map(({ name }) => name);
@@ -40,9 +35,7 @@ test('a correction after a lost response gives one contact, as corrected', async
   page,
   server,
 }) => {
-  await page.route('**/staff/contacts', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropNextResponse(page, '**/staff/contacts');
   await fillNewContact(page);
   await saveForm(page, 'The server did not answer');
 

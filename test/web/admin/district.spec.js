@@ -1,5 +1,6 @@
-import { fillFields, getButton, getField, saveForm } from './interactions.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { fillFields, saveForm } from '../../support/web/interactions.js';
+import { getButton, getField } from '../../support/web/locators.js';
 
 async function saveDistrict(page, server) {
   await saveForm(page, 'Settings saved');

@@ -1,10 +1,11 @@
-import { fillFields, getButton, saveForm } from './interactions.js';
-import { BUILDINGS_CSV, chooseMapFile } from './mapData.js';
 import { startSmtpReceiver } from '../../../dev/smtpReceiver.js';
 import { registerDevice } from '../../support/apiClient.js';
 import { createTestDatabase } from '../../support/database.js';
 import { runCli, startServerProcess } from '../../support/serverProcess.js';
 import { expect, test as baseTest } from '../../support/web/fixtures.js';
+import { fillFields, saveForm } from '../../support/web/interactions.js';
+import { getButton } from '../../support/web/locators.js';
+import { BUILDINGS_CSV, chooseMapFile } from '../../support/web/mapData.js';
 import { signInAfterSetup, submitAccountSetup } from '../account/accountSteps.js';
 
 const ADMIN_EMAIL = 'chief@college.example';

@@ -1,5 +1,6 @@
-import { fillFields, getButton, getField, getRows, saveForm } from './interactions.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { fillFields, saveForm } from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
 
 const NEW_GUIDE_FIELDS = { 'English title': 'Power outage', 'English text': 'Stay where you are.' };
 

@@ -1,11 +1,7 @@
-import { fillFields, getButton, getField, getRows } from './interactions.js';
+import { postCapMessage } from '../../support/web/capMessages.js';
 import { expect, test } from '../../support/web/fixtures.js';
-
-const MESSAGE_WITHOUT_AREA = `<alert xmlns="urn:oasis:names:tc:emergency:cap:1.2">
-  <identifier>1</identifier><sender>panel</sender><sent>${new Date().toISOString().slice(0, 19)}-00:00</sent>
-  <status>Actual</status><msgType>Alert</msgType><scope>Public</scope>
-  <info><event>Fire</event><severity>Minor</severity></info>
-</alert>`;
+import { fillFields } from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
 
 async function createKey(page) {
   await getButton(page, 'New key').click();
@@ -17,17 +13,12 @@ async function createKey(page) {
   return apiKey;
 }
 
-function postMessage(server, apiKey) {
-  const headers = { authorization: `Bearer ${apiKey}`, 'content-type': 'application/cap+xml' };
-  return server.visitor.post('/integrations/cap', MESSAGE_WITHOUT_AREA, headers);
-}
-
 test.beforeEach(({ server, openConsole }) => openConsole('/integrations', server.admin));
 
 test('a new key delivers a message to its default campus', async ({ page, server }) => {
   const apiKey = await createKey(page);
 
-  expect((await postMessage(server, apiKey)).body).toMatchObject({ campusIds: ['south'] });
+  expect((await postCapMessage(server, apiKey)).body).toMatchObject({ campusIds: ['south'] });
 });
 
 test('a revoked key is refused', async ({ page, server }) => {
@@ -37,5 +28,5 @@ test('a revoked key is refused', async ({ page, server }) => {
   await getButton(page, 'Revoke').click();
 
   await expect(getRows(page, 'Keys')).toContainText('Revoked');
-  expect((await postMessage(server, apiKey)).status).toBe(401);
+  expect((await postCapMessage(server, apiKey)).status).toBe(401);
 });

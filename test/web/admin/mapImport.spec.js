@@ -1,8 +1,14 @@
 import { MAP_IMPORT_MAX_SIZE_BYTES } from '@quadlight/common/limits.js';
 
-import { chooseOption, getButton, getRows } from './interactions.js';
-import { BUILDINGS_CSV, chooseMapFile, listMapPoints, postMapPoint } from './mapData.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { selectOption } from '../../support/web/interactions.js';
+import { getButton, getRows } from '../../support/web/locators.js';
+import {
+  BUILDINGS_CSV,
+  chooseMapFile,
+  listMapPoints,
+  postMapPoint,
+} from '../../support/web/mapData.js';
 
 test.beforeEach(({ server, openConsole }) => openConsole('/campuses/north/import', server.admin));
 
@@ -13,7 +19,7 @@ test('the preview stores nothing', async ({ page, server }) => {
   expect(await listMapPoints(server)).toEqual([]);
 });
 
-test('the preview draws a footprint on the map, with its name as text', async ({ page }) => {
+test('markup in a previewed footprint’s name stays text in its tooltip', async ({ page }) => {
   const ring =
     '-121.351 38.649, -121.349 38.649, -121.349 38.651, -121.351 38.651, -121.351 38.649';
   await chooseMapFile(page, `Name,WKT\nR&amp;D Hall,"POLYGON ((${ring}))"`);
@@ -49,7 +55,7 @@ test('a confirmed import appears on the campus map', async ({ page }) => {
 test('the import uses a changed name column', async ({ page }) => {
   await chooseMapFile(page, BUILDINGS_CSV);
 
-  await chooseOption(page, 'Name column', 'Code');
+  await selectOption(page, 'Name column', 'Code');
   await expect(page.getByText('LIB · GYM')).toBeVisible();
   await getButton(page, 'Import 2 buildings').click();
 
@@ -81,7 +87,7 @@ test('projected coordinates are refused with their cause', async ({ page }) => {
   await expect(page.getByRole('main').getByRole('alert')).toContainText('WGS 84');
 });
 
-test('a file of another place leads to the campus’s coordinates', async ({ page }) => {
+test('a file of another location leads to the campus’s coordinates', async ({ page }) => {
   await chooseMapFile(page, 'Name,Lat,Long\nLibrary,45.1,-93.2');
 
   await page.getByRole('link', { name: 'Check the campus’s coordinates' }).click();
@@ -111,7 +117,7 @@ test('clearing a layer keeps the other layers', async ({ page, server }) => {
   await postMapPoint(server.admin, { type: 'building' });
 
   await getButton(page, 'Clear a layer').click();
-  await chooseOption(page, 'Layer', 'AEDs');
+  await selectOption(page, 'Layer', 'AEDs');
   await getButton(page, 'Clear layer').click();
 
   await expect.poll(() => listMapPoints(server)).toMatchObject([{ type: 'building' }]);

@@ -1,16 +1,10 @@
 import { getDistanceM } from '@quadlight/common/geometry.js';
 
-import {
-  fillFields,
-  getButton,
-  getField,
-  getRows,
-  pressByKeyboard,
-  saveForm,
-} from './interactions.js';
-import { chooseMapFile, listMapPoints, postMapPoint } from './mapData.js';
 import { NORTH_CAMPUS } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { fillFields, pressByKeyboard, saveForm } from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
+import { chooseMapFile, listMapPoints, postMapPoint } from '../../support/web/mapData.js';
 
 function getMap(page) {
   return page.getByRole('region', { name: 'Campus map' });

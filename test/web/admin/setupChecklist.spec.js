@@ -1,7 +1,7 @@
-import { getButton } from './interactions.js';
-import { postMapPoint } from './mapData.js';
 import { postAlert } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { getButton } from '../../support/web/locators.js';
+import { postMapPoint } from '../../support/web/mapData.js';
 
 function getChecklist(page) {
   return page.getByRole('region', { name: 'Set up your district' });

@@ -1,14 +1,12 @@
-import {
-  chooseOption,
-  fillFields,
-  getButton,
-  getField,
-  getRows,
-  pressByKeyboard,
-  saveForm,
-} from './interactions.js';
 import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import {
+  fillFields,
+  pressByKeyboard,
+  saveForm,
+  selectOption,
+} from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
 
 async function inviteColleague(page, email = 'sam@college.example') {
   await getButton(page, 'Invite').click();
@@ -75,7 +73,7 @@ test('Reset password shows a link for that account', async ({ page, server }) =>
 
 test('a dispatcher can be made an administrator', async ({ page, server }) => {
   await getButton(page, `Edit: ${server.dispatcher.name}`).click();
-  await chooseOption(page, 'Role', 'Administrator');
+  await selectOption(page, 'Role', 'Administrator');
 
   await saveForm(page, 'Account saved');
 

@@ -1,15 +1,15 @@
+import { createCapSender } from '../../support/web/capMessages.js';
 import { listAlerts, sendAlert, waitForAlertPage } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getButton, getField } from '../../support/web/locators.js';
-import { createCapSender } from '../../support/web/queueRecords.js';
 
 async function openDraft({ page, server, openConsole }, fields) {
-  const postCapMessage = await createCapSender(server);
+  const sendCapMessage = await createCapSender(server);
   await openConsole();
-  await postCapMessage(fields);
+  await sendCapMessage(fields);
   await page.getByRole('link', { name: 'Incoming alert · Tornado warning' }).click();
   await getField(page, 'Title').waitFor();
-  return postCapMessage;
+  return sendCapMessage;
 }
 
 test('a severe message alarms until it is acknowledged', async ({ page, server, openConsole }) => {
@@ -57,18 +57,22 @@ test('a dismissed message alerts nobody', async ({ page, server, openConsole }) 
   expect(await listAlerts(server)).toEqual([]);
 });
 
-test('a replaced message can no longer be sent', async ({ page, server, openConsole }) => {
-  const postCapMessage = await openDraft({ page, server, openConsole });
+test('a replaced message says that it is no longer waiting', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const sendCapMessage = await openDraft({ page, server, openConsole });
 
-  await postCapMessage({ msgType: 'Update' });
+  await sendCapMessage({ msgType: 'Update' });
 
   await expect(page.getByText('This message is no longer waiting')).toBeVisible();
 });
 
 test('an update of a sent message follows up our alert', async ({ page, server, openConsole }) => {
-  const postCapMessage = await openDraft({ page, server, openConsole });
+  const sendCapMessage = await openDraft({ page, server, openConsole });
   await sendAlert(page, server);
-  const draft = await postCapMessage({ msgType: 'Update', headline: 'The tornado has passed' });
+  const draft = await sendCapMessage({ msgType: 'Update', headline: 'The tornado has passed' });
   await openConsole(`/alerts/drafts/${draft.id}`);
 
   await getButton(page, 'All clear').click();
@@ -78,4 +82,18 @@ test('an update of a sent message follows up our alert', async ({ page, server, 
   expect(await listAlerts(server)).toMatchObject([
     { followUps: [{ kind: 'allClear', title: 'The tornado has passed' }] },
   ]);
+});
+
+test('the cancellation of an unsent message says that no alert is active', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const sendCapMessage = await createCapSender(server);
+  await sendCapMessage();
+  const draft = await sendCapMessage({ msgType: 'Cancel' });
+
+  await openConsole(`/alerts/drafts/${draft.id}`);
+
+  await expect(page.getByText('you have no active alert')).toBeVisible();
 });

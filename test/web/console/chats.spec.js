@@ -2,13 +2,8 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { randomUUID } from 'node:crypto';
 
 import { expect, test as baseTest } from '../../support/web/fixtures.js';
-import {
-  getButton,
-  getField,
-  getMessages,
-  getRows,
-  sendReply,
-} from '../../support/web/locators.js';
+import { sendReply } from '../../support/web/interactions.js';
+import { getButton, getField, getMessages, getRows } from '../../support/web/locators.js';
 import { createChat, postMemberMessage } from '../../support/web/queueRecords.js';
 import { setVisibility } from '../../support/web/visibility.js';
 

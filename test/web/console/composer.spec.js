@@ -9,19 +9,21 @@ import {
   sendAlert,
 } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
-import { getButton, getField, selectOption } from '../../support/web/locators.js';
+import { selectOption } from '../../support/web/interactions.js';
+import { getButton, getField } from '../../support/web/locators.js';
 
 test.beforeEach(({ openConsole }) => openConsole('/alerts/new'));
 
-test('an alert needs a chosen campus and severity', async ({ page }) => {
-  await getField(page, 'Title').fill(ALERT_TITLE);
-  await getField(page, 'Message').fill(ALERT_BODY);
+for (const [name, expectedMessage] of Object.entries({
+  Campuses: 'Choose at least one',
+  Severity: 'Choose one',
+})) {
+  test(`${name} has no default and must be chosen`, async ({ page }) => {
+    await getButton(page, 'Review alert').click();
 
-  await getButton(page, 'Review alert').click();
-
-  await expect(page.getByRole('group', { name: 'Campuses' })).toContainText('Choose at least one');
-  await expect(page.getByRole('group', { name: 'Severity' })).toContainText('Choose one');
-});
+    await expect(page.getByRole('group', { name })).toContainText(expectedMessage);
+  });
+}
 
 test('the confirmation shows the text, severity, campuses and phone count', async ({
   page,

@@ -1,3 +1,5 @@
+import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
+
 import { postAlert, postFollowUp } from '../../support/records.js';
 import { listAlerts } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
@@ -70,6 +72,19 @@ test('an update starts from the latest instructions', async ({ page, server, ope
   await expect(getField(page, 'Message')).toHaveValue('Go to Lot B.');
 });
 
+test('the update of an alert that is about to expire lasts an hour', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await postAlert(server.admin, { expiresAt: addDuration(Date.now(), 5 * MINUTE_MS) });
+  await openConsole();
+
+  await getButton(page, 'Send update').click();
+
+  await expect(page.getByRole('combobox', { name: 'Stays active' })).toHaveText('For 1 hour');
+});
+
 test.describe('the all-clear dialog', () => {
   test.beforeEach(async ({ page, server, openConsole }) => {
     await postAlert(server.admin);
@@ -102,6 +117,16 @@ test.describe('the all-clear dialog', () => {
     await getButton(page, 'Send all clear').click();
 
     await expect(page.getByRole('dialog')).toContainText('This alert has already ended');
+  });
+
+  test('returns to its prefilled text when a restored draft is discarded', async ({ page }) => {
+    await getField(page, 'Title').fill('Science is open again');
+    await page.reload();
+    await getButton(page, 'All clear').click();
+
+    await getButton(page, 'Discard draft').click();
+
+    await expect(getField(page, 'Title')).toHaveValue('All clear: Gas leak in Science');
   });
 
   test('keeps its typed text over a reload', async ({ page }) => {

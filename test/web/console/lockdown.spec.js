@@ -34,10 +34,7 @@ test.beforeEach(async ({ server, openConsole }) => {
   await openConsole();
 });
 
-test('300 requests are grouped by building, and a group lists them all', async ({
-  page,
-  server,
-}) => {
+test('grouping by building hides none of 300 requests', async ({ page, server }) => {
   for (let batchIndex = 0; batchIndex < 20; batchIndex += 1) {
     await createRequests(server, 10, LIBRARY);
     await createRequests(server, 5, ARTS);
@@ -117,4 +114,13 @@ test('a retried group message reaches a person who joined the group since', asyn
 
   await page.getByText('Message sent to 3 phones.').waitFor();
   expect(await listMessageBodies(lateRequest)).toEqual(['Stay hidden.']);
+});
+
+test('a group message does not count a phone whose data was deleted', async ({ page, server }) => {
+  const [{ device }] = await createRequests(server, 3, LIBRARY);
+  await device.delete('/device');
+
+  await messageLibrary(page);
+
+  await expect(page.getByText('Message sent to 2 phones.')).toBeVisible();
 });

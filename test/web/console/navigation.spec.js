@@ -1,21 +1,8 @@
 import { listAlerts, waitForAlertPage } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
+import { pressByKeyboard } from '../../support/web/interactions.js';
 import { getButton, getField, getQueueRows } from '../../support/web/locators.js';
 import { createHelpRequest, LIBRARY } from '../../support/web/queueRecords.js';
-
-const MAX_TAB_COUNT = 60;
-
-/** Reaches `control` with the Tab key alone, and presses `key` on it. */
-async function pressByKeyboard(control, key = 'Enter') {
-  const { keyboard } = control.page();
-  for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount += 1) {
-    if (await control.evaluate((element) => element === document.activeElement)) {
-      return keyboard.press(key);
-    }
-    await keyboard.press('Tab');
-  }
-  throw new Error(`${control} was not reached with ${MAX_TAB_COUNT} Tab presses`);
-}
 
 test('an alert is sent by keyboard alone', async ({ page, server, openConsole }) => {
   await openConsole();

@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { DEMO_DISTRICT } from '../../../dev/demo/campuses.js';
 import { postAlert, postFollowUp } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
-import { getButton, getRows, selectOption } from '../../support/web/locators.js';
+import { selectOption } from '../../support/web/interactions.js';
+import { getButton, getRows } from '../../support/web/locators.js';
 
 test('delivery counts follow receipts without a reload', async ({ page, server, openConsole }) => {
   const device = await server.registerDevice({ pushToken: 'token-1', platform: 'ios' });

@@ -120,9 +120,14 @@ test('a hidden tab keeps polling the status', async ({ page, openConsole }) => {
   }).toPass({ intervals: [100] });
 });
 
-test('a dispatcher is offered no admin page', async ({ page, openConsole }) => {
+test('an admin page is not found for a dispatcher', async ({ page, openConsole }) => {
   await openConsole('/staff');
 
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Page not found');
+});
+
+test('a dispatcher’s sidebar lists no admin page', async ({ page, openConsole }) => {
+  await openConsole();
+
   await expect(page.getByRole('list', { name: 'Administration' })).toBeHidden();
 });

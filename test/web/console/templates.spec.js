@@ -6,7 +6,8 @@ import {
   sendAlert,
 } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
-import { getButton, getField, getRows, selectOption } from '../../support/web/locators.js';
+import { selectOption } from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
 
 test('a template alert goes out from the Dashboard in five clicks plus its placeholder', async ({
   page,

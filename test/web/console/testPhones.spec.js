@@ -44,3 +44,9 @@ test('the confirmation of a test says when no phone is enrolled', async ({ page 
 
   await expect(page.getByRole('dialog')).toContainText('nobody will get this');
 });
+
+test('"Send a test" cannot be switched to a real alert', async ({ page }) => {
+  await composeTest(page);
+
+  await expect(page.getByRole('radio', { name: 'Real alert' })).toBeHidden();
+});

@@ -45,12 +45,19 @@ test('flagged walks are listed first', async ({ page, server }) => {
   ]);
 });
 
-test('a flagged walk shows the position and the friend’s number', async ({ page, server }) => {
+test('a flagged walk shows its position', async ({ page, server }) => {
   await createFlaggedWalk(server);
 
   await openFlaggedWalk(page);
 
   await expect(page.getByText(formatCoordinates(NORTH_CAMPUS))).toBeVisible();
+});
+
+test('a flagged walk links to the friend’s number', async ({ page, server }) => {
+  await createFlaggedWalk(server);
+
+  await openFlaggedWalk(page);
+
   await expect(page.getByRole('link', { name: '555-555-0142' })).toHaveAttribute(
     'href',
     'tel:5555550142'

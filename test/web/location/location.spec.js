@@ -1,6 +1,6 @@
+import { expectAccessible } from '../../support/web/accessibility.js';
 import { expect, test } from '../../support/web/fixtures.js';
-import { expectAccessible } from '../admin/interactions.js';
-import { postMapPoint } from '../admin/mapData.js';
+import { postMapPoint } from '../../support/web/mapData.js';
 
 const LOCATION_PATH = '/location#38.65030,-121.35020';
 

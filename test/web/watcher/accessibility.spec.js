@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { ACTIVE_WALK_TIMEOUT_MS } from '@quadlight/common/walks.js';
 
-import { getEmergencyPrompt, test } from './fixtures.js';
-import { expectAccessible, pressByKeyboard } from '../admin/interactions.js';
+import { expect, getEmergencyPrompt, test } from './fixtures.js';
+import { expectAccessible } from '../../support/web/accessibility.js';
+import { pressByKeyboard } from '../../support/web/interactions.js';
+import { getButton } from '../../support/web/locators.js';
 
 test('the invitation is accessible', async ({ page, openInvitation }) => {
   await openInvitation({ walkerName: 'M'.repeat(100) });
@@ -10,13 +12,10 @@ test('the invitation is accessible', async ({ page, openInvitation }) => {
   await expectAccessible(page.getByRole('button', { name: 'Accept' }));
 });
 
-test('the accepted walk is accessible, and reached by keyboard', async ({
-  page,
-  openInvitation,
-}) => {
+test('the accepted walk is accessible', async ({ page, openInvitation }) => {
   await openInvitation();
 
-  await pressByKeyboard(page.getByRole('button', { name: 'Accept' }));
+  await getButton(page, 'Accept').click();
 
   await expectAccessible(page.getByRole('heading', { name: 'You accepted' }));
 });
@@ -42,4 +41,12 @@ test('the ended walk is accessible', async ({ page, server, openActiveWalk }) =>
   await server.advanceClock(ACTIVE_WALK_TIMEOUT_MS);
 
   await expectAccessible(page.getByRole('heading', { name: 'Contact was lost' }));
+});
+
+test('the invitation is accepted by keyboard alone', async ({ page, openInvitation }) => {
+  await openInvitation();
+
+  await pressByKeyboard(getButton(page, 'Accept'));
+
+  await expect(page.getByRole('heading')).toHaveText('You accepted');
 });

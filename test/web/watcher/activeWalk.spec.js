@@ -3,7 +3,7 @@ import { ACTIVE_WALK_TIMEOUT_MS } from '@quadlight/common/walks.js';
 
 import { expect, test } from './fixtures.js';
 import { createPoint, postWalkPoints, WALK_DISTANCE_M } from '../../support/records.js';
-import { postMapPoint } from '../admin/mapData.js';
+import { postMapPoint } from '../../support/web/mapData.js';
 
 test('a new point moves the dot', async ({ page, device, openActiveWalk }) => {
   const walk = await openActiveWalk();

@@ -1,12 +1,13 @@
 import { createActiveWalk, createPoint, postWalk, postWalkPoints } from '../../support/records.js';
+import { recordAlarms } from '../../support/web/alarmRecorder.js';
 import { expect, test as baseTest } from '../../support/web/fixtures.js';
 
 export { expect };
 
-export const PHONE_VIEWPORT = { width: 390, height: 760 };
+const PHONE_VIEWPORT = { width: 390, height: 760 };
 
 /** Resolves once the server has the socket of the watcher of `device`'s walk. */
-export function waitForWatcher(device) {
+function waitForWatcher(device) {
   return expect.poll(async () => (await device.get('/device/walks')).body[0].isWatched).toBe(true);
 }
 
@@ -18,6 +19,8 @@ export const test = baseTest.extend({
   viewport: PHONE_VIEWPORT,
 
   device: async ({ server }, provideFixture) => provideFixture(await server.registerDevice()),
+
+  alarms: async ({ page }, provideFixture) => provideFixture(await recordAlarms(page)),
 
   /** Opens the page of a new invitation, and resolves to its walk. */
   openInvitation: ({ page, device }, provideFixture) =>

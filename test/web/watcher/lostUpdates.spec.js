@@ -9,28 +9,12 @@ async function advanceBothClocks(page, server, durationMs) {
   await page.clock.fastForward(durationMs);
 }
 
-function countBeeps() {
-  const { start } = OscillatorNode.prototype;
-  window.beepCount = 0;
-  OscillatorNode.prototype.start = function (...parameters) {
-    window.beepCount += 1;
-    start.apply(this, parameters);
-  };
-}
-
-function getBeepCount(page) {
-  return page.evaluate(() => window.beepCount);
-}
-
 async function enableSound(page) {
   await page.getByRole('button', { name: 'Turn sound on' }).click();
   await expect(page.getByText('Sound on', { exact: true })).toBeVisible();
 }
 
-test.beforeEach(async ({ page }) => {
-  await page.clock.install();
-  await page.addInitScript(countBeeps);
-});
+test.beforeEach(({ page }) => page.clock.install());
 
 test('2 minutes without a point prompt a call, with the number and the coordinates', async ({
   page,
@@ -48,26 +32,25 @@ test('2 minutes without a point prompt a call, with the number and the coordinat
   await expect(page.getByText('38.65000, -121.35000')).toBeInViewport();
 });
 
-test('the prompt sounds an alarm', async ({ page, server, openActiveWalk }) => {
+test('the prompt sounds an alarm', async ({ page, server, alarms, openActiveWalk }) => {
   await openActiveWalk();
   await enableSound(page);
-  expect(await getBeepCount(page)).toBe(0);
+  expect(await alarms.countTones()).toBe(0);
 
   await advanceBothClocks(page, server, WATCHER_PROMPT_DELAY_MS);
 
-  await expect.poll(() => getBeepCount(page)).toBeGreaterThan(0);
+  await expect.poll(alarms.isSounding).toBe(true);
 });
 
-test('a silenced alarm does not repeat', async ({ page, server, openActiveWalk }) => {
+test('a silenced alarm stays silent', async ({ page, server, alarms, openActiveWalk }) => {
   await openActiveWalk();
   await enableSound(page);
   await advanceBothClocks(page, server, WATCHER_PROMPT_DELAY_MS);
 
   await page.getByRole('button', { name: 'Silence the alarm' }).click();
-  const beepCount = await getBeepCount(page);
   await advanceBothClocks(page, server, WATCHER_PROMPT_DELAY_MS);
 
-  expect(await getBeepCount(page)).toBe(beepCount);
+  expect(await alarms.isSounding()).toBe(false);
 });
 
 test('a new point clears the prompt and the flag', async ({
@@ -137,6 +120,7 @@ test('points arrive on a network that blocks sockets', async ({ page, device }) 
 test('a page that missed points while suspended catches up instead of prompting', async ({
   page,
   server,
+  alarms,
   device,
   openActiveWalk,
 }) => {
@@ -149,7 +133,7 @@ test('a page that missed points while suspended catches up instead of prompting'
   await page.clock.fastForward(WATCHER_PROMPT_DELAY_MS);
 
   await expect(page.getByText('38.65100, -121.35000')).toBeVisible();
-  expect(await getBeepCount(page)).toBe(0);
+  expect(await alarms.countTones()).toBe(0);
 });
 
 test('a watcher’s clock that is an hour ahead causes no prompt', async ({

@@ -5,9 +5,10 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import { App } from './App.jsx';
-import { initializeSound } from './alarm/alarmSound.js';
+import { enableSoundOnGesture, initializeSound } from '../ui/sound.js';
 
 initializeSound();
+enableSoundOnGesture();
 // Chromium does not freeze a background tab that holds a lock.
 navigator.locks?.request('console', { mode: 'shared' }, () => new Promise(() => {}));
 

@@ -2,7 +2,7 @@ import { getElapsedMs } from '@quadlight/common/time.js';
 import { WATCHER_PROMPT_DELAY_MS } from '@quadlight/common/walks.js';
 import { useEffect } from 'react';
 
-import { useCurrentTime } from '../ui/useCurrentTime.js';
+import { useCurrentTime } from './useCurrentTime.js';
 
 /**
  * Returns the age of an active walk's position on the server's clock. An old position `isStale`, but

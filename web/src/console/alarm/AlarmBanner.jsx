@@ -5,11 +5,14 @@ import { useEffect, useState } from 'react';
 import { Link } from 'react-router';
 
 import { useAlarms } from './AlarmProvider.jsx';
-import { startAlarmSound } from './alarmSound.js';
+import { startAlarmSound } from '../../ui/sound.js';
 import { Icon } from '../components/Icon.jsx';
 
 const SNOOZE_DURATION_MS = MINUTE_MS;
 const BANNER_STYLE = {
+  position: 'sticky',
+  top: 0,
+  zIndex: 'appBar',
   flexWrap: 'wrap',
   alignItems: 'center',
   gap: 1,

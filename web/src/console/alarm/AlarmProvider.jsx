@@ -2,14 +2,17 @@ import { createContext, use } from 'react';
 
 import { listAlarms, summarizeAlarms } from './alarms.js';
 import { useAlarmNotification } from './useAlarmNotification.js';
+import { useMessageTone } from './useMessageTone.js';
 import { useQueue } from '../live/useQueue.js';
 
 const AlarmContext = createContext(null);
 
 export function AlarmProvider({ children }) {
-  const alarms = listAlarms(useQueue());
+  const queue = useQueue();
+  const alarms = listAlarms(queue);
   const summary = summarizeAlarms(alarms);
   useAlarmNotification(alarms, summary);
+  useMessageTone(queue.helpRequests);
 
   return <AlarmContext value={{ alarms, summary }}>{children}</AlarmContext>;
 }

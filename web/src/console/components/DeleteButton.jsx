@@ -1,23 +1,24 @@
-import { mdiDeleteOutline } from '@mdi/js';
+import { mdiDelete } from '@mdi/js';
 
 import { DeleteDialog } from './DeleteDialog.jsx';
 import { IconAction } from './IconAction.jsx';
 import { useDialog } from './useDialog.jsx';
 
 /** Deletes the record `id` under `listPath`. `children` tell the user what that does. */
-export function DeleteButton({ name, listPath, id, children }) {
+export function DeleteButton({ name, listPath, id, refreshPaths = [listPath], children }) {
   const [dialog, openDialog] = useDialog();
   const dialogProps = {
     title: `Delete “${name}”?`,
     path: `${listPath}/${id}`,
-    refreshPaths: [listPath],
+    refreshPaths,
+    successMessage: `Deleted “${name}”`,
     children,
   };
 
   return (
     <>
       <IconAction
-        icon={mdiDeleteOutline}
+        icon={mdiDelete}
         label="Delete"
         subject={name}
         onClick={() => openDialog(DeleteDialog, dialogProps)}

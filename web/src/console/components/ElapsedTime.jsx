@@ -1,6 +1,6 @@
 import { getElapsedMs } from '@quadlight/common/time.js';
 
-import { formatDuration } from './countFormat.js';
+import { formatDuration } from '../../ui/durationFormat.js';
 import { useClockValue } from '../live/serverClock.js';
 
 export function ElapsedTime({ since }) {

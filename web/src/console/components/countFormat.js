@@ -1,18 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
-
 /** Returns `count` with `noun` in its regular plural, such as "1,200 phones". */
 export function formatCount(count, noun) {
   return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** Rounds `durationMs` down to its largest unit, such as "8 s" or "14 min". */
-export function formatDuration(durationMs) {
-  const countUnits = (unitMs) => Math.max(0, Math.floor(durationMs / unitMs));
-  if (durationMs < MINUTE_MS) {
-    return `${countUnits(SECOND_MS)} s`;
-  }
-  if (durationMs < 2 * HOUR_MS) {
-    return `${countUnits(MINUTE_MS)} min`;
-  }
-  return durationMs < 2 * DAY_MS ? `${countUnits(HOUR_MS)} h` : `${countUnits(DAY_MS)} days`;
 }

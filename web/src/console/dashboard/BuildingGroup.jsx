@@ -6,13 +6,13 @@ import {
   mdiOfficeBuilding,
 } from '@mdi/js';
 import { Box } from '@mui/material';
-import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 
 import { HelpRequestRow } from './HelpRequestRow.jsx';
 import { Icon } from '../components/Icon.jsx';
 import { IconAction } from '../components/IconAction.jsx';
 import { ListRow, RowList } from '../components/ListRow.jsx';
 import { formatCount } from '../components/countFormat.js';
+import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
 
 export function getGroupAppearance({ isBuilding, helpRequests }) {
   const isUrgent = helpRequests.some(({ state }) => state === 'open');
@@ -48,7 +48,7 @@ export function BuildingGroup({ group, isExpanded, selectedId, onToggle, onMessa
         aria-expanded={isExpanded}
         onClick={onToggle}
         actions={
-          group.helpRequests.some(isHelpRequestOpen) && (
+          group.helpRequests.some(canReceiveMessages) && (
             <IconAction
               icon={mdiMessageText}
               label="Message everyone"

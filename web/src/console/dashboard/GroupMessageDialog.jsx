@@ -1,5 +1,4 @@
 import { Typography } from '@mui/material';
-import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { MESSAGE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { messageSchema } from '@quadlight/common/schemas/messages.js';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { FormDialog } from '../components/FormDialog.jsx';
 import { FormTextField } from '../components/FormTextField.jsx';
 import { useToast } from '../components/Toast.jsx';
 import { formatCount } from '../components/countFormat.js';
+import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
 
 /**
@@ -38,7 +38,7 @@ function useGroupMessage() {
 }
 
 export function GroupMessageDialog({ group, onClose }) {
-  const helpRequestIds = group.helpRequests.filter(isHelpRequestOpen).map(({ id }) => id);
+  const helpRequestIds = group.helpRequests.filter(canReceiveMessages).map(({ id }) => id);
   const sendGroupMessage = useGroupMessage();
   const showToast = useToast();
   const mutation = useApiMutation(async ({ body }) => {

@@ -18,6 +18,10 @@ function sortOldestFirst(records, timeField) {
   return records.toSorted((first, second) => first[timeField].localeCompare(second[timeField]));
 }
 
+function sortAlarmingFirst(walks) {
+  return walks.toSorted((first, second) => second.isAlarming - first.isAlarming);
+}
+
 function QueueHeader({ grouping: { canGroup, isGrouped, setIsGrouped } }) {
   return (
     <Stack direction="row" sx={{ alignItems: 'center', minHeight: 28, px: 0.5, flexShrink: 0 }}>
@@ -48,7 +52,7 @@ export function Queue({ queue, grouping, selectedId }) {
       <ErrorAlert error={error} title="This queue may be incomplete." onRetry={refreshQueries} />
       <RowList label="Needs attention">
         <HelpRequestRows helpRequests={helpRequests} grouping={grouping} selectedId={selectedId} />
-        {sortOldestFirst(walks, 'flaggedAt').map((walk) => (
+        {sortAlarmingFirst(sortOldestFirst(walks, 'flaggedAt')).map((walk) => (
           <WalkRow
             key={walk.id}
             walk={walk}
@@ -56,7 +60,8 @@ export function Queue({ queue, grouping, selectedId }) {
             isSelected={walk.id === selectedId}
           />
         ))}
-        {sortOldestFirst(capDrafts, 'receivedAt').map((draft) => (
+        {/* The server lists emergencies first. */}
+        {capDrafts.map((draft) => (
           <CapDraftRow key={draft.id} draft={draft} />
         ))}
         {sortOldestFirst(chats, 'waitingSince').map((conversation) => (

@@ -2,12 +2,14 @@ import { mdiClockAlertOutline, mdiMessageText, mdiVolumeOff } from '@mdi/js';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
 import { getElapsedMs } from '@quadlight/common/time.js';
 
+import { isMutedAt } from './helpRequestRules.js';
+import { formatDuration } from '../../ui/durationFormat.js';
 import { ChipRow, OwnerChip, StatusChip } from '../components/StatusChip.jsx';
-import { formatCount, formatDuration } from '../components/countFormat.js';
+import { formatCount } from '../components/countFormat.js';
 import { useClockValue } from '../live/serverClock.js';
 
-export function useIsMuted({ mutedUntil }) {
-  return useClockValue((now) => Boolean(mutedUntil) && getElapsedMs(now, mutedUntil) > 0);
+export function useIsMuted(helpRequest) {
+  return useClockValue((now) => isMutedAt(helpRequest, now));
 }
 
 export function HelpRequestChips({ helpRequest }) {

@@ -38,6 +38,10 @@ export function useQueue() {
       walks: walks.length,
       chats: chats.length,
       tips: tipCount,
+      unreadMessages: [...helpRequests, ...chats].reduce(
+        (sum, { unreadCount }) => sum + unreadCount,
+        0
+      ),
       unlistedTips: Math.max(0, tipCount - LISTED_TIP_COUNT),
     },
     isPending: queries.some(({ isPending }) => isPending),

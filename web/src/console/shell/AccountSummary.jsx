@@ -2,6 +2,7 @@ import { mdiLogout } from '@mdi/js';
 import { Box, IconButton, Stack, Tooltip, Typography } from '@mui/material';
 
 import { sendRequest } from '../../ui/request.js';
+import { STAFF_ROLE_STYLES } from '../admin/staff/staffRoles.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { Icon } from '../components/Icon.jsx';
 import { useStaffUser } from '../session/SessionGate.jsx';
@@ -21,7 +22,7 @@ export function AccountSummary() {
     <Stack direction="row" sx={{ alignItems: 'center', pl: 1.75 }}>
       <Box sx={{ flex: 1, minWidth: 0 }}>
         <Typography variant="subtitle2">{name}</Typography>
-        <Typography variant="body2">{role === 'admin' ? 'Administrator' : 'Dispatcher'}</Typography>
+        <Typography variant="body2">{STAFF_ROLE_STYLES[role].label}</Typography>
       </Box>
       <Tooltip title="Sign out">
         <IconButton size="large" color="inherit" onClick={() => signOutMutation.mutate()}>

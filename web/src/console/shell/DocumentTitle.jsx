@@ -1,8 +1,21 @@
 import { useAlarms } from '../alarm/AlarmProvider.jsx';
 import { useSocket } from '../live/SocketProvider.jsx';
+import { useQueue } from '../live/useQueue.js';
+
+function useTitle(pageTitle) {
+  const { alarms, summary } = useAlarms();
+  const { connectionState } = useSocket();
+  const { counts } = useQueue();
+
+  if (alarms.length > 0) {
+    return `ALARM: ${summary}`;
+  }
+  if (connectionState === 'disconnected') {
+    return 'NOT CONNECTED';
+  }
+  return counts.unreadMessages > 0 ? `(${counts.unreadMessages} unread) ${pageTitle}` : pageTitle;
+}
 
 export function DocumentTitle({ pageTitle }) {
-  const { alarms, summary } = useAlarms();
-  const idleTitle = useSocket().connectionState === 'disconnected' ? 'NOT CONNECTED' : pageTitle;
-  return <title>{`${alarms.length > 0 ? `ALARM: ${summary}` : idleTitle} · Quadlight`}</title>;
+  return <title>{`${useTitle(pageTitle)} · Quadlight`}</title>;
 }

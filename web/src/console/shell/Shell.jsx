@@ -4,6 +4,7 @@ import { ScrollRestoration } from 'react-router';
 
 import { DrawerBar } from './DrawerBar.jsx';
 import { LazyOutlet } from './LazyOutlet.jsx';
+import { MessageBanner } from './MessageBanner.jsx';
 import { Sidebar } from './Sidebar.jsx';
 import { StatusBanners } from './StatusBanners.jsx';
 import { AlarmBanner } from '../alarm/AlarmBanner.jsx';
@@ -23,6 +24,14 @@ const SIDEBAR_COLUMN_STYLE = {
   height: '100dvh',
   '@media print': { display: 'none' },
 };
+// On a narrow screen the header has no box, so that only the alarm banner stays in view.
+const HEADER_STYLE = {
+  display: { xs: 'contents', md: 'block' },
+  position: 'sticky',
+  top: 0,
+  zIndex: 'appBar',
+  '@media print': { display: 'none' },
+};
 
 export function Shell() {
   const mainRef = useRef(null);
@@ -40,11 +49,10 @@ export function Shell() {
         <Sidebar />
       </Box>
       <Stack sx={{ flex: 1, minWidth: 0 }}>
-        <Box
-          component="header"
-          sx={{ position: { md: 'sticky' }, top: 0, zIndex: 'appBar', displayPrint: 'none' }}>
+        <Box component="header" sx={HEADER_STYLE}>
           <DrawerBar />
           <AlarmBanner />
+          <MessageBanner />
           <StatusBanners />
         </Box>
         <Stack component="main" ref={mainRef} tabIndex={-1} sx={{ flexGrow: 1, outline: 0 }}>

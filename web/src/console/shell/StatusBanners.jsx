@@ -1,21 +1,7 @@
-import { Alert, Button } from '@mui/material';
-
-import { playTestTone, useSoundState } from '../alarm/alarmSound.js';
+import { Banner } from './Banner.jsx';
+import { playTestTone, useSoundState } from '../../ui/sound.js';
 import { useSocket } from '../live/SocketProvider.jsx';
 import { useServerStatus } from '../live/useServerStatus.js';
-
-function Banner({ severity = 'warning', title, actionLabel, onAction, children }) {
-  const action = actionLabel && (
-    <Button size="small" variant="outlined" color="inherit" onClick={onAction}>
-      {actionLabel}
-    </Button>
-  );
-  return (
-    <Alert severity={severity} action={action} sx={{ borderRadius: 0, px: { sm: 3 } }}>
-      <strong>{title}</strong> {children}
-    </Alert>
-  );
-}
 
 export function StatusBanners() {
   const { connectionState, checkConnection } = useSocket();

@@ -1,28 +1,29 @@
 import { mdiBellOff } from '@mdi/js';
 import { SECOND_MS } from '@quadlight/common/time.js';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { SoundChip } from './SoundChip.jsx';
 import { Icon } from '../../ui/Icon.jsx';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
-import { isAudioEnabled, playAlarm, subscribeToAudioState } from '../alarmSound.js';
+import { startAlarmSound, useSoundState } from '../../ui/sound.js';
 
-const REPEAT_INTERVAL_MS = 4 * SECOND_MS;
+const VIBRATION_PATTERN_MS = [400, 150, 400];
+const VIBRATION_INTERVAL_MS = 2 * SECOND_MS;
+
+/** Returns a function that stops the vibration. */
+function startVibration() {
+  const timer = setInterval(() => navigator.vibrate?.(VIBRATION_PATTERN_MS), VIBRATION_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
 
 /** Sounds from mount until it is silenced or unmounted. */
 export function Alarm() {
   const { text } = useLanguage();
   const [isSilenced, setIsSilenced] = useState(false);
-  const isSounding = useSyncExternalStore(subscribeToAudioState, isAudioEnabled) && !isSilenced;
+  const isSounding = useSoundState() === 'on' && !isSilenced;
 
-  useEffect(() => {
-    if (!isSounding) {
-      return undefined;
-    }
-    playAlarm();
-    const timer = setInterval(playAlarm, REPEAT_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isSounding]);
+  useEffect(() => (isSounding ? startAlarmSound() : undefined), [isSounding]);
+  useEffect(() => (isSounding ? startVibration() : undefined), [isSounding]);
 
   if (!isSounding) {
     return <SoundChip />;

@@ -4,8 +4,8 @@ import { createDialUrl } from '@quadlight/common/phoneNumbers.js';
 import { CallPoliceLink } from './CallPoliceLink.jsx';
 import { Notice } from './Notice.jsx';
 import { WalkerPosition } from './WalkerPosition.jsx';
+import { formatDuration } from '../../ui/durationFormat.js';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
-import { formatDuration } from '../durationText.js';
 
 export function EmergencyPrompt({ walk, name, ageMs }) {
   const { text } = useLanguage();

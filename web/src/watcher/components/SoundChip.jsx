@@ -1,15 +1,14 @@
 import { mdiVolumeHigh, mdiVolumeOff } from '@mdi/js';
-import { useSyncExternalStore } from 'react';
 
 import { Icon } from '../../ui/Icon.jsx';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
-import { isAudioEnabled, subscribeToAudioState } from '../alarmSound.js';
+import { useSoundState } from '../../ui/sound.js';
 
 export function SoundChip() {
   const { text } = useLanguage();
-  const isEnabled = useSyncExternalStore(subscribeToAudioState, isAudioEnabled);
+  const soundState = useSoundState();
 
-  if (isEnabled) {
+  if (soundState === 'on') {
     return (
       <span className="chip tone-success">
         <Icon path={mdiVolumeHigh} size={18} />

@@ -2,8 +2,8 @@ import { formatDistance } from '@quadlight/common/distanceFormat.js';
 import { getDistanceM, getWalkingDurationMs } from '@quadlight/common/geometry.js';
 import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 
+import { formatDuration } from '../../ui/durationFormat.js';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
-import { formatDuration } from '../durationText.js';
 
 const JUST_NOW_MS = 5 * SECOND_MS;
 

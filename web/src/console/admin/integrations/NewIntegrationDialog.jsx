@@ -1,33 +1,20 @@
-import { Checkbox, FormHelperText } from '@mui/material';
+import { FormHelperText } from '@mui/material';
 import { integrationSchema } from '@quadlight/common/schemas/directory.js';
 import { useController } from 'react-hook-form';
 
 import { sendRequest } from '../../../ui/request.js';
-import { useCampuses } from '../../api/directory.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { ChoiceGroup, ChoicePill } from '../../components/FormChoices.jsx';
+import { CampusCheckboxes } from '../../components/CampusCheckboxes.jsx';
+import { ChoiceGroup } from '../../components/FormChoices.jsx';
 import { FormDialog } from '../../components/FormDialog.jsx';
 import { FormTextField } from '../../components/FormTextField.jsx';
 
 function DefaultCampusesField() {
-  const campuses = useCampuses().data ?? [];
-  const { value: campusIds, onChange } = useController({ name: 'defaultCampusIds' }).field;
-
-  function toggleCampus(campusId, isChecked) {
-    onChange(isChecked ? [...campusIds, campusId] : campusIds.filter((id) => id !== campusId));
-  }
+  const { value, onChange } = useController({ name: 'defaultCampusIds' }).field;
 
   return (
     <ChoiceGroup label="Default campuses">
-      {campuses.map(({ id, name }) => (
-        <ChoicePill
-          key={id}
-          label={name}
-          control={<Checkbox />}
-          checked={campusIds.includes(id)}
-          onChange={(_, isChecked) => toggleCampus(id, isChecked)}
-        />
-      ))}
+      <CampusCheckboxes selectedIds={value} onChange={onChange} />
       <FormHelperText sx={{ width: '100%' }}>
         For messages that name no area, such as a fire panel’s.
       </FormHelperText>

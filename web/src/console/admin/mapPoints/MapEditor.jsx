@@ -1,7 +1,6 @@
 import { Card } from '@mui/material';
 import { useState } from 'react';
 
-import { DeleteMapPointDialog } from './DeleteMapPointDialog.jsx';
 import { MapPointDialog } from './MapPointDialog.jsx';
 import { MapPointLayer } from './MapPointLayer.jsx';
 import { MapPointList } from './MapPointList.jsx';
@@ -45,7 +44,6 @@ export function MapEditor({ campus }) {
               selectedId={selectedId}
               onSelect={setSelectedId}
               onEdit={editMapPoint}
-              onDelete={(mapPoint) => openDialog(DeleteMapPointDialog, { mapPoint })}
             />
             <Card sx={MAP_CARD_STYLE}>
               <LiveCampusMap campus={campus} label="Campus map">

@@ -20,7 +20,7 @@ function useMatches(mapPoints, searchText) {
   return mapPoints.filter((_, index) => words.every((word) => searchKeys[index].includes(word)));
 }
 
-export function MapPointList({ mapPoints, selectedId, onSelect, onEdit, onDelete }) {
+export function MapPointList({ mapPoints, selectedId, onSelect, onEdit }) {
   const [searchText, setSearchText] = useState('');
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const matches = useMatches(mapPoints, searchText);
@@ -71,7 +71,6 @@ export function MapPointList({ mapPoints, selectedId, onSelect, onEdit, onDelete
               isSelected={mapPoint === selectedPoint}
               onSelect={onSelect}
               onEdit={onEdit}
-              onDelete={onDelete}
             />
           ))}
         </RowList>

@@ -1,7 +1,8 @@
-import { mdiDelete, mdiPencil } from '@mdi/js';
+import { mdiPencil } from '@mdi/js';
 import { truncateText } from '@quadlight/common/text.js';
 
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
+import { DeleteButton } from '../../components/DeleteButton.jsx';
 import { IconAction } from '../../components/IconAction.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 
@@ -11,7 +12,7 @@ function scrollToRow(element) {
   element?.closest('li').scrollIntoView({ block: 'nearest', container: 'nearest' });
 }
 
-export function MapPointRow({ mapPoint, isSelected, onSelect, onEdit, onDelete }) {
+export function MapPointRow({ mapPoint, isSelected, onSelect, onEdit }) {
   const { id, name, type, notes } = mapPoint;
   const { label, icon, tone } = MAP_POINT_STYLES[type];
   return (
@@ -30,12 +31,13 @@ export function MapPointRow({ mapPoint, isSelected, onSelect, onEdit, onDelete }
             subject={name}
             onClick={() => onEdit(mapPoint)}
           />
-          <IconAction
-            icon={mdiDelete}
-            label="Delete"
-            subject={name}
-            onClick={() => onDelete(mapPoint)}
-          />
+          <DeleteButton
+            name={name}
+            listPath="/staff/mappoints"
+            id={id}
+            refreshPaths={['/mappoints']}>
+            It will disappear from the map on every phone.
+          </DeleteButton>
         </>
       }
     />

@@ -4,7 +4,7 @@ import { useCampusName } from '../../api/directory.js';
 import { ElapsedTime } from '../../components/ElapsedTime.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { ChipRow, OwnerChip, StatusChip } from '../../components/StatusChip.jsx';
-import { describeAudience, SEVERITIES } from '../alertLabels.js';
+import { SEVERITIES } from '../alertLabels.js';
 
 export const DRAFT_TITLES = {
   alert: 'Incoming alert',
@@ -24,13 +24,14 @@ export function CapDraftChips({ draft: { severity, acknowledgedBy } }) {
 }
 
 export function CapDraftRow({ draft }) {
+  const campusText = draft.campusIds.map(useCampusName()).join(', ') || 'No campus';
   return (
     <ListRow
       to={`/alerts/drafts/${draft.id}`}
       icon={mdiInboxArrowDown}
       tone={SEVERITIES[draft.severity].tone}
       title={`${DRAFT_TITLES[draft.kind]} · ${draft.title}`}
-      subtitle={`From ${draft.integrationName} · ${describeAudience(draft, useCampusName())}`}
+      subtitle={`From ${draft.integrationName} · ${campusText}`}
       trailing={<ElapsedTime since={draft.receivedAt} />}
       isUrgent={draft.isAlarming}>
       <CapDraftChips draft={draft} />

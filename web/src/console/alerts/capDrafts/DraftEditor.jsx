@@ -29,6 +29,7 @@ function ParentAlert({ draft, ...dialogProps }) {
             </Typography>
           ) : (
             <FollowUpButtons
+              primaryKind={draft.kind}
               onSelect={(kind) =>
                 openDialog(FollowUpDialog, { ...dialogProps, alert, kind, text: draft })
               }
@@ -51,6 +52,12 @@ export function DraftEditor({ draft, isPending, onSent }) {
     <>
       {isExpired && (
         <Alert severity="warning">This message has expired. Check that it still applies.</Alert>
+      )}
+      {isClosingKind(draft.kind) && !draft.parentAlertId && (
+        <Alert severity="info">
+          This message ends a warning for which you have no active alert. Dismiss it, unless people
+          need to know.
+        </Alert>
       )}
       <DraftSource draft={draft} isPending={isPending} />
       {draft.parentAlertId ? (

@@ -1,4 +1,4 @@
-import { Alert, Box, Button, Stack } from '@mui/material';
+import { Box, Stack } from '@mui/material';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -9,6 +9,7 @@ import { composerSchema, EMPTY_COMPOSER_VALUES } from './composerValues.js';
 import { Form, SubmitButton } from '../../components/Form.jsx';
 import { useToast } from '../../components/Toast.jsx';
 import { useDraftForm } from '../../components/useDraftForm.js';
+import { RestoredDraftNotice } from '../RestoredDraftNotice.jsx';
 import { MODES } from '../alertLabels.js';
 
 const COLUMNS_STYLE = {
@@ -19,7 +20,15 @@ const COLUMNS_STYLE = {
 };
 
 /** Composes an alert and sends it to `path`. `expiresAt` is an end time to offer. */
-export function AlertComposer({ path, draftName, initialValues, expiresAt, hasTemplates, onSent }) {
+export function AlertComposer({
+  path,
+  draftName,
+  initialValues,
+  expiresAt,
+  hasTemplates,
+  isModeFixed,
+  onSent,
+}) {
   const { form, isRestored, discardDraft } = useDraftForm(draftName, composerSchema, {
     ...EMPTY_COMPOSER_VALUES,
     ...initialValues,
@@ -37,20 +46,14 @@ export function AlertComposer({ path, draftName, initialValues, expiresAt, hasTe
 
   return (
     <>
-      {isRestored && (
-        <Alert
-          severity="info"
-          action={
-            <Button size="small" onClick={discardDraft}>
-              Discard draft
-            </Button>
-          }>
-          This is the draft that you started earlier.
-        </Alert>
-      )}
+      {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       <Form form={form} onSubmit={setRequest}>
         <Box sx={COLUMNS_STYLE}>
-          <ComposerFields expiresAt={expiresAt} hasTemplates={hasTemplates} />
+          <ComposerFields
+            expiresAt={expiresAt}
+            hasTemplates={hasTemplates}
+            isModeFixed={isModeFixed}
+          />
           <Stack
             spacing={2}
             direction={{ xs: 'column', lg: 'column-reverse' }}

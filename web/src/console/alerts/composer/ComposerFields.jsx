@@ -13,7 +13,7 @@ import { CLERY_CATEGORIES, MODES, SEVERITIES } from '../alertLabels.js';
 import { AlertTextFields, FIELD_COLUMNS_STYLE } from '../text/AlertTextFields.jsx';
 import { PlaceholderFields } from '../text/PlaceholderFields.jsx';
 
-export function ComposerFields({ expiresAt, hasTemplates }) {
+export function ComposerFields({ expiresAt, hasTemplates, isModeFixed }) {
   const values = useWatch();
   const { mode } = values;
   const practiceStyle = { border: '3px dashed', borderColor: `${MODES[mode].tone}.main`, p: 2.25 };
@@ -21,7 +21,7 @@ export function ComposerFields({ expiresAt, hasTemplates }) {
   return (
     <Card sx={[{ p: 2.5 }, mode !== 'live' && practiceStyle]}>
       <Stack spacing={2}>
-        <FormChoices name="mode" label="Type" choices={MODES} />
+        {!isModeFixed && <FormChoices name="mode" label="Type" choices={MODES} />}
         <ModeBanner mode={mode} />
         {hasTemplates && <TemplatePicker />}
         {mode !== 'test' && <CampusChoices />}

@@ -9,13 +9,15 @@ export function NewAlertPage() {
   const mode = searchParams.get('mode') === 'test' ? 'test' : 'live';
 
   return (
-    <Page title="New alert" backTo="/alerts">
+    <Page title={mode === 'test' ? 'New test' : 'New alert'} backTo="/alerts">
       <AlertComposer
         key={mode}
         path="/staff/alerts"
         draftName={`alert:${mode}`}
         initialValues={{ mode }}
         hasTemplates
+        // Otherwise "Send a test" could restore a draft that was switched to a real alert.
+        isModeFixed={mode === 'test'}
         onSent={({ id }) => navigate(`/alerts/${id}`, { replace: true })}
       />
     </Page>

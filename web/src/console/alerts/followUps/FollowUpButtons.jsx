@@ -1,24 +1,30 @@
 import { Button, Stack } from '@mui/material';
 
-export function FollowUpButtons({ onSelect }) {
+const BUTTONS = [
+  { kind: 'cancel', label: 'Sent in error', variant: 'text', sx: { px: 1.5 } },
+  { kind: 'allClear', label: 'All clear', variant: 'outlined' },
+  { kind: 'update', label: 'Send update', variant: 'outlined' },
+];
+
+const ROW_STYLE = {
+  flexWrap: 'wrap',
+  gap: 1,
+  displayPrint: 'none',
+  '& > *': { flexGrow: { xs: 1, sm: 0 } },
+};
+
+export function FollowUpButtons({ primaryKind = 'update', onSelect }) {
   return (
-    <Stack
-      direction="row"
-      sx={{
-        flexWrap: 'wrap',
-        gap: 1,
-        displayPrint: 'none',
-        '& > *': { flexGrow: { xs: 1, sm: 0 } },
-      }}>
-      <Button onClick={() => onSelect('cancel')} sx={{ px: 1.5 }}>
-        Sent in error
-      </Button>
-      <Button variant="outlined" onClick={() => onSelect('allClear')}>
-        All clear
-      </Button>
-      <Button variant="contained" onClick={() => onSelect('update')}>
-        Send update
-      </Button>
+    <Stack direction="row" sx={ROW_STYLE}>
+      {BUTTONS.map(({ kind, label, variant, sx }) => (
+        <Button
+          key={kind}
+          variant={kind === primaryKind ? 'contained' : variant}
+          onClick={() => onSelect(kind)}
+          sx={sx}>
+          {label}
+        </Button>
+      ))}
     </Stack>
   );
 }

@@ -5,6 +5,7 @@ import { OpenHelpRequests } from './OpenHelpRequests.jsx';
 import { FormDialogFrame } from '../../components/FormDialog.jsx';
 import { useToast } from '../../components/Toast.jsx';
 import { useDraftForm } from '../../components/useDraftForm.js';
+import { RestoredDraftNotice } from '../RestoredDraftNotice.jsx';
 import { FOLLOW_UPS } from '../alertLabels.js';
 import { AttemptNotice } from '../composer/AttemptNotice.jsx';
 import { AudienceSummary } from '../composer/AudienceSummary.jsx';
@@ -27,11 +28,20 @@ const formSchema = createTextFormSchema({
 });
 
 /** Sends a follow-up of `kind` to the original `alert` at `path`, starting from `text`. */
-export function FollowUpDialog({ alert, kind, text, expiresAt, path, onSent, onClose }) {
+export function FollowUpDialog({
+  alert,
+  kind,
+  text,
+  expiresAt,
+  initialExpiry = expiresAt ?? DEFAULT_ALERT_DURATION_MS,
+  path,
+  onSent,
+  onClose,
+}) {
   const { form, isRestored, discardDraft } = useDraftForm(`${path}:${kind}`, formSchema, {
     ...createTextValues(text),
     kind,
-    expiry: expiresAt ?? DEFAULT_ALERT_DURATION_MS,
+    expiry: initialExpiry,
   });
   const showToast = useToast();
   const attempt = useSendAlert({ path, form, onSent: handleSent });
@@ -56,6 +66,7 @@ export function FollowUpDialog({ alert, kind, text, expiresAt, path, onSent, onC
       isRestored={isRestored}
       onSubmit={attempt.sendAlert}
       onClose={closeDialog}>
+      {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       <ModeBanner mode={alert.mode} />
       <AudienceSummary alert={alert} extraFacts={{ About: alert.title }} />
       {kind === 'allClear' && <OpenHelpRequests />}

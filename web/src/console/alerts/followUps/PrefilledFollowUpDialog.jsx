@@ -1,9 +1,15 @@
+import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
+
 import { FollowUpDialog } from './FollowUpDialog.jsx';
 import { createFollowUpText } from './followUpText.js';
+import { getServerNow } from '../../live/serverClock.js';
 import { useTemplates } from '../templates/useTemplates.js';
 
 export function PrefilledFollowUpDialog({ alert, kind, onClose }) {
   const templatesQuery = useTemplates();
+  const { expiresAt } = alert.followUps.at(-1) ?? alert;
+  // An update keeps its alert's end time, unless that leaves too little time to deliver and read it.
+  const isEndingSoon = getElapsedMs(getServerNow(), expiresAt) < HOUR_MS;
 
   if (kind === 'allClear' && !templatesQuery.isFetched) {
     return null;
@@ -13,7 +19,8 @@ export function PrefilledFollowUpDialog({ alert, kind, onClose }) {
       alert={alert}
       kind={kind}
       text={createFollowUpText(alert, kind, templatesQuery.data)}
-      expiresAt={alert.status === 'active' ? (alert.followUps.at(-1) ?? alert).expiresAt : null}
+      expiresAt={alert.status === 'active' ? expiresAt : null}
+      initialExpiry={isEndingSoon ? HOUR_MS : expiresAt}
       path={`/staff/alerts/${alert.id}/updates`}
       onClose={onClose}
     />

@@ -32,7 +32,7 @@ export function ChatThread({ conversationId, memberName, readOnlyReason }) {
     useMessages(conversationId);
   const isMemberTyping = useIsMemberTyping(conversationId);
   const logRef = useRef(null);
-  useReadReceipt(query.data);
+  useReadReceipt(logRef, query.data);
 
   function sendReply(body) {
     sendMessage(body);

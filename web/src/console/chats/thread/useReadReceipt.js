@@ -1,19 +1,36 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useSocket } from '../../live/SocketProvider.jsx';
+
+const MIN_VISIBLE_RATIO = 0.5;
 
 function subscribeToVisibility(listener) {
   document.addEventListener('visibilitychange', listener);
   return () => document.removeEventListener('visibilitychange', listener);
 }
 
-/** Marks the member's `messages` as read, but only while this tab is visible. */
-export function useReadReceipt(messages = []) {
+function useIsInViewport(elementRef) {
+  const [isInViewport, setIsInViewport] = useState(false);
+  useEffect(() => {
+    const observer = new IntersectionObserver(
+      (entries) => setIsInViewport(entries.at(-1).intersectionRatio >= MIN_VISIBLE_RATIO),
+      { threshold: MIN_VISIBLE_RATIO }
+    );
+    observer.observe(elementRef.current);
+    return () => observer.disconnect();
+  }, [elementRef]);
+  return isInViewport;
+}
+
+/** Marks the member's `messages` as read, but only while the element of `logRef` is on screen. */
+export function useReadReceipt(logRef, messages = []) {
   const { connectionState, sendFrame } = useSocket();
-  const isVisible = useSyncExternalStore(
+  const isInViewport = useIsInViewport(logRef);
+  const isTabVisible = useSyncExternalStore(
     subscribeToVisibility,
     () => document.visibilityState === 'visible'
   );
+  const isVisible = isTabVisible && isInViewport;
   const messageId = messages.findLast(({ sender, readAt }) => sender === 'user' && !readAt)?.id;
 
   useEffect(() => {

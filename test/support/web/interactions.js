@@ -1,22 +1,8 @@
-import {
-  expect,
-  expectNoAxeViolations,
-  expectNoHorizontalScroll,
-} from '../../support/web/fixtures.js';
+import { expect } from '@playwright/test';
+
+import { getButton, getField } from './locators.js';
 
 const MAX_TAB_COUNT = 100;
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(scope, label) {
-  return scope.getByLabel(label, { exact: true });
-}
-
-export function getRows(page, listName) {
-  return page.getByRole('list', { name: listName, exact: true }).getByRole('listitem');
-}
 
 export async function fillFields(scope, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -24,7 +10,7 @@ export async function fillFields(scope, valuesByLabel) {
   }
 }
 
-export async function chooseOption(page, label, option) {
+export async function selectOption(page, label, option) {
   await page.getByRole('combobox', { name: label }).click();
   await page.getByRole('option', { name: option, exact: true }).click();
 }
@@ -46,9 +32,7 @@ export async function pressByKeyboard(control, key = 'Enter') {
   await keyboard.press(key);
 }
 
-/** Waits for `content`, and then checks its page with axe in both themes and at 320 px. */
-export async function expectAccessible(content) {
-  await expect(content).toBeVisible();
-  await expectNoAxeViolations(content.page());
-  await expectNoHorizontalScroll(content.page());
+export async function sendReply(page, body) {
+  await getField(page, 'Reply').fill(body);
+  await getField(page, 'Reply').press('Enter');
 }

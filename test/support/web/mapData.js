@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { chooseOption } from './interactions.js';
-import { NORTH_CAMPUS } from '../../support/records.js';
+import { selectOption } from './interactions.js';
+import { NORTH_CAMPUS } from '../records.js';
 
 export const BUILDINGS_CSV = `Name,Code,Latitude,Longitude
 Library,LIB,38.6503,-121.3502
@@ -28,7 +28,7 @@ export async function listMapPoints(server) {
 
 /** Gives the import page a file of `content` for `layerLabel`. */
 export async function chooseMapFile(page, content, layerLabel = 'Buildings') {
-  await chooseOption(page, 'The file contains', layerLabel);
+  await selectOption(page, 'The file contains', layerLabel);
   await page
     .getByLabel('Choose or drop a file')
     .setInputFiles({ name: 'campus-export', mimeType: 'text/plain', buffer: Buffer.from(content) });
