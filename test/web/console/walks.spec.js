@@ -110,3 +110,11 @@ test('an expired walk stays listed until it is closed with a note', async ({ pag
 
   await expect(page.getByText('Nobody is on a Friend Walk')).toBeVisible();
 });
+
+test('a walk that is cancelled while flagged stays listed', async ({ page, server }) => {
+  const { id, device } = await createFlaggedWalk(server);
+
+  await device.post(`/device/walks/${id}/cancel`);
+
+  await expect(getRows(page, 'Walks')).toHaveText([/Cancelled on the phone/]);
+});

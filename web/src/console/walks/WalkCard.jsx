@@ -81,7 +81,7 @@ export function WalkCard({ walkId, closeTo }) {
               <EmptyState
                 icon={mdiCheckCircle}
                 title="This walk is no longer flagged"
-                description="The walker is back on track or ended the walk, or a dispatcher closed it."
+                description="The walker is back on track, has arrived or deleted their app data, or a dispatcher closed it."
               />
             )}
           </QueryResult>

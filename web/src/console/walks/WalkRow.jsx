@@ -12,7 +12,7 @@ const STATE_LABELS = {
   accepted: 'Choosing a destination',
   active: 'Walking',
   arrived: 'Arrived',
-  cancelled: 'Cancelled',
+  cancelled: 'Cancelled on the phone',
   expired: 'Contact lost',
 };
 
