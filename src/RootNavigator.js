@@ -5,12 +5,17 @@ import { useEffect, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { OnboardingScreen } from './components/Onboarding/OnboardingScreen.js';
+import { ScreenFocusProvider } from './components/hooks/useIsScreenFocused.js';
 import { SCREENS } from './screens.js';
 import { requestedRouteAtom } from './state/atoms/overlays.js';
 import { isOnboardedAtom } from './state/selectors/profile.js';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
+
+function renderScreenLayout({ children }) {
+  return <ScreenFocusProvider>{children}</ScreenFocusProvider>;
+}
 
 export function RootNavigator() {
   const theme = useTheme();
@@ -23,7 +28,9 @@ export function RootNavigator() {
     if (isReady && requestedRoute) {
       setRequestedRoute(null);
       if (isOnboarded) {
-        navigationRef.navigate(requestedRoute.name, requestedRoute.params);
+        const { name, params } = requestedRoute;
+        // Without `pop`, a screen that is lower in the stack would be opened a second time.
+        navigationRef.navigate(name, params, { pop: params === undefined });
       }
     }
   }, [isReady, isOnboarded, navigationRef, requestedRoute, setRequestedRoute]);
@@ -33,7 +40,7 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={theme.navigation}
       onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {isOnboarded ? (
           SCREENS.map((screenProps) => <Stack.Screen key={screenProps.name} {...screenProps} />)
         ) : (

@@ -1,15 +1,20 @@
 /** As on a phone, tracking outlives the app's process. Fixes come only from `deliverFixes`. */
-export function createFakeLocationTracker({ permissions, settings }) {
+export function createFakeLocationTracker({ appState, permissions, settings }) {
   let fixHandler = null;
+  let lastNotification = null;
 
   return {
     setFixHandler(handler) {
       fixHandler = handler;
     },
-    async startTracking() {
+    async startTracking(notification) {
       if (!permissions.isGranted('location')) {
         throw new Error('Tracking requires the location permission');
       }
+      if (!appState.isForeground()) {
+        throw new Error('Tracking can start only in the foreground');
+      }
+      lastNotification = notification;
       settings.set('isTracking', true);
     },
     async stopTracking() {
@@ -17,6 +22,7 @@ export function createFakeLocationTracker({ permissions, settings }) {
     },
     isTracking: async () => settings.has('isTracking'),
 
+    getNotification: () => lastNotification,
     isStarted: () => settings.has('isTracking'),
     /** Runs the background task with `fixes` if tracking is on, and waits for it. */
     async deliverFixes(fixes) {

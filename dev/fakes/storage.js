@@ -24,9 +24,6 @@ export function createFakeStorage(items) {
     async removeItem(key) {
       items.delete(key);
     },
-    async clearItems() {
-      items.clear();
-    },
   };
   return storage;
 }

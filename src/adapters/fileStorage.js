@@ -22,5 +22,4 @@ export const fileStorage = {
   },
 
   removeItem: async (key) => deleteIfPresent(new File(getStorageDirectory(), key)),
-  clearItems: async () => deleteIfPresent(getStorageDirectory()),
 };

@@ -6,7 +6,6 @@ const FEEDBACK_PLAYERS = {
   impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
-  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
 const RING_PATTERN_MS = [0, 1000, 1000];

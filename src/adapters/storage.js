@@ -5,6 +5,4 @@ export const storage = {
   getItem: (key) => AsyncStorage.getItem(key),
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   removeItem: (key) => AsyncStorage.removeItem(key),
-  // AsyncStorage.clear() rejects on iOS when nothing was ever stored.
-  clearItems: async () => AsyncStorage.multiRemove(await AsyncStorage.getAllKeys()),
 };

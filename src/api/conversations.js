@@ -2,7 +2,7 @@ import { requestJson } from './client.js';
 
 /** Opens or resumes the device's chat. */
 export function postConversation(api) {
-  return requestJson(api, { method: 'POST', url: '/conversations', data: {} });
+  return requestJson(api, { method: 'POST', url: '/conversations' });
 }
 
 /** `since` is inclusive. Without it, the whole conversation is returned. */

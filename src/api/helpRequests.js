@@ -21,5 +21,5 @@ export function patchHelpRequest(api, helpRequestId, data) {
 /** `actionName` is 'cancel' or 'extend'. */
 export function postHelpAction(api, helpRequestId, actionName) {
   const url = `${getHelpRequestUrl(helpRequestId)}/${actionName}`;
-  return requestJson(api, { method: 'POST', url, data: {} });
+  return requestJson(api, { method: 'POST', url });
 }

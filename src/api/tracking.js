@@ -3,7 +3,7 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 import { requestJson } from './client.js';
 
 // A background task has 15 s, and may wait for one upload in flight and then for its own.
-export const POINT_UPLOAD_TIMEOUT_MS = 7 * SECOND_MS;
+const POINT_UPLOAD_TIMEOUT_MS = 7 * SECOND_MS;
 
 export function postPoints(api, url, { sentAt, points }) {
   const data = { sentAt, points };

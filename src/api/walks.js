@@ -15,6 +15,6 @@ export async function fetchNewestWalk(api) {
 }
 
 /** `actionName` is 'start', 'extend', 'arrive' or 'cancel'. */
-export function postWalkAction(api, { walkId, actionName, data = {} }) {
+export function postWalkAction(api, { walkId, actionName, data }) {
   return requestJson(api, { method: 'POST', url: getWalkUrl(walkId, actionName), data });
 }

@@ -3,9 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { completeOnboarding } from '../../src/state/actions/profile.js';
 import { saveRecipient } from '../../src/state/actions/recipients.js';
 import { walkAtom } from '../../src/state/atoms/walks.js';
-import { pressButton, restartApp, waitForSync } from '../support/app/renderApp.js';
+import {
+  pressButton,
+  restartApp,
+  waitForEmptyOutbox,
+  waitForSync,
+} from '../support/app/renderApp.js';
 import { confirmDeletion, openSettings, waitForDeletion } from '../support/app/settings.js';
-import { JORDAN, listServerRecipients, waitForEmptyOutbox } from '../support/app/sharing.js';
+import { JORDAN, listServerRecipients } from '../support/app/sharing.js';
 import { inviteFriend, listServerStates } from '../support/app/walk.js';
 
 test('check 12: after Delete my data and a restart, saved recipients and walks are gone', async () => {

@@ -30,7 +30,6 @@ export function FakeMapView({
   position,
   padding: partialPadding,
   tileVersion,
-  isInteractive = true,
   accessibilityLabel,
   onPress,
   onMarkerPress,
@@ -83,7 +82,7 @@ export function FakeMapView({
       <FakeTiles {...{ origin, size, tileVersion, getTileUrl }} zoom={camera.zoom} />
       <FakePath points={path.map(toViewPoint)} />
       {position && <FakePositionDot position={position} toViewPoint={toViewPoint} />}
-      {isInteractive && <GestureLayer onTap={handleTap} onPan={handlePan} onZoom={handleZoom} />}
+      <GestureLayer onTap={handleTap} onPan={handlePan} onZoom={handleZoom} />
       {selectMountedMarkers(markers, { camera, size, selectedMarkerId }).map((marker) => (
         <FakeMarker
           key={marker.id}

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { toCoordinate, toPosition } from './coordinates.js';
@@ -19,28 +19,27 @@ function toCamera(region, size) {
 /** Gives `ref` the camera methods. Returns the current view, and the props that keep it current. */
 export function useCamera(ref, { initialCamera, padding }) {
   const mapRef = useRef(null);
-  const isReadyRef = useRef(false);
   const pendingCameraRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
   const [size, setSize] = useState(useWindowDimensions());
   const [camera, setCamera] = useState(initialCamera);
   const [initialRegion] = useState(() => toRegion(initialCamera, size));
 
   // Android ignores a camera change until its map is ready.
   function animateCamera(nextCamera) {
-    if (isReadyRef.current) {
+    if (isReady) {
       mapRef.current.animateToRegion(toRegion(nextCamera, size));
     } else {
       pendingCameraRef.current = nextCamera;
     }
   }
 
-  function handleMapReady() {
-    isReadyRef.current = true;
-    if (pendingCameraRef.current) {
-      animateCamera(pendingCameraRef.current);
-      pendingCameraRef.current = null;
+  const applyPendingCamera = useEffectEvent(() => animateCamera(pendingCameraRef.current));
+  useEffect(() => {
+    if (isReady && pendingCameraRef.current) {
+      applyPendingCamera();
     }
-  }
+  }, [isReady]);
 
   useImperativeHandle(ref, () => ({
     moveCamera: ({ lat, lng, zoom = camera.zoom }) => animateCamera({ lat, lng, zoom }),
@@ -50,8 +49,9 @@ export function useCamera(ref, { initialCamera, padding }) {
   const cameraProps = {
     ref: mapRef,
     initialRegion,
-    mapPadding: padding,
-    onMapReady: handleMapReady,
+    // Android throws if the padding changes after the layout but before its map is ready.
+    mapPadding: isReady ? padding : undefined,
+    onMapReady: () => setIsReady(true),
     onLayout: (event) => setSize(event.nativeEvent.layout),
     onRegionChangeComplete: (region) => setCamera(toCamera(region, size)),
   };

@@ -1,7 +1,6 @@
 import { LABEL_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { helpProfileSchema } from '@quadlight/common/schemas/helpRequests.js';
 import { useStore } from 'jotai';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { saveHelpProfile } from '../../state/actions/helpProfile.js';
@@ -10,26 +9,25 @@ import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { TextField } from '../ui/form/TextField.js';
+import { useAutosave } from '../ui/form/useAutosave.js';
 import { useSchemaForm } from '../ui/form/useSchemaForm.js';
 
-/** Saves on each keystroke, so that leaving the screen loses nothing. */
 export function HelpProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const store = useStore();
-  const { control, handleSubmit, subscribe } = useSchemaForm(helpProfileSchema, {
+  const form = useSchemaForm(helpProfileSchema, {
     mode: 'onChange',
     defaultValues: store.get(helpProfileAtom),
   });
-
-  useEffect(() => {
-    const saveValues = ({ values }) => saveHelpProfile(store, values);
-    return subscribe({ formState: { values: true }, callback: saveValues });
-  }, [store, subscribe]);
+  const { control, handleSubmit } = form;
+  useAutosave(form, saveHelpProfile);
 
   return (
     <Screen
       title={t('help.profile.title')}
-      footer={<Button label={t('help.done')} onPress={handleSubmit(() => navigation.goBack())} />}>
+      footer={
+        <Button label={t('common.done')} onPress={handleSubmit(() => navigation.goBack())} />
+      }>
       <Notice icon="lock" message={t('help.profile.privacy')} />
       <TextField
         control={control}

@@ -1,10 +1,12 @@
 import { useAtomValue, useStore } from 'jotai';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CancelRequestButton } from './components/CancelRequestButton.js';
 import { EndedRequestActions } from './components/EndedRequestActions.js';
 import { RequestPanel } from './components/RequestPanel.js';
+import { StatusPillBar } from './components/StatusPillBar.js';
 import { startHelpCountdown } from '../../state/actions/helpSubmission.js';
 import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../../state/atoms/help.js';
 import { isRequestActive } from '../../state/rules/helpRequests.js';
@@ -18,12 +20,15 @@ import { MessageInput } from '../ui/chat/MessageInput.js';
 import { MessageThread } from '../ui/chat/MessageThread.js';
 import { TypingIndicator } from '../ui/chat/TypingIndicator.js';
 
+const STATUS_MIN_HEIGHT = 72;
+
 export function HelpRequestScreen() {
   const { t } = useTranslation();
   const store = useStore();
   const styles = useStyles();
   const request = useAtomValue(helpRequestAtom);
   const hasMessages = useAtomValue(hasHelpMessagesAtom);
+  const [isStatusClipped, setIsStatusClipped] = useState(false);
   usePositionWatch();
 
   if (!request) {
@@ -35,6 +40,9 @@ export function HelpRequestScreen() {
     );
   }
   const isActive = isRequestActive(request);
+  const titleBar = (
+    <PillBar title={t('help.title')} trailing={isActive && <CancelRequestButton />} />
+  );
   const messageInput = (
     <MessageInput
       conversationKey={HELP_CONVERSATION_KEY}
@@ -46,9 +54,15 @@ export function HelpRequestScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={<PillBar title={t('help.title')} trailing={isActive && <CancelRequestButton />} />}
+      header={isStatusClipped ? <StatusPillBar request={request} /> : titleBar}
       footer={isActive ? messageInput : <EndedRequestActions request={request} />}>
-      <RequestPanel request={request} style={hasMessages && styles.panelAboveThread} />
+      <RequestPanel
+        request={request}
+        onLayout={({ nativeEvent }) =>
+          setIsStatusClipped(nativeEvent.layout.height < STATUS_MIN_HEIGHT)
+        }
+        style={hasMessages && styles.panelAboveThread}
+      />
       {hasMessages ? (
         <View style={styles.thread}>
           <MessageThread conversationKey={HELP_CONVERSATION_KEY} />
@@ -60,7 +74,7 @@ export function HelpRequestScreen() {
   );
 }
 
-// With the keyboard open, the panel shrinks first, so that the newest messages stay readable.
+// With the keyboard open the panel shrinks first, and the pill bar then shows the status.
 const useStyles = createStylesHook(({ colors }) => ({
   panelAboveThread: { flexGrow: 0, maxHeight: '60%' },
   thread: {

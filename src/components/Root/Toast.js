@@ -1,10 +1,17 @@
 import { useAtom } from 'jotai';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { toastAtom } from '../../state/atoms/overlays.js';
+import { CONTENT_MAX_WIDTH, RADIUS, SPACING } from '../../styles/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { IconButton } from '../ui/IconButton.js';
+import { BAR_MAX_FONT_SCALE } from '../ui/PillBar.js';
+import { Text } from '../ui/Text.js';
 
+/** It lies under the pill bar: at the bottom, the keyboard would hide it. */
 export function Toast() {
   const { t } = useTranslation();
   const [toast, setToast] = useAtom(toastAtom);
@@ -12,16 +19,50 @@ export function Toast() {
   const dismissToast = () => setToast(null);
   useAnnouncement(message);
 
+  if (!toast) {
+    return null;
+  }
   return (
-    toast && (
+    <SafeAreaView edges={['top']} style={styles.container}>
       <Snackbar
         key={toast.id}
         visible
         onDismiss={dismissToast}
-        onIconPress={dismissToast}
-        iconAccessibilityLabel={t('common.dismiss')}>
-        {message}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+        contentStyle={styles.content}>
+        <View style={styles.row}>
+          <Text
+            variant="bodyMedium"
+            color="inverseOnSurface"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            style={styles.message}>
+            {message}
+          </Text>
+          {/* Snackbar's own button would play Android's click. */}
+          <IconButton
+            icon="close"
+            color="inverseOnSurface"
+            label={t('common.dismiss')}
+            onPress={dismissToast}
+          />
+        </View>
       </Snackbar>
-    )
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    paddingTop: 64,
+    pointerEvents: 'box-none',
+  },
+  wrapper: { position: 'relative', alignSelf: 'center', maxWidth: CONTENT_MAX_WIDTH },
+  snackbar: { marginTop: 0, marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
+  content: { marginVertical: 0, marginRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1, paddingVertical: SPACING.md },
+});

@@ -7,7 +7,7 @@ import { removeRecipient, saveRecipient } from '../../state/actions/recipients.j
 import { recipientsAtom } from '../../state/atoms/recipients.js';
 import { findByAddress } from '../../state/rules/recipients.js';
 import { Button } from '../ui/Button.js';
-import { ConfirmSheet } from '../ui/ConfirmSheet.js';
+import { ConfirmingButton } from '../ui/ConfirmingButton.js';
 import { Screen } from '../ui/Screen.js';
 import { DiscardPrompt } from '../ui/form/DiscardPrompt.js';
 import { useSchemaForm } from '../ui/form/useSchemaForm.js';
@@ -18,29 +18,19 @@ const formSchema = z.object({ recipient: recipientEntrySchema });
 
 function DeleteButton({ name, onDelete }) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        variant="text"
-        tone="emergency"
-        icon="delete"
-        label={t('savedRecipients.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('savedRecipients.deleteTitle', { name })}
-          message={t('savedRecipients.deleteMessage')}
-          action={{
-            label: t('savedRecipients.confirmDelete'),
-            tone: 'emergency',
-            onPress: onDelete,
-          }}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmingButton
+      variant="text"
+      tone="emergency"
+      icon="delete"
+      label={t('savedRecipients.delete')}
+      sheetProps={{
+        title: t('savedRecipients.deleteTitle', { name }),
+        message: t('savedRecipients.deleteMessage'),
+      }}
+      confirmLabel={t('savedRecipients.confirmDelete')}
+      onConfirm={onDelete}
+    />
   );
 }
 

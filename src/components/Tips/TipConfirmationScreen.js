@@ -26,7 +26,7 @@ export function TipConfirmationScreen() {
       {entry?.refusal ? (
         <EditTipButton entry={entry} />
       ) : (
-        <Button label={t('tips.outcome.done')} onPress={() => navigation.popToTop()} />
+        <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
       )}
       <Button
         variant="outlined"

@@ -49,7 +49,7 @@ export function TipPinScreen() {
         markers: pin ? [{ ...pin, id: 'pin', kind: 'pin', label: t('tips.pin.marker') }] : [],
         onPress: movePin,
       }}
-      header={<SearchBar label={t('tips.pin.search')} query={query} onChangeQuery={setQuery} />}
+      header={<SearchBar label={t('map.searchBuildings')} query={query} onChangeQuery={setQuery} />}
       overlay={isSearching && <MapPointList mapPoints={buildings} onSelect={selectBuilding} />}
       sheet={!isSearching && <PinSheet pin={pin} onConfirm={confirmPin} />}
     />

@@ -1,9 +1,9 @@
 import { tipContentSchema } from '@quadlight/common/schemas/tips.js';
 import { useStore } from 'jotai';
-import { useEffect } from 'react';
 
 import { updateTipDraft } from '../../state/actions/tipDraft.js';
 import { tipDraftAtom } from '../../state/atoms/tips.js';
+import { useAutosave } from '../ui/form/useAutosave.js';
 import { useSchemaForm } from '../ui/form/useSchemaForm.js';
 
 /** Returns a form that starts from the stored draft and writes each change back to it. */
@@ -12,12 +12,7 @@ export function useTipForm() {
   const { category, description, anonymous } = store.get(tipDraftAtom);
   const defaultValues = { category, description, anonymous };
   const form = useSchemaForm(tipContentSchema, { defaultValues });
-  const { subscribe } = form;
-
-  useEffect(() => {
-    const saveValues = ({ values }) => updateTipDraft(store, values);
-    return subscribe({ formState: { values: true }, callback: saveValues });
-  }, [store, subscribe]);
+  useAutosave(form, updateTipDraft);
 
   return form;
 }

@@ -48,7 +48,7 @@ export function AlarmScreen() {
       ) : (
         <PowerButton icon="bullhorn" label={t('alarm.start')} onPress={() => requestStart()} />
       )}
-      <Text aria-live="polite" variant="titleLarge" isCentered>
+      <Text accessibilityLiveRegion="polite" variant="titleLarge" isCentered>
         {isOn ? t('alarm.on') : t('alarm.off')}
       </Text>
       <Text color="secondaryText" isCentered>

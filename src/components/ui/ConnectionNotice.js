@@ -5,7 +5,7 @@ import { Notice } from './Notice.js';
 import { isDisconnectedAtom } from '../../state/selectors/connection.js';
 
 /** Appears while the server is unreachable. `message` says what that means for the screen. */
-export function ConnectionNotice({ message, actions }) {
+export function ConnectionNotice({ message }) {
   const { t } = useTranslation();
   return (
     useAtomValue(isDisconnectedAtom) && (
@@ -14,7 +14,6 @@ export function ConnectionNotice({ message, actions }) {
         icon="cloud-off-outline"
         title={t('common.notConnected')}
         message={message}
-        actions={actions}
       />
     )
   );

@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardButton } from './DiscardButton.js';
+import { ConfirmingButton } from './ConfirmingButton.js';
 import { discardOutboxEntry } from '../../state/actions/outbox.js';
 
 /** Removes the outbox entry `entryId`, after a confirmation. */
@@ -9,11 +9,13 @@ export function DiscardEntryButton({ entryId }) {
   const { t } = useTranslation();
   const store = useStore();
   return (
-    <DiscardButton
+    <ConfirmingButton
+      variant="text"
+      tone="neutral"
       label={t('common.discard')}
-      title={t('outbox.discardTitle')}
-      message={t('outbox.discardMessage')}
-      onDiscard={() => discardOutboxEntry(store, entryId)}
+      sheetProps={{ title: t('outbox.discardTitle'), message: t('outbox.discardMessage') }}
+      confirmLabel={t('common.discard')}
+      onConfirm={() => discardOutboxEntry(store, entryId)}
     />
   );
 }

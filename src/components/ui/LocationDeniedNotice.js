@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from './Notice.js';
-import { usePermissionFix } from '../hooks/usePermissionFix.js';
+import { PermissionNotice } from './PermissionNotice.js';
 
 /** `message` says what the screen needs the location for. */
 export function LocationDeniedNotice({ message }) {
   const { t } = useTranslation();
   return (
-    <Notice
-      tone="warning"
+    <PermissionNotice
+      name="location"
       icon="map-marker-off"
       title={t('location.denied')}
       message={message}
-      actions={[usePermissionFix('location')]}
     />
   );
 }

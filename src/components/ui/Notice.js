@@ -16,7 +16,7 @@ export function Notice({ tone = 'info', icon, title, message, actions = [], chil
       {icon && !isCompact && <Icon source={icon} size={24} color={styles.icon.color} />}
       <View style={styles.content}>
         {title && (
-          <Text aria-live="polite" variant="titleMedium">
+          <Text accessibilityLiveRegion="polite" variant="titleMedium">
             {title}
           </Text>
         )}

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame.js';
 import { PillBar } from './PillBar.js';
 import { CONTENT_MAX_WIDTH, createStylesHook, SPACING } from '../../styles/theme.js';
 
@@ -18,8 +19,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   return (
-    // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingFrame style={styles.screen}>
       <SafeAreaView style={styles.column}>
         {header && <View style={styles.header}>{header}</View>}
         {isScrollable ? (
@@ -34,7 +34,7 @@ export function Screen({
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
 

@@ -7,6 +7,8 @@ export function Touchable({ role = 'button', disabled, style, ...pressableProps 
   return (
     <Pressable
       role={role}
+      // Android's click on each tap could reveal a member who is hiding.
+      android_disableSound
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,

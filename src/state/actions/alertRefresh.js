@@ -29,7 +29,7 @@ function listCampusIdsToFetch(store) {
   return [...new Set([...store.get(followedCampusIdsAtom), ...activeCampusIds])].sort();
 }
 
-function isEndOfNews(store, alert) {
+function isLastAlertToFetch(store, alert) {
   const isStored = store.get(alertsAtom).some(({ id }) => id === alert.id);
   const isBeforeOnboarding = getElapsedMs(alert.sentAt, store.get(profileAtom).onboardedAt) > 0;
   return isStored || (isBeforeOnboarding && hasExpired(alert));
@@ -45,7 +45,7 @@ async function fetchRecentAlerts(store) {
   } while (
     page.length === ALERT_PAGE_SIZE &&
     alerts.length < MAX_HISTORY_THREAD_COUNT &&
-    !isEndOfNews(store, alerts.at(-1))
+    !isLastAlertToFetch(store, alerts.at(-1))
   );
   return alerts;
 }

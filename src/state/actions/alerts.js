@@ -1,7 +1,8 @@
 import { applyTranslation } from '@quadlight/common/text.js';
 
 import { queueReceipts } from './alertReceipts.js';
-import { playHaptic, showToast } from './feedback.js';
+import { showToast } from './feedback.js';
+import { playHaptic } from './haptics.js';
 import { alertsAtom } from '../atoms/alerts.js';
 import { permissionsAtom } from '../atoms/permissions.js';
 import { isQuietAtom } from '../atoms/quiet.js';

@@ -4,6 +4,7 @@ import { resetApp } from './lifecycle.js';
 import { deleteDevice } from '../../api/deviceData.js';
 import { fetchDevice } from '../../api/devices.js';
 import { deletionStatusAtom } from '../atoms/deletion.js';
+import { isHelpCountdownActiveAtom } from '../atoms/help.js';
 import { getServices } from '../atoms/services.js';
 import { saveStoredValue } from '../core/storedAtoms.js';
 import { createSyncAction } from '../core/syncAction.js';
@@ -75,7 +76,8 @@ export async function startDeletion(store) {
 
 /** A request for help needs a device, and must not be erased with the outbox. */
 export function interruptDeletionIfUrgent(store) {
-  if (hasStatus(store, 'unconfirmed') && store.get(newestUrgentEntryIdAtom)) {
+  const isUrgent = store.get(isHelpCountdownActiveAtom) || store.get(newestUrgentEntryIdAtom);
+  if (hasStatus(store, 'unconfirmed') && isUrgent) {
     saveStoredValue(store, deletionStatusAtom, 'interrupted');
   }
 }

@@ -1,5 +1,10 @@
 import { getConversation, removeConversation } from './conversations.js';
-import { restartHelpTrack, updateKnownPosition } from './helpTracking.js';
+import {
+  restartHelpTrack,
+  startCountdownTrack,
+  stopCountdownTrack,
+  updateKnownPosition,
+} from './helpTracking.js';
 import { openScreen } from './navigation.js';
 import { addToOutbox, discardOutboxEntry, flushOutbox } from './outbox.js';
 import { stopTools } from './tools.js';
@@ -57,18 +62,20 @@ export function startHelpCountdown(store) {
   store.set(isHelpCountdownActiveAtom, true);
   stopTools(store);
   updateKnownPosition(store);
+  startCountdownTrack(store);
 }
 
 export function stopHelpCountdown(store) {
   store.set(isHelpCountdownActiveAtom, false);
+  stopCountdownTrack(store);
 }
 
 export function sendSilentRequest(store) {
   const { localNotifications, crashReporter } = getServices(store);
   submitHelpRequest(store, 'silent');
-  // Only now, so that quiet mode has no gap between the countdown and the request.
-  stopHelpCountdown(store);
   restartHelpTrack(store);
+  // Only now, so that neither quiet mode nor the tracker stops between countdown and request.
+  stopHelpCountdown(store);
   localNotifications.cancelAllNotifications().catch(crashReporter.reportError);
   openScreen(store, 'HelpRequest');
 }

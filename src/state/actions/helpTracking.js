@@ -1,4 +1,5 @@
 import { HELP_TRACKING_DURATION_MS } from '@quadlight/common/helpRequests.js';
+import { MINUTE_MS } from '@quadlight/common/time.js';
 
 import { refreshPosition } from './position.js';
 import { startTrack, stopTrack } from './tracks.js';
@@ -8,11 +9,25 @@ import { getServices } from '../atoms/services.js';
 import { helpTrackAtom, pendingExtensionCountAtom } from '../selectors/help.js';
 import { isLocationGrantedAtom } from '../selectors/position.js';
 
+const COUNTDOWN_TRACK = { id: 'helpCountdown', type: 'helpCountdown', durationMs: MINUTE_MS };
+
 /** Uses the seconds before a submission to get a newer fix. It never prompts for the permission. */
 export function updateKnownPosition(store) {
   if (store.get(isLocationGrantedAtom)) {
     refreshPosition(store);
   }
+}
+
+/**
+ * The tracker can start only in the foreground, and the member may lock the phone during the
+ * countdown. This track starts it at the tap, and uploads nothing.
+ */
+export function startCountdownTrack(store) {
+  startTrack(store, COUNTDOWN_TRACK);
+}
+
+export function stopCountdownTrack(store) {
+  stopTrack(store, COUNTDOWN_TRACK.id);
 }
 
 export function stopHelpTrack(store) {

@@ -11,7 +11,7 @@ import { restartSession } from '../core/session.js';
 import { clearStoredState, loadStoredState, retryFailedWrites } from '../core/storedAtoms.js';
 import { isOnboardedAtom } from '../selectors/profile.js';
 
-export function resyncApp(store) {
+function resyncApp(store) {
   if (store.get(isOnboardedAtom)) {
     checkConnection(store);
     emitEvent(store, 'onResync');

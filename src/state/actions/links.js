@@ -1,3 +1,5 @@
+import { createWalkingDirectionsUrl } from '@quadlight/common/mapLinks.js';
+
 import { showToast } from './feedback.js';
 import { getServices } from '../atoms/services.js';
 
@@ -8,5 +10,13 @@ export async function openLink(store, url) {
   const isOpened = ALLOWED_URL_PATTERN.test(url) && (await getServices(store).links.openUrl(url));
   if (!isOpened) {
     showToast(store, 'errors.link');
+  }
+}
+
+export async function openWalkingDirections(store, destination) {
+  const { links, config } = getServices(store);
+  const isOpened = await links.openUrl(createWalkingDirectionsUrl(destination, config.platform));
+  if (!isOpened) {
+    showToast(store, 'map.noMapsApp');
   }
 }

@@ -6,7 +6,7 @@ import { fixStatusAtom, positionAtom } from '../atoms/position.js';
 import { getServices } from '../atoms/services.js';
 import { freshPositionAtom, isLocationGrantedAtom } from '../selectors/position.js';
 
-export const FIX_TIMEOUT_MS = 10 * SECOND_MS;
+const FIX_TIMEOUT_MS = 10 * SECOND_MS;
 export const FRESH_FIX_MAX_AGE_MS = MINUTE_MS;
 
 const watchAtom = atom(() => ({ subscriberCount: 0, stopWatch: null }));

@@ -3,7 +3,6 @@ import { QUIET_DURATION_MS } from '@quadlight/common/helpRequests.js';
 import { getDeviceApi } from './credentials.js';
 import { addToOutbox } from './outbox.js';
 import { patchDevice } from '../../api/devices.js';
-import { areHapticsMutedAtom } from '../atoms/haptics.js';
 import { isQuietAtom, quietUntilMsAtom } from '../atoms/quiet.js';
 import { getServices } from '../atoms/services.js';
 import { createSessionAtom, scheduleAction } from '../core/session.js';
@@ -50,7 +49,8 @@ export function sendQuietPeriod(store) {
 }
 
 export function applyQuietMode(store) {
+  const { appearance, pushGateway } = getServices(store);
   const isQuiet = store.get(isQuietAtom);
-  store.set(areHapticsMutedAtom, isQuiet);
-  getServices(store).appearance.setDarkForced(isQuiet);
+  appearance.setDarkForced(isQuiet);
+  pushGateway.setQuiet(isQuiet);
 }

@@ -17,15 +17,13 @@ export function getTrackType(store, track) {
 /** Resolves with whether the tracker runs. */
 async function startTracker(store, { type }) {
   const { appState, locationTracker } = getServices(store);
-  const { t } = store.get(i18nAtom);
+  const textKeys = [`tracking.notifications.${type}`, 'tracking.notifications.default'];
+  const { title, body } = store.get(i18nAtom).t(textKeys, { returnObjects: true });
   try {
     // After a kill the task can be registered and yet idle, so it is started again. Android allows
     // that only in the foreground.
     if (appState.isForeground() || !(await locationTracker.isTracking())) {
-      await locationTracker.startTracking({
-        notificationTitle: t(`tracking.notifications.${type}.title`),
-        notificationBody: t(`tracking.notifications.${type}.body`),
-      });
+      await locationTracker.startTracking({ notificationTitle: title, notificationBody: body });
     }
     return true;
   } catch {

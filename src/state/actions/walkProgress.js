@@ -3,7 +3,8 @@ import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
 import { isAtDrivingSpeed } from '@quadlight/common/tracking.js';
 import { isWalkOpen } from '@quadlight/common/walks.js';
 
-import { playHaptic, showToast } from './feedback.js';
+import { showToast } from './feedback.js';
+import { playHaptic } from './haptics.js';
 import { addToOutbox } from './outbox.js';
 import { notifyWalker } from './walkNotifications.js';
 import { sendWalkAction, updateWalk } from './walkSync.js';

@@ -1,4 +1,4 @@
-import { playHaptic } from './feedback.js';
+import { playHaptic } from './haptics.js';
 import { canPromptFor, requestPermission } from './permissions.js';
 import { recordFixes } from './trackPoints.js';
 import { refreshWalk, sendWalkAction, syncWalkTrack } from './walkSync.js';

@@ -13,36 +13,54 @@ const unsavedAtomsAtom = atom(() => new Set());
  *
  * - `isLarge` keeps it in a file, because Android's key-value storage holds 6 MB in total.
  * - `isKeptOnReset` exempts it from `clearStoredState`.
- * - Raise `version` when the format changes. `migrate(value, storedVersion)` converts a value of
- *   another version; without it, that value is dropped.
+ * - `migrations` gets one more function for each change of the format, which converts a value of
+ *   the previous format. The version follows from their number, so that none can be missing.
+ *
+ * `key` and `isLarge` locate what earlier releases stored, and so must never change.
  */
-export function createStoredAtom(key, defaultValue, { isLarge, version = 1, ...options } = {}) {
+export function createStoredAtom(key, defaultValue, options = {}) {
+  const { isLarge, isKeptOnReset, migrations = [] } = options;
   const storedAtom = atom(defaultValue);
-  const serviceName = isLarge ? 'fileStorage' : 'storage';
-  definitionsByAtom.set(storedAtom, { key, defaultValue, serviceName, version, ...options });
+  definitionsByAtom.set(storedAtom, {
+    key,
+    defaultValue,
+    isKeptOnReset,
+    migrations,
+    serviceName: isLarge ? 'fileStorage' : 'storage',
+    version: migrations.length + 1,
+  });
   return storedAtom;
 }
 
+/** Returns null for malformed `json`, whose parse error could quote it in a crash report. */
+function parseItem(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
 async function loadAtom(store, storedAtom) {
-  const { key, defaultValue, serviceName, version, migrate } = definitionsByAtom.get(storedAtom);
+  const { key, serviceName, migrations } = definitionsByAtom.get(storedAtom);
   const services = getServices(store);
   const json = await services[serviceName].getItem(key);
   if (json === null) {
     return;
   }
-  try {
-    const item = JSON.parse(json);
-    const value = item.version === version ? item.value : migrate?.(item.value, item.version);
-    store.set(storedAtom, value === undefined ? defaultValue : value);
-  } catch {
-    // The original error could quote the stored text, which must not reach a crash report.
+  const item = parseItem(json);
+  if (item?.value === undefined) {
     services.crashReporter.reportError(new Error(`Stored item "${key}" is malformed`));
+    return;
   }
+  const pendingMigrations = migrations.slice(item.version - 1);
+  const currentValue = pendingMigrations.reduce((value, migration) => migration(value), item.value);
+  store.set(storedAtom, currentValue);
 }
 
 /**
- * Loads every stored atom, once. It rejects on a read error, so that no default can overwrite what
- * is stored, and the next call reads again.
+ * Loads every stored atom, once. It rejects on a read or migration error, so that no default can
+ * overwrite what is stored, and the next call reads again.
  */
 export function loadStoredState(store) {
   if (!store.get(loadPromiseAtom).promise) {

@@ -64,6 +64,7 @@ export const helpFeature = {
     helpMessage: { send: sendHelpMessage, isUrgent: true, reviewScreen: 'HelpRequest' },
   },
   trackTypes: {
+    helpCountdown: { getUrl: () => null },
     help: {
       getUrl: getHelpPointsUrl,
       // Behind a locked screen, the location task is the only code that Android runs.

@@ -1,15 +1,10 @@
 import { registerForPush } from '../actions/device.js';
 import { credentialsAtom, pushRegistrationAtom } from '../atoms/device.js';
-import { isQuietAtom } from '../atoms/quiet.js';
 import { getServices } from '../atoms/services.js';
 import { emitKeyedEvent } from '../core/events.js';
 
 function routeNotification(store, tableName, data) {
   Object.entries(data).forEach(([key, value]) => emitKeyedEvent(store, tableName, key, value));
-}
-
-function applyQuietMode(store) {
-  getServices(store).pushGateway.setQuiet(store.get(isQuietAtom));
 }
 
 export const pushFeature = {
@@ -20,10 +15,8 @@ export const pushFeature = {
       pushGateway.onTap((data) => routeNotification(store, 'taps', data)),
       pushGateway.onTokenChange((registration) => store.set(pushRegistrationAtom, registration)),
       store.sub(credentialsAtom, () => registerForPush(store)),
-      store.sub(isQuietAtom, () => applyQuietMode(store)),
     ];
   },
-  onLaunch: applyQuietMode,
   onResync: registerForPush,
   async onReset(store) {
     const { localNotifications } = getServices(store);

@@ -3,7 +3,7 @@ import { reconcileTracker } from '../actions/tracks.js';
 import { isLocationGrantedAtom } from '../selectors/position.js';
 
 /**
- * Serves the `trackTypes` of other features. A type has the text of Android's ongoing notification
+ * Serves the `trackTypes` of other features. A type may have a text for Android's notification
  * at `tracking.notifications.<type>.{title,body}`, and these handlers, which can run with no screen:
  *
  * - `getUrl(store, track)`: the route for its points, or null to keep them buffered for now.

@@ -14,7 +14,8 @@ function getHistoryStartMs(alert, { followedSince, onboardedAt }) {
 
 /**
  * Returns those of `fetchedAlerts` that belong in the history. A thread belongs as a whole: if part
- * of it is stored, or if it is for a followed campus and is active or has news since it was followed.
+ * of it is stored, or if it is for a followed campus and is active or was sent or updated since
+ * the member began to follow it.
  */
 export function selectHistoryAlerts(fetchedAlerts, { storedAlerts, profile, now }) {
   const storedThreadIds = new Set(storedAlerts.map((alert) => alert.parentId ?? alert.id));
@@ -22,8 +23,8 @@ export function selectHistoryAlerts(fetchedAlerts, { storedAlerts, profile, now 
   function isInHistory(thread) {
     const startMs = getHistoryStartMs(thread.current, profile);
     const isActive = startMs < Infinity && getThreadStatus(thread, now) === 'active';
-    const hasNews = toEpochMs(thread.alerts[0].sentAt) >= startMs;
-    return storedThreadIds.has(thread.id) || isActive || hasNews;
+    const hasAlertSinceStart = toEpochMs(thread.alerts[0].sentAt) >= startMs;
+    return storedThreadIds.has(thread.id) || isActive || hasAlertSinceStart;
   }
 
   return groupAlertThreads(fetchedAlerts)

@@ -52,3 +52,8 @@ export const emergencyContactsAtom = atom((get) => {
 export const nonEmergencyContactsAtom = atom((get) =>
   get(campusContactsAtom).filter((contact) => contact.kind === 'nonEmergency')
 );
+
+/** The campus's first non-emergency line, or its police if it lists none. */
+export const securityContactAtom = atom(
+  (get) => get(nonEmergencyContactsAtom)[0] ?? get(policeContactAtom)
+);

@@ -1,11 +1,9 @@
-import { getProximity } from '@quadlight/common/proximity.js';
 import { atom } from 'jotai';
 
 import { isDisconnectedAtom } from './connection.js';
 import { selectMessageRows, selectUnreadCount } from './conversations.js';
-import { campusesAtom, mapPointsAtom } from './directory.js';
 import { selectOutboxEntries, selectPendingCount } from './outbox.js';
-import { knownPositionAtom } from './position.js';
+import { knownPositionAtom, proximityLookupAtom } from './position.js';
 import { isNetworkOnlineAtom } from '../atoms/connection.js';
 import { HELP_CONVERSATION_KEY, helpRequestAtom, helpSyncStatusAtom } from '../atoms/help.js';
 import { tracksAtom } from '../atoms/tracking.js';
@@ -46,7 +44,6 @@ export const helpTrackAtom = atom((get) => get(tracksAtom).find((track) => track
 /** Unlike isOffCampusAtom it trusts an old fix, and a coarse one that is far enough from campus. */
 export const wasLastOffCampusAtom = atom((get) => {
   const position = get(knownPositionAtom);
-  const directory = { campuses: get(campusesAtom), mapPoints: get(mapPointsAtom) };
-  const proximity = position && getProximity(position, directory);
+  const proximity = position && get(proximityLookupAtom)(position);
   return proximity?.isOnCampus === false && proximity.campusDistanceM > (position.accuracyM ?? 0);
 });

@@ -34,13 +34,16 @@ export const freshPositionAtom = atom((get) =>
 /** A fresh fix that is accurate enough to say what is nearby, or null. */
 export const usablePositionAtom = atom((get) => dropCoarseFix(get(freshPositionAtom)));
 
+/** Holds a function that returns the result of `getProximity` for any position. */
+export const proximityLookupAtom = atom((get) => {
+  const directory = { campuses: get(campusesAtom), mapPoints: get(mapPointsAtom) };
+  return (position) => getProximity(position, directory);
+});
+
 /** The result of `getProximity` for the known fix, or null if there is none or it is too coarse. */
 export const knownProximityAtom = atom((get) => {
   const position = dropCoarseFix(get(knownPositionAtom));
-  if (!position) {
-    return null;
-  }
-  return getProximity(position, { campuses: get(campusesAtom), mapPoints: get(mapPointsAtom) });
+  return position && get(proximityLookupAtom)(position);
 });
 
 /** The result of `getProximity` for a usable fix, or null. */

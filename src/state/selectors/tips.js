@@ -1,8 +1,8 @@
-import { getProximity } from '@quadlight/common/proximity.js';
 import { atom } from 'jotai';
 
-import { campusesAtom, mapPointsAtom } from './directory.js';
+import { mapPointsAtom } from './directory.js';
 import { selectOutboxEntries } from './outbox.js';
+import { proximityLookupAtom } from './position.js';
 import { campusIdAtom } from './profile.js';
 import { anonymousTipsAtom, sentTipsAtom, tipDraftAtom, tipSubmissionAtom } from '../atoms/tips.js';
 
@@ -15,12 +15,6 @@ export const draftRefusalAtom = atom((get) => get(tipDraftAtom).refusal);
 export const hasTipDraftAtom = atom((get) => {
   const { category, description, location, photoId } = get(tipDraftAtom);
   return [category, description.trim(), location, photoId].some(Boolean);
-});
-
-/** Holds a function that returns the result of `getProximity` for any location. */
-export const proximityLookupAtom = atom((get) => {
-  const directory = { campuses: get(campusesAtom), mapPoints: get(mapPointsAtom) };
-  return (location) => getProximity(location, directory);
 });
 
 /** Dispatch routes by campus, so a tip about another campus goes to that one. */

@@ -27,7 +27,7 @@ function renderMap(props, { hasAndroidMapKey = true } = {}) {
   render(<MapView ref={ref} initialCamera={CAMERA} {...props} />, {
     createNodeMock: () => nativeMap,
   });
-  return { ref, nativeMap };
+  return { MapView, ref, nativeMap };
 }
 
 function emitMapEvent(eventName, nativeEvent) {
@@ -101,6 +101,26 @@ test.each([
   renderMap({ position: { ...CAMERA, accuracyM } });
 
   expect(listProps('Circle')).toMatchObject(circles);
+});
+
+test('the padding waits until the map is ready', () => {
+  renderMap({ padding: { top: 100 } });
+  expect(screen.getByTestId('map').props.mapPadding).toBeUndefined();
+
+  emitMapEvent('mapReady');
+
+  expect(screen.getByTestId('map').props.mapPadding).toMatchObject({ top: 100 });
+});
+
+test('a marker is never inserted before one that stays mounted', () => {
+  const { MapView } = renderMap({ markers: [AED] });
+  const previousMarker = screen.getByLabelText('AED');
+
+  screen.rerender(
+    <MapView initialCamera={CAMERA} markers={[{ ...AED, id: 'm0', label: 'New' }, AED]} />
+  );
+
+  expect(screen.getByLabelText('AED') === previousMarker).toBe(false);
 });
 
 test('a camera move waits until the map is ready', () => {

@@ -12,11 +12,11 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 
-test('clearItems removes a stored item', async () => {
+test('a removed item reads as null', async () => {
   await storage.setItem('campusId', 'north');
   expect(await storage.getItem('campusId')).toBe('north');
 
-  await storage.clearItems();
+  await storage.removeItem('campusId');
 
   expect(await storage.getItem('campusId')).toBeNull();
 });

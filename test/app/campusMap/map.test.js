@@ -18,7 +18,7 @@ test('a pin opens its details with the distance', async () => {
   await pressButton('AED · Library');
 
   expect(screen.getByText('First floor, beside the front desk')).toBeOnTheScreen();
-  expect(screen.getByText('260 ft away · 1 min walk')).toBeOnTheScreen();
+  expect(screen.getByText('260 ft away · 2 min walk')).toBeOnTheScreen();
 });
 
 test("walking directions open in the platform's maps app", async () => {

@@ -13,12 +13,11 @@ import {
   renderDeliveredRequest,
   renderLocatedApp,
   sendRequestFromHome,
-  waitForEmptyOutbox,
   waitForQueuedRequest,
 } from '../../support/app/help.js';
-import { pressButton } from '../../support/app/renderApp.js';
+import { pressButton, waitForEmptyOutbox } from '../../support/app/renderApp.js';
 
-const REPORT_NOTE_PATTERN = /Dispatch also gets an alert with your location/;
+const REPORT_NOTE_PATTERN = /Dispatch also gets a help request with your location/;
 
 async function callPoliceFromHome() {
   await pressButton('Call College Police');

@@ -13,11 +13,10 @@ import {
   renderOfflineRequest,
   runStaffAction,
   sendRequestFromHome,
-  waitForEmptyOutbox,
   waitForQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
-import { pressButton, pressControl } from '../../support/app/renderApp.js';
+import { pressButton, pressControl, waitForEmptyOutbox } from '../../support/app/renderApp.js';
 
 async function repeatRequest() {
   await pressButton('Ask for help again');

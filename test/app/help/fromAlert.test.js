@@ -3,13 +3,13 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTimers } from '../../support/app/environment.js';
+import { CAMPUS_CENTER, COUNTDOWN_MS, waitForQueuedRequest } from '../../support/app/help.js';
 import {
-  CAMPUS_CENTER,
-  COUNTDOWN_MS,
+  pressButton,
+  renderOnboardedApp,
+  restartApp,
   waitForEmptyOutbox,
-  waitForQueuedRequest,
-} from '../../support/app/help.js';
-import { pressButton, renderOnboardedApp, restartApp } from '../../support/app/renderApp.js';
+} from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
 async function openAlert(fields) {

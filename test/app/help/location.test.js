@@ -7,9 +7,11 @@ import {
   cancelRequest,
   listQueue,
   renderDeliveredRequest,
+  renderLocatedApp,
   renderOfflineRequest,
   runStaffAction,
   sendRequestFromHome,
+  startCountdownFromHome,
   waitForQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
@@ -27,6 +29,13 @@ async function skipMinutes({ appState }, minuteCount) {
   appState.setForeground(true);
 }
 
+async function renderTrackedCountdown() {
+  const app = await renderLocatedApp();
+  await startCountdownFromHome();
+  await waitFor(() => expect(app.services.locationTracker.isStarted()).toBe(true));
+  return app;
+}
+
 function waitForStoppedTracker({ locationTracker }) {
   return waitFor(() => expect(locationTracker.isStarted()).toBe(false));
 }
@@ -38,6 +47,30 @@ test('the position streams to dispatch', async () => {
 
   await waitForQueuedRequest(NEW_POSITION);
   expect(screen.getByText(/^Sharing your live location until/)).toBeOnTheScreen();
+});
+
+test('the position streams from a phone that was locked during the countdown', async () => {
+  const { services } = await renderTrackedCountdown();
+  services.appState.setForeground(false);
+  await waitForStatus('noConsole');
+
+  await services.movePhone(NEW_POSITION);
+
+  await waitForQueuedRequest(NEW_POSITION);
+});
+
+test('a cancelled countdown stops the tracker', async () => {
+  const { services } = await renderTrackedCountdown();
+
+  await pressButton('Cancel');
+
+  await waitForStoppedTracker(services);
+});
+
+test("the tracker's notification does not reveal the request", async () => {
+  const { services } = await renderDeliveredRequest();
+
+  expect(services.locationTracker.getNotification().notificationTitle).toBe('Location in use');
 });
 
 test('a position recorded offline follows the request', async () => {

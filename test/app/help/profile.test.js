@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { sendRequestFromHome, waitForQueuedRequest } from '../../support/app/help.js';
 import {
+  fillField,
   pressButton,
   renderOnboardedApp,
   restartApp,
@@ -13,10 +14,6 @@ async function openProfile() {
   await pressButton('Emergency');
   await pressButton(/My emergency details/);
   return app;
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 test('the details survive a restart and go with a request', async () => {

@@ -78,6 +78,17 @@ test('an alert during a request is shown with no sound or vibration', async () =
   ]);
 });
 
+test("no control of a request plays Android's click", async () => {
+  await renderDeliveredRequest();
+  await pressButton('Floor or room');
+
+  const pressables = screen.root.findAll(({ type }) => type.name === 'Pressable');
+
+  expect(new Set(pressables.map(({ props }) => props.android_disableSound))).toEqual(
+    new Set([true])
+  );
+});
+
 test('the map is dimmed in quiet mode', async () => {
   const { store } = await renderLocatedApp();
   await pressButton('Maps');

@@ -1,5 +1,5 @@
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { closeSocket } from '../../../src/state/actions/connection.js';
 import { HELP_POLL_INTERVAL_MS } from '../../../src/state/actions/helpPolling.js';
@@ -15,6 +15,7 @@ import {
   renderLocatedApp,
   runStaffAction,
   sendRequestFromHome,
+  STATUS_TITLES,
   waitForQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
@@ -129,4 +130,14 @@ test('a request that the server has lost says so, and can be sent again', async 
   await pressButton('Try again');
 
   await waitForQueuedRequest({ kind: 'silent', state: 'open' });
+});
+
+test('the pill bar repeats the status when the keyboard leaves no room for it', async () => {
+  await renderDeliveredRequest();
+
+  fireEvent(screen.getByTestId('requestPanel'), 'layout', {
+    nativeEvent: { layout: { height: 0 } },
+  });
+
+  expect(screen.getAllByRole('heading', { name: STATUS_TITLES.noConsole })).toHaveLength(2);
 });

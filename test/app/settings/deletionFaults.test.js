@@ -1,9 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { resumeDeletion } from '../../../src/state/actions/deletion.js';
 import { syncDevice } from '../../../src/state/actions/device.js';
-import { submitHelpRequest } from '../../../src/state/actions/helpSubmission.js';
+import {
+  startHelpCountdown,
+  submitHelpRequest,
+} from '../../../src/state/actions/helpSubmission.js';
+import { advanceTimers } from '../../support/app/environment.js';
+import { COUNTDOWN_MS, waitForQueuedRequest } from '../../support/app/help.js';
 import { pressButton, renderApp, restartApp, terminateApp } from '../../support/app/renderApp.js';
-import { server } from '../../support/app/server.js';
 import {
   confirmDeletion,
   expectCompleteDeletion,
@@ -121,11 +126,18 @@ test('a help request during an unconfirmed deletion reaches dispatch', async () 
   restoreNetwork();
   services.network.setOnline(true);
 
-  await waitFor(async () =>
-    expect(await server.requestAsStaff('GET', '/staff/help-requests')).toMatchObject([
-      { isDeviceDeleted: false },
-    ])
-  );
+  await waitForQueuedRequest({ isDeviceDeleted: false });
+});
+
+test('a deletion does not complete during the countdown of a help request', async () => {
+  const { store, restoreNetwork } = await startUnconfirmedDeletion();
+  startHelpCountdown(store);
+
+  restoreNetwork();
+  await resumeDeletion(store);
+  await advanceTimers(COUNTDOWN_MS);
+
+  await waitForQueuedRequest({ isDeviceDeleted: false });
 });
 
 test('a deletion that a help request interrupted says so', async () => {

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveRecipient } from '../../../src/state/actions/recipients.js';
-import { pressButton } from '../../support/app/renderApp.js';
+import { pressButton, waitForEmptyOutbox } from '../../support/app/renderApp.js';
 import { openSettings } from '../../support/app/settings.js';
-import { JORDAN, waitForEmptyOutbox } from '../../support/app/sharing.js';
+import { JORDAN } from '../../support/app/sharing.js';
 
 test("Download my data shares a JSON file of the server's records", async () => {
   const { services, store } = await openSettings();

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressControl, restartApp } from '../../support/app/renderApp.js';
+import { fillField, pressButton, pressControl, restartApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 import { listDevices, openSettings } from '../../support/app/settings.js';
-import { fillField } from '../../support/app/sharing.js';
 
 function waitForDevice(fields) {
   return waitFor(async () => expect(await listDevices()).toMatchObject([fields]));

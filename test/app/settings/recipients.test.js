@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveRecipient } from '../../../src/state/actions/recipients.js';
-import { pressButton, restartApp } from '../../support/app/renderApp.js';
-import { openSettings } from '../../support/app/settings.js';
 import {
   fillField,
-  JORDAN,
-  listServerRecipients,
+  pressButton,
+  restartApp,
   waitForEmptyOutbox,
-} from '../../support/app/sharing.js';
+} from '../../support/app/renderApp.js';
+import { openSettings } from '../../support/app/settings.js';
+import { JORDAN, listServerRecipients } from '../../support/app/sharing.js';
 
 async function openRecipients(options) {
   const app = await openSettings(options);

@@ -3,15 +3,19 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { sendImOk } from '../../../src/state/actions/shares.js';
 import { outboxAtom } from '../../../src/state/atoms/outbox.js';
 import { createPhone, loadStore } from '../../support/app/phone.js';
-import { pressButton, pressControl, restartApp } from '../../support/app/renderApp.js';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  restartApp,
+  waitForEmptyOutbox,
+} from '../../support/app/renderApp.js';
 import {
   composeText,
-  fillField,
   JORDAN,
   listShareEvents,
   openTileAt,
   waitForComposedMessage,
-  waitForEmptyOutbox,
 } from '../../support/app/sharing.js';
 
 test('an edited message is followed by the position', async () => {

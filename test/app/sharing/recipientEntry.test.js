@@ -3,10 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { saveEnteredRecipient, saveRecipient } from '../../../src/state/actions/recipients.js';
 import { recipientsAtom } from '../../../src/state/atoms/recipients.js';
 import { loadStore } from '../../support/app/phone.js';
-import { pressButton, pressControl } from '../../support/app/renderApp.js';
+import { fillField, pressButton, pressControl } from '../../support/app/renderApp.js';
 import {
   composeText,
-  fillField,
   JORDAN,
   listServerRecipients,
   openTileAt,

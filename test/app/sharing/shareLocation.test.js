@@ -2,11 +2,10 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { NORTH_CAMPUS } from '../../support/app/campusMap.js';
-import { pressButton } from '../../support/app/renderApp.js';
+import { fillField, pressButton } from '../../support/app/renderApp.js';
 import {
   composeText,
   denyLocation,
-  fillField,
   JORDAN,
   listShareEvents,
   openTileAt,

@@ -3,8 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { RING_DURATION_MS } from '../../../src/state/actions/fakeCall.js';
 import { advanceTimers } from '../../support/app/environment.js';
-import { pressButton, restartApp } from '../../support/app/renderApp.js';
-import { fillField } from '../../support/app/sharing.js';
+import { fillField, pressButton, restartApp } from '../../support/app/renderApp.js';
 import { openToolbox, startFakeCallTimer } from '../../support/app/toolbox.js';
 
 const DELAY_MS = 5 * MINUTE_MS;

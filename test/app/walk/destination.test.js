@@ -51,7 +51,7 @@ test('a destination within 30 m is refused with an explanation', async () => {
 test('the walker is told before starting when dispatch can see the position', async () => {
   const { services } = await openWithPin(200);
 
-  expect(await screen.findByText(/Campus dispatch sees your position.* only if/)).toBeVisible();
+  expect(await screen.findByText(/dispatch sees your location.* only if/)).toBeVisible();
   expect(services.locationTracker.isStarted()).toBe(false);
 });
 

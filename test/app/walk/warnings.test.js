@@ -25,16 +25,16 @@ test('"Still OK?" appears before the walk is flagged', async () => {
   await walkTo(app, 20, { durationMs: 16 * MINUTE_MS });
 
   expect(await screen.findByText('Still OK?')).toBeVisible();
-  expect(screen.queryByText('Flagged for campus dispatch')).toBeNull();
+  expect(screen.queryByText('Flagged for dispatch')).toBeNull();
 });
 
 test('adding time clears the question and the overdue flag', async () => {
   await walkTo(app, 20, { durationMs: 21 * MINUTE_MS });
-  await screen.findByText('Flagged for campus dispatch');
+  await screen.findByText('Flagged for dispatch');
 
   await pressButton("I'm OK, add 15 min");
 
-  await waitForRemoval('Flagged for campus dispatch');
+  await waitForRemoval('Flagged for dispatch');
   await waitForRemoval('Still OK?');
 });
 
@@ -92,6 +92,6 @@ test('a tracker that fails to start is shown, and can be retried', async () => {
 test('a walk that expired while active says that people may be looking for the walker', async () => {
   await server.advanceClock(HOUR_MS);
 
-  expect(await screen.findByText(/Sam and campus police may be looking for you/)).toBeVisible();
+  expect(await screen.findByText(/Sam and College Police may be looking for you/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Call College Police' })).toBeVisible();
 });

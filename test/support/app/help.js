@@ -7,7 +7,6 @@ import { pressButton, renderOnboardedApp } from './renderApp.js';
 import { server } from './server.js';
 import { DEMO_CAMPUSES } from '../../../dev/demo/campuses.js';
 import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
 
 export const CAMPUS_CENTER = { lat: DEMO_CAMPUSES[0].lat, lng: DEMO_CAMPUSES[0].lng };
 export const COUNTDOWN_MS = 3000;
@@ -107,10 +106,6 @@ export async function getQueuedRequest() {
 export async function runStaffAction(actionName) {
   const [{ id }] = await listQueue();
   return server.requestAsStaff('POST', `/staff/help-requests/${id}/${actionName}`);
-}
-
-export function waitForEmptyOutbox(store) {
-  return waitFor(() => expect(store.get(outboxAtom)).toEqual([]));
 }
 
 /** Holds back the phone's next write whose URL ends with `urlSuffix`. Returns its release. */

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { nodeRequire } from './nodeRequire.js';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
+import { restartSession } from '../../../src/state/core/session.js';
 import { loadStoredState } from '../../../src/state/core/storedAtoms.js';
 import { createAppStore } from '../../../src/state/createAppStore.js';
 
@@ -11,7 +12,12 @@ const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 // Every request in flight listens to the session's abort signal, and Node warns past ten.
 nodeRequire('node:events').setMaxListeners(100);
 
+const loadedStores = [];
+
 beforeEach(() => setWindow({}));
+
+// A store's retries would otherwise outlive the test and keep Jest's worker running.
+afterEach(() => loadedStores.splice(0).forEach(restartSession));
 
 /** Overrides any of the screen's `width`, `height` and `fontScale` for the current test. */
 export function setWindow(overrides) {
@@ -33,6 +39,7 @@ export function createPhone(serverUrl) {
 /** Returns the store of a launch without a UI, as a background task has it. */
 export async function loadStore(services = createPhone()) {
   const store = createAppStore(services);
+  loadedStores.push(store);
   await loadStoredState(store);
   return store;
 }

@@ -1,4 +1,4 @@
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { advanceTimers } from './environment.js';
 import { createPhone, loadStore } from './phone.js';
@@ -9,6 +9,7 @@ import { syncDevice } from '../../../src/state/actions/device.js';
 import { refreshDirectory } from '../../../src/state/actions/directory.js';
 import { completeOnboarding } from '../../../src/state/actions/profile.js';
 import { socketStatusAtom } from '../../../src/state/atoms/connection.js';
+import { outboxAtom } from '../../../src/state/atoms/outbox.js';
 import { createAppStore } from '../../../src/state/createAppStore.js';
 
 // With an empty cache, the first render also transforms much of React Native.
@@ -28,6 +29,10 @@ export async function renderApp(services = createPhone(server.phoneUrl)) {
 export async function waitForSync(store) {
   await waitFor(() => expect(store.get(socketStatusAtom)).toBe('connected'));
   await Promise.all([refreshDirectory(store), refreshAlerts(store), syncDevice(store)]);
+}
+
+export function waitForEmptyOutbox(store) {
+  return waitFor(() => expect(store.get(outboxAtom)).toEqual([]));
 }
 
 /** Launches a student's connected app at Home. `preparePhone(services)` runs before onboarding. */
@@ -67,4 +72,8 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }

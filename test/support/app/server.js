@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 
 import { connectCommands } from '../commands.js';
@@ -42,4 +43,7 @@ beforeEach(async () => {
 
 afterEach(() => createCommand('stopServer')());
 
-afterAll(() => childProcess.disconnect());
+afterAll(async () => {
+  childProcess.disconnect();
+  await once(childProcess, 'exit');
+});

@@ -1,19 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { NORTH_CAMPUS, renderMappedApp } from './campusMap.js';
-import { pressButton } from './renderApp.js';
+import { fillField, pressButton } from './renderApp.js';
 import { server } from './server.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
 
 export const JORDAN = { name: 'Jordan', channel: 'sms', value: '(916) 555-0142' };
-
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export function waitForEmptyOutbox(store) {
-  return waitFor(() => expect(store.get(outboxAtom)).toEqual([]));
-}
 
 /** Opens the screen of the Home tile `tileName`, on a phone at `position` (null for no fix). */
 export async function openTileAt(tileName, position = NORTH_CAMPUS, preparePhone = undefined) {

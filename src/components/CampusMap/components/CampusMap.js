@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,7 +44,7 @@ export function CampusMap({ campus, onSelectCampus }) {
   const closeSheet = () => setSelectedId(null);
   useBackHandler(
     selectedPoint ? closeSheet : () => setQuery(''),
-    useIsFocused() && (Boolean(selectedPoint) || isSearching)
+    Boolean(selectedPoint) || isSearching
   );
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { confirmCall } from '../../../state/actions/calls.js';
-import { securityContactAtom } from '../../../state/selectors/securityContact.js';
+import { securityContactAtom } from '../../../state/selectors/contacts.js';
 import { createStylesHook, RADIUS, SPACING } from '../../../styles/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';

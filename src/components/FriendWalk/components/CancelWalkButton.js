@@ -1,10 +1,8 @@
 import { useStore } from 'jotai';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { endWalk } from '../../../state/actions/walkProgress.js';
-import { Button } from '../../ui/Button.js';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
+import { ConfirmingButton } from '../../ui/ConfirmingButton.js';
 import { useWalkText } from '../useWalkText.js';
 
 /** It asks first, because a thumb that aims for Call Police can land on it. */
@@ -12,23 +10,13 @@ export function CancelWalkButton(buttonProps) {
   const { t } = useTranslation();
   const store = useStore();
   const text = useWalkText('cancel');
-  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
-    <>
-      <Button onPress={() => setIsConfirming(true)} {...buttonProps} />
-      {isConfirming && (
-        <ConfirmSheet
-          {...text}
-          action={{
-            label: t('walk.cancel.confirm'),
-            tone: 'emergency',
-            onPress: () => endWalk(store, 'cancel'),
-          }}
-          cancelLabel={t('walk.cancel.keep')}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmingButton
+      sheetProps={{ ...text, cancelLabel: t('walk.cancel.keep') }}
+      confirmLabel={t('walk.cancel.confirm')}
+      onConfirm={() => endWalk(store, 'cancel')}
+      {...buttonProps}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +46,7 @@ export function DestinationPicker() {
   const clearDestination = () => setDestination(null);
   useBackHandler(
     isSearching ? () => setQuery('') : clearDestination,
-    useIsFocused() && (isSearching || Boolean(destination))
+    isSearching || Boolean(destination)
   );
 
   const list =
@@ -69,9 +68,7 @@ export function DestinationPicker() {
         onPress: ({ lat, lng }) => setDestination({ lat, lng, label: null }),
         onMarkerPress: handleMarkerPress,
       }}
-      header={
-        <SearchBar label={t('walk.destination.search')} query={query} onChangeQuery={setQuery} />
-      }
+      header={<SearchBar label={t('map.searchBuildings')} query={query} onChangeQuery={setQuery} />}
       chips={!isSearching && <WatcherChip />}
       overlay={isListShown && list}
       controls={

@@ -1,6 +1,6 @@
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
-import { getDistanceM, getWalkingDurationMs } from '@quadlight/common/geometry.js';
-import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
+import { getDistanceM } from '@quadlight/common/geometry.js';
+import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,7 @@ import { toServerTimeMs } from '../../../state/rules/walks.js';
 import { localeAtom } from '../../../state/selectors/language.js';
 import { freshPositionAtom } from '../../../state/selectors/position.js';
 import { SPACING } from '../../../styles/theme.js';
-import { formatDuration } from '../../../text/durationFormat.js';
+import { formatDuration, getWalkingMinuteCount } from '../../../text/durationFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Text } from '../../ui/Text.js';
 
@@ -33,7 +33,7 @@ function Statistic({ value, label }) {
 }
 
 function formatEstimate(distanceM, t) {
-  const minuteCount = Math.max(1, Math.ceil(getWalkingDurationMs(distanceM) / MINUTE_MS));
+  const minuteCount = getWalkingMinuteCount(distanceM);
   return t('walk.progress.minutes', { minuteCount });
 }
 

@@ -26,7 +26,7 @@ export function EndedRequestActions({ request }) {
         onPress={() => startHelpCountdown(store)}
       />
       {hasRequestEnded(request) && (
-        <Button variant="outlined" label={t('help.done')} onPress={closeRequest} />
+        <Button variant="outlined" label={t('common.done')} onPress={closeRequest} />
       )}
     </>
   );

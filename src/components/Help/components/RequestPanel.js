@@ -17,7 +17,7 @@ import { SendForHelpRow } from '../SendForHelpRow.js';
 import { useHelpStatus } from '../useHelpStatus.js';
 
 /** Everything about `request` but its messages, most urgent first. */
-export function RequestPanel({ request, style }) {
+export function RequestPanel({ request, style, onLayout }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
   const { needsAlternative, ...presentation } = useHelpStatus(request);
@@ -33,9 +33,11 @@ export function RequestPanel({ request, style }) {
   return (
     <ScrollView
       ref={scrollRef}
+      testID="requestPanel"
       alwaysBounceVertical={false}
       persistentScrollbar
       keyboardShouldPersistTaps="handled"
+      onLayout={onLayout}
       style={style}
       contentContainerStyle={styles.content}>
       {isOffCampus && <EmergencyNumberOffer isOffCampus />}

@@ -18,7 +18,7 @@ export function RequestRow({ request, unreadCount }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={t(`help.bannerTitles.${request.kind}`)}
+      title={t('help.bannerTitle')}
       description={t(`help.statuses.${status}.title`)}
       onPress={() => navigation.navigate('HelpRequest')}
       style={styles.row}>

@@ -2,6 +2,7 @@ import { helpDetailsSchema } from '@quadlight/common/schemas/helpRequests.js';
 import { useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { saveHelpDetails } from '../../../state/actions/helpChanges.js';
 import { Button } from '../../ui/Button.js';
@@ -46,7 +47,8 @@ export function RoomChip({ room }) {
             name="room"
             label={t('help.room.label')}
             hint={t('help.room.hint')}
-            autoFocus
+            // The sheet would miss a keyboard that never closed, and so stay behind it.
+            autoFocus={!Keyboard.isVisible()}
             enterKeyHint="send"
             onSubmitEditing={submitRoom}
           />

@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text.js';
 
 const zeroAtom = atom(0);
 
-export function Tile({ name, icon, tone, screen, action, badgeCountAtom = zeroAtom }) {
+export function Tile({ name, icon, tone, screen, action, badgeCountAtom = zeroAtom, style }) {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useNavigation();
@@ -23,7 +23,7 @@ export function Tile({ name, icon, tone, screen, action, badgeCountAtom = zeroAt
     <Card
       aria-label={count > 0 ? `${label}, ${badgeLabel}` : label}
       onPress={() => (action ? action(store) : navigation.navigate(screen))}
-      style={styles.tile}>
+      style={[styles.tile, style]}>
       <Disc icon={icon} tone={tone} isPale />
       <Text variant="labelMedium" isCentered>
         {t(`home.tiles.${name}`)}

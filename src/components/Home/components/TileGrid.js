@@ -19,7 +19,7 @@ export function TileGrid() {
   return rows.map((tiles) => (
     <View key={tiles[0].name} style={styles.row}>
       {tiles.map((tile) => (
-        <Tile key={tile.name} {...tile} />
+        <Tile key={tile.name} {...tile} style={columnCount < MAX_COLUMN_COUNT && styles.wideTile} />
       ))}
     </View>
   ));
@@ -27,4 +27,5 @@ export function TileGrid() {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm, maxHeight: 168 },
+  wideTile: { paddingHorizontal: SPACING.sm },
 });

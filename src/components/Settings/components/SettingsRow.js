@@ -29,6 +29,7 @@ export function SettingsRow({
   return (
     <List.Item
       role="button"
+      android_disableSound
       aria-busy={isLoading}
       disabled={isLoading}
       onPress={onPress}

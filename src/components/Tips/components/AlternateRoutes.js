@@ -3,7 +3,7 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { confirmCall } from '../../../state/actions/calls.js';
-import { securityContactAtom } from '../../../state/selectors/securityContact.js';
+import { securityContactAtom } from '../../../state/selectors/contacts.js';
 import { ContactRow } from '../../Emergency/ContactRow.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { SectionHeader } from '../../ui/SectionHeader.js';

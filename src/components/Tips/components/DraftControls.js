@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { discardTipDraft } from '../../../state/actions/tipDraft.js';
 import { hasTipDraftAtom } from '../../../state/selectors/tips.js';
 import { SPACING } from '../../../styles/theme.js';
-import { DiscardButton } from '../../ui/DiscardButton.js';
+import { ConfirmingButton } from '../../ui/ConfirmingButton.js';
 import { Text } from '../../ui/Text.js';
 
 export function DraftControls() {
@@ -17,11 +17,16 @@ export function DraftControls() {
         <Text variant="bodyMedium" color="secondaryText" style={styles.note}>
           {t('tips.draft.note')}
         </Text>
-        <DiscardButton
+        <ConfirmingButton
+          variant="text"
+          tone="neutral"
           label={t('tips.draft.discard')}
-          title={t('tips.draft.discardTitle')}
-          message={t('tips.draft.discardMessage')}
-          onDiscard={() => discardTipDraft(store)}
+          sheetProps={{
+            title: t('tips.draft.discardTitle'),
+            message: t('tips.draft.discardMessage'),
+          }}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => discardTipDraft(store)}
         />
       </View>
     )

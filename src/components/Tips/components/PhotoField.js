@@ -9,9 +9,8 @@ import { pickDraftPhoto, setDraftPhoto } from '../../../state/actions/tipDraft.j
 import { permissionsAtom } from '../../../state/atoms/permissions.js';
 import { pendingAttachmentAtom } from '../../../state/atoms/tips.js';
 import { draftPhotoIdAtom } from '../../../state/selectors/tips.js';
-import { usePermissionFix } from '../../hooks/usePermissionFix.js';
 import { Chip } from '../../ui/Chip.js';
-import { Notice } from '../../ui/Notice.js';
+import { PermissionNotice } from '../../ui/PermissionNotice.js';
 
 const SOURCE_ICONS = { camera: 'camera', library: 'image' };
 
@@ -21,7 +20,6 @@ export function PhotoField() {
   const photoId = useAtomValue(draftPhotoIdAtom);
   const pendingAttachment = useAtomValue(pendingAttachmentAtom);
   const isCameraGranted = useAtomValue(permissionsAtom).camera?.status === 'granted';
-  const permissionFix = usePermissionFix('camera');
   const [lastSource, setLastSource] = useState(null);
 
   async function pickPhoto(source) {
@@ -50,12 +48,11 @@ export function PhotoField() {
     <FormSection title={t('tips.photo.label')} chips={chips}>
       {pendingAttachment in SOURCE_ICONS && <ProgressLine label={t('tips.photo.preparing')} />}
       {lastSource === 'camera' && !isCameraGranted && (
-        <Notice
-          tone="warning"
+        <PermissionNotice
+          name="camera"
           icon="camera-off"
           title={t('tips.photo.denied')}
           message={t('tips.photo.deniedMessage')}
-          actions={[permissionFix]}
         />
       )}
     </FormSection>

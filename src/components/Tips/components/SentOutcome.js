@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoOmittedNotice } from './PhotoOmittedNotice.js';
 import { RefCodeCard } from './RefCodeCard.js';
-import { playHaptic } from '../../../state/actions/feedback.js';
+import { playHaptic } from '../../../state/actions/haptics.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { EmptyState } from '../../ui/EmptyState.js';
@@ -21,6 +21,7 @@ export function SentOutcome({ refCode, isAnonymous, isPhotoOmitted }) {
 
   return (
     <View style={styles.outcome}>
+      {isPhotoOmitted && <PhotoOmittedNotice />}
       <View>
         <EmptyState
           icon="check-bold"
@@ -30,7 +31,6 @@ export function SentOutcome({ refCode, isAnonymous, isPhotoOmitted }) {
         />
       </View>
       <RefCodeCard refCode={refCode} />
-      {isPhotoOmitted && <PhotoOmittedNotice />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +8,13 @@ import { ConfirmSheet } from '../ConfirmSheet.js';
 export function DiscardPrompt({ isEnabled }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isEnabled, ({ data }) => {
+    setBlockedAction(data.action);
+    // The action may come from a screen above this one, which would hide the prompt.
+    navigation.popTo(route.name, route.params);
+  });
 
   function leaveScreen() {
     setBlockedAction(null);

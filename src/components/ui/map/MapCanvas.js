@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,6 +17,7 @@ export function MapCanvas(mapViewProps) {
   const { status, position } = useCurrentPosition();
   const storedTiles = useAtomValue(storedTilesAtom);
   const isOnline = useAtomValue(isNetworkOnlineAtom);
+  const isFocused = useIsFocused();
 
   if (!isAvailable) {
     return (
@@ -25,6 +27,10 @@ export function MapCanvas(mapViewProps) {
         message={t('map.unavailableMessage')}
       />
     );
+  }
+  // Under another screen, Android's map ignores the removal of a marker and later shows it again.
+  if (!isFocused) {
+    return null;
   }
   return (
     <>

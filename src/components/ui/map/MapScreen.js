@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { LocationButton } from './LocationButton.js';
 import { MapCanvas } from './MapCanvas.js';
 import { CONTENT_MAX_WIDTH, createStylesHook, SPACING } from '../../../styles/theme.js';
+import { KeyboardAvoidingFrame } from '../KeyboardAvoidingFrame.js';
 
 /**
  * The frame of a full-screen map. From the top: `header` (a PillBar or SearchBar), a row of `chips`,
@@ -22,7 +23,7 @@ export function MapScreen({ mapRef, mapProps, header, chips, status, controls, o
         <MapCanvas ref={mapRef} padding={{ top, bottom }} {...mapProps} />
       </View>
       <SafeAreaView edges={['top']} style={styles.statusBarScrim} />
-      <KeyboardAvoidingView behavior="padding" style={overlay ? styles.screen : styles.layer}>
+      <KeyboardAvoidingFrame style={overlay ? styles.screen : styles.layer}>
         <SafeAreaView
           edges={['top', 'left', 'right']}
           onLayout={(event) => setTop(event.nativeEvent.layout.height)}
@@ -52,7 +53,7 @@ export function MapScreen({ mapRef, mapProps, header, chips, status, controls, o
           </View>
           {sheet}
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingFrame>
     </View>
   );
 }

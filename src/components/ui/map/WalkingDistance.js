@@ -1,16 +1,16 @@
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
-import { getDistanceM, getWalkingDurationMs } from '@quadlight/common/geometry.js';
-import { MINUTE_MS } from '@quadlight/common/time.js';
+import { getDistanceM } from '@quadlight/common/geometry.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { localeAtom } from '../../../state/selectors/language.js';
 import { usablePositionAtom } from '../../../state/selectors/position.js';
+import { getWalkingMinuteCount } from '../../../text/durationFormat.js';
 import { Text } from '../Text.js';
 
 const MAX_WALK_MINUTES = 60;
 
-/** "260 ft away · 1 min walk", or nothing while the phone's position is unknown. */
+/** "260 ft away · 2 min walk", or nothing while the phone's position is unknown. */
 export function WalkingDistance({ destination }) {
   const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
@@ -21,7 +21,7 @@ export function WalkingDistance({ destination }) {
   }
   const distanceM = getDistanceM(position, destination);
   const distance = formatDistance(distanceM, locale);
-  const minuteCount = Math.max(1, Math.round(getWalkingDurationMs(distanceM) / MINUTE_MS));
+  const minuteCount = getWalkingMinuteCount(distanceM);
   return (
     <Text variant="bodyMedium" color="secondaryText">
       {minuteCount > MAX_WALK_MINUTES

@@ -42,7 +42,7 @@ export function ContactPickerChip({ onPick }) {
   const permissionFix = usePermissionFix('contacts');
   const [openPicker, isPickerOpen] = useAsyncAction(pickContact);
   const [ambiguousContact, setAmbiguousContact] = useState(null);
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasRequestedAccess, setHasRequestedAccess] = useState(false);
 
   function selectAddress({ name }, { channel, value }) {
     setAmbiguousContact(null);
@@ -51,7 +51,7 @@ export function ContactPickerChip({ onPick }) {
 
   async function handlePress() {
     const contact = await openPicker();
-    setHasAsked(true);
+    setHasRequestedAccess(true);
     if (contact?.addresses.length === 1) {
       selectAddress(contact, contact.addresses[0]);
     } else {
@@ -74,13 +74,13 @@ export function ContactPickerChip({ onPick }) {
           onClose={() => setAmbiguousContact(null)}
         />
       )}
-      {hasAsked && !isGranted && (
+      {hasRequestedAccess && !isGranted && (
         <ConfirmSheet
           title={t('recipients.contactsDenied.title')}
           message={t('recipients.contactsDenied.message')}
           action={permissionFix}
           cancelLabel={t('common.notNow')}
-          onCancel={() => setHasAsked(false)}
+          onCancel={() => setHasRequestedAccess(false)}
         />
       )}
     </>
