@@ -84,5 +84,11 @@ export async function sendHelpMessage(store, entry) {
   if (!store.get(helpRequestAtom)?.record) {
     throw new ApiError({ code: 'unavailable', message: 'The submission is not confirmed yet' });
   }
-  await sendMessageEntry(store, entry);
+  try {
+    await sendMessageEntry(store, entry);
+  } catch (error) {
+    throw error.code === 'invalid_state'
+      ? new ApiError({ code: 'request_closed', message: error.message })
+      : error;
+  }
 }

@@ -141,3 +141,15 @@ test("tapping a push shows a dispatcher's message on a dismissed request", async
 
   expect(await screen.findByText('Are you safe?')).toBeOnTheScreen();
 });
+
+test('a message that arrives after the resolution says to ask again, with no retry', async () => {
+  const { services } = await renderDeliveredRequest();
+  services.network.setOnline(false);
+  await sendMessage('Still here');
+  await runStaffAction('resolve');
+
+  services.network.setOnline(true);
+
+  await screen.findByText(/^Not sent\. Dispatch closed this request/);
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});

@@ -23,12 +23,14 @@ export function FailedMessageActions({ entryId, refusal }) {
       </Text>
       <View style={styles.actions}>
         <DiscardEntryButton entryId={entryId} />
-        <Button
-          variant="text"
-          icon="refresh"
-          label={t('common.tryAgain')}
-          onPress={() => retryOutboxEntry(store, entryId)}
-        />
+        {refusal.code !== 'request_closed' && (
+          <Button
+            variant="text"
+            icon="refresh"
+            label={t('common.tryAgain')}
+            onPress={() => retryOutboxEntry(store, entryId)}
+          />
+        )}
       </View>
     </>
   );
