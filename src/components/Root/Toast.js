@@ -25,7 +25,7 @@ export function Toast() {
   return (
     <SafeAreaView edges={['top']} style={styles.container}>
       <Snackbar
-        key={toast.id}
+        key={message}
         visible
         onDismiss={dismissToast}
         wrapperStyle={styles.wrapper}

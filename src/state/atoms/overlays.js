@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-/** `{id, textKey, values}`, or null. */
+/** `{textKey, values}`, or null. */
 export const toastAtom = atom(null);
 
 export const openModalCountAtom = atom(0);
