@@ -2,7 +2,7 @@ import { districtSchema } from '@quadlight/common/schemas/directory.js';
 
 import { isOfficeOpen } from './officeHours.js';
 import { findSetupProgress } from './queries.js';
-import { getDistrict, saveDistrict, sendTestMail } from './service.js';
+import { getDistrict, loadDistrict, saveDistrict, sendTestMail } from './service.js';
 import { pickFields } from '../database/rows.js';
 import { PUBLIC } from '../http/access.js';
 import { sendWithEtag, serializeWithEtag } from '../http/responses.js';
@@ -10,10 +10,10 @@ import { sendWithEtag, serializeWithEtag } from '../http/responses.js';
 const PUBLIC_FIELDS = ['name', 'timeZone', 'officeHours', 'closedDates', 'publicEmergencyNumber'];
 
 export function registerDistrictRoutes(app, context) {
-  const { pool, cache, clock } = context;
+  const { pool, clock } = context;
 
   app.get('/district', PUBLIC, async (request, reply) => {
-    const district = await cache.loadValue('district', 'record', () => getDistrict(pool));
+    const district = await loadDistrict(context);
     const publicDistrict = {
       ...pickFields(district, PUBLIC_FIELDS),
       isOfficeOpen: isOfficeOpen(district, clock.getCurrentTime()),

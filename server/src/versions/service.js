@@ -15,14 +15,9 @@ export function createVersionedCache(pool) {
   const loadVersionRow = createBatchLoader('resource', () => listVersions(pool));
   const entries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
 
-  async function loadVersion(resource) {
-    const { version } = await loadVersionRow(resource);
-    return version;
-  }
-
   /** Resolves to `computeValue()`, which runs once for each `key` and version of `resource`. */
   async function loadValue(resource, key, computeValue) {
-    const version = await loadVersion(resource);
+    const { version } = await loadVersionRow(resource);
     const entryKey = `${resource} ${key}`;
     const entry = entries.get(entryKey);
     if (entry?.version === version) {
@@ -38,7 +33,7 @@ export function createVersionedCache(pool) {
     return promise;
   }
 
-  return { loadVersion, loadValue };
+  return { loadValue };
 }
 
 export function invalidateResource(client, resource) {

@@ -2,15 +2,15 @@ import { createAtomFeed } from './atomFeed.js';
 import { createCapDocument } from './capDocument.js';
 import { getPublicAlerts, requireThread } from '../../alerts/service.js';
 import { requireCampuses } from '../../campuses/service.js';
-import { getDistrict } from '../../district/service.js';
+import { loadDistrict } from '../../district/service.js';
 import { requireRecord } from '../../errors.js';
 import { loadCampusAreas } from '../campusAreas/service.js';
 
 const FEED_ENTRY_COUNT = 100;
 
-async function loadPublisher({ cache, config, pool }) {
-  const district = await cache.loadValue('district', 'record', () => getDistrict(pool));
-  return { name: district.name ?? 'Quadlight', url: config.publicUrl };
+async function loadPublisher(context) {
+  const district = await loadDistrict(context);
+  return { name: district.name ?? 'Quadlight', url: context.config.publicUrl };
 }
 
 /** An unknown campus is refused: a sign with a mistyped address would otherwise just stay blank. */
