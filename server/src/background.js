@@ -2,7 +2,8 @@
 import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 
 import { mailAccountLink } from './accountLinks/service.js';
-import { mailAlert, pushAlertBatch } from './alertDelivery/jobs.js';
+import { pushAlertBatch } from './alertDelivery/jobs.js';
+import { mailAlert } from './alertMails/service.js';
 import { forwardAlert } from './alerts/service.js';
 import { deleteOldCapMessages } from './cap/inbound/service.js';
 import { reauthenticateDevices } from './devices/authentication.js';

@@ -64,18 +64,6 @@ export function listDeliveries(database, alertIds) {
   );
 }
 
-export function insertAlertMails(database, alertId, addresses) {
-  return queryRows(
-    database,
-    'INSERT INTO alert_mails (alert_id, address) SELECT $1, unnest($2::text[]) RETURNING id',
-    [alertId, addresses]
-  );
-}
-
-export function findAlertMail(database, id) {
-  return findRow(database, 'alert_mails', id);
-}
-
 export function listReceipts(database, deviceId) {
   return queryRows(database, 'SELECT alert_id FROM alert_receipts WHERE device_id = $1', [
     deviceId,

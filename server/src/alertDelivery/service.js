@@ -1,22 +1,13 @@
 import { addDuration } from '@quadlight/common/time.js';
 
-import {
-  insertAlertMails,
-  insertPushBatches,
-  insertReceipts,
-  listDeliveries,
-  listReceipts,
-} from './queries.js';
-import { listMailingLists, requireCampuses } from '../campuses/service.js';
+import { insertPushBatches, insertReceipts, listDeliveries, listReceipts } from './queries.js';
+import { listMailAddresses, queueAlertMails } from '../alertMails/service.js';
+import { requireCampuses } from '../campuses/service.js';
 import { getAudienceSize, JOB_PRIORITIES } from '../push/service.js';
 import { RETENTION_PERIODS_MS } from '../retention/periods.js';
 
 // The relay's limit of Android tokens per notification.
 const PUSH_BATCH_SIZE = 500;
-
-function listMailAddresses(database, audience) {
-  return audience.mode === 'test' ? [] : listMailingLists(database, audience);
-}
 
 export async function describeAudience({ pool, pushGateway }, audience) {
   await requireCampuses(pool, audience.campusIds, 'campusIds');
@@ -39,9 +30,7 @@ export async function queueDelivery({ jobs, pushGateway }, client, alert, audien
     await jobs.enqueueJobs(client, 'push', pushJobs);
   }
 
-  const mails = await insertAlertMails(client, alert.id, await listMailAddresses(client, alert));
-  const mailJobs = mails.map(({ id }) => createJob({ type: 'alertMail', mailId: id }));
-  await jobs.enqueueJobs(client, 'mail', mailJobs);
+  await queueAlertMails({ jobs }, client, alert);
 }
 
 export function recordReceipts({ pool, clock }, deviceId, alertIds) {

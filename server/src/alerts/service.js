@@ -1,4 +1,4 @@
-import { groupAlertThreads } from '@quadlight/common/alerts.js';
+import { getThreadStatus, groupAlertThreads, isClosingKind } from '@quadlight/common/alerts.js';
 
 import { findAlert, listPublicAlerts, listThreadAlerts } from './queries.js';
 import { pickFields } from '../database/rows.js';
@@ -36,6 +36,14 @@ export async function requireThread(database, alertId) {
     await listThreadAlerts(database, [alert.parentId ?? alert.id])
   );
   return { ...thread, alert };
+}
+
+/** Resolves to null once the alert has expired, or an all-clear or cancellation has followed it. */
+export async function findDeliverableAlert({ pool, clock }, alertId) {
+  const now = clock.getCurrentTime();
+  const { alert, ...thread } = await requireThread(pool, alertId);
+  const isCurrent = isClosingKind(alert.kind) || getThreadStatus(thread, now) === 'active';
+  return isCurrent && alert.expiresAt > now ? alert : null;
 }
 
 function listAudienceTopics(database, { mode, campusIds }) {
