@@ -7,7 +7,8 @@ export function createFakePush({ platform = 'ios' } = {}) {
   const messages = createEmitter();
   const taps = createEmitter();
   const tokenChanges = createEmitter();
-  let launchTapData = null;
+  let launchTap = null;
+  let pendingTap = null;
 
   const gateway = {
     /** Every argument of `send`. */
@@ -24,9 +25,9 @@ export function createFakePush({ platform = 'ios' } = {}) {
     onMessage: messages.subscribe,
     onTokenChange: tokenChanges.subscribe,
     onTap(listener) {
-      if (launchTapData) {
-        listener(launchTapData);
-        launchTapData = null;
+      if (pendingTap) {
+        listener(pendingTap);
+        pendingTap = null;
       }
       return taps.subscribe(listener);
     },
@@ -50,8 +51,15 @@ export function createFakePush({ platform = 'ios' } = {}) {
     },
     /** Without an `onTap` listener, this is the tap that launches the app. */
     tapNotification(data) {
-      launchTapData = taps.hasListeners() ? null : data;
-      taps.emit(data);
+      const tap = { id: crypto.randomUUID(), data };
+      if (!taps.hasListeners()) {
+        launchTap = tap;
+      }
+      deliverTap(tap);
+    },
+    /** Repeats the tap that launched the app, as Android does when it recreates the activity. */
+    replayLaunchTap() {
+      deliverTap(launchTap);
     },
     rotateToken(pushToken) {
       tokenChanges.emit({ pushToken, platform });
@@ -62,8 +70,13 @@ export function createFakePush({ platform = 'ios' } = {}) {
     },
   };
 
+  function deliverTap(tap) {
+    pendingTap = taps.hasListeners() ? null : tap;
+    taps.emit(tap);
+  }
+
   function showOnce({ title, body, severity, data }) {
-    const id = data.alertId ?? crypto.randomUUID();
+    const id = data.alertId ?? data.helpRequestId ?? data.conversationId;
     if (!gateway.shownNotifications.some((notification) => notification.id === id)) {
       const channelId = selectNotificationChannel({ severity, isQuiet: gateway.isQuiet });
       gateway.shownNotifications.push({ id, title, body, data, channelId });

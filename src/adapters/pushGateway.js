@@ -13,6 +13,12 @@ function getData(notification) {
   return notification.request.content.data ?? {};
 }
 
+// Notifications that replace each other share an identifier, and differ in their date.
+function toTap({ notification }) {
+  const id = `${notification.request.identifier} ${notification.date}`;
+  return { id, data: getData(notification) };
+}
+
 function toRegistration(token) {
   return { pushToken: token.data, platform: token.type };
 }
@@ -23,7 +29,7 @@ async function isAlertInTray(alertId) {
   return notifications.some(({ request }) => request.identifier.includes(alertId));
 }
 
-/** Listeners receive a notification's data: `{alertId}`, `{conversationId}` or `{helpRequestId}`. */
+/** The data of a push is `{alertId, alertCopy}`, `{conversationId}` or `{helpRequestId}`. */
 export function createPushGateway() {
   // An alert can arrive by push, socket and fetch. Whichever adds its id first shows it.
   const shownAlertIds = new Set();
@@ -86,12 +92,15 @@ export function createPushGateway() {
         })
       ),
 
-    /** `listener` is called at once for a tap that launched the app. */
+    /**
+     * `listener` receives `{id, data}`, at once for a tap that launched the app. Android repeats
+     * that tap, with the same `id`, whenever it recreates the activity.
+     */
     onTap(listener) {
       function handleResponse(response) {
         if (response) {
           Notifications.clearLastNotificationResponse();
-          listener(getData(response.notification));
+          listener(toTap(response));
         }
       }
       handleResponse(Notifications.getLastNotificationResponse());

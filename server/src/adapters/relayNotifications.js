@@ -7,8 +7,10 @@ import {
 import { applyTranslation } from '@quadlight/common/text.js';
 import { getElapsedMs, toEpochMs } from '@quadlight/common/time.js';
 
-// A push is limited to 4,096 bytes, and on Android the relay writes the text into it twice.
-const BODY_MAX_SIZE_BYTES = 1000;
+// A push is limited to 4,096 bytes. On Android it holds the title and body three times: the relay
+// writes them twice, and `alertCopy` repeats them.
+const TEXT_MAX_SIZE_BYTES = 1000;
+const MAX_CAMPUS_ID_COUNT = 5;
 
 const IOS_SOUNDS = {
   [NOTIFICATION_CHANNELS.emergency]: EMERGENCY_SOUND_FILE,
@@ -22,19 +24,33 @@ const IOS_INTERRUPTION_LEVELS = {
   [NOTIFICATION_CHANNELS.silent]: 'passive',
 };
 
-/** Truncates `text` between code points, by its size in JSON as the relay encodes it. */
-function truncateBody(text) {
+/** Returns the size of `text` in JSON, as the relay encodes it. */
+function getEncodedSizeBytes(text) {
+  return Buffer.byteLength(text.replace(/[<>&"\\\p{Cc}\u2028\u2029]/gu, '\\u0000'));
+}
+
+/** Truncates `body` between code points, so that it fits in a push with `title`. */
+function truncateBody(title, body) {
   let prefix = '';
-  let sizeBytes = 0;
-  for (const character of text) {
-    const isEscaped = /[<>&"\\\p{Cc}\u2028\u2029]/u.test(character);
-    sizeBytes += isEscaped ? '\\u0000'.length : Buffer.byteLength(character);
-    if (sizeBytes > BODY_MAX_SIZE_BYTES) {
+  let sizeBytes = getEncodedSizeBytes(title);
+  for (const character of body) {
+    sizeBytes += getEncodedSizeBytes(character);
+    if (sizeBytes > TEXT_MAX_SIZE_BYTES) {
       return `${prefix}…`;
     }
     prefix += character;
   }
-  return text;
+  return body;
+}
+
+/**
+ * Returns what the app shows of `alert` until it reaches the server. It repeats `text`, because
+ * Android gives the app only the data of a tapped push.
+ */
+function createAlertCopy(alert, text) {
+  const { id, parentId, kind, mode, severity, sentAt, expiresAt } = alert;
+  const campusIds = alert.campusIds?.length <= MAX_CAMPUS_ID_COUNT ? alert.campusIds : undefined;
+  return { id, parentId, kind, mode, severity, campusIds, sentAt, expiresAt, ...text };
 }
 
 function createIosFields(alert, channel, { iosBundleId }) {
@@ -60,14 +76,19 @@ function createAndroidFields(alert, channel, { now }) {
 
 function createNotification(alert, { platform, language, isQuiet }, settings) {
   const { title, body } = applyTranslation(alert, language);
+  const message = truncateBody(title, body);
+  const alertCopy =
+    alert.data.alertId &&
+    createAlertCopy(alert, { title, body: message, isTruncated: message !== body });
   const channel = selectNotificationChannel({ severity: alert.severity, isQuiet });
   const createPlatformFields = platform === 'ios' ? createIosFields : createAndroidFields;
   return {
     tokens: [],
     title,
-    message: truncateBody(body),
+    message,
     priority: 'high',
-    data: { body: alert.data },
+    // While the app is open, Android replaces a notification only by `data.tag`.
+    data: { body: { ...alert.data, alertCopy }, tag: alert.id },
     ...createPlatformFields(alert, channel, settings),
   };
 }

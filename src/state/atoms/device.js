@@ -8,6 +8,9 @@ export const credentialsAtom = atom(null);
 /** `{pushToken, platform}`, or null while the phone has no push token. */
 export const pushRegistrationAtom = atom(null);
 
+/** The ids of the latest notification taps, oldest first. */
+export const handledTapIdsAtom = createStoredAtom('handledTapIds', []);
+
 export const isTestDeviceAtom = createStoredAtom('isTestDevice', false);
 
 export const deviceSyncStatusAtom = atom('pending');

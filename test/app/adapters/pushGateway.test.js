@@ -60,7 +60,7 @@ test('onTap reports taps until it is unsubscribed', () => {
   unsubscribe();
   Notifications.addNotificationResponseReceivedListener.emitEvent({ notification: PUSH });
 
-  expect(listener.mock.calls).toEqual([[{ alertId: 'a1' }]]);
+  expect(listener.mock.calls).toMatchObject([[{ data: { alertId: 'a1' } }]]);
 });
 
 test('the tap that launched the app is reported, then cleared', () => {
@@ -69,6 +69,6 @@ test('the tap that launched the app is reported, then cleared', () => {
 
   gateway.onTap(listener)();
 
-  expect(listener).toHaveBeenCalledWith({ alertId: 'a1' });
+  expect(listener.mock.calls).toMatchObject([[{ data: { alertId: 'a1' } }]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

@@ -20,10 +20,15 @@ function sendAlert(devices, fields) {
   const config = { pushRelayUrl: relay.url, iosBundleId: 'edu.example.safety' };
   return createPushGateway(config, { getCurrentTime: () => NOW }).send({
     id: 'alert-1',
+    parentId: null,
+    kind: 'alert',
+    mode: 'live',
     title: 'Lockdown',
     body: 'Lock the door.',
     translations: {},
     severity: 'emergency',
+    campusIds: ['north'],
+    sentAt: NOW,
     expiresAt: addDuration(NOW, HOUR_MS),
     data: { alertId: 'alert-1' },
     devices,
@@ -43,7 +48,6 @@ test('an iOS emergency is time-sensitive, with the emergency sound', async () =>
     expiration: 1_893_459_600,
     interruption_level: 'time-sensitive',
     sound: 'emergency.wav',
-    data: { body: { alertId: 'alert-1' } },
   });
 });
 
@@ -84,11 +88,62 @@ test('a Spanish device gets the English text when there is no other', async () =
   assertFields(relay.notifications[0], { title: 'Lockdown' });
 });
 
-test('the longest text fits twice in a push of 4,096 bytes', async () => {
-  await sendAlert([ANDROID], { title: '😀'.repeat(100), body: '😀'.repeat(2000) });
+test('a push has the tag that replaces it in an open Android app', async () => {
+  await sendAlert([ANDROID]);
 
-  assert.ok(Buffer.byteLength(JSON.stringify(relay.notifications[0])) * 2 < 4096);
+  assert.equal(relay.notifications[0].data.tag, 'alert-1');
 });
+
+test("an alert's push carries a copy of the alert", async () => {
+  await sendAlert([ANDROID]);
+
+  assert.deepEqual(relay.notifications[0].data.body, {
+    alertId: 'alert-1',
+    alertCopy: {
+      id: 'alert-1',
+      parentId: null,
+      kind: 'alert',
+      mode: 'live',
+      severity: 'emergency',
+      campusIds: ['north'],
+      sentAt: '2030-01-01T00:00:00.000Z',
+      expiresAt: '2030-01-01T01:00:00.000Z',
+      title: 'Lockdown',
+      body: 'Lock the door.',
+      isTruncated: false,
+    },
+  });
+});
+
+test("a reply's push carries only its conversation id", async () => {
+  await sendAlert([ANDROID], { data: { conversationId: 'conversation-1' } });
+
+  assert.deepEqual(relay.notifications[0].data.body, { conversationId: 'conversation-1' });
+});
+
+test('the copy of a long alert is marked as truncated', async () => {
+  await sendAlert([IPHONE], { body: 'a'.repeat(2000) });
+
+  assert.equal(relay.notifications[0].data.body.alertCopy.isTruncated, true);
+});
+
+for (const [character, campusCount] of [
+  ['😀', 5],
+  ['<', 5],
+  ['a', 200],
+]) {
+  test(`the longest text of "${character}" for ${campusCount} campuses fits in 4,096 bytes`, async () => {
+    await sendAlert([ANDROID], {
+      title: character.repeat(100),
+      body: character.repeat(2000),
+      campusIds: Array.from({ length: campusCount }, () => crypto.randomUUID()),
+    });
+
+    const [notification] = relay.notifications;
+    const payload = JSON.stringify([notification, notification.title, notification.message]);
+    assert.ok(Buffer.byteLength(payload) < 4096);
+  });
+}
 
 for (const error of ['Unregistered', 'Requested entity was not found.']) {
   test(`the error "${error}" marks a token as unregistered`, async () => {
