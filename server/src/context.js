@@ -23,7 +23,7 @@ export async function createContext({ config, services, logger }) {
     hub: createHub(),
     cache: createVersionedCache(priorityPool),
     deviceLoaders: createDeviceLoaders(priorityPool),
-    jobs: await createJobQueue({ databaseUrl, pool, logger }),
+    jobs: await createJobQueue({ pool: priorityPool, logger }),
   };
 }
 

@@ -55,17 +55,32 @@ export async function startTestServer({ environment, services } = {}) {
     }
   }
 
+  function skipJobDelays() {
+    return context.pool.query(
+      "UPDATE pgboss.job SET start_after = now() WHERE state < 'active' AND start_after > now()"
+    );
+  }
+
+  /** Wakes the workers, and tells whether every job that was due by `dueTime` has ended. */
+  async function pollJobs(dueTime) {
+    ['push', 'mail'].forEach(context.jobs.wakeWorker);
+    const { rowCount } = await context.pool.query(
+      "SELECT FROM pgboss.job WHERE state <= 'active' AND start_after <= $1",
+      [dueTime]
+    );
+    return rowCount === 0;
+  }
+
   /** Runs every queued job, and the retries that it queues, without their delays. */
   function drainJobs() {
-    return waitUntil(async () => {
-      const { pool, jobs } = context;
-      await pool.query(
-        "UPDATE pgboss.job SET start_after = now() WHERE state < 'active' AND start_after > now()"
-      );
-      ['push', 'mail'].forEach(jobs.wakeWorker);
-      const { rowCount } = await pool.query("SELECT FROM pgboss.job WHERE state <= 'active'");
-      return rowCount === 0;
-    });
+    return waitUntil(() => skipJobDelays().then(() => pollJobs('infinity')));
+  }
+
+  /** Runs every queued job once, without its delay. The retries that it queues keep theirs. */
+  async function runDueJobs() {
+    await skipJobDelays();
+    const { rows } = await context.pool.query('SELECT now()::text');
+    await waitUntil(() => pollJobs(rows[0].now));
   }
 
   async function stopServer() {
@@ -85,6 +100,7 @@ export async function startTestServer({ environment, services } = {}) {
     ...createClients(config.publicUrl),
     advanceClock,
     drainJobs,
+    runDueJobs,
     stop: stopServer,
   };
 }

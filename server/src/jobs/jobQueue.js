@@ -1,31 +1,36 @@
 import PgBoss from 'pg-boss';
 
+import { toBossDatabase } from './queries.js';
 import { startWorkerPool } from './workerPool.js';
-import { getConnectionOptions, runQuery, runTransaction } from '../database/pool.js';
+import { runTransaction } from '../database/pool.js';
 import { lockKey } from '../database/rows.js';
 import { publishEvent } from '../realtime/events.js';
 
-// Each channel has its own workers, so one that hangs delays no other. The job of a killed process
-// runs again after `expireInSeconds`, which must exceed the timeouts of the channel's adapter.
+// The job of a killed process runs again once its lease is this old.
+const LEASE_DURATION_S = 15;
+
+// Each channel has its own queue, so one that hangs delays no other. `concurrency` is the limit for
+// all processes together.
 const QUEUES = [
   {
+    // 8,000 pushes, which a relay with its default settings sends well within the gateway's timeout.
     name: 'push',
-    workerCount: 16,
-    options: { expireInSeconds: 15, retryLimit: 20, retryDelay: 1 },
+    concurrency: 16,
+    options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 20, retryDelay: 1 },
   },
   {
-    // A fixed delay, for about a day: with backoff, an urgent mail would outwait a short outage.
+    // Microsoft 365 allows three connections.
     name: 'mail',
-    workerCount: 4,
-    options: { expireInSeconds: 90, retryLimit: 8640, retryDelay: 10 },
+    concurrency: 3,
+    // A fixed delay, for about a day: with backoff, an urgent mail would outwait a short outage.
+    options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 8640, retryDelay: 10 },
   },
 ];
 
 /** Finished jobs are kept for days, so a job's `data` holds only its `type`, record ids and counts. */
-export async function createJobQueue({ databaseUrl, pool, logger }) {
+export async function createJobQueue({ pool, logger }) {
   const boss = new PgBoss({
-    ...getConnectionOptions(databaseUrl),
-    max: 4,
+    db: toBossDatabase(pool),
     schedule: false,
     maintenanceIntervalSeconds: 3,
   });
@@ -38,13 +43,15 @@ export async function createJobQueue({ databaseUrl, pool, logger }) {
     await boss.start();
     for (const { name, options } of QUEUES) {
       await boss.createQueue(name, { ...options });
+      // createQueue leaves the options of an existing queue unchanged.
+      await boss.updateQueue(name, { ...options });
     }
   });
 
   /** Starts the workers, which call `runJob(data)`. */
   function startWorkers(runJob) {
-    for (const { name, workerCount } of QUEUES) {
-      workerPools.set(name, startWorkerPool({ boss, logger, name, workerCount, runJob }));
+    for (const { name, concurrency } of QUEUES) {
+      workerPools.set(name, startWorkerPool({ boss, pool, logger, name, concurrency, runJob }));
     }
   }
 
@@ -53,14 +60,13 @@ export async function createJobQueue({ databaseUrl, pool, logger }) {
     if (jobs.length === 0) {
       return;
     }
-    const db = { executeSql: (sql, parameters) => runQuery(client, sql, parameters) };
     const rows = jobs.map(({ data, priority, delayMs }) => ({
       name: queueName,
       data,
       priority,
       startAfter: delayMs && `${delayMs} milliseconds`,
     }));
-    await boss.insert(rows, { db });
+    await boss.insert(rows, { db: toBossDatabase(client) });
     await publishEvent(client, { type: 'jobs:queued', queueName });
   }
 
