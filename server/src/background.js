@@ -62,6 +62,7 @@ export async function startBackgroundWork(context) {
   const listener = await startEventListener({
     databaseUrl: config.databaseUrl,
     logger,
+    status: context.listenerStatus,
     onEvent: createEventDispatcher(context, EVENT_HANDLERS),
     onListening: () => resyncConnections(context),
   });

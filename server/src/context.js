@@ -19,6 +19,7 @@ export async function createContext({ config, services, logger }) {
     logger,
     pool,
     priorityPool,
+    listenerStatus: { isListening: false },
     processId: randomUUID(),
     hub: createHub(),
     cache: createVersionedCache(priorityPool),

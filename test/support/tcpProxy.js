@@ -3,10 +3,11 @@ import { connect, createServer } from 'node:net';
 
 const POSTGRES_PORT = 5432;
 
-/** Starts a loopback proxy to `targetUrl` whose connections a test can cut. */
+/** Starts a loopback proxy to `targetUrl` whose connections a test can cut or drop. */
 export async function startTcpProxy(targetUrl) {
   const { hostname, port } = new URL(targetUrl);
   const sockets = new Set();
+  const droppedSockets = new WeakSet();
   let isCut = false;
 
   function forwardBytes(source, destination) {
@@ -15,7 +16,9 @@ export async function startTcpProxy(targetUrl) {
     source.on('error', () => {});
     source.on('close', () => {
       sockets.delete(source);
-      destination.destroy();
+      if (!droppedSockets.has(source)) {
+        destination.destroy();
+      }
     });
   }
 
@@ -35,9 +38,18 @@ export async function startTcpProxy(targetUrl) {
     sockets.forEach((socket) => socket.destroy());
   }
 
+  /** Silences the open connections without closing them, as a firewall does. New ones still work. */
+  function dropConnections() {
+    for (const socket of sockets) {
+      droppedSockets.add(socket);
+      socket.unpipe();
+    }
+  }
+
   return {
     url: Object.assign(new URL(targetUrl), { host: `127.0.0.1:${listener.address().port}` }).href,
     cutConnections,
+    dropConnections,
     restoreConnections: () => (isCut = false),
     stop() {
       cutConnections();

@@ -1,11 +1,13 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
+import { ValidatingPool } from './validatingPool.js';
 import { ApiError } from '../errors.js';
 
 // SQLSTATE classes: connection, transaction rollback, insufficient resources, operator intervention;
 // and the codes for a read-only standby and an idle transaction's timeout.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
+const READ_ONLY_SQLSTATE = '25006';
 
 // pg takes its default from $USER, which a service manager can leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -16,11 +18,13 @@ export function getConnectionOptions(databaseUrl) {
     connectionTimeoutMillis: 10_000,
     query_timeout: 20_000,
     keepAlive: true,
+    // The system default is two hours, which is longer than a firewall keeps an idle connection.
+    keepAliveInitialDelayMillis: 10_000,
   };
 }
 
 export function createPool(databaseUrl, logger) {
-  const pool = new pg.Pool({
+  const pool = new ValidatingPool({
     ...getConnectionOptions(databaseUrl),
     max: 8,
     // Statements that are awaited together take one round trip, and still run in order.
@@ -63,8 +67,10 @@ export async function runTransaction(pool, callback) {
     client.release();
     return result;
   } catch (error) {
+    // A truthy argument makes release() close the connection.
+    const isReadOnly = error.cause?.code === READ_ONLY_SQLSTATE;
     await client.query('ROLLBACK').then(
-      () => client.release(),
+      () => client.release(isReadOnly),
       (rollbackError) => client.release(rollbackError)
     );
     throw error;

@@ -1,8 +1,10 @@
+import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 
 import { EVENT_CHANNEL } from './events.js';
 import { getConnectionOptions } from '../database/pool.js';
+import { requireWritable } from '../database/validatingPool.js';
 
 const RECONNECT_DELAY_MS = 500;
 const PROBE_INTERVAL_MS = 5000;
@@ -10,15 +12,18 @@ const PROBE_INTERVAL_MS = 5000;
 /**
  * Listens for events on one connection, and resolves to `{stop}` once it does. Events published
  * while the connection is down are lost, so `onListening` runs after each successful LISTEN.
+ * Keeps `status.isListening` current.
  */
-export function startEventListener({ databaseUrl, logger, onEvent, onListening }) {
+export function startEventListener({ databaseUrl, logger, status, onEvent, onListening }) {
   const stopController = new AbortController();
 
   async function listenUntilFailure(onReady) {
     const failureController = new AbortController();
     const signal = AbortSignal.any([stopController.signal, failureController.signal]);
+    const socket = new Socket();
     const client = new pg.Client({
       ...getConnectionOptions(databaseUrl),
+      stream: socket,
       application_name: 'quadlight-listener',
       query_timeout: PROBE_INTERVAL_MS,
     });
@@ -29,16 +34,22 @@ export function startEventListener({ databaseUrl, logger, onEvent, onListening }
     );
     try {
       await client.connect();
+      await requireWritable(client);
       await client.query(`LISTEN ${EVENT_CHANNEL}`);
       await onListening();
+      status.isListening = true;
       onReady();
       // The probe detects a connection that was lost without a TCP reset.
       for (;;) {
         await sleep(PROBE_INTERVAL_MS, undefined, { signal });
-        await client.query('SELECT 1');
+        await requireWritable(client);
       }
     } finally {
-      await client.end();
+      status.isListening = false;
+      // end() waits for the server to close the connection, which a dropped one never does.
+      const closure = client.end();
+      socket.destroy();
+      await closure;
     }
   }
 

@@ -20,7 +20,3 @@ export function findStatus(database) {
        (SELECT count(*)::int FROM tips WHERE status = 'received') AS new_tip_count`
   );
 }
-
-export function pingDatabase(database) {
-  return runQuery(database, 'SELECT 1');
-}

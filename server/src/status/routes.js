@@ -1,12 +1,26 @@
-import { pingDatabase } from './queries.js';
 import { getStatus } from './service.js';
+import { throwDatabaseError } from '../database/pool.js';
+import { requireWritable } from '../database/validatingPool.js';
+import { ApiError } from '../errors.js';
 import { PUBLIC, STAFF } from '../http/access.js';
 
-export function registerStatusRoutes(app, { pool, clock, pushGateway }) {
+/** Throws a 503 unless this process can both store a request and deliver live events. */
+async function requireReadiness({ pool, priorityPool, listenerStatus }) {
+  await Promise.all([requireWritable(pool), requireWritable(priorityPool)]).catch(
+    throwDatabaseError
+  );
+  if (!listenerStatus.isListening) {
+    throw new ApiError(503, 'unavailable', 'The event listener is reconnecting to the database');
+  }
+}
+
+export function registerStatusRoutes(app, context) {
+  const { pool, clock, pushGateway } = context;
+
   app.get('/healthz', PUBLIC, () => ({ status: 'ok' }));
 
   app.get('/readyz', PUBLIC, async () => {
-    await pingDatabase(pool);
+    await requireReadiness(context);
     return { status: 'ok' };
   });
 
