@@ -11,6 +11,9 @@ import { getElapsedMs, toEpochMs } from '@quadlight/common/time.js';
 // writes them twice, and `alertCopy` repeats them.
 const TEXT_MAX_SIZE_BYTES = 1000;
 const MAX_CAMPUS_ID_COUNT = 5;
+// A past time, in epoch seconds. For 0 the relay's Apple client sends no expiration, and Apple then
+// stores the push.
+const IOS_ZERO_TTL_EXPIRATION = 1;
 
 const IOS_SOUNDS = {
   [NOTIFICATION_CHANNELS.emergency]: EMERGENCY_SOUND_FILE,
@@ -53,28 +56,29 @@ function createAlertCopy(alert, text) {
   return { id, parentId, kind, mode, severity, campusIds, sentAt, expiresAt, ...text };
 }
 
-function createIosFields(alert, channel, { iosBundleId }) {
+function createIosFields(alert, { channel, hasZeroTtl }, { iosBundleId }) {
   return {
     platform: 1,
     topic: iosBundleId,
     push_type: 'alert',
     collapse_id: alert.id,
-    expiration: Math.ceil(toEpochMs(alert.expiresAt) / 1000),
+    expiration: hasZeroTtl ? IOS_ZERO_TTL_EXPIRATION : Math.ceil(toEpochMs(alert.expiresAt) / 1000),
     interruption_level: IOS_INTERRUPTION_LEVELS[channel],
     sound: IOS_SOUNDS[channel],
   };
 }
 
-function createAndroidFields(alert, channel, { now }) {
-  const maxTtlS = 28 * 24 * 3600;
-  const ttlS = Math.min(Math.ceil(getElapsedMs(now, alert.expiresAt) / 1000), maxTtlS);
+function createAndroidFields(alert, { channel, hasZeroTtl }, { now }) {
+  const maxTtlS = hasZeroTtl ? 0 : 28 * 24 * 3600;
+  const remainingS = Math.max(Math.ceil(getElapsedMs(now, alert.expiresAt) / 1000), 0);
+  const ttlS = Math.min(remainingS, maxTtlS);
   return {
     platform: 2,
     android: { ttl: `${ttlS}s`, notification: { channel_id: channel, tag: alert.id } },
   };
 }
 
-function createNotification(alert, { platform, language, isQuiet }, settings) {
+function createNotification(alert, { platform, language, isQuiet, hasZeroTtl }, settings) {
   const { title, body } = applyTranslation(alert, language);
   const message = truncateBody(title, body);
   const alertCopy =
@@ -89,15 +93,15 @@ function createNotification(alert, { platform, language, isQuiet }, settings) {
     priority: 'high',
     // While the app is open, Android replaces a notification only by `data.tag`.
     data: { body: { ...alert.data, alertCopy }, tag: alert.id },
-    ...createPlatformFields(alert, channel, settings),
+    ...createPlatformFields(alert, { channel, hasZeroTtl }, settings),
   };
 }
 
-/** Returns one notification for each platform, language and channel among `alert.devices`. */
+/** Returns one notification for each platform, language, channel and TTL among `alert.devices`. */
 export function createRelayNotifications(alert, settings) {
   const notificationsByVariant = new Map();
   for (const device of alert.devices) {
-    const variant = `${device.platform} ${device.language} ${device.isQuiet}`;
+    const variant = `${device.platform} ${device.language} ${device.isQuiet} ${device.hasZeroTtl}`;
     if (!notificationsByVariant.has(variant)) {
       notificationsByVariant.set(variant, createNotification(alert, device, settings));
     }

@@ -1,32 +1,46 @@
-import { findPushBatch, recordPushAttempt } from './queries.js';
+import { closePushBatch, findPushBatch, insertRetryBatch, recordPushResult } from './queries.js';
 import { findDeliverableAlert, toPublicAlert } from '../alerts/service.js';
 import { runTransaction } from '../database/pool.js';
+import { RetryJobError } from '../jobs/retryJobError.js';
 import {
   getBatchTargets,
   JOB_PRIORITIES,
+  OUTAGE_RETRY_DELAY_MS,
   pushToDevices,
   queuePushRetry,
   recordPushHealth,
 } from '../push/service.js';
 
 export async function pushAlertBatch(context, data) {
-  const batch = await findPushBatch(context.pool, data.batchId);
+  const { pool } = context;
+  const batch = await findPushBatch(pool, data.batchId);
   // A job runs again when its process dies between recording the attempt and completing the job.
-  const isRecorded = batch.attemptCount > data.attemptIndex;
-  const alert = !isRecorded && (await findDeliverableAlert(context, batch.alertId));
-  const devices = alert ? await getBatchTargets(context, alert, batch) : [];
-  if (devices.length === 0) {
+  if (batch.attemptCount > data.attemptIndex) {
     return;
   }
+  const alert = await findDeliverableAlert(context, batch.alertId);
+  const devices = alert ? await getBatchTargets(context, alert, batch) : [];
+  if (devices.length === 0) {
+    await closePushBatch(pool, batch.id);
+    return;
+  }
+
   const content = { ...toPublicAlert(alert), data: { alertId: alert.id } };
   const result = await pushToDevices(context, content, devices);
-  await runTransaction(context.pool, async (client) => {
-    const isFirstRun = await recordPushAttempt(client, batch, result);
+  const isWaiting = result.deferredDevices.length > 0;
+  await runTransaction(pool, async (client) => {
+    const isFirstRun = await recordPushResult(client, batch, result);
     if (isFirstRun && result.failedDevices.length > 0) {
-      await queuePushRetry(context, client, { data, priority: JOB_PRIORITIES[alert.severity] });
+      // Refused pushes keep their own retry schedule while the rest of the batch waits.
+      const { id } = isWaiting
+        ? await insertRetryBatch(client, batch, result.failedDevices)
+        : batch;
+      const priority = JOB_PRIORITIES[alert.severity];
+      await queuePushRetry(context, client, { data: { ...data, batchId: id }, priority });
     }
   });
-  // A retry holds only tokens that failed before, so its failures say nothing about the relay.
-  const failedDevices = data.attemptIndex === 0 ? result.failedDevices : [];
-  await recordPushHealth(context.pool, { ...result, failedDevices });
+  await recordPushHealth(pool, result, { isRetry: batch.retrySequenceNumbers !== null });
+  if (isWaiting) {
+    throw new RetryJobError(OUTAGE_RETRY_DELAY_MS);
+  }
 }

@@ -1,37 +1,65 @@
 import { runQuery } from '../database/pool.js';
-import { findRow, queryRows } from '../database/rows.js';
+import { findRow, insertRow, pickFields, queryRows, updateRow } from '../database/rows.js';
 
-/** Divides the sequence numbers of `audienceSize` into batches of at most `batchSize` devices. */
-export function insertPushBatches(database, { alertId, audienceSize, batchSize }) {
+function toSequenceNumbers(devices) {
+  return devices.map((device) => device.sequenceNumber);
+}
+
+export function insertPushBatches(database, alertId, ranges) {
   return queryRows(
     database,
-    `INSERT INTO push_batches (alert_id, first_sequence_number, last_sequence_number)
-     SELECT $1, start, least(start + $4 - 1, $3) FROM generate_series($2::int, $3::int, $4::int) AS start
-     RETURNING id`,
-    [alertId, audienceSize.firstSequenceNumber, audienceSize.lastSequenceNumber, batchSize]
+    `INSERT INTO push_batches (alert_id, first_sequence_number, last_sequence_number, waiting_count)
+     SELECT $1, * FROM unnest($2::int[], $3::int[], $4::int[]) RETURNING id`,
+    [
+      alertId,
+      ranges.map((range) => range.firstSequenceNumber),
+      ranges.map((range) => range.lastSequenceNumber),
+      ranges.map((range) => range.deviceCount),
+    ]
   );
+}
+
+/** Inserts a batch for the next attempt of `devices`, which are part of `batch`. */
+export function insertRetryBatch(database, batch, devices) {
+  return insertRow(database, 'push_batches', {
+    ...pickFields(batch, ['alertId', 'firstSequenceNumber', 'lastSequenceNumber']),
+    attemptCount: batch.attemptCount + 1,
+    retrySequenceNumbers: toSequenceNumbers(devices),
+  });
 }
 
 export function findPushBatch(database, id) {
   return findRow(database, 'push_batches', id);
 }
 
-/** Returns false when another run of the same job has already recorded this attempt. */
-export async function recordPushAttempt(database, batch, result) {
+/**
+ * Leaves `batch` with its deferred devices, which use up no attempt, or else with its failed ones.
+ * Returns false when another run of the same job has already changed `batch`.
+ */
+export async function recordPushResult(database, batch, result) {
+  const { acceptedDevices, deferredDevices, failedDevices, unregisteredCount } = result;
+  const isWaiting = deferredDevices.length > 0;
   const { rowCount } = await runQuery(
     database,
-    `UPDATE push_batches SET attempt_count = attempt_count + 1, accepted_count = accepted_count + $3,
-       unregistered_count = unregistered_count + $4, retry_sequence_numbers = $5
-     WHERE id = $1 AND attempt_count = $2`,
+    `UPDATE push_batches SET attempt_count = $4, retry_sequence_numbers = $5, waiting_count = $6,
+       accepted_count = accepted_count + $7, unregistered_count = unregistered_count + $8
+     WHERE id = $1 AND attempt_count = $2 AND retry_sequence_numbers IS NOT DISTINCT FROM $3`,
     [
       batch.id,
       batch.attemptCount,
-      result.acceptedDevices.length,
-      result.unregisteredCount,
-      result.failedDevices.map((device) => device.sequenceNumber),
+      batch.retrySequenceNumbers,
+      isWaiting ? batch.attemptCount : batch.attemptCount + 1,
+      toSequenceNumbers(isWaiting ? deferredDevices : failedDevices),
+      deferredDevices.length,
+      acceptedDevices.length,
+      unregisteredCount,
     ]
   );
   return rowCount > 0;
+}
+
+export function closePushBatch(database, id) {
+  return updateRow(database, 'push_batches', id, { waitingCount: 0 });
 }
 
 /** Ignores an alert that did not target the device, so that receipts never overstate the reach. */
@@ -53,7 +81,8 @@ export function listDeliveries(database, alertIds) {
     database,
     `SELECT alerts.id, target_count,
        coalesce(sum(accepted_count), 0)::int AS push_accepted_count,
-       coalesce(sum(unregistered_count + cardinality(retry_sequence_numbers)), 0)::int
+       coalesce(sum(waiting_count), 0)::int AS push_waiting_count,
+       coalesce(sum(unregistered_count + cardinality(retry_sequence_numbers) - waiting_count), 0)::int
          AS push_failed_count,
        (SELECT count(*)::int FROM alert_receipts WHERE alert_id = alerts.id) + coalesce(
          (SELECT receipt_count FROM alert_receipt_totals WHERE alert_id = alerts.id), 0

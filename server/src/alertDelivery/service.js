@@ -3,11 +3,8 @@ import { addDuration } from '@quadlight/common/time.js';
 import { insertPushBatches, insertReceipts, listDeliveries, listReceipts } from './queries.js';
 import { listMailAddresses, queueAlertMails } from '../alertMails/service.js';
 import { requireCampuses } from '../campuses/service.js';
-import { getAudienceSize, JOB_PRIORITIES } from '../push/service.js';
+import { getAudienceSize, getBatchRanges, JOB_PRIORITIES } from '../push/service.js';
 import { RETENTION_PERIODS_MS } from '../retention/periods.js';
-
-// The relay's limit of Android tokens per notification.
-const PUSH_BATCH_SIZE = 500;
 
 export async function describeAudience({ pool, pushGateway }, audience) {
   await requireCampuses(pool, audience.campusIds, 'campusIds');
@@ -22,8 +19,8 @@ export async function queueDelivery({ jobs, pushGateway }, client, alert, audien
   const createJob = (data) => ({ data, priority: JOB_PRIORITIES[alert.severity] });
 
   if (pushGateway && audienceSize.pushTargetCount > 0) {
-    const batchPlan = { alertId: alert.id, audienceSize, batchSize: PUSH_BATCH_SIZE };
-    const batches = await insertPushBatches(client, batchPlan);
+    const ranges = await getBatchRanges(client, alert);
+    const batches = await insertPushBatches(client, alert.id, ranges);
     const pushJobs = batches.map(({ id }) =>
       createJob({ type: 'alertPush', batchId: id, attemptIndex: 0 })
     );

@@ -1,9 +1,10 @@
 // Tells a closed app that staff wrote. The server keeps no record of which apps are open, so it
 // pushes when the message is still unread after a short delay.
-import { addDuration, DAY_MS, SECOND_MS } from '@quadlight/common/time.js';
+import { addDuration, DAY_MS, getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
 
 import { findPushTarget, findUnreadReply } from './queries.js';
-import { JOB_PRIORITIES, pushToDevices, queuePushRetry } from './service.js';
+import { JOB_PRIORITIES, OUTAGE_RETRY_DELAY_MS, pushToDevices, queuePushRetry } from './service.js';
+import { RetryJobError } from '../jobs/retryJobError.js';
 
 const READ_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -43,8 +44,11 @@ export async function pushReply(context, data) {
   };
   // The last message of a silent request can be pushed after the request was resolved.
   const isQuiet = device.isQuiet || reply.helpRequestKind === 'silent';
-  const { failedDevices } = await pushToDevices(context, content, [{ ...device, isQuiet }]);
-  if (failedDevices.length > 0) {
+  const result = await pushToDevices(context, content, [{ ...device, isQuiet }]);
+  if (result.deferredDevices.length > 0 && getElapsedMs(reply.sentAt, now) < DAY_MS) {
+    throw new RetryJobError(OUTAGE_RETRY_DELAY_MS);
+  }
+  if (result.failedDevices.length > 0) {
     await queuePushRetry(context, pool, { data, priority: getPriority(reply) });
   }
 }

@@ -145,7 +145,7 @@ for (const [character, campusCount] of [
   });
 }
 
-for (const error of ['Unregistered', 'Requested entity was not found.']) {
+for (const error of ['Unregistered', 'ExpiredToken', 'Requested entity was not found.']) {
   test(`the error "${error}" marks a token as unregistered`, async () => {
     relay.errorsByToken.set('ios-1', error);
 
@@ -174,5 +174,31 @@ for (const [description, response] of Object.entries(FAILED_RESPONSES)) {
       failedTokens: ['ios-1'],
       unregisteredTokens: [],
     });
+  });
+}
+
+for (const error of [
+  'TooManyRequests',
+  'ServiceUnavailable',
+  'The service is currently unavailable.',
+  'Post "https://api.push.apple.com/3/device/ios-1": dial tcp: i/o timeout',
+  'max capacity reached',
+]) {
+  test(`the error "${error}" defers the push`, async () => {
+    relay.errorsByToken.set('ios-1', error);
+
+    assertFields(await sendAlert([IPHONE]), { failedTokens: [], deferredTokens: ['ios-1'] });
+  });
+}
+
+for (const [status, field] of [
+  [400, 'failedTokens'],
+  [429, 'deferredTokens'],
+  [502, 'deferredTokens'],
+]) {
+  test(`status ${status} puts the push in ${field}`, async () => {
+    relay.errorStatus = status;
+
+    assertFields(await sendAlert([IPHONE]), { [field]: ['ios-1'] });
   });
 }

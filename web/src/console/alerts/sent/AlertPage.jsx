@@ -69,6 +69,7 @@ function AlertThread({ alert }) {
       ))}
       <Typography variant="body2" color="textSecondary">
         “Relay accepted” counts the pushes that the push relay took, which may not have arrived.
+        “Waiting” pushes go out as soon as the relay takes them, so you do not need to send again.
         Only “received” is confirmed by phones, and a closed app confirms when it is next opened.
       </Typography>
       {dialog}

@@ -18,7 +18,8 @@ function Count({ count, label, color }) {
 }
 
 export function DeliveryCounts({ delivery }) {
-  const { targetCount, pushAcceptedCount, pushFailedCount, receivedCount } = delivery;
+  const { targetCount, pushAcceptedCount, pushWaitingCount, pushFailedCount, receivedCount } =
+    delivery;
   return (
     <Stack
       component="ul"
@@ -34,6 +35,9 @@ export function DeliveryCounts({ delivery }) {
       }}>
       <Count count={targetCount} label="targeted" />
       <Count count={pushAcceptedCount} label="relay accepted" />
+      {pushWaitingCount > 0 && (
+        <Count count={pushWaitingCount} label="waiting" color="warning.main" />
+      )}
       <Count count={pushFailedCount} label="failed" color={pushFailedCount > 0 && 'error.main'} />
       <Count count={receivedCount} label="received" />
     </Stack>
