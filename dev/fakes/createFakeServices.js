@@ -49,7 +49,7 @@ export function createFakeServices({
   const network = createFakeNetwork();
   const permissions = createFakePermissions(openStore('permissions'));
   const location = createFakeLocation({ permissions, settings });
-  const locationTracker = createFakeLocationTracker({ appState, permissions, settings });
+  const locationTracker = createFakeLocationTracker({ appState, location, permissions, settings });
   const photos = createFakePhotos(openStore('photos'));
   const pushGateway = createFakePush({ platform });
   const tileCache = createFakeTileCache({ network, settings });

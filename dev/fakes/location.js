@@ -9,10 +9,14 @@ export function createFakeLocation({ permissions, settings }) {
   const location = {
     /** False makes `getCurrentFix` time out, at once, and stops every stream of fixes. */
     hasSignal: true,
+    settingsOpenCount: 0,
 
+    isEnabled: async () => location.isSwitchOn(),
+    async openSettings() {
+      location.settingsOpenCount += 1;
+    },
     getCurrentFix: async () => location.readFix(),
-    getLastKnownFix: async () =>
-      permissions.isGranted('location') ? location.getPosition() : null,
+    getLastKnownFix: async () => (canLocate() ? location.getPosition() : null),
     watchFixes(listener) {
       // As on a phone, a watch that starts without the permission never reports.
       if (!permissions.isGranted('location')) {
@@ -32,14 +36,23 @@ export function createFakeLocation({ permissions, settings }) {
     setSignal(hasSignal) {
       location.hasSignal = hasSignal;
     },
+    isSwitchOn: () => settings.get('isLocationEnabled') ?? true,
+    /** Sets the phone's Location switch. As in Android's quick settings, no event announces it. */
+    setSwitchOn(isOn) {
+      settings.set('isLocationEnabled', isOn);
+    },
     readFix() {
       const position = location.getPosition();
-      const hasFix = position && location.hasSignal && permissions.isGranted('location');
+      const hasFix = position && location.hasSignal && canLocate();
       return hasFix ? { ...position, recordedAt: new Date().toISOString() } : null;
     },
     isWatching: fixes.hasListeners,
     resetProcessState: fixes.removeListeners,
   };
+
+  function canLocate() {
+    return location.isSwitchOn() && permissions.isGranted('location');
+  }
 
   function emitFix() {
     const fix = location.readFix();

@@ -1,5 +1,5 @@
 /** As on a phone, tracking outlives the app's process. Fixes come only from `deliverFixes`. */
-export function createFakeLocationTracker({ appState, permissions, settings }) {
+export function createFakeLocationTracker({ appState, location, permissions, settings }) {
   let fixHandler = null;
   let lastNotification = null;
 
@@ -8,6 +8,9 @@ export function createFakeLocationTracker({ appState, permissions, settings }) {
       fixHandler = handler;
     },
     async startTracking(notification) {
+      if (!location.isSwitchOn()) {
+        throw new Error('Tracking cannot start while location services are disabled');
+      }
       if (!permissions.isGranted('location')) {
         throw new Error('Tracking requires the location permission');
       }

@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { VolumeManager } from 'react-native-volume-manager';
 
 import { createTaskQueue } from './support/taskQueue.js';
@@ -35,22 +36,29 @@ async function maximizeVolume() {
     previous && resolveOrNull(VolumeManager.setVolume(previous.volume), VOLUME_TIMEOUT_MS);
 }
 
-// The system pauses playback when headphones are unplugged, as they may be in a struggle.
-function resumeOnPause(player) {
+function resumePlayer(player) {
+  try {
+    player.play();
+  } catch {
+    // iOS refuses to play during a phone call.
+  }
+}
+
+function watchPauses(player, onPauseChange) {
   return player.addListener('playbackStatusUpdate', ({ isLoaded, isBuffering, playing }) => {
-    if (isLoaded && !isBuffering && !playing) {
-      try {
-        player.play();
-      } catch {
-        // iOS refuses to play during a phone call.
-      }
+    const isPaused = isLoaded && !isBuffering && !playing;
+    onPauseChange?.(isPaused);
+    // Only iOS pauses when headphones are unplugged, as they may be in a struggle. Android pauses
+    // for a call and resumes after it, and its `play` would sound over the call.
+    if (isPaused && Platform.OS === 'ios') {
+      resumePlayer(player);
     }
   });
 }
 
-async function playSiren({ title } = {}) {
+async function playSiren({ title, onPauseChange } = {}) {
   const player = await startLoop(sirenSource);
-  const subscription = resumeOnPause(player);
+  const subscription = watchPauses(player, onPauseChange);
   // Without lock screen controls, Android ends background playback after about 3 minutes.
   player.setActiveForLockScreen(true, { title });
   const restoreVolume = await maximizeVolume();
@@ -89,7 +97,7 @@ export function createAudio() {
   const siren = createSoundControls(playSiren);
   const ringtone = createSoundControls(playRingtone);
   return {
-    /** Takes `{title}`, which the lock screen shows. */
+    /** Takes `{title, onPauseChange(isPaused)}`. The lock screen shows `title`. */
     startSiren: siren.startSound,
     stopSiren: siren.stopSound,
     startRingtone: ringtone.startSound,

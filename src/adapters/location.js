@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import { resolveOrNull } from './support/timeout.js';
 
@@ -31,6 +32,15 @@ async function resolveFix(positionPromise, timeoutMs = DEFAULT_TIMEOUT_MS) {
 
 /** Without the permission or a signal there is no fix, and never an error. */
 export const location = {
+  /** Reads the phone's Location switch, which is separate from the app's permission. */
+  isEnabled: () => Location.hasServicesEnabledAsync(),
+
+  /** iOS has no public link to the switch, so it opens the app's own settings. */
+  openSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+
   getCurrentFix: ({ timeoutMs } = {}) =>
     resolveFix(Location.getCurrentPositionAsync(LOCATION_OPTIONS), timeoutMs),
 

@@ -54,6 +54,10 @@ export const locationTracker = {
 
   /** Works with the "while using" permission, but only when called in the foreground. */
   async startTracking({ notificationTitle, notificationBody }) {
+    // Android would resolve, cancel a running location request and register no new one.
+    if (!(await location.isEnabled())) {
+      throw new Error('Tracking cannot start while location services are disabled');
+    }
     await Location.startLocationUpdatesAsync(TASK_NAME, {
       ...LOCATION_OPTIONS,
       timeInterval: POINT_INTERVAL_MS / 2,

@@ -1,10 +1,21 @@
 import { CameraView } from 'expo-camera';
 import { deviceType, DeviceType } from 'expo-device';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 /** The torch is on while this is mounted and the app is on screen. It needs the camera permission. */
 function Torch({ onError }) {
-  return <CameraView enableTorch facing="back" style={styles.camera} onMountError={onError} />;
+  // iOS loses a torch mode that is set before the camera runs.
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  return (
+    <CameraView
+      enableTorch={isCameraReady}
+      facing="back"
+      style={styles.camera}
+      onCameraReady={() => setIsCameraReady(true)}
+      onMountError={onError}
+    />
+  );
 }
 
 // expo-camera cannot tell whether there is a torch. Phones have one and most tablets do not.

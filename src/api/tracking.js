@@ -2,7 +2,7 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 
 import { requestJson } from './client.js';
 
-// A background task has 15 s, and may wait for one upload in flight and then for its own.
+// Shorter than the background task's wait, so that the task sees the failure.
 const POINT_UPLOAD_TIMEOUT_MS = 7 * SECOND_MS;
 
 export function postPoints(api, url, { sentAt, points }) {

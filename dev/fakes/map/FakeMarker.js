@@ -1,12 +1,14 @@
 import { Image, Pressable, StyleSheet } from 'react-native';
 
 import { getCenteredFrame } from './centeredFrame.js';
-import { getMarkerImage, getMarkerZIndex } from '../../../src/adapters/map/markerImages.js';
-
-const IMAGE_SIZES = { building: 64, other: 48, selected: 56 };
+import {
+  getMarkerImage,
+  getMarkerSize,
+  getMarkerZIndex,
+} from '../../../src/adapters/map/markerImages.js';
 
 export function FakeMarker({ marker, point, isSelected, onPress }) {
-  const size = IMAGE_SIZES[isSelected ? 'selected' : marker.kind] ?? IMAGE_SIZES.other;
+  const size = getMarkerSize(marker.kind, isSelected);
   const zIndex = getMarkerZIndex(marker.kind, isSelected);
   return (
     <Pressable

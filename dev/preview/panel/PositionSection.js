@@ -68,6 +68,11 @@ export function PositionSection({ services }) {
         </button>
       </div>
       <div className="controls">
+        <Checkbox
+          label="Location on"
+          isChecked={location.isSwitchOn()}
+          onChange={location.setSwitchOn}
+        />
         <Checkbox label="GPS signal" isChecked={location.hasSignal} onChange={location.setSignal} />
         <Checkbox
           label="Low accuracy"

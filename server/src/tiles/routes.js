@@ -1,5 +1,5 @@
 import { campusIdSchema } from '@quadlight/common/schemas/fields.js';
-import { TILE_MAX_ZOOM, TILE_MIN_ZOOM } from '@quadlight/common/tiles.js';
+import { TILE_MAX_ZOOM } from '@quadlight/common/tiles.js';
 import * as z from 'zod';
 
 import { createTileService } from './service.js';
@@ -11,7 +11,7 @@ const indexSchema = z.string().regex(/^\d+$/).transform(Number);
 
 const tileSchema = z
   .object({ z: indexSchema, x: indexSchema, y: indexSchema })
-  .refine((tile) => tile.z >= TILE_MIN_ZOOM && tile.z <= TILE_MAX_ZOOM)
+  .refine((tile) => tile.z <= TILE_MAX_ZOOM)
   .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z);
 
 const manifestQuerySchema = z.object({ campus: campusIdSchema });

@@ -1,9 +1,13 @@
+import { useRef } from 'react';
 import NativeMapView from 'react-native-maps';
 
 import { MapLayers } from './MapLayers.js';
 import { toPosition } from './coordinates.js';
 import { useCamera } from './useCamera.js';
 import { NO_PADDING, selectMountedMarkers } from './viewport.js';
+
+// iOS reports a tap on a marker again as a plain map press, once a double tap is ruled out.
+const DUPLICATE_PRESS_WINDOW_MS = 500;
 
 /**
  * The campus tiles over the platform's own map. Positions are `{lat, lng}`.
@@ -31,10 +35,13 @@ export function CampusMapView({
     initialCamera,
     padding: { ...NO_PADDING, ...padding },
   });
+  const markerPressTimeRef = useRef(-Infinity);
 
   function handlePress({ nativeEvent }) {
-    // The map also receives the press on a marker.
-    if (nativeEvent.action !== 'marker-press') {
+    const isMarkerPress =
+      nativeEvent.action === 'marker-press' ||
+      globalThis.performance.now() - markerPressTimeRef.current < DUPLICATE_PRESS_WINDOW_MS;
+    if (!isMarkerPress) {
       onPress?.(toPosition(nativeEvent.coordinate));
     }
   }
@@ -42,6 +49,7 @@ export function CampusMapView({
   function handleMarkerPress({ nativeEvent }) {
     // The position dot is a native marker too.
     if (markers.some((marker) => marker.id === nativeEvent.id)) {
+      markerPressTimeRef.current = globalThis.performance.now();
       onMarkerPress?.(nativeEvent.id);
     }
   }

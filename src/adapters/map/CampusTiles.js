@@ -1,34 +1,38 @@
-import { TILE_MAX_ZOOM, TILE_MIN_ZOOM, TILE_SIZE_PX } from '@quadlight/common/tiles.js';
+import { TILE_MAX_ZOOM, TILE_SIZE_PX } from '@quadlight/common/tiles.js';
 import { UrlTile } from 'react-native-maps';
 
 import { createTileUrl } from './tileUrl.js';
 import { getTileDirectory } from '../support/directories.js';
 
+// No tiles are ever stored under this version.
+const EMPTY_VERSION = 'none';
+
+// Android converts a file URL to a path only as the layer mounts, and not when the prop changes.
+function getTileCachePath(version) {
+  return decodeURIComponent(getTileDirectory(version).uri.replace(/^file:\/\/|\/$/g, ''));
+}
+
 /**
  * The stored tiles lie under the server's, so that a slow or failing network leaves no gap. Neither
- * layer writes to the store, because iOS would keep an error response as a tile.
+ * layer writes to the store, because iOS would keep an error response as a tile. Neither has a
+ * `minimumZ`, because Android throws when it fetches a tile below that zoom.
  */
 export function CampusTiles({ serverUrl, tileVersion, isOffline }) {
   const tileProps = {
     urlTemplate: createTileUrl({ serverUrl, version: tileVersion }),
-    minimumZ: TILE_MIN_ZOOM,
     maximumNativeZ: TILE_MAX_ZOOM,
     tileSize: TILE_SIZE_PX,
   };
 
   return (
     <>
-      {Boolean(tileVersion) && (
-        // UrlTile reads its cache path only as it mounts.
-        <UrlTile
-          key={tileVersion}
-          {...tileProps}
-          offlineMode
-          tileCachePath={getTileDirectory(tileVersion).uri.replace(/\/$/, '')}
-          zIndex={-2}
-        />
-      )}
-      {!isOffline && <UrlTile {...tileProps} zIndex={-1} />}
+      <UrlTile
+        {...tileProps}
+        offlineMode
+        tileCachePath={getTileCachePath(tileVersion ?? EMPTY_VERSION)}
+        zIndex={-2}
+      />
+      <UrlTile {...tileProps} offlineMode={isOffline} zIndex={-1} />
     </>
   );
 }

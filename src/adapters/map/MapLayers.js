@@ -1,17 +1,29 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
-import { Fragment } from 'react';
-import { Polyline } from 'react-native-maps';
+import { Circle, Polyline } from 'react-native-maps';
 
 import { CampusTiles } from './CampusTiles.js';
-import { ImageMarker } from './ImageMarker.js';
-import { PositionDot } from './PositionDot.js';
+import { MarkerPool } from './MarkerPool.js';
 import { toCoordinate } from './coordinates.js';
 
 const PATH_WIDTH = 5;
+const ACCURACY_COLOR = `${BRAND_COLORS.blue}26`;
+const EMPTY_CIRCLE = { lat: 0, lng: 0, accuracyM: 0 };
+
+function AccuracyCircle({ position }) {
+  const circle = position?.accuracyM > 0 ? position : EMPTY_CIRCLE;
+  return (
+    <Circle
+      center={toCoordinate(circle)}
+      radius={circle.accuracyM}
+      fillColor={ACCURACY_COLOR}
+      strokeColor={ACCURACY_COLOR}
+    />
+  );
+}
 
 /**
- * Android's map overwrites its record of the child at an insertion index, and can then never remove
- * that child. The keys remount everything after a change, so that children are only appended.
+ * No child is ever removed, or inserted before another: both native maps keep a list of their
+ * children that such a change can corrupt, which crashes the app. An unused layer is empty instead.
  */
 export function MapLayers({
   serverUrl,
@@ -22,33 +34,22 @@ export function MapLayers({
   path = [],
   position,
 }) {
-  const hasPath = path.length > 1;
-  const markerIds = markers.map((marker) => marker.id);
-  // Native children are ordered by `zIndex`, so a selection moves its marker too.
-  const shapeKey = [
-    hasPath,
-    Boolean(position),
-    position?.accuracyM > 0,
-    selectedMarkerId,
-    markerIds,
-  ].join();
+  const pointMarkers = markers.map((marker) => ({
+    ...marker,
+    isSelected: marker.id === selectedMarkerId,
+  }));
+  const dotMarkers = position ? [{ kind: 'position', lat: position.lat, lng: position.lng }] : [];
 
   return (
-    <Fragment key={[tileVersion, isOffline].join()}>
+    <>
       <CampusTiles serverUrl={serverUrl} tileVersion={tileVersion} isOffline={isOffline} />
-      <Fragment key={shapeKey}>
-        {hasPath && (
-          <Polyline
-            coordinates={path.map(toCoordinate)}
-            strokeColor={BRAND_COLORS.blue}
-            strokeWidth={PATH_WIDTH}
-          />
-        )}
-        {markers.map((marker) => (
-          <ImageMarker key={marker.id} {...marker} isSelected={marker.id === selectedMarkerId} />
-        ))}
-        {position && <PositionDot position={position} />}
-      </Fragment>
-    </Fragment>
+      <Polyline
+        coordinates={path.map(toCoordinate)}
+        strokeColor={BRAND_COLORS.blue}
+        strokeWidth={PATH_WIDTH}
+      />
+      <AccuracyCircle position={position} />
+      <MarkerPool markers={[...pointMarkers, ...dotMarkers]} />
+    </>
   );
 }

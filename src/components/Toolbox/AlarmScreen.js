@@ -6,7 +6,7 @@ import { PowerButton } from './components/PowerButton.js';
 import { useQuietConfirmation } from './useQuietConfirmation.js';
 import { startPoliceCountdown } from '../../state/actions/calls.js';
 import { startSiren, stopSiren } from '../../state/actions/tools.js';
-import { isSirenOnAtom } from '../../state/atoms/tools.js';
+import { isSirenOnAtom, isSirenPausedAtom } from '../../state/atoms/tools.js';
 import { useScreenKeptOn } from '../hooks/useScreenKeptOn.js';
 import { Button } from '../ui/Button.js';
 import { Screen } from '../ui/Screen.js';
@@ -16,6 +16,7 @@ export function AlarmScreen() {
   const { t } = useTranslation();
   const store = useStore();
   const isOn = useAtomValue(isSirenOnAtom);
+  const activeStatus = useAtomValue(isSirenPausedAtom) ? t('alarm.paused') : t('alarm.on');
   const [requestStart, quietSheet] = useQuietConfirmation('alarm', () => startSiren(store));
 
   useScreenKeptOn(isOn);
@@ -49,7 +50,7 @@ export function AlarmScreen() {
         <PowerButton icon="bullhorn" label={t('alarm.start')} onPress={() => requestStart()} />
       )}
       <Text accessibilityLiveRegion="polite" variant="titleLarge" isCentered>
-        {isOn ? t('alarm.on') : t('alarm.off')}
+        {isOn ? activeStatus : t('alarm.off')}
       </Text>
       <Text color="secondaryText" isCentered>
         {t('alarm.hint')}

@@ -7,13 +7,21 @@ import { trackingProblemAtom } from '../../state/selectors/tracking.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { usePermissionFix } from '../hooks/usePermissionFix.js';
 import { useRetryAction } from '../hooks/useRetryAction.js';
+import { useServices } from '../hooks/useServices.js';
 
 /** For a screen whose record is being tracked. It appears while the phone cannot do that properly. */
 export function TrackingNotice() {
   const { t } = useTranslation();
+  const { location } = useServices();
   const problem = useAtomValue(trackingProblemAtom);
   const permissionAction = usePermissionFix('location');
   const retryAction = useRetryAction(reconcileTracker);
+  const actionsByProblem = {
+    disabled: { label: t('common.openSettings'), onPress: () => location.openSettings() },
+    denied: permissionAction,
+    failed: retryAction,
+    approximate: permissionAction,
+  };
   const title = problem && t(`tracking.problems.${problem}.title`);
   useAnnouncement(title);
 
@@ -24,7 +32,7 @@ export function TrackingNotice() {
         icon={problem === 'approximate' ? 'map-marker-question' : 'map-marker-off'}
         title={title}
         message={t(`tracking.problems.${problem}.message`)}
-        actions={[problem === 'failed' ? retryAction : permissionAction]}
+        actions={[actionsByProblem[problem]]}
       />
     )
   );

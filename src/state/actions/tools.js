@@ -2,7 +2,7 @@ import { cancelScheduledFakeCall, endFakeCall } from './fakeCall.js';
 import { showToast } from './feedback.js';
 import { requestPermission } from './permissions.js';
 import { getServices } from '../atoms/services.js';
-import { isLightOnAtom, isSirenOnAtom } from '../atoms/tools.js';
+import { isLightOnAtom, isSirenOnAtom, isSirenPausedAtom } from '../atoms/tools.js';
 import { i18nAtom } from '../selectors/language.js';
 
 /** The screen is the light until the camera permission, which the torch needs, is granted. */
@@ -19,8 +19,12 @@ export function turnOffLight(store) {
 
 export async function startSiren(store) {
   store.set(isSirenOnAtom, true);
+  store.set(isSirenPausedAtom, false);
   try {
-    await getServices(store).audio.startSiren({ title: store.get(i18nAtom).t('alarm.title') });
+    await getServices(store).audio.startSiren({
+      title: store.get(i18nAtom).t('alarm.title'),
+      onPauseChange: (isPaused) => store.set(isSirenPausedAtom, isPaused),
+    });
   } catch {
     // iOS refuses to play during a phone call.
     store.set(isSirenOnAtom, false);

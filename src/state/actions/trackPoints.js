@@ -1,4 +1,5 @@
 import { POINTS_PER_BATCH } from '@quadlight/common/limits.js';
+import { SECOND_MS } from '@quadlight/common/time.js';
 
 import { getDeviceApi } from './credentials.js';
 import {
@@ -17,6 +18,9 @@ import { addFixes, advanceTrackClock, removeSentPoints } from '../rules/tracks.j
 
 // The server's own 404 and 410. A proxy's response with either status has another code.
 const TRACK_ENDED_CODES = ['not_found', 'walk_ended', 'tracking_ended'];
+
+const UPLOAD_WAIT_MS = 8 * SECOND_MS;
+const RETRY_WAIT_MS = 2 * SECOND_MS;
 
 function removeBatch(store, trackId, points) {
   return saveStoredValue(store, tracksAtom, (tracks) =>
@@ -65,6 +69,21 @@ export const uploadPoints = createSyncAction(async (store) => {
   await Promise.all(uploads);
 }, pointUploadStatusAtom);
 
+/**
+ * Android runs each fix as a job, and stops delivering them once the jobs have used up a time quota.
+ * The upload outlasts this wait, because the tracker's foreground service keeps the process alive.
+ */
+function uploadWithinTimeLimit(store) {
+  const waitMs = store.get(pointUploadStatusAtom) === 'failed' ? RETRY_WAIT_MS : UPLOAD_WAIT_MS;
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, waitMs);
+    uploadPoints(store).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
 /** The background task: buffers and sends those of `fixes` that are due. It needs no screen. */
 export async function recordFixes(store, fixes) {
   await loadStoredState(store);
@@ -81,7 +100,7 @@ export async function recordFixes(store, fixes) {
       ...changedResults.map(({ track, newPoints }) =>
         getTrackType(store, track).onPoints?.(store, track, newPoints)
       ),
-      uploadPoints(store),
+      uploadWithinTimeLimit(store),
     ]);
   }
 }

@@ -1,10 +1,14 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+
 import { getServices } from '../atoms/services.js';
-import { hasTrackerFailedAtom, tracksAtom } from '../atoms/tracking.js';
+import { hasTrackerFailedAtom, isLocationEnabledAtom, tracksAtom } from '../atoms/tracking.js';
 import { saveStoredValue } from '../core/storedAtoms.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { advanceTrackClock, createTrack, hasTrackExpired } from '../rules/tracks.js';
 import { i18nAtom } from '../selectors/language.js';
 import { trackTypesAtom } from '../selectors/tracking.js';
+
+const SWITCH_POLL_INTERVAL_MS = 2 * SECOND_MS;
 
 export function findTrack(store, trackId) {
   return store.get(tracksAtom).find((track) => track.id === trackId);
@@ -33,6 +37,7 @@ async function startTracker(store, { type }) {
 
 /** Runs the native tracker if there is a track, and stops it otherwise. */
 export const reconcileTracker = createSyncAction(async (store) => {
+  store.set(isLocationEnabledAtom, await getServices(store).location.isEnabled());
   const newestTrack = store.get(tracksAtom).at(-1);
   if (newestTrack) {
     store.set(hasTrackerFailedAtom, !(await startTracker(store, newestTrack)));
@@ -41,6 +46,26 @@ export const reconcileTracker = createSyncAction(async (store) => {
     await getServices(store).locationTracker.stopTracking();
   }
 });
+
+const checkLocationSwitch = createSyncAction(async (store) => {
+  const isEnabled = await getServices(store).location.isEnabled();
+  if (isEnabled !== store.get(isLocationEnabledAtom)) {
+    await reconcileTracker(store);
+  }
+});
+
+/**
+ * Polls the Location switch during a track and while it is off, because Android's quick settings
+ * change it with no event. Returns the function that stops the polling.
+ */
+export function watchLocationSwitch(store) {
+  const interval = setInterval(() => {
+    if (store.get(tracksAtom).length > 0 || !store.get(isLocationEnabledAtom)) {
+      checkLocationSwitch(store);
+    }
+  }, SWITCH_POLL_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
 
 /**
  * Streams the position to the record `id`, for `durationMs` from now or else until `stopTrack`.

@@ -7,6 +7,9 @@ export const isLightOnAtom = atom(false);
 
 export const isSirenOnAtom = atom(false);
 
+/** Whether the system has paused a siren that is on, as it does for a call. */
+export const isSirenPausedAtom = atom(false);
+
 /** The last choices. A null `callerName` stands for the default name of the app's language. */
 export const fakeCallSettingsAtom = createStoredAtom('fakeCallSettings', {
   callerName: null,

@@ -5,6 +5,9 @@ import { createStoredAtom } from '../core/storedAtoms.js';
 /** One track for each record that receives the phone's position, oldest first. See `createTrack`. */
 export const tracksAtom = createStoredAtom('tracks', [], { isLarge: true });
 
+/** The phone's Location switch, as last read. */
+export const isLocationEnabledAtom = atom(true);
+
 export const hasTrackerFailedAtom = atom(false);
 
 export const pointUploadStatusAtom = atom('pending');

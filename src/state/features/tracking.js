@@ -1,5 +1,5 @@
 import { uploadPoints } from '../actions/trackPoints.js';
-import { reconcileTracker } from '../actions/tracks.js';
+import { reconcileTracker, watchLocationSwitch } from '../actions/tracks.js';
 import { isLocationGrantedAtom } from '../selectors/position.js';
 
 /**
@@ -12,7 +12,10 @@ import { isLocationGrantedAtom } from '../selectors/position.js';
  * - `onEnded?(store, track, error)`: the server answered 404 or 410, which stopped the track.
  */
 export const trackingFeature = {
-  subscribe: (store) => [store.sub(isLocationGrantedAtom, () => reconcileTracker(store))],
+  subscribe: (store) => [
+    store.sub(isLocationGrantedAtom, () => reconcileTracker(store)),
+    watchLocationSwitch(store),
+  ],
   onLaunch: reconcileTracker,
   onForeground: reconcileTracker,
   onResync: uploadPoints,

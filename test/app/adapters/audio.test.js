@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { VolumeManager } from 'react-native-volume-manager';
 
 import { createAudio } from '../../../src/adapters/audio.js';
@@ -14,12 +15,28 @@ let volume;
 
 function createPlayerMock() {
   const listeners = new Set();
+  let isInCall = false;
   function setPlaying(playing) {
     player.playing = playing;
     listeners.forEach((listener) => listener({ isLoaded: true, isBuffering: false, playing }));
   }
   return {
-    play: () => setPlaying(true),
+    // Android plays even when a call holds the audio focus.
+    play() {
+      if (isInCall && Platform.OS === 'ios') {
+        throw new Error('Audio session activation failed');
+      }
+      setPlaying(true);
+    },
+    startCall() {
+      isInCall = true;
+      setPlaying(false);
+    },
+    unplugHeadphones() {
+      if (Platform.OS === 'ios') {
+        setPlaying(false);
+      }
+    },
     pause: () => setPlaying(false),
     addListener(eventName, listener) {
       listeners.add(listener);
@@ -75,12 +92,20 @@ test('a stop during the start leaves the siren silent', async () => {
   expect(player.playing).toBe(false);
 });
 
-test('the siren resumes when the system pauses it', async () => {
+test('the siren continues when headphones are unplugged', async () => {
   await audio.startSiren();
 
-  player.pause();
+  player.unplugHeadphones();
 
   expect(player.playing).toBe(true);
+});
+
+test('a call silences the siren', async () => {
+  await audio.startSiren();
+
+  player.startCall();
+
+  expect(player.playing).toBe(false);
 });
 
 test('the siren plays when the phone refuses a volume change', async () => {

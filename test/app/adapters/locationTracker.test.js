@@ -8,15 +8,17 @@ jest.mock('expo-location', () => require('./mocks/location.js'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.useFakeTimers();
 
-const { createPosition } = Location;
+const NOTIFICATION = { notificationTitle: 'Walk', notificationBody: 'Sharing' };
+const { createPosition, nativeState } = Location;
 const [[taskName, runTask]] = defineTask.mock.calls;
 const fixHandler = jest.fn();
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  nativeState.isSwitchOn = true;
   Location.getCurrentPositionAsync.mockResolvedValue(createPosition());
   locationTracker.setFixHandler(fixHandler);
-  await locationTracker.startTracking({ notificationTitle: 'Walk', notificationBody: 'Sharing' });
+  await locationTracker.startTracking(NOTIFICATION);
 });
 
 afterEach(() => locationTracker.stopTracking());
@@ -31,6 +33,21 @@ test('tracking starts the defined task with options that never pause it', () => 
       foregroundService: { notificationTitle: 'Walk', killServiceOnDestroy: false },
     },
   ]);
+});
+
+test('a start fails while the Location switch is off', async () => {
+  await locationTracker.stopTracking();
+  nativeState.isSwitchOn = false;
+
+  await expect(locationTracker.startTracking(NOTIFICATION)).rejects.toThrow('disabled');
+});
+
+test('a restart while the Location switch is off keeps the running request', async () => {
+  nativeState.isSwitchOn = false;
+
+  await Promise.allSettled([locationTracker.startTracking(NOTIFICATION)]);
+
+  expect(nativeState.hasLocationRequest).toBe(true);
 });
 
 test('a batch reaches the handler oldest first', async () => {

@@ -2,21 +2,23 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 
+import {
+  emitMapEvent,
+  listNativeChildren,
+  listVisibleMarkers,
+  requestTiles,
+  tapMarker,
+} from './mocks/maps.js';
 import { createMap } from '../../../src/adapters/map/createMap.js';
 
 jest.mock('expo-file-system', () => require('./mocks/fileSystem.js'));
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Circle: 'Circle',
-  Marker: 'Marker',
-  Polyline: 'Polyline',
-  UrlTile: 'UrlTile',
-}));
+jest.mock('react-native-maps', () => require('./mocks/maps.js'));
+jest.useFakeTimers();
 
 const SERVER_URL = 'https://safety.example.edu';
 const CAMERA = { lat: 38.65, lng: -121.35, zoom: 17 };
 const AED = { id: 'm1', kind: 'aed', lat: 38.65, lng: -121.35, label: 'AED' };
+const BUILDING = { id: 'm2', kind: 'building', lat: 38.66, lng: -121.36, label: 'Library' };
 const COORDINATE = { latitude: 38.6, longitude: -121.3 };
 const listener = jest.fn();
 
@@ -27,11 +29,9 @@ function renderMap(props, { hasAndroidMapKey = true } = {}) {
   render(<MapView ref={ref} initialCamera={CAMERA} {...props} />, {
     createNodeMock: () => nativeMap,
   });
-  return { MapView, ref, nativeMap };
-}
-
-function emitMapEvent(eventName, nativeEvent) {
-  fireEvent(screen.getByTestId('map'), eventName, { nativeEvent });
+  const updateMap = (nextProps) =>
+    screen.rerender(<MapView initialCamera={CAMERA} {...nextProps} />);
+  return { updateMap, ref, nativeMap };
 }
 
 function listProps(type) {
@@ -49,24 +49,58 @@ test('without a map key only Android mounts no native map', () => {
 test('tiles from the server are not written to the store', () => {
   renderMap();
 
-  const [tileProps] = listProps('UrlTile');
+  const [, tileProps] = listProps('UrlTile');
   expect(tileProps.urlTemplate).toBe(`${SERVER_URL}/tiles/{z}/{x}/{y}.png`);
   expect(tileProps).not.toHaveProperty('tileCachePath');
 });
 
-test('offline, only the stored tiles are drawn', () => {
+test('offline, no tile is fetched', () => {
   renderMap({ tileVersion: 'v1', isOffline: true });
 
-  expect(listProps('UrlTile')).toMatchObject([
-    { offlineMode: true, tileCachePath: 'file:///document/data/tiles/v1', tileSize: 512 },
+  expect(requestTiles(17)).toEqual([]);
+});
+
+test('a new version of the stored tiles is read from its plain path', () => {
+  const { updateMap } = renderMap({ tileVersion: null });
+
+  updateMap({ tileVersion: 'v1' });
+
+  expect(listProps('UrlTile')[0]).toMatchObject({
+    offlineMode: true,
+    tileCachePath: '/document/data/tiles/v1',
+    tileSize: 512,
+  });
+});
+
+test('below the lowest campus zoom, tiles still come from the server', () => {
+  renderMap();
+
+  expect(requestTiles(13)).toEqual([`${SERVER_URL}/tiles/{z}/{x}/{y}.png`]);
+});
+
+test.each([
+  ['a marker', { markers: [AED] }],
+  ['the position dot', { position: CAMERA }],
+])('%s is visible', (_, props) => {
+  renderMap(props);
+
+  expect(listVisibleMarkers()).toMatchObject([
+    { coordinate: { latitude: 38.65, longitude: -121.35 } },
   ]);
 });
 
-test('the selected marker is drawn above the others', () => {
-  renderMap({ markers: [AED, { ...AED, id: 'm2' }], selectedMarkerId: 'm2' });
+test('a marker that is filtered out disappears', () => {
+  const { updateMap } = renderMap({ markers: [BUILDING, AED] });
 
-  const [plainMarker, selectedMarker] = listProps('Marker');
-  expect(selectedMarker.zIndex).toBeGreaterThan(plainMarker.zIndex);
+  updateMap({ markers: [AED] });
+
+  expect(listVisibleMarkers()).toMatchObject([{ identifier: AED.id }]);
+});
+
+test('the selected marker is drawn above the others', () => {
+  renderMap({ markers: [BUILDING, AED], selectedMarkerId: BUILDING.id });
+
+  expect(listVisibleMarkers().at(-1).identifier).toBe(BUILDING.id);
 });
 
 test.each(['press', 'poiClick'])('a %s event reports its position', (eventName) => {
@@ -80,27 +114,36 @@ test.each(['press', 'poiClick'])('a %s event reports its position', (eventName) 
 test('a press on a marker is not a press on the map', () => {
   renderMap({ markers: [AED], onPress: listener });
 
-  emitMapEvent('press', { action: 'marker-press', coordinate: COORDINATE });
+  tapMarker(listVisibleMarkers()[0]);
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('a press on the map soon after one on a marker is reported', () => {
+  renderMap({ markers: [AED], onPress: listener });
+  tapMarker(listVisibleMarkers()[0]);
+
+  jest.advanceTimersByTime(600);
+  emitMapEvent('press', { action: 'press', coordinate: COORDINATE });
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
 
 test('onMarkerPress reports markers and not the position dot', () => {
   renderMap({ markers: [AED], position: CAMERA, onMarkerPress: listener });
 
-  emitMapEvent('markerPress', { id: 'm1' });
-  emitMapEvent('markerPress', { id: 'unknown' });
+  listVisibleMarkers().forEach(tapMarker);
 
   expect(listener.mock.calls).toEqual([['m1']]);
 });
 
 test.each([
-  [25, [{ radius: 25 }]],
-  [null, []],
-])('an accuracy of %s m draws the circles %j', (accuracyM, circles) => {
+  [25, 25],
+  [null, 0],
+])('an accuracy of %s m draws a circle of radius %s', (accuracyM, radius) => {
   renderMap({ position: { ...CAMERA, accuracyM } });
 
-  expect(listProps('Circle')).toMatchObject(circles);
+  expect(listProps('Circle')).toMatchObject([{ radius }]);
 });
 
 test('the padding waits until the map is ready', () => {
@@ -112,15 +155,24 @@ test('the padding waits until the map is ready', () => {
   expect(screen.getByTestId('map').props.mapPadding).toMatchObject({ top: 100 });
 });
 
-test('a marker is never inserted before one that stays mounted', () => {
-  const { MapView } = renderMap({ markers: [AED] });
-  const previousMarker = screen.getByLabelText('AED');
+test.each([
+  ['the network state', { isOffline: true }],
+  ['the tile version', { tileVersion: 'v2' }],
+  ['the markers', { markers: [{ ...BUILDING, id: 'm0' }, BUILDING, AED] }],
+  ['the selection', { selectedMarkerId: BUILDING.id }],
+  ['the path', { path: [BUILDING, AED] }],
+  ['the position', { position: { ...CAMERA, accuracyM: 10 } }],
+])('changing %s and back removes and moves no native child', (_, changedProps) => {
+  const props = { markers: [BUILDING, AED] };
+  const { updateMap } = renderMap(props);
 
-  screen.rerender(
-    <MapView initialCamera={CAMERA} markers={[{ ...AED, id: 'm0', label: 'New' }, AED]} />
-  );
+  for (const nextProps of [{ ...props, ...changedProps }, props]) {
+    const children = listNativeChildren();
+    updateMap(nextProps);
 
-  expect(screen.getByLabelText('AED') === previousMarker).toBe(false);
+    const indexes = children.map((child) => listNativeChildren().indexOf(child));
+    expect(indexes).toEqual([...children.keys()]);
+  }
 });
 
 test('a camera move waits until the map is ready', () => {

@@ -40,6 +40,16 @@ function waitForStoppedTracker({ locationTracker }) {
   return waitFor(() => expect(locationTracker.isStarted()).toBe(false));
 }
 
+test('turning the Location switch off ends the claim of a live location', async () => {
+  const { services } = await renderDeliveredRequest();
+  await screen.findByText(/^Sharing your live location/);
+
+  services.location.setSwitchOn(false);
+
+  expect(await screen.findByText(/^Location is turned off on this phone/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Sharing your live location/)).toBeNull();
+});
+
 test('the position streams to dispatch', async () => {
   const { services } = await renderDeliveredRequest();
 

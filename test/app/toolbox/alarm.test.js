@@ -36,6 +36,14 @@ test('a stopped siren can start again', async () => {
   expect(audio.isSirenPlaying).toBe(true);
 });
 
+test('a siren that a call has paused is not shown as sounding', async () => {
+  const { audio } = await startAlarm();
+
+  audio.setCallActive(true);
+
+  expect(await screen.findByText('Your phone paused the alarm')).toBeOnTheScreen();
+});
+
 test('a siren that cannot play is not shown as sounding', async () => {
   const { services } = await openToolbox();
   jest.spyOn(services.audio, 'startSiren').mockRejectedValue(new Error('A call is in progress'));

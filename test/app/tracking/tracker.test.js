@@ -1,10 +1,11 @@
-import { MINUTE_MS } from '@quadlight/common/time.js';
+import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { waitFor } from '@testing-library/react-native';
 
 import { resetApp } from '../../../src/state/actions/lifecycle.js';
 import { findTrack, startTrack, stopTrack } from '../../../src/state/actions/tracks.js';
 import { endWalk } from '../../../src/state/actions/walkProgress.js';
 import { featuresAtom } from '../../../src/state/core/events.js';
+import { trackingProblemAtom } from '../../../src/state/selectors/tracking.js';
 import {
   createWalker,
   launchFeatures,
@@ -29,6 +30,11 @@ beforeEach(async () => {
 
 function waitForTracker(isStarted) {
   return waitFor(() => expect(locationTracker.isStarted()).toBe(isStarted));
+}
+
+function setLocationSwitch(isOn) {
+  app.services.location.setSwitchOn(isOn);
+  return jest.advanceTimersByTimeAsync(3 * SECOND_MS);
 }
 
 test('a track buffers until its record exists, without holding up another', async () => {
@@ -80,6 +86,36 @@ test.each([
   await resumeApp();
 
   await waitForTracker(true);
+});
+
+test('a track that starts with the Location switch off reports it at once', async () => {
+  app.services.location.setSwitchOn(false);
+
+  await startTrack(app.store, UNSENT_TRACK);
+
+  expect(app.store.get(trackingProblemAtom)).toBe('disabled');
+});
+
+test('the tracker starts by itself once the Location switch is on', async () => {
+  app.services.location.setSwitchOn(false);
+  await startTrack(app.store, UNSENT_TRACK);
+
+  await setLocationSwitch(true);
+
+  expect(locationTracker.isStarted()).toBe(true);
+  expect(app.store.get(trackingProblemAtom)).toBeNull();
+});
+
+test('a walk resumes in the background after the Location switch was off', async () => {
+  await prepareActiveWalk(app);
+  await setLocationSwitch(false);
+  await walkTo(app, 20);
+  app.services.appState.setForeground(false);
+
+  await setLocationSwitch(true);
+  await walkTo(app, 40);
+
+  expect(await listServerPath()).toEqual([0, 40]);
 });
 
 test('a tracker with no track is stopped by its next fix', async () => {

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { POINT_INTERVAL_MS } from '@quadlight/common/tracking.js';
 import { waitFor } from '@testing-library/react-native';
 
+import { tracksAtom } from '../../../src/state/atoms/tracking.js';
 import { walkAtom } from '../../../src/state/atoms/walks.js';
 import { walkPhaseAtom } from '../../../src/state/selectors/walks.js';
 import { server } from '../../support/app/server.js';
@@ -46,6 +47,21 @@ test('an upload times out in under 10 s', async () => {
 
   expect(uploads[0].timeout).toBeGreaterThan(0);
   expect(uploads[0].timeout).toBeLessThan(10 * SECOND_MS);
+});
+
+test('after a failed upload, the background task does not wait for the next timeout', async () => {
+  const { httpClient, movePhone } = app.services;
+  const onTaskEnd = jest.fn();
+  httpClient.dropNextResponse(`POST /device/walks/${app.store.get(walkAtom).id}/points`);
+  await walkTo(app, 20);
+  httpClient.interceptors.request.use(() => new Promise(() => {}));
+  shiftPhoneClock(POINT_INTERVAL_MS);
+
+  movePhone(getRoutePosition(40)).then(onTaskEnd);
+  await jest.advanceTimersByTimeAsync(3 * SECOND_MS);
+
+  expect(onTaskEnd).toHaveBeenCalled();
+  expect(app.store.get(tracksAtom)[0].pendingPoints).toHaveLength(2);
 });
 
 test('points from while offline are replayed when the network returns', async () => {

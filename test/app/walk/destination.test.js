@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { pressButton } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
@@ -65,19 +66,31 @@ test('the walk runs with "while using" after background location is refused', as
   expect(services.locationTracker.isStarted()).toBe(true);
 });
 
-test('"Not now" starts the walk without the system prompt', async () => {
-  const { services } = await openWithPin(200);
+test('only Android offers "Not now" before the system prompt', async () => {
+  await openWithPin(200);
 
-  await startFirstWalk('Not now');
+  await pressButton('Start walk');
+  await screen.findByRole('button', { name: 'Continue' });
 
-  expect(services.permissions.requestedNames).not.toContain('backgroundLocation');
+  const expectedCount = Platform.select({ android: 1, ios: 0 });
+  expect(screen.queryAllByRole('button', { name: 'Not now' })).toHaveLength(expectedCount);
 });
+
+if (Platform.OS === 'android') {
+  test('"Not now" starts the walk without the system prompt', async () => {
+    const { services } = await openWithPin(200);
+
+    await startFirstWalk('Not now');
+
+    expect(services.permissions.requestedNames).not.toContain('backgroundLocation');
+  });
+}
 
 test('a start that fails offline says so, and is retried with no second explanation', async () => {
   const { services } = await openWithPin(200);
   services.network.setOnline(false);
   await pressButton('Start walk');
-  await pressButton('Not now');
+  await pressButton('Continue');
   await screen.findByText(/isn't being shared yet. Can't connect/);
 
   services.network.setOnline(true);

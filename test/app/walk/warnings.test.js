@@ -76,6 +76,15 @@ test('a permission revoked in mid-walk is shown on the walk and on Home', async 
   expect(await screen.findByText("Your location isn't being shared")).toBeVisible();
 });
 
+test('a Location switch turned off in mid-walk is shown, with a link to it', async () => {
+  app.services.location.setSwitchOn(false);
+  await screen.findByText(/^Location is turned off on this phone/);
+
+  await pressButton(/^Open settings$/i);
+
+  expect(app.services.location.settingsOpenCount).toBe(1);
+});
+
 test('a tracker that fails to start is shown, and can be retried', async () => {
   const { locationTracker, appState } = app.services;
   await locationTracker.stopTracking();

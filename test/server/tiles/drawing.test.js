@@ -75,7 +75,15 @@ test('a tile away from every campus is a transparent 512 px image', async () => 
   assert.ok((await sharp(body).raw().toBuffer()).equals(Buffer.alloc(512 * 512 * 4)));
 });
 
-for (const coordinates of ['13/1/1', '20/1/1', '14/16384/1', '14/-1/1', '14/1/one']) {
+for (const zoom of [0, 13]) {
+  test(`a campus tile at zoom ${zoom} is transparent`, async () => {
+    const { body } = await server.visitor.get(locatePixel(createPosition(0, 0), zoom).path);
+
+    assert.ok((await sharp(body).raw().toBuffer()).every((byte) => byte === 0));
+  });
+}
+
+for (const coordinates of ['0/1/0', '20/1/1', '14/16384/1', '14/-1/1', '14/1/one']) {
   test(`tile ${coordinates} is a 404`, async () => {
     assert.equal((await server.visitor.get(`/tiles/${coordinates}.png`)).status, 404);
   });

@@ -1,4 +1,4 @@
-import { TILE_SIZE_PX } from '@quadlight/common/tiles.js';
+import { TILE_MIN_ZOOM, TILE_SIZE_PX } from '@quadlight/common/tiles.js';
 
 import { drawShapes } from './drawShapes.js';
 import { createSvgImage } from './font.js';
@@ -37,6 +37,10 @@ function drawLabel({ lines, center, hasHalo }, tile) {
 
 /** Returns the PNG of `tile` (`{z, x, y}`). */
 export function renderTile(scene, tile) {
+  // Android's map cannot be given a minimum zoom, so it requests these tiles too.
+  if (tile.z < TILE_MIN_ZOOM) {
+    return TRANSPARENT_TILE;
+  }
   const shapes = scene.findShapes(tile);
   const labels = scene.findLabels(tile);
   if (shapes.length === 0 && labels.length === 0) {

@@ -9,16 +9,43 @@ import {
 } from '../../../state/actions/walkStart.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../hooks/useServices.js';
 import { Button } from '../../ui/Button.js';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
+import { ModalSheet } from '../../ui/ModalSheet.js';
+import { Text } from '../../ui/Text.js';
 import { FieldError } from '../../ui/form/FieldError.js';
 import { useWalkText } from '../useWalkText.js';
+
+function BackgroundLocationSheet({ onAnswer }) {
+  const { t } = useTranslation();
+  const { title, message } = useWalkText('backgroundLocation');
+  // App Review requires that an explanation of a permission always leads to the system's prompt.
+  const canDecline = useServices().config.platform !== 'ios';
+  const acceptPrompt = () => onAnswer(true);
+  const declinePrompt = () => onAnswer(false);
+
+  return (
+    <ModalSheet
+      title={title}
+      isDismissable={false}
+      onClose={canDecline ? declinePrompt : acceptPrompt}
+      footer={
+        <>
+          <Button label={t('common.continue')} onPress={acceptPrompt} />
+          {canDecline && (
+            <Button variant="outlined" label={t('common.notNow')} onPress={declinePrompt} />
+          )}
+        </>
+      }>
+      <Text>{message}</Text>
+    </ModalSheet>
+  );
+}
 
 /** Before the first walk it explains background location. The walk starts with either answer. */
 export function StartButton({ destination, disabled }) {
   const { t } = useTranslation();
   const store = useStore();
-  const explanationText = useWalkText('backgroundLocation');
   const [runStartWalk, isStarting] = useAsyncAction(startWalk);
   const [isExplaining, setIsExplaining] = useState(false);
   const [error, setError] = useState(null);
@@ -52,15 +79,7 @@ export function StartButton({ destination, disabled }) {
         isLoading={isStarting}
         onPress={handlePress}
       />
-      {isExplaining && (
-        <ConfirmSheet
-          {...explanationText}
-          isDismissable={false}
-          action={{ label: t('common.continue'), onPress: () => handleAnswer(true) }}
-          cancelLabel={t('common.notNow')}
-          onCancel={() => handleAnswer(false)}
-        />
-      )}
+      {isExplaining && <BackgroundLocationSheet onAnswer={handleAnswer} />}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { extendHelpTracking } from '../../../state/actions/helpChanges.js';
 import { getServerAgeMs } from '../../../state/rules/helpRequests.js';
 import { helpTrackAtom, isHelpContactLostAtom } from '../../../state/selectors/help.js';
 import { localeAtom } from '../../../state/selectors/language.js';
+import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
 import { trackingProblemAtom } from '../../../state/selectors/tracking.js';
 import { formatAge, formatTime } from '../../../text/timeFormat.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -16,13 +17,13 @@ import { TrackingNotice } from '../../ui/TrackingNotice.js';
 const EXTENSION_OFFER_MS = 10 * MINUTE_MS;
 const LIVE_POSITION_MAX_AGE_MS = MINUTE_MS;
 
-/** Says "live" only while the server confirms that it has a recent position. */
-function describeSharing({ record, isContactLost, now, time }, t) {
+/** Says "live" only while the phone tracks and the server confirms a recent position. */
+function describeSharing({ record, isInterrupted, now, time }, t) {
   if (!record?.positionAt) {
     return t('help.location.missing');
   }
   const ageMs = getServerAgeMs(record, record.positionAt, now);
-  return isContactLost || ageMs > LIVE_POSITION_MAX_AGE_MS
+  return isInterrupted || ageMs > LIVE_POSITION_MAX_AGE_MS
     ? t('help.location.old', { age: formatAge(now - ageMs, now, t) })
     : t('help.location.live', { time });
 }
@@ -32,12 +33,13 @@ export function LocationSharing({ record }) {
   const store = useStore();
   const now = useNow();
   const track = useAtomValue(helpTrackAtom);
-  const isDenied = useAtomValue(trackingProblemAtom) === 'denied';
-  const isContactLost = useAtomValue(isHelpContactLostAtom);
+  const isDenied = !useAtomValue(isLocationGrantedAtom);
+  const isTrackerIdle = ['disabled', 'failed'].includes(useAtomValue(trackingProblemAtom));
+  const isInterrupted = useAtomValue(isHelpContactLostAtom) || isTrackerIdle;
   const endMs = track ? track.endMs - track.clockOffsetMs : now;
   const time = formatTime(endMs, useAtomValue(localeAtom));
   const hasEnded = endMs <= now;
-  const message = describeSharing({ record, isContactLost, now, time }, t);
+  const message = describeSharing({ record, isInterrupted, now, time }, t);
 
   return (
     <>
