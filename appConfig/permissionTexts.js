@@ -1,4 +1,7 @@
-/** The reasons that iOS shows in its permission prompts, by language and Info.plist key. */
+/**
+ * The reasons that iOS shows in its permission prompts, by language and Info.plist key. The motion
+ * prompt never shows, but App Store Connect requires its key because expo-location links Core Motion.
+ */
 export const PERMISSION_TEXTS = {
   en: {
     NSLocationWhenInUseUsageDescription:
@@ -10,6 +13,8 @@ export const PERMISSION_TEXTS = {
     NSPhotoLibraryUsageDescription: 'Quadlight attaches the photo that you choose to your tip.',
     NSContactsUsageDescription:
       'Quadlight fills in the number or email of the contact that you choose.',
+    NSMotionUsageDescription:
+      'Quadlight does not read your motion or fitness activity. Maps, Friend Walk and help requests work without it.',
   },
   es: {
     NSLocationWhenInUseUsageDescription:
@@ -20,5 +25,7 @@ export const PERMISSION_TEXTS = {
       'Quadlight usa la cámara para tomar la foto de un reporte, y su luz como linterna.',
     NSPhotoLibraryUsageDescription: 'Quadlight adjunta a tu reporte la foto que elijas.',
     NSContactsUsageDescription: 'Quadlight completa el número o el correo del contacto que elijas.',
+    NSMotionUsageDescription:
+      'Quadlight no lee tu movimiento ni tu actividad física. Los mapas, los trayectos acompañados y las solicitudes de ayuda funcionan sin este permiso.',
   },
 };

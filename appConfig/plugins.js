@@ -8,6 +8,8 @@ const NOTIFICATION_ICON_PATH = './assets/notification-icon.png';
 export function listPlugins(settings) {
   return [
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
@@ -24,7 +26,6 @@ export function listPlugins(settings) {
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON_PATH,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     [
@@ -43,5 +44,6 @@ export function listPlugins(settings) {
       { image: './assets/splash.png', imageWidth: 180, backgroundColor: BRAND_COLORS.navy },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: settings.ANDROID_MAPS_API_KEY }],
+    './appConfig/withBackupExclusion.js',
   ];
 }

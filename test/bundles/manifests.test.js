@@ -2,19 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { RELEASE_SETTINGS, runExpo } from './expoCli.js';
+import { listRequiredPurposeKeys } from './purposeStrings.js';
 
 const config = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']));
 const { infoPlist, entitlements } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const [application] = manifest.application;
 
-const IOS_PERMISSION_KEYS = [
-  'NSCameraUsageDescription',
-  'NSContactsUsageDescription',
-  'NSLocationAlwaysAndWhenInUseUsageDescription',
-  'NSLocationWhenInUseUsageDescription',
-  'NSPhotoLibraryUsageDescription',
-];
+const requiredPurposeKeys = await listRequiredPurposeKeys();
 
 test('Android asks for exactly the permissions that the app uses', () => {
   const names = manifest['uses-permission']
@@ -38,20 +33,27 @@ test('Android asks for exactly the permissions that the app uses', () => {
   ]);
 });
 
-test('iOS asks for exactly the permissions that the app uses', () => {
+test('Info.plist has exactly the purpose strings that the linked libraries require', () => {
   // expo-dev-client adds the local network key, and an Xcode phase that strips it from a release.
   const keys = Object.keys(infoPlist).filter(
     (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription'
   );
 
-  assert.deepEqual(keys.sort(), IOS_PERMISSION_KEYS);
+  assert.deepEqual(keys.sort(), requiredPurposeKeys);
 });
 
 test('each iOS prompt has our own text in English and Spanish', () => {
-  for (const key of IOS_PERMISSION_KEYS) {
+  for (const key of requiredPurposeKeys) {
     assert.match(infoPlist[key], /Quadlight/);
     assert.match(config.locales.es.ios[key], /Quadlight/);
   }
+});
+
+test('iOS launches with the scene life cycle, which Xcode 27 requires', () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
 });
 
 test('iOS keeps location and audio running in the background', () => {

@@ -9,6 +9,7 @@ const INVALID_RELEASE_SETTINGS = [
   ['BUGSNAG_API_KEY', 'short'],
   ['BUILD_NUMBER', '1.5'],
   ['BUNDLE_ID', 'quadlight'],
+  ['GOOGLE_SERVICES_FILE', ''],
   ['PUBLIC_EMERGENCY_NUMBER', 'police'],
   ['SERVER_URL', 'http://safety.example.edu'],
   ['SERVER_URL', 'safety.example.edu'],
@@ -22,6 +23,12 @@ for (const [name, value] of INVALID_RELEASE_SETTINGS) {
     );
   });
 }
+
+test('a release opts out of Android push with GOOGLE_SERVICES_FILE=none', () => {
+  const settings = readBuildSettings({ ...RELEASE_SETTINGS, GOOGLE_SERVICES_FILE: 'none' });
+
+  assert.equal(settings.GOOGLE_SERVICES_FILE, undefined);
+});
 
 test('a build without APP_VARIANT is checked as a release', () => {
   assert.throws(() => readBuildSettings({}), /required in a release build/);

@@ -1,6 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 
 // iOS moves the app's container on an update, so stored state holds names and never a full path.
+// appConfig/withBackupExclusion.js keeps `Paths.document` out of iPhone backups.
 export function getDataDirectory(...pathSegments) {
   return new Directory(Paths.document, 'data', ...pathSegments);
 }
