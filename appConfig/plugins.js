@@ -1,6 +1,6 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
 import { LANGUAGES } from '@quadlight/common/enums.js';
-import { EMERGENCY_SOUND_FILE, NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
+import { EMERGENCY_SOUND_FILE, PREVIOUS_STANDARD_CHANNEL } from '@quadlight/common/push.js';
 
 const NOTIFICATION_ICON_PATH = './assets/notification-icon.png';
 
@@ -33,7 +33,7 @@ export function listPlugins(settings) {
       {
         icon: NOTIFICATION_ICON_PATH,
         color: BRAND_COLORS.navy,
-        defaultChannel: NOTIFICATION_CHANNELS.standard,
+        defaultChannel: PREVIOUS_STANDARD_CHANNEL,
         sounds: [`./assets/sounds/${EMERGENCY_SOUND_FILE}`, './assets/sounds/incoming_call.wav'],
         mode: settings.isRelease ? 'production' : 'development',
       },

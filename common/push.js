@@ -1,9 +1,13 @@
-// Android fixes a channel's sound and importance at creation, so a change needs a new id.
+// Android fixes a channel's sound, vibration and importance at creation, so a change needs a new id.
 export const NOTIFICATION_CHANNELS = {
   emergency: 'emergency_v1',
-  standard: 'standard_v1',
+  standard: 'standard_v2',
   silent: 'silent_v1',
 };
+
+// The standard channel of version 1.0, which does not vibrate. It is the manifest's default channel,
+// which Android uses for a push to a phone where no later version has run to create `standard`.
+export const PREVIOUS_STANDARD_CHANNEL = 'standard_v1';
 
 export const EMERGENCY_SOUND_FILE = 'emergency.wav';
 

@@ -14,7 +14,10 @@ export function registerDeviceRoutes(app, context) {
     return reply.code(201).send(await registerDevice(context, profile));
   });
 
-  app.get('/device', DEVICE, ({ device }) => getDeviceProfile(context.pool, device.id));
+  app.get('/device', DEVICE, async ({ device }) => ({
+    ...(await getDeviceProfile(context.pool, device.id)),
+    isPushConfigured: context.pushGateway !== null,
+  }));
 
   app.patch('/device', DEVICE, ({ device, body }) =>
     changeDevice(context, device.id, deviceChangesSchema.parse(body))

@@ -1,4 +1,8 @@
-import { EMERGENCY_SOUND_FILE, NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
+import {
+  EMERGENCY_SOUND_FILE,
+  NOTIFICATION_CHANNELS,
+  PREVIOUS_STANDARD_CHANNEL,
+} from '@quadlight/common/push.js';
 import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -16,7 +20,7 @@ const CHANNEL_OPTIONS = {
     vibrationPattern: [0, 800, 200, 800, 200, 800],
     bypassDnd: true,
   },
-  standard: { importance: AndroidImportance.HIGH },
+  standard: { importance: AndroidImportance.HIGH, enableVibrate: true },
   silent: { importance: AndroidImportance.LOW, sound: null, enableVibrate: false },
   call: {
     importance: AndroidImportance.MAX,
@@ -42,12 +46,24 @@ const CHANNEL_NAMES = {
   },
 };
 
+/** Keeps the importance that the user chose for the previous channel. */
+async function migrateStandardChannel(name) {
+  const previousChannel =
+    await Notifications.getNotificationChannelAsync(PREVIOUS_STANDARD_CHANNEL);
+  if (previousChannel) {
+    const options = { ...CHANNEL_OPTIONS.standard, name, importance: previousChannel.importance };
+    await Notifications.setNotificationChannelAsync(CHANNEL_IDS.standard, options);
+    await Notifications.deleteNotificationChannelAsync(PREVIOUS_STANDARD_CHANNEL);
+  }
+}
+
 /** Safe to repeat: Android keeps what the user changed on an existing channel. */
 export async function ensureChannels() {
   if (Platform.OS !== 'android') {
     return;
   }
   const names = CHANNEL_NAMES[getLocales()[0].languageCode] ?? CHANNEL_NAMES.en;
+  await migrateStandardChannel(names.standard);
   await Promise.all(
     Object.entries(CHANNEL_OPTIONS).map(([key, options]) =>
       Notifications.setNotificationChannelAsync(CHANNEL_IDS[key], { ...options, name: names[key] })

@@ -35,6 +35,8 @@ export function useAlertPresentation(alert) {
   const { t } = useTranslation();
   const { title, body } = applyTranslation(alert, useAtomValue(languageAtom));
   const isForChosenCampus = alert.campusIds.includes(useAtomValue(campusIdAtom));
+  // A push's copy also has no `campusIds` when they did not fit.
+  const isForAllCampuses = alert.campusIds.length === 0 && !alert.isCopy;
   const campusNames = useAtomValue(campusesAtom)
     .filter((campus) => alert.campusIds.includes(campus.id))
     .map((campus) => campus.name)
@@ -45,7 +47,7 @@ export function useAlertPresentation(alert) {
     title,
     body,
     label: formatLabel(alert, t),
-    campusNames: alert.campusIds.length === 0 ? t('alerts.allCampuses') : campusNames,
+    campusNames: isForAllCampuses ? t('alerts.allCampuses') : campusNames,
     otherCampusNames: isForChosenCampus ? '' : campusNames,
   };
 }

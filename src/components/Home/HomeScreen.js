@@ -4,6 +4,7 @@ import { AlertBanners } from './components/AlertBanners.js';
 import { CampusSwitchOffer } from './components/CampusSwitchOffer.js';
 import { EmergencyButton } from './components/EmergencyButton.js';
 import { HomeBar } from './components/HomeBar.js';
+import { NoPushNotice } from './components/NoPushNotice.js';
 import { NotificationsNotice } from './components/NotificationsNotice.js';
 import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
@@ -34,6 +35,7 @@ export function HomeScreen() {
       <WalkBanner />
       <CampusSwitchOffer />
       <NotificationsNotice />
+      <NoPushNotice />
       <RefusedEntryNotices />
       <TileGrid />
     </Screen>

@@ -11,7 +11,7 @@ import { isTestDeviceAtom } from '../atoms/device.js';
 import { profileAtom } from '../atoms/profile.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { MAX_HISTORY_THREAD_COUNT, selectHistoryAlerts } from '../rules/alertHistory.js';
-import { alertThreadsAtom } from '../selectors/alerts.js';
+import { alertThreadsAtom, knownAlertsAtom } from '../selectors/alerts.js';
 import { followedCampusIdsAtom, isOnboardedAtom } from '../selectors/profile.js';
 
 const isNextRefreshSilentAtom = atom(true);
@@ -52,7 +52,7 @@ async function fetchRecentAlerts(store) {
 
 function addFetchedAlerts(store, fetchedAlerts, isSilent) {
   const historyAlerts = selectHistoryAlerts(fetchedAlerts, {
-    storedAlerts: store.get(alertsAtom),
+    storedAlerts: store.get(knownAlertsAtom),
     profile: store.get(profileAtom),
     now: Date.now(),
   });
@@ -80,7 +80,7 @@ export function refreshAlertsSilently(store) {
   return refreshAlerts(store);
 }
 
-/** A push carries only the alert's id, so its screen may have to wait for the refresh. */
+/** The refresh brings the alert's full text and any follow-up. */
 export function openAlert(store, alertId) {
   store.set(alertSyncStatusAtom, 'pending');
   refreshAlertsSilently(store);

@@ -7,9 +7,12 @@ import {
   patchDevice,
   postTestEnrollment,
 } from '../../api/devices.js';
+import { isNetworkOnlineAtom } from '../atoms/connection.js';
 import {
   credentialsAtom,
   deviceSyncStatusAtom,
+  hasPushRegistrationFailedAtom,
+  isPushConfiguredAtom,
   isTestDeviceAtom,
   pushRegistrationAtom,
 } from '../atoms/device.js';
@@ -59,6 +62,7 @@ export const syncDevice = createSyncAction(async (store) => {
   const device = await fetchDevice(getDeviceApi(store));
   await saveNewCredentials(store);
   await saveStoredValue(store, isTestDeviceAtom, device.isTestDevice);
+  await saveStoredValue(store, isPushConfiguredAtom, device.isPushConfigured !== false);
   try {
     await uploadChangedSettings(store, device);
   } catch (error) {
@@ -75,6 +79,9 @@ export const registerForPush = createSyncAction(async (store) => {
   if (credentials && !store.get(pushRegistrationAtom)) {
     const registration = await getServices(store).pushGateway.register(credentials.id);
     store.set(pushRegistrationAtom, (rotatedRegistration) => rotatedRegistration ?? registration);
+    if (store.get(isNetworkOnlineAtom)) {
+      store.set(hasPushRegistrationFailedAtom, !registration);
+    }
   }
 });
 

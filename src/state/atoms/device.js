@@ -8,6 +8,12 @@ export const credentialsAtom = atom(null);
 /** `{pushToken, platform}`, or null while the phone has no push token. */
 export const pushRegistrationAtom = atom(null);
 
+/** Whether the platform issued no push token although the phone was online. */
+export const hasPushRegistrationFailedAtom = atom(false);
+
+/** Whether the server has a push relay. */
+export const isPushConfiguredAtom = createStoredAtom('isPushConfigured', true);
+
 /** The ids of the latest notification taps, oldest first. */
 export const handledTapIdsAtom = createStoredAtom('handledTapIds', []);
 

@@ -1,6 +1,6 @@
 import { scheduleReceipts } from '../actions/alertReceipts.js';
 import { openAlert, refreshAlerts, refreshAlertsSilently } from '../actions/alertRefresh.js';
-import { receiveAlert } from '../actions/alerts.js';
+import { receiveAlert, receiveAlertCopy, storeAlertCopy } from '../actions/alerts.js';
 import { followedCampusIdsAtom } from '../selectors/profile.js';
 
 export const alertsFeature = {
@@ -15,6 +15,6 @@ export const alertsFeature = {
   // Until the server knew of a newly followed campus, the socket did not carry its alerts.
   onDeviceUpdate: refreshAlerts,
   frames: { 'alert:new': receiveAlert },
-  pushes: { alertId: refreshAlerts },
-  taps: { alertId: openAlert },
+  pushes: { alertId: refreshAlerts, alertCopy: receiveAlertCopy },
+  taps: { alertId: openAlert, alertCopy: storeAlertCopy },
 };

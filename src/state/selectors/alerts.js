@@ -3,9 +3,22 @@ import { atom } from 'jotai';
 
 import { campusesAtom } from './directory.js';
 import { followedCampusIdsAtom } from './profile.js';
-import { alertsAtom } from '../atoms/alerts.js';
+import { alertCopiesAtom, alertsAtom } from '../atoms/alerts.js';
+import {
+  hasPushRegistrationFailedAtom,
+  isPushConfiguredAtom,
+  pushRegistrationAtom,
+} from '../atoms/device.js';
 
-export const alertThreadsAtom = atom((get) => groupAlertThreads(get(alertsAtom)));
+/** Whether alerts cannot reach this phone while the app is closed. */
+export const isPushUnavailableAtom = atom(
+  (get) =>
+    !get(isPushConfiguredAtom) || (get(hasPushRegistrationFailedAtom) && !get(pushRegistrationAtom))
+);
+
+export const knownAlertsAtom = atom((get) => [...get(alertsAtom), ...get(alertCopiesAtom)]);
+
+export const alertThreadsAtom = atom((get) => groupAlertThreads(get(knownAlertsAtom)));
 
 /** Leaves out the threads of campuses that the member has left. A merged campus's threads stay. */
 export const followedThreadsAtom = atom((get) => {

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
+import { system } from './mocks/notifications.js';
 import { createPushGateway } from '../../../src/adapters/pushGateway.js';
+import { createAlert, createRelayPush } from '../../support/app/alerts.js';
 
 jest.mock('expo-notifications', () => require('./mocks/notifications.js'));
 
@@ -19,6 +21,7 @@ function receiveInForeground(notification) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  system.resetState();
   gateway = createPushGateway();
 });
 
@@ -77,11 +80,8 @@ test('the local notification itself is shown in the foreground', async () => {
   expect(behavior.shouldShowBanner).toBe(true);
 });
 
-test.each([
-  ['iOS', 'a1'],
-  ['Android', 'expo-notifications://foreign_notifications?tag=a1&id=0'],
-])('a push that %s showed in the background is not repeated', async (_, identifier) => {
-  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce([{ request: { identifier } }]);
+test('a push that the system showed in the background is not repeated', async () => {
+  system.deliverBackgroundPush(createRelayPush(createAlert(ALERT)));
 
   await gateway.send(ALERT);
 

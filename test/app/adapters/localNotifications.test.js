@@ -22,7 +22,7 @@ test.each([
 });
 
 test.each([
-  [undefined, 'standard_v1', true],
+  [undefined, 'standard_v2', true],
   ['ringtone', 'call_v1', 'incoming_call.wav'],
   ['none', 'silent_v1', false],
 ])('sound %s uses channel %s', async (sound, channelId, nativeSound) => {

@@ -2,6 +2,7 @@ import { NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { system } from './mocks/notifications.js';
 import { createPushGateway } from '../../../src/adapters/pushGateway.js';
 
 jest.mock('expo-notifications', () => require('./mocks/notifications.js'));
@@ -9,7 +10,10 @@ jest.mock('expo-notifications', () => require('./mocks/notifications.js'));
 const PUSH = { request: { content: { data: { alertId: 'a1' } }, trigger: { type: 'push' } } };
 const listener = jest.fn();
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  system.resetState();
+});
 
 test('register resolves to the native token', async () => {
   Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ type: 'ios', data: 'token' });

@@ -5,12 +5,16 @@ import { startFileServer } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 
 const server = await startFileServer({ services: { pushGateway: null } });
-await server.registerDevice({ pushToken: 'phone', platform: 'ios' });
+const device = await server.registerDevice({ pushToken: 'phone', platform: 'ios' });
 
 test('without a relay the audience says that push is not configured', async () => {
   const { body } = await server.dispatcher.post('/staff/alerts/audience', { allCampuses: true });
 
   assertFields(body, { targetCount: 1, mailingListCount: 3, isPushConfigured: false });
+});
+
+test('without a relay a device is told that push is not configured', async () => {
+  assertFields((await device.get('/device')).body, { isPushConfigured: false });
 });
 
 test('without a relay no push counts as sent', async () => {

@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from 'react-native-paper';
 
@@ -6,11 +7,13 @@ import { localeAtom } from '../../../state/selectors/language.js';
 import { createStylesHook, SPACING } from '../../../styles/theme.js';
 import { formatDateTime } from '../../../text/timeFormat.js';
 import { Card } from '../../ui/Card.js';
+import { Notice } from '../../ui/Notice.js';
 import { Text } from '../../ui/Text.js';
 import { useAlertPresentation } from '../useAlertPresentation.js';
 
 /** The full text of one alert. `isMuted` drops the color of instructions that no longer apply. */
 export function AlertCard({ alert, isCurrent = false, isMuted }) {
+  const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
   const { title, body, label, icon, tone, campusNames } = useAlertPresentation(alert);
   const styles = useStyles(isMuted ? 'neutral' : tone);
@@ -34,6 +37,13 @@ export function AlertCard({ alert, isCurrent = false, isMuted }) {
         <Text selectable style={styles.body}>
           {body}
         </Text>
+        {alert.isTruncated && (
+          <Notice
+            tone="neutral"
+            title={t('alerts.truncated.title')}
+            message={t('alerts.truncated.message')}
+          />
+        )}
       </View>
     </Card>
   );

@@ -1,0 +1,25 @@
+import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+
+import { permissionsAtom } from '../../../state/atoms/permissions.js';
+import { isPushUnavailableAtom } from '../../../state/selectors/alerts.js';
+import { Notice } from '../../ui/Notice.js';
+
+export function NoPushNotice() {
+  const { t } = useTranslation();
+  const isPushUnavailable = useAtomValue(isPushUnavailableAtom);
+  // Without the permission, NotificationsNotice already says the same.
+  const hasPermission = useAtomValue(permissionsAtom).notifications.status === 'granted';
+
+  if (!isPushUnavailable || !hasPermission) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="bell-off"
+      title={t('home.noPush.title')}
+      message={t('home.noPush.message')}
+    />
+  );
+}
