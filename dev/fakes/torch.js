@@ -1,15 +1,25 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 export function createFakeTorch() {
-  const torch = { Torch, isAvailable: true, isOn: false };
+  const torch = {
+    Torch,
+    isAvailable: true,
+    isOn: false,
+    /** False stands for a camera that fails to start. */
+    canStartCamera: true,
+  };
 
-  function Torch() {
-    useEffect(turnOnTorch, []);
+  function Torch({ onError }) {
+    const handleMount = useEffectEvent(() => turnOnTorch(onError));
+    useEffect(() => handleMount(), []);
     return null;
   }
 
-  function turnOnTorch() {
-    torch.isOn = true;
+  function turnOnTorch(onError) {
+    torch.isOn = torch.canStartCamera;
+    if (!torch.canStartCamera) {
+      onError({ message: 'Camera could not be started' });
+    }
     return () => {
       torch.isOn = false;
     };

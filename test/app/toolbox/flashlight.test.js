@@ -36,6 +36,7 @@ test('the torch lights again after the app was in the background', async () => {
 
 test.each([
   ['denied', ({ permissions }) => permissions.setPromptAnswer('camera', 'denied')],
+  ['failing', ({ torch }) => Object.assign(torch, { canStartCamera: false })],
   ['missing', ({ torch }) => Object.assign(torch, { isAvailable: false })],
 ])('a torch that is %s gives a white screen', async (description, preparePhone) => {
   const { services } = await openToolbox({ preparePhone });

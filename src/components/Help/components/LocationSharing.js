@@ -12,7 +12,6 @@ import { trackingProblemAtom } from '../../../state/selectors/tracking.js';
 import { formatAge, formatTime } from '../../../text/timeFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Notice } from '../../ui/Notice.js';
-import { TrackingNotice } from '../../ui/TrackingNotice.js';
 
 const EXTENSION_OFFER_MS = 10 * MINUTE_MS;
 const LIVE_POSITION_MAX_AGE_MS = MINUTE_MS;
@@ -43,7 +42,6 @@ export function LocationSharing({ record }) {
 
   return (
     <>
-      <TrackingNotice />
       {!isDenied && endMs - now <= EXTENSION_OFFER_MS && (
         <Notice
           tone="warning"

@@ -12,6 +12,7 @@ import { isRequestActive } from '../../../state/rules/helpRequests.js';
 import { wasLastOffCampusAtom } from '../../../state/selectors/help.js';
 import { SPACING } from '../../../styles/theme.js';
 import { AlertBanners } from '../../Home/components/AlertBanners.js';
+import { TrackingNotice } from '../../ui/TrackingNotice.js';
 import { QuietControl } from '../QuietControl.js';
 import { SendForHelpRow } from '../SendForHelpRow.js';
 import { useHelpStatus } from '../useHelpStatus.js';
@@ -43,6 +44,7 @@ export function RequestPanel({ request, style, onLayout }) {
       {isOffCampus && <EmergencyNumberOffer isOffCampus />}
       <StatusCard kind={kind} {...presentation} />
       {needsAlternative && !isOffCampus && <EmergencyNumberOffer />}
+      {isActive && kind === 'silent' && <TrackingNotice />}
       {isActive && <QuickAnswers request={request} />}
       {isActive && kind === 'silent' && (
         <>
