@@ -8,11 +8,12 @@ export function toBossDatabase(database) {
   return { executeSql: (sql, parameters) => runQuery(database, sql, parameters) };
 }
 
+/** Also takes back a job whose lease expired in a database outage, if it has not rerun yet. */
 export function renewLeases(database, queueName, jobIds) {
   return runQuery(
     database,
-    `UPDATE pgboss.job SET started_on = now()
-     WHERE name = $1 AND id = ANY($2) AND state = 'active'`,
+    `UPDATE pgboss.job SET state = 'active', started_on = now()
+     WHERE name = $1 AND id = ANY($2) AND state IN ('active', 'retry')`,
     [queueName, jobIds]
   );
 }

@@ -57,6 +57,17 @@ test('a job that outlasts its lease duration runs once', async (context) => {
   assert.equal(runJob.mock.callCount(), 1);
 });
 
+test('a running job whose lease expired in a database outage runs once', async (context) => {
+  const runJob = context.mock.fn(() => fixture.released);
+  await fixture.runJobs('mail', 1, runJob);
+  await waitForJob("state = 'active'");
+
+  await fixture.pool.query("UPDATE pgboss.job SET state = 'retry', start_after = now() + '10 s'");
+  await ageLeases();
+
+  assert.equal(runJob.mock.callCount(), 1);
+});
+
 for (const [queueName, concurrency] of [
   ['push', 16],
   ['mail', 3],
