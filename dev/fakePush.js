@@ -18,6 +18,8 @@ export function createFakePush({ platform = 'ios' } = {}) {
     /** False stands for a build without a push configuration. */
     isSupported: true,
     isQuiet: false,
+    /** True defers the server's pushes, as an outage of the relay does. */
+    isRelayDown: false,
 
     async register(deviceId) {
       return gateway.isSupported ? { pushToken: `fake-token-${deviceId}`, platform } : null;
@@ -37,7 +39,10 @@ export function createFakePush({ platform = 'ios' } = {}) {
       if (!alert.devices) {
         showOnce({ ...alert, data: { alertId: alert.id } });
       }
-      return { failedTokens: [], unregisteredTokens: [] };
+      const deferredTokens = gateway.isRelayDown
+        ? alert.devices.map(({ pushToken }) => pushToken)
+        : [];
+      return { failedTokens: [], deferredTokens, unregisteredTokens: [] };
     },
     async checkHealth() {},
     setQuiet(isQuiet) {

@@ -23,6 +23,24 @@ test('delivery counts follow receipts without a reload', async ({ page, server, 
   ]);
 });
 
+test('pushes show as waiting until the relay returns', async ({ page, server, openConsole }) => {
+  await server.registerDevice({ pushToken: 'token-1', platform: 'ios' });
+  server.push.isRelayDown = true;
+  const { body: alert } = await postAlert(server.admin);
+  await openConsole(`/alerts/${alert.id}`);
+  await expect(getRows(page, 'Delivery')).toContainText(['1 waiting', '0 failed']);
+
+  server.push.isRelayDown = false;
+  await server.drainJobs();
+
+  await expect(getRows(page, 'Delivery')).toHaveText([
+    '1 targeted',
+    '1 relay accepted',
+    '0 failed',
+    '0 received',
+  ]);
+});
+
 test('a colleague’s alert appears in the list with its status', async ({
   page,
   server,
