@@ -10,7 +10,7 @@ import { reauthenticateDevices } from './devices/authentication.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
 import { forwardHelpRequest } from './helpRequests/events.js';
 import { startScheduler } from './jobs/scheduler.js';
-import { skipRefusedAddress } from './mail/service.js';
+import { deleteOldMailDeliveries } from './mail/service.js';
 import { PRESENCE_TOPIC, renewPresence } from './presence/service.js';
 import { pushReply } from './push/replyPush.js';
 import { createEventDispatcher } from './realtime/eventDispatcher.js';
@@ -39,10 +39,10 @@ const EVENT_HANDLERS = {
 };
 
 const JOB_HANDLERS = {
-  accountLinkMail: skipRefusedAddress(mailAccountLink),
-  alertMail: skipRefusedAddress(mailAlert),
+  accountLinkMail: mailAccountLink,
+  alertMail: mailAlert,
   alertPush: pushAlertBatch,
-  dutyDigest: skipRefusedAddress(mailDutyDigest),
+  dutyDigest: mailDutyDigest,
   replyPush: pushReply,
 };
 
@@ -54,6 +54,7 @@ export const PERIODIC_TASKS = [
   { runTask: probeChannels, intervalMs: MINUTE_MS },
   { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },
   { runTask: deleteOldCapMessages, intervalMs: 5 * MINUTE_MS },
+  { runTask: deleteOldMailDeliveries, intervalMs: 5 * MINUTE_MS },
 ];
 
 export async function startBackgroundWork(context) {

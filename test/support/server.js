@@ -5,6 +5,7 @@ import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
 import { startSmtpReceiver } from '../../dev/smtpReceiver.js';
 import { createServices } from '../../server/src/adapters/createServices.js';
+import { createMailer } from '../../server/src/adapters/mailer.js';
 import { PERIODIC_TASKS } from '../../server/src/background.js';
 import { parseConfig } from '../../server/src/config.js';
 import { createServer } from '../../server/src/createServer.js';
@@ -30,11 +31,13 @@ export async function startTestServer({ environment, services } = {}) {
   };
   const config = parseConfig({ PORT: 0, LOG_LEVEL: 'error', ...settings });
   const realServices = createServices(config);
+  const clock = createFakeClock();
   const server = await createServer({
     config,
     services: {
       ...realServices,
-      clock: createFakeClock(),
+      clock,
+      mailer: createMailer(config, clock),
       pushGateway: realServices.pushGateway ?? createFakePush(),
       secondFactor: createFakeSecondFactor(),
       ...services,

@@ -3,9 +3,11 @@ import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import {
   deleteAccountLinks,
   insertAccountLink,
+  insertMailToken,
+  listLinkMails,
   lockAccountLink,
-  updateMailTokenHash,
 } from './queries.js';
+import { deliverMail } from '../mail/service.js';
 import { createToken, hashToken } from '../tokens.js';
 
 const INVITATION = {
@@ -43,15 +45,22 @@ export function revokeAccountLinks(client, staffUserId) {
   return deleteAccountLinks(client, staffUserId);
 }
 
-export async function mailAccountLink(context, { linkId }) {
+export function mailAccountLink(context, { linkId }) {
   const { pool, config, clock } = context;
-  const token = createToken();
-  await updateMailTokenHash(pool, linkId, hashToken(token));
-  const link = await lockAccountLink(pool, hashToken(token), clock.getCurrentTime());
-  if (link) {
+  return deliverMail(context, linkId, async () => {
+    const token = createToken();
+    await insertMailToken(pool, linkId, hashToken(token));
+    const link = await lockAccountLink(pool, hashToken(token), clock.getCurrentTime());
+    if (!link) {
+      return null;
+    }
     const { subject, instruction } = link.totpSecret ? INVITATION : PASSWORD_RESET;
     const text = `Hello ${link.name},\n\n${instruction} It works once.\n\n${createLinkUrl(config, token)}\n`;
-    // A mistyped address must not show the console that mail is failing, so this is not recorded.
-    await context.mailer.sendMail({ to: link.email, subject, text });
-  }
+    return { to: link.email, subject, text };
+  });
+}
+
+export async function getLinkMailsByStaffUserId({ pool, clock }) {
+  const linkMails = await listLinkMails(pool, clock.getCurrentTime());
+  return new Map(linkMails.map(({ staffUserId, ...linkMail }) => [staffUserId, linkMail]));
 }

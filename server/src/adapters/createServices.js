@@ -7,7 +7,7 @@ export function createServices(config) {
   const clock = { getCurrentTime: () => new Date() };
   return {
     clock,
-    mailer: createMailer(config),
+    mailer: createMailer(config, clock),
     pushGateway: config.pushRelayUrl ? createPushGateway(config, clock) : null,
     secondFactor: createSecondFactor(),
   };

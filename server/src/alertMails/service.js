@@ -1,11 +1,11 @@
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
-import { findAlertMail, insertAlertMails } from './queries.js';
+import { findAlertMail, insertAlertMails, listMailResults } from './queries.js';
 import { findDeliverableAlert } from '../alerts/service.js';
 import { listMailingLists } from '../campuses/service.js';
 import { getDistrict } from '../district/service.js';
-import { sendMail } from '../mail/service.js';
+import { deliverMail } from '../mail/service.js';
 import { JOB_PRIORITIES } from '../push/service.js';
 
 export function listMailAddresses(database, audience) {
@@ -32,11 +32,25 @@ function formatAlertMail(alert, district) {
   return { subject: alert.title, text: [...sections, footer].join('\n\n---\n\n') };
 }
 
-export async function mailAlert(context, { mailId }) {
-  const { alertId, address } = await findAlertMail(context.pool, mailId);
-  const alert = await findDeliverableAlert(context, alertId);
-  if (alert) {
-    const district = await getDistrict(context.pool);
-    await sendMail(context, { to: address, ...formatAlertMail(alert, district) });
-  }
+export function mailAlert(context, { mailId }) {
+  return deliverMail(context, mailId, async () => {
+    const { alertId, address } = await findAlertMail(context.pool, mailId);
+    const alert = await findDeliverableAlert(context, alertId);
+    return alert && { to: address, ...formatAlertMail(alert, await getDistrict(context.pool)) };
+  });
+}
+
+function describeMailDelivery(mails) {
+  const countMails = (...states) => mails.filter(({ state }) => states.includes(state)).length;
+  return {
+    mailAcceptedCount: countMails('accepted'),
+    mailFailedCount: countMails('refused', 'expired'),
+    mails,
+  };
+}
+
+export async function getMailDeliveriesByAlertId(database, alerts) {
+  const alertIds = alerts.map((alert) => alert.id);
+  const results = await listMailResults(database, alertIds);
+  return new Map(results.map(({ id, mails }) => [id, describeMailDelivery(mails)]));
 }

@@ -1,4 +1,9 @@
 import { tz } from '@date-fns/tz';
+import {
+  describeUnacceptedMail,
+  listUnacceptedMails,
+  summarizeMails,
+} from '@quadlight/common/mailResults.js';
 import { stringify } from 'csv-stringify/sync';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -6,6 +11,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { listAlertsInPeriod } from './queries.js';
 import { getDeliveriesByAlertId } from '../alertDelivery/service.js';
+import { getMailDeliveriesByAlertId } from '../alertMails/service.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { getDistrict } from '../district/service.js';
 
@@ -28,6 +34,8 @@ const COLUMN_HEADERS = {
   receivedCount: 'Phones that confirmed receipt',
   id: 'Alert ID',
   parentId: 'Original alert ID',
+  mailSummary: 'Mailing lists',
+  unacceptedMails: 'Lists that did not accept',
 };
 
 const CLERY_LABELS = {
@@ -44,6 +52,13 @@ const KIND_LABELS = {
   cancel: 'Sent in error',
 };
 
+function formatMailColumns({ mails }) {
+  return {
+    mailSummary: mails.length > 0 ? summarizeMails(mails) : '',
+    unacceptedMails: listUnacceptedMails(mails).map(describeUnacceptedMail).join('; '),
+  };
+}
+
 /** `from` and `to` are inclusive dates in the district's time zone. */
 export async function exportAlertsCsv({ pool }, staffUser, { campus, from, to }) {
   const { timeZone } = await getDistrict(pool);
@@ -53,9 +68,11 @@ export async function exportAlertsCsv({ pool }, staffUser, { campus, from, to })
     endTime: to && new Date(addDays(parseISO(to, zoneOptions), 1)),
   });
   const deliveries = await getDeliveriesByAlertId(pool, alerts);
+  const mailDeliveries = await getMailDeliveriesByAlertId(pool, alerts);
   const rows = alerts.map((alert) => ({
     ...alert,
     ...deliveries.get(alert.id),
+    ...formatMailColumns(mailDeliveries.get(alert.id)),
     sentAt: formatISO(alert.sentAt, zoneOptions),
     expiresAt: formatISO(alert.expiresAt, zoneOptions),
     cleryCategory: CLERY_LABELS[alert.cleryCategory],

@@ -3,15 +3,17 @@ import { getThreadStatus, groupAlertThreads } from '@quadlight/common/alerts.js'
 import { listOriginalAlerts, listThreadAlerts } from './queries.js';
 import { requireThread, toPublicAlert } from './service.js';
 import { getDeliveriesByAlertId } from '../alertDelivery/service.js';
+import { getMailDeliveriesByAlertId } from '../alertMails/service.js';
 
 async function loadStaffThreads(database, threadIds) {
   const alerts = await listThreadAlerts(database, threadIds);
   const deliveries = await getDeliveriesByAlertId(database, alerts);
+  const mailDeliveries = await getMailDeliveriesByAlertId(database, alerts);
   const staffAlerts = alerts.map((alert) => ({
     ...toPublicAlert(alert),
     authorName: alert.authorName,
     cleryCategory: alert.cleryCategory,
-    delivery: deliveries.get(alert.id),
+    delivery: { ...deliveries.get(alert.id), ...mailDeliveries.get(alert.id) },
   }));
   return groupAlertThreads(staffAlerts);
 }

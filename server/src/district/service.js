@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { findDistrict, updateDistrict } from './queries.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { runTransaction } from '../database/pool.js';
 import { ApiError } from '../errors.js';
-import { sendMail } from '../mail/service.js';
+import { sendMailNow } from '../mail/service.js';
 import { announceDirectoryChange } from '../versions/service.js';
 
 export function getDistrict(database) {
@@ -31,13 +33,18 @@ export async function sendTestMail(context, staffUser) {
   if (!dutyMailbox) {
     throw new ApiError(409, 'invalid_state', 'dutyMailbox is not set', { field: 'dutyMailbox' });
   }
-  await sendMail(context, {
+  const error = await sendMailNow(context, {
+    id: randomUUID(),
     to: dutyMailbox,
     subject: 'Quadlight test mail',
     text: 'Mail works. Quadlight will write to this mailbox when something needs a dispatcher.',
-  }).catch((error) => {
-    throw new ApiError(503, 'mail_failed', `SMTP delivery failed: ${error.message}`);
+    isForDutyMailbox: true,
   });
+  if (error) {
+    throw new ApiError(503, 'mail_failed', `SMTP delivery failed: ${error.message}`, {
+      mailError: error.message,
+    });
+  }
   await runTransaction(context.pool, async (client) => {
     await updateDistrict(client, { testedMailbox: dutyMailbox });
     await recordAuditEntry(client, staffUser, {

@@ -1,14 +1,16 @@
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
-import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
+import { addDuration, DAY_MS, MINUTE_MS } from '@quadlight/common/time.js';
+import { randomUUID } from 'node:crypto';
 
 import { claimDueItems, lockDigestState, updateLastDigestTime } from './queries.js';
 import { runTransaction } from '../database/pool.js';
 import { getDistrict } from '../district/service.js';
 import { changeHelpRequest } from '../helpRequests/service.js';
-import { sendMail } from '../mail/service.js';
+import { deliverMail } from '../mail/service.js';
 import { JOB_PRIORITIES } from '../push/service.js';
 
 const DIGEST_INTERVAL_MS = MINUTE_MS;
+const DIGEST_LIFETIME_MS = DAY_MS;
 
 function describeItems({ helpRequestIds, walkCount, chatCount, tipCount }) {
   const countsByLabel = {
@@ -34,23 +36,37 @@ export function queueDutyDigest({ pool, clock, jobs }) {
     const items = await claimDueItems(client, { now, maxFlaggedAt });
     if (describeItems(items).length > 0) {
       await updateLastDigestTime(client, now);
-      const job = { data: { type: 'dutyDigest', ...items }, priority: JOB_PRIORITIES.helpRequest };
-      await jobs.enqueueJobs(client, 'mail', [job]);
+      const data = { type: 'dutyDigest', mailId: randomUUID(), ...items };
+      await jobs.enqueueJobs(client, 'mail', [{ data, priority: JOB_PRIORITIES.helpRequest }]);
     }
   });
 }
 
 /** The mail holds counts and a link, and no personal details. */
-export async function mailDutyDigest(context, items) {
-  const { pool, config } = context;
+async function buildDutyDigest({ pool, config, clock }, items, { createdAt }) {
   const { dutyMailbox } = await getDistrict(pool);
+  if (clock.getCurrentTime() >= addDuration(createdAt, DIGEST_LIFETIME_MS)) {
+    return null;
+  }
   const lines = describeItems(items);
-  await sendMail(context, {
+  return {
     to: dutyMailbox,
     subject: `Quadlight needs a dispatcher: ${lines.join(', ')}`,
     text: `Waiting for a dispatcher:\n\n${lines.join('\n')}\n\n${config.publicUrl}/console\n`,
-  });
+    isForDutyMailbox: true,
+  };
+}
+
+/** A job that was queued before an upgrade from the first release has no `mailId`. */
+export async function mailDutyDigest(context, { mailId = randomUUID(), ...items }) {
+  const { state, error } = await deliverMail(context, mailId, (delivery) =>
+    buildDutyDigest(context, items, delivery)
+  );
+  const event =
+    state === 'accepted'
+      ? { type: 'escalated' }
+      : { type: 'escalationFailed', details: { note: error } };
   for (const id of items.helpRequestIds) {
-    await changeHelpRequest(context, id, () => ({ changes: {}, event: { type: 'escalated' } }));
+    await changeHelpRequest(context, id, () => ({ changes: {}, event }));
   }
 }

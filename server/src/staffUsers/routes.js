@@ -2,13 +2,12 @@ import { emailSchema } from '@quadlight/common/schemas/fields.js';
 import { staffUserChangesSchema, staffUserSchema } from '@quadlight/common/schemas/staff.js';
 import * as z from 'zod';
 
-import { listStaffUsers } from './queries.js';
 import {
   changeStaffUser,
   inviteStaffUser,
+  listStaffUserViews,
   requestPasswordReset,
   sendAccountLink,
-  toStaffUserView,
 } from './service.js';
 import { PUBLIC } from '../http/access.js';
 import { addIdField, parsePathId } from '../http/requests.js';
@@ -22,7 +21,7 @@ export function registerStaffUserRoutes(app, context) {
   const { pool } = context;
   const resetLimit = createSharedRateLimit(pool, { name: 'reset', attemptCount: 5, windowS: 3600 });
 
-  app.get('/staff/users', async () => (await listStaffUsers(pool)).map(toStaffUserView));
+  app.get('/staff/users', () => listStaffUserViews(context));
 
   app.post('/staff/users', async ({ staffUser, body }, reply) =>
     sendCreation(reply, await inviteStaffUser(context, staffUser, invitationSchema.parse(body)))

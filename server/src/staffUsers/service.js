@@ -5,16 +5,29 @@ import {
   listStaffUsers,
   updateStaffUser,
 } from './queries.js';
-import { issueAccountLink, revokeAccountLinks } from '../accountLinks/service.js';
+import {
+  getLinkMailsByStaffUserId,
+  issueAccountLink,
+  revokeAccountLinks,
+} from '../accountLinks/service.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { runTransaction } from '../database/pool.js';
 import { lockKey, pickFields } from '../database/rows.js';
 import { ApiError, requireRecord } from '../errors.js';
 import { endAllSessions } from '../sessions/service.js';
 
-export function toStaffUserView(account) {
+function toStaffUserView(account) {
   const fields = pickFields(account, ['id', 'email', 'name', 'role', 'isDisabled', 'createdAt']);
   return { ...fields, isInvited: account.passwordHash === null };
+}
+
+export async function listStaffUserViews(context) {
+  const accounts = await listStaffUsers(context.pool);
+  const linkMails = await getLinkMailsByStaffUserId(context);
+  return accounts.map((account) => ({
+    ...toStaffUserView(account),
+    linkMail: linkMails.get(account.id) ?? null,
+  }));
 }
 
 function canAdminister({ role, isDisabled, passwordHash }) {

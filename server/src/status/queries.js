@@ -12,6 +12,15 @@ export function deleteFailingCheck(database, { channel, operation }) {
   ]);
 }
 
+export async function hasWaitingMail(database, minAttemptedAt) {
+  const { rowCount } = await runQuery(
+    database,
+    "SELECT FROM mail_deliveries WHERE state = 'waiting' AND attempted_at >= $1 LIMIT 1",
+    [minAttemptedAt]
+  );
+  return rowCount > 0;
+}
+
 export function findStatus(database) {
   return queryRow(
     database,

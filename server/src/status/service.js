@@ -1,8 +1,14 @@
-import { deleteFailingCheck, findStatus, insertFailingCheck } from './queries.js';
+import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
+
+import { deleteFailingCheck, findStatus, hasWaitingMail, insertFailingCheck } from './queries.js';
+
+// Longer than the mailer's timeouts together.
+const MAX_MAIL_ATTEMPT_MS = 11 * MINUTE_MS;
 
 /**
  * A channel ('push' or 'mail') is failing while its last 'send' or its last 'probe' failed. They are
- * separate because a reachable server can still refuse every message.
+ * separate because a reachable server can still refuse every message. Mail is also failing while
+ * the last one to the 'dutyMailbox' failed.
  */
 export function recordCheckResult(database, check, { isFailing }) {
   return isFailing ? insertFailingCheck(database, check) : deleteFailingCheck(database, check);
@@ -19,12 +25,17 @@ async function probeChannel({ pool, logger }, channel, adapter) {
   await recordCheckResult(pool, { channel, operation: 'probe' }, { isFailing });
 }
 
+/** A waiting mail's attempts report the health, and may be using every allowed connection. */
+async function probeMail(context) {
+  const minAttemptedAt = addDuration(context.clock.getCurrentTime(), -MAX_MAIL_ATTEMPT_MS);
+  if (!(await hasWaitingMail(context.pool, minAttemptedAt))) {
+    await probeChannel(context, 'mail', context.mailer);
+  }
+}
+
 /** Detects an outage before an alert depends on the channel. */
 export function probeChannels(context) {
-  return Promise.all([
-    probeChannel(context, 'push', context.pushGateway),
-    probeChannel(context, 'mail', context.mailer),
-  ]);
+  return Promise.all([probeChannel(context, 'push', context.pushGateway), probeMail(context)]);
 }
 
 export function getStatus(database) {

@@ -8,6 +8,7 @@ const EVENT_TITLES = {
   acknowledged: 'Acknowledged',
   muted: 'Alarm muted for an hour',
   escalated: 'Escalated to the duty mailbox',
+  escalationFailed: 'Email to the duty mailbox failed',
   cancelled: 'Cancelled on the phone',
   cancellationSeen: 'Cancellation seen',
   resolved: 'Resolved',

@@ -1,5 +1,5 @@
 import { mdiEmailFast } from '@mdi/js';
-import { Alert, Button } from '@mui/material';
+import { Alert, Button, Typography } from '@mui/material';
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { useWatch } from 'react-hook-form';
 
@@ -18,6 +18,7 @@ export function DutyMailboxSection({ savedMailbox }) {
   const isSaved = useWatch({ name: 'dutyMailbox' }).trim().toLowerCase() === savedMailbox;
   const testMail = useApiMutation(sendTestMail, { refreshPaths: ['/staff/setup'] });
   const isTested = isSaved && testMail.isSuccess && testMail.variables === savedMailbox;
+  const mailError = testMail.error?.body?.mailError;
 
   return (
     <Section title="When nobody answers">
@@ -37,6 +38,11 @@ export function DutyMailboxSection({ savedMailbox }) {
         {isSaved ? 'Send a test email' : 'Save to send a test'}
       </Button>
       <ErrorAlert error={testMail.error} />
+      {mailError && (
+        <Typography variant="body2" color="textSecondary" sx={{ overflowWrap: 'anywhere' }}>
+          {mailError}
+        </Typography>
+      )}
       {isTested && (
         <Alert severity="success">
           The mail server accepted it. Check that it arrives at {savedMailbox}, and not as spam.

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { AccountLinkDialog } from './AccountLinkDialog.jsx';
@@ -9,8 +10,14 @@ import { Page } from '../../components/Page.jsx';
 import { QueryResult } from '../../components/QueryResult.jsx';
 import { useDialog } from '../../components/useDialog.jsx';
 
+// No event reports the result of a link's mail.
+const POLL_INTERVAL_MS = 3 * SECOND_MS;
+
 export function StaffPage() {
-  const staffUsersQuery = useQuery({ queryKey: ['/staff/users'] });
+  const staffUsersQuery = useQuery({
+    queryKey: ['/staff/users'],
+    refetchInterval: POLL_INTERVAL_MS,
+  });
   const [dialog, openDialog] = useDialog();
   const showLink = (staffUser, link) => openDialog(AccountLinkDialog, { staffUser, link });
 

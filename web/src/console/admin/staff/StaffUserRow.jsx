@@ -1,5 +1,6 @@
 import { Button } from '@mui/material';
 
+import { AccountLinkStatus } from './AccountLinkStatus.jsx';
 import {
   DisableStaffUserDialog,
   EditStaffUserDialog,
@@ -25,7 +26,7 @@ function listActions({ isDisabled, isInvited }) {
 }
 
 export function StaffUserRow({ staffUser, onLink, openDialog }) {
-  const { id, name, email, role, isDisabled, isInvited } = staffUser;
+  const { id, name, email, role, isDisabled } = staffUser;
   const isSignedInUser = useStaffUser().id === id;
   return (
     <ListRow
@@ -43,8 +44,7 @@ export function StaffUserRow({ staffUser, onLink, openDialog }) {
           {label}
         </Button>
       ))}>
-      {isDisabled && <StatusChip label="Disabled" />}
-      {!isDisabled && isInvited && <StatusChip label="Invited" tone="warning" />}
+      {isDisabled ? <StatusChip label="Disabled" /> : <AccountLinkStatus staffUser={staffUser} />}
     </ListRow>
   );
 }

@@ -4,6 +4,7 @@ import { Link as RouterLink } from 'react-router';
 
 import { AlertSummary } from './AlertSummary.jsx';
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
+import { MailFailureChip } from './MailResults.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { formatCount } from '../../components/countFormat.js';
 import { useDialog } from '../../components/useDialog.jsx';
@@ -54,6 +55,7 @@ function ActiveAlertCard({ alert, onFollowUp }) {
           <Typography variant="body2" color="textSecondary">
             <AlertSummary alert={currentAlert} />
           </Typography>
+          <MailFailureChip delivery={currentAlert.delivery} />
         </Box>
       </Stack>
       <DeliveryCounts delivery={currentAlert.delivery} />

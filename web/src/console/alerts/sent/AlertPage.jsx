@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Navigate, useParams } from 'react-router';
 
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
+import { MailResults } from './MailResults.jsx';
 import { useCampusName } from '../../api/directory.js';
 import { FactList } from '../../components/FactList.jsx';
 import { Page } from '../../components/Page.jsx';
@@ -41,6 +42,7 @@ function AlertRecord({ alert }) {
           'Clery category': CLERY_CATEGORIES[alert.cleryCategory].label,
         }}
       />
+      <MailResults delivery={alert.delivery} />
     </Section>
   );
 }
