@@ -10,6 +10,8 @@ const pagePaths = readdirSync(import.meta.dirname)
 export default defineConfig({
   plugins: [react()],
   build: {
+    // The public pages open on any friend's phone: iOS 15 and the browsers of the same year.
+    target: ['ios15', 'safari15', 'chrome94', 'firefox93'],
     // The Content-Security-Policy refuses fonts that are inlined as data: URLs.
     assetsInlineLimit: 0,
     // The dispatcher pages are one chunk, so that an open console needs no file after a deployment.

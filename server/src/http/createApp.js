@@ -6,15 +6,19 @@ import helmet from 'helmet';
 import { handleError, handleUnknownRoute } from './errorHandler.js';
 
 // Created once: @fastify/helmet parses the policy again for each request.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    directives: {
-      fontSrc: ["'self'", 'data:'],
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      upgradeInsecureRequests: null,
+function createSecurityMiddleware(publicUrl) {
+  return helmet({
+    contentSecurityPolicy: {
+      directives: {
+        // In Safari on iOS 15, 'self' does not match a WebSocket URL.
+        connectSrc: ["'self'", publicUrl.replace('http', 'ws')],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
     },
-  },
-});
+  });
+}
 
 // The other properties of an error can hold row values, addresses or tokens.
 function serializeError({ name, code, message, stack }) {
@@ -45,6 +49,7 @@ export function createApp(config) {
 
   app.register(fastifyCookie, { hook: false });
   app.register(fastifyMultipart);
+  const setSecurityHeaders = createSecurityMiddleware(config.publicUrl);
   app.addHook('onRequest', (request, reply, done) =>
     setSecurityHeaders(request.raw, reply.raw, done)
   );

@@ -20,7 +20,8 @@ function recordInPage() {
     );
 
   window.notificationBodies = [];
-  window.Notification = class extends Notification {
+  // Safari on iOS has no Notification.
+  window.Notification &&= class extends Notification {
     constructor(title, options) {
       super(title, options);
       window.notificationBodies.push(options.body);

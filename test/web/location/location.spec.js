@@ -1,6 +1,7 @@
 import { expectAccessible } from '../../support/web/accessibility.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { postMapPoint } from '../../support/web/mapData.js';
+import { removeApisMissingInSafari } from '../../support/web/safari.js';
 
 const LOCATION_PATH = '/location#38.65030,-121.35020';
 
@@ -11,6 +12,15 @@ test('the page shows the position on the district’s tiles', async ({ page }) =
   await expect(
     page.locator('img.leaflet-tile-loaded[src="/tiles/18/42707/100512.png"]')
   ).toBeInViewport();
+});
+
+test('the page works with only the APIs of Safari on iOS 15', async ({ page }) => {
+  await removeApisMissingInSafari(page);
+
+  await page.goto(LOCATION_PATH);
+
+  await expect(page.getByText('On North Campus')).toBeVisible();
+  await expect(page.locator('.position-dot')).toBeInViewport();
 });
 
 test('the position is named after the nearest building', async ({ page, server }) => {

@@ -24,23 +24,31 @@ function encodeBody(body) {
   return { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } };
 }
 
-async function fetchJson(path, options) {
+async function fetchJson(path, options, timeoutMs) {
+  // Safari 15 has no AbortSignal.timeout.
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    const response = await fetch(path, options);
+    const response = await fetch(path, { ...options, signal: controller.signal });
     // A 204 has no body, and a proxy's error page is not JSON.
     const isJson = response.headers.get('Content-Type')?.includes('json');
     return { response, responseBody: isJson ? await response.json() : null };
   } catch (error) {
-    const code = options.signal.aborted ? 'timeout' : 'network';
+    const code = controller.signal.aborted ? 'timeout' : 'network';
     throw new RequestError(0, { code, message: error.message }, { cause: error });
+  } finally {
+    clearTimeout(timer);
   }
 }
 
 /** Sends `body` (JSON or FormData) and returns the JSON response or null. Throws a RequestError. */
 export async function sendRequest(path, options = {}) {
   const { method = 'GET', body, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
-  const signal = AbortSignal.timeout(timeoutMs);
-  const { response, responseBody } = await fetchJson(path, { method, signal, ...encodeBody(body) });
+  const { response, responseBody } = await fetchJson(
+    path,
+    { method, ...encodeBody(body) },
+    timeoutMs
+  );
   if (!response.ok) {
     throw new RequestError(response.status, responseBody);
   }

@@ -1,7 +1,7 @@
 import { getElapsedMs } from '@quadlight/common/time.js';
 
 function applyPoint(walk, { lastPointAt, proximity, serverTime, ...point }) {
-  const lastPoint = walk.points.at(-1);
+  const lastPoint = walk.points[walk.points.length - 1];
   if (lastPoint && getElapsedMs(lastPoint.recordedAt, point.recordedAt) <= 0) {
     return walk;
   }

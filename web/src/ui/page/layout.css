@@ -1,3 +1,14 @@
+:root {
+  --viewport-height: 100dvh;
+}
+
+/* Safari before 15.4. */
+@supports not (height: 100dvh) {
+  :root {
+    --viewport-height: 100vh;
+  }
+}
+
 body {
   margin: 0;
   background: var(--background);
@@ -6,7 +17,8 @@ body {
     1rem/1.4 'Public Sans',
     system-ui,
     sans-serif;
-  overflow-wrap: anywhere;
+  /* The equivalent of `overflow-wrap: anywhere`, which Safari lacks before 15.4. */
+  word-break: break-word;
 }
 
 h1,
@@ -47,7 +59,7 @@ dd {
   flex-direction: column;
   box-sizing: border-box;
   max-width: 480px;
-  min-height: min(100dvh, 900px);
+  min-height: min(var(--viewport-height), 900px);
   margin: 0 auto;
   padding: 16px 16px 0;
 }
@@ -91,7 +103,7 @@ dd {
 .map-layout {
   display: flex;
   flex-direction: column;
-  min-height: 100dvh;
+  min-height: var(--viewport-height);
 }
 
 .map-area {
@@ -167,7 +179,7 @@ dd {
 @media (min-width: 720px), (min-width: 600px) and (orientation: landscape) {
   .map-layout {
     flex-direction: row;
-    height: 100dvh;
+    height: var(--viewport-height);
   }
 
   .map-area .campus-map {

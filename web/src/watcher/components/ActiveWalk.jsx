@@ -35,7 +35,7 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
     onRefresh,
   });
   const { flags, points } = walk;
-  const position = points.at(-1);
+  const position = points[points.length - 1];
   const destination = getDestination(walk);
   const isLive = Boolean(position) && !isStale && !isOffline;
   const alarmCause = getAlarmCause({ flags, isOffline, isStale, hasStoppedReporting });

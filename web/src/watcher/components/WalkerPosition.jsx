@@ -8,7 +8,7 @@ import { PositionSummary } from '../../ui/page/PositionSummary.jsx';
 
 export function WalkerPosition({ walk, caption }) {
   const { text } = useLanguage();
-  const position = walk.points.at(-1);
+  const position = walk.points[walk.points.length - 1];
   if (!position) {
     return <Notice icon={mdiCrosshairsQuestion} tone="info" title={text.walk.noPosition} />;
   }
