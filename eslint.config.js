@@ -2,6 +2,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import universeNative from 'eslint-config-universe/flat/native.js';
 import globals from 'globals';
 
+import { HERMES_AND_SAFARI_RULES, HERMES_RULES, SAFARI_RULES } from './dev/engineRules.js';
+
 const SHIPPED_PATHS = [
   './index.js',
   './App.js',
@@ -71,6 +73,9 @@ export default defineConfig([
       patterns: [{ group: DEVICE_LIBRARIES, message: 'Only src/adapters/ imports this library.' }],
     }),
   },
+  { files: ['index.js', 'App.js', 'src/**'], rules: HERMES_RULES },
+  { files: ['web/src/**'], ignores: ['web/src/console/**'], rules: SAFARI_RULES },
+  { files: ['common/**'], rules: HERMES_AND_SAFARI_RULES },
   {
     files: ['server/src/**'],
     rules: restrictImports({

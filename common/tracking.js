@@ -33,9 +33,10 @@ export function toServerTime(phoneTime, { sentAt, now }) {
 }
 
 function findSegmentStart(points, endPoint) {
-  return points.findLast(
+  const earlierPoints = points.filter(
     (point) => getElapsedMs(point.recordedAt, endPoint.recordedAt) >= SPEED_SEGMENT_MS
   );
+  return earlierPoints[earlierPoints.length - 1];
 }
 
 function isDrivingSegment(startPoint, endPoint) {
@@ -49,7 +50,7 @@ function isDrivingSegment(startPoint, endPoint) {
  */
 export function isAtDrivingSpeed(points) {
   const accuratePoints = points.filter(isAccurateFix);
-  const lastPoint = accuratePoints.at(-1);
+  const lastPoint = accuratePoints[accuratePoints.length - 1];
   const middlePoint = lastPoint && findSegmentStart(accuratePoints, lastPoint);
   const firstPoint = middlePoint && findSegmentStart(accuratePoints, middlePoint);
   return (
