@@ -39,7 +39,7 @@ function filterByToken(devices, tokens) {
  */
 export async function pushToDevices({ pool, pushGateway, logger }, content, devices) {
   const result = await pushGateway.send({ ...content, devices });
-  const { failedTokens, unregisteredTokens, deferredTokens = [], causes } = result;
+  const { failedTokens, unregisteredTokens, deferredTokens, causes } = result;
   if (failedTokens.length > 0 || deferredTokens.length > 0) {
     const counts = { failedCount: failedTokens.length, deferredCount: deferredTokens.length };
     logger.warn({ ...counts, causes }, 'The relay did not accept pushes');
