@@ -15,7 +15,10 @@ export function createFakeLocalNotifications({ pushGateway, appState }) {
       timer.unref?.();
       timersById.set(id, timer);
     },
-    cancelNotification: async (id) => removeNotification(id),
+    async cancelNotification(id) {
+      removeNotification(id);
+      dismissNotification(id);
+    },
     cancelAllNotifications: async () => [...timersById.keys()].forEach(removeNotification),
     async dismissAllNotifications() {
       pushGateway.shownNotifications = [];
@@ -26,10 +29,17 @@ export function createFakeLocalNotifications({ pushGateway, appState }) {
       const notification = localNotifications.scheduledNotifications.find((item) => item.id === id);
       removeNotification(id);
       if (!(notification.isBackgroundOnly && appState.isForeground())) {
+        dismissNotification(id);
         pushGateway.shownNotifications.push(notification);
       }
     },
   };
+
+  function dismissNotification(id) {
+    pushGateway.shownNotifications = pushGateway.shownNotifications.filter(
+      (notification) => notification.id !== id
+    );
+  }
 
   function removeNotification(id) {
     clearTimeout(timersById.get(id));

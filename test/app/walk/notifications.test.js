@@ -33,8 +33,10 @@ function getDelayMinutes(title) {
 }
 
 function waitForShownTitles(titles) {
-  const { shownNotifications } = app.services.pushGateway;
-  return waitFor(() => expect(shownNotifications.map(({ title }) => title)).toEqual(titles));
+  const { pushGateway } = app.services;
+  return waitFor(() =>
+    expect(pushGateway.shownNotifications.map(({ title }) => title)).toEqual(titles)
+  );
 }
 
 test.each([0, -40, 40])(
