@@ -1,12 +1,15 @@
 import { createApiClient, registerDevice } from './apiClient.js';
 import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
+import { ADMIN_LOGIN, DISPATCHER_LOGIN } from '../../dev/logins.js';
 import { SESSION_COOKIE } from '../../server/src/http/access.js';
 import { createSession } from '../../server/src/sessions/service.js';
 
 // A session that is dated far ahead outlasts any advance of the test clock.
 const FUTURE_CLOCK = { getCurrentTime: () => new Date('3000-01-01') };
 
-async function signInDirectly({ pool }, { id, name }) {
+async function signInDirectly({ pool }, { email }) {
+  const { rows } = await pool.query('SELECT id, name FROM staff_users WHERE email = $1', [email]);
+  const [{ id, name }] = rows;
   return { id, name, sessionToken: await createSession({ clock: FUTURE_CLOCK }, pool, id) };
 }
 
@@ -15,12 +18,10 @@ function createStaffClient(url, session) {
   return { ...createApiClient(url, { headers }), ...session };
 }
 
-/** Seeds the demo district without its maps and queues, and resolves to `createClients(url)`. */
-export async function seedTestDistrict(context) {
-  const { admin, dispatcher } = await seedStaffUsers(context);
-  await seedDistrict(context, admin);
-  const adminSession = await signInDirectly(context, admin);
-  const dispatcherSession = await signInDirectly(context, dispatcher);
+/** Signs in the demo district's two staff users, and resolves to `createClients(url)`. */
+export async function signInStaff(context) {
+  const adminSession = await signInDirectly(context, ADMIN_LOGIN);
+  const dispatcherSession = await signInDirectly(context, DISPATCHER_LOGIN);
 
   return (url) => ({
     visitor: createApiClient(url),
@@ -28,6 +29,13 @@ export async function seedTestDistrict(context) {
     dispatcher: createStaffClient(url, dispatcherSession),
     registerDevice: (profile) => registerDevice(url, profile),
   });
+}
+
+/** Seeds the demo district without its maps and queues, and resolves to `createClients(url)`. */
+export async function seedTestDistrict(context) {
+  const { admin } = await seedStaffUsers(context);
+  await seedDistrict(context, admin);
+  return signInStaff(context);
 }
 
 /** Inserts North Campus devices whose token and push token are both "device-<number>". */

@@ -1,5 +1,6 @@
 import { createTestDatabase } from './database.js';
-import { seedTestDistrict } from './seed.js';
+import { restoreReleaseDump } from './releases/index.js';
+import { seedTestDistrict, signInStaff } from './seed.js';
 import { waitUntil } from './waitUntil.js';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
@@ -10,17 +11,20 @@ import { PERIODIC_TASKS } from '../../server/src/background.js';
 import { parseConfig } from '../../server/src/config.js';
 import { createServer } from '../../server/src/createServer.js';
 
-function createFakeClock() {
-  const clock = { offsetMs: 0, getCurrentTime: () => new Date(Date.now() + clock.offsetMs) };
+function createFakeClock(startTime) {
+  const offsetMs = startTime ? startTime - Date.now() : 0;
+  const clock = { offsetMs, getCurrentTime: () => new Date(Date.now() + clock.offsetMs) };
   return clock;
 }
 
 /**
  * Starts the real server in this process, on a new database that holds the demo district's
  * settings, campuses, contacts and two staff users. `environment` and `services` are overrides.
+ * With `releaseVersion`, it starts on that release's dump instead, at the time of the dump.
  */
-export async function startTestServer({ environment, services } = {}) {
+export async function startTestServer({ environment, services, releaseVersion } = {}) {
   const database = await createTestDatabase();
+  const dumpTime = releaseVersion && (await restoreReleaseDump(database.url, releaseVersion));
   const mails = [];
   const smtpReceiver = await startSmtpReceiver((mail) => mails.push(mail));
   const settings = {
@@ -31,7 +35,7 @@ export async function startTestServer({ environment, services } = {}) {
   };
   const config = parseConfig({ PORT: 0, LOG_LEVEL: 'error', ...settings });
   const realServices = createServices(config);
-  const clock = createFakeClock();
+  const clock = createFakeClock(dumpTime);
   const server = await createServer({
     config,
     services: {
@@ -48,7 +52,7 @@ export async function startTestServer({ environment, services } = {}) {
   app.addHook('onRoute', (route) => routes.push(route));
   // The port is known only once the server listens.
   config.publicUrl = await server.startListening();
-  const createClients = await seedTestDistrict(context);
+  const createClients = await (dumpTime ? signInStaff(context) : seedTestDistrict(context));
 
   /** Moves the server's clock, and then runs each periodic task once. */
   async function advanceClock(durationMs) {

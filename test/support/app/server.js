@@ -30,6 +30,11 @@ export const server = {
   queryRows: createCommand('queryRows'),
   listPushes: createCommand('listPushes'),
   listMails: createCommand('listMails'),
+  /** Replaces the demo district with the dump of a release. */
+  async restoreRelease(releaseVersion) {
+    await callCommand('stopServer');
+    Object.assign(server, await callCommand('startServer', { releaseVersion }));
+  },
 };
 
 beforeAll(() => {

@@ -18,8 +18,8 @@ async function readSuccessBody(responsePromise) {
 }
 
 const COMMANDS = {
-  async startServer() {
-    server = await startTestServer();
+  async startServer(options) {
+    server = await startTestServer(options);
     proxy = await startTcpProxy(server.url);
     return { url: server.url, phoneUrl: new URL(proxy.url).origin };
   },
