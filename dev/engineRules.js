@@ -1,5 +1,5 @@
-// ESLint rules against the APIs that Node and Chromium have, so that every test passes, but that the
-// JavaScript engine of a user's phone lacks.
+// ESLint rules against APIs that Hermes or Safari on iOS 15 lacks. Tests cannot detect their use,
+// because Node and Chromium have them.
 import { listApisMissingInSafari } from './safariSupport.js';
 
 const HERMES_MESSAGE = "The phone app's Hermes lacks this API.";

@@ -15,7 +15,7 @@ export function createFakePush({ platform = 'ios' } = {}) {
     sentAlerts: [],
     /** Every notification that the phone showed: `{id, title, body, data, channelId}`. */
     shownNotifications: [],
-    /** False stands for a build without a push configuration. */
+    /** False simulates a build without a push configuration. */
     isSupported: true,
     isQuiet: false,
     /** True defers the server's pushes, as an outage of the relay does. */

@@ -11,7 +11,7 @@ import { BRAND_COLORS, LIGHT_COLORS } from '@quadlight/common/colors.js';
 import { renderSvg } from './svg.js';
 
 const { blue, gold, ink, navy, red, white } = BRAND_COLORS;
-// The whole image takes taps, so even a small disc gets a full touch target.
+// A marker's touch target is its whole image, so the image is 48 points for any disc radius.
 const IMAGE_SIZE = 48;
 const SELECTED_IMAGE_SIZE = 56;
 const SELECTED_RADIUS = 22;

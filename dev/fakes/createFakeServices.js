@@ -1,37 +1,272 @@
 import { Platform } from 'react-native';
 
-import { createFakeAppState } from './appState.js';
-import { createFakeAppearance } from './appearance.js';
 import { createFakeAudio } from './audio.js';
-import { createFakeClipboard } from './clipboard.js';
-import { createFakeComposers } from './composers.js';
-import { createFakeContactPicker } from './contactPicker.js';
-import { createFakeCrashReporter } from './crashReporter.js';
-import { createFakeDialer } from './dialer.js';
-import { createFakeFiles } from './files.js';
-import { createFakeHaptics } from './haptics.js';
+import { createEmitter } from './emitter.js';
 import { createFakeHttpClient } from './httpClient.js';
-import { createFakeKeepAwake } from './keepAwake.js';
-import { createFakeLinks } from './links.js';
 import { createFakeLocalNotifications } from './localNotifications.js';
-import { createFakeLocale } from './locale.js';
 import { createFakeLocation } from './location.js';
 import { createFakeLocationTracker } from './locationTracker.js';
 import { createFakeMap } from './map/createFakeMap.js';
-import { createFakeNetwork } from './network.js';
 import { createFakePermissions } from './permissions.js';
 import { createFakePhotos } from './photos.js';
-import { createFakeScreenReader } from './screenReader.js';
-import { createFakeSplash } from './splash.js';
 import { createFakeStorage } from './storage.js';
-import { createFakeTileCache } from './tileCache.js';
 import { createFakeTorch } from './torch.js';
 import { createFakeWebSocket } from './webSocket.js';
 import { createFakePush } from '../fakePush.js';
 
+function createFakeAppearance() {
+  const appearance = {
+    isDarkForced: false,
+
+    setDarkForced(isForced) {
+      appearance.isDarkForced = isForced;
+    },
+
+    resetProcessState: () => appearance.setDarkForced(false),
+  };
+  return appearance;
+}
+
+function createFakeAppState() {
+  const changes = createEmitter();
+  let isForeground = true;
+
+  return {
+    isForeground: () => isForeground,
+    onChange: changes.subscribe,
+
+    setForeground(nextIsForeground) {
+      isForeground = nextIsForeground;
+      changes.emit(isForeground);
+    },
+    resetProcessState: changes.removeListeners,
+  };
+}
+
+function createFakeClipboard() {
+  const copiedTexts = [];
+  return {
+    copiedTexts,
+    async copyText(text) {
+      copiedTexts.push(text);
+    },
+  };
+}
+
+function createFakeComposers() {
+  const composers = {
+    /** `{channel ('sms', 'email' or 'share'), recipient?, subject?, body}` */
+    composedMessages: [],
+    /** The result of each call: 'opened', 'cancelled' or 'unavailable'. */
+    outcome: 'opened',
+
+    composeSms: ({ recipient, body }) => recordMessage({ channel: 'sms', recipient, body }),
+    composeMail: (mail) => recordMessage({ channel: 'email', ...mail }),
+    shareText: (body) => recordMessage({ channel: 'share', body }),
+  };
+
+  async function recordMessage(message) {
+    if (composers.outcome !== 'unavailable') {
+      composers.composedMessages.push(message);
+    }
+    return composers.outcome;
+  }
+
+  return composers;
+}
+
+function createFakeContactPicker() {
+  const contactPicker = {
+    /** The contact that the user picks. Null cancels the picker. */
+    nextContact: {
+      name: 'Jordan Rivera',
+      addresses: [
+        { channel: 'sms', label: 'mobile', value: '(916) 555-0142' },
+        { channel: 'sms', label: 'work', value: '(916) 555-0143' },
+        { channel: 'email', label: 'home', value: 'jordan@example.com' },
+      ],
+    },
+
+    pickContact: async () => contactPicker.nextContact,
+  };
+  return contactPicker;
+}
+
+function createFakeCrashReporter() {
+  const reportedErrors = [];
+  return {
+    reportedErrors,
+    reportError(error) {
+      reportedErrors.push(error);
+    },
+  };
+}
+
+function createFakeDialer() {
+  const dialer = {
+    /** Each number as the app passed it. */
+    dialedNumbers: [],
+    /** False simulates a device without a dialer, such as a tablet. */
+    isAvailable: true,
+
+    async dialNumber(phone) {
+      if (dialer.isAvailable) {
+        dialer.dialedNumbers.push(phone);
+      }
+      return dialer.isAvailable;
+    },
+  };
+  return dialer;
+}
+
+function createFakeFiles({ fileStorage, photos, tileCache }) {
+  const sharedFiles = [];
+  return {
+    /** `{fileName, content}` */
+    sharedFiles,
+
+    async shareJsonFile(fileName, content) {
+      sharedFiles.push({ fileName, content });
+    },
+    async deleteAllFiles() {
+      fileStorage.items.clear();
+      photos.photoFiles.clear();
+      tileCache.storedManifest = null;
+    },
+  };
+}
+
+function createFakeHaptics() {
+  const haptics = {
+    /** The `kind` of each `playFeedback` call. */
+    playedFeedback: [],
+    isVibrating: false,
+
+    playFeedback(kind) {
+      haptics.playedFeedback.push(kind);
+    },
+    startVibration() {
+      haptics.isVibrating = true;
+    },
+    stopVibration() {
+      haptics.isVibrating = false;
+    },
+
+    resetProcessState: () => haptics.stopVibration(),
+  };
+  return haptics;
+}
+
+function createFakeKeepAwake() {
+  let lockCount = 0;
+  return {
+    keepScreenOn() {
+      lockCount += 1;
+      return () => {
+        lockCount -= 1;
+      };
+    },
+
+    isScreenKeptOn: () => lockCount > 0,
+  };
+}
+
+function createFakeLinks() {
+  const links = {
+    openedUrls: [],
+    isAvailable: true,
+
+    async openUrl(url) {
+      if (links.isAvailable) {
+        links.openedUrls.push(url);
+      }
+      return links.isAvailable;
+    },
+  };
+  return links;
+}
+
+function createFakeLocale(settings) {
+  return {
+    getLanguageTags: () => settings.get('languageTags') ?? ['en-US'],
+
+    setLanguageTags(languageTags) {
+      settings.set('languageTags', languageTags);
+    },
+  };
+}
+
+function createFakeNetwork(settings) {
+  const changes = createEmitter();
+  const connectionLosses = createEmitter();
+
+  return {
+    isOnline: () => settings.get('isOnline') ?? true,
+    onChange: changes.subscribe,
+
+    /** Going offline also fails HTTP requests and drops sockets. */
+    setOnline(isOnline) {
+      settings.set('isOnline', isOnline);
+      if (!isOnline) {
+        connectionLosses.emit();
+      }
+      changes.emit(isOnline);
+    },
+    dropSockets: connectionLosses.emit,
+    onConnectionLoss: connectionLosses.subscribe,
+    resetProcessState: changes.removeListeners,
+  };
+}
+
+function createFakeScreenReader() {
+  const screenReader = {
+    isOn: false,
+
+    isEnabled: async () => screenReader.isOn,
+  };
+  return screenReader;
+}
+
+function createFakeSplash() {
+  const splash = {
+    isVisible: true,
+
+    hideSplash() {
+      splash.isVisible = false;
+    },
+
+    resetProcessState() {
+      splash.isVisible = true;
+    },
+  };
+  return splash;
+}
+
+/** Records the manifest and downloads nothing. Offline, the fake map draws only these tiles. */
+function createFakeTileCache({ network, settings }) {
+  return {
+    get storedManifest() {
+      return settings.get('tileManifest') ?? null;
+    },
+    set storedManifest(manifest) {
+      settings.set('tileManifest', manifest);
+    },
+
+    async prefetchTiles(manifest, onProgress) {
+      const totalCount = manifest.tiles.length;
+      onProgress?.({ storedCount: 0, totalCount });
+      if (!network.isOnline()) {
+        throw new Error(`Cannot download tiles of version ${manifest.version} while offline`);
+      }
+      settings.set('tileManifest', manifest);
+      onProgress?.({ storedCount: totalCount, totalCount });
+    },
+  };
+}
+
 /**
- * Returns one fake phone: the members of `createServices()` in src/adapters/, each with records and
- * controls of its own.
+ * Returns one fake phone: the members of `createServices()` in src/adapters/, each extended with
+ * its recorded calls and with setters for tests and the preview.
  *
  * - `httpClient` (an axios instance) and `WebSocket` reach the real server at `serverUrl`.
  * - `openStore(name)` returns a Map for state that a phone keeps across launches.
@@ -46,7 +281,7 @@ export function createFakeServices({
   const settings = openStore('settings');
   const appState = createFakeAppState();
   const fileStorage = createFakeStorage(openStore('fileStorage'));
-  const network = createFakeNetwork();
+  const network = createFakeNetwork(settings);
   const permissions = createFakePermissions(openStore('permissions'));
   const location = createFakeLocation({ permissions, settings });
   const locationTracker = createFakeLocationTracker({ appState, location, permissions, settings });
@@ -99,7 +334,7 @@ export function createFakeServices({
         await locationTracker.deliverFixes([fix]);
       }
     },
-    /** Drops what ends with the app's process. Call it between an unmount and the next launch. */
+    /** Resets each fake's per-process state. Call it between an unmount and the next launch. */
     terminateApp() {
       Object.values(services).forEach((service) => service.resetProcessState?.());
     },

@@ -3,7 +3,7 @@ function createNetworkError(config) {
   return Object.assign(new Error('Network Error'), properties);
 }
 
-/** Puts the axios instance `httpClient`, which makes real requests, behind the fake `network`. */
+/** Makes the real requests of the axios instance `httpClient` fail while `network` is offline. */
 export function createFakeHttpClient({ httpClient, network }) {
   const droppedRoutes = new Set();
 

@@ -37,7 +37,7 @@ export function createFakeLocation({ permissions, settings }) {
       location.hasSignal = hasSignal;
     },
     isSwitchOn: () => settings.get('isLocationEnabled') ?? true,
-    /** Sets the phone's Location switch. As in Android's quick settings, no event announces it. */
+    /** Sets the phone's Location switch. As in Android's quick settings, it emits no event. */
     setSwitchOn(isOn) {
       settings.set('isLocationEnabled', isOn);
     },

@@ -31,7 +31,7 @@ export function createFakePermissions(states) {
       ...(states.get(name) ?? UNDETERMINED_PERMISSION),
     }),
     isGranted: (name) => permissions.readPermission(name).status === 'granted',
-    /** A change in the system settings. As on a phone, no event announces it. */
+    /** Simulates a change in the system settings. As on a phone, it emits no event. */
     setPermission(name, status, details) {
       states.set(name, { status, canAskAgain: status !== 'denied', ...details });
     },

@@ -10,7 +10,7 @@ export function createFakePhotos(photoFiles) {
     pickedSources: [],
     /** The photo that the user picks, in base64. Null cancels the picker. */
     nextPhoto: SAMPLE_JPEG_BASE64,
-    /** True stands for a photo that was picked while Android had destroyed the app. */
+    /** True simulates a photo that was picked while Android had destroyed the app. */
     hasPendingPhoto: false,
 
     async pickPhoto(source) {

@@ -1,4 +1,4 @@
-/** Stands for `storage`, `fileStorage` and `secureStorage`. `items` is a Map of strings. */
+/** The fake of `storage`, `fileStorage` and `secureStorage`. `items` is a Map of strings. */
 export function createFakeStorage(items) {
   const storage = {
     items,

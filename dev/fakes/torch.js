@@ -5,7 +5,7 @@ export function createFakeTorch() {
     Torch,
     isAvailable: true,
     isOn: false,
-    /** False stands for a camera that fails to start. */
+    /** False simulates a camera that fails to start. */
     canStartCamera: true,
   };
 

@@ -1,4 +1,4 @@
-/** Returns a WebSocket class that opens real connections, behind the fake `network`. */
+/** Returns a WebSocket class whose real connections close while `network` is offline. */
 export function createFakeWebSocket({ WebSocket, network }) {
   return class FakeWebSocket {
     static OPEN = WebSocket.OPEN;

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 const ROOT_URL = new URL('../..', import.meta.url);
-// Routine lines from Expo and React would push the addresses off the screen.
+// Hides Expo's and React's routine output, which would scroll the printed URLs off the screen.
 const HIDDEN_LINE_PATTERN =
   /^\s*$|^(Starting (project|Metro)|Waiting on|Logs for|Development-level|Performance opt)|DevTools|appParams|rootTag/;
 

@@ -15,7 +15,7 @@ export function createPreviewServices(phoneId) {
     openStore: (name) => openBrowserStore(phoneId, name),
   });
 
-  // A real receiver keeps reporting at a standstill.
+  // A GPS receiver reports fixes even while the position is unchanged.
   function reportPosition() {
     const { lat, lng, accuracyM } = services.location.getPosition() ?? DEMO_CAMPUSES[0];
     if (services.location.hasSignal) {

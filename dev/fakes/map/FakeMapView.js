@@ -1,11 +1,15 @@
+import { BRAND_COLORS } from '@quadlight/common/colors.js';
+import { offsetPosition } from '@quadlight/common/geometry.js';
 import { useImperativeHandle, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, Pressable, StyleSheet, View } from 'react-native';
 
-import { FakeMarker } from './FakeMarker.js';
-import { FakePath } from './FakePath.js';
-import { FakePositionDot } from './FakePositionDot.js';
 import { FakeTiles } from './FakeTiles.js';
 import { GestureLayer } from './GestureLayer.js';
+import {
+  getMarkerImage,
+  getMarkerSize,
+  getMarkerZIndex,
+} from '../../../src/adapters/map/markerImages.js';
 import {
   getFittingCamera,
   NO_PADDING,
@@ -14,10 +18,69 @@ import {
   unprojectPoint,
 } from '../../../src/adapters/map/viewport.js';
 
+const LINE_WIDTH = 5;
+
+const DOT_IMAGE_SIZE = 28;
+
 // Jest never reports a layout.
 const SIZE_BEFORE_LAYOUT = { width: 390, height: 844 };
 const MIN_ZOOM = 8;
 const MAX_ZOOM = 20;
+
+/** Returns the style of a square of side `size`, centered on `point`. */
+function getCenteredFrame(point, size) {
+  const [left, top] = [point.x - size / 2, point.y - size / 2];
+  return { position: 'absolute', left, top, width: size, height: size };
+}
+
+function getSegmentFrame(start, end) {
+  const width = Math.hypot(end.x - start.x, end.y - start.y) + LINE_WIDTH;
+  return {
+    width,
+    left: (start.x + end.x - width) / 2,
+    top: (start.y + end.y - LINE_WIDTH) / 2,
+    transform: [{ rotate: `${Math.atan2(end.y - start.y, end.x - start.x)}rad` }],
+  };
+}
+
+function FakePath({ points }) {
+  return points
+    .slice(1)
+    .map((point, index) => (
+      <View key={index} style={[pathStyles.segment, getSegmentFrame(points[index], point)]} />
+    ));
+}
+
+function FakePositionDot({ position, getViewPoint }) {
+  const point = getViewPoint(position);
+  const edgePoint = getViewPoint(offsetPosition(position, { eastM: position.accuracyM ?? 0 }));
+  return (
+    <>
+      <View
+        style={[positionDotStyles.accuracy, getCenteredFrame(point, 2 * (edgePoint.x - point.x))]}
+      />
+      <Image
+        source={getMarkerImage('position')}
+        style={[positionDotStyles.dot, getCenteredFrame(point, DOT_IMAGE_SIZE)]}
+      />
+    </>
+  );
+}
+
+function FakeMarker({ marker, point, isSelected, onPress }) {
+  const size = getMarkerSize(marker.kind, isSelected);
+  const zIndex = getMarkerZIndex(marker.kind, isSelected);
+  return (
+    <Pressable
+      accessibilityRole="button"
+      accessibilityLabel={marker.label}
+      accessibilityState={{ selected: isSelected }}
+      style={[getCenteredFrame(point, size), { zIndex }]}
+      onPress={onPress}>
+      <Image source={getMarkerImage(marker.kind, isSelected)} style={markerStyles.image} />
+    </Pressable>
+  );
+}
 
 /** Draws the server's tiles with plain views. The props are those of the adapter's MapView. */
 export function FakeMapView({
@@ -50,7 +113,7 @@ export function FakeMapView({
     y: center.y - (size.height + padding.top - padding.bottom) / 2,
   };
 
-  function toViewPoint(target) {
+  function getViewPoint(target) {
     const { x, y } = projectPosition(target, camera.zoom);
     return { x: x - origin.x, y: y - origin.y };
   }
@@ -80,14 +143,14 @@ export function FakeMapView({
       style={[styles.map, style]}
       onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <FakeTiles {...{ origin, size, tileVersion, getTileUrl }} zoom={camera.zoom} />
-      <FakePath points={path.map(toViewPoint)} />
-      {position && <FakePositionDot position={position} toViewPoint={toViewPoint} />}
+      <FakePath points={path.map(getViewPoint)} />
+      {position && <FakePositionDot position={position} getViewPoint={getViewPoint} />}
       <GestureLayer onTap={handleTap} onPan={handlePan} onZoom={handleZoom} />
       {selectMountedMarkers(markers, { camera, size, selectedMarkerId }).map((marker) => (
         <FakeMarker
           key={marker.id}
           marker={marker}
-          point={toViewPoint(marker)}
+          point={getViewPoint(marker)}
           isSelected={marker.id === selectedMarkerId}
           onPress={() => onMarkerPress?.(marker.id)}
         />
@@ -97,6 +160,24 @@ export function FakeMapView({
 }
 
 const styles = StyleSheet.create({
-  // A phone shows the platform's own map where this color is.
+  // `backgroundColor` replaces the platform's base map, which a browser does not have.
   map: { overflow: 'hidden', backgroundColor: '#E4E7E0' },
+});
+
+const pathStyles = StyleSheet.create({
+  segment: {
+    position: 'absolute',
+    height: LINE_WIDTH,
+    borderRadius: LINE_WIDTH / 2,
+    backgroundColor: BRAND_COLORS.blue,
+  },
+});
+
+const positionDotStyles = StyleSheet.create({
+  accuracy: { borderRadius: '50%', backgroundColor: BRAND_COLORS.blue, opacity: 0.15 },
+  dot: { zIndex: getMarkerZIndex('position'), pointerEvents: 'none' },
+});
+
+const markerStyles = StyleSheet.create({
+  image: { width: '100%', height: '100%' },
 });

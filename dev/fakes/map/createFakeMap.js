@@ -7,7 +7,7 @@ export function createFakeMap({ serverUrl, network, tileCache }) {
 
   const map = {
     MapView,
-    /** False stands for an Android build without a map key. */
+    /** False simulates an Android build without a map key. */
     isAvailable: true,
 
     /** Returns the props of the map that mounted last, or null without one. */

@@ -1,8 +1,17 @@
-import { formatCoordinates, isAccurateFix, offsetPosition } from '@quadlight/common/geometry.js';
+import {
+  formatCoordinates,
+  getDistanceM,
+  isAccurateFix,
+  offsetPosition,
+} from '@quadlight/common/geometry.js';
+import { useEffect, useState } from 'react';
 
 import { Checkbox } from './Checkbox.js';
-import { useWalk } from './useWalk.js';
 import { DEMO_CAMPUSES } from '../../demo/campuses.js';
+
+// 6 m/s is faster than walking, but below the speed at which the app detects driving.
+const WALK_STEP_DISTANCE_M = 6;
+const WALK_STEP_INTERVAL_MS = 1000;
 
 const LOW_ACCURACY_M = 500;
 const STEP_DISTANCE_M = 20;
@@ -12,10 +21,34 @@ const STEPS = [
   { symbol: '↓', direction: 'south', northM: -STEP_DISTANCE_M },
   { symbol: '→', direction: 'east', eastM: STEP_DISTANCE_M },
 ];
-const JUMP_TARGETS = [
+const PRESET_POSITIONS = [
   ...DEMO_CAMPUSES,
   { name: 'Off campus', ...offsetPosition(DEMO_CAMPUSES[0], { northM: 5000 }) },
 ];
+
+/** Returns `[destination, setDestination]`. The phone moves toward a non-null `destination`. */
+function useSimulatedWalk(services) {
+  const [destination, setDestination] = useState(null);
+
+  useEffect(() => {
+    function moveOneStep() {
+      const { lat, lng, accuracyM } = services.location.getPosition();
+      const fraction = Math.min(1, WALK_STEP_DISTANCE_M / getDistanceM({ lat, lng }, destination));
+      services.movePhone({
+        lat: lat + (destination.lat - lat) * fraction,
+        lng: lng + (destination.lng - lng) * fraction,
+        accuracyM,
+      });
+      if (fraction === 1) {
+        setDestination(null);
+      }
+    }
+    const timer = destination && setInterval(moveOneStep, WALK_STEP_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [services, destination]);
+
+  return [destination, setDestination];
+}
 
 function findShownDestination(map) {
   const { markers = [], selectedMarkerId } = map.getShownProps() ?? {};
@@ -24,29 +57,29 @@ function findShownDestination(map) {
 
 export function PositionSection({ services }) {
   const { location, map, movePhone } = services;
-  const [walkDestination, setWalkDestination] = useWalk(services);
+  const [walkDestination, setWalkDestination] = useSimulatedWalk(services);
   const position = location.getPosition();
   const shownDestination = findShownDestination(map);
   if (!position) {
     return null;
   }
 
-  function jumpTo({ lat, lng }) {
+  function setPosition({ lat, lng }) {
     setWalkDestination(null);
     movePhone({ lat, lng, accuracyM: position.accuracyM });
   }
 
-  function handleAccuracyChange(isLow) {
+  function handleAccuracyChange(isLowAccuracy) {
     const { lat, lng } = position;
-    movePhone({ lat, lng, accuracyM: isLow ? LOW_ACCURACY_M : undefined });
+    movePhone({ lat, lng, accuracyM: isLowAccuracy ? LOW_ACCURACY_M : undefined });
   }
 
   return (
     <section>
       <h2>Position: {formatCoordinates(position)}</h2>
       <div className="controls">
-        {JUMP_TARGETS.map((target) => (
-          <button key={target.name} onClick={() => jumpTo(target)}>
+        {PRESET_POSITIONS.map((target) => (
+          <button key={target.name} onClick={() => setPosition(target)}>
             {target.name.replace(' Campus', '')}
           </button>
         ))}
@@ -56,7 +89,7 @@ export function PositionSection({ services }) {
           <button
             key={direction}
             aria-label={`Move ${STEP_DISTANCE_M} m ${direction}`}
-            onClick={() => jumpTo(offsetPosition(location.getPosition(), offset))}>
+            onClick={() => setPosition(offsetPosition(location.getPosition(), offset))}>
             {symbol}
           </button>
         ))}

@@ -1,9 +1,0 @@
-export function createFakeCrashReporter() {
-  const reportedErrors = [];
-  return {
-    reportedErrors,
-    reportError(error) {
-      reportedErrors.push(error);
-    },
-  };
-}

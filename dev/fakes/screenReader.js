@@ -1,8 +1,0 @@
-export function createFakeScreenReader() {
-  const screenReader = {
-    isOn: false,
-
-    isEnabled: async () => screenReader.isOn,
-  };
-  return screenReader;
-}
