@@ -8,7 +8,7 @@ import { readFileSync } from 'node:fs';
 
 import { createFollowUpText } from '../../../web/src/console/alerts/followUps/followUpText.js';
 import { createId } from '../../../web/src/console/api/createId.js';
-import { describeError } from '../../../web/src/console/components/errorMessages.js';
+import { describeError } from '../../../web/src/console/components/status/errorMessages.js';
 import { groupByBuilding } from '../../../web/src/console/helpRequests/helpRequestOrder.js';
 
 const PROPERTY_OPTIONS = { seed: 1 };

@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { RouterProvider } from 'react-router/dom';
 
 import { queryClient } from './api/queryClient.js';
-import { ToastProvider } from './components/Toast.jsx';
+import { ToastProvider } from './components/status/Toast.jsx';
 import { router } from './router.jsx';
 import { theme } from './theme/theme.js';
 

@@ -6,8 +6,8 @@ import { Link, useLocation } from 'react-router';
 import { CredentialsForm } from './CredentialsForm.jsx';
 import { RecoveryCodes } from './RecoveryCodes.jsx';
 import { sendRequest } from '../../ui/request.js';
-import { AuthLayout } from '../components/AuthLayout.jsx';
-import { QueryResult } from '../components/QueryResult.jsx';
+import { AuthLayout } from '../components/layout/AuthLayout.jsx';
+import { QueryResult } from '../components/status/QueryResult.jsx';
 
 const UNUSABLE_LINK_STATUSES = [400, 404, 410];
 

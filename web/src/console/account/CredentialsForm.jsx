@@ -4,9 +4,9 @@ import { credentialsSchema } from '@quadlight/common/schemas/staff.js';
 import * as z from 'zod';
 
 import { TotpEnrollment } from './TotpEnrollment.jsx';
-import { Form, FormError, SubmitButton } from '../components/Form.jsx';
-import { FormTextField } from '../components/FormTextField.jsx';
-import { useSchemaForm } from '../components/useSchemaForm.js';
+import { Form, FormError, SubmitButton } from '../components/forms/Form.jsx';
+import { FormTextField } from '../components/forms/FormTextField.jsx';
+import { useSchemaForm } from '../components/forms/useSchemaForm.js';
 
 const formSchema = credentialsSchema
   .extend({ repeatedPassword: z.string() })

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { Link } from 'react-router';
 
 import { sendRequest } from '../../ui/request.js';
-import { AuthLayout } from '../components/AuthLayout.jsx';
-import { Form, FormError, SubmitButton } from '../components/Form.jsx';
-import { FormTextField } from '../components/FormTextField.jsx';
-import { useSchemaForm } from '../components/useSchemaForm.js';
+import { Form, FormError, SubmitButton } from '../components/forms/Form.jsx';
+import { FormTextField } from '../components/forms/FormTextField.jsx';
+import { useSchemaForm } from '../components/forms/useSchemaForm.js';
+import { AuthLayout } from '../components/layout/AuthLayout.jsx';
 
 const resetRequestSchema = signInSchema.pick({ email: true });
 

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { Link } from 'react-router';
 
 import { useCopyText } from '../admin/components/useCopyText.js';
-import { AuthLayout } from '../components/AuthLayout.jsx';
-import { Icon } from '../components/Icon.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { AuthLayout } from '../components/layout/AuthLayout.jsx';
 
 const CODE_LIST_STYLE = {
   display: 'grid',

@@ -2,7 +2,7 @@ import { Box, Typography } from '@mui/material';
 import { QRCodeSVG } from 'qrcode.react';
 
 import { CopyField } from '../admin/components/CopyField.jsx';
-import { FormTextField } from '../components/FormTextField.jsx';
+import { FormTextField } from '../components/forms/FormTextField.jsx';
 
 export function TotpEnrollment({ secret, uri }) {
   return (

@@ -11,8 +11,8 @@ import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 
 import { SETUP_STEPS } from './setupSteps.js';
-import { Icon } from '../components/Icon.jsx';
-import { Section } from '../components/Section.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { Section } from '../components/layout/Section.jsx';
 import { useStaffUser } from '../session/SessionGate.jsx';
 
 const LIST_STYLE = {

@@ -6,7 +6,7 @@ import { Link } from 'react-router';
 
 import { useAlarms } from './AlarmProvider.jsx';
 import { startAlarmSound } from '../../ui/sound.js';
-import { Icon } from '../components/Icon.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
 
 const SNOOZE_DURATION_MS = MINUTE_MS;
 const BANNER_STYLE = {

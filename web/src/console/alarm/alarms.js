@@ -1,4 +1,4 @@
-import { formatCount } from '../components/countFormat.js';
+import { formatCount } from '../components/text/countFormat.js';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 
 function isAlarming(record) {

@@ -2,7 +2,7 @@ import { Tab, Tabs } from '@mui/material';
 import { Link, Outlet, useMatch } from 'react-router';
 
 import { NewAlertButton } from './NewAlertButton.jsx';
-import { Page } from '../components/Page.jsx';
+import { Page } from '../components/layout/Page.jsx';
 
 export function AlertsLayout() {
   const tabName = useMatch('/alerts/:tabName')?.params.tabName ?? 'sent';

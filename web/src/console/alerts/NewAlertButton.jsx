@@ -2,7 +2,7 @@ import { mdiBullhorn } from '@mdi/js';
 import { Button } from '@mui/material';
 import { Link } from 'react-router';
 
-import { Icon } from '../components/Icon.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
 
 export function NewAlertButton() {
   return (

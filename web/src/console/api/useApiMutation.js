@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { refreshQueries } from './refreshQueries.js';
-import { useToast } from '../components/Toast.jsx';
-import { describeError } from '../components/errorMessages.js';
+import { useToast } from '../components/status/Toast.jsx';
+import { describeError } from '../components/status/errorMessages.js';
 
 /**
  * Returns a mutation that refreshes the lists and records under `refreshPaths`, also after a

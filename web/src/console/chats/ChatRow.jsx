@@ -1,10 +1,10 @@
 import { mdiForum } from '@mdi/js';
 
 import { useCampusName } from '../api/directory.js';
-import { CountBadge } from '../components/CountBadge.jsx';
-import { ElapsedTime } from '../components/ElapsedTime.jsx';
-import { ListRow } from '../components/ListRow.jsx';
-import { UserText } from '../components/UserText.jsx';
+import { ListRow } from '../components/lists/ListRow.jsx';
+import { CountBadge } from '../components/status/CountBadge.jsx';
+import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
+import { UserText } from '../components/text/UserText.jsx';
 
 // "Staff" alone would read as a console user.
 export const ROLE_LABELS = { student: 'Student', faculty: 'Faculty', staff: 'College staff' };

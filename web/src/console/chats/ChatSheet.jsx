@@ -5,7 +5,7 @@ import { ChatThread } from './thread/ChatThread.jsx';
 import { CONVERSATIONS_PATH } from './thread/useMessages.js';
 import { sendRequest } from '../../ui/request.js';
 import { useApiMutation } from '../api/useApiMutation.js';
-import { SheetActions } from '../components/Sheet.jsx';
+import { SheetActions } from '../components/layout/Sheet.jsx';
 
 export function ChatSheet({ conversation }) {
   const { id, memberRole } = conversation;

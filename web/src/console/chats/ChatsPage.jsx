@@ -7,14 +7,14 @@ import { useParams } from 'react-router';
 import { ChatRow } from './ChatRow.jsx';
 import { ChatSheet } from './ChatSheet.jsx';
 import { CONVERSATIONS_PATH } from './thread/useMessages.js';
-import { EmptyState } from '../components/EmptyState.jsx';
-import { RowList } from '../components/ListRow.jsx';
-import { Page } from '../components/Page.jsx';
-import { PagedList } from '../components/PagedList.jsx';
-import { QueryResult } from '../components/QueryResult.jsx';
-import { SelectionPrompt } from '../components/SelectionPrompt.jsx';
-import { ColumnCard, Sheet } from '../components/Sheet.jsx';
-import { SplitView } from '../components/SplitView.jsx';
+import { Page } from '../components/layout/Page.jsx';
+import { SelectionPrompt } from '../components/layout/SelectionPrompt.jsx';
+import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
+import { SplitView } from '../components/layout/SplitView.jsx';
+import { RowList } from '../components/lists/ListRow.jsx';
+import { PagedList } from '../components/lists/PagedList.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
+import { QueryResult } from '../components/status/QueryResult.jsx';
 
 function Inbox({ selectedId }) {
   const [status, setStatus] = useState('open');

@@ -8,10 +8,10 @@ import {
 import { Box } from '@mui/material';
 
 import { HelpRequestRow } from './HelpRequestRow.jsx';
-import { Icon } from '../components/Icon.jsx';
-import { IconAction } from '../components/IconAction.jsx';
-import { ListRow, RowList } from '../components/ListRow.jsx';
-import { formatCount } from '../components/countFormat.js';
+import { IconAction } from '../components/buttons/IconAction.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { ListRow, RowList } from '../components/lists/ListRow.jsx';
+import { formatCount } from '../components/text/countFormat.js';
 import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
 
 export function getGroupAppearance({ isBuilding, helpRequests }) {

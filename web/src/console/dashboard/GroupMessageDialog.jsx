@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { sendRequest } from '../../ui/request.js';
 import { createId } from '../api/createId.js';
 import { useApiMutation } from '../api/useApiMutation.js';
-import { FormDialog } from '../components/FormDialog.jsx';
-import { FormTextField } from '../components/FormTextField.jsx';
-import { useToast } from '../components/Toast.jsx';
-import { formatCount } from '../components/countFormat.js';
+import { FormDialog } from '../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../components/forms/FormTextField.jsx';
+import { useToast } from '../components/status/Toast.jsx';
+import { formatCount } from '../components/text/countFormat.js';
 import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
 

@@ -2,9 +2,9 @@ import { Typography } from '@mui/material';
 import { memo } from 'react';
 
 import { useCampusName } from '../api/directory.js';
-import { ElapsedTime } from '../components/ElapsedTime.jsx';
-import { ListRow } from '../components/ListRow.jsx';
-import { PositionQuality } from '../components/PositionSummary.jsx';
+import { ListRow } from '../components/lists/ListRow.jsx';
+import { PositionQuality } from '../components/maps/PositionSummary.jsx';
+import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
 import { HelpRequestChips } from '../helpRequests/HelpRequestChips.jsx';
 import {
   describeLocation,

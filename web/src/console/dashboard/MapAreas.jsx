@@ -1,7 +1,7 @@
 import { Chip, Stack } from '@mui/material';
 
 import { useCampuses } from '../api/directory.js';
-import { useStoredState } from '../components/useStoredState.js';
+import { useStoredState } from '../components/forms/useStoredState.js';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { hasPosition } from '../helpRequests/helpRequestText.js';
 

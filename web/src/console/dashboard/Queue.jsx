@@ -6,11 +6,11 @@ import { HelpRequestRows } from './HelpRequestRows.jsx';
 import { CapDraftRow } from '../alerts/capDrafts/CapDraftRow.jsx';
 import { refreshQueries } from '../api/refreshQueries.js';
 import { ChatRow } from '../chats/ChatRow.jsx';
-import { EmptyState } from '../components/EmptyState.jsx';
-import { ErrorAlert } from '../components/ErrorAlert.jsx';
-import { RowList } from '../components/ListRow.jsx';
-import { LoadingState } from '../components/LoadingState.jsx';
-import { formatCount } from '../components/countFormat.js';
+import { RowList } from '../components/lists/ListRow.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
+import { ErrorAlert } from '../components/status/ErrorAlert.jsx';
+import { LoadingState } from '../components/status/LoadingState.jsx';
+import { formatCount } from '../components/text/countFormat.js';
 import { TipRow } from '../tips/TipRow.jsx';
 import { WalkRow } from '../walks/WalkRow.jsx';
 

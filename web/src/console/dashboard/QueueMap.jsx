@@ -1,7 +1,7 @@
 import { HelpRequestMarkers } from './HelpRequestMarkers.jsx';
 import { AreaChips, useMapArea } from './MapAreas.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
-import { SheetMap, TrackedPosition } from '../components/SheetMap.jsx';
+import { SheetMap, TrackedPosition } from '../components/maps/SheetMap.jsx';
 import { hasPosition } from '../helpRequests/helpRequestText.js';
 
 function getViewport({ selectedRequest, grouping, area }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useStoredState } from '../components/useStoredState.js';
+import { useStoredState } from '../components/forms/useStoredState.js';
 import { groupByBuilding } from '../helpRequests/helpRequestOrder.js';
 
 const AUTOMATIC_GROUPING_COUNT = 10;

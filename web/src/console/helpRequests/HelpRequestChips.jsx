@@ -4,8 +4,8 @@ import { getElapsedMs } from '@quadlight/common/time.js';
 
 import { isMutedAt } from './helpRequestRules.js';
 import { formatDuration } from '../../ui/durationFormat.js';
-import { ChipRow, OwnerChip, StatusChip } from '../components/StatusChip.jsx';
-import { formatCount } from '../components/countFormat.js';
+import { ChipRow, OwnerChip, StatusChip } from '../components/status/StatusChip.jsx';
+import { formatCount } from '../components/text/countFormat.js';
 import { useClockValue } from '../live/serverClock.js';
 
 export function useIsMuted(helpRequest) {

@@ -3,10 +3,10 @@ import { Typography } from '@mui/material';
 import { HelpRequestChips } from './HelpRequestChips.jsx';
 import { describeLocation, describeRequest, hasPosition } from './helpRequestText.js';
 import { useCampusName } from '../api/directory.js';
-import { FactList } from '../components/FactList.jsx';
-import { PhoneLink } from '../components/PhoneLink.jsx';
-import { PositionSummary } from '../components/PositionSummary.jsx';
-import { UserText } from '../components/UserText.jsx';
+import { FactList } from '../components/lists/FactList.jsx';
+import { PositionSummary } from '../components/maps/PositionSummary.jsx';
+import { PhoneLink } from '../components/text/PhoneLink.jsx';
+import { UserText } from '../components/text/UserText.jsx';
 
 export function HelpRequestDetails({ helpRequest, extraFacts }) {
   const { proximity, positionAt, room, name, callbackPhone, accessNeeds, note } = helpRequest;

@@ -1,7 +1,7 @@
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
 import { useRecordAction } from '../api/useRecordAction.js';
-import { ConfirmDialog } from '../components/ConfirmDialog.jsx';
-import { NoteDialog } from '../components/NoteDialog.jsx';
+import { ConfirmDialog } from '../components/dialogs/ConfirmDialog.jsx';
+import { NoteDialog } from '../components/dialogs/NoteDialog.jsx';
 
 export function ResolveDialog({ id, onClose }) {
   return (

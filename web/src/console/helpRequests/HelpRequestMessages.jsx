@@ -2,7 +2,7 @@ import { Typography } from '@mui/material';
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 
 import { ChatThread } from '../chats/thread/ChatThread.jsx';
-import { ColumnCard } from '../components/Sheet.jsx';
+import { ColumnCard } from '../components/layout/Sheet.jsx';
 
 function getReadOnlyReason(helpRequest) {
   if (helpRequest.isDeviceDeleted) {

@@ -7,10 +7,10 @@ import { useIsMuted } from './HelpRequestChips.jsx';
 import { HelpRequestDetails } from './HelpRequestDetails.jsx';
 import { MuteDialog, ResolveDialog } from './HelpRequestDialogs.jsx';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
-import { ActionButton } from '../components/ActionButton.jsx';
-import { Icon } from '../components/Icon.jsx';
-import { SheetActions, SheetContent } from '../components/Sheet.jsx';
-import { useDialog } from '../components/useDialog.jsx';
+import { ActionButton } from '../components/buttons/ActionButton.jsx';
+import { useDialog } from '../components/dialogs/useDialog.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
 
 const ACKNOWLEDGE_LABELS = {
   open: 'Acknowledge',

@@ -8,11 +8,11 @@ import {
   HELP_REQUESTS_PATH,
 } from './helpRequestText.js';
 import { useCampusName } from '../api/directory.js';
-import { EmptyState } from '../components/EmptyState.jsx';
-import { ListRow, RowList } from '../components/ListRow.jsx';
-import { Page } from '../components/Page.jsx';
-import { PagedList } from '../components/PagedList.jsx';
-import { useTimeFormat } from '../components/useTimeFormat.js';
+import { Page } from '../components/layout/Page.jsx';
+import { ListRow, RowList } from '../components/lists/ListRow.jsx';
+import { PagedList } from '../components/lists/PagedList.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
+import { useTimeFormat } from '../components/text/useTimeFormat.js';
 
 export function PastRequestsPage() {
   const getCampusName = useCampusName();

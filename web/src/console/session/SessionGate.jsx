@@ -3,9 +3,9 @@ import { createContext, use, useState } from 'react';
 
 import { SignInPage } from './SignInPage.jsx';
 import { fetchQueryKey, SESSION_KEY } from '../api/queryClient.js';
-import { AuthLayout } from '../components/AuthLayout.jsx';
-import { ErrorAlert } from '../components/ErrorAlert.jsx';
-import { LoadingState } from '../components/LoadingState.jsx';
+import { AuthLayout } from '../components/layout/AuthLayout.jsx';
+import { ErrorAlert } from '../components/status/ErrorAlert.jsx';
+import { LoadingState } from '../components/status/LoadingState.jsx';
 
 const RETRY_DELAY_MS = 3000;
 

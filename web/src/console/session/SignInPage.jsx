@@ -5,10 +5,10 @@ import { Link as RouterLink } from 'react-router';
 
 import { sendRequest } from '../../ui/request.js';
 import { queryClient, SESSION_KEY } from '../api/queryClient.js';
-import { AuthLayout } from '../components/AuthLayout.jsx';
-import { Form, FormError, SubmitButton } from '../components/Form.jsx';
-import { FormTextField } from '../components/FormTextField.jsx';
-import { useSchemaForm } from '../components/useSchemaForm.js';
+import { Form, FormError, SubmitButton } from '../components/forms/Form.jsx';
+import { FormTextField } from '../components/forms/FormTextField.jsx';
+import { useSchemaForm } from '../components/forms/useSchemaForm.js';
+import { AuthLayout } from '../components/layout/AuthLayout.jsx';
 
 export function SignInPage({ hasSessionEnded }) {
   const form = useSchemaForm(signInSchema, { email: '', password: '' });

@@ -4,7 +4,7 @@ import { Box, IconButton, Stack, Tooltip, Typography } from '@mui/material';
 import { sendRequest } from '../../ui/request.js';
 import { STAFF_ROLE_STYLES } from '../admin/staff/staffRoles.js';
 import { useApiMutation } from '../api/useApiMutation.js';
-import { Icon } from '../components/Icon.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
 import { useStaffUser } from '../session/SessionGate.jsx';
 
 async function signOut() {

@@ -3,8 +3,8 @@ import { Drawer, IconButton, Stack } from '@mui/material';
 import { useState } from 'react';
 
 import { Sidebar } from './Sidebar.jsx';
-import { Brand } from '../components/Brand.jsx';
-import { Icon } from '../components/Icon.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { Brand } from '../components/layout/Brand.jsx';
 
 /** The top bar of a narrow screen, which opens the sidebar as a drawer. */
 export function DrawerBar() {

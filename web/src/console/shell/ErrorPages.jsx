@@ -2,8 +2,8 @@ import { mdiAlertCircleOutline, mdiSignDirection } from '@mdi/js';
 import { Button } from '@mui/material';
 import { Link } from 'react-router';
 
-import { EmptyState } from '../components/EmptyState.jsx';
-import { Page } from '../components/Page.jsx';
+import { Page } from '../components/layout/Page.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
 
 export function NotFoundPage() {
   return (

@@ -1,7 +1,7 @@
 import { Suspense } from 'react';
 import { Outlet } from 'react-router';
 
-import { LoadingState } from '../components/LoadingState.jsx';
+import { LoadingState } from '../components/status/LoadingState.jsx';
 
 export function LazyOutlet() {
   return (

@@ -1,7 +1,7 @@
 import { useNavigate, useSearchParams } from 'react-router';
 
 import { Banner } from './Banner.jsx';
-import { formatCount } from '../components/countFormat.js';
+import { formatCount } from '../components/text/countFormat.js';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { useQueue } from '../live/useQueue.js';
 

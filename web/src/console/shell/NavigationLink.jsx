@@ -1,8 +1,8 @@
 import { ListItem, ListItemButton, ListItemText } from '@mui/material';
 import { NavLink } from 'react-router';
 
-import { CountBadge } from '../components/CountBadge.jsx';
-import { Icon } from '../components/Icon.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { CountBadge } from '../components/status/CountBadge.jsx';
 
 const LINK_STYLE = {
   gap: 1.5,

@@ -12,7 +12,7 @@ import { AccountSummary } from './AccountSummary.jsx';
 import { NavigationLink } from './NavigationLink.jsx';
 import { ADMIN_PAGES } from '../admin/pages.js';
 import { NotificationPermission } from '../alarm/NotificationPermission.jsx';
-import { Brand } from '../components/Brand.jsx';
+import { Brand } from '../components/layout/Brand.jsx';
 import { useQueue } from '../live/useQueue.js';
 import { useStaffUser } from '../session/SessionGate.jsx';
 

@@ -2,7 +2,7 @@ import { mdiVolumeHigh, mdiVolumeOff } from '@mdi/js';
 import { Box, Button, Stack, Tooltip } from '@mui/material';
 
 import { playTestTone, useSoundState } from '../../ui/sound.js';
-import { Icon } from '../components/Icon.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
 import { useSocket } from '../live/SocketProvider.jsx';
 
 const CONNECTION_STATES = {

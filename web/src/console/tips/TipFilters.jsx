@@ -2,7 +2,7 @@ import { Box, MenuItem, TextField } from '@mui/material';
 
 import { TIP_CATEGORIES, TIP_STATUSES } from './tipLabels.js';
 import { useCampusOptions } from '../api/directory.js';
-import { EMPTY_OPTION_SLOT_PROPS, listOptions } from '../components/selectOptions.js';
+import { EMPTY_OPTION_SLOT_PROPS, listOptions } from '../components/forms/selectOptions.js';
 
 const GRID_STYLE = {
   display: 'grid',

@@ -7,10 +7,10 @@ import { TipFilters } from './TipFilters.jsx';
 import { TipRow } from './TipRow.jsx';
 import { TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
 import { useCampusName } from '../api/directory.js';
-import { EmptyState } from '../components/EmptyState.jsx';
-import { RowList } from '../components/ListRow.jsx';
-import { PagedList } from '../components/PagedList.jsx';
-import { ChipRow, StatusChip } from '../components/StatusChip.jsx';
+import { RowList } from '../components/lists/ListRow.jsx';
+import { PagedList } from '../components/lists/PagedList.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
+import { ChipRow, StatusChip } from '../components/status/StatusChip.jsx';
 
 const SEARCH_DELAY_MS = 200;
 const NO_MATCH_STATE = {

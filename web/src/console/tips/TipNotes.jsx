@@ -6,11 +6,11 @@ import { TIPS_PATH } from './tipLabels.js';
 import { sendRequest } from '../../ui/request.js';
 import { createId } from '../api/createId.js';
 import { useApiMutation } from '../api/useApiMutation.js';
-import { Form, FormError, SubmitButton } from '../components/Form.jsx';
-import { FormTextField } from '../components/FormTextField.jsx';
-import { UserText } from '../components/UserText.jsx';
-import { useDraftForm } from '../components/useDraftForm.js';
-import { useTimeFormat } from '../components/useTimeFormat.js';
+import { Form, FormError, SubmitButton } from '../components/forms/Form.jsx';
+import { FormTextField } from '../components/forms/FormTextField.jsx';
+import { useDraftForm } from '../components/forms/useDraftForm.js';
+import { UserText } from '../components/text/UserText.jsx';
+import { useTimeFormat } from '../components/text/useTimeFormat.js';
 
 function NoteForm({ tipId }) {
   const path = `${TIPS_PATH}/${tipId}/notes`;

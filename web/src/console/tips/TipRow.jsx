@@ -1,7 +1,7 @@
 import { TIP_CATEGORIES } from './tipLabels.js';
-import { ElapsedTime } from '../components/ElapsedTime.jsx';
-import { ListRow } from '../components/ListRow.jsx';
-import { UserText } from '../components/UserText.jsx';
+import { ListRow } from '../components/lists/ListRow.jsx';
+import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
+import { UserText } from '../components/text/UserText.jsx';
 
 export function TipRow({ tip, titlePrefix = '', isSelected, children }) {
   const { label, icon } = TIP_CATEGORIES[tip.category];

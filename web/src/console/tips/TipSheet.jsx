@@ -5,13 +5,13 @@ import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
 import { sendRequest } from '../../ui/request.js';
 import { useCampusName } from '../api/directory.js';
 import { useApiMutation } from '../api/useApiMutation.js';
-import { FactList } from '../components/FactList.jsx';
-import { PositionMap } from '../components/PositionMap.jsx';
-import { PositionSummary } from '../components/PositionSummary.jsx';
-import { PrintButton } from '../components/PrintButton.jsx';
-import { SheetActions, SheetContent } from '../components/Sheet.jsx';
-import { UserText } from '../components/UserText.jsx';
-import { useTimeFormat } from '../components/useTimeFormat.js';
+import { PrintButton } from '../components/buttons/PrintButton.jsx';
+import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
+import { FactList } from '../components/lists/FactList.jsx';
+import { PositionMap } from '../components/maps/PositionMap.jsx';
+import { PositionSummary } from '../components/maps/PositionSummary.jsx';
+import { UserText } from '../components/text/UserText.jsx';
+import { useTimeFormat } from '../components/text/useTimeFormat.js';
 
 const PHOTO_STYLE = { display: 'block', maxWidth: '100%', maxHeight: 320, borderRadius: 4 };
 

@@ -5,11 +5,11 @@ import { useParams } from 'react-router';
 import { TipList } from './TipList.jsx';
 import { TipSheet } from './TipSheet.jsx';
 import { TIPS_PATH } from './tipLabels.js';
-import { Page } from '../components/Page.jsx';
-import { QueryResult } from '../components/QueryResult.jsx';
-import { SelectionPrompt } from '../components/SelectionPrompt.jsx';
-import { ColumnCard, Sheet } from '../components/Sheet.jsx';
-import { SplitView } from '../components/SplitView.jsx';
+import { Page } from '../components/layout/Page.jsx';
+import { SelectionPrompt } from '../components/layout/SelectionPrompt.jsx';
+import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
+import { SplitView } from '../components/layout/SplitView.jsx';
+import { QueryResult } from '../components/status/QueryResult.jsx';
 
 function TipCard({ tipId }) {
   const query = useQuery({ queryKey: [TIPS_PATH, tipId] });

@@ -1,9 +1,9 @@
 import { Button } from '@mui/material';
 
-import { ActionButton } from '../components/ActionButton.jsx';
-import { NoteDialog } from '../components/NoteDialog.jsx';
-import { SheetActions } from '../components/Sheet.jsx';
-import { useDialog } from '../components/useDialog.jsx';
+import { ActionButton } from '../components/buttons/ActionButton.jsx';
+import { NoteDialog } from '../components/dialogs/NoteDialog.jsx';
+import { useDialog } from '../components/dialogs/useDialog.jsx';
+import { SheetActions } from '../components/layout/Sheet.jsx';
 
 export const WALKS_PATH = '/staff/walks';
 

@@ -9,10 +9,10 @@ import { WalkStatus } from './WalkRow.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
 import { PathLine } from '../../ui/map/PathLine.jsx';
-import { EmptyState } from '../components/EmptyState.jsx';
-import { QueryResult } from '../components/QueryResult.jsx';
-import { ColumnCard, Sheet, SheetContent } from '../components/Sheet.jsx';
-import { SheetMap, TrackedPosition } from '../components/SheetMap.jsx';
+import { ColumnCard, Sheet, SheetContent } from '../components/layout/Sheet.jsx';
+import { SheetMap, TrackedPosition } from '../components/maps/SheetMap.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
+import { QueryResult } from '../components/status/QueryResult.jsx';
 import { WALKS_QUERY } from '../live/useQueue.js';
 
 // On a wide screen the map is beside the sheet, at its full height.

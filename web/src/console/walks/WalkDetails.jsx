@@ -1,9 +1,9 @@
 import { Alert, Button, Typography } from '@mui/material';
 
-import { FactList } from '../components/FactList.jsx';
-import { PhoneLink } from '../components/PhoneLink.jsx';
-import { PositionSummary } from '../components/PositionSummary.jsx';
-import { useTimeFormat } from '../components/useTimeFormat.js';
+import { FactList } from '../components/lists/FactList.jsx';
+import { PositionSummary } from '../components/maps/PositionSummary.jsx';
+import { PhoneLink } from '../components/text/PhoneLink.jsx';
+import { useTimeFormat } from '../components/text/useTimeFormat.js';
 
 /** `walk` is the live list row, and `details` the audited record from the time it was opened. */
 export function WalkDetails({ walk, details, onRefresh }) {

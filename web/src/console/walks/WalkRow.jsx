@@ -2,10 +2,10 @@ import { mdiMapMarker, mdiWalk } from '@mdi/js';
 import { Chip, Typography } from '@mui/material';
 
 import { useCampusName } from '../api/directory.js';
-import { ElapsedTime } from '../components/ElapsedTime.jsx';
-import { Icon } from '../components/Icon.jsx';
-import { ListRow } from '../components/ListRow.jsx';
-import { ChipRow, OwnerChip } from '../components/StatusChip.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { ListRow } from '../components/lists/ListRow.jsx';
+import { ChipRow, OwnerChip } from '../components/status/StatusChip.jsx';
+import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
 
 const STATE_LABELS = {
   invited: 'Waiting for a friend to accept',

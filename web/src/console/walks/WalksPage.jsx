@@ -4,12 +4,12 @@ import { useParams } from 'react-router';
 
 import { WalkCard } from './WalkCard.jsx';
 import { WalkRow } from './WalkRow.jsx';
-import { EmptyState } from '../components/EmptyState.jsx';
-import { RowList } from '../components/ListRow.jsx';
-import { Page } from '../components/Page.jsx';
-import { QueryResult } from '../components/QueryResult.jsx';
-import { SelectionPrompt } from '../components/SelectionPrompt.jsx';
-import { SplitView } from '../components/SplitView.jsx';
+import { Page } from '../components/layout/Page.jsx';
+import { SelectionPrompt } from '../components/layout/SelectionPrompt.jsx';
+import { SplitView } from '../components/layout/SplitView.jsx';
+import { RowList } from '../components/lists/ListRow.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
+import { QueryResult } from '../components/status/QueryResult.jsx';
 import { WALKS_QUERY } from '../live/useQueue.js';
 
 function WalkList({ selectedId }) {

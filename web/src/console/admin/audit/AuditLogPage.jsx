@@ -2,12 +2,12 @@ import { mdiHistory } from '@mdi/js';
 import { Box, List, ListItem, Typography } from '@mui/material';
 
 import { describeAuditAction } from './auditText.js';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { Page } from '../../components/Page.jsx';
-import { PagedList } from '../../components/PagedList.jsx';
-import { Section } from '../../components/Section.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { PagedList } from '../../components/lists/PagedList.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 
 const ENTRY_STYLE = { alignItems: 'baseline', gap: 1.5, borderTop: 1, borderColor: 'divider' };
 

@@ -6,12 +6,12 @@ import { DeleteCampusDialog } from './DeleteCampusDialog.jsx';
 import { GeocodesSection } from './GeocodesSection.jsx';
 import { createCampusNameSchema } from './campusNameSchema.js';
 import { mailingListsSchema } from './mailingLists.js';
-import { Columns } from '../../components/Columns.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { Section } from '../../components/Section.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
-import { useSaveRecord } from '../../components/useSaveRecord.js';
-import { useSchemaForm } from '../../components/useSchemaForm.js';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
+import { useSchemaForm } from '../../components/forms/useSchemaForm.js';
+import { Columns } from '../../components/layout/Columns.jsx';
+import { Section } from '../../components/layout/Section.jsx';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
 import { PageForm } from '../components/PageForm.jsx';
 

@@ -2,14 +2,14 @@ import { mdiChevronRight, mdiSchool } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 
 import { NewCampusDialog } from './NewCampusDialog.jsx';
-import { AddButton } from '../../components/AddButton.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Icon } from '../../components/Icon.jsx';
-import { ListRow, RowList } from '../../components/ListRow.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { formatCount } from '../../components/countFormat.js';
-import { useDialog } from '../../components/useDialog.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
 
 export function CampusListPage() {
   const campusesQuery = useQuery({ queryKey: ['/staff/campuses'] });

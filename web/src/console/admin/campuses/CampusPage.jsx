@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { Link, useParams } from 'react-router';
 
 import { CampusDetails } from './CampusDetails.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { NotFoundPage } from '../../shell/ErrorPages.jsx';
 import { ContactList } from '../contacts/ContactList.jsx';
 import { MapImport } from '../mapImport/MapImport.jsx';

@@ -5,9 +5,9 @@ import * as z from 'zod';
 import { sendRequest } from '../../../ui/request.js';
 import { createUrl } from '../../api/queryClient.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { formatCount } from '../../components/countFormat.js';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
 
 export function DeleteCampusDialog({ campus, otherCampuses, onClose }) {
   const navigate = useNavigate();

@@ -2,10 +2,10 @@ import { mdiClose } from '@mdi/js';
 import { Stack, Typography } from '@mui/material';
 import { useFieldArray } from 'react-hook-form';
 
-import { AddButton } from '../../components/AddButton.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { IconAction } from '../../components/IconAction.jsx';
-import { Section } from '../../components/Section.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { Section } from '../../components/layout/Section.jsx';
 import { ListError } from '../components/ListError.jsx';
 
 export function GeocodesSection() {

@@ -5,8 +5,8 @@ import { createCampusId } from './campusId.js';
 import { createCampusNameSchema } from './campusNameSchema.js';
 import { sendRequest } from '../../../ui/request.js';
 import { queryClient } from '../../api/queryClient.js';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
 
 const DEFAULT_ZOOM = 17;

@@ -9,8 +9,8 @@ import * as z from 'zod';
 
 import { parseCoordinates } from '../../../ui/coordinates.js';
 import { getMapsUrl } from '../../../ui/mapsUrl.js';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { Icon } from '../../components/Icon.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
 
 const GEOLOCATION_OPTIONS = { enableHighAccuracy: true, timeout: 15 * SECOND_MS };
 const HELP_TEXT =

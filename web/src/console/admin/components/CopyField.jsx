@@ -2,7 +2,7 @@ import { mdiContentCopy } from '@mdi/js';
 import { InputAdornment, TextField } from '@mui/material';
 
 import { useCopyText } from './useCopyText.js';
-import { IconAction } from '../../components/IconAction.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
 
 export function CopyField({ label, value, helperText }) {
   const copyText = useCopyText();

@@ -1,7 +1,7 @@
 import { Alert, GlobalStyles, Stack, Typography } from '@mui/material';
 
 import { UnsavedChangesPrompt } from './UnsavedChangesPrompt.jsx';
-import { Form, FormError, SubmitButton } from '../../components/Form.jsx';
+import { Form, FormError, SubmitButton } from '../../components/forms/Form.jsx';
 
 // Keeps a focused field from scrolling under the sticky bar.
 const SCROLL_PADDING_STYLES = { html: { scrollPaddingBottom: 120 } };

@@ -1,4 +1,4 @@
-import { useToast } from '../../components/Toast.jsx';
+import { useToast } from '../../components/status/Toast.jsx';
 
 /** Returns `copyText(text)`, which reports its outcome in a toast. */
 export function useCopyText() {

@@ -4,10 +4,10 @@ import { contactSchema } from '@quadlight/common/schemas/directory.js';
 import { useWatch } from 'react-hook-form';
 
 import { CONTACT_KIND_STYLES } from './contactKinds.js';
-import { FormChoices } from '../../components/FormChoices.jsx';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { useSaveRecord } from '../../components/useSaveRecord.js';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormChoices } from '../../components/forms/FormChoices.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
 
 function describeDialing(phone) {
   const number = parsePhoneNumber(phone);

@@ -5,11 +5,11 @@ import { ContactRow } from './ContactRow.jsx';
 import { sendRequest } from '../../../ui/request.js';
 import { queryClient } from '../../api/queryClient.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { AddButton } from '../../components/AddButton.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { RowList } from '../../components/ListRow.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { RowList } from '../../components/lists/ListRow.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 
 export function ContactList({ campus }) {
   const queryKey = ['/contacts', { campus: campus.id }];

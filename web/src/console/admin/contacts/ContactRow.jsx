@@ -2,9 +2,9 @@ import { mdiArrowDown, mdiArrowUp, mdiPencil } from '@mdi/js';
 
 import { ContactDialog } from './ContactDialog.jsx';
 import { CONTACT_KIND_STYLES } from './contactKinds.js';
-import { DeleteButton } from '../../components/DeleteButton.jsx';
-import { IconAction } from '../../components/IconAction.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
+import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { ListRow } from '../../components/lists/ListRow.jsx';
 
 export function ContactRow({ contact, isFirst, isLast, onMove, openDialog }) {
   const { label, icon, tone } = CONTACT_KIND_STYLES[contact.kind];

@@ -9,12 +9,12 @@ import { OfficeHoursSection } from './OfficeHoursSection.jsx';
 import { TimeZoneField } from './TimeZoneField.jsx';
 import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { Columns } from '../../components/Columns.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { Section } from '../../components/Section.jsx';
-import { useSchemaForm } from '../../components/useSchemaForm.js';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { useSchemaForm } from '../../components/forms/useSchemaForm.js';
+import { Columns } from '../../components/layout/Columns.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { PageForm } from '../components/PageForm.jsx';
 
 // useFieldArray needs a list of objects.

@@ -5,10 +5,10 @@ import { useWatch } from 'react-hook-form';
 
 import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { ErrorAlert } from '../../components/ErrorAlert.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { Icon } from '../../components/Icon.jsx';
-import { Section } from '../../components/Section.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { ErrorAlert } from '../../components/status/ErrorAlert.jsx';
 
 function sendTestMail() {
   return sendRequest('/staff/district/test-mail', { method: 'POST', timeoutMs: MINUTE_MS });

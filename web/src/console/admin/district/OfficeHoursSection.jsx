@@ -3,8 +3,8 @@ import { Button, Divider, Stack, Typography } from '@mui/material';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 
 import { OfficeSpanFields } from './OfficeSpanFields.jsx';
-import { IconAction } from '../../components/IconAction.jsx';
-import { Section } from '../../components/Section.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { Section } from '../../components/layout/Section.jsx';
 import { ListError } from '../components/ListError.jsx';
 
 const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];

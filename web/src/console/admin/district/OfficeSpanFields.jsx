@@ -2,8 +2,8 @@ import { mdiClose } from '@mdi/js';
 import { Stack } from '@mui/material';
 import { useWatch } from 'react-hook-form';
 
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { IconAction } from '../../components/IconAction.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 
 const TIME_FIELD_PROPS = {
   type: 'time',

@@ -6,12 +6,12 @@ import { useNavigate } from 'react-router';
 import * as z from 'zod';
 
 import { GuideTextFields } from './GuideTextFields.jsx';
-import { DeleteDialog } from '../../components/DeleteDialog.jsx';
-import { Icon } from '../../components/Icon.jsx';
-import { Section } from '../../components/Section.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
-import { useSaveRecord } from '../../components/useSaveRecord.js';
-import { useSchemaForm } from '../../components/useSchemaForm.js';
+import { DeleteDialog } from '../../components/dialogs/DeleteDialog.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
+import { useSchemaForm } from '../../components/forms/useSchemaForm.js';
+import { Icon } from '../../components/icons/Icon.jsx';
+import { Section } from '../../components/layout/Section.jsx';
 import { PageForm } from '../components/PageForm.jsx';
 
 function omitBlankTranslation(values) {

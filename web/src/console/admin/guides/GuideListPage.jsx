@@ -2,14 +2,14 @@ import { mdiBookOpenVariant } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 
-import { AddButton } from '../../components/AddButton.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { ListRow, RowList } from '../../components/ListRow.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { StatusChip } from '../../components/StatusChip.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
+import { StatusChip } from '../../components/status/StatusChip.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 
 function GuideRow({ guide: { id, title, translations, isPublished, updatedAt } }) {
   const { formatDate } = useTimeFormat();

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 
 import { GuideForm } from './GuideForm.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { NotFoundPage } from '../../shell/ErrorPages.jsx';
 
 const NEW_GUIDE = { title: '', bodyMarkdown: '', translations: {}, isPublished: false };

@@ -3,8 +3,8 @@ import { GUIDE_BODY_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { useWatch } from 'react-hook-form';
 
 import { GuidePreview } from './GuidePreview.jsx';
-import { Columns } from '../../components/Columns.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { Columns } from '../../components/layout/Columns.jsx';
 
 const FIELDS_BY_LANGUAGE = {
   en: { prefix: '', languageName: 'English' },

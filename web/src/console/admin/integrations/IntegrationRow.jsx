@@ -2,10 +2,10 @@ import { mdiKey } from '@mdi/js';
 import { Button } from '@mui/material';
 
 import { useCampusName } from '../../api/directory.js';
-import { DeleteDialog } from '../../components/DeleteDialog.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
-import { StatusChip } from '../../components/StatusChip.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { DeleteDialog } from '../../components/dialogs/DeleteDialog.jsx';
+import { ListRow } from '../../components/lists/ListRow.jsx';
+import { StatusChip } from '../../components/status/StatusChip.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 
 function RevokeDialog({ integration: { id, name }, onClose }) {
   return (

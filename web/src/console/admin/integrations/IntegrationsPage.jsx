@@ -5,14 +5,14 @@ import { useQuery } from '@tanstack/react-query';
 import { ApiKeyDialog } from './ApiKeyDialog.jsx';
 import { IntegrationRow } from './IntegrationRow.jsx';
 import { NewIntegrationDialog } from './NewIntegrationDialog.jsx';
-import { AddButton } from '../../components/AddButton.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { RowList } from '../../components/ListRow.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { Section } from '../../components/Section.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { RowList } from '../../components/lists/ListRow.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { CopyField } from '../components/CopyField.jsx';
 
 export function IntegrationsPage() {

@@ -4,10 +4,10 @@ import { useController } from 'react-hook-form';
 
 import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { CampusCheckboxes } from '../../components/CampusCheckboxes.jsx';
-import { ChoiceGroup } from '../../components/FormChoices.jsx';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { CampusCheckboxes } from '../../components/forms/CampusCheckboxes.jsx';
+import { ChoiceGroup } from '../../components/forms/FormChoices.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 
 function DefaultCampusesField() {
   const { value, onChange } = useController({ name: 'defaultCampusIds' }).field;

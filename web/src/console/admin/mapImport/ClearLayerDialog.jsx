@@ -4,9 +4,9 @@ import * as z from 'zod';
 import { MAP_LAYERS } from './mapLayers.js';
 import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { listOptions } from '../../components/selectOptions.js';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { listOptions } from '../../components/forms/selectOptions.js';
 
 const formSchema = z.object({ layer: z.enum(Object.keys(MAP_LAYERS)) });
 

@@ -1,7 +1,7 @@
 import { mdiFileCheck, mdiFileUpload } from '@mdi/js';
 import { Box, Stack, Typography } from '@mui/material';
 
-import { IconDisc } from '../../components/IconDisc.jsx';
+import { IconDisc } from '../../components/icons/IconDisc.jsx';
 
 // The transparent input covers the box, which gives it the browser's own click, key and drop handling.
 const DROP_ZONE_STYLE = {

@@ -1,7 +1,7 @@
 import { Alert, Button } from '@mui/material';
 import { Link } from 'react-router';
 
-import { ErrorAlert } from '../../components/ErrorAlert.jsx';
+import { ErrorAlert } from '../../components/status/ErrorAlert.jsx';
 
 // Unlike other API errors, these have a message that is written for the admin.
 const REFUSAL_CODES = [

@@ -2,9 +2,9 @@ import { Alert, AlertTitle, Button } from '@mui/material';
 import { useNavigate } from 'react-router';
 
 import { MAP_LAYERS } from './mapLayers.js';
-import { ErrorAlert } from '../../components/ErrorAlert.jsx';
-import { useToast } from '../../components/Toast.jsx';
-import { formatCount } from '../../components/countFormat.js';
+import { ErrorAlert } from '../../components/status/ErrorAlert.jsx';
+import { useToast } from '../../components/status/Toast.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
 
 const SAMPLE_NAME_COUNT = 3;
 

@@ -9,11 +9,11 @@ import { PreviewLayer } from './PreviewLayer.jsx';
 import { SkippedFeatures } from './SkippedFeatures.jsx';
 import { MAP_LAYERS } from './mapLayers.js';
 import { useMapImport } from './useMapImport.js';
-import { Columns } from '../../components/Columns.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { LoadingState } from '../../components/LoadingState.jsx';
-import { Section } from '../../components/Section.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Columns } from '../../components/layout/Columns.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { LoadingState } from '../../components/status/LoadingState.jsx';
 import { LiveCampusMap } from '../components/LiveCampusMap.jsx';
 
 export function MapImport({ campus }) {

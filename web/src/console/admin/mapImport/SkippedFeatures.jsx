@@ -1,7 +1,7 @@
 import { Table, TableBody, TableCell, TableHead, TablePagination, TableRow } from '@mui/material';
 import { useState } from 'react';
 
-import { Section } from '../../components/Section.jsx';
+import { Section } from '../../components/layout/Section.jsx';
 
 const PAGE_SIZE = 25;
 const TABLE_STYLE = { tableLayout: 'fixed', '& th, & td': { pl: 0, pr: 1, verticalAlign: 'top' } };

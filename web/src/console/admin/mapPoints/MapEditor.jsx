@@ -6,11 +6,11 @@ import { MapPointLayer } from './MapPointLayer.jsx';
 import { MapPointList } from './MapPointList.jsx';
 import { MoveOutcome } from './MoveOutcome.jsx';
 import { useMapPoints } from './useMapPoints.js';
-import { AddButton } from '../../components/AddButton.jsx';
-import { Columns } from '../../components/Columns.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Columns } from '../../components/layout/Columns.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { LiveCampusMap } from '../components/LiveCampusMap.jsx';
 
 const MAP_CARD_STYLE = {

@@ -4,10 +4,10 @@ import { MAP_IMPORT_MAX_DISTANCE_M } from '@quadlight/common/limits.js';
 import { mapPointSchema } from '@quadlight/common/schemas/directory.js';
 
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
-import { FormChoices } from '../../components/FormChoices.jsx';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { useSaveRecord } from '../../components/useSaveRecord.js';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormChoices } from '../../components/forms/FormChoices.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
 
 function createFormSchema(campus) {

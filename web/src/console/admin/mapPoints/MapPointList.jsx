@@ -4,9 +4,9 @@ import { useMemo, useState } from 'react';
 
 import { MapPointRow } from './MapPointRow.jsx';
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { RowList } from '../../components/ListRow.jsx';
-import { formatCount } from '../../components/countFormat.js';
+import { RowList } from '../../components/lists/ListRow.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
 import { foldText } from '../components/foldText.js';
 
 const PAGE_SIZE = 30;

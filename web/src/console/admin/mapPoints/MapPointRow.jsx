@@ -2,9 +2,9 @@ import { mdiPencil } from '@mdi/js';
 import { truncateText } from '@quadlight/common/text.js';
 
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
-import { DeleteButton } from '../../components/DeleteButton.jsx';
-import { IconAction } from '../../components/IconAction.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
+import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { ListRow } from '../../components/lists/ListRow.jsx';
 
 const NOTES_EXCERPT_LENGTH = 60;
 

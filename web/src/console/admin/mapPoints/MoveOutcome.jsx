@@ -1,6 +1,6 @@
 import { Alert, Button } from '@mui/material';
 
-import { describeError } from '../../components/errorMessages.js';
+import { describeError } from '../../components/status/errorMessages.js';
 
 const OVERLAY_STYLE = { position: 'absolute', top: 12, left: 12, right: 12, boxShadow: 2 };
 

@@ -1,6 +1,6 @@
 import { Typography } from '@mui/material';
 
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { CopyField } from '../components/CopyField.jsx';
 import { SecretDialog } from '../components/SecretDialog.jsx';
 

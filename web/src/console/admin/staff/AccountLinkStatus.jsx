@@ -1,6 +1,6 @@
 import { Typography } from '@mui/material';
 
-import { StatusChip } from '../../components/StatusChip.jsx';
+import { StatusChip } from '../../components/status/StatusChip.jsx';
 
 const COPY_ADVICE = 'Send a new link, copy it and pass it on yourself.';
 const REFUSAL_ADVICE = `${COPY_ADVICE} If the address is wrong, disable this account and invite the right one.`;

@@ -4,8 +4,8 @@ import { RoleField } from './RoleField.jsx';
 import { sendRequest } from '../../../ui/request.js';
 import { createId } from '../../api/createId.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 
 export function InvitationDialog({ onLink, onClose }) {
   // Each attempt has its own id, because the unique email already prevents a duplicate.

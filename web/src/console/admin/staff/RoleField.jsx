@@ -1,6 +1,6 @@
 import { STAFF_ROLE_STYLES } from './staffRoles.js';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { listOptions } from '../../components/selectOptions.js';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { listOptions } from '../../components/forms/selectOptions.js';
 
 export function RoleField() {
   return (

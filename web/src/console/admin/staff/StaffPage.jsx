@@ -4,11 +4,11 @@ import { useQuery } from '@tanstack/react-query';
 import { AccountLinkDialog } from './AccountLinkDialog.jsx';
 import { InvitationDialog } from './InvitationDialog.jsx';
 import { StaffUserRow } from './StaffUserRow.jsx';
-import { AddButton } from '../../components/AddButton.jsx';
-import { RowList } from '../../components/ListRow.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { RowList } from '../../components/lists/ListRow.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 
 // No event reports the result of a link's mail.
 const POLL_INTERVAL_MS = 3 * SECOND_MS;

@@ -3,9 +3,9 @@ import { staffUserChangesSchema } from '@quadlight/common/schemas/staff.js';
 import { RoleField } from './RoleField.jsx';
 import { useSaveStaffUser } from './useSaveStaffUser.js';
 import { sendRequest } from '../../../ui/request.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 
 export function EditStaffUserDialog({ staffUser, onClose }) {
   const saveStaffUser = useSaveStaffUser(staffUser, 'Account saved');

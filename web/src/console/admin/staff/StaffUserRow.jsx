@@ -8,8 +8,8 @@ import {
   NewLinkDialog,
 } from './StaffUserDialogs.jsx';
 import { STAFF_ROLE_STYLES } from './staffRoles.js';
-import { ListRow } from '../../components/ListRow.jsx';
-import { StatusChip } from '../../components/StatusChip.jsx';
+import { ListRow } from '../../components/lists/ListRow.jsx';
+import { StatusChip } from '../../components/status/StatusChip.jsx';
 import { useStaffUser } from '../../session/SessionGate.jsx';
 
 function listActions({ isDisabled, isInvited }) {

@@ -1,4 +1,4 @@
-import { useSaveRecord } from '../../components/useSaveRecord.js';
+import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
 
 export function useSaveStaffUser(staffUser, successMessage) {
   return useSaveRecord({

@@ -5,8 +5,8 @@ import { Link as RouterLink, useNavigate, useParams } from 'react-router';
 
 import { DRAFT_TITLES } from './CapDraftRow.jsx';
 import { DraftEditor } from './DraftEditor.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { CAP_DRAFTS_QUERY } from '../../live/useQueue.js';
 
 function RemovalNotice() {

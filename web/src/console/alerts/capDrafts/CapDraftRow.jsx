@@ -1,9 +1,9 @@
 import { mdiInboxArrowDown } from '@mdi/js';
 
 import { useCampusName } from '../../api/directory.js';
-import { ElapsedTime } from '../../components/ElapsedTime.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
-import { ChipRow, OwnerChip, StatusChip } from '../../components/StatusChip.jsx';
+import { ListRow } from '../../components/lists/ListRow.jsx';
+import { ChipRow, OwnerChip, StatusChip } from '../../components/status/StatusChip.jsx';
+import { ElapsedTime } from '../../components/text/ElapsedTime.jsx';
 import { SEVERITIES } from '../alertLabels.js';
 
 export const DRAFT_TITLES = {

@@ -4,9 +4,9 @@ import { getElapsedMs } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { CAP_DRAFTS_PATH, DraftSource } from './DraftSource.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { Section } from '../../components/Section.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { useClockValue } from '../../live/serverClock.js';
 import { AlertComposer } from '../composer/AlertComposer.jsx';
 import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';

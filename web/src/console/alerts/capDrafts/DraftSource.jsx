@@ -3,14 +3,14 @@ import { useNavigate } from 'react-router';
 
 import { CapDraftChips } from './CapDraftRow.jsx';
 import { useRecordAction } from '../../api/useRecordAction.js';
-import { ActionButton } from '../../components/ActionButton.jsx';
-import { AddressText } from '../../components/AddressText.jsx';
-import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
-import { FactList } from '../../components/FactList.jsx';
-import { Section } from '../../components/Section.jsx';
-import { UserText } from '../../components/UserText.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { ActionButton } from '../../components/buttons/ActionButton.jsx';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { FactList } from '../../components/lists/FactList.jsx';
+import { AddressText } from '../../components/text/AddressText.jsx';
+import { UserText } from '../../components/text/UserText.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 
 export const CAP_DRAFTS_PATH = '/staff/cap-drafts';
 

@@ -6,9 +6,9 @@ import { ComposerFields } from './ComposerFields.jsx';
 import { PhonePreview } from './PhonePreview.jsx';
 import { SendConfirmation } from './SendConfirmation.jsx';
 import { composerSchema, EMPTY_COMPOSER_VALUES } from './composerValues.js';
-import { Form, SubmitButton } from '../../components/Form.jsx';
-import { useToast } from '../../components/Toast.jsx';
-import { useDraftForm } from '../../components/useDraftForm.js';
+import { Form, SubmitButton } from '../../components/forms/Form.jsx';
+import { useDraftForm } from '../../components/forms/useDraftForm.js';
+import { useToast } from '../../components/status/Toast.jsx';
 import { RestoredDraftNotice } from '../RestoredDraftNotice.jsx';
 import { MODES } from '../alertLabels.js';
 

@@ -1,8 +1,8 @@
 import { Alert, AlertTitle } from '@mui/material';
 
 import { isTransientError } from '../../api/queryClient.js';
-import { UserText } from '../../components/UserText.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { UserText } from '../../components/text/UserText.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 
 function scrollIntoView(element) {
   element?.scrollIntoView({ block: 'nearest' });

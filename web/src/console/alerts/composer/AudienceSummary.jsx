@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { sendRequest } from '../../../ui/request.js';
 import { useCampusName } from '../../api/directory.js';
-import { FactList } from '../../components/FactList.jsx';
-import { formatCount } from '../../components/countFormat.js';
+import { FactList } from '../../components/lists/FactList.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
 import { describeAudience } from '../alertLabels.js';
 
 const AUDIENCE_PATH = '/staff/alerts/audience';

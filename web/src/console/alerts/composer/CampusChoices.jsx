@@ -1,8 +1,8 @@
 import { Checkbox } from '@mui/material';
 import { useController } from 'react-hook-form';
 
-import { CampusCheckboxes } from '../../components/CampusCheckboxes.jsx';
-import { ChoiceGroup, ChoicePill } from '../../components/FormChoices.jsx';
+import { CampusCheckboxes } from '../../components/forms/CampusCheckboxes.jsx';
+import { ChoiceGroup, ChoicePill } from '../../components/forms/FormChoices.jsx';
 
 export function CampusChoices() {
   const { field: allField } = useController({ name: 'allCampuses' });

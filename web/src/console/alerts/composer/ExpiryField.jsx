@@ -1,9 +1,9 @@
 import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import { useWatch } from 'react-hook-form';
 
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { formatCount } from '../../components/countFormat.js';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { getServerNow } from '../../live/serverClock.js';
 
 function listDurationOptions(counts, unit, unitMs) {

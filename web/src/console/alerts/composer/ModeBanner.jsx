@@ -1,6 +1,6 @@
 import { Stack, Typography } from '@mui/material';
 
-import { Icon } from '../../components/Icon.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
 import { MODES } from '../alertLabels.js';
 
 const BANNER_STYLE = {

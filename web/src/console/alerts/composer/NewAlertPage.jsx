@@ -1,7 +1,7 @@
 import { useNavigate, useSearchParams } from 'react-router';
 
 import { AlertComposer } from './AlertComposer.jsx';
-import { Page } from '../../components/Page.jsx';
+import { Page } from '../../components/layout/Page.jsx';
 
 export function NewAlertPage() {
   const [searchParams] = useSearchParams();

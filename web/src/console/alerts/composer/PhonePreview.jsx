@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 
 import { SeverityCard } from './SeverityCard.jsx';
 import iconUrl from '../../../../../assets/icon.svg';
-import { UserText } from '../../components/UserText.jsx';
+import { UserText } from '../../components/text/UserText.jsx';
 import { SEVERITIES } from '../alertLabels.js';
 import { fillText } from '../text/textValues.js';
 

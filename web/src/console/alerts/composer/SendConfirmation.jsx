@@ -7,8 +7,8 @@ import { AudienceSummary } from './AudienceSummary.jsx';
 import { ModeBanner } from './ModeBanner.jsx';
 import { SeverityCard } from './SeverityCard.jsx';
 import { useSendAlert } from './useSendAlert.js';
-import { FormDialogFrame } from '../../components/FormDialog.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { FormDialogFrame } from '../../components/dialogs/FormDialog.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { MODES, SEVERITIES } from '../alertLabels.js';
 import { AlertText } from '../text/AlertText.jsx';
 

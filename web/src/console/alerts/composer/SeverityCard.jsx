@@ -1,6 +1,6 @@
 import { Box, Stack, Typography } from '@mui/material';
 
-import { Icon } from '../../components/Icon.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
 
 export function SeverityCard({ appearance: { label, icon, tone }, children }) {
   return (

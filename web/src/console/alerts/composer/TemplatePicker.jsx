@@ -2,9 +2,9 @@ import { Button } from '@mui/material';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
-import { ErrorAlert } from '../../components/ErrorAlert.jsx';
-import { ChoiceGroup } from '../../components/FormChoices.jsx';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
+import { ChoiceGroup } from '../../components/forms/FormChoices.jsx';
+import { ErrorAlert } from '../../components/status/ErrorAlert.jsx';
 import { useTemplates } from '../templates/useTemplates.js';
 import { createTextValues, isSameText } from '../text/textValues.js';
 

@@ -2,9 +2,9 @@ import { DEFAULT_ALERT_DURATION_MS } from '@quadlight/common/alerts.js';
 import { followUpSchema } from '@quadlight/common/schemas/alerts.js';
 
 import { OpenHelpRequests } from './OpenHelpRequests.jsx';
-import { FormDialogFrame } from '../../components/FormDialog.jsx';
-import { useToast } from '../../components/Toast.jsx';
-import { useDraftForm } from '../../components/useDraftForm.js';
+import { FormDialogFrame } from '../../components/dialogs/FormDialog.jsx';
+import { useDraftForm } from '../../components/forms/useDraftForm.js';
+import { useToast } from '../../components/status/Toast.jsx';
 import { RestoredDraftNotice } from '../RestoredDraftNotice.jsx';
 import { FOLLOW_UPS } from '../alertLabels.js';
 import { AttemptNotice } from '../composer/AttemptNotice.jsx';

@@ -3,7 +3,7 @@ import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { useCampusName } from '../../api/directory.js';
-import { formatCount } from '../../components/countFormat.js';
+import { formatCount } from '../../components/text/countFormat.js';
 import { compareHelpRequests } from '../../helpRequests/helpRequestOrder.js';
 import { describeLocation, describeRequest } from '../../helpRequests/helpRequestText.js';
 import { HELP_QUEUE_QUERY } from '../../live/helpQueue.js';

@@ -6,13 +6,13 @@ import { Navigate, useParams } from 'react-router';
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
 import { MailResults } from './MailResults.jsx';
 import { useCampusName } from '../../api/directory.js';
-import { FactList } from '../../components/FactList.jsx';
-import { Page } from '../../components/Page.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { Section } from '../../components/Section.jsx';
-import { StatusChip } from '../../components/StatusChip.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { FactList } from '../../components/lists/FactList.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
+import { StatusChip } from '../../components/status/StatusChip.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import {
   CLERY_CATEGORIES,
   describeAudience,

@@ -1,5 +1,5 @@
 import { useCampusName } from '../../api/directory.js';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { describeAudience, SEVERITIES } from '../alertLabels.js';
 
 export function AlertSummary({ alert }) {

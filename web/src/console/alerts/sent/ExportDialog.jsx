@@ -4,9 +4,9 @@ import * as z from 'zod';
 import { RequestError } from '../../../ui/request.js';
 import { useCampusOptions } from '../../api/directory.js';
 import { createUrl } from '../../api/queryClient.js';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { EMPTY_OPTION_SLOT_PROPS } from '../../components/selectOptions.js';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { EMPTY_OPTION_SLOT_PROPS } from '../../components/forms/selectOptions.js';
 
 const DATE_PROPS = { type: 'date', slotProps: { inputLabel: { shrink: true } } };
 

@@ -6,8 +6,8 @@ import {
   summarizeMails,
 } from '@quadlight/common/mailResults.js';
 
-import { Icon } from '../../components/Icon.jsx';
-import { StatusChip } from '../../components/StatusChip.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
+import { StatusChip } from '../../components/status/StatusChip.jsx';
 
 function hasMailFailure({ mails, mailFailedCount }) {
   return mailFailedCount > 0 || mails.some(({ error }) => error);

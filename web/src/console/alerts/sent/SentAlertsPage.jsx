@@ -4,14 +4,14 @@ import { Button, Stack } from '@mui/material';
 import { AlertSummary } from './AlertSummary.jsx';
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
 import { ExportDialog } from './ExportDialog.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Icon } from '../../components/Icon.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { ListRow, RowList } from '../../components/ListRow.jsx';
-import { PagedList } from '../../components/PagedList.jsx';
-import { ChipRow, StatusChip } from '../../components/StatusChip.jsx';
-import { formatCount } from '../../components/countFormat.js';
-import { useDialog } from '../../components/useDialog.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
+import { PagedList } from '../../components/lists/PagedList.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { ChipRow, StatusChip } from '../../components/status/StatusChip.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
 import { getAlertAppearance, THREAD_STATUSES } from '../alertLabels.js';
 
 function SentAlertRow({ alert }) {

@@ -2,11 +2,11 @@ import { Box, Typography } from '@mui/material';
 import { alertTemplateSchema } from '@quadlight/common/schemas/alerts.js';
 
 import { TEMPLATES_PATH } from './useTemplates.js';
-import { FormChoices } from '../../components/FormChoices.jsx';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { listOptions } from '../../components/selectOptions.js';
-import { useSaveRecord } from '../../components/useSaveRecord.js';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { FormChoices } from '../../components/forms/FormChoices.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { listOptions } from '../../components/forms/selectOptions.js';
+import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
 import { CLERY_CATEGORIES, SEVERITIES } from '../alertLabels.js';
 import { AlertTextFields, FIELD_COLUMNS_STYLE } from '../text/AlertTextFields.jsx';
 import { createTextFormSchema } from '../text/textFormSchema.js';

@@ -2,13 +2,13 @@ import { mdiFileDocumentEditOutline } from '@mdi/js';
 
 import { TemplateDialog } from './TemplateDialog.jsx';
 import { TEMPLATES_PATH, useTemplates } from './useTemplates.js';
-import { AddButton } from '../../components/AddButton.jsx';
-import { DeleteButton } from '../../components/DeleteButton.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { ListRow, RowList } from '../../components/ListRow.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { FOLLOW_UPS, SEVERITIES } from '../alertLabels.js';
 
 function TemplateRow({ template, onEdit }) {

@@ -2,9 +2,9 @@ import { mdiCellphoneCheck, mdiCellphoneKey, mdiCellphoneOff } from '@mdi/js';
 import { Typography } from '@mui/material';
 import { getElapsedMs } from '@quadlight/common/time.js';
 
-import { DeleteButton } from '../../components/DeleteButton.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
+import { ListRow } from '../../components/lists/ListRow.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { useClockValue } from '../../live/serverClock.js';
 
 export const TEST_DEVICES_PATH = '/staff/test-devices';

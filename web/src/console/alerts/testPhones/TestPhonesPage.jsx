@@ -8,15 +8,15 @@ import * as z from 'zod';
 import { TEST_DEVICES_PATH, TestPhoneRow } from './TestPhoneRow.jsx';
 import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
-import { AddButton } from '../../components/AddButton.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { FormDialog } from '../../components/FormDialog.jsx';
-import { FormTextField } from '../../components/FormTextField.jsx';
-import { Icon } from '../../components/Icon.jsx';
-import { Introduction } from '../../components/Introduction.jsx';
-import { RowList } from '../../components/ListRow.jsx';
-import { QueryResult } from '../../components/QueryResult.jsx';
-import { useDialog } from '../../components/useDialog.jsx';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { Icon } from '../../components/icons/Icon.jsx';
+import { Introduction } from '../../components/layout/Introduction.jsx';
+import { RowList } from '../../components/lists/ListRow.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 
 const testPhoneSchema = z.object({ label: nameSchema });
 

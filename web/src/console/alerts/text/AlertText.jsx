@@ -1,6 +1,6 @@
 import { Box, Stack, Typography } from '@mui/material';
 
-import { UserText } from '../../components/UserText.jsx';
+import { UserText } from '../../components/text/UserText.jsx';
 
 export function AlertText({ alert: { title, body, translations } }) {
   return (

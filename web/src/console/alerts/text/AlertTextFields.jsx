@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { StaleTranslationNotice } from './StaleTranslationNotice.jsx';
 import { fillText } from './textValues.js';
-import { FormTextField } from '../../components/FormTextField.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 
 export const FIELD_COLUMNS_STYLE = {
   display: 'grid',

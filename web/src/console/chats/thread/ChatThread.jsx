@@ -6,7 +6,7 @@ import { ReplyForm } from './ReplyForm.jsx';
 import { useMessages } from './useMessages.js';
 import { useReadReceipt } from './useReadReceipt.js';
 import { useIsMemberTyping } from './useTyping.js';
-import { QueryResult } from '../../components/QueryResult.jsx';
+import { QueryResult } from '../../components/status/QueryResult.jsx';
 
 // A reversed column stays scrolled to its newest message until the user scrolls up.
 const LOG_STYLE = {

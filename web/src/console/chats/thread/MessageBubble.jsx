@@ -1,8 +1,8 @@
 import { Box, Button, Stack, Typography } from '@mui/material';
 import { memo } from 'react';
 
-import { UserText } from '../../components/UserText.jsx';
-import { useTimeFormat } from '../../components/useTimeFormat.js';
+import { UserText } from '../../components/text/UserText.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 
 const BUBBLE_COLORS = {
   user: { bgcolor: 'primary.container' },

@@ -3,9 +3,9 @@ import { IconButton, Stack, TextField } from '@mui/material';
 import { messageBodySchema } from '@quadlight/common/schemas/messages.js';
 
 import { useTypingReporter } from './useTyping.js';
-import { Icon } from '../../components/Icon.jsx';
-import { describeIssue } from '../../components/errorMessages.js';
-import { useStoredState } from '../../components/useStoredState.js';
+import { useStoredState } from '../../components/forms/useStoredState.js';
+import { Icon } from '../../components/icons/Icon.jsx';
+import { describeIssue } from '../../components/status/errorMessages.js';
 
 export function ReplyForm({ conversationId, onSend }) {
   const [text, setText] = useStoredState(`reply:${conversationId}`, '');

@@ -4,7 +4,7 @@ import { sendRequest } from '../../../ui/request.js';
 import { createId } from '../../api/createId.js';
 import { createUrl } from '../../api/queryClient.js';
 import { refreshQueries } from '../../api/refreshQueries.js';
-import { useStoredState } from '../../components/useStoredState.js';
+import { useStoredState } from '../../components/forms/useStoredState.js';
 import { POLLING_OPTIONS } from '../../live/useServerStatus.js';
 
 export const CONVERSATIONS_PATH = '/staff/conversations';

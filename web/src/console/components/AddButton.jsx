@@ -1,8 +1,0 @@
-import { mdiPlus } from '@mdi/js';
-import { Button } from '@mui/material';
-
-import { Icon } from './Icon.jsx';
-
-export function AddButton(buttonProps) {
-  return <Button variant="contained" startIcon={<Icon path={mdiPlus} />} {...buttonProps} />;
-}

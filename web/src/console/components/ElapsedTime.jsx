@@ -1,9 +1,0 @@
-import { getElapsedMs } from '@quadlight/common/time.js';
-
-import { formatDuration } from '../../ui/durationFormat.js';
-import { useClockValue } from '../live/serverClock.js';
-
-export function ElapsedTime({ since }) {
-  const text = useClockValue((now) => formatDuration(getElapsedMs(since, now)));
-  return <time dateTime={since}>{text}</time>;
-}

@@ -1,0 +1,19 @@
+import { ConfirmDialog } from './ConfirmDialog.jsx';
+import { sendRequest } from '../../../ui/request.js';
+import { useApiMutation } from '../../api/useApiMutation.js';
+
+/** Confirms and sends `DELETE path`. Other props go to ConfirmDialog. */
+export function DeleteDialog({ path, refreshPaths, successMessage, onDeleted, ...dialogProps }) {
+  const deletion = useApiMutation(() => sendRequest(path, { method: 'DELETE' }), {
+    refreshPaths,
+    successMessage,
+  });
+  return (
+    <ConfirmDialog
+      confirmLabel="Delete"
+      isDestructive
+      onConfirm={() => deletion.mutateAsync().then(onDeleted)}
+      {...dialogProps}
+    />
+  );
+}

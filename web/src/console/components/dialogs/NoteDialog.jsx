@@ -1,0 +1,29 @@
+import { Typography } from '@mui/material';
+import { NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { noteSchema } from '@quadlight/common/schemas/fields.js';
+
+import { FormDialog } from './FormDialog.jsx';
+import { useRecordAction } from '../../api/useRecordAction.js';
+import { FormTextField } from '../forms/FormTextField.jsx';
+
+/** Posts `action` with a note to the record `id` under `listPath`. `children` explain the effect. */
+export function NoteDialog({ listPath, id, action, children, ...dialogProps }) {
+  const mutation = useRecordAction({ listPath, id, action });
+  return (
+    <FormDialog
+      {...dialogProps}
+      schema={noteSchema}
+      defaultValues={{ note: '' }}
+      onSubmit={mutation.mutateAsync}>
+      <Typography sx={{ mb: 1 }}>{children}</Typography>
+      <FormTextField
+        name="note"
+        label="What happened?"
+        maxLength={NOTE_MAX_LENGTH}
+        multiline
+        minRows={3}
+        autoFocus
+      />
+    </FormDialog>
+  );
+}

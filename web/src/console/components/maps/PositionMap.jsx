@@ -1,0 +1,16 @@
+import { Card } from '@mui/material';
+
+import { CampusMap } from '../../../ui/map/CampusMap.jsx';
+import { FitToContent } from '../../../ui/map/FitToContent.jsx';
+import { PositionDot } from '../../../ui/map/PositionDot.jsx';
+
+export function PositionMap({ label, position }) {
+  return (
+    <Card sx={{ height: 260, flexShrink: 0, breakInside: 'avoid' }}>
+      <CampusMap label={label} center={position}>
+        <PositionDot position={position} />
+        <FitToContent positions={[position]} maxZoom={17} />
+      </CampusMap>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { useDistrict } from '../../api/directory.js';
+import { getServerNow } from '../../live/serverClock.js';
+
+function createTimeFormat(timeZone) {
+  function createFormatter(options) {
+    return (time) => new Date(time).toLocaleString(undefined, { ...options, timeZone });
+  }
+  const formatDate = createFormatter({ dateStyle: 'medium' });
+  const formatTime = createFormatter({ timeStyle: 'short' });
+  const formatDateTime = createFormatter({ dateStyle: 'medium', timeStyle: 'short' });
+
+  return {
+    formatDate,
+    formatTime,
+    formatDateTime,
+    /** For records: with seconds and the zone's name. */
+    formatTimestamp: createFormatter({ dateStyle: 'medium', timeStyle: 'long' }),
+    /** Leaves out today's date. */
+    formatRecentTime: (time) =>
+      formatDate(time) === formatDate(getServerNow()) ? formatTime(time) : formatDateTime(time),
+  };
+}
+
+/** Returns functions that format a time in the district's time zone. */
+export function useTimeFormat() {
+  const timeZone = useDistrict().data?.timeZone ?? undefined;
+  return useMemo(() => createTimeFormat(timeZone), [timeZone]);
+}
