@@ -1,7 +1,7 @@
 import pg from 'pg';
 
-import { ConfigError } from '../server/src/config.js';
-import { getConnectionOptions } from '../server/src/database/pool.js';
+import { ConfigError } from '../server/src/infrastructure/config.js';
+import { getConnectionOptions } from '../server/src/infrastructure/database/pool.js';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || 'postgres://localhost/quadlight_dev';
 

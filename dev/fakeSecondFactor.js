@@ -1,4 +1,4 @@
-import { createSecondFactor } from '../server/src/adapters/secondFactor.js';
+import { createSecondFactor } from '../server/src/infrastructure/adapters/secondFactor.js';
 
 /** Accepts any code, including none. */
 export function createFakeSecondFactor() {

@@ -8,12 +8,12 @@ import { seedQueues } from './demo/queues.js';
 import { createFakePush } from './fakePush.js';
 import { createFakeSecondFactor } from './fakeSecondFactor.js';
 import { startSmtpReceiver } from './smtpReceiver.js';
-import { createServices } from '../server/src/adapters/createServices.js';
-import { parseConfig } from '../server/src/config.js';
 import { createServer } from '../server/src/createServer.js';
-import { runTransaction } from '../server/src/database/pool.js';
-import { lockKey } from '../server/src/database/rows.js';
-import { runServer } from '../server/src/runServer.js';
+import { createServices } from '../server/src/infrastructure/adapters/createServices.js';
+import { parseConfig } from '../server/src/infrastructure/config.js';
+import { runTransaction } from '../server/src/infrastructure/database/pool.js';
+import { lockKey } from '../server/src/infrastructure/database/rows.js';
+import { runServer } from '../server/src/infrastructure/runServer.js';
 
 function printMail({ to, subject, text }) {
   console.log(`\nMail to ${to}: ${subject}\n${text}`);

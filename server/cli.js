@@ -3,10 +3,10 @@ import { staffUserSchema } from '@quadlight/common/schemas/staff.js';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
-import { createServices } from './src/adapters/createServices.js';
-import { parseConfig } from './src/config.js';
-import { closeContext, createContext } from './src/context.js';
-import { inviteStaffUser, resetSecondFactor } from './src/staffUsers/service.js';
+import { createServices } from './src/infrastructure/adapters/createServices.js';
+import { parseConfig } from './src/infrastructure/config.js';
+import { closeContext, createContext } from './src/infrastructure/context.js';
+import { inviteStaffUser, resetSecondFactor } from './src/staff/users/service.js';
 
 const USAGE = `Usage:
   node server/cli.js create-admin <email> <name>

@@ -1,7 +1,7 @@
-import { createServices } from './src/adapters/createServices.js';
-import { parseConfig } from './src/config.js';
 import { createServer } from './src/createServer.js';
-import { runServer } from './src/runServer.js';
+import { createServices } from './src/infrastructure/adapters/createServices.js';
+import { parseConfig } from './src/infrastructure/config.js';
+import { runServer } from './src/infrastructure/runServer.js';
 
 await runServer(async () => {
   const config = parseConfig(process.env);

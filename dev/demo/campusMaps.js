@@ -4,7 +4,7 @@ import { CENTRAL_PLAN } from './campusMaps/central.js';
 import { NORTH_PLAN } from './campusMaps/north.js';
 import { SOUTH_PLAN } from './campusMaps/south.js';
 import { DEMO_CAMPUSES } from './campuses.js';
-import { importMapFile } from '../../server/src/mapImports/service.js';
+import { importMapFile } from '../../server/src/maps/imports/service.js';
 
 /** Converts a plan's coordinates in meters, nested to any depth, to `[lng, lat]` positions. */
 function convertCoordinates(coordinates, plan) {

@@ -2,7 +2,7 @@ import { addDuration, DAY_MS } from '@quadlight/common/time.js';
 
 import { formatCapTime } from '../../server/src/cap/feed/capDocument.js';
 import { receiveCapMessage } from '../../server/src/cap/inbound/service.js';
-import { createIntegration } from '../../server/src/integrations/service.js';
+import { createIntegration } from '../../server/src/cap/integrations/service.js';
 
 function createWindAdvisory(now) {
   return `<alert xmlns="urn:oasis:names:tc:emergency:cap:1.2">

@@ -1,8 +1,8 @@
 import { DEMO_CAMPUSES, DEMO_DISTRICT } from './campuses.js';
-import { createCampus } from '../../server/src/campuses/service.js';
-import { insertRow } from '../../server/src/database/rows.js';
-import { saveDistrict } from '../../server/src/district/service.js';
-import { hashPassword } from '../../server/src/sessions/passwords.js';
+import { createCampus } from '../../server/src/directory/campuses/service.js';
+import { saveDistrict } from '../../server/src/directory/district/service.js';
+import { insertRow } from '../../server/src/infrastructure/database/rows.js';
+import { hashPassword } from '../../server/src/staff/sessions/passwords.js';
 import { ADMIN_LOGIN, DISPATCHER_LOGIN } from '../logins.js';
 
 const CAMPUS_SERVICES = [

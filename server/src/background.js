@@ -1,24 +1,24 @@
 // Everything that the server does outside a request: events, jobs and periodic tasks.
 import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 
-import { mailAccountLink } from './accountLinks/service.js';
-import { pushAlertBatch } from './alertDelivery/jobs.js';
-import { mailAlert } from './alertMails/service.js';
+import { pushAlertBatch } from './alerts/delivery/jobs.js';
+import { mailAlert } from './alerts/mails/service.js';
 import { forwardAlert } from './alerts/service.js';
 import { deleteOldCapMessages } from './cap/inbound/service.js';
+import { deleteOldMailDeliveries } from './channels/mail/service.js';
+import { pushReply } from './channels/push/replyPush.js';
+import { probeChannels } from './channels/status/service.js';
 import { reauthenticateDevices } from './devices/authentication.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
 import { forwardHelpRequest } from './helpRequests/events.js';
-import { startScheduler } from './jobs/scheduler.js';
-import { deleteOldMailDeliveries } from './mail/service.js';
-import { PRESENCE_TOPIC, renewPresence } from './presence/service.js';
-import { pushReply } from './push/replyPush.js';
-import { createEventDispatcher } from './realtime/eventDispatcher.js';
-import { startEventListener } from './realtime/listener.js';
-import { DEVICES_TOPIC } from './realtime/topics.js';
-import { enforceRetention } from './retention/service.js';
-import { renewConnectedSessions } from './sessions/service.js';
-import { probeChannels } from './status/service.js';
+import { startScheduler } from './infrastructure/jobs/scheduler.js';
+import { PRESENCE_TOPIC, renewPresence } from './infrastructure/presence/service.js';
+import { createEventDispatcher } from './infrastructure/realtime/eventDispatcher.js';
+import { startEventListener } from './infrastructure/realtime/listener.js';
+import { DEVICES_TOPIC } from './infrastructure/realtime/topics.js';
+import { enforceRetention } from './records/retention/service.js';
+import { mailAccountLink } from './staff/accountLinks/service.js';
+import { renewConnectedSessions } from './staff/sessions/service.js';
 import { forwardWalk, reviewWalks } from './walks/service.js';
 
 /** Reloads each connection's access and subscriptions, and then tells its client to refetch. */

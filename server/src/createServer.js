@@ -1,9 +1,9 @@
 import { startBackgroundWork } from './background.js';
-import { ConfigError } from './config.js';
-import { closeContext, createContext, toPriorityContext } from './context.js';
-import { createApp } from './http/createApp.js';
-import { createMetricsApp } from './metrics.js';
-import { startSocketServer } from './realtime/socketServer.js';
+import { createMetricsApp } from './channels/status/metrics.js';
+import { ConfigError } from './infrastructure/config.js';
+import { closeContext, createContext, toPriorityContext } from './infrastructure/context.js';
+import { createApp } from './infrastructure/http/createApp.js';
+import { startSocketServer } from './infrastructure/realtime/socketServer.js';
 import { registerRoutes } from './routes.js';
 
 // Every phone reconnects at once after an outage. The kernel caps this at net.core.somaxconn.

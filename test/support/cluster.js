@@ -3,9 +3,9 @@ import { startTestRelay } from './relay.js';
 import { seedTestDistrict } from './seed.js';
 import { startServerProcess } from './serverProcess.js';
 import { startSmtpReceiver } from '../../dev/smtpReceiver.js';
-import { createServices } from '../../server/src/adapters/createServices.js';
-import { parseConfig } from '../../server/src/config.js';
-import { closeContext, createContext } from '../../server/src/context.js';
+import { createServices } from '../../server/src/infrastructure/adapters/createServices.js';
+import { parseConfig } from '../../server/src/infrastructure/config.js';
+import { closeContext, createContext } from '../../server/src/infrastructure/context.js';
 
 /** Prepares a seeded database, a relay and an SMTP receiver for production server processes. */
 export async function startTestCluster() {

@@ -1,8 +1,8 @@
 import { createApiClient, registerDevice } from './apiClient.js';
 import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
 import { ADMIN_LOGIN, DISPATCHER_LOGIN } from '../../dev/logins.js';
-import { SESSION_COOKIE } from '../../server/src/http/access.js';
-import { createSession } from '../../server/src/sessions/service.js';
+import { SESSION_COOKIE } from '../../server/src/infrastructure/http/access.js';
+import { createSession } from '../../server/src/staff/sessions/service.js';
 
 // A session that is dated far ahead outlasts any advance of the test clock.
 const FUTURE_CLOCK = { getCurrentTime: () => new Date('3000-01-01') };

@@ -5,11 +5,11 @@ import { waitUntil } from './waitUntil.js';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
 import { startSmtpReceiver } from '../../dev/smtpReceiver.js';
-import { createServices } from '../../server/src/adapters/createServices.js';
-import { createMailer } from '../../server/src/adapters/mailer.js';
 import { PERIODIC_TASKS } from '../../server/src/background.js';
-import { parseConfig } from '../../server/src/config.js';
 import { createServer } from '../../server/src/createServer.js';
+import { createServices } from '../../server/src/infrastructure/adapters/createServices.js';
+import { createMailer } from '../../server/src/infrastructure/adapters/mailer.js';
+import { parseConfig } from '../../server/src/infrastructure/config.js';
 
 function createFakeClock(startTime) {
   const offsetMs = startTime ? startTime - Date.now() : 0;

@@ -9,11 +9,11 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import { getDeliveriesByAlertId } from './delivery/service.js';
+import { getMailDeliveriesByAlertId } from './mails/service.js';
 import { listAlertsInPeriod } from './queries.js';
-import { getDeliveriesByAlertId } from '../alertDelivery/service.js';
-import { getMailDeliveriesByAlertId } from '../alertMails/service.js';
-import { recordAuditEntry } from '../audit/service.js';
-import { getDistrict } from '../district/service.js';
+import { getDistrict } from '../directory/district/service.js';
+import { recordAuditEntry } from '../records/audit/service.js';
 
 const COLUMN_HEADERS = {
   sentAt: 'Sent',

@@ -1,5 +1,5 @@
-import { queryPage } from '../database/paging.js';
-import { findRow, insertRow, queryRows } from '../database/rows.js';
+import { queryPage } from '../infrastructure/database/paging.js';
+import { findRow, insertRow, queryRows } from '../infrastructure/database/rows.js';
 
 // An empty list means every campus, on the alert and in the filter $1.
 const CAMPUS_CONDITION = `($1::text[] = '{}' OR campus_ids = '{}' OR campus_ids && $1)`;

@@ -6,11 +6,11 @@ import { listTestAlerts } from './queries.js';
 import { sendAlert, sendFollowUp } from './sending.js';
 import { getPublicAlerts, toPublicAlert } from './service.js';
 import { getStaffAlert, listStaffAlerts } from './staffViews.js';
-import { pageSchema } from '../database/paging.js';
-import { runTransaction } from '../database/pool.js';
-import { DEVICE, PUBLIC, STAFF } from '../http/access.js';
-import { campusFilterSchema, parsePathId } from '../http/requests.js';
-import { sendCachedList, sendCreation } from '../http/responses.js';
+import { pageSchema } from '../infrastructure/database/paging.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
+import { campusFilterSchema, parsePathId } from '../infrastructure/http/requests.js';
+import { sendCachedList, sendCreation } from '../infrastructure/http/responses.js';
 
 const publicListSchema = pageSchema.extend({ campus: campusFilterSchema });
 const staffListSchema = pageSchema.extend({ status: z.literal('active').optional() });

@@ -7,16 +7,16 @@ import { applyModeLabel } from '@quadlight/common/modeLabels.js';
 import { addDuration, HOUR_MS } from '@quadlight/common/time.js';
 import { max as getLatestTime } from 'date-fns/max';
 
+import { queueDelivery } from './delivery/service.js';
 import { findAlert, insertAlert } from './queries.js';
 import { requireThread } from './service.js';
-import { queueDelivery } from '../alertDelivery/service.js';
-import { recordAuditEntry } from '../audit/service.js';
-import { requireCampuses } from '../campuses/service.js';
-import { lockKey, pickFields } from '../database/rows.js';
-import { ApiError } from '../errors.js';
-import { getAudienceSize } from '../push/service.js';
-import { publishEvent } from '../realtime/events.js';
-import { invalidateResource } from '../versions/service.js';
+import { getAudienceSize } from '../channels/push/service.js';
+import { requireCampuses } from '../directory/campuses/service.js';
+import { invalidateResource } from '../infrastructure/cache/service.js';
+import { lockKey, pickFields } from '../infrastructure/database/rows.js';
+import { ApiError } from '../infrastructure/errors.js';
+import { publishEvent } from '../infrastructure/realtime/events.js';
+import { recordAuditEntry } from '../records/audit/service.js';
 
 const INHERITED_FIELDS = ['severity', 'mode', 'cleryCategory', 'campusIds', 'campusNames'];
 

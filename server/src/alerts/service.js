@@ -1,10 +1,10 @@
 import { getThreadStatus, groupAlertThreads, isClosingKind } from '@quadlight/common/alerts.js';
 
 import { findAlert, listPublicAlerts, listThreadAlerts } from './queries.js';
-import { pickFields } from '../database/rows.js';
-import { requireRecord } from '../errors.js';
-import { DEVICES_TOPIC, getCampusTopic, STAFF_TOPIC } from '../realtime/topics.js';
-import { listTestDeviceTopics } from '../testDevices/service.js';
+import { pickFields } from '../infrastructure/database/rows.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { listTestDeviceTopics } from './testDevices/service.js';
+import { DEVICES_TOPIC, getCampusTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 
 const PUBLIC_FIELDS = [
   'id',

@@ -1,9 +1,9 @@
 import { getThreadStatus, groupAlertThreads } from '@quadlight/common/alerts.js';
 
+import { getDeliveriesByAlertId } from './delivery/service.js';
+import { getMailDeliveriesByAlertId } from './mails/service.js';
 import { listOriginalAlerts, listThreadAlerts } from './queries.js';
 import { requireThread, toPublicAlert } from './service.js';
-import { getDeliveriesByAlertId } from '../alertDelivery/service.js';
-import { getMailDeliveriesByAlertId } from '../alertMails/service.js';
 
 async function loadStaffThreads(database, threadIds) {
   const alerts = await listThreadAlerts(database, threadIds);

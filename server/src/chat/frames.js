@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { markMessagesRead, sendMessage } from './messageService.js';
 import { announceTyping } from './service.js';
-import { ApiError } from '../errors.js';
+import { ApiError } from '../infrastructure/errors.js';
 
 const sendSchema = messageSchema.extend({ conversationId: idSchema });
 const typingSchema = z.object({ on: z.boolean(), conversationId: idSchema.optional() });

@@ -1,5 +1,5 @@
-import { runQuery } from '../database/pool.js';
-import { insertRow, queryRow, queryRows } from '../database/rows.js';
+import { runQuery } from '../infrastructure/database/pool.js';
+import { insertRow, queryRow, queryRows } from '../infrastructure/database/rows.js';
 
 const SELECT_MESSAGES = `
   SELECT messages.id, conversation_id, sender, body, sent_at, read_at, name AS staff_name

@@ -6,14 +6,18 @@ import { randomUUID } from 'node:crypto';
 import { findMessage, insertMessage, listMessages, updateReadTimes } from './messageQueries.js';
 import { lockConversation, updateConversation } from './queries.js';
 import { announceConversation, getSenderType, requireConversation } from './service.js';
-import { recordAuditEntry } from '../audit/service.js';
-import { runTransaction } from '../database/pool.js';
-import { ApiError, createRateLimitError, requireRecord } from '../errors.js';
+import { queueReplyPush } from '../channels/push/replyPush.js';
 import { announceHelpRequest } from '../helpRequests/events.js';
-import { isConsoleConnected } from '../presence/service.js';
-import { queueReplyPush } from '../push/replyPush.js';
-import { publishFrame } from '../realtime/events.js';
-import { getDeviceTopic, listRecordTopics, STAFF_TOPIC } from '../realtime/topics.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { ApiError, createRateLimitError, requireRecord } from '../infrastructure/errors.js';
+import { isConsoleConnected } from '../infrastructure/presence/service.js';
+import { publishFrame } from '../infrastructure/realtime/events.js';
+import {
+  getDeviceTopic,
+  listRecordTopics,
+  STAFF_TOPIC,
+} from '../infrastructure/realtime/topics.js';
+import { recordAuditEntry } from '../records/audit/service.js';
 
 function toMemberView(message) {
   return { ...message, staffName: undefined };

@@ -1,5 +1,5 @@
-import { queryPage } from '../database/paging.js';
-import { insertRow, queryRow, updateRow } from '../database/rows.js';
+import { queryPage } from '../infrastructure/database/paging.js';
+import { insertRow, queryRow, updateRow } from '../infrastructure/database/rows.js';
 
 const SELECT_INBOX = `
   SELECT conversation.id, conversation.campus_id, status, conversation.created_at, last_message_at,

@@ -6,12 +6,12 @@ import * as z from 'zod';
 import { getMessages, sendMessage } from './messageService.js';
 import { findInboxEntry, listInbox, upsertDeviceConversation } from './queries.js';
 import { changeConversationStatus } from './service.js';
-import { toPriorityContext } from '../context.js';
-import { pageSchema } from '../database/paging.js';
-import { requireRecord } from '../errors.js';
-import { DEVICE, STAFF } from '../http/access.js';
-import { parsePathId } from '../http/requests.js';
-import { sendCreation } from '../http/responses.js';
+import { toPriorityContext } from '../infrastructure/context.js';
+import { pageSchema } from '../infrastructure/database/paging.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { DEVICE, STAFF } from '../infrastructure/http/access.js';
+import { parsePathId } from '../infrastructure/http/requests.js';
+import { sendCreation } from '../infrastructure/http/responses.js';
 
 const historySchema = z.object({ since: timeSchema.optional() });
 const statusSchema = z.object({ status: z.enum(CONVERSATION_STATUSES) });

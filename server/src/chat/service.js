@@ -6,11 +6,15 @@ import {
   insertConversation,
   updateConversation,
 } from './queries.js';
-import { recordAuditEntry } from '../audit/service.js';
-import { runTransaction } from '../database/pool.js';
-import { requireRecord } from '../errors.js';
-import { publishFrame } from '../realtime/events.js';
-import { getDeviceTopic, listRecordTopics, STAFF_TOPIC } from '../realtime/topics.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { publishFrame } from '../infrastructure/realtime/events.js';
+import {
+  getDeviceTopic,
+  listRecordTopics,
+  STAFF_TOPIC,
+} from '../infrastructure/realtime/topics.js';
+import { recordAuditEntry } from '../records/audit/service.js';
 
 export function getSenderType({ staffUser }) {
   return staffUser ? 'staff' : 'user';

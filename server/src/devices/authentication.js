@@ -1,8 +1,12 @@
 import { listDevicesByTokenHash } from './queries.js';
-import { createBatchLoader } from '../database/batchLoader.js';
-import { createUnauthorizedError } from '../errors.js';
-import { DEVICES_TOPIC, getDeviceTopic, listDeviceTopics } from '../realtime/topics.js';
-import { hashToken } from '../tokens.js';
+import { createBatchLoader } from '../infrastructure/database/batchLoader.js';
+import { createUnauthorizedError } from '../infrastructure/errors.js';
+import {
+  DEVICES_TOPIC,
+  getDeviceTopic,
+  listDeviceTopics,
+} from '../infrastructure/realtime/topics.js';
+import { hashToken } from '../infrastructure/tokens.js';
 
 // Node accepts one connection per event loop turn, so upgrades can share a query only by waiting.
 const UPGRADE_BATCH_WINDOW_MS = 15;

@@ -1,5 +1,5 @@
-import { runQuery } from '../database/pool.js';
-import { insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+import { runQuery } from '../infrastructure/database/pool.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../infrastructure/database/rows.js';
 
 export function insertDevice(database, device) {
   return insertRow(database, 'devices', device);

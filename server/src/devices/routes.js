@@ -1,8 +1,8 @@
 import { deviceChangesSchema, deviceSchema } from '@quadlight/common/schemas/devices.js';
 
 import { changeDevice, getDeviceProfile, registerDevice } from './service.js';
-import { DEVICE, PUBLIC } from '../http/access.js';
-import { createProcessRateLimit } from '../rateLimits.js';
+import { DEVICE, PUBLIC } from '../infrastructure/http/access.js';
+import { createProcessRateLimit } from '../infrastructure/rateLimits.js';
 
 export function registerDeviceRoutes(app, context) {
   const attemptCount = context.config.registrationLimit;

@@ -1,13 +1,13 @@
 import { addDuration } from '@quadlight/common/time.js';
 
 import { clearPushTokens, findDeviceProfile, insertDevice, updateDevice } from './queries.js';
-import { requireCampuses } from '../campuses/service.js';
-import { runTransaction } from '../database/pool.js';
-import { lockKey } from '../database/rows.js';
-import { requireRecord } from '../errors.js';
-import { publishEvent } from '../realtime/events.js';
-import { getDeviceTopic, listDeviceTopics } from '../realtime/topics.js';
-import { createToken, hashToken } from '../tokens.js';
+import { requireCampuses } from '../directory/campuses/service.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { lockKey } from '../infrastructure/database/rows.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { publishEvent } from '../infrastructure/realtime/events.js';
+import { getDeviceTopic, listDeviceTopics } from '../infrastructure/realtime/topics.js';
+import { createToken, hashToken } from '../infrastructure/tokens.js';
 
 export async function registerDevice({ pool, clock }, profile) {
   const token = createToken();

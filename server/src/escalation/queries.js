@@ -1,4 +1,4 @@
-import { queryRow, updateRow } from '../database/rows.js';
+import { queryRow, updateRow } from '../infrastructure/database/rows.js';
 
 /** Returns nothing when the last digest is too recent. */
 export function lockDigestState(client, maxLastDigestAt) {

@@ -3,11 +3,11 @@ import { addDuration, DAY_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import { randomUUID } from 'node:crypto';
 
 import { claimDueItems, lockDigestState, updateLastDigestTime } from './queries.js';
-import { runTransaction } from '../database/pool.js';
-import { getDistrict } from '../district/service.js';
+import { deliverMail } from '../channels/mail/service.js';
+import { JOB_PRIORITIES } from '../channels/push/service.js';
+import { getDistrict } from '../directory/district/service.js';
 import { changeHelpRequest } from '../helpRequests/service.js';
-import { deliverMail } from '../mail/service.js';
-import { JOB_PRIORITIES } from '../push/service.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
 
 const DIGEST_INTERVAL_MS = MINUTE_MS;
 const DIGEST_LIFETIME_MS = DAY_MS;

@@ -11,10 +11,10 @@ import {
 } from './queries.js';
 import { changeHelpRequest } from './service.js';
 import { toStaffView } from './views.js';
-import { recordAuditEntry } from '../audit/service.js';
 import { getMessages, storeMessage } from '../chat/messageService.js';
-import { runTransaction } from '../database/pool.js';
-import { requireRecord } from '../errors.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { recordAuditEntry } from '../records/audit/service.js';
 
 async function applyStaffUpdate(context, staffUser, id, { action, getUpdate }) {
   const nextRequest = await changeHelpRequest(context, id, async (helpRequest, { client, now }) => {

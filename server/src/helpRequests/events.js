@@ -1,8 +1,8 @@
 import { findHelpRequest, listQueuedHelpRequests } from './queries.js';
 import { toMemberView, toStaffView } from './views.js';
-import { storePresence } from '../presence/service.js';
-import { publishEvent } from '../realtime/events.js';
-import { getDeviceTopic, STAFF_TOPIC } from '../realtime/topics.js';
+import { storePresence } from '../infrastructure/presence/service.js';
+import { publishEvent } from '../infrastructure/realtime/events.js';
+import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 
 export function announceHelpRequest(database, id) {
   return publishEvent(database, { type: 'helpRequest:changed', id });

@@ -6,7 +6,7 @@ import { getPositionChanges } from './positions.js';
 import { listDeviceHelpRequests } from './queries.js';
 import { changeHelpRequest } from './service.js';
 import { toMemberView } from './views.js';
-import { ApiError, requireOwnRecord } from '../errors.js';
+import { ApiError, requireOwnRecord } from '../infrastructure/errors.js';
 
 async function changeOwnRequest(context, device, id, getUpdate) {
   const nextRequest = await changeHelpRequest(context, id, (helpRequest, { now }) =>

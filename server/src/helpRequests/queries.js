@@ -1,5 +1,5 @@
-import { queryPage } from '../database/paging.js';
-import { insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+import { queryPage } from '../infrastructure/database/paging.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../infrastructure/database/rows.js';
 
 const SELECT_WITH_UNREAD_COUNT = `
   SELECT *, (

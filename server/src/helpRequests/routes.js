@@ -20,11 +20,11 @@ import {
   saveHelpDetails,
 } from './memberService.js';
 import { submitHelpRequest } from './submission.js';
-import { toPriorityContext } from '../context.js';
-import { pageSchema } from '../database/paging.js';
-import { DEVICE, STAFF } from '../http/access.js';
-import { addIdField, parsePathId } from '../http/requests.js';
-import { sendCreation } from '../http/responses.js';
+import { toPriorityContext } from '../infrastructure/context.js';
+import { pageSchema } from '../infrastructure/database/paging.js';
+import { DEVICE, STAFF } from '../infrastructure/http/access.js';
+import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
+import { sendCreation } from '../infrastructure/http/responses.js';
 
 const queueSchema = pageSchema.extend({ isClosed: z.stringbool().default(false) });
 const resolutionSchema = helpDetailsSchema.pick({ note: true }).default({});

@@ -1,7 +1,7 @@
 import { announceHelpRequest } from './events.js';
 import { insertTimelineEvent, lockHelpRequest, updateHelpRequest } from './queries.js';
-import { runTransaction } from '../database/pool.js';
-import { requireRecord } from '../errors.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { requireRecord } from '../infrastructure/errors.js';
 
 /** Stores `changes` and the optional timeline `event`, and announces the request. */
 export async function saveHelpRequest(client, id, { changes, event }, now) {

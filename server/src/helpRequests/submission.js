@@ -12,9 +12,9 @@ import { insertHelpRequest, lockHelpRequest, lockLatestHelpRequest } from './que
 import { saveHelpRequest } from './service.js';
 import { toMemberView } from './views.js';
 import { createHelpConversation } from '../chat/service.js';
-import { runTransaction } from '../database/pool.js';
-import { lockKey, pickFields } from '../database/rows.js';
-import { requireOwnRecord, requireRecord } from '../errors.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { lockKey, pickFields } from '../infrastructure/database/rows.js';
+import { requireOwnRecord, requireRecord } from '../infrastructure/errors.js';
 
 const OPTIONAL_FIELDS = Object.keys({ ...helpProfileSchema.shape, ...helpDetailsSchema.shape });
 

@@ -1,6 +1,6 @@
-import { pickFields } from '../database/rows.js';
-import { loadProximity } from '../mapPoints/service.js';
-import { isConsoleConnected } from '../presence/service.js';
+import { pickFields } from '../infrastructure/database/rows.js';
+import { isConsoleConnected } from '../infrastructure/presence/service.js';
+import { loadProximity } from '../maps/points/service.js';
 
 // Everything that the member sent, and its progress.
 const MEMBER_FIELDS = [

@@ -1,7 +1,7 @@
 import { PHOTO_MAX_PIXEL_COUNT, PHOTO_MAX_SIDE_PX } from '@quadlight/common/limits.js';
 import sharp from 'sharp';
 
-import { ApiError } from '../errors.js';
+import { ApiError } from '../infrastructure/errors.js';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 

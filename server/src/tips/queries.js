@@ -1,5 +1,11 @@
-import { queryPage } from '../database/paging.js';
-import { findRow, insertRow, queryRow, queryRows, updateRow } from '../database/rows.js';
+import { queryPage } from '../infrastructure/database/paging.js';
+import {
+  findRow,
+  insertRow,
+  queryRow,
+  queryRows,
+  updateRow,
+} from '../infrastructure/database/rows.js';
 
 export function findTip(database, id) {
   return findRow(database, 'tips', id);

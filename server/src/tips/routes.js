@@ -6,13 +6,13 @@ import * as z from 'zod';
 
 import { addTipNote, changeTipStatus, getTipDetail, getTipPhoto, getTips } from './service.js';
 import { submitTip } from './submission.js';
-import { pageSchema } from '../database/paging.js';
 import { authenticateDevice } from '../devices/authentication.js';
-import { DEVICE, getBearerToken, PUBLIC, STAFF } from '../http/access.js';
-import { readMultipartForm } from '../http/multipart.js';
-import { addIdField, parsePathId } from '../http/requests.js';
-import { sendCreation } from '../http/responses.js';
-import { createDeviceWriteLimit, createProcessRateLimit } from '../rateLimits.js';
+import { pageSchema } from '../infrastructure/database/paging.js';
+import { DEVICE, getBearerToken, PUBLIC, STAFF } from '../infrastructure/http/access.js';
+import { readMultipartForm } from '../infrastructure/http/multipart.js';
+import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
+import { sendCreation } from '../infrastructure/http/responses.js';
+import { createDeviceWriteLimit, createProcessRateLimit } from '../infrastructure/rateLimits.js';
 
 const formNumberSchema = z
   .string()

@@ -6,13 +6,13 @@ import {
   listTips,
   updateTip,
 } from './queries.js';
-import { recordAuditEntry } from '../audit/service.js';
-import { runTransaction } from '../database/pool.js';
-import { pickFields } from '../database/rows.js';
-import { requireRecord } from '../errors.js';
-import { loadProximity } from '../mapPoints/service.js';
-import { publishFrame } from '../realtime/events.js';
-import { listRecordTopics } from '../realtime/topics.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { pickFields } from '../infrastructure/database/rows.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { publishFrame } from '../infrastructure/realtime/events.js';
+import { listRecordTopics } from '../infrastructure/realtime/topics.js';
+import { loadProximity } from '../maps/points/service.js';
+import { recordAuditEntry } from '../records/audit/service.js';
 
 const TIP_FIELDS = [
   'id',

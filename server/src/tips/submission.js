@@ -4,11 +4,11 @@ import { toServerTime } from '@quadlight/common/tracking.js';
 import { sanitizePhoto } from './photos.js';
 import { countPhotosSince, findTip, insertTip, insertTipPhoto } from './queries.js';
 import { announceTip } from './service.js';
-import { runTransaction } from '../database/pool.js';
-import { lockKey } from '../database/rows.js';
-import { requireOwnRecord } from '../errors.js';
-import { isConsoleConnected } from '../presence/service.js';
-import { createReadableCode } from '../tokens.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { lockKey } from '../infrastructure/database/rows.js';
+import { requireOwnRecord } from '../infrastructure/errors.js';
+import { isConsoleConnected } from '../infrastructure/presence/service.js';
+import { createReadableCode } from '../infrastructure/tokens.js';
 
 const REF_CODE_LENGTH = 6;
 

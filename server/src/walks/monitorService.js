@@ -2,8 +2,8 @@ import { listMonitoredWalks } from './queries.js';
 import { applyClock } from './rules.js';
 import { changeWalk } from './service.js';
 import { toFlaggedView, toMonitorView } from './views.js';
-import { recordAuditEntry } from '../audit/service.js';
-import { ApiError } from '../errors.js';
+import { ApiError } from '../infrastructure/errors.js';
+import { recordAuditEntry } from '../records/audit/service.js';
 
 export async function getMonitoredWalks({ pool, clock }) {
   const now = clock.getCurrentTime();

@@ -5,9 +5,9 @@ import { max as getLatestTime } from 'date-fns/max';
 import { insertPoints, listPoints } from './queries.js';
 import { applyEvent, createWalkStateError } from './rules.js';
 import { changeOwnWalk } from './walkerService.js';
-import { loadProximity } from '../mapPoints/service.js';
-import { publishFrame } from '../realtime/events.js';
-import { getWatcherTopic } from '../realtime/topics.js';
+import { publishFrame } from '../infrastructure/realtime/events.js';
+import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
+import { loadProximity } from '../maps/points/service.js';
 
 // Covers the speed check's 20 s at one point per second.
 const SPEED_POINT_COUNT = 30;

@@ -11,11 +11,11 @@ import {
 import { addWalkPoints } from './pointService.js';
 import { createWalk, endWalk, extendWalk, getDeviceWalks, startWalk } from './walkerService.js';
 import { answerInvitation, getWatchedWalk } from './watcherService.js';
-import { toPriorityContext } from '../context.js';
-import { pageSchema } from '../database/paging.js';
-import { DEVICE, PUBLIC, STAFF } from '../http/access.js';
-import { parsePathId } from '../http/requests.js';
-import { sendCreation } from '../http/responses.js';
+import { toPriorityContext } from '../infrastructure/context.js';
+import { pageSchema } from '../infrastructure/database/paging.js';
+import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
+import { parsePathId } from '../infrastructure/http/requests.js';
+import { sendCreation } from '../infrastructure/http/responses.js';
 
 function registerWalkerRoutes(app, context) {
   app.post('/walks', DEVICE, async ({ device, body }, reply) =>

@@ -7,7 +7,7 @@ import {
   isWalkOpen,
 } from '@quadlight/common/walks.js';
 
-import { ApiError } from '../errors.js';
+import { ApiError } from '../infrastructure/errors.js';
 
 const NO_ALARM = { flaggedAt: null, acknowledgedAt: null, acknowledgedBy: null, escalatedAt: null };
 const TIME_FIELDS_BY_EVENT = { accept: 'acceptedAt', start: 'startedAt' };

@@ -4,11 +4,11 @@ import { isDeepStrictEqual } from 'node:util';
 import { findWalk, listMonitoredWalks, lockWalk, updateWalk } from './queries.js';
 import { applyClock } from './rules.js';
 import { toMonitorView, toWalkerView, toWatcherView } from './views.js';
-import { runTransaction } from '../database/pool.js';
-import { pickFields } from '../database/rows.js';
-import { requireRecord } from '../errors.js';
-import { publishEvent } from '../realtime/events.js';
-import { getDeviceTopic, getWatcherTopic, STAFF_TOPIC } from '../realtime/topics.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { pickFields } from '../infrastructure/database/rows.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { publishEvent } from '../infrastructure/realtime/events.js';
+import { getDeviceTopic, getWatcherTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 
 function listChangedFields(storedWalk, walk) {
   return Object.keys(walk).filter((field) => !isDeepStrictEqual(walk[field], storedWalk[field]));

@@ -2,13 +2,13 @@
 import { isWalkOpen } from '@quadlight/common/walks.js';
 
 import { listPoints } from './queries.js';
-import { loadCampuses } from '../campuses/service.js';
-import { getPolicePhone } from '../contacts/service.js';
-import { pickFields } from '../database/rows.js';
-import { getDistrict } from '../district/service.js';
-import { loadProximity } from '../mapPoints/service.js';
-import { hasSubscribers } from '../presence/service.js';
-import { getWatcherTopic } from '../realtime/topics.js';
+import { loadCampuses } from '../directory/campuses/service.js';
+import { getPolicePhone } from '../directory/contacts/service.js';
+import { getDistrict } from '../directory/district/service.js';
+import { pickFields } from '../infrastructure/database/rows.js';
+import { hasSubscribers } from '../infrastructure/presence/service.js';
+import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
+import { loadProximity } from '../maps/points/service.js';
 
 const PROGRESS_FIELDS = ['state', 'startedAt', 'dueAt', 'lastPointAt', 'flags', 'isDriving'];
 const RECORD_FIELDS = ['id', 'campusId', 'createdAt', 'acceptedAt', 'endedAt', ...PROGRESS_FIELDS];

@@ -13,12 +13,12 @@ import { findWalk, insertWalk, listDeviceWalks, listPoints, lockUnendedWalk } fr
 import { applyClock, applyEvent, createWalkStateError } from './rules.js';
 import { announceWalk, changeWalk, saveWalk } from './service.js';
 import { toEndedView, toWalkerView } from './views.js';
-import { runTransaction } from '../database/pool.js';
-import { lockKey } from '../database/rows.js';
-import { ApiError, requireOwnRecord, requireRecord } from '../errors.js';
-import { publishDisconnect, publishFrame } from '../realtime/events.js';
-import { getWatcherTopic } from '../realtime/topics.js';
-import { createToken } from '../tokens.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
+import { lockKey } from '../infrastructure/database/rows.js';
+import { ApiError, requireOwnRecord, requireRecord } from '../infrastructure/errors.js';
+import { publishDisconnect, publishFrame } from '../infrastructure/realtime/events.js';
+import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
+import { createToken } from '../infrastructure/tokens.js';
 
 async function requireNoOpenWalk(client, deviceId, now) {
   const storedWalk = await lockUnendedWalk(client, deviceId);

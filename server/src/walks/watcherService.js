@@ -4,9 +4,9 @@ import { findWalkByToken, listPoints } from './queries.js';
 import { applyClock, applyEvent, createWalkEndedError } from './rules.js';
 import { announceWalk, changeWalk } from './service.js';
 import { toEndedView, toWatcherView } from './views.js';
-import { requireRecord } from '../errors.js';
-import { storePresence } from '../presence/service.js';
-import { getWatcherTopic } from '../realtime/topics.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { storePresence } from '../infrastructure/presence/service.js';
+import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
 
 const TOKEN_PATTERN = /^[\w-]{32}$/;
 

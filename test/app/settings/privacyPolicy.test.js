@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { RETENTION_PERIODS_MS } from '../../../server/src/retention/periods.js';
+import { RETENTION_PERIODS_MS } from '../../../server/src/records/retention/periods.js';
 import policiesByLanguage from '../../../src/locales/privacyPolicy.json';
 
 const POLICY_PATHS = { en: 'PRIVACY_POLICY.md', es: 'docs/PRIVACY_POLICY.es.md' };

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { TOTP } from 'otpauth';
 
-import { createSecondFactor } from '../../../server/src/adapters/secondFactor.js';
+import { createSecondFactor } from '../../../server/src/infrastructure/adapters/secondFactor.js';
 import { assertError } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { runCli } from '../../support/serverProcess.js';

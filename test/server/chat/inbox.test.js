@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { openChat } from './support.js';
-import { pushReply } from '../../../server/src/push/replyPush.js';
+import { pushReply } from '../../../server/src/channels/push/replyPush.js';
 import { assertFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { isOfficeOpen } from '../../../server/src/district/officeHours.js';
+import { isOfficeOpen } from '../../../server/src/directory/district/officeHours.js';
 
 const DISTRICT = {
   timeZone: 'America/Chicago',

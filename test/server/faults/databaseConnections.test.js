@@ -2,10 +2,14 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createPool, runQuery, runTransaction } from '../../../server/src/database/pool.js';
-import { VALIDATE_AFTER_IDLE_MS } from '../../../server/src/database/validatingPool.js';
-import { publishEvent } from '../../../server/src/realtime/events.js';
-import { startEventListener } from '../../../server/src/realtime/listener.js';
+import {
+  createPool,
+  runQuery,
+  runTransaction,
+} from '../../../server/src/infrastructure/database/pool.js';
+import { VALIDATE_AFTER_IDLE_MS } from '../../../server/src/infrastructure/database/validatingPool.js';
+import { publishEvent } from '../../../server/src/infrastructure/realtime/events.js';
+import { startEventListener } from '../../../server/src/infrastructure/realtime/listener.js';
 import { createTestDatabase } from '../../support/database.js';
 import { startTcpProxy } from '../../support/tcpProxy.js';
 import { waitUntil } from '../../support/waitUntil.js';

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { runTransaction } from '../../../server/src/database/pool.js';
-import { VALIDATE_AFTER_IDLE_MS } from '../../../server/src/database/validatingPool.js';
+import { runTransaction } from '../../../server/src/infrastructure/database/pool.js';
+import { VALIDATE_AFTER_IDLE_MS } from '../../../server/src/infrastructure/database/validatingPool.js';
 import { assertError, assertFields } from '../../support/assertions.js';
 import { startTestCluster } from '../../support/cluster.js';
 import { startForEachTest } from '../../support/hooks.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 
-import { createPool } from '../../../server/src/database/pool.js';
+import { createPool } from '../../../server/src/infrastructure/database/pool.js';
 import { startTestCluster } from '../../support/cluster.js';
 import { createTestDatabase } from '../../support/database.js';
 import { startForEachTest } from '../../support/hooks.js';

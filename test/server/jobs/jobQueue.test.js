@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 
-import { createPool } from '../../../server/src/database/pool.js';
-import { queryRow } from '../../../server/src/database/rows.js';
-import { createJobQueue } from '../../../server/src/jobs/jobQueue.js';
-import { RetryJobError } from '../../../server/src/jobs/retryJobError.js';
+import { createPool } from '../../../server/src/infrastructure/database/pool.js';
+import { queryRow } from '../../../server/src/infrastructure/database/rows.js';
+import { createJobQueue } from '../../../server/src/infrastructure/jobs/jobQueue.js';
+import { RetryJobError } from '../../../server/src/infrastructure/jobs/retryJobError.js';
 import { createTestDatabase } from '../../support/database.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { waitUntil } from '../../support/waitUntil.js';

@@ -1,4 +1,7 @@
-import { createMailer, SMTP_TIMEOUTS_MS } from '../../../server/src/adapters/mailer.js';
+import {
+  createMailer,
+  SMTP_TIMEOUTS_MS,
+} from '../../../server/src/infrastructure/adapters/mailer.js';
 import { postAlert } from '../../support/records.js';
 import { startTestServer } from '../../support/server.js';
 import { startTestSmtpServer } from '../../support/smtpServer.js';

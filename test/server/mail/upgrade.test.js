@@ -5,9 +5,9 @@ import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 
-import { lockAccountLink } from '../../../server/src/accountLinks/queries.js';
-import { listMailResults } from '../../../server/src/alertMails/queries.js';
-import { insertRow } from '../../../server/src/database/rows.js';
+import { listMailResults } from '../../../server/src/alerts/mails/queries.js';
+import { insertRow } from '../../../server/src/infrastructure/database/rows.js';
+import { lockAccountLink } from '../../../server/src/staff/accountLinks/queries.js';
 import { createTestDatabase } from '../../support/database.js';
 
 const FIRST_RELEASE_MIGRATION_COUNT = 9;

@@ -5,7 +5,7 @@ import { after, test } from 'node:test';
 
 import { createBoxGeometry, createCampusMap, createGeoJson, createKml } from './mapFiles.js';
 import { createMutationArbitrary } from './mutations.js';
-import { convertMapFile } from '../../../server/src/mapImports/conversion/convertMapFile.js';
+import { convertMapFile } from '../../../server/src/maps/imports/conversion/convertMapFile.js';
 import { NORTH_CAMPUS } from '../../support/records.js';
 import { startTestServer } from '../../support/server.js';
 

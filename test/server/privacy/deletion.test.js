@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createDeviceWithRecords } from './support.js';
-import { hashToken } from '../../../server/src/tokens.js';
+import { hashToken } from '../../../server/src/infrastructure/tokens.js';
 import { assertFields } from '../../support/assertions.js';
 import { listTablesContaining } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';

@@ -2,7 +2,7 @@ import { addDuration, HOUR_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
-import { createPushGateway } from '../../../server/src/adapters/pushGateway.js';
+import { createPushGateway } from '../../../server/src/infrastructure/adapters/pushGateway.js';
 import { assertFields } from '../../support/assertions.js';
 import { startTestRelay } from '../../support/relay.js';
 

@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { startServerWithRelay } from './support.js';
-import { queryRow } from '../../../server/src/database/rows.js';
-import { OUTAGE_RETRY_DELAY_MS } from '../../../server/src/push/service.js';
+import { OUTAGE_RETRY_DELAY_MS } from '../../../server/src/channels/push/service.js';
+import { queryRow } from '../../../server/src/infrastructure/database/rows.js';
 import { assertFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert, postFollowUp } from '../../support/records.js';

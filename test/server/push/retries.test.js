@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { runTransaction } from '../../../server/src/database/pool.js';
-import { queryRows } from '../../../server/src/database/rows.js';
-import { queuePushRetry } from '../../../server/src/push/service.js';
+import { queuePushRetry } from '../../../server/src/channels/push/service.js';
+import { runTransaction } from '../../../server/src/infrastructure/database/pool.js';
+import { queryRows } from '../../../server/src/infrastructure/database/rows.js';
 import { startFileServer } from '../../support/hooks.js';
 
 const { context, pool } = await startFileServer();

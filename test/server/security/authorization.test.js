@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createOwner, createValidBody, listRoutes } from './support.js';
-import { SESSION_COOKIE } from '../../../server/src/http/access.js';
-import { FRAME_HANDLERS } from '../../../server/src/realtime/frames.js';
-import { createSession } from '../../../server/src/sessions/service.js';
+import { SESSION_COOKIE } from '../../../server/src/infrastructure/http/access.js';
+import { FRAME_HANDLERS } from '../../../server/src/infrastructure/realtime/frames.js';
+import { createSession } from '../../../server/src/staff/sessions/service.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { startFileServer } from '../../support/hooks.js';
 

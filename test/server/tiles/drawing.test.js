@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import sharp from 'sharp';
 
 import { countTextPixels, fetchPixel, locatePixel } from './tileImages.js';
-import { TILE_COLORS } from '../../../server/src/tiles/rendering/style.js';
+import { TILE_COLORS } from '../../../server/src/maps/tiles/rendering/style.js';
 import { startTestServer } from '../../support/server.js';
 import {
   createBoxGeometry,

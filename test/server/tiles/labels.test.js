@@ -3,9 +3,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { countTextPixels, locatePixel } from './tileImages.js';
-import { createLabelCandidates, layOutLabels } from '../../../server/src/tiles/rendering/labels.js';
-import { renderTile } from '../../../server/src/tiles/rendering/renderTile.js';
-import { createScene } from '../../../server/src/tiles/rendering/scene.js';
+import {
+  createLabelCandidates,
+  layOutLabels,
+} from '../../../server/src/maps/tiles/rendering/labels.js';
+import { renderTile } from '../../../server/src/maps/tiles/rendering/renderTile.js';
+import { createScene } from '../../../server/src/maps/tiles/rendering/scene.js';
 import { createBoxGeometry, createPosition } from '../mapImports/mapFiles.js';
 
 fc.configureGlobal({ seed: 20_270_107, numRuns: 60 });

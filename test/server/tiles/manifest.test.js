@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { locatePixel } from './tileImages.js';
-import { MAX_TILES_PER_ZOOM } from '../../../server/src/tiles/rendering/listCampusTiles.js';
+import { MAX_TILES_PER_ZOOM } from '../../../server/src/maps/tiles/rendering/listCampusTiles.js';
 import { startTestServer } from '../../support/server.js';
 import {
   createBoxGeometry,

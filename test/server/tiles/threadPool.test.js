@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createThreadPool } from '../../../server/src/threads/threadPool.js';
+import { createThreadPool } from '../../../server/src/infrastructure/threadPool.js';
 
-const WORKER_URL = new URL('../../../server/src/tiles/worker.js', import.meta.url);
+const WORKER_URL = new URL('../../../server/src/maps/tiles/worker.js', import.meta.url);
 const OPTIONS = {
   threadCount: 1,
   maxQueueSize: 2,

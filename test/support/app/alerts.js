@@ -1,7 +1,7 @@
 import { addDuration, DAY_MS } from '@quadlight/common/time.js';
 import { Platform } from 'react-native';
 
-import { createRelayNotifications } from '../../../server/src/adapters/relayNotifications.js';
+import { createRelayNotifications } from '../../../server/src/infrastructure/adapters/relayNotifications.js';
 
 /** Returns a district-wide alert in the server's format, sent `ageMs` ago. */
 export function createAlert({ id, ageMs = 0, ...fields }) {

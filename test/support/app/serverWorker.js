@@ -1,5 +1,5 @@
 // Runs the real server outside Jest's sandbox. server.js sends it `{id, name, parameters}` messages.
-import { queryRows } from '../../../server/src/database/rows.js';
+import { queryRows } from '../../../server/src/infrastructure/database/rows.js';
 import { serveCommands } from '../commands.js';
 import { postAlert, postFollowUp } from '../records.js';
 import { startTestServer } from '../server.js';

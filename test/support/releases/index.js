@@ -3,7 +3,7 @@
 import { readFile } from 'node:fs/promises';
 import pg from 'pg';
 
-import { getConnectionOptions } from '../../../server/src/database/pool.js';
+import { getConnectionOptions } from '../../../server/src/infrastructure/database/pool.js';
 
 function readReleaseFile(version, fileName) {
   return readFile(new URL(`${version}/${fileName}`, import.meta.url), 'utf8');

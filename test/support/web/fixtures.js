@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { SESSION_COOKIE } from '../../../server/src/http/access.js';
+import { SESSION_COOKIE } from '../../../server/src/infrastructure/http/access.js';
 import { startTestServer } from '../server.js';
 
 export { expect };

@@ -8,7 +8,7 @@ import {
   signInAfterSetup,
   submitAccountSetup,
 } from './accountSteps.js';
-import { createSecondFactor } from '../../../server/src/adapters/secondFactor.js';
+import { createSecondFactor } from '../../../server/src/infrastructure/adapters/secondFactor.js';
 import { expectAccessible } from '../../support/web/accessibility.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { fillFields } from '../../support/web/interactions.js';

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { TOTP } from 'otpauth';
 
 import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
-import { createSecondFactor } from '../../../server/src/adapters/secondFactor.js';
+import { createSecondFactor } from '../../../server/src/infrastructure/adapters/secondFactor.js';
 import { ALERT_TITLE, fillAlert } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getButton, getField } from '../../support/web/locators.js';

@@ -1,7 +1,7 @@
 import { getDistanceM } from '@quadlight/common/geometry.js';
 
 import { listMapPositions } from './queries.js';
-import { loadCampuses } from '../../campuses/service.js';
+import { loadCampuses } from '../../directory/campuses/service.js';
 
 const MIN_RADIUS_M = 400;
 // A map point beyond this is an outlying site, which must not widen the whole campus.

@@ -1,5 +1,5 @@
-import { runQuery } from '../../database/pool.js';
-import { insertRow, queryRow, queryRows, updateRow } from '../../database/rows.js';
+import { runQuery } from '../../infrastructure/database/pool.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../../infrastructure/database/rows.js';
 
 const DRAFTS_WITH_MESSAGES =
   'cap_drafts draft JOIN cap_messages message ON message.id = message_id';

@@ -3,9 +3,9 @@ import { alertSchema, followUpSchema } from '@quadlight/common/schemas/alerts.js
 import { listPendingDrafts } from './queries.js';
 import { acknowledgeDraft, dismissDraft, requireDraft, sendDraft } from './service.js';
 import { getStaffAlert } from '../../alerts/staffViews.js';
-import { STAFF } from '../../http/access.js';
-import { parsePathId } from '../../http/requests.js';
-import { sendCreation } from '../../http/responses.js';
+import { STAFF } from '../../infrastructure/http/access.js';
+import { parsePathId } from '../../infrastructure/http/requests.js';
+import { sendCreation } from '../../infrastructure/http/responses.js';
 
 export function registerDraftRoutes(app, context) {
   const { pool, clock } = context;

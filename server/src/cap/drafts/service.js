@@ -10,12 +10,12 @@ import {
 import { listDraftTargets } from './targets.js';
 import { sendAlert, sendFollowUp } from '../../alerts/sending.js';
 import { requireThread } from '../../alerts/service.js';
-import { recordAuditEntry } from '../../audit/service.js';
-import { runTransaction } from '../../database/pool.js';
-import { lockKey } from '../../database/rows.js';
-import { ApiError, requireRecord } from '../../errors.js';
-import { publishFrame } from '../../realtime/events.js';
-import { STAFF_TOPIC } from '../../realtime/topics.js';
+import { runTransaction } from '../../infrastructure/database/pool.js';
+import { lockKey } from '../../infrastructure/database/rows.js';
+import { ApiError, requireRecord } from '../../infrastructure/errors.js';
+import { publishFrame } from '../../infrastructure/realtime/events.js';
+import { STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
+import { recordAuditEntry } from '../../records/audit/service.js';
 
 /** Orders all changes to drafts, so that a Cancel sees an alert that is sent at the same moment. */
 export function lockDrafts(client) {

@@ -1,4 +1,4 @@
-import { createDocument, createElement } from '../../xml/createElement.js';
+import { createDocument, createElement } from '../../infrastructure/xml/createElement.js';
 
 function createEntry(alert, publisher) {
   const href = `${publisher.url}/feeds/cap/${alert.id}.xml`;

@@ -1,6 +1,6 @@
 import { isAlertForCampuses, isClosingKind } from '@quadlight/common/alerts.js';
 
-import { createDocument, createElement } from '../../xml/createElement.js';
+import { createDocument, createElement } from '../../infrastructure/xml/createElement.js';
 import { toCapSeverity } from '../severities.js';
 
 const CAP_NAMESPACE = 'urn:oasis:names:tc:emergency:cap:1.2';

@@ -1,7 +1,7 @@
 import { loadAtomFeed, loadCapDocument } from './service.js';
-import { PUBLIC } from '../../http/access.js';
-import { campusFilterSchema, parsePathId } from '../../http/requests.js';
-import { addEtag, sendWithEtag } from '../../http/responses.js';
+import { PUBLIC } from '../../infrastructure/http/access.js';
+import { campusFilterSchema, parsePathId } from '../../infrastructure/http/requests.js';
+import { addEtag, sendWithEtag } from '../../infrastructure/http/responses.js';
 
 function sendXml(reply, mediaType, xml) {
   return sendWithEtag(reply, addEtag({ body: xml, type: `${mediaType}; charset=utf-8` }));

@@ -1,9 +1,9 @@
 import { createAtomFeed } from './atomFeed.js';
 import { createCapDocument } from './capDocument.js';
 import { getPublicAlerts, requireThread } from '../../alerts/service.js';
-import { requireCampuses } from '../../campuses/service.js';
-import { loadDistrict } from '../../district/service.js';
-import { requireRecord } from '../../errors.js';
+import { requireCampuses } from '../../directory/campuses/service.js';
+import { loadDistrict } from '../../directory/district/service.js';
+import { requireRecord } from '../../infrastructure/errors.js';
 import { loadCampusAreas } from '../campusAreas/service.js';
 
 const FEED_ENTRY_COUNT = 100;

@@ -1,5 +1,5 @@
-import { runQuery } from '../../database/pool.js';
-import { insertRow, queryRow, queryRows } from '../../database/rows.js';
+import { runQuery } from '../../infrastructure/database/pool.js';
+import { insertRow, queryRow, queryRows } from '../../infrastructure/database/rows.js';
 
 export function listRelatedMessages(client, integrationId, keys) {
   return queryRows(

@@ -1,6 +1,6 @@
 import { receiveCapMessage } from './service.js';
-import { getBearerToken, PUBLIC } from '../../http/access.js';
-import { authenticateIntegration } from '../../integrations/service.js';
+import { getBearerToken, PUBLIC } from '../../infrastructure/http/access.js';
+import { authenticateIntegration } from '../integrations/service.js';
 
 const MEDIA_TYPES = ['application/cap+xml', 'application/xml', 'text/xml'];
 const MESSAGE_MAX_SIZE_BYTES = 1024 * 1024;

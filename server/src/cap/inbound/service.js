@@ -11,9 +11,9 @@ import {
   mergeThreads,
 } from './queries.js';
 import { isDuplicate, isSuperseded, listReferencedThreadIds } from './references.js';
-import { runTransaction } from '../../database/pool.js';
-import { ApiError } from '../../errors.js';
-import { createThreadPool } from '../../threads/threadPool.js';
+import { runTransaction } from '../../infrastructure/database/pool.js';
+import { ApiError } from '../../infrastructure/errors.js';
+import { createThreadPool } from '../../infrastructure/threadPool.js';
 import { loadCampusAreas } from '../campusAreas/service.js';
 import { lockDrafts, replaceThreadDrafts } from '../drafts/service.js';
 

@@ -3,9 +3,9 @@ import { truncateText } from '@quadlight/common/text.js';
 
 import { listChildren, readNamedValues, readText, readTexts } from './elements.js';
 import { parseArea } from './parseArea.js';
-import { ApiError } from '../../errors.js';
-import { hashToken } from '../../tokens.js';
-import { parseXml } from '../../xml/parseXml.js';
+import { ApiError } from '../../infrastructure/errors.js';
+import { hashToken } from '../../infrastructure/tokens.js';
+import { parseXml } from '../../infrastructure/xml/parseXml.js';
 
 const NAMESPACE_PATTERN = /^urn:oasis:names:tc:emergency:cap:1\.[12]$/;
 const MAX_TAG_COUNT = 100_000;

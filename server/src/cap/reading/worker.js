@@ -1,7 +1,7 @@
 // This function runs in a worker thread, because a message can hold 100,000 polygon vertices.
 import { matchArea } from './matchArea.js';
 import { parseCapMessage } from './parseCapMessage.js';
-import { ApiError } from '../../errors.js';
+import { ApiError } from '../../infrastructure/errors.js';
 
 /** Returns `{message}`, with each area matched to `campuses`, or `{refusal}`. */
 export function readCapMessage({ bytes, charset, campuses }) {

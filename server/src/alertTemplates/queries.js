@@ -1,5 +1,0 @@
-import { queryRows } from '../database/rows.js';
-
-export function listAlertTemplates(database) {
-  return queryRows(database, 'SELECT * FROM alert_templates ORDER BY sort_order');
-}

@@ -1,0 +1,106 @@
+import { runQuery } from '../../infrastructure/database/pool.js';
+import {
+  findRow,
+  insertRow,
+  pickFields,
+  queryRows,
+  updateRow,
+} from '../../infrastructure/database/rows.js';
+
+function toSequenceNumbers(devices) {
+  return devices.map((device) => device.sequenceNumber);
+}
+
+export function insertPushBatches(database, alertId, ranges) {
+  return queryRows(
+    database,
+    `INSERT INTO push_batches (alert_id, first_sequence_number, last_sequence_number, waiting_count)
+     SELECT $1, * FROM unnest($2::int[], $3::int[], $4::int[]) RETURNING id`,
+    [
+      alertId,
+      ranges.map((range) => range.firstSequenceNumber),
+      ranges.map((range) => range.lastSequenceNumber),
+      ranges.map((range) => range.deviceCount),
+    ]
+  );
+}
+
+/** Inserts a batch for the next attempt of `devices`, which are part of `batch`. */
+export function insertRetryBatch(database, batch, devices) {
+  return insertRow(database, 'push_batches', {
+    ...pickFields(batch, ['alertId', 'firstSequenceNumber', 'lastSequenceNumber']),
+    attemptCount: batch.attemptCount + 1,
+    retrySequenceNumbers: toSequenceNumbers(devices),
+  });
+}
+
+export function findPushBatch(database, id) {
+  return findRow(database, 'push_batches', id);
+}
+
+/**
+ * Leaves `batch` with its deferred devices, which use up no attempt, or else with its failed ones.
+ * Returns false when another run of the same job has already changed `batch`.
+ */
+export async function recordPushResult(database, batch, result) {
+  const { acceptedDevices, deferredDevices, failedDevices, unregisteredCount } = result;
+  const isWaiting = deferredDevices.length > 0;
+  const { rowCount } = await runQuery(
+    database,
+    `UPDATE push_batches SET attempt_count = $4, retry_sequence_numbers = $5, waiting_count = $6,
+       accepted_count = accepted_count + $7, unregistered_count = unregistered_count + $8
+     WHERE id = $1 AND attempt_count = $2 AND retry_sequence_numbers IS NOT DISTINCT FROM $3`,
+    [
+      batch.id,
+      batch.attemptCount,
+      batch.retrySequenceNumbers,
+      isWaiting ? batch.attemptCount : batch.attemptCount + 1,
+      toSequenceNumbers(isWaiting ? deferredDevices : failedDevices),
+      deferredDevices.length,
+      acceptedDevices.length,
+      unregisteredCount,
+    ]
+  );
+  return rowCount > 0;
+}
+
+export function closePushBatch(database, id) {
+  return updateRow(database, 'push_batches', id, { waitingCount: 0 });
+}
+
+/** Ignores an alert that did not target the device, so that receipts never overstate the reach. */
+export function insertReceipts(database, { deviceId, alertIds, minSentAt }) {
+  return runQuery(
+    database,
+    `INSERT INTO alert_receipts (alert_id, device_id)
+     SELECT alerts.id, devices.id FROM alerts, devices
+     WHERE devices.id = $1 AND alerts.id = ANY($2) AND sent_at >= greatest(created_at, $3)
+       AND CASE WHEN mode = 'test' THEN EXISTS (SELECT FROM test_devices WHERE device_id = $1)
+         ELSE campus_ids = '{}' OR campus_ids && (extra_campus_ids || campus_id) END
+     ON CONFLICT DO NOTHING`,
+    [deviceId, alertIds, minSentAt]
+  );
+}
+
+export function listDeliveries(database, alertIds) {
+  return queryRows(
+    database,
+    `SELECT alerts.id, target_count,
+       coalesce(sum(accepted_count), 0)::int AS push_accepted_count,
+       coalesce(sum(waiting_count), 0)::int AS push_waiting_count,
+       coalesce(sum(unregistered_count + cardinality(retry_sequence_numbers) - waiting_count), 0)::int
+         AS push_failed_count,
+       (SELECT count(*)::int FROM alert_receipts WHERE alert_id = alerts.id) + coalesce(
+         (SELECT receipt_count FROM alert_receipt_totals WHERE alert_id = alerts.id), 0
+       ) AS received_count
+     FROM alerts LEFT JOIN push_batches ON push_batches.alert_id = alerts.id
+     WHERE alerts.id = ANY($1) GROUP BY alerts.id`,
+    [alertIds]
+  );
+}
+
+export function listReceipts(database, deviceId) {
+  return queryRows(database, 'SELECT alert_id FROM alert_receipts WHERE device_id = $1', [
+    deviceId,
+  ]);
+}

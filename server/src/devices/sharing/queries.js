@@ -1,0 +1,37 @@
+import {
+  deleteRow,
+  findRow,
+  insertRow,
+  queryRows,
+  updateRow,
+} from '../../infrastructure/database/rows.js';
+
+export function listRecipients(database, deviceId) {
+  const sql = 'SELECT * FROM recipients WHERE device_id = $1 ORDER BY name, id';
+  return queryRows(database, sql, [deviceId]);
+}
+
+export function findRecipient(database, id) {
+  return findRow(database, 'recipients', id);
+}
+
+export function updateRecipient(database, id, changes) {
+  return updateRow(database, 'recipients', id, changes);
+}
+
+export function deleteRecipient(database, id) {
+  return deleteRow(database, 'recipients', id);
+}
+
+export function listShareEvents(database, deviceId) {
+  const sql = 'SELECT * FROM share_events WHERE device_id = $1 ORDER BY created_at DESC';
+  return queryRows(database, sql, [deviceId]);
+}
+
+export async function insertOrFindRow(database, table, fields) {
+  const record = await insertRow(database, table, fields);
+  return {
+    record: record ?? (await findRow(database, table, fields.id)),
+    isCreated: Boolean(record),
+  };
+}

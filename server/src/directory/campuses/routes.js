@@ -1,0 +1,40 @@
+import { campusChangesSchema, campusSchema } from '@quadlight/common/schemas/directory.js';
+import { campusIdSchema } from '@quadlight/common/schemas/fields.js';
+import * as z from 'zod';
+
+import { listCampuses, listCampusesWithDeviceCounts } from './queries.js';
+import { changeCampus, createCampus, removeCampus } from './service.js';
+import { pickFields } from '../../infrastructure/database/rows.js';
+import { PUBLIC } from '../../infrastructure/http/access.js';
+import { parsePathId } from '../../infrastructure/http/requests.js';
+import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
+
+const PUBLIC_FIELDS = ['id', 'name', 'lat', 'lng', 'zoom'];
+
+const removalSchema = z.object({ moveTo: campusIdSchema.optional() });
+
+export function registerCampusRoutes(app, context) {
+  app.get('/campuses', PUBLIC, (request, reply) =>
+    sendCachedList(context, reply, 'campuses', async () => {
+      const campuses = await listCampuses(context.pool);
+      return campuses.map((campus) => pickFields(campus, PUBLIC_FIELDS));
+    })
+  );
+
+  app.get('/staff/campuses', () => listCampusesWithDeviceCounts(context.pool));
+
+  app.post('/staff/campuses', async ({ staffUser, body }, reply) =>
+    sendCreation(reply, await createCampus(context, staffUser, campusSchema.parse(body)))
+  );
+
+  app.patch('/staff/campuses/:id', (request) => {
+    const id = parsePathId(request, campusIdSchema);
+    return changeCampus(context, request.staffUser, id, campusChangesSchema.parse(request.body));
+  });
+
+  app.delete('/staff/campuses/:id', async (request, reply) => {
+    const id = parsePathId(request, campusIdSchema);
+    await removeCampus(context, request.staffUser, id, removalSchema.parse(request.query));
+    return reply.code(204).send();
+  });
+}

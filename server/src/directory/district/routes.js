@@ -1,0 +1,36 @@
+import { districtSchema } from '@quadlight/common/schemas/directory.js';
+
+import { isOfficeOpen } from './officeHours.js';
+import { findSetupProgress } from './queries.js';
+import { getDistrict, loadDistrict, saveDistrict, sendTestMail } from './service.js';
+import { pickFields } from '../../infrastructure/database/rows.js';
+import { PUBLIC } from '../../infrastructure/http/access.js';
+import { sendWithEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
+
+const PUBLIC_FIELDS = ['name', 'timeZone', 'officeHours', 'closedDates', 'publicEmergencyNumber'];
+
+export function registerDistrictRoutes(app, context) {
+  const { pool, clock } = context;
+
+  app.get('/district', PUBLIC, async (request, reply) => {
+    const district = await loadDistrict(context);
+    const publicDistrict = {
+      ...pickFields(district, PUBLIC_FIELDS),
+      isOfficeOpen: isOfficeOpen(district, clock.getCurrentTime()),
+    };
+    return sendWithEtag(reply, serializeWithEtag(publicDistrict));
+  });
+
+  app.get('/staff/setup', () => findSetupProgress(pool));
+
+  app.get('/staff/district', () => getDistrict(pool));
+
+  app.put('/staff/district', ({ staffUser, body }) =>
+    saveDistrict(context, staffUser, districtSchema.parse(body))
+  );
+
+  app.post('/staff/district/test-mail', async ({ staffUser }, reply) => {
+    await sendTestMail(context, staffUser);
+    return reply.code(204).send();
+  });
+}

@@ -1,5 +1,0 @@
-import { queryRows } from '../database/rows.js';
-
-export function listGuides(database) {
-  return queryRows(database, 'SELECT * FROM guides ORDER BY title, id');
-}

@@ -1,0 +1,11 @@
+import { queryRows } from '../../infrastructure/database/rows.js';
+
+/** An empty `campusIds` selects every campus. */
+export function listMapPoints(database, campusIds) {
+  return queryRows(
+    database,
+    `SELECT id, campus_id, type, name, lat, lng, notes FROM map_points
+     WHERE $1::text[] = '{}' OR campus_id = ANY($1) ORDER BY campus_id, name, id`,
+    [campusIds]
+  );
+}

@@ -1,0 +1,54 @@
+import { HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
+import { LRUCache } from 'lru-cache';
+
+import { loadSnapshot } from './snapshot.js';
+import { loadCampuses } from '../../directory/campuses/service.js';
+import { createUnknownCampusError } from '../../infrastructure/errors.js';
+import { addEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
+import { createThreadPool } from '../../infrastructure/threadPool.js';
+
+const CACHE_MAX_SIZE_BYTES = 128 * 1024 * 1024;
+
+/** Creates the tile renderer of one server. Its loaders resolve to responses for `sendWithEtag`. */
+export function createTileService(context) {
+  const threadPool = createThreadPool(new URL('./worker.js', import.meta.url), {
+    threadCount: 2,
+    maxQueueSize: 500,
+    taskTimeoutMs: MINUTE_MS,
+    idleTimeoutMs: HOUR_MS,
+  });
+
+  // Concurrent fetches of one key share one task.
+  const responses = new LRUCache({
+    maxSize: CACHE_MAX_SIZE_BYTES,
+    sizeCalculation: (response) => response.body.length,
+    ignoreFetchAbort: true,
+    fetchMethod: (key, staleResponse, options) => options.context.createResponse(),
+  });
+
+  async function loadTile(tile) {
+    const snapshot = await loadSnapshot(context);
+    const createResponse = async () => {
+      const body = await threadPool.runTask('renderSnapshotTile', { snapshot, tile });
+      return addEtag({ body, type: 'image/png' });
+    };
+    const key = [snapshot.version, 'tile', tile.z, tile.x, tile.y].join(' ');
+    return responses.fetch(key, { context: { createResponse } });
+  }
+
+  async function loadManifest(campusId) {
+    const campus = (await loadCampuses(context)).find(({ id }) => id === campusId);
+    if (!campus) {
+      throw createUnknownCampusError('campus');
+    }
+    const snapshot = await loadSnapshot(context);
+    const createResponse = async () => {
+      const tiles = await threadPool.runTask('listSnapshotTiles', { snapshot, campus });
+      return serializeWithEtag({ version: snapshot.version, tiles });
+    };
+    const key = [snapshot.version, 'manifest', campus.id, campus.lat, campus.lng].join(' ');
+    return responses.fetch(key, { context: { createResponse } });
+  }
+
+  return { loadTile, loadManifest, stop: threadPool.stop };
+}

@@ -1,0 +1,59 @@
+import { authenticateDevice } from './devices/authentication.js';
+import { announceConsolePresence } from './helpRequests/events.js';
+import { toPriorityContext } from './infrastructure/context.js';
+import { ApiError, createUnauthorizedError } from './infrastructure/errors.js';
+import { authenticateStaff } from './infrastructure/http/access.js';
+import { PRESENCE_TOPIC } from './infrastructure/presence/service.js';
+import {
+  getSessionTopic,
+  getWatcherTopic,
+  listDeviceTopics,
+  STAFF_TOPIC,
+} from './infrastructure/realtime/topics.js';
+import { announceWatcherPresence, requireOpenWalk } from './walks/watcherService.js';
+
+async function connectDevice(context, query) {
+  const device = await authenticateDevice(context, query.get('token'), 'upgrade');
+  if (device.id !== query.get('deviceId')) {
+    throw createUnauthorizedError();
+  }
+  return { device, topics: listDeviceTopics(device) };
+}
+
+async function connectWatcher(context, token) {
+  const { id } = await requireOpenWalk(context, token);
+  return {
+    topics: [getWatcherTopic(id), PRESENCE_TOPIC],
+    presenceTopic: getWatcherTopic(id),
+    onPresenceChange: () => announceWatcherPresence(context, id),
+  };
+}
+
+async function connectStaff(context, headers) {
+  const staffUser = await authenticateStaff(context, headers);
+  return {
+    staffUser,
+    topics: [STAFF_TOPIC, getSessionTopic(staffUser.sessionId), PRESENCE_TOPIC],
+    presenceTopic: STAFF_TOPIC,
+    onPresenceChange: () => announceConsolePresence(context),
+  };
+}
+
+/**
+ * Resolves to the connection that an upgrade request's credentials allow: its `topics`, its owner
+ * and an optional `onPresenceChange`, which runs when it opens or closes.
+ */
+export function authenticateUpgrade(context, { url, headers }) {
+  const [path, queryString] = url.split('?');
+  if (path !== '/ws') {
+    throw new ApiError(404, 'not_found', 'Sockets are served at /ws');
+  }
+  const query = new URLSearchParams(queryString);
+  if (query.has('deviceId')) {
+    return connectDevice(context, query);
+  }
+  if (query.has('walkToken')) {
+    return connectWatcher(context, query.get('walkToken'));
+  }
+  return connectStaff(toPriorityContext(context), headers);
+}
