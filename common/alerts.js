@@ -50,3 +50,8 @@ export function selectBannerThreads(threads, now) {
 export function getDefaultCleryCategory(severity) {
   return severity === 'emergency' ? 'emergencyNotification' : 'general';
 }
+
+/** A drill or a test is always 'test'. A live alert without `cleryCategory` follows `severity`. */
+export function getCleryCategory({ mode, severity, cleryCategory }) {
+  return mode === 'live' ? cleryCategory || getDefaultCleryCategory(severity) : 'test';
+}

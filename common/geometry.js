@@ -1,3 +1,5 @@
+import { MINUTE_MS, SECOND_MS } from './time.js';
+
 const EARTH_RADIUS_M = 6_371_008.8;
 const WALKING_SPEED_M_PER_S = 1.3;
 
@@ -8,6 +10,10 @@ function toRadians(degrees) {
   return (degrees * Math.PI) / 180;
 }
 
+export function isValidPosition({ lat, lng }) {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+}
+
 /** Returns the haversine distance between two `{lat, lng}` positions. */
 export function getDistanceM(origin, target) {
   const latitudeTerm = Math.sin(toRadians(target.lat - origin.lat) / 2) ** 2;
@@ -15,6 +21,14 @@ export function getDistanceM(origin, target) {
   const latitudeScale = Math.cos(toRadians(origin.lat)) * Math.cos(toRadians(target.lat));
   const haversine = Math.min(1, latitudeTerm + latitudeScale * longitudeTerm);
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(haversine));
+}
+
+/** Returns a copy of `positions`, nearest to `origin` first. */
+export function sortByDistance(positions, origin) {
+  return positions
+    .map((position) => ({ position, distanceM: getDistanceM(origin, position) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ position }) => position);
 }
 
 /** Moves `position` on a local plane, which is accurate over a few kilometers. */
@@ -27,7 +41,12 @@ export function offsetPosition(position, { eastM = 0, northM = 0 }) {
 }
 
 export function getWalkingDurationMs(distanceM) {
-  return Math.round((distanceM / WALKING_SPEED_M_PER_S) * 1000);
+  return Math.round((distanceM / WALKING_SPEED_M_PER_S) * SECOND_MS);
+}
+
+/** Returns the estimate that users see: whole minutes, rounded up, and at least 1. */
+export function getWalkingMinuteCount(distanceM) {
+  return Math.max(1, Math.ceil(getWalkingDurationMs(distanceM) / MINUTE_MS));
 }
 
 /** Phones report an unknown `accuracyM` as null, zero or a negative number. */

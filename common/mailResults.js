@@ -1,4 +1,6 @@
 // An alert's `mails` have one `{address, state, error}` for each of its mailing lists.
+import { formatCount } from './text.js';
+
 const STATE_LABELS = {
   waiting: 'Waiting for the mail server',
   refused: 'Refused',
@@ -13,7 +15,7 @@ export function listUnacceptedMails(mails) {
 
 /** Returns a summary for staff, such as "2 of 3 lists accepted". */
 export function summarizeMails(mails) {
-  const total = `${mails.length} ${mails.length === 1 ? 'list' : 'lists'}`;
+  const total = formatCount(mails.length, 'list');
   if (mails.some(({ state }) => state === 'unknown')) {
     return `Addressed to ${total}`;
   }

@@ -15,13 +15,17 @@ export function addModeLabel(text, mode, language) {
 
 /** Labels every text of `alert`. The server stores the result, so no channel can omit the label. */
 export function applyModeLabel(alert) {
-  const labelFields = ({ title, body }, language) => ({
+  const addFieldLabels = ({ title, body }, language) => ({
     title: addModeLabel(title, alert.mode, language),
     body: addModeLabel(body, alert.mode, language),
   });
   const translations = Object.entries(alert.translations).map(([language, fields]) => [
     language,
-    labelFields(fields, language),
+    addFieldLabels(fields, language),
   ]);
-  return { ...alert, ...labelFields(alert, 'en'), translations: Object.fromEntries(translations) };
+  return {
+    ...alert,
+    ...addFieldLabels(alert, 'en'),
+    translations: Object.fromEntries(translations),
+  };
 }

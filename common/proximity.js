@@ -1,3 +1,4 @@
+import { formatDistance } from './distanceFormat.js';
 import { getDistanceM, METERS_PER_LATITUDE_DEGREE } from './geometry.js';
 
 const NEAR_BUILDING_RADIUS_M = 150;
@@ -5,7 +6,22 @@ const NEAR_BUILDING_RADIUS_M = 150;
 const MAP_POINT_RADIUS_M = 250;
 const CAMPUS_CENTER_RADIUS_M = 400;
 
-function findNearest(position, candidates, radiusM) {
+const PHRASES = {
+  en: {
+    nearBuilding: (building, campus) => `Near ${building}, ${campus}`,
+    onCampus: (campus) => `At ${campus}`,
+    offCampus: 'Off campus',
+    fromCampus: (distance, campus) => `${distance} from ${campus}`,
+  },
+  es: {
+    nearBuilding: (building, campus) => `Cerca de ${building}, ${campus}`,
+    onCampus: (campus) => `En ${campus}`,
+    offCampus: 'Fuera del campus',
+    fromCampus: (distance, campus) => `a ${distance} de ${campus}`,
+  },
+};
+
+function findNearestRecord(position, candidates, radiusM) {
   let nearestCandidate = null;
   let nearestDistanceM = radiusM;
   for (const candidate of candidates) {
@@ -20,12 +36,12 @@ function findNearest(position, candidates, radiusM) {
   return nearestCandidate;
 }
 
-function findNearBuilding(position, mapPoints) {
+function findNearbyBuilding(position, mapPoints) {
   if (position.accuracyM > NEAR_BUILDING_RADIUS_M) {
     return null;
   }
   const buildings = mapPoints.filter((mapPoint) => mapPoint.type === 'building');
-  return findNearest(position, buildings, NEAR_BUILDING_RADIUS_M);
+  return findNearestRecord(position, buildings, NEAR_BUILDING_RADIUS_M);
 }
 
 /**
@@ -33,11 +49,11 @@ function findNearBuilding(position, mapPoints) {
  * nearest campus. Returns null when `campuses` is empty.
  */
 export function getProximity(position, { campuses, mapPoints }) {
-  const nearestMapPoint = findNearest(position, mapPoints, MAP_POINT_RADIUS_M);
+  const nearestMapPoint = findNearestRecord(position, mapPoints, MAP_POINT_RADIUS_M);
   const containingCampus =
     campuses.find((campus) => campus.id === nearestMapPoint?.campusId) ??
-    findNearest(position, campuses, CAMPUS_CENTER_RADIUS_M);
-  const campus = containingCampus ?? findNearest(position, campuses, Infinity);
+    findNearestRecord(position, campuses, CAMPUS_CENTER_RADIUS_M);
+  const campus = containingCampus ?? findNearestRecord(position, campuses, Infinity);
   if (!campus) {
     return null;
   }
@@ -46,6 +62,25 @@ export function getProximity(position, { campuses, mapPoints }) {
     campusId: campus.id,
     campusName: campus.name,
     campusDistanceM: Math.round(getDistanceM(position, campus)),
-    buildingName: findNearBuilding(position, mapPoints)?.name ?? null,
+    buildingName: findNearbyBuilding(position, mapPoints)?.name ?? null,
   };
+}
+
+/**
+ * Returns the result of `getProximity` as text, such as "Near Library, North Campus". With
+ * `distanceLocale`, "Off campus" is followed by the distance to the campus in that locale's units.
+ */
+export function describeProximity(proximity, { language = 'en', distanceLocale } = {}) {
+  const { isOnCampus, campusName, campusDistanceM, buildingName } = proximity;
+  const phrases = PHRASES[language];
+  if (isOnCampus) {
+    return buildingName
+      ? phrases.nearBuilding(buildingName, campusName)
+      : phrases.onCampus(campusName);
+  }
+  if (!distanceLocale) {
+    return phrases.offCampus;
+  }
+  const distance = formatDistance(campusDistanceM, distanceLocale);
+  return `${phrases.offCampus}, ${phrases.fromCampus(distance, campusName)}`;
 }

@@ -5,8 +5,8 @@ export const NOTIFICATION_CHANNELS = {
   silent: 'silent_v1',
 };
 
-// The standard channel of version 1.0, which does not vibrate. It is the manifest's default channel,
-// which Android uses for a push to a phone where no later version has run to create `standard`.
+// The standard channel of version 1.0, which does not vibrate. A phone lacks `standard_v2` until a
+// later version has run. Android then uses the manifest's default channel, which is set to this one.
 export const PREVIOUS_STANDARD_CHANNEL = 'standard_v1';
 
 export const EMERGENCY_SOUND_FILE = 'emergency.wav';

@@ -1,11 +1,11 @@
 import { SECOND_MS } from './time.js';
 
-export const RECONNECT_MIN_DELAY_MS = SECOND_MS;
+const RECONNECT_MIN_DELAY_MS = SECOND_MS;
 export const RECONNECT_MAX_DELAY_MS = 30 * SECOND_MS;
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 export const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Returns a delay from 1 s to 30 s. The jitter keeps clients from retrying in lockstep. */
+/** Returns a delay from 1 s to 30 s. The jitter keeps clients from retrying simultaneously. */
 export function getBackoffDelayMs(failureCount) {
   const baseDelayMs = RECONNECT_MIN_DELAY_MS * 2 ** failureCount;
   return Math.min(baseDelayMs, RECONNECT_MAX_DELAY_MS / 2) * (1 + Math.random());
@@ -15,7 +15,7 @@ export function getBackoffDelayMs(failureCount) {
  * Opens a socket to `url` and keeps it open. The phone, the console and the watcher page use it.
  *
  * - `onFrame({type, data})` receives each event.
- * - `onConnectionChange(isConnected)` follows each opened, lost or failed connection.
+ * - `onConnectionChange(isConnected)` is called for each opened, lost or failed connection.
  * - `onResync()` asks the caller to refetch, because events may have been missed.
  */
 export function createSocketClient({ url, WebSocket, onFrame, onConnectionChange, onResync }) {

@@ -13,6 +13,16 @@ export function truncateText(text, maxLength) {
   return `${prefix.trimEnd()}…`;
 }
 
+/** Also replaces compatibility characters, such as the ligature "ﬁ", with plain letters. */
+export function removeAccents(text) {
+  return text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+}
+
+/** Returns `count` with the English `noun` in its regular plural, such as "1,200 phones". */
+export function formatCount(count, noun) {
+  return `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 /** Returns `record` with the fields of its translation into `language`, if it has one. */
 export function applyTranslation(record, language) {
   return { ...record, ...record.translations?.[language] };

@@ -2,8 +2,8 @@ import { getDistanceM, isAccurateFix } from './geometry.js';
 import { addDuration, getElapsedMs, SECOND_MS, toEpochMs } from './time.js';
 
 export const POINT_INTERVAL_MS = 10 * SECOND_MS;
-export const POINT_DISTANCE_M = 15;
 
+const POINT_DISTANCE_M = 15;
 const DRIVING_SPEED_M_PER_S = 8;
 const SPEED_SEGMENT_MS = 10 * SECOND_MS;
 
@@ -45,8 +45,8 @@ function isDrivingSegment(startPoint, endPoint) {
 }
 
 /**
- * Tests the end of `points` (oldest first). Two consecutive segments and their sum must all be
- * fast, so that one stray fix does not count.
+ * Tells whether `points` (oldest first) end at DRIVING_SPEED_M_PER_S or more. The last two segments
+ * must reach it both separately and end to end, which excludes a single outlier.
  */
 export function isAtDrivingSpeed(points) {
   const accuratePoints = points.filter(isAccurateFix);

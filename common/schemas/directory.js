@@ -23,7 +23,7 @@ function isTimeZone(timeZone) {
 
 const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:MM');
 
-// `day` 0 is Sunday. A span whose `closesAt` is not after `opensAt` ends on the next day.
+// See officeHours.js for the meaning of a span.
 const officeSpanSchema = z.object({
   day: z.int().min(0).max(6),
   opensAt: clockTimeSchema,

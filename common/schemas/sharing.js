@@ -28,7 +28,7 @@ export const recipientSchema = z
 export const shareEventSchema = createLocatedSchema({
   id: idSchema,
   type: z.enum(SHARE_TYPES),
-  // The system share sheet does not report the recipient.
+  // `recipient` is empty after the system share sheet, which does not report one.
   recipient: createTextSchema(0, 400),
   message: createTextSchema(0, NOTE_MAX_LENGTH),
 });

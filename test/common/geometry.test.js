@@ -1,6 +1,11 @@
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
-import { getDistanceM, getWalkingDurationMs, offsetPosition } from '@quadlight/common/geometry.js';
-import { getProximity } from '@quadlight/common/proximity.js';
+import {
+  getDistanceM,
+  getWalkingDurationMs,
+  getWalkingMinuteCount,
+  offsetPosition,
+} from '@quadlight/common/geometry.js';
+import { describeProximity, getProximity } from '@quadlight/common/proximity.js';
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
@@ -46,6 +51,16 @@ test('walking covers 1.3 m per second', () => {
   assert.equal(getWalkingDurationMs(130), 100_000);
 });
 
+for (const [distanceM, expected] of [
+  [0, 1],
+  [78, 1],
+  [79, 2],
+]) {
+  test(`a walk of ${distanceM} m is shown as ${expected} min`, () => {
+    assert.equal(getWalkingMinuteCount(distanceM), expected);
+  });
+}
+
 test('a building within 150 m is named', () => {
   assertFields(getProximityEastOfLibrary(149), { isOnCampus: true, buildingName: 'Library' });
 });
@@ -61,6 +76,18 @@ test('a coarse fix names no building', () => {
 test('a position off campus has its distance to the nearest campus', () => {
   assertFields(getProximityEastOfLibrary(2000), { isOnCampus: false, campusDistanceM: 3000 });
 });
+
+for (const [eastM, options, expected] of [
+  [0, { language: 'en' }, 'Near Library, North'],
+  [200, { language: 'en' }, 'At North'],
+  [2000, { language: 'en' }, 'Off campus'],
+  [2000, { language: 'en', distanceLocale: 'en-US' }, 'Off campus, 1.9 mi from North'],
+  [2000, { language: 'es', distanceLocale: 'es-MX' }, 'Fuera del campus, a 3 km de North'],
+]) {
+  test(`a position ${eastM} m from a building reads "${expected}"`, () => {
+    assert.equal(describeProximity(getProximityEastOfLibrary(eastM), options), expected);
+  });
+}
 
 for (const [distanceM, locale, expected] of [
   [128, 'en-US', '420 ft'],

@@ -1,0 +1,17 @@
+// A phone's or a browser's clock can be wrong, so a time from the server is never compared with a
+// local time directly. `clockOffsetMs` is the server's clock minus the local one.
+import { getElapsedMs, toEpochMs } from './time.js';
+
+/** Returns the offset, given the `serverTime` of a response and the local time `receivedAt`. */
+export function getClockOffsetMs(serverTime, receivedAt) {
+  return getElapsedMs(receivedAt, serverTime);
+}
+
+export function toServerTimeMs(localTime, clockOffsetMs) {
+  return toEpochMs(localTime) + clockOffsetMs;
+}
+
+/** Returns how long ago `serverTime` was at `localTime`. A future time gives a negative result. */
+export function getServerTimeAgeMs(serverTime, localTime, clockOffsetMs) {
+  return getElapsedMs(serverTime, toServerTimeMs(localTime, clockOffsetMs));
+}
