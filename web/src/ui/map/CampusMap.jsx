@@ -2,22 +2,35 @@ import 'leaflet/dist/leaflet.css';
 import './map.css';
 
 import { TILE_MAX_ZOOM, TILE_MIN_ZOOM } from '@quadlight/common/tiles.js';
-import { useEffect } from 'react';
-import { MapContainer, ScaleControl, TileLayer, useMap, ZoomControl } from 'react-leaflet';
+import { control, Map as LeafletMap, tileLayer } from 'leaflet';
+import { useEffect, useRef, useState } from 'react';
 
+import { MapContext, useLayer, useMap } from './mapContext.js';
 import { ColorVariables } from '../ColorVariables.jsx';
 
-const MAP_MAX_ZOOM = 20;
+const MAP_OPTIONS = { minZoom: 2, maxZoom: 20, zoomControl: false, attributionControl: false };
+const TILE_OPTIONS = {
+  minZoom: TILE_MIN_ZOOM,
+  maxZoom: MAP_OPTIONS.maxZoom,
+  maxNativeZoom: TILE_MAX_ZOOM,
+};
 const DEFAULT_CENTER = { lat: 0, lng: 0 };
 
-// Leaflet follows the window's size only, and a map's container also changes with the page layout.
-function SizeObserver() {
+function CampusTiles({ version }) {
+  const url = `/tiles/{z}/{x}/{y}.png${version ? `?version=${version}` : ''}`;
+  const layer = useLayer(() => tileLayer(url, TILE_OPTIONS));
+  useEffect(() => {
+    layer.setUrl(url);
+  }, [layer, url]);
+  return null;
+}
+
+function ZoomButtons({ zoomInTitle, zoomOutTitle }) {
   const map = useMap();
   useEffect(() => {
-    const observer = new ResizeObserver(() => map.invalidateSize());
-    observer.observe(map.getContainer());
-    return () => observer.disconnect();
-  }, [map]);
+    const buttons = control.zoom({ position: 'bottomright', zoomInTitle, zoomOutTitle }).addTo(map);
+    return () => buttons.remove();
+  }, [map, zoomInTitle, zoomOutTitle]);
   return null;
 }
 
@@ -35,33 +48,35 @@ export function CampusMap({
   zoomOutLabel = 'Zoom out',
   children,
 }) {
+  const containerRef = useRef(null);
+  const [initialOptions] = useState({ ...MAP_OPTIONS, center, zoom, renderer });
+  const [map, setMap] = useState(null);
+
+  useEffect(() => {
+    const leafletMap = new LeafletMap(containerRef.current, initialOptions);
+    control.scale({ position: 'bottomleft' }).addTo(leafletMap);
+    // Leaflet listens only for window resizes, but the page layout also resizes the container.
+    const observer = new ResizeObserver(() => leafletMap.invalidateSize());
+    observer.observe(containerRef.current);
+    setMap(leafletMap);
+    return () => {
+      observer.disconnect();
+      leafletMap.remove();
+    };
+  }, [initialOptions]);
+
   return (
     <section className="campus-map" aria-label={label}>
       <ColorVariables />
-      <MapContainer
-        center={center}
-        zoom={zoom}
-        renderer={renderer}
-        minZoom={2}
-        maxZoom={MAP_MAX_ZOOM}
-        zoomControl={false}
-        attributionControl={false}>
-        <TileLayer
-          url={`/tiles/{z}/{x}/{y}.png${tileVersion ? `?version=${tileVersion}` : ''}`}
-          minZoom={TILE_MIN_ZOOM}
-          maxZoom={MAP_MAX_ZOOM}
-          maxNativeZoom={TILE_MAX_ZOOM}
-        />
-        <ScaleControl position="bottomleft" />
-        <ZoomControl
-          key={zoomInLabel}
-          position="bottomright"
-          zoomInTitle={zoomInLabel}
-          zoomOutTitle={zoomOutLabel}
-        />
-        <SizeObserver />
-        {children}
-      </MapContainer>
+      <div ref={containerRef}>
+        {map && (
+          <MapContext value={map}>
+            <CampusTiles version={tileVersion} />
+            <ZoomButtons zoomInTitle={zoomInLabel} zoomOutTitle={zoomOutLabel} />
+            {children}
+          </MapContext>
+        )}
+      </div>
     </section>
   );
 }

@@ -1,18 +1,18 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
-import { divIcon, DomEvent } from 'leaflet';
-import { useMemo, useState } from 'react';
+import { divIcon, DomEvent, marker } from 'leaflet';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { Marker } from 'react-leaflet';
 
+import { useLayer } from './mapContext.js';
 import { Icon } from '../Icon.jsx';
 
 const TARGET_SIZE_PX = 48;
+const SELECTED_Z_INDEX_OFFSET = 1000;
 
-// React fills the icon through a portal, so that `label` never passes through an HTML string.
-function createIconContainer() {
-  const element = document.createElement('div');
-  const icon = divIcon({ html: element, className: 'disc-marker', iconSize: TARGET_SIZE_PX });
-  return { element, icon };
+function createMarker(position, iconElement) {
+  const icon = divIcon({ html: iconElement, className: 'disc-marker', iconSize: TARGET_SIZE_PX });
+  // Leaflet passes a click to the map unless the marker has a click listener.
+  return marker(position, { icon, keyboard: false }).on('click', DomEvent.stopPropagation);
 }
 
 /**
@@ -29,39 +29,45 @@ export function DiscMarker({
   onClick,
   onMove,
 }) {
-  const [container] = useState(createIconContainer);
-  // A new position object would interrupt a drag.
-  const position = useMemo(() => ({ lat, lng }), [lat, lng]);
+  const [iconElement] = useState(() => document.createElement('div'));
+  const layer = useLayer(() => createMarker({ lat, lng }, iconElement));
+
+  // `setLatLng` interrupts a drag, so this depends on the coordinates and not on their object.
+  useEffect(() => {
+    layer.setLatLng({ lat, lng });
+  }, [layer, lat, lng]);
+
+  useEffect(() => {
+    layer.setZIndexOffset(isSelected ? SELECTED_Z_INDEX_OFFSET : 0);
+  }, [layer, isSelected]);
+
+  const isDraggable = Boolean(onMove);
+  const handleDragEnd = useEffectEvent(() => onMove(layer.getLatLng().wrap()));
+  useEffect(() => {
+    if (!isDraggable) {
+      layer.dragging.disable();
+      return undefined;
+    }
+    const listener = () => handleDragEnd();
+    layer.dragging.enable();
+    layer.on('dragend', listener);
+    return () => layer.off('dragend', listener);
+  }, [layer, isDraggable]);
+
   const Disc = onClick ? 'button' : 'span';
   const roleProps = onClick ? { type: 'button', onClick } : { role: 'img' };
-
-  return (
-    <>
-      <Marker
-        position={position}
-        icon={container.icon}
-        keyboard={false}
-        draggable={Boolean(onMove)}
-        zIndexOffset={isSelected ? 1000 : 0}
-        eventHandlers={{
-          // Leaflet passes the click to the map unless the marker listens for it.
-          click: DomEvent.stopPropagation,
-          dragend: ({ target }) => onMove(target.getLatLng().wrap()),
-        }}
-      />
-      {createPortal(
-        <Disc
-          {...roleProps}
-          className="disc-marker-disc"
-          data-selected={isSelected}
-          style={{ backgroundColor: color }}
-          title={label}
-          aria-label={label}>
-          <Icon path={icon} size={isSelected ? 24 : 18} />
-          {badge && <span className="disc-marker-badge">{badge}</span>}
-        </Disc>,
-        container.element
-      )}
-    </>
+  // React fills the icon through a portal, so that `label` never passes through an HTML string.
+  return createPortal(
+    <Disc
+      {...roleProps}
+      className="disc-marker-disc"
+      data-selected={isSelected}
+      style={{ backgroundColor: color }}
+      title={label}
+      aria-label={label}>
+      <Icon path={icon} size={isSelected ? 24 : 18} />
+      {badge && <span className="disc-marker-badge">{badge}</span>}
+    </Disc>,
+    iconElement
   );
 }

@@ -1,13 +1,13 @@
 import { mdiCrosshairsGps } from '@mdi/js';
 import { DomEvent, latLngBounds } from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useMapEvents } from 'react-leaflet';
 
+import { useMap, useMapListener } from './mapContext.js';
 import { Icon } from '../Icon.jsx';
 
 const PADDING_PX = 48;
 
-function isolateFromMap(element) {
+function stopClickPropagation(element) {
   if (element) {
     DomEvent.disableClickPropagation(element);
   }
@@ -18,21 +18,17 @@ function isolateFromMap(element) {
  * A new `key` also resumes. `topInsetPx` is the height of whatever covers the top of the map.
  */
 export function FitToContent({ positions, maxZoom = 18, topInsetPx = 0, label = 'Recenter map' }) {
+  const map = useMap();
   const [isFollowing, setIsFollowing] = useState(true);
   const isFittingRef = useRef(false);
   const bounds = latLngBounds(positions);
   const boundsKey = bounds.isValid() ? bounds.toBBoxString() : null;
 
-  const map = useMapEvents({
-    movestart: () => !isFittingRef.current && setIsFollowing(false),
-    resize: ({ target }) => fitBounds(target),
-  });
-
-  function fitBounds(targetMap) {
+  function fitBounds() {
     if (isFollowing && boundsKey) {
-      // Without animation the move is synchronous, so the flag tells it from the user's moves.
+      // Without animation, `movestart` fires synchronously, while `isFittingRef` is still true.
       isFittingRef.current = true;
-      targetMap.fitBounds(bounds, {
+      map.fitBounds(bounds, {
         maxZoom,
         paddingTopLeft: [PADDING_PX, PADDING_PX + topInsetPx],
         paddingBottomRight: [PADDING_PX, PADDING_PX],
@@ -42,7 +38,9 @@ export function FitToContent({ positions, maxZoom = 18, topInsetPx = 0, label = 
     }
   }
 
-  const handleContentChange = useEffectEvent(() => fitBounds(map));
+  useMapListener('movestart', () => !isFittingRef.current && setIsFollowing(false));
+  useMapListener('resize', fitBounds);
+  const handleContentChange = useEffectEvent(fitBounds);
   useEffect(() => handleContentChange(), [boundsKey, isFollowing, topInsetPx]);
 
   if (isFollowing || !boundsKey) {
@@ -50,7 +48,7 @@ export function FitToContent({ positions, maxZoom = 18, topInsetPx = 0, label = 
   }
   return (
     <button
-      ref={isolateFromMap}
+      ref={stopClickPropagation}
       type="button"
       className="recenter-button"
       title={label}

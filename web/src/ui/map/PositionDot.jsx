@@ -1,30 +1,41 @@
 import { BRAND_COLORS, LIGHT_COLORS } from '@quadlight/common/colors.js';
-import { Circle, CircleMarker } from 'react-leaflet';
+import { circle, circleMarker } from 'leaflet';
+import { useEffect } from 'react';
+
+import { useLayer } from './mapContext.js';
+
+const CIRCLE_OPTIONS = {
+  stroke: false,
+  fillOpacity: 0.2,
+  interactive: false,
+  className: 'accuracy-circle',
+};
+const DOT_OPTIONS = {
+  radius: 9,
+  color: BRAND_COLORS.white,
+  weight: 3,
+  fillOpacity: 1,
+  interactive: false,
+  // Leaflet stacks this pane above those of paths and markers, so neither can cover the dot.
+  pane: 'tooltipPane',
+  className: 'position-dot',
+};
+
+function AccuracyCircle({ position: { lat, lng, accuracyM }, fillColor }) {
+  const layer = useLayer(() => circle({ lat, lng }, { ...CIRCLE_OPTIONS, radius: accuracyM }));
+  useEffect(() => {
+    layer.setLatLng({ lat, lng }).setRadius(accuracyM).setStyle({ fillColor });
+  }, [layer, lat, lng, accuracyM, fillColor]);
+  return null;
+}
 
 /** A person's `position`, with a circle of its `accuracyM` when known. It is gray if `isStale`. */
-export function PositionDot({ position: { lat, lng, accuracyM }, isStale = false }) {
-  const center = { lat, lng };
+export function PositionDot({ position, isStale = false }) {
+  const { lat, lng, accuracyM } = position;
   const fillColor = isStale ? LIGHT_COLORS.outline : BRAND_COLORS.blue;
-  return (
-    <>
-      {accuracyM > 0 && (
-        <Circle
-          center={center}
-          radius={accuracyM}
-          interactive={false}
-          className="accuracy-circle"
-          pathOptions={{ stroke: false, fillColor, fillOpacity: 0.2 }}
-        />
-      )}
-      <CircleMarker
-        center={center}
-        radius={9}
-        interactive={false}
-        // This pane is above paths and markers, whichever was added last.
-        pane="tooltipPane"
-        className="position-dot"
-        pathOptions={{ color: BRAND_COLORS.white, weight: 3, fillColor, fillOpacity: 1 }}
-      />
-    </>
-  );
+  const layer = useLayer(() => circleMarker({ lat, lng }, DOT_OPTIONS));
+  useEffect(() => {
+    layer.setLatLng({ lat, lng }).setStyle({ fillColor });
+  }, [layer, lat, lng, fillColor]);
+  return accuracyM > 0 && <AccuracyCircle position={position} fillColor={fillColor} />;
 }

@@ -1,9 +1,9 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
-import { circleMarker } from 'leaflet';
-import { GeoJSON } from 'react-leaflet';
+import { circleMarker, geoJSON } from 'leaflet';
 
 import { FitToContent } from '../../../ui/map/FitToContent.jsx';
 import { bindTextTooltip } from '../../../ui/map/bindTextTooltip.js';
+import { useLayer } from '../../../ui/map/mapContext.js';
 
 const FEATURE_STYLE = {
   color: BRAND_COLORS.blue,
@@ -16,17 +16,16 @@ function toGeoJsonFeature({ name, geometry }) {
   return { type: 'Feature', geometry, properties: { name } };
 }
 
-/** Draws the `features` of a dry run. Other features need a new `key`. */
+function createFeatureLayer(features) {
+  return geoJSON(features.map(toGeoJsonFeature), {
+    style: FEATURE_STYLE,
+    pointToLayer: (_, position) => circleMarker(position, { radius: 6 }),
+    onEachFeature: ({ properties: { name } }, layer) => name && bindTextTooltip(layer, name),
+  });
+}
+
+/** Draws the `features` of a dry run once, at mount. Change its `key` to draw other features. */
 export function PreviewLayer({ features }) {
-  return (
-    <>
-      <FitToContent positions={features} />
-      <GeoJSON
-        data={features.map(toGeoJsonFeature)}
-        style={FEATURE_STYLE}
-        pointToLayer={(_, position) => circleMarker(position, { radius: 6 })}
-        onEachFeature={({ properties: { name } }, layer) => name && bindTextTooltip(layer, name)}
-      />
-    </>
-  );
+  useLayer(() => createFeatureLayer(features));
+  return <FitToContent positions={features} />;
 }

@@ -1,10 +1,10 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
 import { circleMarker, layerGroup } from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
-import { useMap } from 'react-leaflet';
 
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
 import { bindTextTooltip } from '../../../ui/map/bindTextTooltip.js';
+import { useMap } from '../../../ui/map/mapContext.js';
 
 const DOT_OPTIONS = { radius: 5, weight: 1, color: BRAND_COLORS.white, bubblingMouseEvents: false };
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useMap, useMapEvents } from 'react-leaflet';
 
 import { DotLayer } from './DotLayer.jsx';
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
 import { DiscMarker } from '../../../ui/map/DiscMarker.jsx';
+import { useMap, useMapListener } from '../../../ui/map/mapContext.js';
 
 // A marker is a DOM element, so hundreds of them make panning slow. Dots share one canvas.
 const MAX_MARKER_COUNT = 100;
@@ -18,10 +18,8 @@ function selectMarkerPoints(mapPoints, bounds) {
 export function MapPointLayer({ mapPoints, selectedId, onSelect, onMove, onMapClick }) {
   const map = useMap();
   const [bounds, setBounds] = useState(() => map.getBounds());
-  useMapEvents({
-    moveend: () => setBounds(map.getBounds()),
-    click: ({ latlng }) => onMapClick(latlng.wrap()),
-  });
+  useMapListener('moveend', () => setBounds(map.getBounds()));
+  useMapListener('click', ({ latlng }) => onMapClick(latlng.wrap()));
 
   const selectedPoint = mapPoints.find(({ id }) => id === selectedId);
   const { lat, lng } = selectedPoint ?? {};
