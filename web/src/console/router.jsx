@@ -1,14 +1,64 @@
 import { createBrowserRouter, Outlet } from 'react-router';
 
-import { ACCOUNT_PAGES } from './account/pages.js';
 import { ADMIN_PAGES } from './admin/pages.js';
 import { AlarmProvider } from './alarm/AlarmProvider.jsx';
-import { DISPATCHER_ROUTES } from './dispatcherRoutes.js';
+import { AlertsLayout } from './alerts/AlertsLayout.jsx';
+import { CapDraftPage } from './alerts/capDrafts/CapDraftPage.jsx';
+import { NewAlertPage } from './alerts/composer/NewAlertPage.jsx';
+import { AlertPage } from './alerts/sent/AlertPage.jsx';
+import { SentAlertsPage } from './alerts/sent/SentAlertsPage.jsx';
+import { TemplatesPage } from './alerts/templates/TemplatesPage.jsx';
+import { TestPhonesPage } from './alerts/testPhones/TestPhonesPage.jsx';
+import { ChatsPage } from './chats/ChatsPage.jsx';
+import { DashboardPage } from './dashboard/DashboardPage.jsx';
+import { PastRequestsPage } from './helpRequests/PastRequestsPage.jsx';
+import { TimelinePage } from './helpRequests/TimelinePage.jsx';
 import { SocketProvider } from './live/SocketProvider.jsx';
 import { SessionGate, useStaffUser } from './session/SessionGate.jsx';
 import { NotFoundPage, RenderErrorPage } from './shell/ErrorPages.jsx';
 import { LazyOutlet } from './shell/LazyOutlet.jsx';
 import { Shell } from './shell/Shell.jsx';
+import { TipsPage } from './tips/TipsPage.jsx';
+import { WalksPage } from './walks/WalksPage.jsx';
+import { createLazyComponent } from '../ui/createLazyComponent.js';
+
+const ACCOUNT_PAGES = [
+  {
+    path: 'forgot-password',
+    Component: createLazyComponent(
+      () => import('./account/ForgotPasswordPage.jsx'),
+      'ForgotPasswordPage'
+    ),
+  },
+  {
+    path: 'account-setup',
+    Component: createLazyComponent(
+      () => import('./account/AccountSetupPage.jsx'),
+      'AccountSetupPage'
+    ),
+  },
+];
+
+const DISPATCHER_ROUTES = [
+  { index: true, Component: DashboardPage },
+  {
+    path: 'alerts',
+    Component: AlertsLayout,
+    children: [
+      { index: true, Component: SentAlertsPage },
+      { path: 'templates', Component: TemplatesPage },
+      { path: 'test-phones', Component: TestPhonesPage },
+    ],
+  },
+  { path: 'alerts/new', Component: NewAlertPage },
+  { path: 'alerts/drafts/:draftId', Component: CapDraftPage },
+  { path: 'alerts/:alertId', Component: AlertPage },
+  { path: 'tips/:tipId?', Component: TipsPage },
+  { path: 'chats/:conversationId?', Component: ChatsPage },
+  { path: 'walks/:walkId?', Component: WalksPage },
+  { path: 'help-requests', Component: PastRequestsPage },
+  { path: 'help-requests/:helpRequestId', Component: TimelinePage },
+];
 
 function SignedInLayout() {
   return (
@@ -30,7 +80,7 @@ function createRoutes(pages) {
   return pages.map(({ path, Component }) => ({ path: `${path}/*`, Component }));
 }
 
-// This error boundary is inside the shell, so that the alarm outlives a page that fails to render.
+// This error boundary is inside Shell, so that AlarmBanner stays mounted when a page throws.
 const signedInPagesRoute = {
   ErrorBoundary: RenderErrorPage,
   children: [

@@ -27,7 +27,7 @@ function useDirectory() {
   useEffect(() => {
     Promise.all([sendRequest('/campuses'), sendRequest('/mappoints')])
       .then(([campuses, mapPoints]) => setDirectory({ campuses, mapPoints }))
-      // Without the directory, the page lacks only the position in words.
+      // The error is ignored: the map and the coordinates need no directory, only `proximity` does.
       .catch(() => {});
   }, []);
   return directory;

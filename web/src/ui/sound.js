@@ -4,7 +4,8 @@ const ALARM_TONE = { frequenciesHz: [880, 660, 880, 660], volume: 0.9 };
 const MESSAGE_TONE = { frequenciesHz: [784, 1047], volume: 0.3 };
 const BEEP_DURATION_S = 0.22;
 const CYCLE_DURATION_S = 1.8;
-// A context that is allowed to play is also suspended for a moment after its creation.
+// A new AudioContext is briefly 'suspended' even if autoplay is allowed, so 'blocked' is reported
+// only after this timeout.
 const START_TIMEOUT_MS = 500;
 
 const stateListeners = new Set();
@@ -52,7 +53,7 @@ function createToneBuffer({ frequenciesHz, volume }) {
   const sampleCount = Math.floor(BEEP_DURATION_S * sampleRate);
   frequenciesHz.forEach((frequencyHz, beepIndex) => {
     const samples = Float32Array.from({ length: sampleCount }, (_, index) => {
-      // The fade at each end prevents a click.
+      // `envelope` fades each beep in and out, which prevents an audible click.
       const envelope = Math.min(1, 8 * Math.sin((Math.PI * index) / sampleCount));
       return volume * envelope * Math.sin((2 * Math.PI * frequencyHz * index) / sampleRate);
     });

@@ -22,8 +22,8 @@ async function fetchWalk(token) {
 
 /**
  * Follows the walk of `token` until it ends: by socket, and by polling while that is closed. The
- * snapshot is `{walk, isOffline, clockOffsetMs}`, where the offset leads from the browser's clock to
- * the server's.
+ * snapshot is `{walk, isOffline, clockOffsetMs}`, where the offset is the server's clock minus the
+ * browser's.
  */
 export function createWalkStore(token) {
   const listeners = new Set();
@@ -31,7 +31,8 @@ export function createWalkStore(token) {
   let socket = null;
   let isSocketOpen = false;
   let pollTimer = null;
-  // Frames that arrive during a request may be newer than its response.
+  // `pendingRequest.frames` collects the frames that arrive during a fetch. They are applied again
+  // to its response, which may be older.
   let pendingRequest = null;
 
   function hasEnded() {
@@ -97,7 +98,8 @@ export function createWalkStore(token) {
 
   /** `answer` is 'accept' or 'decline'. Resolves to whether the invitation is now answered. */
   async function answerInvitation(answer) {
-    // The refetch also covers a lost response and an answer from another browser.
+    // The error is ignored, because `refreshWalk` reads the outcome, also after a lost response or
+    // another browser's answer.
     await sendRequest(`/walks/${token}/${answer}`, { method: 'POST' }).catch(() => {});
     await refreshWalk();
     return snapshot.walk.state !== 'invited';

@@ -10,10 +10,55 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 
-import { SETUP_STEPS } from './setupSteps.js';
 import { Icon } from '../components/icons/Icon.jsx';
 import { Section } from '../components/layout/Section.jsx';
 import { useStaffUser } from '../session/SessionGate.jsx';
+
+/** Each `key` is a field of `GET /staff/setup`. */
+const SETUP_STEPS = [
+  {
+    key: 'hasDistrictSettings',
+    title: 'Enter the district’s settings',
+    description: 'Name, time zone, office hours and duty mailbox',
+    path: '/district',
+  },
+  {
+    key: 'hasTestMail',
+    title: 'Send a test email',
+    description: 'Check that the duty mailbox gets it',
+    path: '/district',
+  },
+  {
+    key: 'hasCampus',
+    title: 'Add a campus',
+    description: 'With its police number',
+    path: '/campuses',
+  },
+  {
+    key: 'hasMapPoints',
+    title: 'Import a campus map',
+    description: 'Buildings, emergency phones and AEDs',
+    path: '/campuses',
+  },
+  {
+    key: 'hasPublishedGuide',
+    title: 'Publish a safety guide',
+    description: 'Starter guides are ready for your review',
+    path: '/guides',
+  },
+  {
+    key: 'hasSecondStaffUser',
+    title: 'Invite a colleague',
+    description: 'So that you are not the only one who can send an alert',
+    path: '/staff',
+  },
+  {
+    key: 'hasTestAlert',
+    title: 'Send a test alert',
+    description: 'Enroll a phone first: only test phones get it',
+    path: '/alerts/test-phones',
+  },
+];
 
 const LIST_STYLE = {
   display: 'grid',

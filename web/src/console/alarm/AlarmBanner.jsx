@@ -37,7 +37,7 @@ export function AlarmBanner() {
   }, [isSnoozed]);
 
   if (alarms.length === 0) {
-    // The next emergency must not inherit a snooze that nobody can see.
+    // The snooze ends with the last alarm, so that the next alarm sounds at once.
     if (isSnoozed) {
       setIsSnoozed(false);
     }

@@ -1,11 +1,102 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect, useRef } from 'react';
+import { useNavigate } from 'react-router';
 
-import { listAlarms, summarizeAlarms } from './alarms.js';
-import { useAlarmNotification } from './useAlarmNotification.js';
-import { useMessageTone } from './useMessageTone.js';
+import { playMessageTone } from '../../ui/sound.js';
+import { formatCount } from '../components/text/countFormat.js';
+import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
+import { isMutedAt } from '../helpRequests/helpRequestRules.js';
+import { useSocketEvent } from '../live/SocketProvider.jsx';
+import { getServerNow } from '../live/serverClock.js';
 import { useQueue } from '../live/useQueue.js';
 
 const AlarmContext = createContext(null);
+
+function isAlarming(record) {
+  return record.isAlarming;
+}
+
+/** Returns the alarms of `queue`, most urgent first. `key` changes when a record alarms again. */
+function listAlarms({ helpRequests, walks, capDrafts }) {
+  return [
+    ...helpRequests
+      .filter(isAlarming)
+      .sort(compareHelpRequests)
+      .map(({ id, alarmedAt }) => ({
+        key: `${id}:${alarmedAt}`,
+        noun: 'help request',
+        path: `/?request=${id}`,
+      })),
+    ...walks.filter(isAlarming).map(({ id, flaggedAt }) => ({
+      key: `${id}:${flaggedAt}`,
+      noun: 'flagged walk',
+      path: `/?walk=${id}`,
+    })),
+    ...capDrafts.filter(isAlarming).map(({ id, receivedAt }) => ({
+      key: `${id}:${receivedAt}`,
+      noun: 'incoming alert',
+      path: `/alerts/drafts/${id}`,
+    })),
+  ];
+}
+
+/** Returns, for example, "2 help requests and 1 flagged walk". */
+function summarizeAlarms(alarms) {
+  const phrases = Array.from(new Set(alarms.map(({ noun }) => noun)), (noun) =>
+    formatCount(alarms.filter((alarm) => alarm.noun === noun).length, noun)
+  );
+  return new Intl.ListFormat('en').format(phrases);
+}
+
+function showNotification(summary, onClick) {
+  if (window.Notification?.permission !== 'granted') {
+    return null;
+  }
+  try {
+    // The notification may appear on a locked screen, so `body` names no person or location.
+    const notification = new Notification('Quadlight alarm', {
+      body: `${summary} waiting`,
+      tag: 'alarm',
+      renotify: true,
+      requireInteraction: true,
+    });
+    notification.addEventListener('click', onClick);
+    return notification;
+  } catch {
+    // Chrome on Android has the permission but refuses this constructor.
+    return null;
+  }
+}
+
+/** Raises one browser notification for each new alarm, and removes it after the last. */
+function useAlarmNotification(alarms, summary) {
+  const navigate = useNavigate();
+  const notifiedKeysRef = useRef(new Set());
+  const notificationRef = useRef(null);
+
+  useEffect(() => {
+    const newAlarm = alarms.find(({ key }) => !notifiedKeysRef.current.has(key));
+    notifiedKeysRef.current = new Set(alarms.map(({ key }) => key));
+    if (newAlarm) {
+      notificationRef.current = showNotification(summary, () => {
+        window.focus();
+        navigate(newAlarm.path);
+      });
+    } else if (alarms.length === 0) {
+      notificationRef.current?.close();
+    }
+  }, [alarms, summary, navigate]);
+}
+
+/** Plays a short tone for each message from a member, unless its help request is muted. */
+function useMessageTone(helpRequests) {
+  useSocketEvent('message:new', ({ sender, conversationId }) => {
+    const helpRequest = helpRequests.find((record) => record.conversationId === conversationId);
+    const isMuted = helpRequest && isMutedAt(helpRequest, getServerNow());
+    if (sender === 'user' && !isMuted) {
+      playMessageTone();
+    }
+  });
+}
 
 export function AlarmProvider({ children }) {
   const queue = useQueue();

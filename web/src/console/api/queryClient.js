@@ -32,7 +32,7 @@ function handleError(error) {
   }
 }
 
-// The library pauses polling and retries in a hidden tab, where the console must still alarm.
+// TanStack Query pauses polling and retries in a hidden tab, where the alarm must still sound.
 focusManager.setFocused(true);
 
 export const queryClient = new QueryClient({

@@ -6,7 +6,8 @@ const REFETCH_GAP_MS = 300;
 
 const refreshesByKeyHash = new Map();
 
-// The server writes an audit entry for each fetch of such a query, so only the user starts one.
+// The server writes an audit entry for each fetch of a `meta.isAudited` query, so none is refetched
+// automatically.
 function isUnaudited(query) {
   return !query.meta?.isAudited;
 }
@@ -25,7 +26,8 @@ export async function refreshQueries(queryKey = []) {
   const filters = { queryKey, predicate: isUnaudited };
   refreshesByKeyHash.set(keyHash, refresh);
   while (refresh.isDue) {
-    // A request that is already in flight may have been answered before the change.
+    // A fetch that is already in flight may return data from before the change, so one more follows
+    // it.
     refresh.isDue = queryClient.isFetching(filters) > 0;
     await queryClient.invalidateQueries(filters, { cancelRefetch: false });
     await new Promise((resolve) => setTimeout(resolve, REFETCH_GAP_MS));

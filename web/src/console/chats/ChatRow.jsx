@@ -6,7 +6,8 @@ import { CountBadge } from '../components/status/CountBadge.jsx';
 import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
 import { UserText } from '../components/text/UserText.jsx';
 
-// "Staff" alone would read as a console user.
+// The `staff` label says "College", so that dispatchers do not mistake the member for a console
+// user.
 export const ROLE_LABELS = { student: 'Student', faculty: 'Faculty', staff: 'College staff' };
 
 export function useChatTitle({ memberRole, campusId }) {

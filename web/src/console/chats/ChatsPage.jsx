@@ -1,20 +1,52 @@
 import { mdiForum, mdiForumOutline } from '@mdi/js';
-import { Tab, Tabs } from '@mui/material';
+import { Button, Tab, Tabs, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 
-import { ChatRow } from './ChatRow.jsx';
-import { ChatSheet } from './ChatSheet.jsx';
+import { ChatRow, ROLE_LABELS, useChatTitle } from './ChatRow.jsx';
+import { ChatThread } from './thread/ChatThread.jsx';
 import { CONVERSATIONS_PATH } from './thread/useMessages.js';
+import { sendRequest } from '../../ui/request.js';
+import { useApiMutation } from '../api/useApiMutation.js';
 import { Page } from '../components/layout/Page.jsx';
 import { SelectionPrompt } from '../components/layout/SelectionPrompt.jsx';
-import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
+import { ColumnCard, Sheet, SheetActions } from '../components/layout/Sheet.jsx';
 import { SplitView } from '../components/layout/SplitView.jsx';
 import { RowList } from '../components/lists/ListRow.jsx';
 import { PagedList } from '../components/lists/PagedList.jsx';
 import { EmptyState } from '../components/status/EmptyState.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
+
+function ChatSheet({ conversation }) {
+  const { id, memberRole } = conversation;
+  const isOpen = conversation.status === 'open';
+  const statusMutation = useApiMutation(
+    (status) => sendRequest(`${CONVERSATIONS_PATH}/${id}`, { method: 'PATCH', body: { status } }),
+    { refreshPaths: [CONVERSATIONS_PATH], hasErrorToast: true }
+  );
+
+  return (
+    <>
+      <SheetActions>
+        <Typography variant="subtitle1" sx={{ flexGrow: 1 }}>
+          {useChatTitle(conversation)}
+        </Typography>
+        <Button
+          variant="outlined"
+          loading={statusMutation.isPending}
+          onClick={() => statusMutation.mutate(isOpen ? 'closed' : 'open')}>
+          {isOpen ? 'Close chat' : 'Reopen chat'}
+        </Button>
+      </SheetActions>
+      <ChatThread
+        conversationId={id}
+        memberName={ROLE_LABELS[memberRole]}
+        readOnlyReason={isOpen ? null : 'This chat is closed. Reopen it to reply.'}
+      />
+    </>
+  );
+}
 
 function Inbox({ selectedId }) {
   const [status, setStatus] = useState('open');

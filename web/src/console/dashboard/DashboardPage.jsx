@@ -1,23 +1,76 @@
+import { Typography } from '@mui/material';
+import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 
 import { Queue } from './Queue.jsx';
 import { QueueMap } from './QueueMap.jsx';
-import { useBuildingGroups } from './useBuildingGroups.js';
 import { SetupChecklist } from '../admin/SetupChecklist.jsx';
 import { NewAlertButton } from '../alerts/NewAlertButton.jsx';
 import { ActiveAlerts } from '../alerts/sent/ActiveAlerts.jsx';
+import { ChatThread } from '../chats/thread/ChatThread.jsx';
+import { useStoredState } from '../components/forms/useStoredState.js';
 import { Page } from '../components/layout/Page.jsx';
 import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
 import { SplitView } from '../components/layout/SplitView.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
-import { HelpRequestMessages } from '../helpRequests/HelpRequestMessages.jsx';
 import { HelpRequestSheet } from '../helpRequests/HelpRequestSheet.jsx';
+import { groupByBuilding } from '../helpRequests/helpRequestOrder.js';
 import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
 import { useQueue } from '../live/useQueue.js';
 import { WalkCard } from '../walks/WalkCard.jsx';
 
-/** The queue has the newest record. The fetched one keeps a request on screen after it closes. */
+const AUTOMATIC_GROUPING_COUNT = 10;
+
+/**
+ * Groups `helpRequests` by building from AUTOMATIC_GROUPING_COUNT requests, unless `setIsGrouped`
+ * overrides that. At most one group is expanded.
+ */
+function useBuildingGroups(helpRequests) {
+  const [groupingChoice, setIsGrouped] = useStoredState('isGrouped', null);
+  const [expandedName, setExpandedName] = useState(null);
+  const canGroup = helpRequests.length > 1;
+  const isGrouped = canGroup && (groupingChoice ?? helpRequests.length >= AUTOMATIC_GROUPING_COUNT);
+  const groups = isGrouped ? groupByBuilding(helpRequests) : [];
+
+  return {
+    canGroup,
+    isGrouped,
+    setIsGrouped,
+    groups,
+    expandedName: groups.find(({ name }) => name === expandedName)?.name,
+    toggleGroup: (name) => setExpandedName(name === expandedName ? null : name),
+  };
+}
+
+function getReadOnlyReason(helpRequest) {
+  if (helpRequest.isDeviceDeleted) {
+    return 'The app’s data was deleted on this phone, so it gets no messages.';
+  }
+  return isHelpRequestOpen(helpRequest) ? null : 'This request has ended.';
+}
+
+function HelpRequestMessages({ helpRequest }) {
+  return (
+    <ColumnCard>
+      <Typography variant="h2" sx={{ px: 2, py: 1.5, borderBottom: 1, borderColor: 'divider' }}>
+        Messages
+      </Typography>
+      <ChatThread
+        key={helpRequest.conversationId}
+        conversationId={helpRequest.conversationId}
+        memberName={helpRequest.name || 'Member'}
+        readOnlyReason={getReadOnlyReason(helpRequest)}
+      />
+    </ColumnCard>
+  );
+}
+
+/**
+ * Returns the request `requestId` from the live `helpRequests`, or its fetched record once it has
+ * closed and left them.
+ */
 function useSelectedRequest(helpRequests, requestId) {
   const { data, error, isError, refetch } = useQuery({
     queryKey: [HELP_REQUESTS_PATH, requestId],

@@ -1,18 +1,135 @@
-import { mdiShieldCheck } from '@mdi/js';
-import { Button, FormControlLabel, Stack, Switch, Typography } from '@mui/material';
+import { mdiChevronDown, mdiChevronUp, mdiMessageText, mdiShieldCheck } from '@mdi/js';
+import { Box, Button, FormControlLabel, Stack, Switch, Typography } from '@mui/material';
+import { memo, useState } from 'react';
 import { Link } from 'react-router';
 
-import { HelpRequestRows } from './HelpRequestRows.jsx';
+import { GroupMessageDialog } from './GroupMessageDialog.jsx';
 import { CapDraftRow } from '../alerts/capDrafts/CapDraftRow.jsx';
+import { useCampusName } from '../api/directory.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 import { ChatRow } from '../chats/ChatRow.jsx';
-import { RowList } from '../components/lists/ListRow.jsx';
+import { IconAction } from '../components/buttons/IconAction.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { ListRow, RowList } from '../components/lists/ListRow.jsx';
+import { PositionQuality } from '../components/maps/PositionSummary.jsx';
 import { EmptyState } from '../components/status/EmptyState.jsx';
 import { ErrorAlert } from '../components/status/ErrorAlert.jsx';
 import { LoadingState } from '../components/status/LoadingState.jsx';
+import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
 import { formatCount } from '../components/text/countFormat.js';
+import { HelpRequestChips } from '../helpRequests/HelpRequestChips.jsx';
+import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
+import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
+import {
+  describeLocation,
+  describeRequest,
+  getGroupAppearance,
+  getRequestAppearance,
+  summarizeGroup,
+} from '../helpRequests/helpRequestText.js';
 import { TipRow } from '../tips/TipRow.jsx';
 import { WalkRow } from '../walks/WalkRow.jsx';
+
+const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected }) {
+  const { id, state, name, room, requestedAt, positionAt } = helpRequest;
+  const location = describeLocation(helpRequest, useCampusName());
+
+  return (
+    <ListRow
+      {...getRequestAppearance(helpRequest)}
+      to={`/?request=${id}`}
+      title={name ? `Help request · ${name}` : 'Help request'}
+      subtitle={room ? `${location} · ${room}` : location}
+      trailing={<ElapsedTime since={requestedAt} />}
+      isUrgent={state === 'open'}
+      isSelected={isSelected}>
+      {positionAt && <PositionQuality position={helpRequest} positionAt={positionAt} />}
+      <Typography variant="subtitle2" color="error">
+        {describeRequest(helpRequest)}
+      </Typography>
+      <HelpRequestChips helpRequest={helpRequest} />
+    </ListRow>
+  );
+});
+
+/** A collapsed group still lists its hurt people and the selected request. */
+function BuildingGroup({ group, isExpanded, selectedId, onToggle, onMessage }) {
+  const listedRequests = group.helpRequests.filter(
+    ({ id, isHurt }) => isExpanded || isHurt || id === selectedId
+  );
+
+  return (
+    <>
+      <ListRow
+        {...getGroupAppearance(group)}
+        title={group.name}
+        subtitle={summarizeGroup(group)}
+        trailing={<Icon path={isExpanded ? mdiChevronUp : mdiChevronDown} />}
+        aria-expanded={isExpanded}
+        onClick={onToggle}
+        actions={
+          group.helpRequests.some(canReceiveMessages) && (
+            <IconAction
+              icon={mdiMessageText}
+              label="Message everyone"
+              subject={group.name}
+              color="primary"
+              onClick={onMessage}
+            />
+          )
+        }
+      />
+      {listedRequests.length > 0 && (
+        <Box component="li" sx={{ ml: 1, pl: 1, borderLeft: 2, borderColor: 'divider' }}>
+          <RowList label={group.name}>
+            {listedRequests.map((helpRequest) => (
+              <HelpRequestRow
+                key={helpRequest.id}
+                helpRequest={helpRequest}
+                isSelected={helpRequest.id === selectedId}
+              />
+            ))}
+          </RowList>
+        </Box>
+      )}
+    </>
+  );
+}
+
+function HelpRequestRows({ helpRequests, grouping, selectedId }) {
+  const [messagedGroup, setMessagedGroup] = useState(null);
+  const ungroupedRequests = grouping.isGrouped ? [] : helpRequests.toSorted(compareHelpRequests);
+
+  return (
+    <>
+      {ungroupedRequests.map((helpRequest) => (
+        <HelpRequestRow
+          key={helpRequest.id}
+          helpRequest={helpRequest}
+          isSelected={helpRequest.id === selectedId}
+        />
+      ))}
+      {grouping.groups.map((group) => (
+        <BuildingGroup
+          key={group.name}
+          group={group}
+          isExpanded={group.name === grouping.expandedName}
+          selectedId={selectedId}
+          onToggle={() => grouping.toggleGroup(group.name)}
+          onMessage={() => setMessagedGroup(group)}
+        />
+      ))}
+      {messagedGroup && (
+        <GroupMessageDialog
+          // Uses the current group, so that requests that join it while the dialog is open get the
+          // message.
+          group={grouping.groups.find(({ name }) => name === messagedGroup.name) ?? messagedGroup}
+          onClose={() => setMessagedGroup(null)}
+        />
+      )}
+    </>
+  );
+}
 
 function sortOldestFirst(records, timeField) {
   return records.toSorted((first, second) => first[timeField].localeCompare(second[timeField]));

@@ -5,9 +5,12 @@ import { Link } from 'react-router';
 
 import { useIsMuted } from './HelpRequestChips.jsx';
 import { HelpRequestDetails } from './HelpRequestDetails.jsx';
-import { MuteDialog, ResolveDialog } from './HelpRequestDialogs.jsx';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
-import { ActionButton } from '../components/buttons/ActionButton.jsx';
+import { sendRequest } from '../../ui/request.js';
+import { useApiMutation } from '../api/useApiMutation.js';
+import { useRecordAction } from '../api/useRecordAction.js';
+import { ConfirmDialog } from '../components/dialogs/ConfirmDialog.jsx';
+import { NoteDialog } from '../components/dialogs/NoteDialog.jsx';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
@@ -18,8 +21,54 @@ const ACKNOWLEDGE_LABELS = {
   cancelled: 'Acknowledge the cancellation',
 };
 
+function ResolveDialog({ id, onClose }) {
+  return (
+    <NoteDialog
+      listPath={HELP_REQUESTS_PATH}
+      id={id}
+      action="resolve"
+      title="Resolve this request?"
+      submitLabel="Resolve"
+      onClose={onClose}>
+      It leaves the queue, and the phone stops sharing its location. Only staff see your note.
+    </NoteDialog>
+  );
+}
+
+function MuteDialog({ id, onClose }) {
+  const mutation = useRecordAction({ listPath: HELP_REQUESTS_PATH, id, action: 'mute' });
+  return (
+    <ConfirmDialog
+      title="Mute this phone’s alarm for an hour?"
+      confirmLabel="Mute"
+      onConfirm={mutation.mutateAsync}
+      onClose={onClose}>
+      Its requests still appear in the queue, but sound no alarm on any console. The audit log
+      records that you muted it.
+    </ConfirmDialog>
+  );
+}
+
+function AcknowledgeButton({ helpRequest: { id, state } }) {
+  const mutation = useApiMutation(
+    () => sendRequest(`/staff/help-requests/${id}/acknowledge`, { method: 'POST', body: {} }),
+    { refreshPaths: [HELP_REQUESTS_PATH], hasErrorToast: true }
+  );
+  return (
+    <Button
+      variant="contained"
+      color={state === 'open' ? 'error' : 'primary'}
+      disabled={state === 'acknowledged'}
+      loading={mutation.isPending}
+      onClick={() => mutation.mutate()}
+      sx={{ flexGrow: 1 }}>
+      {ACKNOWLEDGE_LABELS[state]}
+    </Button>
+  );
+}
+
 export function HelpRequestSheet({ helpRequest }) {
-  const { id, state, closedAt, isDeviceDeleted } = helpRequest;
+  const { id, closedAt, isDeviceDeleted } = helpRequest;
   const [dialog, openDialog] = useDialog();
   const canMute = !useIsMuted(helpRequest) && !closedAt && !isDeviceDeleted;
 
@@ -27,16 +76,7 @@ export function HelpRequestSheet({ helpRequest }) {
     <>
       {!closedAt && (
         <SheetActions>
-          <ActionButton
-            listPath={HELP_REQUESTS_PATH}
-            id={id}
-            action="acknowledge"
-            variant="contained"
-            color={state === 'open' ? 'error' : 'primary'}
-            disabled={state === 'acknowledged'}
-            sx={{ flexGrow: 1 }}>
-            {ACKNOWLEDGE_LABELS[state]}
-          </ActionButton>
+          <AcknowledgeButton helpRequest={helpRequest} />
           {isHelpRequestOpen(helpRequest) && (
             <Button variant="outlined" onClick={() => openDialog(ResolveDialog, { id })}>
               Resolve

@@ -1,11 +1,19 @@
-import { mdiCancel, mdiMedicalBag, mdiMessageFlash, mdiPhoneOutgoing } from '@mdi/js';
+import {
+  mdiCancel,
+  mdiMapMarkerMultiple,
+  mdiMedicalBag,
+  mdiMessageFlash,
+  mdiOfficeBuilding,
+  mdiPhoneOutgoing,
+} from '@mdi/js';
 
 import { describeProximity } from '../../ui/proximityText.js';
+import { formatCount } from '../components/text/countFormat.js';
 
 export const HELP_REQUESTS_PATH = '/staff/help-requests';
 
-// The app knows that it opened the dialer, and not whether a call was placed.
-export const KINDS = {
+// The `call` label claims no call, because the app cannot detect whether one was placed.
+export const HELP_REQUEST_KIND_STYLES = {
   silent: { label: 'Can’t talk', icon: mdiMessageFlash },
   call: { label: 'Opened the dialer', icon: mdiPhoneOutgoing },
 };
@@ -19,7 +27,10 @@ export function hasPosition({ lat }) {
 /** Returns, for example, "Hurt · Hiding · Can’t talk". */
 export function describeRequest(helpRequest) {
   const answers = Object.keys(ANSWER_LABELS).filter((name) => helpRequest[name]);
-  return [...answers.map((name) => ANSWER_LABELS[name]), KINDS[helpRequest.kind].label].join(' · ');
+  return [
+    ...answers.map((name) => ANSWER_LABELS[name]),
+    HELP_REQUEST_KIND_STYLES[helpRequest.kind].label,
+  ].join(' · ');
 }
 
 export function describeLocation({ proximity, campusId }, getCampusName) {
@@ -33,5 +44,23 @@ export function getRequestAppearance({ state, kind, isHurt }) {
     return { icon: mdiCancel, tone: 'neutral' };
   }
   const tone = { open: 'error', acknowledged: 'info', resolved: 'success' }[state];
-  return { icon: isHurt ? mdiMedicalBag : KINDS[kind].icon, tone };
+  return { icon: isHurt ? mdiMedicalBag : HELP_REQUEST_KIND_STYLES[kind].icon, tone };
+}
+
+export function getGroupAppearance({ isBuilding, helpRequests }) {
+  const isUrgent = helpRequests.some(({ state }) => state === 'open');
+  const icon = isBuilding ? mdiOfficeBuilding : mdiMapMarkerMultiple;
+  return { icon, tone: isUrgent ? 'error' : 'info', isUrgent };
+}
+
+export function summarizeGroup({ helpRequests }) {
+  const counts = {
+    hurt: helpRequests.filter(({ isHurt }) => isHurt).length,
+    waiting: helpRequests.filter(({ state }) => state === 'open').length,
+    'with new messages': helpRequests.filter(({ unreadCount }) => unreadCount > 0).length,
+  };
+  const phrases = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([label, count]) => `${count} ${label}`);
+  return [formatCount(helpRequests.length, 'request'), ...phrases].join(' · ');
 }

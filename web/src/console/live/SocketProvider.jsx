@@ -1,11 +1,56 @@
 import { createSocketClient } from '@quadlight/common/socketClient.js';
 import { createContext, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
-import { applyFrame } from './applyFrame.js';
+import { applyHelpRequest } from './useQueue.js';
 import { getSocketUrl } from '../../ui/socketUrl.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 
 const SocketContext = createContext(null);
+
+// Query keys match partially: `[path, {}]` matches every list under `path`, but no `[path, id]`
+// record.
+function listRecordKeys(path, id) {
+  return [
+    [path, {}],
+    [path, id],
+  ];
+}
+
+function listStaleKeys({ type, data }) {
+  switch (type) {
+    case 'directory:changed':
+      return [[`/${data.resource}`], [`/staff/${data.resource}`], ['/staff/setup']];
+    case 'alert:new':
+      return [['/staff/alerts'], ['/staff/setup']];
+    case 'message:new':
+    case 'read':
+      return listRecordKeys('/staff/conversations', data.conversationId);
+    case 'conversation:updated':
+      return listRecordKeys('/staff/conversations', data.id);
+    case 'tip:updated':
+      return [...listRecordKeys('/staff/tips', data.id), ['/staff/status']];
+    case 'walk:state':
+      return [['/staff/walks']];
+    case 'capDraft:updated':
+      return [['/staff/cap-drafts']];
+    case 'testDevice:updated':
+      return [['/staff/test-devices']];
+    case 'helpRequest:state':
+      return data.closedAt
+        ? listRecordKeys('/staff/help-requests', data.id)
+        : [['/staff/help-requests', data.id]];
+    default:
+      return [];
+  }
+}
+
+/** Brings the query cache up to date with a socket frame. */
+function applyFrame(frame) {
+  if (frame.type === 'helpRequest:state') {
+    applyHelpRequest(frame.data);
+  }
+  listStaleKeys(frame).forEach((queryKey) => refreshQueries(queryKey));
+}
 
 export function SocketProvider({ children }) {
   const [connectionState, setConnectionState] = useState('connecting');
@@ -20,7 +65,7 @@ export function SocketProvider({ children }) {
       onResync: () => refreshQueries(),
       onConnectionChange: (isConnected) => {
         setConnectionState(isConnected ? 'connected' : 'disconnected');
-        // A browser hides why a socket was refused, so a request finds out if the session ended.
+        // WebSocket does not expose a handshake's 401, so this request detects an ended session.
         refreshQueries(['/staff/status']);
       },
     });

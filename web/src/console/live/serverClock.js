@@ -14,7 +14,7 @@ export function getServerNow() {
   return Date.now() + clockOffsetMs;
 }
 
-// One timer serves every subscriber, so that 300 ages update in one render.
+// All subscribers share one timer, so that React updates every elapsed time in one render.
 function subscribeToClock(listener) {
   tickListeners.add(listener);
   tickTimer ??= setInterval(

@@ -1,7 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { HELP_QUEUE_QUERY } from './helpQueue.js';
 import { POLLING_OPTIONS, useServerStatus } from './useServerStatus.js';
+import { sendRequest } from '../../ui/request.js';
+import { queryClient } from '../api/queryClient.js';
+
+const POSITION_FLUSH_DELAY_MS = 1000;
+
+const HELP_QUEUE_KEY = ['/staff/help-requests', { isClosed: false }];
+
+// Each queue fetch in flight has a Map of the records that the socket has delivered since it
+// started. They override its response, which may be older.
+const inFlightUpdateMaps = new Set();
+const pendingRecords = new Map();
+let flushTimer = null;
 
 const LISTED_TIP_COUNT = 20;
 
@@ -13,6 +24,55 @@ const TIPS_QUERY = {
   queryKey: ['/staff/tips', { status: 'received', limit: LISTED_TIP_COUNT }],
   ...POLLING_OPTIONS,
 };
+
+function mergeRecords(helpRequests, recordsById) {
+  const entries = helpRequests.map((helpRequest) => [helpRequest.id, helpRequest]);
+  const records = [...new Map([...entries, ...recordsById]).values()];
+  // Without `serverTime` an unchanged record keeps its identity, and its row does not render again.
+  return records.filter(({ closedAt }) => !closedAt).map(({ serverTime, ...record }) => record);
+}
+
+async function fetchHelpQueue() {
+  const updatesById = new Map();
+  inFlightUpdateMaps.add(updatesById);
+  try {
+    return mergeRecords(await sendRequest('/staff/help-requests'), updatesById);
+  } finally {
+    inFlightUpdateMaps.delete(updatesById);
+  }
+}
+
+export const HELP_QUEUE_QUERY = queryOptions({
+  queryKey: HELP_QUEUE_KEY,
+  queryFn: fetchHelpQueue,
+  ...POLLING_OPTIONS,
+});
+
+function flushRecords() {
+  clearTimeout(flushTimer);
+  flushTimer = null;
+  queryClient.setQueryData(HELP_QUEUE_KEY, (queue = []) => mergeRecords(queue, pendingRecords));
+  pendingRecords.clear();
+}
+
+function isStateChange(record) {
+  const cachedRecord = queryClient.getQueryData(HELP_QUEUE_KEY)?.find(({ id }) => id === record.id);
+  return ['state', 'isAlarming', 'closedAt'].some((name) => cachedRecord?.[name] !== record[name]);
+}
+
+/**
+ * Writes a `helpRequest:state` `record` to the cached queue: at once if its state changed, and
+ * otherwise within POSITION_FLUSH_DELAY_MS.
+ */
+export function applyHelpRequest(record) {
+  inFlightUpdateMaps.forEach((updatesById) => updatesById.set(record.id, record));
+  pendingRecords.set(record.id, record);
+  if (isStateChange(record)) {
+    flushRecords();
+  } else {
+    flushTimer ??= setTimeout(flushRecords, POSITION_FLUSH_DELAY_MS);
+  }
+}
 
 /** Returns everything that needs a dispatcher. A list that has not loaded is empty. */
 export function useQueue() {

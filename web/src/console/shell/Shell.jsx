@@ -1,13 +1,14 @@
-import { Box, Button, Stack } from '@mui/material';
-import { useRef } from 'react';
+import { mdiMenu } from '@mdi/js';
+import { Box, Button, Drawer, IconButton, Stack } from '@mui/material';
+import { useRef, useState } from 'react';
 import { ScrollRestoration } from 'react-router';
 
-import { DrawerBar } from './DrawerBar.jsx';
 import { LazyOutlet } from './LazyOutlet.jsx';
-import { MessageBanner } from './MessageBanner.jsx';
 import { Sidebar } from './Sidebar.jsx';
-import { StatusBanners } from './StatusBanners.jsx';
+import { MessageBanner, StatusBanners } from './StatusBanners.jsx';
 import { AlarmBanner } from '../alarm/AlarmBanner.jsx';
+import { Icon } from '../components/icons/Icon.jsx';
+import { Brand } from '../components/layout/Brand.jsx';
 
 const SKIP_BUTTON_STYLE = {
   position: 'fixed',
@@ -24,7 +25,8 @@ const SIDEBAR_COLUMN_STYLE = {
   height: '100dvh',
   '@media print': { display: 'none' },
 };
-// On a narrow screen the header has no box, so that only the alarm banner stays in view.
+// Below `md`, `display: contents` disables the header's sticky position, so only AlarmBanner
+// sticks.
 const HEADER_STYLE = {
   display: { xs: 'contents', md: 'block' },
   position: 'sticky',
@@ -32,6 +34,26 @@ const HEADER_STYLE = {
   zIndex: 'appBar',
   '@media print': { display: 'none' },
 };
+
+/** The top bar of a narrow screen, which opens the sidebar as a drawer. */
+function DrawerBar() {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDrawer = () => setIsOpen(false);
+
+  return (
+    <Stack
+      direction="row"
+      sx={{ display: { md: 'none' }, p: 0.5, bgcolor: 'primary.fill', color: 'common.white' }}>
+      <IconButton size="large" color="inherit" aria-label="Menu" onClick={() => setIsOpen(true)}>
+        <Icon path={mdiMenu} />
+      </IconButton>
+      <Brand />
+      <Drawer open={isOpen} onClose={closeDrawer} slotProps={{ paper: { 'aria-label': 'Menu' } }}>
+        <Sidebar onNavigate={closeDrawer} />
+      </Drawer>
+    </Stack>
+  );
+}
 
 export function Shell() {
   const mainRef = useRef(null);

@@ -2,19 +2,46 @@ import {
   mdiBullhorn,
   mdiClipboardTextClock,
   mdiForum,
+  mdiLogout,
   mdiMessageAlert,
   mdiMonitorDashboard,
   mdiWalk,
 } from '@mdi/js';
-import { Box, Divider, List, Stack } from '@mui/material';
+import {
+  Box,
+  Button,
+  Divider,
+  IconButton,
+  List,
+  ListItem,
+  ListItemButton,
+  ListItemText,
+  Stack,
+  Tooltip,
+  Typography,
+} from '@mui/material';
+import { useState } from 'react';
+import { NavLink } from 'react-router';
 
-import { AccountSummary } from './AccountSummary.jsx';
-import { NavigationLink } from './NavigationLink.jsx';
+import { sendRequest } from '../../ui/request.js';
 import { ADMIN_PAGES } from '../admin/pages.js';
-import { NotificationPermission } from '../alarm/NotificationPermission.jsx';
+import { STAFF_ROLE_STYLES } from '../admin/staff/staffRoles.js';
+import { useApiMutation } from '../api/useApiMutation.js';
+import { Icon } from '../components/icons/Icon.jsx';
 import { Brand } from '../components/layout/Brand.jsx';
+import { CountBadge } from '../components/status/CountBadge.jsx';
 import { useQueue } from '../live/useQueue.js';
 import { useStaffUser } from '../session/SessionGate.jsx';
+
+const LINK_STYLE = {
+  gap: 1.5,
+  minHeight: 44,
+  px: 1.75,
+  py: 0,
+  borderRadius: 6,
+  '&:hover': { bgcolor: 'rgb(255 255 255 / 8%)' },
+  '&.active': { bgcolor: 'rgb(255 255 255 / 16%)', fontWeight: 600 },
+};
 
 const DISPATCHER_LINKS = [
   { path: '', label: 'Dashboard', icon: mdiMonitorDashboard, countName: 'total' },
@@ -34,6 +61,67 @@ const SIDEBAR_STYLE = {
   color: 'common.white',
   '& .Mui-focusVisible': { outlineColor: (theme) => theme.vars.palette.secondary.main },
 };
+
+function NavigationLink({ path, label, icon, count, onClick }) {
+  return (
+    <ListItem disablePadding sx={{ mb: 0.25 }}>
+      <ListItemButton component={NavLink} to={`/${path}`} onClick={onClick} sx={LINK_STYLE}>
+        <Icon path={icon} fontSize="small" />
+        <ListItemText disableTypography>{label}</ListItemText>
+        <CountBadge count={count} />
+      </ListItemButton>
+    </ListItem>
+  );
+}
+
+function NotificationPermission() {
+  const [permission, setPermission] = useState(() => window.Notification?.permission);
+
+  if (permission === 'default') {
+    return (
+      <Button
+        size="small"
+        variant="contained"
+        color="secondary"
+        onClick={async () => setPermission(await Notification.requestPermission())}>
+        Turn on notifications
+      </Button>
+    );
+  }
+  return (
+    permission === 'denied' && (
+      <Typography variant="caption" sx={{ px: 1.75, color: 'secondary.main' }}>
+        Alarm notifications are blocked in this browser’s site settings.
+      </Typography>
+    )
+  );
+}
+
+async function signOut() {
+  await sendRequest('/staff/session', { method: 'DELETE' });
+  // Clears the drafts, and reloads to drop the query cache, so that the next user sees neither.
+  sessionStorage.clear();
+  window.location.assign('/console');
+}
+
+function AccountSummary() {
+  const { name, role } = useStaffUser();
+  const signOutMutation = useApiMutation(signOut, { hasErrorToast: true });
+
+  return (
+    <Stack direction="row" sx={{ alignItems: 'center', pl: 1.75 }}>
+      <Box sx={{ flex: 1, minWidth: 0 }}>
+        <Typography variant="subtitle2">{name}</Typography>
+        <Typography variant="body2">{STAFF_ROLE_STYLES[role].label}</Typography>
+      </Box>
+      <Tooltip title="Sign out">
+        <IconButton size="large" color="inherit" onClick={() => signOutMutation.mutate()}>
+          <Icon path={mdiLogout} fontSize="small" />
+        </IconButton>
+      </Tooltip>
+    </Stack>
+  );
+}
 
 export function Sidebar({ onNavigate }) {
   const { counts } = useQueue();

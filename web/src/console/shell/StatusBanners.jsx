@@ -1,7 +1,47 @@
-import { Banner } from './Banner.jsx';
+import { Alert, Button } from '@mui/material';
+import { useNavigate, useSearchParams } from 'react-router';
+
 import { playTestTone, useSoundState } from '../../ui/sound.js';
+import { formatCount } from '../components/text/countFormat.js';
+import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { useSocket } from '../live/SocketProvider.jsx';
+import { useQueue } from '../live/useQueue.js';
 import { useServerStatus } from '../live/useServerStatus.js';
+
+function Banner({ severity = 'warning', title, actionLabel, onAction, children }) {
+  const action = actionLabel && (
+    <Button size="small" variant="outlined" color="inherit" onClick={onAction}>
+      {actionLabel}
+    </Button>
+  );
+  return (
+    <Alert severity={severity} action={action} sx={{ borderRadius: 0, px: { sm: 3 } }}>
+      <strong>{title}</strong> {children}
+    </Alert>
+  );
+}
+
+/** An acknowledged request sounds no alarm, so this shows its unread messages on every page. */
+export function MessageBanner() {
+  const navigate = useNavigate();
+  const [searchParams] = useSearchParams();
+  const unreadRequests = useQueue()
+    .helpRequests.filter(
+      ({ id, unreadCount }) => unreadCount > 0 && id !== searchParams.get('request')
+    )
+    .sort(compareHelpRequests);
+
+  if (unreadRequests.length === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      title={`Unread messages in ${formatCount(unreadRequests.length, 'help request')}`}
+      actionLabel="Read"
+      onAction={() => navigate(`/?request=${unreadRequests[0].id}`)}
+    />
+  );
+}
 
 export function StatusBanners() {
   const { connectionState, checkConnection } = useSocket();

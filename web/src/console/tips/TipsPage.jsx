@@ -1,15 +1,127 @@
-import { mdiMessageAlert } from '@mdi/js';
-import { useQuery } from '@tanstack/react-query';
-import { useParams } from 'react-router';
+import { mdiCamera, mdiMagnify, mdiMessageAlert, mdiMessageAlertOutline } from '@mdi/js';
+import { Box, MenuItem, TextField } from '@mui/material';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useParams, useSearchParams } from 'react-router';
 
-import { TipList } from './TipList.jsx';
+import { TipRow } from './TipRow.jsx';
 import { TipSheet } from './TipSheet.jsx';
-import { TIPS_PATH } from './tipLabels.js';
+import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
+import { useCampusName, useCampusOptions } from '../api/directory.js';
+import { EMPTY_OPTION_SLOT_PROPS, listOptions } from '../components/forms/selectOptions.js';
 import { Page } from '../components/layout/Page.jsx';
 import { SelectionPrompt } from '../components/layout/SelectionPrompt.jsx';
 import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
 import { SplitView } from '../components/layout/SplitView.jsx';
+import { RowList } from '../components/lists/ListRow.jsx';
+import { PagedList } from '../components/lists/PagedList.jsx';
+import { EmptyState } from '../components/status/EmptyState.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
+import { ChipRow, StatusChip } from '../components/status/StatusChip.jsx';
+
+const FILTER_GRID_STYLE = {
+  display: 'grid',
+  gridTemplateColumns: 'repeat(3, minmax(0, 1fr))',
+  columnGap: 1,
+  rowGap: 1.5,
+  py: 0.75,
+};
+
+const SEARCH_DELAY_MS = 200;
+const NO_MATCH_STATE = {
+  icon: mdiMagnify,
+  title: 'No tips match',
+  description: 'Try other words, or set the filters to All.',
+};
+const NO_TIPS_STATE = {
+  icon: mdiMessageAlertOutline,
+  title: 'No tips yet',
+  description: 'Tips from the app appear here as they arrive.',
+};
+
+function TipFilters({ filters, onChange }) {
+  const selects = [
+    { name: 'status', label: 'Status', options: listOptions(TIP_STATUSES) },
+    { name: 'campus', label: 'Campus', options: useCampusOptions() },
+    { name: 'category', label: 'Category', options: listOptions(TIP_CATEGORIES) },
+  ];
+
+  function getFieldProps(name) {
+    return {
+      size: 'small',
+      value: filters[name],
+      onChange: (event) => onChange({ ...filters, [name]: event.target.value }),
+    };
+  }
+
+  return (
+    <Box role="search" sx={FILTER_GRID_STYLE}>
+      <TextField
+        {...getFieldProps('search')}
+        type="search"
+        label="Search by text or code"
+        sx={{ gridColumn: '1 / -1' }}
+      />
+      {selects.map(({ name, label, options }) => (
+        <TextField
+          key={name}
+          {...getFieldProps(name)}
+          select
+          label={label}
+          slotProps={EMPTY_OPTION_SLOT_PROPS}>
+          {[{ value: '', label: 'All' }, ...options].map((option) => (
+            <MenuItem key={option.value} value={option.value}>
+              {option.label}
+            </MenuItem>
+          ))}
+        </TextField>
+      ))}
+    </Box>
+  );
+}
+
+function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}
+
+function TipList({ selectedId }) {
+  const [searchParams] = useSearchParams();
+  const status = searchParams.get('status') ?? '';
+  const [filters, setFilters] = useState({ search: '', status, campus: '', category: '' });
+  const search = useDebouncedValue(filters.search.trim(), SEARCH_DELAY_MS);
+  const getCampusName = useCampusName();
+  const isFiltered = Object.values(filters).some(Boolean);
+
+  return (
+    <>
+      <TipFilters filters={filters} onChange={setFilters} />
+      <PagedList
+        queryKey={[TIPS_PATH, { ...filters, search }]}
+        placeholderData={keepPreviousData}
+        empty={<EmptyState {...(isFiltered ? NO_MATCH_STATE : NO_TIPS_STATE)} />}>
+        {(tips) => (
+          <RowList label="Tips">
+            {tips.map((tip) => (
+              <TipRow key={tip.id} tip={tip} isSelected={tip.id === selectedId}>
+                <ChipRow>
+                  <StatusChip {...TIP_STATUSES[tip.status]} />
+                  <StatusChip label={tip.refCode} />
+                  <StatusChip label={getCampusName(tip.campusId)} />
+                  {tip.hasPhoto && <StatusChip icon={mdiCamera} label="Photo" />}
+                </ChipRow>
+              </TipRow>
+            ))}
+          </RowList>
+        )}
+      </PagedList>
+    </>
+  );
+}
 
 function TipCard({ tipId }) {
   const query = useQuery({ queryKey: [TIPS_PATH, tipId] });

@@ -1,19 +1,26 @@
 import { mdiCheckCircle, mdiFlagCheckered } from '@mdi/js';
-import { Box } from '@mui/material';
+import { Alert, Box, Button, Typography } from '@mui/material';
 import { getDestination } from '@quadlight/common/walks.js';
 import { useQuery } from '@tanstack/react-query';
 
-import { WalkActions, WALKS_PATH } from './WalkActions.jsx';
-import { WalkDetails } from './WalkDetails.jsx';
 import { WalkStatus } from './WalkRow.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
 import { PathLine } from '../../ui/map/PathLine.jsx';
-import { ColumnCard, Sheet, SheetContent } from '../components/layout/Sheet.jsx';
+import { ActionButton } from '../components/buttons/ActionButton.jsx';
+import { NoteDialog } from '../components/dialogs/NoteDialog.jsx';
+import { useDialog } from '../components/dialogs/useDialog.jsx';
+import { ColumnCard, Sheet, SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
+import { FactList } from '../components/lists/FactList.jsx';
+import { PositionSummary } from '../components/maps/PositionSummary.jsx';
 import { SheetMap, TrackedPosition } from '../components/maps/SheetMap.jsx';
 import { EmptyState } from '../components/status/EmptyState.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
+import { PhoneLink } from '../components/text/PhoneLink.jsx';
+import { useTimeFormat } from '../components/text/useTimeFormat.js';
 import { WALKS_QUERY } from '../live/useQueue.js';
+
+const WALKS_PATH = '/staff/walks';
 
 // On a wide screen the map is beside the sheet, at its full height.
 const LAYOUT_STYLE = {
@@ -25,6 +32,82 @@ const LAYOUT_STYLE = {
   // The sheet's buttons must not move when the map loads.
   '& > section': { gridColumn: 2 },
 };
+
+function CloseDialog({ id, onClose }) {
+  return (
+    <NoteDialog
+      listPath={WALKS_PATH}
+      id={id}
+      action="close"
+      title="Close this flagged walk?"
+      submitLabel="Close walk"
+      onClose={onClose}>
+      It leaves the queue, and staff can no longer see the walker’s name or position.
+    </NoteDialog>
+  );
+}
+
+function WalkActions({ walk: { id, isAlarming } }) {
+  const [dialog, openDialog] = useDialog();
+  return (
+    <SheetActions>
+      <ActionButton
+        listPath={WALKS_PATH}
+        id={id}
+        action="acknowledge"
+        variant="contained"
+        color="error"
+        disabled={!isAlarming}
+        sx={{ flexGrow: 1 }}>
+        {isAlarming ? 'Acknowledge' : 'Acknowledged'}
+      </ActionButton>
+      <Button variant="outlined" onClick={() => openDialog(CloseDialog, { id })}>
+        Close with a note
+      </Button>
+      {dialog}
+    </SheetActions>
+  );
+}
+
+/** `walk` is the live list row, and `details` the audited record from the time it was opened. */
+function WalkDetails({ walk, details, onRefresh }) {
+  const { formatRecentTime } = useTimeFormat();
+  const { points, proximity, lastPointAt, watcherValue } = details;
+
+  return (
+    <>
+      {walk.lastPointAt > (lastPointAt ?? '') && (
+        <Alert
+          severity="info"
+          action={
+            <Button size="small" onClick={onRefresh}>
+              Show it
+            </Button>
+          }>
+          There is a newer position.
+        </Alert>
+      )}
+      {points.length > 0 ? (
+        <PositionSummary position={points.at(-1)} proximity={proximity} positionAt={lastPointAt} />
+      ) : (
+        <Typography variant="subtitle1">No position is stored for this walk</Typography>
+      )}
+      <FactList
+        facts={{
+          Walker: details.walkerName || 'No name given',
+          'Friend watching': details.watcherName,
+          'Friend’s contact': <PhoneLink text={watcherValue} />,
+          Destination: details.destLabel || 'A point on the map',
+          Started: formatRecentTime(walk.startedAt),
+          'Due by': walk.dueAt && formatRecentTime(walk.dueAt),
+        }}
+      />
+      <Typography variant="body2" color="textSecondary">
+        The audit log records that you viewed these details.
+      </Typography>
+    </>
+  );
+}
 
 function WalkMap({ details }) {
   const { points, lastPointAt } = details;
@@ -40,7 +123,7 @@ function WalkMap({ details }) {
 }
 
 function FlaggedWalk({ walk, closeTo }) {
-  // Each fetch is one audit entry: it happens when the dispatcher opens the walk or asks again.
+  // The server audits each fetch, so this query runs only at mount and on `refetch`.
   const query = useQuery({
     queryKey: [WALKS_PATH, walk.id],
     meta: { isAudited: true },

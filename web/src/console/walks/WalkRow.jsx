@@ -63,7 +63,9 @@ function MapPrompt() {
   );
 }
 
-/** Only a flagged walk opens, at `to`. */
+/**
+ * The row links to `to` only if `walk.isFlagged`, because other walks have no details for staff.
+ */
 export function WalkRow({ walk, to, isSelected }) {
   if (!walk.isFlagged) {
     return (

@@ -5,7 +5,7 @@ import { PageBar } from './PageBar.jsx';
 import { CampusMap } from '../map/CampusMap.jsx';
 import { FitToContent } from '../map/FitToContent.jsx';
 
-// The overlay grows with the text size and the language.
+// The overlay's height is measured, because it depends on the text size and the language.
 function useHeightPx(elementRef) {
   const [heightPx, setHeightPx] = useState(0);
   useLayoutEffect(() => {

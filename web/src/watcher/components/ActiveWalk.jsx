@@ -1,20 +1,152 @@
-import { mdiFlagCheckered } from '@mdi/js';
-import { isAccurateFix } from '@quadlight/common/geometry.js';
-import { getDestination } from '@quadlight/common/walks.js';
+import {
+  mdiCar,
+  mdiCellphoneOff,
+  mdiClockAlert,
+  mdiCrosshairsQuestion,
+  mdiFlagCheckered,
+  mdiShieldAlert,
+  mdiWifiOff,
+} from '@mdi/js';
+import { formatDistance } from '@quadlight/common/distanceFormat.js';
+import {
+  getDistanceM,
+  getWalkingDurationMs,
+  isAccurateFix,
+  LOW_ACCURACY_THRESHOLD_M,
+} from '@quadlight/common/geometry.js';
+import { createDialUrl } from '@quadlight/common/phoneNumbers.js';
+import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
+import { getDestination, WATCHER_PROMPT_DELAY_MS } from '@quadlight/common/walks.js';
+import { useEffect, useState } from 'react';
 
 import { CallPoliceLink } from './CallPoliceLink.jsx';
-import { EmergencyPrompt } from './EmergencyPrompt.jsx';
+import { Notice } from './Notice.jsx';
 import { WalkChips } from './WalkChips.jsx';
-import { WalkNotices } from './WalkNotices.jsx';
-import { WalkProgress } from './WalkProgress.jsx';
-import { WalkerPosition } from './WalkerPosition.jsx';
+import { formatDuration } from '../../ui/durationFormat.js';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { PathLine } from '../../ui/map/PathLine.jsx';
 import { PositionDot } from '../../ui/map/PositionDot.jsx';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
 import { MapLayout } from '../../ui/page/MapLayout.jsx';
 import { OpenInMapsLink } from '../../ui/page/OpenInMapsLink.jsx';
-import { usePositionAge } from '../usePositionAge.js';
+import { PositionSummary } from '../../ui/page/PositionSummary.jsx';
+
+const JUST_NOW_MS = 5 * SECOND_MS;
+
+/** Returns the browser's clock in epoch milliseconds, and renders again every second. */
+function useCurrentTime() {
+  const [currentTimeMs, setCurrentTimeMs] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setCurrentTimeMs(Date.now()), SECOND_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return currentTimeMs;
+}
+
+/**
+ * Returns the age of an active walk's position on the server's clock. An old position `isStale`, but
+ * this page may be the one that missed updates, so `hasStoppedReporting` waits until the server
+ * confirms the gap.
+ */
+function usePositionAge({ walk, isOffline, clockOffsetMs, onRefresh }) {
+  const updatedAt = walk.lastPointAt ?? walk.startedAt;
+  const confirmedAgeMs = getElapsedMs(updatedAt, walk.serverTime);
+  const estimatedAgeMs = getElapsedMs(updatedAt, useCurrentTime() + clockOffsetMs);
+  const ageMs = Math.max(0, confirmedAgeMs, estimatedAgeMs);
+  const isStale = ageMs >= WATCHER_PROMPT_DELAY_MS;
+  const hasStoppedReporting = confirmedAgeMs >= WATCHER_PROMPT_DELAY_MS;
+
+  useEffect(() => {
+    if (isStale && !hasStoppedReporting) {
+      onRefresh();
+    }
+  }, [isStale, hasStoppedReporting, onRefresh]);
+
+  // While `isOffline`, the age stays at `confirmedAgeMs`, because the phone may have resumed
+  // reporting.
+  const knownAgeMs = isOffline && hasStoppedReporting ? confirmedAgeMs : ageMs;
+  return { ageMs: knownAgeMs, isStale, hasStoppedReporting };
+}
+
+function WalkNotices({ name, flags, isDriving, isOffline }) {
+  const { text } = useLanguage();
+  return (
+    <>
+      {isOffline && <Notice icon={mdiWifiOff} {...text.offline} />}
+      {flags.includes('overdue') && (
+        <Notice icon={mdiClockAlert} title={text.overdue.title(name)} body={text.overdue.body} />
+      )}
+      {isDriving && (
+        <Notice icon={mdiCar} title={text.driving.title(name)} body={text.driving.body} />
+      )}
+      {flags.length > 0 && <Notice icon={mdiShieldAlert} {...text.flagged} />}
+    </>
+  );
+}
+
+function Statistic({ label, value }) {
+  return (
+    <div>
+      <dt className="caption">{label}</dt>
+      <dd>{value}</dd>
+    </div>
+  );
+}
+
+function WalkProgress({ position, destination, ageMs }) {
+  const { text } = useLanguage();
+  const distanceM = getDistanceM(position, destination);
+  const minuteCount = Math.max(1, Math.ceil(getWalkingDurationMs(distanceM) / MINUTE_MS));
+  const ageText = ageMs < JUST_NOW_MS ? text.walk.justNow : text.walk.age(formatDuration(ageMs));
+  return (
+    <dl className="walk-progress">
+      <Statistic label={text.walk.distance} value={formatDistance(distanceM, navigator.language)} />
+      <Statistic label={text.walk.duration} value={formatDuration(minuteCount * MINUTE_MS)} />
+      <Statistic label={text.walk.lastUpdate} value={ageText} />
+    </dl>
+  );
+}
+
+function WalkerPosition({ walk, caption }) {
+  const { text } = useLanguage();
+  const position = walk.points[walk.points.length - 1];
+  if (!position) {
+    return <Notice icon={mdiCrosshairsQuestion} tone="info" title={text.walk.noPosition} />;
+  }
+  const note =
+    position.accuracyM > LOW_ACCURACY_THRESHOLD_M &&
+    text.walk.lowAccuracy(formatDistance(position.accuracyM, navigator.language));
+  return (
+    <PositionSummary caption={caption} position={position} proximity={walk.proximity} note={note} />
+  );
+}
+
+function EmergencyPrompt({ walk, name, ageMs }) {
+  const { text } = useLanguage();
+  const { policePhone, publicEmergencyNumber } = walk;
+  return (
+    <>
+      <Notice
+        icon={mdiCellphoneOff}
+        tone="emergency"
+        title={text.stoppedReporting.title}
+        body={text.stoppedReporting.body(name, formatDuration(ageMs))}
+      />
+      <CallPoliceLink phone={policePhone} isUrgent />
+      <WalkerPosition walk={walk} caption={text.walk.readOut} />
+      {publicEmergencyNumber && (
+        <>
+          <a className="button button-outlined" href={createDialUrl(publicEmergencyNumber)}>
+            {text.call.publicNumber(publicEmergencyNumber)}
+          </a>
+          <p className="caption">{text.call.publicNumberNote(publicEmergencyNumber)}</p>
+        </>
+      )}
+    </>
+  );
+}
 
 function getAlarmCause({ flags, isOffline, isStale, hasStoppedReporting }) {
   if (hasStoppedReporting) {

@@ -1,18 +1,28 @@
-import { Button, Stack } from '@mui/material';
+import { mdiClose } from '@mdi/js';
+import { Alert, Button, Stack, Typography } from '@mui/material';
 import { formatCoordinates } from '@quadlight/common/geometry.js';
 import { campusChangesSchema } from '@quadlight/common/schemas/directory.js';
+import { useFieldArray } from 'react-hook-form';
+import { useNavigate } from 'react-router';
+import * as z from 'zod';
 
-import { DeleteCampusDialog } from './DeleteCampusDialog.jsx';
-import { GeocodesSection } from './GeocodesSection.jsx';
 import { createCampusNameSchema } from './campusNameSchema.js';
 import { mailingListsSchema } from './mailingLists.js';
+import { sendRequest } from '../../../ui/request.js';
+import { createUrl } from '../../api/queryClient.js';
+import { useApiMutation } from '../../api/useApiMutation.js';
+import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
 import { useSchemaForm } from '../../components/forms/useSchemaForm.js';
 import { Columns } from '../../components/layout/Columns.jsx';
 import { Section } from '../../components/layout/Section.jsx';
+import { formatCount } from '../../components/text/countFormat.js';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
+import { ListError } from '../components/ListError.jsx';
 import { PageForm } from '../components/PageForm.jsx';
 
 const ZOOM_OPTIONS = [
@@ -21,6 +31,96 @@ const ZOOM_OPTIONS = [
   { value: 16, label: 'A large campus' },
   { value: 15, label: 'A very large campus' },
 ];
+
+function GeocodesSection() {
+  const { fields, append, remove } = useFieldArray({ name: 'geocodes' });
+
+  function addGeocode() {
+    append({ valueName: 'SAME', value: '' }, { focusName: `geocodes.${fields.length}.value` });
+  }
+
+  return (
+    <Section
+      title="Geocodes"
+      actions={
+        <AddButton variant="outlined" size="small" onClick={addGeocode}>
+          Add geocode
+        </AddButton>
+      }>
+      <Typography variant="body2" color="textSecondary">
+        Weather and public agencies often name an area by a code instead of a shape. Add the codes
+        that cover this campus, so that their messages reach dispatch: for example SAME 006067 for a
+        county, or UGC CAZ017 for a forecast zone.
+      </Typography>
+      {fields.map((field, index) => (
+        <Stack
+          key={field.id}
+          role="group"
+          aria-label={`Geocode ${index + 1}`}
+          direction="row"
+          spacing={1}
+          sx={{ alignItems: 'flex-start', maxWidth: 480 }}>
+          <FormTextField name={`geocodes.${index}.valueName`} label="System" size="small" />
+          <FormTextField name={`geocodes.${index}.value`} label="Code" size="small" />
+          <IconAction
+            icon={mdiClose}
+            label="Remove"
+            subject={`geocode ${index + 1}`}
+            onClick={() => remove(index)}
+          />
+        </Stack>
+      ))}
+      <ListError name="geocodes" />
+    </Section>
+  );
+}
+
+function DeleteCampusDialog({ campus, otherCampuses, onClose }) {
+  const navigate = useNavigate();
+  const isOnlyCampus = otherCampuses.length === 0;
+  const schema = z.object({
+    moveTo: z.string().refine((campusId) => isOnlyCampus || campusId, 'Choose a campus.'),
+  });
+  const deleteMutation = useApiMutation(
+    (parameters) =>
+      sendRequest(createUrl(['/staff/campuses', campus.id, parameters]), { method: 'DELETE' }),
+    { refreshPaths: ['/staff/campuses'], successMessage: 'Campus deleted' }
+  );
+
+  async function deleteCampus(parameters) {
+    await deleteMutation.mutateAsync(parameters);
+    navigate('/campuses', { replace: true });
+  }
+
+  return (
+    <FormDialog
+      title={`Delete ${campus.name}?`}
+      schema={schema}
+      defaultValues={{ moveTo: '' }}
+      submitLabel="Delete campus"
+      submitColor="error"
+      onSubmit={deleteCampus}
+      onClose={onClose}>
+      <Typography>
+        Its map and contacts are deleted for good. It is the campus of{' '}
+        <strong>{formatCount(campus.deviceCount, 'phone')}</strong>.
+      </Typography>
+      {isOnlyCampus ? (
+        <Alert severity="warning">
+          This is the only campus. If phones or records belong to it, add another campus first to
+          take them over.
+        </Alert>
+      ) : (
+        <FormTextField
+          name="moveTo"
+          label="Move its phones and records to"
+          helperText="Those phones will get that campus’s alerts and call its police."
+          options={otherCampuses.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+    </FormDialog>
+  );
+}
 
 // The API accepts any zoom, so a stored one may be outside the list.
 function listZoomOptions(zoom) {

@@ -1,15 +1,60 @@
 import { mdiChevronRight, mdiSchool } from '@mdi/js';
+import { campusSchema } from '@quadlight/common/schemas/directory.js';
 import { useQuery } from '@tanstack/react-query';
+import { useNavigate } from 'react-router';
 
-import { NewCampusDialog } from './NewCampusDialog.jsx';
+import { createCampusId } from './campusId.js';
+import { createCampusNameSchema } from './campusNameSchema.js';
+import { sendRequest } from '../../../ui/request.js';
+import { queryClient } from '../../api/queryClient.js';
 import { AddButton } from '../../components/buttons/AddButton.jsx';
+import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { Icon } from '../../components/icons/Icon.jsx';
 import { Page } from '../../components/layout/Page.jsx';
 import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { formatCount } from '../../components/text/countFormat.js';
+import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
+
+const DEFAULT_ZOOM = 17;
+
+function NewCampusDialog({ campuses, onClose }) {
+  const navigate = useNavigate();
+  const schema = campusSchema
+    .pick({ policePhone: true })
+    .extend({ name: createCampusNameSchema(campuses), position: coordinatesSchema });
+
+  async function createCampus({ name, policePhone, position }) {
+    const existingIds = campuses.map((campus) => campus.id);
+    const id = createCampusId(name, existingIds);
+    const body = { id, name, policePhone, ...position, zoom: DEFAULT_ZOOM };
+    await sendRequest('/staff/campuses', { method: 'POST', body });
+    await queryClient.refetchQueries({ queryKey: ['/staff/campuses'] });
+    navigate(`/campuses/${id}/import`);
+  }
+
+  return (
+    <FormDialog
+      title="Add a campus"
+      schema={schema}
+      defaultValues={{ name: '', policePhone: '', position: '' }}
+      submitLabel="Add campus"
+      onSubmit={createCampus}
+      onClose={onClose}>
+      <FormTextField name="name" label="Campus name" autoComplete="off" autoFocus />
+      <FormTextField
+        name="policePhone"
+        label="Police phone number"
+        type="tel"
+        helperText="“Call College Police” dials this from a mobile phone, so include the area code."
+      />
+      <CoordinatesField label="Center of the campus" />
+    </FormDialog>
+  );
+}
 
 export function CampusListPage() {
   const campusesQuery = useQuery({ queryKey: ['/staff/campuses'] });

@@ -33,7 +33,7 @@ async function getBrowserPosition() {
   return { text, accuracyM: coords.accuracy };
 }
 
-// Hemispheres in words expose a dropped minus sign.
+// Names each hemisphere, so that the admin notices a missing minus sign in `lat` or `lng`.
 function describePosition({ lat, lng }) {
   const latitudeText = `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'south' : 'north'}`;
   return `Read as ${latitudeText}, ${Math.abs(lng).toFixed(5)}° ${lng < 0 ? 'west' : 'east'}.`;
@@ -44,7 +44,7 @@ export function CoordinatesField({ label }) {
   const { setValue } = useFormContext();
   const positionText = useWatch({ name: 'position' });
   const position = parseCoordinates(positionText);
-  const geolocation = useMutation({
+  const geolocationMutation = useMutation({
     mutationFn: getBrowserPosition,
     onSuccess: ({ text }) =>
       setValue('position', text, { shouldDirty: true, shouldValidate: true }),
@@ -62,8 +62,8 @@ export function CoordinatesField({ label }) {
         <Button
           size="small"
           startIcon={<Icon path={mdiCrosshairsGps} />}
-          loading={geolocation.isPending}
-          onClick={() => geolocation.mutate()}>
+          loading={geolocationMutation.isPending}
+          onClick={() => geolocationMutation.mutate()}>
           Use my location
         </Button>
         {position && (
@@ -77,15 +77,15 @@ export function CoordinatesField({ label }) {
           </Button>
         )}
       </Stack>
-      {geolocation.isError && (
+      {geolocationMutation.isError && (
         <Alert severity="warning">
           The browser gave no location. Paste the coordinates instead.
         </Alert>
       )}
-      {geolocation.data?.text === positionText && (
+      {geolocationMutation.data?.text === positionText && (
         <Alert severity="info">
           Your browser’s location may be off by{' '}
-          {formatDistance(geolocation.data.accuracyM, navigator.language)}.
+          {formatDistance(geolocationMutation.data.accuracyM, navigator.language)}.
         </Alert>
       )}
     </Stack>

@@ -1,6 +1,16 @@
-import { Alert, GlobalStyles, Stack, Typography } from '@mui/material';
+import {
+  Alert,
+  Button,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogTitle,
+  GlobalStyles,
+  Stack,
+  Typography,
+} from '@mui/material';
+import { useBeforeUnload, useBlocker } from 'react-router';
 
-import { UnsavedChangesPrompt } from './UnsavedChangesPrompt.jsx';
 import { Form, FormError, SubmitButton } from '../../components/forms/Form.jsx';
 
 // Keeps a focused field from scrolling under the sticky bar.
@@ -15,6 +25,29 @@ const BAR_STYLE = {
   bgcolor: 'background.default',
 };
 
+function UnsavedChangesPrompt({ hasChanges }) {
+  // A REPLACE navigation is not blocked: a page makes one only after it saves or deletes its
+  // record.
+  const blocker = useBlocker(({ historyAction }) => hasChanges && historyAction !== 'REPLACE');
+  useBeforeUnload((event) => hasChanges && event.preventDefault());
+
+  if (blocker.state !== 'blocked') {
+    return null;
+  }
+  return (
+    <Dialog open maxWidth="xs" onClose={() => blocker.reset()}>
+      <DialogTitle>Leave without saving?</DialogTitle>
+      <DialogContent>Your changes on this page will be lost.</DialogContent>
+      <DialogActions>
+        <Button onClick={() => blocker.reset()}>Keep editing</Button>
+        <Button variant="contained" color="error" onClick={() => blocker.proceed()}>
+          Leave
+        </Button>
+      </DialogActions>
+    </Dialog>
+  );
+}
+
 /** A page's Form that guards its unsaved changes. A sticky bar holds `warning` and `actions`. */
 export function PageForm({ form, onSubmit, actions, warning, children }) {
   const { isDirty } = form.formState;
@@ -22,7 +55,7 @@ export function PageForm({ form, onSubmit, actions, warning, children }) {
   async function submitValues(parsedValues) {
     const submittedValues = structuredClone(form.getValues());
     await onSubmit(parsedValues);
-    // Text that was typed during the request stays in its field.
+    // `keepValues` preserves the edits that were made while `onSubmit` was pending.
     form.reset(submittedValues, { keepValues: true });
   }
 

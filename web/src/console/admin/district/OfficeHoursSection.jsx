@@ -1,17 +1,55 @@
-import { mdiPlus } from '@mdi/js';
+import { mdiClose, mdiPlus } from '@mdi/js';
 import { Button, Divider, Stack, Typography } from '@mui/material';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
-import { OfficeSpanFields } from './OfficeSpanFields.jsx';
 import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { Section } from '../../components/layout/Section.jsx';
 import { ListError } from '../components/ListError.jsx';
+
+const TIME_FIELD_PROPS = {
+  type: 'time',
+  size: 'small',
+  slotProps: { inputLabel: { shrink: true } },
+  sx: { flex: '1 1 132px' },
+};
 
 const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const MONDAY = 1;
 const WEEKDAYS = [1, 2, 3, 4, 5];
 const DAYS = [...WEEKDAYS, 6, 0];
 const DAY_ROW_STYLE = { alignItems: 'center', flexWrap: 'wrap', columnGap: 1 };
+
+function describeClosing({ opensAt, closesAt }) {
+  if (!closesAt || closesAt > opensAt) {
+    return null;
+  }
+  return closesAt === opensAt ? 'Open 24 hours' : 'The next day';
+}
+
+function OfficeSpanFields({ name, dayName, onRemove }) {
+  const [opensAt, closesAt] = useWatch({ name: [`${name}.opensAt`, `${name}.closesAt`] });
+  return (
+    <Stack direction="row" sx={{ alignItems: 'flex-start', pt: 1.5, pb: 0.75 }}>
+      <Stack direction="row" sx={{ flex: 1, flexWrap: 'wrap', columnGap: 1, rowGap: 1.5 }}>
+        <FormTextField name={`${name}.opensAt`} label="Opens" {...TIME_FIELD_PROPS} />
+        <FormTextField
+          name={`${name}.closesAt`}
+          label="Closes"
+          helperText={describeClosing({ opensAt, closesAt })}
+          {...TIME_FIELD_PROPS}
+        />
+      </Stack>
+      <IconAction
+        icon={mdiClose}
+        label="Remove hours"
+        subject={dayName}
+        edge="end"
+        onClick={onRemove}
+      />
+    </Stack>
+  );
+}
 
 export function OfficeHoursSection() {
   const { getValues } = useFormContext();

@@ -26,7 +26,7 @@ const DROP_ZONE_STYLE = {
 export function FilePicker({ file, onChange }) {
   function handleChange({ target }) {
     const [chosenFile] = target.files;
-    // An input reports no change when a corrected file of the same name is chosen.
+    // Without this reset, choosing a corrected file of the same name fires no change event.
     target.value = '';
     if (chosenFile) {
       onChange(chosenFile);

@@ -23,22 +23,24 @@ async function uploadMapFile(campusId, { file, layer, columns }, dryRun) {
 
 /**
  * Holds the `choices` (`{file, layer, columns}`) of an import, and previews each complete set of
- * them. `columns` is `{available, used}`, and outlives a reloading preview.
+ * them. `columns` is `{available, used}`, and keeps its value while a preview reloads.
  */
 export function useMapImport(campusId) {
   const [choices, setChoices] = useState({ file: null, layer: '', columns: {} });
   const [fileColumns, setFileColumns] = useState(null);
-  const preview = useMutation({ mutationFn: (values) => uploadMapFile(campusId, values, true) });
-  const submission = useApiMutation(() => uploadMapFile(campusId, choices, false), {
+  const previewMutation = useMutation({
+    mutationFn: (values) => uploadMapFile(campusId, values, true),
+  });
+  const importMutation = useApiMutation(() => uploadMapFile(campusId, choices, false), {
     refreshPaths: ['/mappoints'],
   });
 
   function changeChoices(changes) {
     const nextChoices = { ...choices, ...changes };
     setChoices(nextChoices);
-    submission.reset();
+    importMutation.reset();
     if (nextChoices.file && nextChoices.layer) {
-      preview.mutate(nextChoices, {
+      previewMutation.mutate(nextChoices, {
         onSettled: (result, error) => setFileColumns((result ?? error.body)?.columns),
       });
     }
@@ -52,8 +54,8 @@ export function useMapImport(campusId) {
   return {
     choices,
     columns: fileColumns && { ...fileColumns, used: { ...fileColumns.used, ...choices.columns } },
-    preview,
-    submission,
+    previewMutation,
+    importMutation,
     changeFile,
     changeLayer: (layer) => changeChoices({ layer }),
     changeColumns: (changes) => changeChoices({ columns: { ...choices.columns, ...changes } }),

@@ -32,7 +32,7 @@ export function MapPointDialog({ campus, mapPoint, onSaved, onClose }) {
   });
 
   async function submitValues({ position, ...values }) {
-    // The field rounds the coordinates, which must not move a point that was only renamed.
+    // `positionText` is rounded, so sending an unedited `position` would move the point.
     const isMoved = !id || formatCoordinates(position) !== positionText;
     const savedPoint = await saveMapPoint({
       ...values,

@@ -1,12 +1,43 @@
-import { useEffect, useState } from 'react';
+import { BRAND_COLORS } from '@quadlight/common/colors.js';
+import { circleMarker, layerGroup } from 'leaflet';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { DotLayer } from './DotLayer.jsx';
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
 import { DiscMarker } from '../../../ui/map/DiscMarker.jsx';
+import { bindTextTooltip } from '../../../ui/map/bindTextTooltip.js';
 import { useMap, useMapListener } from '../../../ui/map/mapContext.js';
+
+const DOT_OPTIONS = { radius: 5, weight: 1, color: BRAND_COLORS.white, bubblingMouseEvents: false };
 
 // A marker is a DOM element, so hundreds of them make panning slow. Dots share one canvas.
 const MAX_MARKER_COUNT = 100;
+
+// A building's dot is translucent, because it covers the building's name in the tiles.
+function getDotStyle(type) {
+  return type === 'building'
+    ? { stroke: false, fillColor: BRAND_COLORS.blue, fillOpacity: 0.35 }
+    : { fillColor: MAP_POINT_STYLES[type].color, fillOpacity: 1 };
+}
+
+/** Draws thousands of `mapPoints` without a React component for each. */
+function DotLayer({ mapPoints, onSelect }) {
+  const map = useMap();
+  const handleClick = useEffectEvent(onSelect);
+
+  useEffect(() => {
+    const dots = mapPoints.map(({ id, type, name, lat, lng }) => {
+      const options = { ...DOT_OPTIONS, ...getDotStyle(type) };
+      const dot = circleMarker({ lat, lng }, options).on('click', () => handleClick(id));
+      return bindTextTooltip(dot, name);
+    });
+    const group = layerGroup(dots).addTo(map);
+    return () => {
+      group.remove();
+    };
+  }, [map, mapPoints]);
+
+  return null;
+}
 
 function selectMarkerPoints(mapPoints, bounds) {
   const safetyPoints = mapPoints.filter(

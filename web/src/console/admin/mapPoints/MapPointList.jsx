@@ -1,15 +1,55 @@
-import { mdiMagnify, mdiMapMarkerPlus } from '@mdi/js';
+import { mdiMagnify, mdiMapMarkerPlus, mdiPencil } from '@mdi/js';
 import { Box, Button, Stack, TextField } from '@mui/material';
+import { truncateText } from '@quadlight/common/text.js';
 import { useMemo, useState } from 'react';
 
-import { MapPointRow } from './MapPointRow.jsx';
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
-import { RowList } from '../../components/lists/ListRow.jsx';
+import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
+import { IconAction } from '../../components/buttons/IconAction.jsx';
+import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { formatCount } from '../../components/text/countFormat.js';
 import { foldText } from '../components/foldText.js';
 
+const NOTES_EXCERPT_LENGTH = 60;
+
 const PAGE_SIZE = 30;
+
+function scrollToRow(element) {
+  element?.closest('li').scrollIntoView({ block: 'nearest', container: 'nearest' });
+}
+
+function MapPointRow({ mapPoint, isSelected, onSelect, onEdit }) {
+  const { id, name, type, notes } = mapPoint;
+  const { label, icon, tone } = MAP_POINT_STYLES[type];
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={<span ref={isSelected ? scrollToRow : null}>{name}</span>}
+      subtitle={notes ? `${label} · ${truncateText(notes, NOTES_EXCERPT_LENGTH)}` : label}
+      isSelected={isSelected}
+      onClick={() => onSelect(id)}
+      actions={
+        <>
+          <IconAction
+            icon={mdiPencil}
+            label="Edit"
+            subject={name}
+            onClick={() => onEdit(mapPoint)}
+          />
+          <DeleteButton
+            name={name}
+            listPath="/staff/mappoints"
+            id={id}
+            refreshPaths={['/mappoints']}>
+            It will disappear from the map on every phone.
+          </DeleteButton>
+        </>
+      }
+    />
+  );
+}
 
 function useMatches(mapPoints, searchText) {
   const searchKeys = useMemo(
@@ -37,7 +77,8 @@ export function MapPointList({ mapPoints, selectedId, onSelect, onEdit }) {
 
   const rows = matches.slice(0, rowLimit);
   const selectedPoint = mapPoints.find(({ id }) => id === selectedId);
-  // A point that was selected on the map needs its row's buttons, whatever the list shows.
+  // Edit and Delete are on the row, so `selectedPoint` is listed even if the search or `rowLimit`
+  // excludes it.
   if (selectedPoint && !rows.includes(selectedPoint)) {
     rows.unshift(selectedPoint);
   }

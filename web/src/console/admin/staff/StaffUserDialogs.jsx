@@ -1,11 +1,85 @@
-import { staffUserChangesSchema } from '@quadlight/common/schemas/staff.js';
+import { Typography } from '@mui/material';
+import { staffUserChangesSchema, staffUserSchema } from '@quadlight/common/schemas/staff.js';
 
-import { RoleField } from './RoleField.jsx';
-import { useSaveStaffUser } from './useSaveStaffUser.js';
+import { STAFF_ROLE_STYLES } from './staffRoles.js';
 import { sendRequest } from '../../../ui/request.js';
+import { createId } from '../../api/createId.js';
+import { useApiMutation } from '../../api/useApiMutation.js';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
 import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { listOptions } from '../../components/forms/selectOptions.js';
+import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
+import { CopyField } from '../components/CopyField.jsx';
+import { SecretDialog } from '../components/SecretDialog.jsx';
+
+function useSaveStaffUser(staffUser, successMessage) {
+  return useSaveRecord({
+    path: '/staff/users',
+    recordId: staffUser.id,
+    // `staffUser` may be the signed-in admin, whose name and role are cached in the session query.
+    refreshPaths: ['/staff/users', '/staff/session'],
+    successMessage,
+  });
+}
+
+function RoleField() {
+  return (
+    <FormTextField
+      name="role"
+      label="Role"
+      options={listOptions(STAFF_ROLE_STYLES)}
+      helperText="Dispatchers send alerts and answer people. Administrators also manage campuses, staff and settings."
+    />
+  );
+}
+
+export function InvitationDialog({ onLink, onClose }) {
+  // A retry needs no stable `id`, because the server rejects a second account with the same
+  // `email`.
+  async function inviteStaffUser(values) {
+    const body = { id: createId(), ...values };
+    const { link, ...staffUser } = await sendRequest('/staff/users', { method: 'POST', body });
+    onLink(staffUser, link);
+  }
+  const inviteMutation = useApiMutation(inviteStaffUser, {
+    refreshPaths: ['/staff/users', '/staff/setup'],
+  });
+
+  return (
+    <FormDialog
+      title="Invite a colleague"
+      schema={staffUserSchema}
+      defaultValues={{ name: '', email: '', role: 'dispatcher' }}
+      submitLabel="Send invitation"
+      onSubmit={inviteMutation.mutateAsync}
+      onClose={onClose}>
+      <FormTextField name="name" label="Name" autoComplete="off" autoFocus />
+      <FormTextField name="email" label="Email" type="email" autoComplete="off" />
+      <RoleField />
+    </FormDialog>
+  );
+}
+
+export function AccountLinkDialog({ staffUser: { name, email, isInvited }, link, onClose }) {
+  const { formatDateTime } = useTimeFormat();
+  return (
+    <SecretDialog
+      title={`${isInvited ? 'Invitation' : 'Password reset'} for ${name}`}
+      onClose={onClose}>
+      <Typography>
+        Quadlight is emailing this link to <strong>{email}</strong>. You can also pass it on
+        yourself, privately: whoever opens it sets the password.
+      </Typography>
+      <CopyField
+        label="Link"
+        value={link.url}
+        helperText={`Works once, until ${formatDateTime(link.expiresAt)}.`}
+      />
+    </SecretDialog>
+  );
+}
 
 export function EditStaffUserDialog({ staffUser, onClose }) {
   const saveStaffUser = useSaveStaffUser(staffUser, 'Account saved');

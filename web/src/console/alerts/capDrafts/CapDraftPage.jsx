@@ -1,13 +1,158 @@
-import { Alert, Link } from '@mui/material';
+import { Alert, Box, Button, Link, Typography } from '@mui/material';
+import { isClosingKind } from '@quadlight/common/alerts.js';
+import { getElapsedMs } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link as RouterLink, useNavigate, useParams } from 'react-router';
 
-import { DRAFT_TITLES } from './CapDraftRow.jsx';
-import { DraftEditor } from './DraftEditor.jsx';
+import { CapDraftChips, DRAFT_TITLES } from './CapDraftRow.jsx';
+import { useRecordAction } from '../../api/useRecordAction.js';
+import { ActionButton } from '../../components/buttons/ActionButton.jsx';
+import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
+import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { Page } from '../../components/layout/Page.jsx';
+import { Section } from '../../components/layout/Section.jsx';
+import { FactList } from '../../components/lists/FactList.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
+import { AddressText } from '../../components/text/AddressText.jsx';
+import { UserText } from '../../components/text/UserText.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
+import { useClockValue } from '../../live/serverClock.js';
 import { CAP_DRAFTS_QUERY } from '../../live/useQueue.js';
+import { AlertComposer } from '../composer/AlertComposer.jsx';
+import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
+import { FollowUpDialog } from '../followUps/FollowUpDialog.jsx';
+import { AlertText } from '../text/AlertText.jsx';
+import { createTextValues } from '../text/textValues.js';
+
+const CAP_DRAFTS_PATH = '/staff/cap-drafts';
+
+const FULL_TEXT_STYLE = {
+  maxHeight: 200,
+  p: 1.5,
+  overflowY: 'auto',
+  borderRadius: 3,
+  bgcolor: 'background.default',
+};
+
+function DismissDialog({ id, onClose }) {
+  const navigate = useNavigate();
+  const mutation = useRecordAction({ listPath: CAP_DRAFTS_PATH, id, action: 'dismiss' });
+  return (
+    <ConfirmDialog
+      title="Dismiss this message?"
+      confirmLabel="Dismiss"
+      onConfirm={() => mutation.mutateAsync().then(() => navigate('/'))}
+      onClose={onClose}>
+      It leaves the queue, and nobody is alerted.
+    </ConfirmDialog>
+  );
+}
+
+function DraftSource({ draft, isPending }) {
+  const { id, title, fullText, isAlarming } = draft;
+  const [dialog, openDialog] = useDialog();
+  const { formatRecentTime } = useTimeFormat();
+
+  return (
+    <Section
+      title={title}
+      actions={
+        isPending && (
+          <>
+            {isAlarming && (
+              <ActionButton
+                listPath={CAP_DRAFTS_PATH}
+                id={id}
+                action="acknowledge"
+                variant="contained"
+                color="error">
+                Acknowledge
+              </ActionButton>
+            )}
+            <Button variant="outlined" onClick={() => openDialog(DismissDialog, { id })}>
+              Dismiss
+            </Button>
+          </>
+        )
+      }>
+      {isPending && <CapDraftChips draft={draft} />}
+      <FactList
+        facts={{
+          From: draft.integrationName,
+          Sender: <AddressText address={draft.sender} />,
+          Received: formatRecentTime(draft.receivedAt),
+          'Valid until': draft.expiresAt && formatRecentTime(draft.expiresAt),
+        }}
+      />
+      {fullText && (
+        <Box role="region" aria-label="Full text" tabIndex={0} sx={FULL_TEXT_STYLE}>
+          <UserText variant="body2">{fullText}</UserText>
+        </Box>
+      )}
+      {dialog}
+    </Section>
+  );
+}
+
+function ParentAlert({ draft, ...dialogProps }) {
+  const query = useQuery({ queryKey: ['/staff/alerts', draft.parentAlertId] });
+  const [dialog, openDialog] = useDialog();
+
+  return (
+    <QueryResult query={query}>
+      {(alert) => (
+        <Section title="The alert that it changes">
+          <AlertText alert={alert} />
+          {isClosingKind(alert.status) ? (
+            <Typography color="textSecondary">
+              This alert has ended, so it cannot be followed up.
+            </Typography>
+          ) : (
+            <FollowUpButtons
+              primaryKind={draft.kind}
+              onSelect={(kind) =>
+                openDialog(FollowUpDialog, { ...dialogProps, alert, kind, text: draft })
+              }
+            />
+          )}
+          {dialog}
+        </Section>
+      )}
+    </QueryResult>
+  );
+}
+
+function DraftEditor({ draft, isPending, onSent }) {
+  const { id, severity, campusIds } = draft;
+  const isExpired = useClockValue((now) => getElapsedMs(draft.expiresAt ?? now, now) > 0);
+  const path = `${CAP_DRAFTS_PATH}/${id}/send`;
+  const sendProps = { path, onSent, expiresAt: isExpired ? null : draft.expiresAt };
+
+  return (
+    <>
+      {isExpired && (
+        <Alert severity="warning">This message has expired. Check that it still applies.</Alert>
+      )}
+      {isClosingKind(draft.kind) && !draft.parentAlertId && (
+        <Alert severity="info">
+          This message ends a warning for which you have no active alert. Dismiss it, unless people
+          need to know.
+        </Alert>
+      )}
+      <DraftSource draft={draft} isPending={isPending} />
+      {draft.parentAlertId ? (
+        <ParentAlert draft={draft} {...sendProps} />
+      ) : (
+        <AlertComposer
+          {...sendProps}
+          draftName={path}
+          initialValues={{ ...createTextValues(draft), severity, campusIds }}
+        />
+      )}
+    </>
+  );
+}
 
 function RemovalNotice() {
   return (
@@ -27,7 +172,7 @@ export function CapDraftPage() {
   const navigate = useNavigate();
   const query = useQuery(CAP_DRAFTS_QUERY);
   const pendingDraft = query.data?.find(({ id }) => id === draftId);
-  // The editor outlasts its draft, which can leave the queue during typing or sending.
+  // `lastDraft` keeps the editor mounted if the draft leaves the queue during typing or sending.
   const [lastDraft, setLastDraft] = useState(null);
   if (pendingDraft && pendingDraft !== lastDraft) {
     setLastDraft(pendingDraft);

@@ -8,7 +8,7 @@ function scrollIntoView(element) {
   element?.scrollIntoView({ block: 'nearest' });
 }
 
-/** Says what is known about the previous attempt of `useSendAlert`. */
+/** Warns that the previous `attempt` of useSendAlert was sent, or may have been. */
 export function AttemptNotice({ attempt: { earlierAlert, error } }) {
   const { formatRecentTime } = useTimeFormat();
 

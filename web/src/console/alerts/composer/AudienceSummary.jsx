@@ -9,7 +9,7 @@ import { describeAudience } from '../alertLabels.js';
 
 const AUDIENCE_PATH = '/staff/alerts/audience';
 
-// A slow or failed count never blocks the alert.
+// Returns fallback text while `audience` is missing, because sending does not wait for the count.
 function describeReach({ data: audience, isError }) {
   if (!audience) {
     return isError ? 'Could not count the phones' : 'Counting phones…';

@@ -26,7 +26,7 @@ export function getExpiryTime(expiry) {
 /** Offers durations, and also `expiresAt` when given. */
 export function ExpiryField({ expiresAt }) {
   const { formatRecentTime } = useTimeFormat();
-  // A restored draft may hold another time than `expiresAt`.
+  // The `expiry` of a restored draft may differ from `expiresAt`, and also needs an option.
   const times = new Set([expiresAt, useWatch({ name: 'expiry' })]);
   const timeOptions = [...times]
     .filter((value) => typeof value === 'string')

@@ -16,7 +16,8 @@ export function NewAlertPage() {
         draftName={`alert:${mode}`}
         initialValues={{ mode }}
         hasTemplates
-        // Otherwise "Send a test" could restore a draft that was switched to a real alert.
+        // If the mode could change, "Send a test" could restore a stored draft whose `mode` is
+        // 'live'.
         isModeFixed={mode === 'test'}
         onSent={({ id }) => navigate(`/alerts/${id}`, { replace: true })}
       />

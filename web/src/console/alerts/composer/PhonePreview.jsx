@@ -28,7 +28,7 @@ const CAMERA_STYLE = {
   bgcolor: 'neutral.fill',
 };
 
-function Notification({ title, body }) {
+function NotificationPreview({ title, body }) {
   return (
     <Stack
       direction="row"
@@ -71,7 +71,7 @@ export function PhonePreview() {
       </Tabs>
       <Stack spacing={1.5} sx={PHONE_STYLE}>
         <Box sx={CAMERA_STYLE} />
-        <Notification title={title} body={body} />
+        <NotificationPreview title={title} body={body} />
         <Typography variant="subtitle2" color="textSecondary" sx={{ mt: 1, mb: -0.5 }}>
           In the app
         </Typography>

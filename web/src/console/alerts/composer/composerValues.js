@@ -16,7 +16,7 @@ export const EMPTY_COMPOSER_VALUES = {
   expiry: DEFAULT_ALERT_DURATION_MS,
 };
 
-/** Until the dispatcher or a template chooses a category, it follows the severity. */
+/** Returns 'test' unless `mode` is 'live'. An empty `cleryCategory` defaults by `severity`. */
 export function getCleryCategory({ mode, cleryCategory, severity }) {
   return mode === 'live' ? cleryCategory || getDefaultCleryCategory(severity) : 'test';
 }

@@ -8,7 +8,8 @@ import { useTemplates } from '../templates/useTemplates.js';
 export function PrefilledFollowUpDialog({ alert, kind, onClose }) {
   const templatesQuery = useTemplates();
   const { expiresAt } = alert.followUps.at(-1) ?? alert;
-  // An update keeps its alert's end time, unless that leaves too little time to deliver and read it.
+  // An update defaults to the alert's `expiresAt`, but to at least an hour, so that people can read
+  // it.
   const isEndingSoon = getElapsedMs(getServerNow(), expiresAt) < HOUR_MS;
 
   if (kind === 'allClear' && !templatesQuery.isFetched) {

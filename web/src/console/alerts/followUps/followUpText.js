@@ -31,7 +31,7 @@ function getUnlabeledText(alert) {
   return mapText(alert, (text, language) => removeModeLabel(text, alert.mode, language));
 }
 
-// An update replaces the instructions on the banner, so it starts from the current ones.
+// An update's `body` replaces the previous one on the phone's banner, so the latest is prefilled.
 function createUpdateText(alert) {
   const { body, translations } = getUnlabeledText(alert.followUps.at(-1) ?? alert);
   const es = translations.es && { title: 'Actualización', body: translations.es.body };

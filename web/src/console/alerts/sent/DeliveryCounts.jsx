@@ -1,7 +1,7 @@
 import { Stack, Typography } from '@mui/material';
 import { SECOND_MS } from '@quadlight/common/time.js';
 
-/** No event reports a receipt, so the queries that show delivery counts poll. */
+/** Queries with delivery counts poll, because no socket frame reports a phone's receipt. */
 export const DELIVERY_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 function Count({ count, label, color }) {

@@ -1,9 +1,8 @@
-import { Box, Stack } from '@mui/material';
+import { Alert, Box, Button, Stack } from '@mui/material';
 import { ALERT_BODY_MAX_LENGTH, ALERT_TITLE_MAX_LENGTH } from '@quadlight/common/limits.js';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 
-import { StaleTranslationNotice } from './StaleTranslationNotice.jsx';
-import { fillText } from './textValues.js';
+import { EMPTY_TEXT, fillText, isTranslationStale } from './textValues.js';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
 
 export const FIELD_COLUMNS_STYLE = {
@@ -19,6 +18,41 @@ const TITLE_PROPS = {
   onKeyDown: (event) => event.key === 'Enter' && event.preventDefault(),
 };
 const BODY_PROPS = { maxLength: ALERT_BODY_MAX_LENGTH, multiline: true, minRows: 3, maxRows: 12 };
+
+function StaleTranslationNotice() {
+  const { setValue, clearErrors } = useFormContext();
+  const values = useWatch();
+  const { field, fieldState } = useController({ name: 'translatedFrom' });
+  const { ref, onChange } = field;
+
+  function confirmSpanish() {
+    onChange({ title: values.title, body: values.body });
+  }
+
+  function removeSpanish() {
+    setValue('translations.es', EMPTY_TEXT, { shouldDirty: true });
+    clearErrors('translations');
+    confirmSpanish();
+  }
+
+  if (!isTranslationStale(values)) {
+    return null;
+  }
+  return (
+    <Alert ref={ref} tabIndex={-1} severity={fieldState.invalid ? 'error' : 'warning'}>
+      <strong>The English changed after the Spanish was written.</strong> Update the Spanish, or
+      choose one of these to continue.
+      <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, mt: 0.5, p: 0.75 }}>
+        <Button size="small" variant="outlined" onClick={removeSpanish}>
+          Use English only
+        </Button>
+        <Button size="small" variant="outlined" onClick={confirmSpanish}>
+          The Spanish is still right
+        </Button>
+      </Stack>
+    </Alert>
+  );
+}
 
 export function AlertTextFields() {
   const { getValues, setValue } = useFormContext();

@@ -9,11 +9,16 @@ import {
   listUnfilledPlaceholders,
 } from './textValues.js';
 
-const RULES = { deps: ['title', 'body', 'translations.es.title', 'translations.es.body'] };
+const REVALIDATION_RULES = {
+  deps: ['title', 'body', 'translations.es.title', 'translations.es.body'],
+};
 
 export function PlaceholderFields() {
   const values = useWatch();
-  const { field, fieldState } = useController({ name: 'placeholderValues', rules: RULES });
+  const { field, fieldState } = useController({
+    name: 'placeholderValues',
+    rules: REVALIDATION_RULES,
+  });
   const { en, es } = field.value;
   const unfilledNames = listUnfilledPlaceholders(values);
 

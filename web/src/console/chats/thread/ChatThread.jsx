@@ -1,12 +1,23 @@
-import { Box, Stack, Typography } from '@mui/material';
-import { useRef } from 'react';
+import { mdiSend } from '@mdi/js';
+import { Box, Button, IconButton, Stack, TextField, Typography } from '@mui/material';
+import { messageBodySchema } from '@quadlight/common/schemas/messages.js';
+import { memo, useRef } from 'react';
 
-import { MessageBubble, OutgoingBubble } from './MessageBubble.jsx';
-import { ReplyForm } from './ReplyForm.jsx';
 import { useMessages } from './useMessages.js';
 import { useReadReceipt } from './useReadReceipt.js';
-import { useIsMemberTyping } from './useTyping.js';
+import { useIsMemberTyping, useTypingReporter } from './useTyping.js';
+import { useStoredState } from '../../components/forms/useStoredState.js';
+import { Icon } from '../../components/icons/Icon.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
+import { describeIssue } from '../../components/status/errorMessages.js';
+import { UserText } from '../../components/text/UserText.jsx';
+import { useTimeFormat } from '../../components/text/useTimeFormat.js';
+
+const BUBBLE_COLORS = {
+  user: { bgcolor: 'primary.container' },
+  staff: { bgcolor: 'primary.main', color: 'primary.contrastText' },
+  failed: { bgcolor: 'error.container' },
+};
 
 // A reversed column stays scrolled to its newest message until the user scrolls up.
 const LOG_STYLE = {
@@ -17,6 +28,106 @@ const LOG_STYLE = {
   overflowY: 'auto',
   '&:focus-visible': { outlineOffset: -3 },
 };
+
+function Bubble({ variant, body, caption, children }) {
+  const alignment = variant === 'user' ? 'start' : 'end';
+  return (
+    <Stack
+      component="article"
+      spacing={0.25}
+      sx={{ maxWidth: '85%', alignSelf: alignment, alignItems: alignment }}>
+      <Box sx={{ px: 1.75, py: 1, borderRadius: 4, ...BUBBLE_COLORS[variant] }}>
+        <UserText>{body}</UserText>
+      </Box>
+      <Typography variant="caption" color={variant === 'failed' ? 'error' : 'textSecondary'}>
+        {caption}
+        {children}
+      </Typography>
+    </Stack>
+  );
+}
+
+const MessageBubble = memo(function MessageBubble({ message, memberName }) {
+  const { sender, staffName, body, sentAt, readAt } = message;
+  const time = useTimeFormat().formatRecentTime(sentAt);
+  const phrases =
+    sender === 'staff' ? [staffName, time, readAt ? 'Read' : 'Sent'] : [memberName, time];
+  return <Bubble variant={sender} body={body} caption={phrases.join(' · ')} />;
+});
+
+function OutgoingBubble({ message, onRetry, onDiscard }) {
+  const { body, status } = message;
+  if (status !== 'error') {
+    return (
+      <Bubble variant="staff" body={body} caption={status === 'success' ? 'Sent' : 'Sending…'} />
+    );
+  }
+  return (
+    <Bubble variant="failed" body={body} caption="Not sent ">
+      <Button size="small" onClick={() => onDiscard(message)}>
+        Discard
+      </Button>
+      <Button size="small" onClick={() => onRetry(message)}>
+        Retry
+      </Button>
+    </Bubble>
+  );
+}
+
+function ReplyForm({ conversationId, onSend }) {
+  const [text, setText] = useStoredState(`reply:${conversationId}`, '');
+  const reportTyping = useTypingReporter(conversationId);
+  const { data: body, error } = messageBodySchema.safeParse(text);
+  const errorMessage = error && text.trim() && describeIssue(error.issues[0]);
+
+  function changeText(nextText) {
+    setText(nextText);
+    reportTyping(nextText !== '');
+  }
+
+  function submitReply(event) {
+    event.preventDefault();
+    if (body) {
+      onSend(body);
+      changeText('');
+    }
+  }
+
+  function handleKeyDown(event) {
+    if (event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing) {
+      submitReply(event);
+    }
+  }
+
+  return (
+    <Stack
+      component="form"
+      direction="row"
+      spacing={0.5}
+      onSubmit={submitReply}
+      sx={{ alignItems: 'start' }}>
+      <TextField
+        label="Reply"
+        value={text}
+        onChange={(event) => changeText(event.target.value)}
+        onKeyDown={handleKeyDown}
+        error={Boolean(errorMessage)}
+        helperText={errorMessage}
+        multiline
+        maxRows={5}
+      />
+      <IconButton
+        type="submit"
+        size="large"
+        color="primary"
+        aria-label="Send"
+        disabled={!body}
+        sx={{ mt: 0.5 }}>
+        <Icon path={mdiSend} />
+      </IconButton>
+    </Stack>
+  );
+}
 
 function Notice({ children }) {
   return (

@@ -24,7 +24,8 @@ export function useMessages(conversationId) {
     onSettled: () => {
       refreshQueries([CONVERSATIONS_PATH]);
     },
-    // Mutations of one scope run in order.
+    // Mutations with the same `scope.id` run serially, so replies arrive in the order they were
+    // sent.
     scope: { id: conversationId },
   });
   const attempts = useMutationState({ filters: { mutationKey: queryKey } });

@@ -5,7 +5,7 @@ import { useSocket, useSocketEvent } from '../../live/SocketProvider.jsx';
 
 const REPEAT_INTERVAL_MS = 3 * SECOND_MS;
 const IDLE_TIMEOUT_MS = 4 * SECOND_MS;
-// A phone that loses its connection never reports that typing stopped.
+// The indicator times out, because a disconnected phone never sends `typing` with `on: false`.
 const INDICATOR_TIMEOUT_MS = 10 * SECOND_MS;
 
 export function useIsMemberTyping(conversationId) {

@@ -13,29 +13,29 @@ export function ConfirmDialog({
   onClose,
   children,
 }) {
-  const confirmation = useMutation({
+  const confirmMutation = useMutation({
     mutationFn: async () => onConfirm(),
     onSuccess: () => onClose(),
   });
 
   return (
-    <Dialog open maxWidth="xs" onClose={confirmation.isPending ? undefined : () => onClose()}>
+    <Dialog open maxWidth="xs" onClose={confirmMutation.isPending ? undefined : () => onClose()}>
       <DialogTitle>{title}</DialogTitle>
       <DialogContent>
         <Stack spacing={2}>
           <div>{children}</div>
-          <ErrorAlert error={confirmation.error} />
+          <ErrorAlert error={confirmMutation.error} />
         </Stack>
       </DialogContent>
       <DialogActions>
-        <Button disabled={confirmation.isPending} onClick={() => onClose()}>
+        <Button disabled={confirmMutation.isPending} onClick={() => onClose()}>
           {cancelLabel}
         </Button>
         <Button
           variant="contained"
           color={isDestructive ? 'error' : 'primary'}
-          loading={confirmation.isPending}
-          onClick={() => confirmation.mutate()}>
+          loading={confirmMutation.isPending}
+          onClick={() => confirmMutation.mutate()}>
           {confirmLabel}
         </Button>
       </DialogActions>

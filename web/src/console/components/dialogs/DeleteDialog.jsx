@@ -4,7 +4,7 @@ import { useApiMutation } from '../../api/useApiMutation.js';
 
 /** Confirms and sends `DELETE path`. Other props go to ConfirmDialog. */
 export function DeleteDialog({ path, refreshPaths, successMessage, onDeleted, ...dialogProps }) {
-  const deletion = useApiMutation(() => sendRequest(path, { method: 'DELETE' }), {
+  const deleteMutation = useApiMutation(() => sendRequest(path, { method: 'DELETE' }), {
     refreshPaths,
     successMessage,
   });
@@ -12,7 +12,7 @@ export function DeleteDialog({ path, refreshPaths, successMessage, onDeleted, ..
     <ConfirmDialog
       confirmLabel="Delete"
       isDestructive
-      onConfirm={() => deletion.mutateAsync().then(onDeleted)}
+      onConfirm={() => deleteMutation.mutateAsync().then(onDeleted)}
       {...dialogProps}
     />
   );

@@ -22,7 +22,8 @@ export function FormDialogFrame({
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   function requestClose(event, reason) {
-    // The second click of a double click on the opening button lands on the backdrop.
+    // A backdrop click is ignored, because it may be the second half of the double click that
+    // opened the dialog.
     if (reason === 'backdropClick' || isSubmitting) {
       return;
     }

@@ -7,6 +7,7 @@ import { useState } from 'react';
 export function useDialog() {
   const [dialog, setDialog] = useState(null);
   const openDialog = (Dialog, props) => setDialog({ Dialog, props });
-  const closeDialog = () => setDialog((current) => (current === dialog ? null : current));
+  const closeDialog = () =>
+    setDialog((currentDialog) => (currentDialog === dialog ? null : currentDialog));
   return [dialog && <dialog.Dialog {...dialog.props} onClose={closeDialog} />, openDialog];
 }

@@ -22,7 +22,8 @@ export function useSaveRecord({ path, recordId, updateMethod = 'PATCH', ...mutat
       method: 'POST',
       body: { id: newRecordId, ...values },
     });
-    // After a lost response, the server answers the repeated id with the earlier attempt's values.
+    // A repeated POST of `newRecordId` returns the first attempt's record, so a retry also sends
+    // `values` as an update.
     return attemptCountRef.current > 1 ? updateRecord(newRecordId, values) : record;
   }
 

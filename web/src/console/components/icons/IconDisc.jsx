@@ -4,7 +4,8 @@ import { Icon } from './Icon.jsx';
 
 /** `tone` names a palette color: primary, info, success, warning, error or neutral. */
 export function IconDisc({ path, tone = 'primary' }) {
-  // The navy fill is too close to the dark theme's surface.
+  // `primary.fill` (navy) has too little contrast with the dark theme's surface, so `primary.main`
+  // is used.
   const colors =
     tone === 'primary'
       ? { bgcolor: 'primary.main', color: 'primary.contrastText' }

@@ -1,10 +1,66 @@
-import { mdiArrowLeft } from '@mdi/js';
-import { IconButton, Stack, Typography } from '@mui/material';
+import { mdiArrowLeft, mdiVolumeHigh, mdiVolumeOff } from '@mdi/js';
+import { Box, Button, IconButton, Stack, Tooltip, Typography } from '@mui/material';
 import { Link } from 'react-router';
 
-import { DocumentTitle } from '../../shell/DocumentTitle.jsx';
-import { StatusIndicators } from '../../shell/StatusIndicators.jsx';
+import { playTestTone, useSoundState } from '../../../ui/sound.js';
+import { useAlarms } from '../../alarm/AlarmProvider.jsx';
+import { useSocket } from '../../live/SocketProvider.jsx';
+import { useQueue } from '../../live/useQueue.js';
 import { Icon } from '../icons/Icon.jsx';
+
+const CONNECTION_STATES = {
+  connecting: { label: 'Connecting', color: 'neutral.main' },
+  connected: { label: 'Connected', color: 'success.main' },
+  disconnected: { label: 'Not connected', color: 'error.main' },
+};
+
+const SOUND_STATES = {
+  starting: { label: 'Sound', icon: mdiVolumeHigh, color: 'inherit' },
+  on: { label: 'Sound on', icon: mdiVolumeHigh, color: 'inherit' },
+  blocked: { label: 'Sound off', icon: mdiVolumeOff, color: 'error' },
+};
+
+function useTitle(pageTitle) {
+  const { alarms, summary } = useAlarms();
+  const { connectionState } = useSocket();
+  const { counts } = useQueue();
+
+  if (alarms.length > 0) {
+    return `ALARM: ${summary}`;
+  }
+  if (connectionState === 'disconnected') {
+    return 'NOT CONNECTED';
+  }
+  return counts.unreadMessages > 0 ? `(${counts.unreadMessages} unread) ${pageTitle}` : pageTitle;
+}
+
+function DocumentTitle({ pageTitle }) {
+  return <title>{`${useTitle(pageTitle)} · Quadlight`}</title>;
+}
+
+function StatusIndicators() {
+  const connection = CONNECTION_STATES[useSocket().connectionState];
+  const sound = SOUND_STATES[useSoundState()];
+
+  return (
+    <Stack
+      direction="row"
+      spacing={1}
+      sx={{ alignItems: 'center', order: { xs: 1, sm: 0 }, displayPrint: 'none' }}>
+      <Box sx={{ width: 10, height: 10, borderRadius: '50%', bgcolor: connection.color }} />
+      <span>{connection.label}</span>
+      <Tooltip title="Play the alarm once" describeChild>
+        <Button
+          color={sound.color}
+          startIcon={<Icon path={sound.icon} />}
+          onClick={playTestTone}
+          sx={{ px: 1.5, fontWeight: 400 }}>
+          {sound.label}
+        </Button>
+      </Tooltip>
+    </Stack>
+  );
+}
 
 /**
  * The frame of a signed-in page. With `isFullHeight` it fits the window on a wide screen, and its

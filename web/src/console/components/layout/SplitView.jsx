@@ -1,6 +1,7 @@
 import { Box, Stack } from '@mui/material';
 
-// On a wide screen each column scrolls by itself. A printed page is narrow.
+// A column scrolls only from the `lg` breakpoint. A printed page is narrower, so it is never
+// clipped.
 export const COLUMN_STYLE = { minWidth: 0, minHeight: 0, overflowY: { lg: 'auto' } };
 
 /**

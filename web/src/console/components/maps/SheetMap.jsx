@@ -6,7 +6,9 @@ import { CampusMap } from '../../../ui/map/CampusMap.jsx';
 import { PositionDot } from '../../../ui/map/PositionDot.jsx';
 import { useClockValue } from '../../live/serverClock.js';
 
-/** A map in the space that a ColumnCard's sheet leaves. On a narrow screen it follows the sheet. */
+/**
+ * A map that fills a ColumnCard's height above its Sheet, or is below the Sheet on a narrow screen.
+ */
 export function SheetMap({ label, overlay, children }) {
   return (
     <Box

@@ -48,7 +48,7 @@ function describeRateLimit({ retryAfterMs = MINUTE_MS }) {
   return `Too many attempts. Try again in ${minuteCount > 1 ? `${minuteCount} minutes` : 'a minute'}.`;
 }
 
-/** Returns the user's words for a failed request. */
+/** Returns the user-facing message for a request's `error`. */
 export function describeError(error) {
   if (error.code === 'rate_limit') {
     return describeRateLimit(error.body);
@@ -72,7 +72,7 @@ function describeMaximum({ origin, maximum }) {
   return origin === 'array' ? `Use at most ${limit}.` : `Enter ${limit} or less.`;
 }
 
-/** Returns the user's words for a zod issue. */
+/** Returns the user-facing message for a zod `issue`. */
 export function describeIssue(issue) {
   switch (issue.code) {
     case 'custom':

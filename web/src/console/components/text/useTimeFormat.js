@@ -15,9 +15,9 @@ function createTimeFormat(timeZone) {
     formatDate,
     formatTime,
     formatDateTime,
-    /** For records: with seconds and the zone's name. */
+    /** Includes the seconds and the time zone's name. */
     formatTimestamp: createFormatter({ dateStyle: 'medium', timeStyle: 'long' }),
-    /** Leaves out today's date. */
+    /** Omits the date when `time` is today. */
     formatRecentTime: (time) =>
       formatDate(time) === formatDate(getServerNow()) ? formatTime(time) : formatDateTime(time),
   };
