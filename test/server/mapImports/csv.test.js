@@ -23,6 +23,9 @@ const SPELLINGS = {
   'hemisphere letters': 'Name,Lat,Lng\nCafé,38.65° N,121.35° W',
   'minutes and seconds': `Name,Lat,Lng\nCafé,38°39'00"N,121°21'00"W`,
   'both axes in one column': 'Name,Lat/Long\nCafé,"38.65, -121.35"',
+  'the longitude first in one column': 'Name,Position\nCafé,"121.35 W, 38.65 N"',
+  'decimal commas in one column': 'Name,Position\nCafé,"38,65; -121,35"',
+  'a column of room numbers': 'Name,Rooms,Lat,Lng\nCafé,"11, 12",38.65,-121.35',
   'a WKT column': 'WKT,name\nPOINT (-121.35 38.65),Café',
 };
 

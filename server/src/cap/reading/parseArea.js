@@ -1,3 +1,5 @@
+import { isValidPosition } from '@quadlight/common/geometry.js';
+
 import { readNamedValues, readText, readTexts } from './elements.js';
 
 // Agencies put stray commas between pairs, so commas and spaces separate alike.
@@ -8,10 +10,6 @@ function parseNumbers(text) {
     .map(Number);
 }
 
-function isPosition({ lat, lng }) {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-}
-
 /** Returns a closed ring of `{lat, lng}`, or null. */
 function parsePolygon(text) {
   const numbers = parseNumbers(text);
@@ -19,12 +17,14 @@ function parsePolygon(text) {
     lat: numbers[2 * index],
     lng: numbers[2 * index + 1],
   }));
-  return ring.length >= 3 && ring.every(isPosition) ? [...ring, ring[0]] : null;
+  return ring.length >= 3 && ring.every(isValidPosition) ? [...ring, ring[0]] : null;
 }
 
 function parseCircle(text) {
   const [lat, lng, radiusKm] = parseNumbers(text);
-  return isPosition({ lat, lng }) && radiusKm >= 0 ? { lat, lng, radiusM: radiusKm * 1000 } : null;
+  return isValidPosition({ lat, lng }) && radiusKm >= 0
+    ? { lat, lng, radiusM: radiusKm * 1000 }
+    : null;
 }
 
 /** Returns the union of CAP `<area>` elements. */

@@ -1,25 +1,20 @@
 import { TZDate } from '@date-fns/tz';
+import { isOvernightSpan, listOfficeSpans } from '@quadlight/common/officeHours.js';
 import { format } from 'date-fns/format';
 import { subDays } from 'date-fns/subDays';
 
-/** Returns the spans that start on `localDate`. A closed date cancels all of them. */
-function listSpans({ officeHours, closedDates }, localDate) {
-  const isClosed = closedDates.includes(format(localDate, 'yyyy-MM-dd'));
-  return isClosed ? [] : officeHours.filter((span) => span.day === localDate.getDay());
-}
-
-function isOvernight(span) {
-  return span.closesAt <= span.opensAt;
+function listSpans(district, localDate) {
+  return listOfficeSpans(district, format(localDate, 'yyyy-MM-dd'));
 }
 
 export function isOfficeOpen(district, now) {
   const today = new TZDate(now, district.timeZone);
   const localTime = format(today, 'HH:mm');
   const isInSpanFromToday = listSpans(district, today).some(
-    (span) => localTime >= span.opensAt && (isOvernight(span) || localTime < span.closesAt)
+    (span) => localTime >= span.opensAt && (isOvernightSpan(span) || localTime < span.closesAt)
   );
   const isInSpanFromYesterday = listSpans(district, subDays(today, 1)).some(
-    (span) => isOvernight(span) && localTime < span.closesAt
+    (span) => isOvernightSpan(span) && localTime < span.closesAt
   );
   return isInSpanFromToday || isInSpanFromYesterday;
 }

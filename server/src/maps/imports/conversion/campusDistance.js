@@ -1,4 +1,4 @@
-import { getDistanceM } from '@quadlight/common/geometry.js';
+import { getDistanceM, isValidPosition } from '@quadlight/common/geometry.js';
 import { MAP_IMPORT_MAX_DISTANCE_M } from '@quadlight/common/limits.js';
 
 import { ImportProblem } from './ImportProblem.js';
@@ -11,13 +11,9 @@ export function formatKilometers(distanceM) {
   return `${Math.ceil(distanceM / 1000).toLocaleString('en')} km`;
 }
 
-function isInDegreeRange([lng, lat]) {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
-}
-
 function isNearCampus([lng, lat], campus) {
   return (
-    isInDegreeRange([lng, lat]) && getDistanceM({ lat, lng }, campus) <= MAP_IMPORT_MAX_DISTANCE_M
+    isValidPosition({ lat, lng }) && getDistanceM({ lat, lng }, campus) <= MAP_IMPORT_MAX_DISTANCE_M
   );
 }
 
@@ -33,7 +29,7 @@ function diagnosePosition([lng, lat], campus) {
       `Its coordinates (${lng}, ${lat}) are not degrees.`
     );
   }
-  if (!isInDegreeRange([lng, lat])) {
+  if (!isValidPosition({ lat, lng })) {
     return new ImportProblem('invalid_coordinates', `It is out of range: ${positionText}.`);
   }
   const distanceText = formatKilometers(getDistanceM({ lat, lng }, campus));

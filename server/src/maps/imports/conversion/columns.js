@@ -1,3 +1,5 @@
+import { removeAccents } from '@quadlight/common/text.js';
+
 import { ImportProblem } from './ImportProblem.js';
 import { parseGeometryText } from './geometryText.js';
 
@@ -23,9 +25,7 @@ const COLUMN_PATTERNS = {
 };
 
 function normalizeColumnName(columnName) {
-  return columnName
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
+  return removeAccents(columnName)
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/[^a-z]+/g, ' ')

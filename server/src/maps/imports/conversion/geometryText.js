@@ -1,4 +1,4 @@
-import { parseDegrees } from './degrees.js';
+import { parseCoordinatePair } from '@quadlight/common/coordinates.js';
 
 const WKT_TYPES = [
   'Point',
@@ -33,17 +33,16 @@ function parseWkt(text) {
   }
 }
 
-function parseCoordinatePair(text) {
-  const parts = text.replace(/^\(|\)$/g, '').split(',', 3);
-  // Without decimal points, "38,65" is one number with a decimal comma.
-  if (parts.length !== 2 || !parts.every((part) => /[.°]/.test(part))) {
-    return null;
-  }
-  const [lat, lng] = parts.map(parseDegrees);
-  return Number.isNaN(lat + lng) ? null : { type: 'Point', coordinates: [lng, lat] };
+function parsePoint(text) {
+  // Two integers, such as "101, 102", are more likely room numbers than degrees.
+  const hasDegreeNotation = text.match(/\d[.,]\d|[°º˚]/g)?.length >= 2;
+  const position = parseCoordinatePair(text);
+  return position && hasDegreeNotation
+    ? { type: 'Point', coordinates: [position.lng, position.lat] }
+    : null;
 }
 
 /** Converts WKT or a "latitude, longitude" pair to a GeoJSON geometry, and other text to null. */
 export function parseGeometryText(text) {
-  return parseWkt(text) ?? parseCoordinatePair(text);
+  return parseWkt(text) ?? parsePoint(text);
 }

@@ -1,7 +1,7 @@
+import { parseDegrees } from '@quadlight/common/coordinates.js';
 import { truncateText } from '@quadlight/common/text.js';
 
 import { ImportProblem } from './ImportProblem.js';
-import { parseDegrees } from './degrees.js';
 import { parseGeometryText } from './geometryText.js';
 
 const QUOTED_VALUE_MAX_LENGTH = 40;

@@ -1,7 +1,7 @@
+import { parseDegrees } from '@quadlight/common/coordinates.js';
 import { parse as parseCsv } from 'csv-parse/sync';
 
 import { detectAxisColumns } from '../conversion/columns.js';
-import { parseDegrees } from '../conversion/degrees.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
