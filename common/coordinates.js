@@ -36,6 +36,8 @@ function normalizeNotation(text) {
       .replace(/[º˚]/g, '°')
       .replace(/[′’]/g, "'")
       .replace(/[″”]|''/g, '"')
+      // NFKC converts full-width digits. It is last because it would turn "º" into "o".
+      .normalize('NFKC')
   );
 }
 

@@ -145,7 +145,7 @@ test('a marker on the map opens its request', async ({ page, server, openConsole
   await createHelpRequest(server, { ...LIBRARY, name: 'Ana' });
   await openConsole();
 
-  await getButton(page, 'Help request: On North Campus').click();
+  await getButton(page, 'Help request: At North Campus').click();
 
   await expect(getSheet(page)).toContainText('Ana');
 });

@@ -19,7 +19,7 @@ test('the page works with only the APIs of Safari on iOS 15', async ({ page }) =
 
   await page.goto(LOCATION_PATH);
 
-  await expect(page.getByText('On North Campus')).toBeVisible();
+  await expect(page.getByText('At North Campus')).toBeVisible();
   await expect(page.locator('.position-dot')).toBeInViewport();
 });
 
@@ -46,7 +46,7 @@ test('no request carries the coordinates', async ({ page }) => {
 
   await page.goto(LOCATION_PATH);
 
-  await expect(page.getByText('On North Campus')).toBeVisible();
+  await expect(page.getByText('At North Campus')).toBeVisible();
   expect(urls.filter((url) => url.includes('38.65'))).toEqual([]);
 });
 
@@ -69,7 +69,7 @@ test('a second link in the same tab replaces the position', async ({ page }) => 
 
   await page.goto('/location#38.46000,-121.42000');
 
-  await expect(page.getByText('On South Campus')).toBeVisible();
+  await expect(page.getByText('At South Campus')).toBeVisible();
 });
 
 for (const fragment of ['', '#38.65030', '#95.00000,10.00000']) {

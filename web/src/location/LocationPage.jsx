@@ -1,9 +1,9 @@
 import { mdiMapMarkerQuestion } from '@mdi/js';
+import { parseCoordinates } from '@quadlight/common/coordinates.js';
 import { formatCoordinates } from '@quadlight/common/geometry.js';
 import { getProximity } from '@quadlight/common/proximity.js';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import { parseCoordinates } from '../ui/coordinates.js';
 import { PositionDot } from '../ui/map/PositionDot.jsx';
 import { useLanguage } from '../ui/page/LanguageProvider.jsx';
 import { MapLayout } from '../ui/page/MapLayout.jsx';

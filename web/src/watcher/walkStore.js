@@ -1,5 +1,6 @@
+import { getClockOffsetMs } from '@quadlight/common/serverClock.js';
 import { createSocketClient } from '@quadlight/common/socketClient.js';
-import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
+import { SECOND_MS } from '@quadlight/common/time.js';
 import { isWalkOpen } from '@quadlight/common/walks.js';
 
 import { applyWalkFrame } from './walkFrames.js';
@@ -40,7 +41,7 @@ export function createWalkStore(token) {
   }
 
   function updateSnapshot(changes, serverTime) {
-    const clock = serverTime && { clockOffsetMs: getElapsedMs(Date.now(), serverTime) };
+    const clock = serverTime && { clockOffsetMs: getClockOffsetMs(serverTime, Date.now()) };
     snapshot = { ...snapshot, ...changes, ...clock };
     if (hasEnded()) {
       socket?.close();

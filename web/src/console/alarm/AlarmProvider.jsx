@@ -1,10 +1,10 @@
+import { isMutedAt } from '@quadlight/common/helpRequests.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { createContext, use, useEffect, useRef } from 'react';
 import { useNavigate } from 'react-router';
 
 import { playMessageTone } from '../../ui/sound.js';
-import { formatCount } from '../components/text/countFormat.js';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
-import { isMutedAt } from '../helpRequests/helpRequestRules.js';
 import { useSocketEvent } from '../live/SocketProvider.jsx';
 import { getServerNow } from '../live/serverClock.js';
 import { useQueue } from '../live/useQueue.js';

@@ -1,6 +1,7 @@
 import { Typography } from '@mui/material';
 import { MESSAGE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { messageSchema } from '@quadlight/common/schemas/messages.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { useState } from 'react';
 
 import { sendRequest } from '../../ui/request.js';
@@ -9,7 +10,6 @@ import { useApiMutation } from '../api/useApiMutation.js';
 import { FormDialog } from '../components/dialogs/FormDialog.jsx';
 import { FormTextField } from '../components/forms/FormTextField.jsx';
 import { useToast } from '../components/status/Toast.jsx';
-import { formatCount } from '../components/text/countFormat.js';
 import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
 

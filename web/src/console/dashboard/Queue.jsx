@@ -1,5 +1,6 @@
 import { mdiChevronDown, mdiChevronUp, mdiMessageText, mdiShieldCheck } from '@mdi/js';
 import { Box, Button, FormControlLabel, Stack, Switch, Typography } from '@mui/material';
+import { formatCount } from '@quadlight/common/text.js';
 import { memo, useState } from 'react';
 import { Link } from 'react-router';
 
@@ -16,7 +17,6 @@ import { EmptyState } from '../components/status/EmptyState.jsx';
 import { ErrorAlert } from '../components/status/ErrorAlert.jsx';
 import { LoadingState } from '../components/status/LoadingState.jsx';
 import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
-import { formatCount } from '../components/text/countFormat.js';
 import { HelpRequestChips } from '../helpRequests/HelpRequestChips.jsx';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';

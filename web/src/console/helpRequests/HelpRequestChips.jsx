@@ -1,11 +1,10 @@
 import { mdiClockAlertOutline, mdiMessageText, mdiVolumeOff } from '@mdi/js';
-import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
+import { formatDuration } from '@quadlight/common/durationFormat.js';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS, isMutedAt } from '@quadlight/common/helpRequests.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { getElapsedMs } from '@quadlight/common/time.js';
 
-import { isMutedAt } from './helpRequestRules.js';
-import { formatDuration } from '../../ui/durationFormat.js';
 import { ChipRow, OwnerChip, StatusChip } from '../components/status/StatusChip.jsx';
-import { formatCount } from '../components/text/countFormat.js';
 import { useClockValue } from '../live/serverClock.js';
 
 export function useIsMuted(helpRequest) {

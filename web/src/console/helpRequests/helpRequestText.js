@@ -6,9 +6,8 @@ import {
   mdiOfficeBuilding,
   mdiPhoneOutgoing,
 } from '@mdi/js';
-
-import { describeProximity } from '../../ui/proximityText.js';
-import { formatCount } from '../components/text/countFormat.js';
+import { describeProximity } from '@quadlight/common/proximity.js';
+import { formatCount } from '@quadlight/common/text.js';
 
 export const HELP_REQUESTS_PATH = '/staff/help-requests';
 
@@ -35,7 +34,7 @@ export function describeRequest(helpRequest) {
 
 export function describeLocation({ proximity, campusId }, getCampusName) {
   return proximity
-    ? describeProximity(proximity)
+    ? describeProximity(proximity, { distanceLocale: navigator.language })
     : `No location, phone set to ${getCampusName(campusId)}`;
 }
 

@@ -1,4 +1,5 @@
-import { SECOND_MS, toEpochMs } from '@quadlight/common/time.js';
+import { getClockOffsetMs, toServerTimeMs } from '@quadlight/common/serverClock.js';
+import { SECOND_MS } from '@quadlight/common/time.js';
 import { useSyncExternalStore } from 'react';
 
 const tickListeners = new Set();
@@ -6,12 +7,12 @@ let tickTimer = null;
 let clockOffsetMs = 0;
 
 export function recordServerTime(serverTime) {
-  clockOffsetMs = toEpochMs(serverTime) - Date.now();
+  clockOffsetMs = getClockOffsetMs(serverTime, Date.now());
 }
 
 /** Returns the server's clock in epoch milliseconds, so that a wrong local clock alters no age. */
 export function getServerNow() {
-  return Date.now() + clockOffsetMs;
+  return toServerTimeMs(Date.now(), clockOffsetMs);
 }
 
 // All subscribers share one timer, so that React updates every elapsed time in one render.

@@ -1,8 +1,8 @@
 import { Alert, Button } from '@mui/material';
+import { formatCount } from '@quadlight/common/text.js';
 import { useNavigate, useSearchParams } from 'react-router';
 
 import { playTestTone, useSoundState } from '../../ui/sound.js';
-import { formatCount } from '../components/text/countFormat.js';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { useSocket } from '../live/SocketProvider.jsx';
 import { useQueue } from '../live/useQueue.js';

@@ -1,7 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import './map.css';
 
-import { TILE_MAX_ZOOM, TILE_MIN_ZOOM } from '@quadlight/common/tiles.js';
+import { createTileUrl, TILE_MAX_ZOOM, TILE_MIN_ZOOM } from '@quadlight/common/tiles.js';
 import { control, Map as LeafletMap, tileLayer } from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
 
@@ -17,7 +17,7 @@ const TILE_OPTIONS = {
 const DEFAULT_CENTER = { lat: 0, lng: 0 };
 
 function CampusTiles({ version }) {
-  const url = `/tiles/{z}/{x}/{y}.png${version ? `?version=${version}` : ''}`;
+  const url = createTileUrl({ serverUrl: '', version });
   const layer = useLayer(() => tileLayer(url, TILE_OPTIONS));
   useEffect(() => {
     layer.setUrl(url);

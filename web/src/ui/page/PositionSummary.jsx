@@ -1,9 +1,9 @@
 import { mdiMapMarker } from '@mdi/js';
 import { formatCoordinates } from '@quadlight/common/geometry.js';
+import { describeProximity } from '@quadlight/common/proximity.js';
 
 import { useLanguage } from './LanguageProvider.jsx';
 import { Icon } from '../Icon.jsx';
-import { describeProximity } from '../proximityText.js';
 
 /** A position in words, when `proximity` is known, and as coordinates. */
 export function PositionSummary({ caption, position, proximity, note }) {
@@ -13,7 +13,11 @@ export function PositionSummary({ caption, position, proximity, note }) {
       <Icon path={mdiMapMarker} />
       <div>
         {caption && <p className="caption">{caption}</p>}
-        {proximity && <strong>{describeProximity(proximity, language)}</strong>}
+        {proximity && (
+          <strong>
+            {describeProximity(proximity, { language, distanceLocale: navigator.language })}
+          </strong>
+        )}
         <p>
           {text.coordinates}: <span className="coordinates">{formatCoordinates(position)}</span>
         </p>

@@ -8,13 +8,15 @@ import {
   mdiWifiOff,
 } from '@mdi/js';
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
+import { formatDuration } from '@quadlight/common/durationFormat.js';
 import {
   getDistanceM,
-  getWalkingDurationMs,
+  getWalkingMinuteCount,
   isAccurateFix,
   LOW_ACCURACY_THRESHOLD_M,
 } from '@quadlight/common/geometry.js';
 import { createDialUrl } from '@quadlight/common/phoneNumbers.js';
+import { getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
 import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { getDestination, WATCHER_PROMPT_DELAY_MS } from '@quadlight/common/walks.js';
 import { useEffect, useState } from 'react';
@@ -22,7 +24,6 @@ import { useEffect, useState } from 'react';
 import { CallPoliceLink } from './CallPoliceLink.jsx';
 import { Notice } from './Notice.jsx';
 import { WalkChips } from './WalkChips.jsx';
-import { formatDuration } from '../../ui/durationFormat.js';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { PathLine } from '../../ui/map/PathLine.jsx';
 import { PositionDot } from '../../ui/map/PositionDot.jsx';
@@ -53,7 +54,7 @@ function useCurrentTime() {
 function usePositionAge({ walk, isOffline, clockOffsetMs, onRefresh }) {
   const updatedAt = walk.lastPointAt ?? walk.startedAt;
   const confirmedAgeMs = getElapsedMs(updatedAt, walk.serverTime);
-  const estimatedAgeMs = getElapsedMs(updatedAt, useCurrentTime() + clockOffsetMs);
+  const estimatedAgeMs = getServerTimeAgeMs(updatedAt, useCurrentTime(), clockOffsetMs);
   const ageMs = Math.max(0, confirmedAgeMs, estimatedAgeMs);
   const isStale = ageMs >= WATCHER_PROMPT_DELAY_MS;
   const hasStoppedReporting = confirmedAgeMs >= WATCHER_PROMPT_DELAY_MS;
@@ -98,7 +99,7 @@ function Statistic({ label, value }) {
 function WalkProgress({ position, destination, ageMs }) {
   const { text } = useLanguage();
   const distanceM = getDistanceM(position, destination);
-  const minuteCount = Math.max(1, Math.ceil(getWalkingDurationMs(distanceM) / MINUTE_MS));
+  const minuteCount = getWalkingMinuteCount(distanceM);
   const ageText = ageMs < JUST_NOW_MS ? text.walk.justNow : text.walk.age(formatDuration(ageMs));
   return (
     <dl className="walk-progress">

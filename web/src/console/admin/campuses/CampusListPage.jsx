@@ -1,5 +1,6 @@
 import { mdiChevronRight, mdiSchool } from '@mdi/js';
 import { campusSchema } from '@quadlight/common/schemas/directory.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { useQuery } from '@tanstack/react-query';
 import { useNavigate } from 'react-router';
 
@@ -16,7 +17,6 @@ import { Page } from '../../components/layout/Page.jsx';
 import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
 
 const DEFAULT_ZOOM = 17;

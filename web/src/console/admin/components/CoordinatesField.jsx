@@ -1,5 +1,6 @@
 import { mdiCrosshairsGps, mdiOpenInNew } from '@mdi/js';
 import { Alert, Button, Stack } from '@mui/material';
+import { parseCoordinates } from '@quadlight/common/coordinates.js';
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
 import { formatCoordinates } from '@quadlight/common/geometry.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
@@ -7,7 +8,6 @@ import { useMutation } from '@tanstack/react-query';
 import { useFormContext, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { parseCoordinates } from '../../../ui/coordinates.js';
 import { getMapsUrl } from '../../../ui/mapsUrl.js';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { Icon } from '../../components/icons/Icon.jsx';

@@ -1,5 +1,6 @@
 import { mdiClose, mdiPlus } from '@mdi/js';
 import { Button, Divider, Stack, Typography } from '@mui/material';
+import { isOvernightSpan } from '@quadlight/common/officeHours.js';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
 import { IconAction } from '../../components/buttons/IconAction.jsx';
@@ -21,7 +22,7 @@ const DAYS = [...WEEKDAYS, 6, 0];
 const DAY_ROW_STYLE = { alignItems: 'center', flexWrap: 'wrap', columnGap: 1 };
 
 function describeClosing({ opensAt, closesAt }) {
-  if (!closesAt || closesAt > opensAt) {
+  if (!closesAt || !isOvernightSpan({ opensAt, closesAt })) {
     return null;
   }
   return closesAt === opensAt ? 'Open 24 hours' : 'The next day';

@@ -14,6 +14,7 @@ import {
   Typography,
 } from '@mui/material';
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { circleMarker, geoJSON } from 'leaflet';
 import { useState } from 'react';
 import { Link, useNavigate } from 'react-router';
@@ -37,7 +38,6 @@ import { Section } from '../../components/layout/Section.jsx';
 import { ErrorAlert } from '../../components/status/ErrorAlert.jsx';
 import { LoadingState } from '../../components/status/LoadingState.jsx';
 import { useToast } from '../../components/status/Toast.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
 import { LiveCampusMap } from '../components/LiveCampusMap.jsx';
 
 const MAP_LAYERS = {

@@ -1,6 +1,7 @@
 import { mdiMagnify, mdiMapMarkerPlus, mdiPencil } from '@mdi/js';
 import { Box, Button, Stack, TextField } from '@mui/material';
-import { truncateText } from '@quadlight/common/text.js';
+import { createSearchIndex, searchMapPoints } from '@quadlight/common/mapSearch.js';
+import { formatCount, truncateText } from '@quadlight/common/text.js';
 import { useMemo, useState } from 'react';
 
 import { MAP_POINT_STYLES } from './mapPointTypes.js';
@@ -8,8 +9,6 @@ import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
 import { IconAction } from '../../components/buttons/IconAction.jsx';
 import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
-import { foldText } from '../components/foldText.js';
 
 const NOTES_EXCERPT_LENGTH = 60;
 
@@ -52,12 +51,12 @@ function MapPointRow({ mapPoint, isSelected, onSelect, onEdit }) {
 }
 
 function useMatches(mapPoints, searchText) {
-  const searchKeys = useMemo(
-    () => mapPoints.map(({ name, type }) => foldText(`${name} ${MAP_POINT_STYLES[type].label}`)),
+  const searchIndex = useMemo(
+    () =>
+      createSearchIndex(mapPoints, ({ name, type }) => `${name} ${MAP_POINT_STYLES[type].label}`),
     [mapPoints]
   );
-  const words = foldText(searchText).split(' ');
-  return mapPoints.filter((_, index) => words.every((word) => searchKeys[index].includes(word)));
+  return searchMapPoints(searchIndex, searchText);
 }
 
 export function MapPointList({ mapPoints, selectedId, onSelect, onEdit }) {

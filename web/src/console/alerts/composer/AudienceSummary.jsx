@@ -1,10 +1,10 @@
 import { Alert } from '@mui/material';
+import { formatCount } from '@quadlight/common/text.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { sendRequest } from '../../../ui/request.js';
 import { useCampusName } from '../../api/directory.js';
 import { FactList } from '../../components/lists/FactList.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
 import { describeAudience } from '../alertLabels.js';
 
 const AUDIENCE_PATH = '/staff/alerts/audience';

@@ -1,10 +1,10 @@
 import { Box, Button, Card, Checkbox, Divider, Stack } from '@mui/material';
+import { getCleryCategory } from '@quadlight/common/alerts.js';
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { ExpiryField } from './ExpiryField.jsx';
 import { ModeBanner } from './ModeBanner.jsx';
-import { getCleryCategory } from './composerValues.js';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
 import { CampusCheckboxes } from '../../components/forms/CampusCheckboxes.jsx';
 import { ChoiceGroup, ChoicePill, FormChoices } from '../../components/forms/FormChoices.jsx';

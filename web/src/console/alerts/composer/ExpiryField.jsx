@@ -1,8 +1,8 @@
+import { formatCount } from '@quadlight/common/text.js';
 import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import { useWatch } from 'react-hook-form';
 
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
 import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { getServerNow } from '../../live/serverClock.js';
 

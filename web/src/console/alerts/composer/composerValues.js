@@ -1,4 +1,4 @@
-import { DEFAULT_ALERT_DURATION_MS, getDefaultCleryCategory } from '@quadlight/common/alerts.js';
+import { DEFAULT_ALERT_DURATION_MS, getCleryCategory } from '@quadlight/common/alerts.js';
 import { alertSchema, audienceSchema } from '@quadlight/common/schemas/alerts.js';
 
 import { getExpiryTime } from './ExpiryField.jsx';
@@ -15,11 +15,6 @@ export const EMPTY_COMPOSER_VALUES = {
   cleryCategory: '',
   expiry: DEFAULT_ALERT_DURATION_MS,
 };
-
-/** Returns 'test' unless `mode` is 'live'. An empty `cleryCategory` defaults by `severity`. */
-export function getCleryCategory({ mode, cleryCategory, severity }) {
-  return mode === 'live' ? cleryCategory || getDefaultCleryCategory(severity) : 'test';
-}
 
 export const composerSchema = createTextFormSchema({
   requestSchema: alertSchema,

@@ -2,13 +2,13 @@ import { Alert, AlertTitle, Box } from '@mui/material';
 import { DEFAULT_ALERT_DURATION_MS } from '@quadlight/common/alerts.js';
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { followUpSchema } from '@quadlight/common/schemas/alerts.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { useCampusName } from '../../api/directory.js';
 import { FormDialogFrame } from '../../components/dialogs/FormDialog.jsx';
 import { useDraftForm } from '../../components/forms/useDraftForm.js';
 import { useToast } from '../../components/status/Toast.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
 import { compareHelpRequests } from '../../helpRequests/helpRequestOrder.js';
 import { describeLocation, describeRequest } from '../../helpRequests/helpRequestText.js';
 import { HELP_QUEUE_QUERY } from '../../live/useQueue.js';

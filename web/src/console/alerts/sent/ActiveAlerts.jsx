@@ -1,4 +1,5 @@
 import { Box, Card, Link, Stack, Typography } from '@mui/material';
+import { formatCount } from '@quadlight/common/text.js';
 import { useQuery } from '@tanstack/react-query';
 import { Link as RouterLink } from 'react-router';
 
@@ -7,7 +8,6 @@ import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx'
 import { MailFailureChip } from './MailResults.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { Icon } from '../../components/icons/Icon.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
 import { getAlertAppearance } from '../alertLabels.js';
 import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
 import { PrefilledFollowUpDialog } from '../followUps/PrefilledFollowUpDialog.jsx';

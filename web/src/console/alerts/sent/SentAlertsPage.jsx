@@ -1,5 +1,6 @@
 import { mdiBullhornOutline, mdiDownload } from '@mdi/js';
 import { Button, Stack, Typography } from '@mui/material';
+import { formatCount } from '@quadlight/common/text.js';
 import * as z from 'zod';
 
 import { AlertSummary } from './AlertSummary.jsx';
@@ -17,7 +18,6 @@ import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { PagedList } from '../../components/lists/PagedList.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { ChipRow, StatusChip } from '../../components/status/StatusChip.jsx';
-import { formatCount } from '../../components/text/countFormat.js';
 import { getAlertAppearance, THREAD_STATUSES } from '../alertLabels.js';
 
 const DATE_PROPS = { type: 'date', slotProps: { inputLabel: { shrink: true } } };

@@ -1,9 +1,9 @@
 import { Link, Typography } from '@mui/material';
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
 import { formatCoordinates, isAccurateFix } from '@quadlight/common/geometry.js';
+import { describeProximity } from '@quadlight/common/proximity.js';
 
 import { getMapsUrl } from '../../../ui/mapsUrl.js';
-import { describeProximity } from '../../../ui/proximityText.js';
 import { ElapsedTime } from '../text/ElapsedTime.jsx';
 
 function describeAccuracy(position) {
@@ -26,7 +26,11 @@ export function PositionQuality({ position, positionAt }) {
 export function PositionSummary({ position, proximity, positionAt }) {
   return (
     <div>
-      {proximity && <Typography variant="subtitle1">{describeProximity(proximity)}</Typography>}
+      {proximity && (
+        <Typography variant="subtitle1">
+          {describeProximity(proximity, { distanceLocale: navigator.language })}
+        </Typography>
+      )}
       {positionAt && <PositionQuality position={position} positionAt={positionAt} />}
       <Typography variant="body2" color="textSecondary">
         {formatCoordinates(position)}{' '}

@@ -1,6 +1,6 @@
+import { formatDuration } from '@quadlight/common/durationFormat.js';
 import { getElapsedMs } from '@quadlight/common/time.js';
 
-import { formatDuration } from '../../../ui/durationFormat.js';
 import { useClockValue } from '../../live/serverClock.js';
 
 export function ElapsedTime({ since }) {
