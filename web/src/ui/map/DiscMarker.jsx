@@ -42,16 +42,16 @@ export function DiscMarker({
   }, [layer, isSelected]);
 
   const isDraggable = Boolean(onMove);
-  const handleDragEnd = useEffectEvent(() => onMove(layer.getLatLng().wrap()));
+  const reportMove = useEffectEvent(() => onMove(layer.getLatLng().wrap()));
   useEffect(() => {
     if (!isDraggable) {
       layer.dragging.disable();
       return undefined;
     }
-    const listener = () => handleDragEnd();
+    const handleDragEnd = () => reportMove();
     layer.dragging.enable();
-    layer.on('dragend', listener);
-    return () => layer.off('dragend', listener);
+    layer.on('dragend', handleDragEnd);
+    return () => layer.off('dragend', handleDragEnd);
   }, [layer, isDraggable]);
 
   const Disc = onClick ? 'button' : 'span';

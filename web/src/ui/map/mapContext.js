@@ -12,9 +12,9 @@ export function useMapListener(type, onEvent) {
   const map = useMap();
   const handleEvent = useEffectEvent(onEvent);
   useEffect(() => {
-    const listener = (event) => handleEvent(event);
-    map.on(type, listener);
-    return () => map.off(type, listener);
+    const handleMapEvent = (event) => handleEvent(event);
+    map.on(type, handleMapEvent);
+    return () => map.off(type, handleMapEvent);
   }, [map, type]);
 }
 
