@@ -113,6 +113,15 @@ test('the search ignores case and accents', async ({ page, server }) => {
   await expect(getRows(page, 'Map points')).toHaveText([/César Chávez Hall/]);
 });
 
+test('the search ignores punctuation', async ({ page, server }) => {
+  await postMapPoint(server.admin);
+  await postMapPoint(server.admin, { name: "St. Mary's Hall" });
+
+  await page.getByRole('searchbox').fill('st marys');
+
+  await expect(getRows(page, 'Map points')).toHaveText([/St\. Mary's Hall/]);
+});
+
 test('a click on a building’s dot turns it into a pin', async ({ page, server }) => {
   await postMapPoint(server.admin, { type: 'building', name: 'Library' });
   await expect(getRows(page, 'Map points')).toHaveCount(1);
