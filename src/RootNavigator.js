@@ -7,8 +7,8 @@ import { useTheme } from 'react-native-paper';
 import { OnboardingScreen } from './components/Onboarding/OnboardingScreen.js';
 import { ScreenFocusProvider } from './components/hooks/useIsScreenFocused.js';
 import { SCREENS } from './screens.js';
-import { requestedRouteAtom } from './state/atoms/overlays.js';
-import { isOnboardedAtom } from './state/selectors/profile.js';
+import { isOnboardedAtom } from './state/profile/selectors.js';
+import { requestedRouteAtom } from './state/ui/atoms.js';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };

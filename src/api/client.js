@@ -1,3 +1,5 @@
+import { createSocketClient } from '@quadlight/common/socketClient.js';
+
 import { ApiError, toApiError } from './errors.js';
 
 const DEFAULT_CONFIG = {
@@ -28,4 +30,10 @@ export function createApiClient({ httpClient, signal, token }) {
 /** Resolves with the response body. */
 export async function requestJson(api, config) {
   return (await api.request(config)).data;
+}
+
+export function openDeviceSocket({ serverUrl, credentials, ...clientOptions }) {
+  const query = `deviceId=${credentials.id}&token=${encodeURIComponent(credentials.token)}`;
+  const url = `${serverUrl.replace(/^http/, 'ws')}/ws?${query}`;
+  return createSocketClient({ url, ...clientOptions });
 }

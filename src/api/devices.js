@@ -1,4 +1,9 @@
+import { MINUTE_MS } from '@quadlight/common/time.js';
+
 import { requestJson } from './client.js';
+
+// An export holds the photos of the device's tips.
+const EXPORT_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export function postDevice(api, { campusId, role }) {
   return requestJson(api, { method: 'POST', url: '/device', data: { campusId, role } });
@@ -18,4 +23,12 @@ export function postTestEnrollment(api, code) {
 
 export function deleteTestEnrollment(api) {
   return requestJson(api, { method: 'DELETE', url: '/device/test-enrollment' });
+}
+
+export function fetchDeviceExport(api) {
+  return requestJson(api, { url: '/device/export', timeout: EXPORT_TIMEOUT_MS });
+}
+
+export function deleteDevice(api) {
+  return requestJson(api, { method: 'DELETE', url: '/device' });
 }

@@ -1,16 +1,18 @@
 import { createStore } from 'jotai';
 
-import { recordFixes } from './actions/trackPoints.js';
-import { deviceLanguageTagsAtom } from './atoms/language.js';
-import { servicesAtom } from './atoms/services.js';
-import { featuresAtom } from './core/events.js';
-import { FEATURES } from './features/index.js';
+import { servicesAtom } from './core/services.js';
+import { OUTBOX_TYPES, TRACK_TYPES } from './handlers.js';
+import { outboxTypesAtom } from './outbox/atoms.js';
+import { deviceLanguageTagsAtom } from './profile/atoms.js';
+import { recordFixes } from './tracking/actions.js';
+import { trackTypesAtom } from './tracking/atoms.js';
 
-/** A background task awaits `loadStoredState(store)` before it reads the store; App does so itself. */
+/** Stored atoms hold their defaults until `loadStoredState(store)` has resolved. */
 export function createAppStore(services) {
   const store = createStore();
   store.set(servicesAtom, services);
-  store.set(featuresAtom, FEATURES);
+  store.set(outboxTypesAtom, OUTBOX_TYPES);
+  store.set(trackTypesAtom, TRACK_TYPES);
   store.set(deviceLanguageTagsAtom, services.locale.getLanguageTags());
   services.locationTracker.setFixHandler((fixes) => recordFixes(store, fixes));
   return store;

@@ -9,7 +9,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { DARK_THEME, LIGHT_THEME, QUIET_THEME } from './theme.js';
-import { isQuietAtom } from '../state/atoms/quiet.js';
+import { isQuietAtom } from '../state/quiet/atoms.js';
 
 const FONT_ASSETS = {
   PublicSans_400Regular,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { completeOnboarding } from '../../src/state/actions/profile.js';
-import { saveRecipient } from '../../src/state/actions/recipients.js';
-import { walkAtom } from '../../src/state/atoms/walks.js';
+import { completeOnboarding } from '../../src/state/profile/actions.js';
+import { saveRecipient } from '../../src/state/sharing/actions.js';
+import { walkAtom } from '../../src/state/walks/atoms.js';
 import {
   pressButton,
   restartApp,

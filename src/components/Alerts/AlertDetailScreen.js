@@ -1,12 +1,12 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { alertSyncStatusAtom } from '../../state/atoms/alerts.js';
-import { MissingContent } from '../ui/MissingContent.js';
 import { ThreadDetail } from './components/ThreadDetail.js';
-import { refreshAlerts } from '../../state/actions/alertRefresh.js';
-import { alertThreadsAtom } from '../../state/selectors/alerts.js';
+import { refreshAlerts } from '../../state/alerts/actions.js';
+import { alertSyncStatusAtom } from '../../state/alerts/atoms.js';
+import { alertThreadsAtom } from '../../state/alerts/selectors.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
+import { MissingContent } from '../ui/MissingContent.js';
 import { Screen } from '../ui/Screen.js';
 
 /** Shows the whole thread of `alertId`, so that an old notification never opens old instructions. */

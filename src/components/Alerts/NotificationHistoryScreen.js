@@ -3,9 +3,9 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { ThreadRow } from './components/ThreadRow.js';
-import { refreshAlerts } from '../../state/actions/alertRefresh.js';
-import { alertThreadsAtom } from '../../state/selectors/alerts.js';
-import { isDisconnectedAtom } from '../../state/selectors/connection.js';
+import { refreshAlerts } from '../../state/alerts/actions.js';
+import { alertThreadsAtom } from '../../state/alerts/selectors.js';
+import { isDisconnectedAtom } from '../../state/connection/selectors.js';
 import { useNow } from '../hooks/useNow.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';

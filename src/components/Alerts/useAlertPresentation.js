@@ -3,9 +3,8 @@ import { applyTranslation } from '@quadlight/common/text.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { campusesAtom } from '../../state/selectors/directory.js';
-import { languageAtom } from '../../state/selectors/language.js';
-import { campusIdAtom } from '../../state/selectors/profile.js';
+import { campusesAtom } from '../../state/directory/selectors.js';
+import { campusIdAtom, languageAtom } from '../../state/profile/selectors.js';
 
 // Keyed by kind, mode or severity, in that order of precedence: a drill must not look real.
 const APPEARANCES = {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CampusMap } from './components/CampusMap.js';
-import { campusesAtom } from '../../state/selectors/directory.js';
-import { campusIdAtom } from '../../state/selectors/profile.js';
+import { campusesAtom } from '../../state/directory/selectors.js';
+import { campusIdAtom } from '../../state/profile/selectors.js';
 import { Screen } from '../ui/Screen.js';
 import { MissingMapPoints } from '../ui/map/MissingMapPoints.js';
 

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 
-import { mapPointsAtom } from '../../state/selectors/directory.js';
+import { mapPointsAtom } from '../../state/directory/selectors.js';
 import { useMapPointTitle } from '../ui/map/useMapPointTitle.js';
 
 /** Returns a campus's points of `types`, or of every type if that is empty, and their markers. */

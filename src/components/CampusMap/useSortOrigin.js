@@ -2,7 +2,7 @@ import { getDistanceM } from '@quadlight/common/geometry.js';
 import { useAtomValue } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 
-import { usablePositionAtom } from '../../state/selectors/position.js';
+import { usablePositionAtom } from '../../state/position/selectors.js';
 
 const RESORT_DISTANCE_M = 10;
 

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatAvailability } from './components/ChatAvailability.js';
-import { resumeChat } from '../../state/actions/chat.js';
-import { CHAT_KEY } from '../../state/atoms/conversations.js';
+import { resumeChat } from '../../state/chat/actions.js';
+import { CHAT_KEY } from '../../state/chat/atoms.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { IconButton } from '../ui/IconButton.js';
 import { PillBar } from '../ui/PillBar.js';

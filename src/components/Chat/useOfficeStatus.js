@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import { refreshResource } from '../../state/actions/directory.js';
-import { DIRECTORY_RESOURCES } from '../../state/atoms/directory.js';
-import { districtAtom } from '../../state/selectors/directory.js';
+import { refreshResource } from '../../state/directory/actions.js';
+import { DIRECTORY_RESOURCES } from '../../state/directory/atoms.js';
+import { districtAtom } from '../../state/directory/selectors.js';
 import { useIsScreenVisible } from '../hooks/useIsScreenVisible.js';
 import { useNow } from '../hooks/useNow.js';
 

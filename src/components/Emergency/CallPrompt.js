@@ -2,8 +2,8 @@ import { useAtomValue, useStore } from 'jotai';
 
 import { CallConfirmSheet } from './components/CallConfirmSheet.js';
 import { CallCountdownSheet } from './components/CallCountdownSheet.js';
-import { closeCallPrompt, dialContact } from '../../state/actions/calls.js';
-import { callPromptAtom } from '../../state/atoms/calls.js';
+import { closeCallPrompt, dialContact } from '../../state/calls/actions.js';
+import { callPromptAtom } from '../../state/calls/atoms.js';
 
 /** Shows the sheet that `confirmCall` or `startPoliceCountdown` asked for, over any screen. */
 export function CallPrompt() {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactRow } from './ContactRow.js';
 import { PositionNotice } from './components/PositionNotice.js';
-import { confirmCall } from '../../state/actions/calls.js';
-import { emergencyContactsAtom, nonEmergencyContactsAtom } from '../../state/selectors/contacts.js';
-import { isLocationGrantedAtom } from '../../state/selectors/position.js';
+import { confirmCall } from '../../state/calls/actions.js';
+import { emergencyContactsAtom, nonEmergencyContactsAtom } from '../../state/calls/selectors.js';
+import { isLocationGrantedAtom } from '../../state/position/selectors.js';
 import { SendForHelpRow } from '../Help/SendForHelpRow.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { ListRow } from '../ui/ListRow.js';

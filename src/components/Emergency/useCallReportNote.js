@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { isCallReported } from '../../state/actions/calls.js';
-import { isLocationGrantedAtom } from '../../state/selectors/position.js';
+import { isCallReported } from '../../state/calls/actions.js';
+import { isLocationGrantedAtom } from '../../state/position/selectors.js';
 
 /** Returns the sentence that says what a call to `contact` sends to dispatch, or null. */
 export function useCallReportNote(contact) {

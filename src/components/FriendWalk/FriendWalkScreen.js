@@ -6,9 +6,9 @@ import { DestinationPicker } from './components/DestinationPicker.js';
 import { EndedWalk } from './components/EndedWalk.js';
 import { InvitationForm } from './components/InvitationForm.js';
 import { PendingInvitation } from './components/PendingInvitation.js';
-import { dismissConfirmedEnding } from '../../state/actions/walkProgress.js';
-import { refreshWalk } from '../../state/actions/walkSync.js';
-import { walkPhaseAtom } from '../../state/selectors/walks.js';
+import { dismissConfirmedEnding } from '../../state/walks/actions.js';
+import { walkPhaseAtom } from '../../state/walks/selectors.js';
+import { refreshWalk } from '../../state/walks/sync.js';
 
 const COMPONENTS_BY_PHASE = {
   setup: InvitationForm,

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { PHASE_APPEARANCES } from './appearances.js';
 import { useIsDue } from './useIsDue.js';
-import { getCheckInDelayMs, getSignalLossDelayMs } from '../../state/rules/walks.js';
-import { trackingProblemAtom } from '../../state/selectors/tracking.js';
+import { trackingProblemAtom } from '../../state/tracking/selectors.js';
+import { getCheckInDelayMs, getSignalLossDelayMs } from '../../state/walks/rules.js';
 import {
   drivingPromptAtom,
   isWalkEndPendingAtom,
   walkPhaseAtom,
   watcherNameAtom,
   watcherStatusAtom,
-} from '../../state/selectors/walks.js';
+} from '../../state/walks/selectors.js';
 import { ListRow } from '../ui/ListRow.js';
 
 const HIDDEN_PHASES = ['setup', 'arrived', 'cancelled'];

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 import { useStore } from 'jotai';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { walkAtom } from '../../state/atoms/walks.js';
+import { walkAtom } from '../../state/walks/atoms.js';
 
 /** Tells whether `getDelayMs(walk, nowMs)` has run out. It re-renders only when that changes. */
 export function useIsDue(getDelayMs) {

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { watcherNameAtom } from '../../state/selectors/walks.js';
+import { watcherNameAtom } from '../../state/walks/selectors.js';
 
 /** Returns the `{title, message}` at `walk.<textName>`, with the watcher's name filled in. */
 export function useWalkText(textName, values) {

@@ -1,9 +1,9 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { sendSilentRequest, stopHelpCountdown } from '../../state/actions/helpSubmission.js';
-import { isHelpCountdownActiveAtom } from '../../state/atoms/help.js';
-import { isLocationGrantedAtom } from '../../state/selectors/position.js';
+import { sendSilentRequest, stopHelpCountdown } from '../../state/help/actions.js';
+import { isHelpCountdownActiveAtom } from '../../state/help/atoms.js';
+import { isLocationGrantedAtom } from '../../state/position/selectors.js';
 import { CountdownSheet } from '../ui/CountdownSheet.js';
 
 /** Shows the sheet that `startHelpCountdown` asked for, over any screen. */

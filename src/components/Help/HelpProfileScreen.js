@@ -3,8 +3,8 @@ import { helpProfileSchema } from '@quadlight/common/schemas/helpRequests.js';
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { saveHelpProfile } from '../../state/actions/helpProfile.js';
-import { helpProfileAtom } from '../../state/atoms/help.js';
+import { saveHelpProfile } from '../../state/help/actions.js';
+import { helpProfileAtom } from '../../state/help/atoms.js';
 import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 
 import { RequestRow } from './components/RequestRow.js';
-import { helpRequestAtom } from '../../state/atoms/help.js';
-import { hasRequestEnded } from '../../state/rules/helpRequests.js';
-import { unreadHelpCountAtom } from '../../state/selectors/help.js';
+import { helpRequestAtom } from '../../state/help/atoms.js';
+import { hasRequestEnded } from '../../state/help/rules.js';
+import { unreadHelpCountAtom } from '../../state/help/selectors.js';
 
 /** Links Home to the request. A call that has ended needs no dismissal, unless it has a new message. */
 export function HelpRequestBanner() {

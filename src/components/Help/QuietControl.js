@@ -2,8 +2,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { QuietNotice } from './QuietNotice.js';
-import { startQuietPeriod } from '../../state/actions/quiet.js';
-import { quietUntilMsAtom } from '../../state/atoms/quiet.js';
+import { startQuietPeriod } from '../../state/quiet/actions.js';
+import { quietUntilMsAtom } from '../../state/quiet/atoms.js';
 import { ListRow } from '../ui/ListRow.js';
 
 /** Offers a quiet period, explained by `note`, or shows the one in progress. */

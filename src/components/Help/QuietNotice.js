@@ -1,10 +1,10 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { endQuietPeriod } from '../../state/actions/quiet.js';
-import { quietUntilMsAtom } from '../../state/atoms/quiet.js';
-import { pendingQuietCountAtom } from '../../state/selectors/help.js';
-import { localeAtom } from '../../state/selectors/language.js';
+import { pendingQuietCountAtom } from '../../state/help/selectors.js';
+import { localeAtom } from '../../state/profile/selectors.js';
+import { endQuietPeriod } from '../../state/quiet/actions.js';
+import { quietUntilMsAtom } from '../../state/quiet/atoms.js';
 import { formatTime } from '../../text/timeFormat.js';
 import { Notice } from '../ui/Notice.js';
 

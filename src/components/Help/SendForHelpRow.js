@@ -1,8 +1,8 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { startHelpCountdown } from '../../state/actions/helpSubmission.js';
-import { isLocationGrantedAtom } from '../../state/selectors/position.js';
+import { startHelpCountdown } from '../../state/help/actions.js';
+import { isLocationGrantedAtom } from '../../state/position/selectors.js';
 import { ListRow } from '../ui/ListRow.js';
 
 export function SendForHelpRow({ title }) {

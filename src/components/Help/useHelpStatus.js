@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
 import { useAtomValue } from 'jotai';
 
-import { isNetworkOnlineAtom } from '../../state/atoms/connection.js';
-import { getHelpStatus, isRequestActive } from '../../state/rules/helpRequests.js';
-import { isHelpContactLostAtom, isSubmissionQueuedAtom } from '../../state/selectors/help.js';
+import { isNetworkOnlineAtom } from '../../state/connection/atoms.js';
+import { getHelpStatus, isRequestActive } from '../../state/help/rules.js';
+import { isHelpContactLostAtom, isSubmissionQueuedAtom } from '../../state/help/selectors.js';
 import { useNow } from '../hooks/useNow.js';
 
 // `needsAlternative` marks the statuses in which the member should not rely on dispatch alone.

@@ -8,7 +8,7 @@ import { NoPushNotice } from './components/NoPushNotice.js';
 import { NotificationsNotice } from './components/NotificationsNotice.js';
 import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
-import { refreshAlerts } from '../../state/actions/alertRefresh.js';
+import { refreshAlerts } from '../../state/alerts/actions.js';
 import { WalkBanner } from '../FriendWalk/WalkBanner.js';
 import { HelpRequestBanner } from '../Help/HelpRequestBanner.js';
 import { QuietNotice } from '../Help/QuietNotice.js';

@@ -1,8 +1,8 @@
-import { startPoliceCountdown } from '../../state/actions/calls.js';
-import { CHAT_KEY } from '../../state/atoms/conversations.js';
-import { selectUnreadCount } from '../../state/selectors/conversations.js';
-import { selectPendingCount } from '../../state/selectors/outbox.js';
-import { SHARE_OUTBOXES } from '../../state/selectors/shares.js';
+import { startPoliceCountdown } from '../../state/calls/actions.js';
+import { CHAT_KEY } from '../../state/chat/atoms.js';
+import { selectUnreadCount } from '../../state/chat/selectors.js';
+import { selectPendingCount } from '../../state/outbox/selectors.js';
+import { SHARE_OUTBOXES } from '../../state/sharing/selectors.js';
 
 /**
  * Home's grid, in order. A tile opens `screen` or runs `action(store)`. Its text is at

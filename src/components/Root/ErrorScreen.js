@@ -2,8 +2,8 @@ import { useStore } from 'jotai';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getServices } from '../../state/atoms/services.js';
-import { policeContactAtom, publicEmergencyContactAtom } from '../../state/selectors/contacts.js';
+import { policeContactAtom, publicEmergencyContactAtom } from '../../state/calls/selectors.js';
+import { getServices } from '../../state/core/services.js';
 import { ContactRow } from '../Emergency/ContactRow.js';
 import { useServices } from '../hooks/useServices.js';
 import { Button } from '../ui/Button.js';

@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import { prepareApp, startApp } from '../../state/actions/lifecycle.js';
+import { prepareApp, startApp } from '../../state/lifecycle.js';
 import { useServices } from '../hooks/useServices.js';
 
 /** Keeps the splash screen up until the stored state has loaded, then starts the app. */

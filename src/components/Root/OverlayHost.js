@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { Toast } from './Toast.js';
-import { openModalCountAtom } from '../../state/atoms/overlays.js';
+import { openModalCountAtom } from '../../state/ui/atoms.js';
 import { CallPrompt } from '../Emergency/CallPrompt.js';
 import { HelpCountdown } from '../Help/HelpCountdown.js';
 

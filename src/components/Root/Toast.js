@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { toastAtom } from '../../state/atoms/overlays.js';
+import { toastAtom } from '../../state/ui/atoms.js';
 import { CONTENT_MAX_WIDTH, RADIUS, SPACING } from '../../styles/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { IconButton } from '../ui/IconButton.js';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScreenRow } from './components/ScreenRow.js';
 import { SettingsSection } from './components/SettingsSection.js';
-import { publicEmergencyContactAtom } from '../../state/selectors/contacts.js';
-import { districtAtom } from '../../state/selectors/directory.js';
+import { publicEmergencyContactAtom } from '../../state/calls/selectors.js';
+import { districtAtom } from '../../state/directory/selectors.js';
 import { SPACING } from '../../styles/theme.js';
 import { useServices } from '../hooks/useServices.js';
 import { Logo } from '../ui/Logo.js';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DeletionNotice } from './DeletionNotice.js';
 import { FactList } from './components/FactList.js';
-import { startDeletion } from '../../state/actions/deletion.js';
-import { isDeletionPendingAtom } from '../../state/selectors/deletion.js';
+import { startDeletion } from '../../state/deletion/actions.js';
+import { isDeletionPendingAtom } from '../../state/deletion/selectors.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmSheet } from '../ui/ConfirmSheet.js';

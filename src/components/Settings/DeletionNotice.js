@@ -1,8 +1,8 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { dismissInterruptedDeletion, resumeDeletion } from '../../state/actions/deletion.js';
-import { deletionStatusAtom } from '../../state/atoms/deletion.js';
+import { dismissInterruptedDeletion, resumeDeletion } from '../../state/deletion/actions.js';
+import { deletionStatusAtom } from '../../state/deletion/atoms.js';
 import { useRetryAction } from '../hooks/useRetryAction.js';
 import { Notice } from '../ui/Notice.js';
 

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import policiesByLanguage from '../../locales/privacyPolicy.json';
-import { languageAtom } from '../../state/selectors/language.js';
+import { languageAtom } from '../../state/profile/selectors.js';
 import { Markdown } from '../ui/Markdown.js';
 import { Screen } from '../ui/Screen.js';
 

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { removeRecipient, saveRecipient } from '../../state/actions/recipients.js';
-import { recipientsAtom } from '../../state/atoms/recipients.js';
-import { findByAddress } from '../../state/rules/recipients.js';
+import { removeRecipient, saveRecipient } from '../../state/sharing/actions.js';
+import { recipientsAtom } from '../../state/sharing/atoms.js';
+import { findByAddress } from '../../state/sharing/rules.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmingButton } from '../ui/ConfirmingButton.js';
 import { Screen } from '../ui/Screen.js';

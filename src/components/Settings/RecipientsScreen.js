@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { sortedRecipientsAtom } from '../../state/selectors/recipients.js';
+import { sortedRecipientsAtom } from '../../state/sharing/selectors.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { List } from '../ui/List.js';

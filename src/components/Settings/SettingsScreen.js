@@ -7,7 +7,7 @@ import { ScreenRow } from './components/ScreenRow.js';
 import { SettingsRow } from './components/SettingsRow.js';
 import { SettingsSection } from './components/SettingsSection.js';
 import { TestAlertsRow } from './components/TestAlertsRow.js';
-import { shareDataExport } from '../../state/actions/dataExport.js';
+import { shareDataExport } from '../../state/device/actions.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';
 import { Screen } from '../ui/Screen.js';

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { ComposeButton } from './components/ComposeButton.js';
 import { IncludedPosition } from './components/IncludedPosition.js';
 import { PendingShares } from './components/PendingShares.js';
-import { sendImOk } from '../../state/actions/shares.js';
+import { sendImOk } from '../../state/sharing/actions.js';
 import { PillBar } from '../ui/PillBar.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';

@@ -2,8 +2,8 @@ import { formatCoordinates } from '@quadlight/common/geometry.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { localeAtom } from '../../state/selectors/language.js';
-import { knownProximityAtom } from '../../state/selectors/position.js';
+import { knownProximityAtom } from '../../state/position/selectors.js';
+import { localeAtom } from '../../state/profile/selectors.js';
 import { describeLowAccuracy } from '../../text/positionMessage.js';
 import { describeProximity } from '../../text/proximityFormat.js';
 import { formatAge } from '../../text/timeFormat.js';

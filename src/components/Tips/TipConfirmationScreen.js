@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { EditTipButton } from './components/EditTipButton.js';
 import { SentOutcome } from './components/SentOutcome.js';
 import { UnsentOutcome } from './components/UnsentOutcome.js';
-import { tipSubmissionAtom } from '../../state/atoms/tips.js';
-import { submittedEntryAtom } from '../../state/selectors/tips.js';
+import { tipSubmissionAtom } from '../../state/tips/atoms.js';
+import { submittedEntryAtom } from '../../state/tips/selectors.js';
 import { Button } from '../ui/Button.js';
 import { Screen } from '../ui/Screen.js';
 

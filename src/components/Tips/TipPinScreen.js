@@ -4,9 +4,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PinSheet } from './components/PinSheet.js';
-import { updateTipDraft } from '../../state/actions/tipDraft.js';
-import { campusAtom, campusesAtom } from '../../state/selectors/directory.js';
-import { campusBuildingsAtom } from '../../state/selectors/tips.js';
+import { campusAtom, campusesAtom } from '../../state/directory/selectors.js';
+import { updateTipDraft } from '../../state/tips/draft.js';
+import { campusBuildingsAtom } from '../../state/tips/selectors.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';
 import { MapPointList } from '../ui/map/MapPointList.js';
 import { MapScreen } from '../ui/map/MapScreen.js';

@@ -1,8 +1,8 @@
 import { tipContentSchema } from '@quadlight/common/schemas/tips.js';
 import { useStore } from 'jotai';
 
-import { updateTipDraft } from '../../state/actions/tipDraft.js';
-import { tipDraftAtom } from '../../state/atoms/tips.js';
+import { tipDraftAtom } from '../../state/tips/atoms.js';
+import { updateTipDraft } from '../../state/tips/draft.js';
 import { useAutosave } from '../ui/form/useAutosave.js';
 import { useSchemaForm } from '../ui/form/useSchemaForm.js';
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { PowerButton } from './components/PowerButton.js';
 import { useQuietConfirmation } from './useQuietConfirmation.js';
-import { startPoliceCountdown } from '../../state/actions/calls.js';
-import { startSiren, stopSiren } from '../../state/actions/tools.js';
-import { isSirenOnAtom, isSirenPausedAtom } from '../../state/atoms/tools.js';
+import { startPoliceCountdown } from '../../state/calls/actions.js';
+import { startSiren, stopSiren } from '../../state/toolbox/actions.js';
+import { isSirenOnAtom, isSirenPausedAtom } from '../../state/toolbox/atoms.js';
 import { useScreenKeptOn } from '../hooks/useScreenKeptOn.js';
 import { Button } from '../ui/Button.js';
 import { Screen } from '../ui/Screen.js';

@@ -2,8 +2,8 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { translatedGuidesAtom } from '../../state/selectors/guides.js';
-import { localeAtom } from '../../state/selectors/language.js';
+import { translatedGuidesAtom } from '../../state/directory/selectors.js';
+import { localeAtom } from '../../state/profile/selectors.js';
 import { formatDateTime } from '../../text/timeFormat.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { refreshResource } from '../../state/actions/directory.js';
-import { DIRECTORY_RESOURCES } from '../../state/atoms/directory.js';
-import { translatedGuidesAtom } from '../../state/selectors/guides.js';
+import { refreshResource } from '../../state/directory/actions.js';
+import { DIRECTORY_RESOURCES } from '../../state/directory/atoms.js';
+import { translatedGuidesAtom } from '../../state/directory/selectors.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { List } from '../ui/List.js';
 import { ListRow } from '../ui/ListRow.js';

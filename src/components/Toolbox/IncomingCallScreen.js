@@ -10,8 +10,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CallControls } from './components/CallControls.js';
 import { CALL_COLORS, CallText } from './components/CallText.js';
-import { endFakeCall } from '../../state/actions/fakeCall.js';
-import { activeFakeCallAtom } from '../../state/atoms/tools.js';
+import { endFakeCall } from '../../state/toolbox/actions.js';
+import { activeFakeCallAtom } from '../../state/toolbox/atoms.js';
 import { SPACING } from '../../styles/theme.js';
 import { formatDuration } from '../../text/durationFormat.js';
 import { useNow } from '../hooks/useNow.js';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScheduledCallNotice } from './components/ScheduledCallNotice.js';
 import { ToolCard } from './components/ToolCard.js';
-import { startSiren, turnOnLight } from '../../state/actions/tools.js';
-import { scheduledFakeCallAtom } from '../../state/atoms/tools.js';
+import { startSiren, turnOnLight } from '../../state/toolbox/actions.js';
+import { scheduledFakeCallAtom } from '../../state/toolbox/atoms.js';
 import { SPACING } from '../../styles/theme.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { ListRow } from '../ui/ListRow.js';

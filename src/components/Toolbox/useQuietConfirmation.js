@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isQuietAtom } from '../../state/atoms/quiet.js';
+import { isQuietAtom } from '../../state/quiet/atoms.js';
 import { ConfirmSheet } from '../ui/ConfirmSheet.js';
 
 /**

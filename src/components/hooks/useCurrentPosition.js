@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 
 import { usePositionWatch } from './usePositionWatch.js';
-import { positionAtom } from '../../state/atoms/position.js';
-import { positionStatusAtom } from '../../state/selectors/position.js';
+import { positionAtom } from '../../state/position/atoms.js';
+import { positionStatusAtom } from '../../state/position/selectors.js';
 
 /**
  * Returns `{status, position}` and re-renders on each fix, so call it in the smallest component that

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 
-import { isForegroundAtom } from '../../state/atoms/lifecycle.js';
+import { isForegroundAtom } from '../../state/device/atoms.js';
 
 /** Tells whether the screen is on top of the stack and the app is in the foreground. */
 export function useIsScreenVisible() {

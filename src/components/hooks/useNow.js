@@ -2,7 +2,7 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 
-import { isForegroundAtom } from '../../state/atoms/lifecycle.js';
+import { isForegroundAtom } from '../../state/device/atoms.js';
 
 /** Returns the time in epoch milliseconds, updated every `intervalMs` and on each foreground. */
 export function useNow(intervalMs = 10 * SECOND_MS) {

@@ -1,8 +1,8 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { canPromptFor, fixPermission } from '../../state/actions/permissions.js';
-import { permissionsAtom } from '../../state/atoms/permissions.js';
+import { canPromptFor, fixPermission } from '../../state/permissions/actions.js';
+import { permissionsAtom } from '../../state/permissions/atoms.js';
 
 /** Returns the props of a Button that prompts for the permission `name`, or opens the settings. */
 export function usePermissionFix(name) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from './useAsyncAction.js';
-import { showToast } from '../../state/actions/feedback.js';
+import { showToast } from '../../state/ui/actions.js';
 
 /** Returns the props of a "Try again" Button that runs `syncAction` and reports its failure. */
 export function useRetryAction(syncAction) {

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 
-import { servicesAtom } from '../../state/atoms/services.js';
+import { servicesAtom } from '../../state/core/services.js';
 
 export function useServices() {
   return useAtomValue(servicesAtom);

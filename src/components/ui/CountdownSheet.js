@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ConfirmSheet } from './ConfirmSheet.js';
 import { Text } from './Text.js';
-import { playHaptic } from '../../state/actions/haptics.js';
+import { playHaptic } from '../../state/quiet/actions.js';
 import { createStylesHook } from '../../styles/theme.js';
 import { useCountdown } from '../hooks/useCountdown.js';
 

@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmingButton } from './ConfirmingButton.js';
-import { discardOutboxEntry } from '../../state/actions/outbox.js';
+import { discardOutboxEntry } from '../../state/outbox/actions.js';
 
 /** Removes the outbox entry `entryId`, after a confirmation. */
 export function DiscardEntryButton({ entryId }) {

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import MarkdownDisplay from 'react-native-markdown-display';
 
-import { openLink } from '../../state/actions/links.js';
+import { openLink } from '../../state/ui/actions.js';
 import { createStylesHook, FONT_FAMILIES, SPACING } from '../../styles/theme.js';
 
 const HEADING_TYPES = ['heading1', 'heading2', 'heading3', 'heading4', 'heading5', 'heading6'];

@@ -7,7 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame.js';
 import { Sheet } from './Sheet.js';
 import { SlideIn } from './SlideIn.js';
-import { openModalCountAtom } from '../../state/atoms/overlays.js';
+import { openModalCountAtom } from '../../state/ui/atoms.js';
 import { createStylesHook, SPACING } from '../../styles/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';

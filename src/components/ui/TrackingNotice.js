@@ -2,8 +2,8 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from './Notice.js';
-import { reconcileTracker } from '../../state/actions/tracks.js';
-import { trackingProblemAtom } from '../../state/selectors/tracking.js';
+import { reconcileTracker } from '../../state/tracking/actions.js';
+import { trackingProblemAtom } from '../../state/tracking/selectors.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { usePermissionFix } from '../hooks/usePermissionFix.js';
 import { useRetryAction } from '../hooks/useRetryAction.js';

@@ -1,18 +1,18 @@
 import { atom } from 'jotai';
 
-import { createSessionAtom, scheduleAction } from './session.js';
+import { createScopedAtom, scheduleAction } from './abortScope.js';
+import { getServices } from './services.js';
 import { ApiError, getRetryDelayMs, isRetryableError } from '../../api/errors.js';
-import { getServices } from '../atoms/services.js';
 
 /**
  * Returns an action that runs `synchronize(store)`, an idempotent exchange with the server, and
- * resolves with whether it succeeded. It never rejects, so it is safe to call and forget.
+ * resolves with whether it succeeded. It never rejects, so a caller need not await it.
  *
  * Runs never overlap: all calls during one run share one more run. A retryable failure is repeated
  * with backoff. `statusAtom` receives 'succeeded' or 'failed' after each run.
  */
 export function createSyncAction(synchronize, statusAtom = atom('pending')) {
-  const runsAtom = createSessionAtom(() => ({
+  const runsAtom = createScopedAtom(() => ({
     lastRun: Promise.resolve(),
     isRunQueued: false,
     failureCount: 0,
@@ -29,8 +29,8 @@ export function createSyncAction(synchronize, statusAtom = atom('pending')) {
   }
 
   async function executeRun(store, runs) {
-    const hasSessionEnded = runs !== store.get(runsAtom);
-    if (hasSessionEnded) {
+    const isScopeAborted = runs !== store.get(runsAtom);
+    if (isScopeAborted) {
       return false;
     }
     runs.isRunQueued = false;

@@ -2,10 +2,10 @@ import { getThreadStatus } from '@quadlight/common/alerts.js';
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import * as fc from 'fast-check';
 
-import { receiveAlert } from '../../../src/state/actions/alerts.js';
-import { permissionsAtom } from '../../../src/state/atoms/permissions.js';
-import { MAX_HISTORY_THREAD_COUNT, mergeAlerts } from '../../../src/state/rules/alertHistory.js';
-import { alertThreadsAtom } from '../../../src/state/selectors/alerts.js';
+import { receiveAlert } from '../../../src/state/alerts/actions.js';
+import { MAX_HISTORY_THREAD_COUNT, mergeAlerts } from '../../../src/state/alerts/rules.js';
+import { alertThreadsAtom } from '../../../src/state/alerts/selectors.js';
+import { permissionsAtom } from '../../../src/state/permissions/atoms.js';
 import { createAlert } from '../../support/app/alerts.js';
 import { createPhone, loadStore } from '../../support/app/phone.js';
 

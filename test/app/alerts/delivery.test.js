@@ -1,8 +1,8 @@
 import { NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { saveProfile } from '../../../src/state/actions/profile.js';
-import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
+import { saveProfile } from '../../../src/state/profile/actions.js';
+import { startQuietPeriod } from '../../../src/state/quiet/actions.js';
 import {
   pressButton,
   renderApp,

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { saveProfile } from '../../../src/state/actions/profile.js';
-import { alertsAtom } from '../../../src/state/atoms/alerts.js';
+import { alertsAtom } from '../../../src/state/alerts/atoms.js';
+import { saveProfile } from '../../../src/state/profile/actions.js';
 import { createAlert } from '../../support/app/alerts.js';
 import { listTexts } from '../../support/app/queries.js';
 import {

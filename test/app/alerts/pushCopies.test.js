@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
+import { startQuietPeriod } from '../../../src/state/quiet/actions.js';
 import { createRelayPush } from '../../support/app/alerts.js';
 import {
   renderApp,

@@ -1,8 +1,8 @@
 import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enrollTestDevice } from '../../../src/state/actions/device.js';
-import { saveProfile } from '../../../src/state/actions/profile.js';
+import { enrollTestDevice } from '../../../src/state/device/actions.js';
+import { saveProfile } from '../../../src/state/profile/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listTexts } from '../../support/app/queries.js';
 import {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { registerForPush } from '../../../src/state/actions/device.js';
+import { registerForPush } from '../../../src/state/device/actions.js';
 import { renderOnboardedApp, restartApp } from '../../support/app/renderApp.js';
 
 const NOTICE_TITLE = 'Alerts arrive only while Quadlight is open';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { storedTilesAtom } from '../../../src/state/atoms/tiles.js';
+import { storedTilesAtom } from '../../../src/state/directory/atoms.js';
 import { addMapPoint, openCampusMap, renderMappedApp } from '../../support/app/campusMap.js';
 import { pressButton, restartApp } from '../../support/app/renderApp.js';
 

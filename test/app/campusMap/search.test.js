@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createSearchIndex, searchMapPoints } from '../../../src/state/rules/mapSearch.js';
+import { createSearchIndex, searchMapPoints } from '../../../src/state/directory/mapSearch.js';
 
 const NAMES = [
   'Stewart Hall',

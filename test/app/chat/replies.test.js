@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { resumeChat } from '../../../src/state/actions/chat.js';
-import { CHAT_KEY } from '../../../src/state/atoms/conversations.js';
-import { selectUnreadCount } from '../../../src/state/selectors/conversations.js';
+import { resumeChat } from '../../../src/state/chat/actions.js';
+import { CHAT_KEY } from '../../../src/state/chat/atoms.js';
+import { selectUnreadCount } from '../../../src/state/chat/selectors.js';
 import {
   listShownMessages,
   listStoredMessages,

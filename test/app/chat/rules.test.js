@@ -5,9 +5,9 @@ import {
   addMessages,
   applyReadReceipt,
   createConversation,
+  createMessageRows,
   getFetchCursor,
-} from '../../../src/state/rules/conversations.js';
-import { createMessageRows } from '../../../src/state/rules/messageRows.js';
+} from '../../../src/state/chat/rules.js';
 
 const READ_AT = '2030-01-01T12:00:00.000Z';
 const MESSAGES = Array.from({ length: 8 }, (_, index) => ({

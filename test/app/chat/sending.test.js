@@ -2,9 +2,9 @@ import { MESSAGE_MAX_LENGTH, MESSAGES_PER_MINUTE } from '@quadlight/common/limit
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { closeSocket } from '../../../src/state/actions/connection.js';
-import { getConversation } from '../../../src/state/actions/conversations.js';
-import { CHAT_KEY } from '../../../src/state/atoms/conversations.js';
+import { getConversation } from '../../../src/state/chat/actions.js';
+import { CHAT_KEY } from '../../../src/state/chat/atoms.js';
+import { closeSocket } from '../../../src/state/connection/actions.js';
 import {
   listShownMessages,
   listStoredMessages,

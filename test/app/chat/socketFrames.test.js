@@ -1,14 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { linkConversation, syncConversations } from '../../../src/state/actions/conversations.js';
-import { startApp } from '../../../src/state/actions/lifecycle.js';
-import { queueMessage } from '../../../src/state/actions/messages.js';
-import { STAFF_TYPING_TIMEOUT_MS } from '../../../src/state/actions/typing.js';
-import { socketStatusAtom } from '../../../src/state/atoms/connection.js';
-import { CHAT_KEY, staffTypingAtom } from '../../../src/state/atoms/conversations.js';
-import { credentialsAtom } from '../../../src/state/atoms/device.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
-import { selectMessageRows } from '../../../src/state/selectors/conversations.js';
+import {
+  linkConversation,
+  queueMessage,
+  STAFF_TYPING_TIMEOUT_MS,
+  syncConversations,
+} from '../../../src/state/chat/actions.js';
+import { CHAT_KEY, staffTypingAtom } from '../../../src/state/chat/atoms.js';
+import { selectMessageRows } from '../../../src/state/chat/selectors.js';
+import { socketStatusAtom } from '../../../src/state/connection/atoms.js';
+import { credentialsAtom } from '../../../src/state/device/atoms.js';
+import { startApp } from '../../../src/state/lifecycle.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { CONVERSATION_ID, startFakeChatServer } from '../../support/app/fakeChatServer.js';
 import { createPhone, loadStore } from '../../support/app/phone.js';

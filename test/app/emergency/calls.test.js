@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
+import { startQuietPeriod } from '../../../src/state/quiet/actions.js';
 import { listTexts } from '../../support/app/queries.js';
 import { pressButton, renderOnboardedApp, restartApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';

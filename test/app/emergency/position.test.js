@@ -1,7 +1,7 @@
 import { offsetPosition } from '@quadlight/common/geometry.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { FRESH_FIX_MAX_AGE_MS } from '../../../src/state/actions/position.js';
+import { FRESH_FIX_MAX_AGE_MS } from '../../../src/state/position/actions.js';
 import { NORTH_CAMPUS, renderMappedApp } from '../../support/app/campusMap.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listTexts } from '../../support/app/queries.js';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
-import { isQuietAtom } from '../../../src/state/atoms/quiet.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
+import { isQuietAtom } from '../../../src/state/quiet/atoms.js';
 import { replyAsStaff, sendMessage } from '../../support/app/chat.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { isQuietAtom } from '../../../src/state/atoms/quiet.js';
-import { ENDED_REQUEST_MAX_AGE_MS } from '../../../src/state/rules/helpRequests.js';
+import { ENDED_REQUEST_MAX_AGE_MS } from '../../../src/state/help/rules.js';
+import { isQuietAtom } from '../../../src/state/quiet/atoms.js';
 import {
   renderDeliveredRequest,
   renderLocatedApp,

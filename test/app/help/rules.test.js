@@ -7,7 +7,7 @@ import {
   DELIVERY_TIMEOUT_MS,
   getHelpStatus,
   isRecordOutdated,
-} from '../../../src/state/rules/helpRequests.js';
+} from '../../../src/state/help/rules.js';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 const START_MS = Date.UTC(2027, 0, 1);

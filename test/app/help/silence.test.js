@@ -3,9 +3,9 @@ import { NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
 import { HOUR_MS } from '@quadlight/common/time.js';
 import { screen } from '@testing-library/react-native';
 
-import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
-import { startSiren } from '../../../src/state/actions/tools.js';
-import { isSirenOnAtom } from '../../../src/state/atoms/tools.js';
+import { startQuietPeriod } from '../../../src/state/quiet/actions.js';
+import { startSiren } from '../../../src/state/toolbox/actions.js';
+import { isSirenOnAtom } from '../../../src/state/toolbox/atoms.js';
 import {
   renderDeliveredRequest,
   renderLocatedApp,

@@ -1,10 +1,13 @@
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { closeSocket } from '../../../src/state/actions/connection.js';
-import { HELP_POLL_INTERVAL_MS } from '../../../src/state/actions/helpPolling.js';
-import { receiveHelpRecord, refreshHelpRequest } from '../../../src/state/actions/helpRecords.js';
-import { helpRequestAtom } from '../../../src/state/atoms/help.js';
+import { closeSocket } from '../../../src/state/connection/actions.js';
+import { helpRequestAtom } from '../../../src/state/help/atoms.js';
+import {
+  HELP_POLL_INTERVAL_MS,
+  receiveHelpRecord,
+  refreshHelpRequest,
+} from '../../../src/state/help/sync.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
   connectConsole,

@@ -1,7 +1,7 @@
 import { getElapsedMs, HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import { screen } from '@testing-library/react-native';
 
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
   CAMPUS_CENTER,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { languageOverrideAtom } from '../../../src/state/atoms/language.js';
-import { saveStoredValue } from '../../../src/state/core/storedAtoms.js';
+import { saveStoredValue } from '../../../src/state/core/storage.js';
+import { languageOverrideAtom } from '../../../src/state/profile/atoms.js';
 import { renderOnboardedApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 

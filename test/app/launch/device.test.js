@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { resetApp } from '../../../src/state/actions/lifecycle.js';
-import { saveProfile } from '../../../src/state/actions/profile.js';
-import { profileAtom } from '../../../src/state/atoms/profile.js';
+import { resetApp } from '../../../src/state/deletion/actions.js';
+import { saveProfile } from '../../../src/state/profile/actions.js';
+import { profileAtom } from '../../../src/state/profile/atoms.js';
 import { renderOnboardedApp, restartApp, waitForSync } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 

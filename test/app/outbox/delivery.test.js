@@ -3,10 +3,15 @@ import { HOUR_MS } from '@quadlight/common/time.js';
 import { waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '../../../src/api/errors.js';
-import { addToOutbox, discardOutboxEntry, flushOutbox } from '../../../src/state/actions/outbox.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
-import { featuresAtom } from '../../../src/state/core/events.js';
-import { selectPendingCount } from '../../../src/state/selectors/outbox.js';
+import { getServices } from '../../../src/state/core/services.js';
+import {
+  addToOutbox,
+  discardOutboxEntry,
+  flushOutbox,
+  READINESS_CHECK_INTERVAL_MS,
+} from '../../../src/state/outbox/actions.js';
+import { outboxAtom, outboxTypesAtom } from '../../../src/state/outbox/atoms.js';
+import { selectPendingCount } from '../../../src/state/outbox/selectors.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { loadStore } from '../../support/app/phone.js';
 
@@ -20,8 +25,7 @@ let handlers;
 beforeEach(async () => {
   store = await loadStore();
   handlers = { send: jest.fn(), onSent: jest.fn(), onDiscard: jest.fn() };
-  const outboxTypes = { normal: handlers, urgent: { ...handlers, isUrgent: true } };
-  store.set(featuresAtom, [{ outboxTypes }]);
+  store.set(outboxTypesAtom, { normal: handlers, urgent: { ...handlers, isUrgent: true } });
 });
 
 async function addEntry(id, fields) {
@@ -138,6 +142,50 @@ test('a sender that throws a programming error keeps its entry', async () => {
   await addEntry('first');
 
   await waitFor(() => expect(store.get(outboxAtom)[0].refusal).toEqual({ code: 'unexpected' }));
+});
+
+test('an entry that is not ready does not hold up another subject', async () => {
+  handlers.isReady = (_, entry) => entry.id !== 'first';
+
+  await addEntry('first');
+  await addEntry('second');
+
+  expect(listSentIds()).toEqual(['second']);
+});
+
+test('an entry is sent once it is ready', async () => {
+  handlers.isReady = () => false;
+  await addEntry('first');
+
+  handlers.isReady = () => true;
+  await advanceTimers(READINESS_CHECK_INTERVAL_MS);
+
+  expect(listSentIds()).toEqual(['first']);
+});
+
+test('a flush does not shorten the delay of an entry', async () => {
+  handlers.getDelayMs = () => HOUR_MS;
+  await addEntry('first');
+
+  await flushOutbox(store);
+
+  expect(listSentIds()).toEqual([]);
+});
+
+test('adding an unknown type throws and queues nothing', () => {
+  expect(() => addToOutbox(store, { type: 'misspelt' })).toThrow('Outbox type "misspelt"');
+  expect(store.get(outboxAtom)).toEqual([]);
+});
+
+test('a stored entry of an unknown type is reported and blocks no other entry', async () => {
+  store.set(outboxAtom, [{ id: 'first', type: 'removed', subject: 'walk', refusal: null }]);
+
+  await addEntry('second', { subject: 'walk' });
+
+  expect(listSentIds()).toEqual(['second']);
+  expect(getServices(store).crashReporter.reportedErrors).toEqual([
+    new Error('Outbox type "removed" is not in OUTBOX_TYPES'),
+  ]);
 });
 
 test('discarding an entry lets its type clean up', async () => {

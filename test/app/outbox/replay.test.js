@@ -1,31 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getDeviceApi } from '../../../src/state/actions/credentials.js';
-import { addToOutbox } from '../../../src/state/actions/outbox.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
-import { FEATURES } from '../../../src/state/features/index.js';
+import { getDeviceApi } from '../../../src/state/device/credentials.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
+import { saveRecipient } from '../../../src/state/sharing/actions.js';
 import { pressButton, renderOnboardedApp, restartApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
-const REFUSAL_TITLE = "Something you sent wasn't delivered";
-
-function postRecipient(store, { id, payload }) {
-  const data = { id, name: 'Jordan', channel: 'sms', ...payload };
-  return getDeviceApi(store).request({ method: 'POST', url: '/recipients', data });
-}
+const REFUSAL_TITLE = 'A change to your saved recipients is only on this phone';
 
 function queueRecipient(store, value = '555-555-0142') {
-  return addToOutbox(store, { type: 'testRecipient', payload: { value } });
+  return saveRecipient(store, { name: 'Jordan', channel: 'sms', value });
 }
 
 async function listRecipientsAfterReplay(store) {
   await waitFor(() => expect(store.get(outboxAtom)).toEqual([]));
   return (await getDeviceApi(store).request({ url: '/recipients' })).data;
 }
-
-beforeAll(() => {
-  FEATURES.push({ outboxTypes: { testRecipient: { send: postRecipient } } });
-});
 
 test('an entry queued with the server down survives a restart and is sent on reconnect', async () => {
   const { services, store } = await renderOnboardedApp();

@@ -1,11 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { resumeDeletion } from '../../../src/state/actions/deletion.js';
-import { syncDevice } from '../../../src/state/actions/device.js';
-import {
-  startHelpCountdown,
-  submitHelpRequest,
-} from '../../../src/state/actions/helpSubmission.js';
+import { resumeDeletion } from '../../../src/state/deletion/actions.js';
+import { syncDevice } from '../../../src/state/device/actions.js';
+import { startHelpCountdown, submitHelpRequest } from '../../../src/state/help/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { COUNTDOWN_MS, waitForQueuedRequest } from '../../support/app/help.js';
 import { pressButton, renderApp, restartApp, terminateApp } from '../../support/app/renderApp.js';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { saveRecipient } from '../../../src/state/actions/recipients.js';
+import { saveRecipient } from '../../../src/state/sharing/actions.js';
 import { pressButton, waitForEmptyOutbox } from '../../support/app/renderApp.js';
 import { openSettings } from '../../support/app/settings.js';
 import { JORDAN } from '../../support/app/sharing.js';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveRecipient } from '../../../src/state/actions/recipients.js';
+import { saveRecipient } from '../../../src/state/sharing/actions.js';
 import {
   fillField,
   pressButton,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveLanguageOverride } from '../../../src/state/actions/language.js';
+import { saveLanguageOverride } from '../../../src/state/profile/actions.js';
 import { pressButton } from '../../support/app/renderApp.js';
 import { openSettings } from '../../support/app/settings.js';
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { sendImOk } from '../../../src/state/actions/shares.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
+import { sendImOk } from '../../../src/state/sharing/actions.js';
 import { createPhone, loadStore } from '../../support/app/phone.js';
 import {
   fillField,

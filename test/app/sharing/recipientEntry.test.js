@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { saveEnteredRecipient, saveRecipient } from '../../../src/state/actions/recipients.js';
-import { recipientsAtom } from '../../../src/state/atoms/recipients.js';
+import { saveEnteredRecipient, saveRecipient } from '../../../src/state/sharing/actions.js';
+import { recipientsAtom } from '../../../src/state/sharing/atoms.js';
 import { loadStore } from '../../support/app/phone.js';
 import { fillField, pressButton, pressControl } from '../../support/app/renderApp.js';
 import {

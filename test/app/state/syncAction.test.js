@@ -1,8 +1,8 @@
 import { RECONNECT_MAX_DELAY_MS } from '@quadlight/common/socketClient.js';
 
 import { ApiError } from '../../../src/api/errors.js';
-import { getServices } from '../../../src/state/atoms/services.js';
-import { restartSession } from '../../../src/state/core/session.js';
+import { restartAbortScope } from '../../../src/state/core/abortScope.js';
+import { getServices } from '../../../src/state/core/services.js';
 import { createSyncAction } from '../../../src/state/core/syncAction.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { loadStore } from '../../support/app/phone.js';
@@ -39,10 +39,10 @@ test.each([
   expect(synchronize).toHaveBeenCalledTimes(expectedRunCount);
 });
 
-test('no retry outlives its session', async () => {
+test('no retry outlives its abort scope', async () => {
   const { store, synchronize } = await runFailingSync(new ApiError({ code: 'network' }));
 
-  restartSession(store);
+  restartAbortScope(store);
   await advanceTimers(RECONNECT_MAX_DELAY_MS);
 
   expect(synchronize).toHaveBeenCalledTimes(1);

@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { ANONYMOUS_MAX_DELAY_MS } from '../../../src/state/actions/anonymousDelay.js';
-import { flushOutbox } from '../../../src/state/actions/outbox.js';
-import { syncTiles } from '../../../src/state/actions/tiles.js';
-import { refreshTips } from '../../../src/state/actions/tips.js';
-import { credentialsAtom } from '../../../src/state/atoms/device.js';
+import { credentialsAtom } from '../../../src/state/device/atoms.js';
+import { syncTiles } from '../../../src/state/directory/actions.js';
+import { flushOutbox } from '../../../src/state/outbox/actions.js';
+import { ANONYMOUS_MAX_DELAY_MS, refreshTips } from '../../../src/state/tips/actions.js';
 import { pressButton } from '../../support/app/renderApp.js';
 import {
   fillTip,

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listUnnamedControls } from '../../support/app/queries.js';
 import { pressButton, restartApp } from '../../support/app/renderApp.js';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { RING_DURATION_MS } from '../../../src/state/actions/fakeCall.js';
+import { RING_DURATION_MS } from '../../../src/state/toolbox/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { fillField, pressButton, restartApp } from '../../support/app/renderApp.js';
 import { openToolbox, startFakeCallTimer } from '../../support/app/toolbox.js';

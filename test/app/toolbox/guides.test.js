@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveLanguageOverride } from '../../../src/state/actions/language.js';
+import { saveLanguageOverride } from '../../../src/state/profile/actions.js';
 import { FONT_FAMILIES } from '../../../src/styles/theme.js';
 import { pressButton, pressControl, restartApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { ringFakeCall } from '../../../src/state/actions/fakeCall.js';
-import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
+import { startQuietPeriod } from '../../../src/state/quiet/actions.js';
+import { ringFakeCall } from '../../../src/state/toolbox/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { pressButton } from '../../support/app/renderApp.js';
 import { openToolbox, startFakeCallTimer } from '../../support/app/toolbox.js';

@@ -7,7 +7,7 @@ import {
   createTrack,
   hasTrackExpired,
   MAX_PENDING_POINT_COUNT,
-} from '../../../src/state/rules/tracks.js';
+} from '../../../src/state/tracking/rules.js';
 
 const START_MS = Date.UTC(2027, 0, 7, 22);
 const TRACK = createTrack({ id: 'track', type: 'walk' }, START_MS);

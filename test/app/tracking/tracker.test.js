@@ -1,11 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { waitFor } from '@testing-library/react-native';
 
-import { resetApp } from '../../../src/state/actions/lifecycle.js';
-import { findTrack, startTrack, stopTrack } from '../../../src/state/actions/tracks.js';
-import { endWalk } from '../../../src/state/actions/walkProgress.js';
-import { featuresAtom } from '../../../src/state/core/events.js';
-import { trackingProblemAtom } from '../../../src/state/selectors/tracking.js';
+import { resetApp } from '../../../src/state/deletion/actions.js';
+import { findTrack, startTrack, stopTrack } from '../../../src/state/tracking/actions.js';
+import { trackingProblemAtom } from '../../../src/state/tracking/selectors.js';
+import { endWalk } from '../../../src/state/walks/actions.js';
 import {
   createWalker,
   launchFeatures,
@@ -15,16 +14,14 @@ import {
   walkTo,
 } from '../../support/app/walk.js';
 
-// Its record is unknown to the server, so its points stay buffered.
-const UNSENT_TRACK = { id: 'unsent', type: 'unsent' };
-const UNSENT_FEATURE = { trackTypes: { unsent: { getUrl: () => null } } };
+// A countdown has no record on the server, so its points stay buffered.
+const UNSENT_TRACK = { id: 'unsent', type: 'helpCountdown' };
 
 let app;
 let locationTracker;
 
 beforeEach(async () => {
   app = await createWalker();
-  app.store.set(featuresAtom, (features) => [...features, UNSENT_FEATURE]);
   ({ locationTracker } = app.services);
 });
 
@@ -56,6 +53,14 @@ test('the tracker runs until the last track has stopped', async () => {
 
   await stopTrack(app.store, UNSENT_TRACK.id);
   expect(locationTracker.isStarted()).toBe(false);
+});
+
+test('starting a track of an unknown type throws and stores nothing', async () => {
+  const track = { id: 'first', type: 'misspelt' };
+
+  await expect(startTrack(app.store, track)).rejects.toThrow('Track type "misspelt"');
+
+  expect(findTrack(app.store, track.id)).toBeUndefined();
 });
 
 test('a track stops at its end time', async () => {

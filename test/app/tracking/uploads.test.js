@@ -2,9 +2,9 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { POINT_INTERVAL_MS } from '@quadlight/common/tracking.js';
 import { waitFor } from '@testing-library/react-native';
 
-import { tracksAtom } from '../../../src/state/atoms/tracking.js';
-import { walkAtom } from '../../../src/state/atoms/walks.js';
-import { walkPhaseAtom } from '../../../src/state/selectors/walks.js';
+import { tracksAtom } from '../../../src/state/tracking/atoms.js';
+import { walkAtom } from '../../../src/state/walks/atoms.js';
+import { walkPhaseAtom } from '../../../src/state/walks/selectors.js';
 import { server } from '../../support/app/server.js';
 import {
   createWalker,

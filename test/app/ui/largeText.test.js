@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { SCREENS } from '../../../src/screens.js';
-import { ringFakeCall } from '../../../src/state/actions/fakeCall.js';
-import { openScreen } from '../../../src/state/actions/navigation.js';
+import { ringFakeCall } from '../../../src/state/toolbox/actions.js';
+import { openScreen } from '../../../src/state/ui/actions.js';
 import { NORTH_CAMPUS, renderMappedApp } from '../../support/app/campusMap.js';
 import { renderDeliveredRequest } from '../../support/app/help.js';
 import { setWindow } from '../../support/app/phone.js';

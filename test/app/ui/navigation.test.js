@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { ringFakeCall } from '../../../src/state/actions/fakeCall.js';
-import { sendSilentRequest } from '../../../src/state/actions/helpSubmission.js';
+import { sendSilentRequest } from '../../../src/state/help/actions.js';
+import { ringFakeCall } from '../../../src/state/toolbox/actions.js';
 import { openChat } from '../../support/app/chat.js';
 import { runStaffAction, waitForStatus } from '../../support/app/help.js';
 import { fillField, pressButton, renderOnboardedApp } from '../../support/app/renderApp.js';

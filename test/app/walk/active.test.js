@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { walkAtom } from '../../../src/state/atoms/walks.js';
+import { walkAtom } from '../../../src/state/walks/atoms.js';
 import { nodeRequire } from '../../support/app/nodeRequire.js';
 import { setWindow } from '../../support/app/phone.js';
 import { listUnnamedControls } from '../../support/app/queries.js';

@@ -1,10 +1,10 @@
 import { HOUR_MS } from '@quadlight/common/time.js';
 import { waitFor } from '@testing-library/react-native';
 
-import { prepareApp } from '../../../src/state/actions/lifecycle.js';
-import { endWalk } from '../../../src/state/actions/walkProgress.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
-import { walkPhaseAtom } from '../../../src/state/selectors/walks.js';
+import { prepareApp } from '../../../src/state/lifecycle.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
+import { endWalk } from '../../../src/state/walks/actions.js';
+import { walkPhaseAtom } from '../../../src/state/walks/selectors.js';
 import { server } from '../../support/app/server.js';
 import {
   createWalker,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { walkAtom } from '../../../src/state/atoms/walks.js';
+import { walkAtom } from '../../../src/state/walks/atoms.js';
 import { pressButton } from '../../support/app/renderApp.js';
 import {
   answerInvitation,

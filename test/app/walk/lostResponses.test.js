@@ -1,5 +1,5 @@
-import { prepareApp } from '../../../src/state/actions/lifecycle.js';
-import { walkAtom } from '../../../src/state/atoms/walks.js';
+import { prepareApp } from '../../../src/state/lifecycle.js';
+import { walkAtom } from '../../../src/state/walks/atoms.js';
 import {
   createWalker,
   inviteFriend,

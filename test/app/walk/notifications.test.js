@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { waitFor } from '@testing-library/react-native';
 
-import { startQuietPeriod } from '../../../src/state/actions/quiet.js';
-import { endWalk, extendWalk } from '../../../src/state/actions/walkProgress.js';
+import { startQuietPeriod } from '../../../src/state/quiet/actions.js';
+import { endWalk, extendWalk } from '../../../src/state/walks/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
   createWalker,

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { getWalkPhase, mergeWalk } from '../../../src/state/rules/walks.js';
+import { getWalkPhase, mergeWalk } from '../../../src/state/walks/rules.js';
 
 function createView(id, state, serverTimeMs) {
   const createdAt = new Date(id === 'first' ? 0 : 10).toISOString();

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, renderOnboardedApp } from './renderApp.js';
 import { server } from './server.js';
-import { resumeChat } from '../../../src/state/actions/chat.js';
+import { resumeChat } from '../../../src/state/chat/actions.js';
 
 /** Launches the app, opens Chat with Security and waits for its conversation. */
 export async function openChat(options) {

@@ -3,13 +3,13 @@ import { Dimensions } from 'react-native';
 
 import { nodeRequire } from './nodeRequire.js';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
-import { restartSession } from '../../../src/state/core/session.js';
-import { loadStoredState } from '../../../src/state/core/storedAtoms.js';
+import { restartAbortScope } from '../../../src/state/core/abortScope.js';
 import { createAppStore } from '../../../src/state/createAppStore.js';
+import { loadStoredState } from '../../../src/state/storedAtoms.js';
 
 const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-// Every request in flight listens to the session's abort signal, and Node warns past ten.
+// Every request in flight listens to the abort scope's signal, and Node warns past ten.
 nodeRequire('node:events').setMaxListeners(100);
 
 const loadedStores = [];
@@ -17,7 +17,7 @@ const loadedStores = [];
 beforeEach(() => setWindow({}));
 
 // A store's retries would otherwise outlive the test and keep Jest's worker running.
-afterEach(() => loadedStores.splice(0).forEach(restartSession));
+afterEach(() => loadedStores.splice(0).forEach(restartAbortScope));
 
 /** Overrides any of the screen's `width`, `height` and `fontScale` for the current test. */
 export function setWindow(overrides) {

@@ -4,13 +4,13 @@ import { advanceTimers } from './environment.js';
 import { createPhone, loadStore } from './phone.js';
 import { server } from './server.js';
 import { App } from '../../../App.js';
-import { refreshAlerts } from '../../../src/state/actions/alertRefresh.js';
-import { syncDevice } from '../../../src/state/actions/device.js';
-import { refreshDirectory } from '../../../src/state/actions/directory.js';
-import { completeOnboarding } from '../../../src/state/actions/profile.js';
-import { socketStatusAtom } from '../../../src/state/atoms/connection.js';
-import { outboxAtom } from '../../../src/state/atoms/outbox.js';
+import { refreshAlerts } from '../../../src/state/alerts/actions.js';
+import { socketStatusAtom } from '../../../src/state/connection/atoms.js';
 import { createAppStore } from '../../../src/state/createAppStore.js';
+import { syncDevice } from '../../../src/state/device/actions.js';
+import { refreshDirectory } from '../../../src/state/directory/actions.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
+import { completeOnboarding } from '../../../src/state/profile/actions.js';
 
 // With an empty cache, the first render also transforms much of React Native.
 const LAUNCH_TIMEOUT_MS = 150_000;

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, renderOnboardedApp } from './renderApp.js';
 import { server } from './server.js';
-import { DIRECTORY_RESOURCES } from '../../../src/state/atoms/directory.js';
+import { DIRECTORY_RESOURCES } from '../../../src/state/directory/atoms.js';
 
 export async function openSettings(options) {
   const app = await renderOnboardedApp(options);

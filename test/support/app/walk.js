@@ -6,16 +6,15 @@ import { nodeRequire } from './nodeRequire.js';
 import { createPhone, loadStore } from './phone.js';
 import { server } from './server.js';
 import { DEMO_CAMPUSES } from '../../../dev/demo/campuses.js';
-import { prepareApp, startApp } from '../../../src/state/actions/lifecycle.js';
-import { locatePhone } from '../../../src/state/actions/position.js';
-import { completeOnboarding } from '../../../src/state/actions/profile.js';
-import { inviteWatcher } from '../../../src/state/actions/walkInvitations.js';
-import { startWalk } from '../../../src/state/actions/walkStart.js';
-import { refreshWalk } from '../../../src/state/actions/walkSync.js';
-import { walkAtom } from '../../../src/state/atoms/walks.js';
-import { restartSession } from '../../../src/state/core/session.js';
+import { restartAbortScope } from '../../../src/state/core/abortScope.js';
 import { createAppStore } from '../../../src/state/createAppStore.js';
-import { walkPhaseAtom } from '../../../src/state/selectors/walks.js';
+import { prepareApp, startApp } from '../../../src/state/lifecycle.js';
+import { locatePhone } from '../../../src/state/position/actions.js';
+import { completeOnboarding } from '../../../src/state/profile/actions.js';
+import { inviteWatcher, startWalk } from '../../../src/state/walks/actions.js';
+import { walkAtom } from '../../../src/state/walks/atoms.js';
+import { walkPhaseAtom } from '../../../src/state/walks/selectors.js';
+import { refreshWalk } from '../../../src/state/walks/sync.js';
 
 export const RECIPIENT = { name: 'Sam', channel: 'sms', value: '(916) 555-0142' };
 export const DESTINATION_DISTANCE_M = 390;
@@ -34,7 +33,7 @@ export function launchInBackground(services) {
   stopProcess?.();
   services.terminateApp();
   const store = createAppStore(services);
-  stopProcess = () => restartSession(store);
+  stopProcess = () => restartAbortScope(store);
   return store;
 }
 

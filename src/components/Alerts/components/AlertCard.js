@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from 'react-native-paper';
 
-import { localeAtom } from '../../../state/selectors/language.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { createStylesHook, SPACING } from '../../../styles/theme.js';
 import { formatDateTime } from '../../../text/timeFormat.js';
 import { Card } from '../../ui/Card.js';

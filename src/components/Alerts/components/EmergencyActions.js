@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { startPoliceCountdown } from '../../../state/actions/calls.js';
+import { startPoliceCountdown } from '../../../state/calls/actions.js';
 import { QuietControl } from '../../Help/QuietControl.js';
 import { SendForHelpRow } from '../../Help/SendForHelpRow.js';
 import { ListRow } from '../../ui/ListRow.js';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertCard } from './AlertCard.js';
 import { EmergencyActions } from './EmergencyActions.js';
-import { localeAtom } from '../../../state/selectors/language.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { formatDateTime } from '../../../text/timeFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { localeAtom } from '../../../state/selectors/language.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatDateTime } from '../../../text/timeFormat.js';
 import { Badge } from '../../ui/Badge.js';

@@ -2,8 +2,8 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sortByDistance } from '../../../state/rules/mapSearch.js';
-import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { sortByDistance } from '../../../state/directory/mapSearch.js';
+import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
 import { LocationDeniedNotice } from '../../ui/LocationDeniedNotice.js';
 import { MapPointList } from '../../ui/map/MapPointList.js';
 import { MissingMapPoints } from '../../ui/map/MissingMapPoints.js';

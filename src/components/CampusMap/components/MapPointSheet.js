@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { openWalkingDirections } from '../../../state/actions/links.js';
+import { openWalkingDirections } from '../../../state/ui/actions.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Button } from '../../ui/Button.js';
 import { Sheet } from '../../ui/Sheet.js';

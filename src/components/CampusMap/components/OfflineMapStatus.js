@@ -1,13 +1,13 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
+import { isDisconnectedAtom } from '../../../state/connection/selectors.js';
 import {
   storedTilesAtom,
   tileDownloadPercentAtom,
   tileSyncStatusAtom,
-} from '../../../state/atoms/tiles.js';
-import { isDisconnectedAtom } from '../../../state/selectors/connection.js';
-import { campusIdAtom } from '../../../state/selectors/profile.js';
+} from '../../../state/directory/atoms.js';
+import { campusIdAtom } from '../../../state/profile/selectors.js';
 import { Chip } from '../../ui/Chip.js';
 
 /** Says whether the map of `campusId` works offline. It is absent while all is well. */

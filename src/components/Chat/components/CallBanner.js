@@ -2,8 +2,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { confirmCall } from '../../../state/actions/calls.js';
-import { securityContactAtom } from '../../../state/selectors/contacts.js';
+import { confirmCall } from '../../../state/calls/actions.js';
+import { securityContactAtom } from '../../../state/calls/selectors.js';
 import { createStylesHook, RADIUS, SPACING } from '../../../styles/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { CallBanner } from './CallBanner.js';
 import { OfficeHoursButton } from './OfficeHoursButton.js';
-import { isDisconnectedAtom } from '../../../state/selectors/connection.js';
-import { districtAtom } from '../../../state/selectors/directory.js';
+import { isDisconnectedAtom } from '../../../state/connection/selectors.js';
+import { districtAtom } from '../../../state/directory/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useOfficeStatus } from '../useOfficeStatus.js';
 

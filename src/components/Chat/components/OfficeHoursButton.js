@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { OfficeHoursSheet } from './OfficeHoursSheet.js';
-import { localeAtom } from '../../../state/selectors/language.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatSpans, formatTimeZone, listOfficeDays } from '../../../text/officeHoursFormat.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { localeAtom } from '../../../state/selectors/language.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import {
   formatDistrictTime,

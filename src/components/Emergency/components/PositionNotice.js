@@ -2,7 +2,7 @@ import { formatCoordinates, isAccurateFix } from '@quadlight/common/geometry.js'
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { proximityAtom } from '../../../state/selectors/position.js';
+import { proximityAtom } from '../../../state/position/selectors.js';
 import { describeProximity } from '../../../text/proximityFormat.js';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition.js';
 import { LocationDeniedNotice } from '../../ui/LocationDeniedNotice.js';

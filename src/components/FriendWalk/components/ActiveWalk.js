@@ -5,8 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { WalkMap } from './WalkMap.js';
 import { WalkSheet } from './WalkSheet.js';
 import { WatcherChip } from './WatcherChip.js';
-import { startHelpCountdown } from '../../../state/actions/helpSubmission.js';
-import { walkDestinationAtom } from '../../../state/selectors/walks.js';
+import { startHelpCountdown } from '../../../state/help/actions.js';
+import { walkDestinationAtom } from '../../../state/walks/selectors.js';
 import { Chip } from '../../ui/Chip.js';
 import { PillBar } from '../../ui/PillBar.js';
 

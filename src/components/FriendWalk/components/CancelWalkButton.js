@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { endWalk } from '../../../state/actions/walkProgress.js';
+import { endWalk } from '../../../state/walks/actions.js';
 import { ConfirmingButton } from '../../ui/ConfirmingButton.js';
 import { useWalkText } from '../useWalkText.js';
 

@@ -6,7 +6,7 @@ import { DestinationPrompt } from './DestinationPrompt.js';
 import { StartSheet } from './StartSheet.js';
 import { WalkMap } from './WalkMap.js';
 import { WatcherChip } from './WatcherChip.js';
-import { walkCampusAtom } from '../../../state/selectors/walks.js';
+import { walkCampusAtom } from '../../../state/walks/selectors.js';
 import { useCampusPoints } from '../../CampusMap/useCampusPoints.js';
 import { useListMode } from '../../CampusMap/useListMode.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { CancelWalkButton } from './CancelWalkButton.js';
-import { watcherNameAtom } from '../../../state/selectors/walks.js';
+import { watcherNameAtom } from '../../../state/walks/selectors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Sheet } from '../../ui/Sheet.js';

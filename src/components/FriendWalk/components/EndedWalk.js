@@ -3,16 +3,15 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { WalkNotice } from './WalkNotice.js';
-import { confirmCall } from '../../../state/actions/calls.js';
-import { composeEndMessage } from '../../../state/actions/walkInvitations.js';
-import { dismissEndedWalk } from '../../../state/actions/walkProgress.js';
-import { isDisconnectedAtom } from '../../../state/selectors/connection.js';
-import { policeContactAtom } from '../../../state/selectors/contacts.js';
+import { confirmCall } from '../../../state/calls/actions.js';
+import { policeContactAtom } from '../../../state/calls/selectors.js';
+import { isDisconnectedAtom } from '../../../state/connection/selectors.js';
+import { composeEndMessage, dismissEndedWalk } from '../../../state/walks/actions.js';
 import {
   isWalkEndPendingAtom,
   walkPhaseAtom,
   watcherNameAtom,
-} from '../../../state/selectors/walks.js';
+} from '../../../state/walks/selectors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Button } from '../../ui/Button.js';
 import { EmptyState } from '../../ui/EmptyState.js';

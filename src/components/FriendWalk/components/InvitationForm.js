@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { LocationAccessNotice } from './LocationAccessNotice.js';
-import { inviteWatcher } from '../../../state/actions/walkInvitations.js';
-import { walkerNameAtom } from '../../../state/atoms/walks.js';
-import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
+import { inviteWatcher } from '../../../state/walks/actions.js';
+import { walkerNameAtom } from '../../../state/walks/atoms.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { Button } from '../../ui/Button.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';

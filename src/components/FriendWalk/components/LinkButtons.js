@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { composeInvitation, copyWalkLink } from '../../../state/actions/walkInvitations.js';
+import { composeInvitation, copyWalkLink } from '../../../state/walks/actions.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';
 

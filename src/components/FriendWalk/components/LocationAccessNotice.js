@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
 import { LocationDeniedNotice } from '../../ui/LocationDeniedNotice.js';
 import { TrackingNotice } from '../../ui/TrackingNotice.js';
 

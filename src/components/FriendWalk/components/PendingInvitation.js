@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CancelWalkButton } from './CancelWalkButton.js';
 import { LinkButtons } from './LinkButtons.js';
-import { walkAtom } from '../../../state/atoms/walks.js';
-import { toServerTimeMs } from '../../../state/rules/walks.js';
+import { walkAtom } from '../../../state/walks/atoms.js';
+import { toServerTimeMs } from '../../../state/walks/rules.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNow } from '../../hooks/useNow.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';

@@ -6,7 +6,7 @@ import {
   answerBackgroundLocation,
   shouldExplainBackgroundLocation,
   startWalk,
-} from '../../../state/actions/walkStart.js';
+} from '../../../state/walks/actions.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';

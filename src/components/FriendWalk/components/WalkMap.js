@@ -5,9 +5,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { walkPathAtom } from '../../../state/atoms/walks.js';
-import { usablePositionAtom } from '../../../state/selectors/position.js';
-import { walkCampusAtom } from '../../../state/selectors/walks.js';
+import { usablePositionAtom } from '../../../state/position/selectors.js';
+import { walkPathAtom } from '../../../state/walks/atoms.js';
+import { walkCampusAtom } from '../../../state/walks/selectors.js';
 import { MapScreen } from '../../ui/map/MapScreen.js';
 import { createDestinationMarker } from '../destinations.js';
 

@@ -5,10 +5,10 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { walkAtom } from '../../../state/atoms/walks.js';
-import { toServerTimeMs } from '../../../state/rules/walks.js';
-import { localeAtom } from '../../../state/selectors/language.js';
-import { freshPositionAtom } from '../../../state/selectors/position.js';
+import { freshPositionAtom } from '../../../state/position/selectors.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
+import { walkAtom } from '../../../state/walks/atoms.js';
+import { toServerTimeMs } from '../../../state/walks/rules.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatDuration, getWalkingMinuteCount } from '../../../text/durationFormat.js';
 import { useNow } from '../../hooks/useNow.js';

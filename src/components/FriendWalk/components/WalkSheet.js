@@ -2,16 +2,16 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CancelWalkButton } from './CancelWalkButton.js';
 import { WalkProgress } from './WalkProgress.js';
 import { WalkWarnings } from './WalkWarnings.js';
+import { startPoliceCountdown } from '../../../state/calls/actions.js';
+import { endWalk } from '../../../state/walks/actions.js';
+import { SPACING } from '../../../styles/theme.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
+import { Button } from '../../ui/Button.js';
 import { Sheet } from '../../ui/Sheet.js';
 import { formatDestinationTitle } from '../destinations.js';
-import { CancelWalkButton } from './CancelWalkButton.js';
-import { startPoliceCountdown } from '../../../state/actions/calls.js';
-import { endWalk } from '../../../state/actions/walkProgress.js';
-import { SPACING } from '../../../styles/theme.js';
-import { Button } from '../../ui/Button.js';
 
 const SHORT_WINDOW_HEIGHT = 700;
 

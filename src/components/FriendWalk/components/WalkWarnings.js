@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WalkNotice } from './WalkNotice.js';
-import { closeDrivingPrompt, endWalk, extendWalk } from '../../../state/actions/walkProgress.js';
-import { getCheckInDelayMs, getSignalLossDelayMs } from '../../../state/rules/walks.js';
-import { trackingProblemAtom } from '../../../state/selectors/tracking.js';
-import { drivingPromptAtom, isWalkFlaggedAtom } from '../../../state/selectors/walks.js';
+import { trackingProblemAtom } from '../../../state/tracking/selectors.js';
+import { closeDrivingPrompt, endWalk, extendWalk } from '../../../state/walks/actions.js';
+import { getCheckInDelayMs, getSignalLossDelayMs } from '../../../state/walks/rules.js';
+import { drivingPromptAtom, isWalkFlaggedAtom } from '../../../state/walks/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkButtons } from './LinkButtons.js';
-import { watcherNameAtom, watcherStatusAtom } from '../../../state/selectors/walks.js';
+import { watcherNameAtom, watcherStatusAtom } from '../../../state/walks/selectors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Chip } from '../../ui/Chip.js';
 import { ModalSheet } from '../../ui/ModalSheet.js';

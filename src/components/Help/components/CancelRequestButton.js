@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cancelHelpRequest } from '../../../state/actions/helpChanges.js';
+import { cancelHelpRequest } from '../../../state/help/actions.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { Button } from '../../ui/Button.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';

@@ -2,9 +2,9 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { confirmCall } from '../../../state/actions/calls.js';
-import { composeEmergencyText } from '../../../state/actions/emergencyText.js';
-import { publicEmergencyContactAtom } from '../../../state/selectors/contacts.js';
+import { confirmCall } from '../../../state/calls/actions.js';
+import { publicEmergencyContactAtom } from '../../../state/calls/selectors.js';
+import { composeEmergencyText } from '../../../state/help/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { dismissHelpRequest } from '../../../state/actions/helpChanges.js';
-import { startHelpCountdown } from '../../../state/actions/helpSubmission.js';
-import { hasRequestEnded } from '../../../state/rules/helpRequests.js';
+import { dismissHelpRequest, startHelpCountdown } from '../../../state/help/actions.js';
+import { hasRequestEnded } from '../../../state/help/rules.js';
 import { Button } from '../../ui/Button.js';
 
 export function EndedRequestActions({ request }) {

@@ -3,12 +3,12 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { StatusLine } from './StatusLine.js';
-import { extendHelpTracking } from '../../../state/actions/helpChanges.js';
-import { getServerAgeMs } from '../../../state/rules/helpRequests.js';
-import { helpTrackAtom, isHelpContactLostAtom } from '../../../state/selectors/help.js';
-import { localeAtom } from '../../../state/selectors/language.js';
-import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
-import { trackingProblemAtom } from '../../../state/selectors/tracking.js';
+import { extendHelpTracking } from '../../../state/help/actions.js';
+import { getServerAgeMs } from '../../../state/help/rules.js';
+import { helpTrackAtom, isHelpContactLostAtom } from '../../../state/help/selectors.js';
+import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
+import { trackingProblemAtom } from '../../../state/tracking/selectors.js';
 import { formatAge, formatTime } from '../../../text/timeFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Notice } from '../../ui/Notice.js';

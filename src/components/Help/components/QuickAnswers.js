@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RoomChip } from './RoomChip.js';
-import { saveHelpDetails } from '../../../state/actions/helpChanges.js';
-import { ANSWER_FIELDS } from '../../../state/rules/helpRequests.js';
-import { detailEntriesAtom } from '../../../state/selectors/help.js';
+import { saveHelpDetails } from '../../../state/help/actions.js';
+import { ANSWER_FIELDS } from '../../../state/help/rules.js';
+import { detailEntriesAtom } from '../../../state/help/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { Badge } from '../../ui/Badge.js';
 import { Chip } from '../../ui/Chip.js';

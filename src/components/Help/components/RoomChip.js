@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { saveHelpDetails } from '../../../state/actions/helpChanges.js';
+import { saveHelpDetails } from '../../../state/help/actions.js';
 import { Button } from '../../ui/Button.js';
 import { Chip } from '../../ui/Chip.js';
 import { ModalSheet } from '../../ui/ModalSheet.js';

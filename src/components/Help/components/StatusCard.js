@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { submitHelpRequest } from '../../../state/actions/helpSubmission.js';
+import { submitHelpRequest } from '../../../state/help/actions.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Notice } from '../../ui/Notice.js';
 import { Text } from '../../ui/Text.js';

@@ -2,7 +2,7 @@ import { selectBannerThreads } from '@quadlight/common/alerts.js';
 import { useAtomValue } from 'jotai';
 
 import { AlertBanner } from './AlertBanner.js';
-import { followedThreadsAtom } from '../../../state/selectors/alerts.js';
+import { followedThreadsAtom } from '../../../state/alerts/selectors.js';
 import { useNow } from '../../hooks/useNow.js';
 
 export function AlertBanners() {

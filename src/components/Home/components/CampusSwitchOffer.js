@@ -2,8 +2,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { saveProfile } from '../../../state/actions/profile.js';
-import { visitedCampusAtom } from '../../../state/selectors/position.js';
+import { visitedCampusAtom } from '../../../state/position/selectors.js';
+import { saveProfile } from '../../../state/profile/actions.js';
 import { usePositionWatch } from '../../hooks/usePositionWatch.js';
 import { Notice } from '../../ui/Notice.js';
 

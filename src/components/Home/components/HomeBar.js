@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 
-import { saveProfile } from '../../../state/actions/profile.js';
-import { campusAtom } from '../../../state/selectors/directory.js';
+import { campusAtom } from '../../../state/directory/selectors.js';
+import { saveProfile } from '../../../state/profile/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Logo } from '../../ui/Logo.js';

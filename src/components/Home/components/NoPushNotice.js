@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { permissionsAtom } from '../../../state/atoms/permissions.js';
-import { isPushUnavailableAtom } from '../../../state/selectors/alerts.js';
+import { isPushUnavailableAtom } from '../../../state/alerts/selectors.js';
+import { permissionsAtom } from '../../../state/permissions/atoms.js';
 import { Notice } from '../../ui/Notice.js';
 
 export function NoPushNotice() {

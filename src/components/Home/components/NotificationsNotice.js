@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { permissionsAtom } from '../../../state/atoms/permissions.js';
+import { permissionsAtom } from '../../../state/permissions/atoms.js';
 import { usePermissionFix } from '../../hooks/usePermissionFix.js';
 import { Notice } from '../../ui/Notice.js';
 

@@ -3,8 +3,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { discardOutboxEntry, retryOutboxEntry } from '../../../state/actions/outbox.js';
-import { outboxTypesAtom } from '../../../state/selectors/outbox.js';
+import { discardOutboxEntry, retryOutboxEntry } from '../../../state/outbox/actions.js';
+import { outboxTypesAtom } from '../../../state/outbox/atoms.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 import { Notice } from '../../ui/Notice.js';

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 
 import { RefusedEntryNotice } from './RefusedEntryNotice.js';
-import { refusedEntriesAtom } from '../../../state/selectors/outbox.js';
+import { refusedEntriesAtom } from '../../../state/outbox/selectors.js';
 
 export function RefusedEntryNotices() {
   const entries = useAtomValue(refusedEntriesAtom);

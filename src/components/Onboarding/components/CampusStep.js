@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 
 import { ChoiceStep } from './ChoiceStep.js';
-import { refreshDirectory } from '../../../state/actions/directory.js';
-import { DIRECTORY_RESOURCES } from '../../../state/atoms/directory.js';
-import { campusesAtom } from '../../../state/selectors/directory.js';
+import { refreshDirectory } from '../../../state/directory/actions.js';
+import { DIRECTORY_RESOURCES } from '../../../state/directory/atoms.js';
+import { campusesAtom } from '../../../state/directory/selectors.js';
 import { MissingContent } from '../../ui/MissingContent.js';
 import { Screen } from '../../ui/Screen.js';
 import { CampusRadioList } from '../../ui/profile/CampusRadioList.js';

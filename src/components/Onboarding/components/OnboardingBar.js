@@ -1,8 +1,8 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { confirmCall } from '../../../state/actions/calls.js';
-import { publicEmergencyContactAtom } from '../../../state/selectors/contacts.js';
+import { confirmCall } from '../../../state/calls/actions.js';
+import { publicEmergencyContactAtom } from '../../../state/calls/selectors.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { Button } from '../../ui/Button.js';
 import { IconButton } from '../../ui/IconButton.js';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { StepHeading } from './StepHeading.js';
-import { completeOnboarding } from '../../../state/actions/profile.js';
+import { completeOnboarding } from '../../../state/profile/actions.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';
 import { ListRow } from '../../ui/ListRow.js';

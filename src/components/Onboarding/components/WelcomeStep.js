@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { districtAtom } from '../../../state/selectors/directory.js';
+import { districtAtom } from '../../../state/directory/selectors.js';
 import { createStylesHook, RADIUS, SPACING } from '../../../styles/theme.js';
 import { Button } from '../../ui/Button.js';
 import { ListRow } from '../../ui/ListRow.js';

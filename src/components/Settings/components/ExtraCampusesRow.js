@@ -2,9 +2,9 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { SheetRow } from './SheetRow.js';
-import { saveProfile } from '../../../state/actions/profile.js';
-import { profileAtom } from '../../../state/atoms/profile.js';
-import { campusesAtom } from '../../../state/selectors/directory.js';
+import { campusesAtom } from '../../../state/directory/selectors.js';
+import { saveProfile } from '../../../state/profile/actions.js';
+import { profileAtom } from '../../../state/profile/atoms.js';
 import { CheckboxRow } from '../../ui/CheckboxRow.js';
 
 export function ExtraCampusesRow() {

@@ -3,8 +3,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './SheetRow.js';
-import { saveLanguageOverride } from '../../../state/actions/language.js';
-import { languageOverrideAtom } from '../../../state/atoms/language.js';
+import { saveLanguageOverride } from '../../../state/profile/actions.js';
+import { languageOverrideAtom } from '../../../state/profile/atoms.js';
 import { RadioList } from '../../ui/RadioList.js';
 
 function getLanguageName(language, t) {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SettingsRow } from './SettingsRow.js';
 import { SettingsSection } from './SettingsSection.js';
-import { permissionsAtom } from '../../../state/atoms/permissions.js';
-import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { permissionsAtom } from '../../../state/permissions/atoms.js';
+import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { usePermissionFix } from '../../hooks/usePermissionFix.js';
 import { useServices } from '../../hooks/useServices.js';

@@ -5,9 +5,9 @@ import { ExtraCampusesRow } from './ExtraCampusesRow.js';
 import { LanguageRow } from './LanguageRow.js';
 import { SettingsSection } from './SettingsSection.js';
 import { ChoiceRow } from './SheetRow.js';
-import { saveProfile } from '../../../state/actions/profile.js';
-import { profileAtom } from '../../../state/atoms/profile.js';
-import { campusAtom } from '../../../state/selectors/directory.js';
+import { campusAtom } from '../../../state/directory/selectors.js';
+import { saveProfile } from '../../../state/profile/actions.js';
+import { profileAtom } from '../../../state/profile/atoms.js';
 import { CampusRadioList } from '../../ui/profile/CampusRadioList.js';
 import { RoleRadioList } from '../../ui/profile/RoleRadioList.js';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { SheetRow } from './SheetRow.js';
-import { enrollTestDevice, unenrollTestDevice } from '../../../state/actions/device.js';
-import { showToast } from '../../../state/actions/feedback.js';
-import { isTestDeviceAtom } from '../../../state/atoms/device.js';
+import { enrollTestDevice, unenrollTestDevice } from '../../../state/device/actions.js';
+import { isTestDeviceAtom } from '../../../state/device/atoms.js';
+import { showToast } from '../../../state/ui/actions.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';

@@ -1,7 +1,7 @@
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { locatePhone } from '../../../state/actions/position.js';
+import { locatePhone } from '../../../state/position/actions.js';
 import { usePermissionFix } from '../../hooks/usePermissionFix.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { LoadingState } from '../../ui/LoadingState.js';

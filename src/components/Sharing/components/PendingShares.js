@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { localeAtom } from '../../../state/selectors/language.js';
-import { SHARE_OUTBOXES } from '../../../state/selectors/shares.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
+import { SHARE_OUTBOXES } from '../../../state/sharing/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatDateTime } from '../../../text/timeFormat.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';

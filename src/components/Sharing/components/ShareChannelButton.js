@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { ComposeButton } from './ComposeButton.js';
-import { shareLocation } from '../../../state/actions/shares.js';
+import { shareLocation } from '../../../state/sharing/actions.js';
 import { Button } from '../../ui/Button.js';
 import { ModalSheet } from '../../ui/ModalSheet.js';
 import { useSchemaForm } from '../../ui/form/useSchemaForm.js';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PositionDetails } from './PositionDetails.js';
 import { ShareChannelButton } from './ShareChannelButton.js';
-import { shareLocation } from '../../../state/actions/shares.js';
+import { shareLocation } from '../../../state/sharing/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';

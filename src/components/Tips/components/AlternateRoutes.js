@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { confirmCall } from '../../../state/actions/calls.js';
-import { securityContactAtom } from '../../../state/selectors/contacts.js';
+import { confirmCall } from '../../../state/calls/actions.js';
+import { securityContactAtom } from '../../../state/calls/selectors.js';
 import { ContactRow } from '../../Emergency/ContactRow.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { SectionHeader } from '../../ui/SectionHeader.js';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoOmittedNotice } from './PhotoOmittedNotice.js';
 import { RefCodeCard } from './RefCodeCard.js';
-import { removeAnonymousTip } from '../../../state/actions/tips.js';
+import { removeAnonymousTip } from '../../../state/tips/actions.js';
 import { Button } from '../../ui/Button.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { ModalSheet } from '../../ui/ModalSheet.js';

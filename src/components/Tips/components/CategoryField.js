@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormSection } from './FormSection.js';
-import { playHaptic } from '../../../state/actions/haptics.js';
+import { playHaptic } from '../../../state/quiet/actions.js';
 import { Chip } from '../../ui/Chip.js';
 import { FieldError } from '../../ui/form/FieldError.js';
 import { CATEGORY_ICONS } from '../tipAppearances.js';

@@ -2,8 +2,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { discardTipDraft } from '../../../state/actions/tipDraft.js';
-import { hasTipDraftAtom } from '../../../state/selectors/tips.js';
+import { discardTipDraft } from '../../../state/tips/draft.js';
+import { hasTipDraftAtom } from '../../../state/tips/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { ConfirmingButton } from '../../ui/ConfirmingButton.js';
 import { Text } from '../../ui/Text.js';

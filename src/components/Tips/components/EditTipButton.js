@@ -3,8 +3,8 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { editRefusedTip } from '../../../state/actions/tips.js';
-import { hasTipDraftAtom } from '../../../state/selectors/tips.js';
+import { editRefusedTip } from '../../../state/tips/actions.js';
+import { hasTipDraftAtom } from '../../../state/tips/selectors.js';
 import { Button } from '../../ui/Button.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 

@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { startPoliceCountdown } from '../../../state/actions/calls.js';
+import { startPoliceCountdown } from '../../../state/calls/actions.js';
 import { createStylesHook, RADIUS, SPACING } from '../../../styles/theme.js';
 import { Text } from '../../ui/Text.js';
 import { Touchable } from '../../ui/Touchable.js';

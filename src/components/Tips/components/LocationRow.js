@@ -2,7 +2,7 @@ import { formatCoordinates, LOW_ACCURACY_THRESHOLD_M } from '@quadlight/common/g
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { proximityLookupAtom } from '../../../state/selectors/position.js';
+import { proximityLookupAtom } from '../../../state/position/selectors.js';
 import { describeProximity } from '../../../text/proximityFormat.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Text } from '../../ui/Text.js';

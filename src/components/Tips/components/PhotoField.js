@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { FormSection } from './FormSection.js';
 import { PhotoPreview } from './PhotoPreview.js';
 import { ProgressLine } from './ProgressLine.js';
-import { pickDraftPhoto, setDraftPhoto } from '../../../state/actions/tipDraft.js';
-import { permissionsAtom } from '../../../state/atoms/permissions.js';
-import { pendingAttachmentAtom } from '../../../state/atoms/tips.js';
-import { draftPhotoIdAtom } from '../../../state/selectors/tips.js';
+import { permissionsAtom } from '../../../state/permissions/atoms.js';
+import { pendingAttachmentAtom } from '../../../state/tips/atoms.js';
+import { pickDraftPhoto, setDraftPhoto } from '../../../state/tips/draft.js';
+import { draftPhotoIdAtom } from '../../../state/tips/selectors.js';
 import { Chip } from '../../ui/Chip.js';
 import { PermissionNotice } from '../../ui/PermissionNotice.js';
 

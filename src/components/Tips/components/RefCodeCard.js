@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { showToast } from '../../../state/actions/feedback.js';
+import { showToast } from '../../../state/ui/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Card } from '../../ui/Card.js';

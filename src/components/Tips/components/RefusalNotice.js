@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { draftRefusalAtom } from '../../../state/selectors/tips.js';
+import { draftRefusalAtom } from '../../../state/tips/selectors.js';
 import { Notice } from '../../ui/Notice.js';
 import { describeTipRefusal } from '../tipRefusals.js';
 

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { pendingAttachmentAtom } from '../../../state/atoms/tips.js';
+import { pendingAttachmentAtom } from '../../../state/tips/atoms.js';
 import { Button } from '../../ui/Button.js';
 import { Text } from '../../ui/Text.js';
 

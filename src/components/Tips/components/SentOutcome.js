@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoOmittedNotice } from './PhotoOmittedNotice.js';
 import { RefCodeCard } from './RefCodeCard.js';
-import { playHaptic } from '../../../state/actions/haptics.js';
+import { playHaptic } from '../../../state/quiet/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { EmptyState } from '../../ui/EmptyState.js';

@@ -12,16 +12,16 @@ import { CategoryField } from './CategoryField.js';
 import { DraftControls } from './DraftControls.js';
 import { EmergencyLine } from './EmergencyLine.js';
 import { LocationField } from './LocationField.js';
+import { MyTipsLink } from './MyTipsLink.js';
 import { PhotoField } from './PhotoField.js';
 import { RefusalNotice } from './RefusalNotice.js';
 import { SendTipButton } from './SendTipButton.js';
-import { submitTip } from '../../../state/actions/tips.js';
-import { hasTipDraftAtom } from '../../../state/selectors/tips.js';
+import { submitTip } from '../../../state/tips/actions.js';
+import { hasTipDraftAtom } from '../../../state/tips/selectors.js';
 import { PillBar } from '../../ui/PillBar.js';
 import { Screen } from '../../ui/Screen.js';
 import { TextField } from '../../ui/form/TextField.js';
 import { useTipForm } from '../useTipForm.js';
-import { MyTipsLink } from './MyTipsLink.js';
 
 export function TipForm() {
   const { t } = useTranslation();

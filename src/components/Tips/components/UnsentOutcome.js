@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { EmergencyLine } from './EmergencyLine.js';
-import { isDisconnectedAtom } from '../../../state/selectors/connection.js';
+import { isDisconnectedAtom } from '../../../state/connection/selectors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { describeTipRefusal } from '../tipRefusals.js';

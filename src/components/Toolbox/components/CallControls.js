@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CallButton, CallToggle } from './CallButton.js';
-import { answerFakeCall, endFakeCall } from '../../../state/actions/fakeCall.js';
+import { answerFakeCall, endFakeCall } from '../../../state/toolbox/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 
 export function CallControls({ isAnswered }) {

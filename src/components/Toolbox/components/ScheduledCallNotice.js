@@ -2,7 +2,7 @@ import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { cancelScheduledFakeCall } from '../../../state/actions/fakeCall.js';
+import { cancelScheduledFakeCall } from '../../../state/toolbox/actions.js';
 import { formatDuration } from '../../../text/durationFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Notice } from '../../ui/Notice.js';

@@ -2,7 +2,7 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { retryOutboxEntry } from '../../../state/actions/outbox.js';
+import { retryOutboxEntry } from '../../../state/outbox/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { isDisconnectedAtom } from '../../../state/selectors/connection.js';
-import { localeAtom } from '../../../state/selectors/language.js';
+import { isDisconnectedAtom } from '../../../state/connection/selectors.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatTime } from '../../../text/timeFormat.js';
 import { Text } from '../Text.js';

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { queueMessage, saveMessageDraft } from '../../../state/actions/messages.js';
-import { messageDraftsAtom } from '../../../state/atoms/conversations.js';
+import { queueMessage, saveMessageDraft } from '../../../state/chat/actions.js';
+import { messageDraftsAtom } from '../../../state/chat/atoms.js';
 import {
   createStylesHook,
   FONT_FAMILIES,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { FailedMessageActions } from './FailedMessageActions.js';
 import { MessageCaption } from './MessageCaption.js';
-import { localeAtom } from '../../../state/selectors/language.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { createStylesHook, RADIUS, SPACING } from '../../../styles/theme.js';
 import { formatDateTime } from '../../../text/timeFormat.js';
 import { Text } from '../Text.js';

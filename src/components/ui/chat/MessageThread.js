@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MessageRow } from './MessageRow.js';
 import { TypingIndicator } from './TypingIndicator.js';
 import { useReadReceipts } from './useReadReceipts.js';
-import { selectMessageRows } from '../../../state/selectors/conversations.js';
+import { selectMessageRows } from '../../../state/chat/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { Chip } from '../Chip.js';
 import { List } from '../List.js';

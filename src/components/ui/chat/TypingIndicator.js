@@ -2,8 +2,8 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { staffTypingAtom } from '../../../state/atoms/conversations.js';
-import { isDisconnectedAtom } from '../../../state/selectors/connection.js';
+import { staffTypingAtom } from '../../../state/chat/atoms.js';
+import { isDisconnectedAtom } from '../../../state/connection/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { Badge } from '../Badge.js';
 

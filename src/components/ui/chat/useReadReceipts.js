@@ -2,9 +2,9 @@ import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { markConversationSeen } from '../../../state/actions/conversations.js';
-import { openModalCountAtom } from '../../../state/atoms/overlays.js';
-import { selectUnreadReplies } from '../../../state/selectors/conversations.js';
+import { markConversationSeen } from '../../../state/chat/actions.js';
+import { selectUnreadReplies } from '../../../state/chat/selectors.js';
+import { openModalCountAtom } from '../../../state/ui/atoms.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.js';
 

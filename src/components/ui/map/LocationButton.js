@@ -2,9 +2,9 @@ import { useAtomValue, useStore } from 'jotai';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../state/actions/feedback.js';
-import { locatePhone } from '../../../state/actions/position.js';
-import { isLocationGrantedAtom } from '../../../state/selectors/position.js';
+import { locatePhone } from '../../../state/position/actions.js';
+import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
+import { showToast } from '../../../state/ui/actions.js';
 import { createStylesHook, FLOATING_SHADOW, RADIUS } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { IconButton } from '../IconButton.js';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QuietOverlay } from './QuietOverlay.js';
-import { isNetworkOnlineAtom } from '../../../state/atoms/connection.js';
-import { storedTilesAtom } from '../../../state/atoms/tiles.js';
+import { isNetworkOnlineAtom } from '../../../state/connection/atoms.js';
+import { storedTilesAtom } from '../../../state/directory/atoms.js';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition.js';
 import { useServices } from '../../hooks/useServices.js';
 import { EmptyState } from '../EmptyState.js';

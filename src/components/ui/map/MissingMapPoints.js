@@ -1,5 +1,5 @@
-import { refreshDirectory } from '../../../state/actions/directory.js';
-import { DIRECTORY_RESOURCES } from '../../../state/atoms/directory.js';
+import { refreshDirectory } from '../../../state/directory/actions.js';
+import { DIRECTORY_RESOURCES } from '../../../state/directory/atoms.js';
 import { MissingContent } from '../MissingContent.js';
 
 export function MissingMapPoints() {

@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { View } from 'react-native';
 
-import { isQuietAtom } from '../../../state/atoms/quiet.js';
+import { isQuietAtom } from '../../../state/quiet/atoms.js';
 import { createStylesHook } from '../../../styles/theme.js';
 
 /** Dims the map in quiet mode, because the campus tiles are light in every theme. */

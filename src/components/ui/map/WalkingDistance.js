@@ -3,8 +3,8 @@ import { getDistanceM } from '@quadlight/common/geometry.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { localeAtom } from '../../../state/selectors/language.js';
-import { usablePositionAtom } from '../../../state/selectors/position.js';
+import { usablePositionAtom } from '../../../state/position/selectors.js';
+import { localeAtom } from '../../../state/profile/selectors.js';
 import { getWalkingMinuteCount } from '../../../text/durationFormat.js';
 import { Text } from '../Text.js';
 

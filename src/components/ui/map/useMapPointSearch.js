@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useMapPointTitle } from './useMapPointTitle.js';
-import { createSearchIndex, searchMapPoints } from '../../../state/rules/mapSearch.js';
+import { createSearchIndex, searchMapPoints } from '../../../state/directory/mapSearch.js';
 
 /** Returns those of `mapPoints`, a memoized array, whose title matches `query`. */
 export function useMapPointSearch(mapPoints, query) {

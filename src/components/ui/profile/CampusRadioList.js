@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { campusesAtom } from '../../../state/selectors/directory.js';
+import { campusesAtom } from '../../../state/directory/selectors.js';
 import { RadioList } from '../RadioList.js';
 
 export function CampusRadioList(radioListProps) {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CHANNEL_ICONS } from './channels.js';
-import { pickContact } from '../../../state/actions/contactPicker.js';
-import { permissionsAtom } from '../../../state/atoms/permissions.js';
+import { permissionsAtom } from '../../../state/permissions/atoms.js';
+import { pickContact } from '../../../state/sharing/actions.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePermissionFix } from '../../hooks/usePermissionFix.js';
 import { Chip } from '../Chip.js';

@@ -1,0 +1,128 @@
+import {
+  credentialsAtom,
+  deviceSyncStatusAtom,
+  handledTapIdsAtom,
+  hasPushRegistrationFailedAtom,
+  isPushConfiguredAtom,
+  isTestDeviceAtom,
+  pushRegistrationAtom,
+} from './atoms.js';
+import { getDeviceApi, saveNewCredentials } from './credentials.js';
+import {
+  deleteTestEnrollment,
+  fetchDevice,
+  fetchDeviceExport,
+  patchDevice,
+  postTestEnrollment,
+} from '../../api/devices.js';
+import { refreshAlerts } from '../alerts/actions.js';
+import { isNetworkOnlineAtom } from '../connection/atoms.js';
+import { getServices } from '../core/services.js';
+import { saveStoredValue } from '../core/storage.js';
+import { createSyncAction } from '../core/syncAction.js';
+import { refreshResource } from '../directory/actions.js';
+import { campusesAtom } from '../directory/selectors.js';
+import { outboxAtom } from '../outbox/atoms.js';
+import { saveProfile } from '../profile/actions.js';
+import { profileAtom } from '../profile/atoms.js';
+import { deviceSettingsAtom, isOnboardedAtom } from '../profile/selectors.js';
+import { showToast } from '../ui/actions.js';
+
+const MAX_HANDLED_TAP_COUNT = 200;
+const EXPORT_FILE_NAME = 'quadlight-data.json';
+
+function isSameSetting(first, second) {
+  // The order of `extraCampusIds` has no meaning.
+  return String([first].flat().sort()) === String([second].flat().sort());
+}
+
+async function uploadChangedSettings(store, device) {
+  const changedEntries = Object.entries(store.get(deviceSettingsAtom)).filter(
+    ([name, value]) => !isSameSetting(value, device[name])
+  );
+  if (changedEntries.length > 0) {
+    await patchDevice(getDeviceApi(store), Object.fromEntries(changedEntries));
+    // Before this update, the socket carried no alert of a newly followed campus.
+    refreshAlerts(store);
+  }
+}
+
+/** An admin who deletes a campus moves its devices to another. `device` has the new ids. */
+async function replaceDeletedCampuses(store, device) {
+  await refreshResource(store, 'campuses');
+  const campusIds = store.get(campusesAtom).map((campus) => campus.id);
+  const profile = store.get(profileAtom);
+  const keptExtraIds = profile.extraCampusIds.filter((campusId) => campusIds.includes(campusId));
+  const movedExtraIds =
+    keptExtraIds.length < profile.extraCampusIds.length ? device.extraCampusIds : [];
+  const changes = {
+    campusId: campusIds.includes(profile.campusId) ? profile.campusId : device.campusId,
+    extraCampusIds: [...new Set([...keptExtraIds, ...movedExtraIds])],
+  };
+  // `saveProfile` triggers `syncDevice`, so saving an unchanged profile would loop.
+  if (Object.entries(changes).some(([name, value]) => !isSameSetting(value, profile[name]))) {
+    await saveProfile(store, changes);
+  }
+}
+
+/** Registers the device if necessary, and makes the server's record match the phone's settings. */
+export const syncDevice = createSyncAction(async (store) => {
+  const device = await fetchDevice(getDeviceApi(store));
+  await saveNewCredentials(store);
+  await saveStoredValue(store, isTestDeviceAtom, device.isTestDevice);
+  await saveStoredValue(store, isPushConfiguredAtom, device.isPushConfigured !== false);
+  try {
+    await uploadChangedSettings(store, device);
+  } catch (error) {
+    if (error.code !== 'unknown_campus') {
+      throw error;
+    }
+    await replaceDeletedCampuses(store, device);
+  }
+}, deviceSyncStatusAtom);
+
+export function syncOnboardedDevice(store) {
+  if (store.get(isOnboardedAtom)) {
+    syncDevice(store);
+  }
+}
+
+/** The platform issues no token while offline, so this repeats at each resync until it has one. */
+export const registerForPush = createSyncAction(async (store) => {
+  const credentials = store.get(credentialsAtom);
+  if (credentials && !store.get(pushRegistrationAtom)) {
+    const registration = await getServices(store).pushGateway.register(credentials.id);
+    store.set(pushRegistrationAtom, (rotatedRegistration) => rotatedRegistration ?? registration);
+    if (store.get(isNetworkOnlineAtom)) {
+      store.set(hasPushRegistrationFailedAtom, !registration);
+    }
+  }
+});
+
+export function saveHandledTapId(store, tapId) {
+  return saveStoredValue(store, handledTapIdsAtom, (tapIds) =>
+    [...tapIds, tapId].slice(-MAX_HANDLED_TAP_COUNT)
+  );
+}
+
+/** Makes this phone receive test alerts. Rejects with an ApiError, such as 'invalid_code'. */
+export async function enrollTestDevice(store, code) {
+  await postTestEnrollment(getDeviceApi(store), code);
+  await syncDevice(store);
+}
+
+export async function unenrollTestDevice(store) {
+  await deleteTestEnrollment(getDeviceApi(store));
+  await syncDevice(store);
+}
+
+/** Opens the share sheet with a JSON file of the server's records and the outbox entries. */
+export async function shareDataExport(store) {
+  try {
+    const serverData = await fetchDeviceExport(getDeviceApi(store));
+    const content = { ...serverData, unsentRequests: store.get(outboxAtom) };
+    await getServices(store).files.shareJsonFile(EXPORT_FILE_NAME, content);
+  } catch (error) {
+    showToast(store, [`errors.${error.code}`, 'settings.download.failed']);
+  }
+}

@@ -1,3 +1,0 @@
-import { flushOutbox } from '../actions/outbox.js';
-
-export const outboxFeature = { onResync: flushOutbox };

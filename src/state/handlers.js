@@ -1,0 +1,160 @@
+// The tables that map a string, from the server or from storage, to the code that handles it.
+import {
+  openAlert,
+  receiveAlert,
+  receiveAlertCopy,
+  refreshAlerts,
+  storeAlertCopy,
+} from './alerts/actions.js';
+import {
+  handleErrorFrame,
+  handleMessageFrame,
+  receiveReadReceipt,
+  receiveTyping,
+  resumeChat,
+  sendChatEntry,
+  syncConversations,
+} from './chat/actions.js';
+import { saveHandledTapId } from './device/actions.js';
+import { handledTapIdsAtom } from './device/atoms.js';
+import { receiveDirectoryChange } from './directory/actions.js';
+import { getHelpPointsUrl } from './help/actions.js';
+import {
+  isCancellationReady,
+  isHelpMessageReady,
+  openLatestHelpRequest,
+  receiveHelpRecord,
+  refreshHelpRequest,
+  retryQueuedSubmission,
+  sendHelpCancellation,
+  sendHelpDetails,
+  sendHelpExtension,
+  sendHelpMessage,
+  sendHelpSubmission,
+} from './help/sync.js';
+import { sendQuietPeriod } from './quiet/actions.js';
+import { uploadRecipient, uploadShareEvent } from './sharing/actions.js';
+import {
+  deleteEntryPhoto,
+  getTipDelayMs,
+  recordSentTip,
+  refreshTips,
+  sendTipEntry,
+} from './tips/actions.js';
+import { ringFakeCall } from './toolbox/actions.js';
+import { openScreen } from './ui/actions.js';
+import { handleWalkPoints } from './walks/actions.js';
+import { getWalkPointsUrl, receiveWalk, receiveWalkEnd, sendWalkAction } from './walks/sync.js';
+
+/** `(store, data)` by the type of a socket frame. */
+const FRAME_HANDLERS = {
+  'alert:new': receiveAlert,
+  'directory:changed': receiveDirectoryChange,
+  'helpRequest:state': receiveHelpRecord,
+  'message:new': handleMessageFrame,
+  'tip:updated': refreshTips,
+  'walk:state': receiveWalk,
+  error: handleErrorFrame,
+  read: receiveReadReceipt,
+  typing: receiveTyping,
+};
+
+/** `(store, value)` by a key in the data of a push that has arrived. */
+const PUSH_HANDLERS = {
+  alertCopy: receiveAlertCopy,
+  alertId: refreshAlerts,
+  conversationId: resumeChat,
+  helpRequestId: syncConversations,
+};
+
+/** `(store, value)` by a key in the data of a tapped notification, pushed or local. */
+const TAP_HANDLERS = {
+  alertCopy: storeAlertCopy,
+  alertId: openAlert,
+  conversationId: (store) => openScreen(store, 'Chat'),
+  fakeCallerName: ringFakeCall,
+  helpRequestId: openLatestHelpRequest,
+  walkId: (store) => openScreen(store, 'FriendWalk'),
+};
+
+/**
+ * By the `type` of an outbox entry. Entries are stored, so a type is never renamed.
+ *
+ * - `send(store, entry)`: makes the request, which must be idempotent.
+ * - `isUrgent?`: the entry does not wait for entries of other subjects.
+ * - `isReady?(store, entry)`: false while the entry waits for a change of state.
+ * - `getDelayMs?(store, entry)`: how much longer the entry must wait, or 0.
+ * - `onSent?(store, entry, result)`: runs with the result of `send`, before the entry is removed.
+ * - `onDiscard?(store, entry)`: runs after `discardOutboxEntry`.
+ * - `reviewScreen?`: the screen that Home links to from its text at `outbox.refused.<type>`.
+ */
+export const OUTBOX_TYPES = {
+  // Urgent, so that a live conversation never waits for a photo upload.
+  chatMessage: { send: sendChatEntry, isUrgent: true, reviewScreen: 'Chat' },
+  helpCancellation: { send: sendHelpCancellation, isUrgent: true, isReady: isCancellationReady },
+  helpDetails: { send: sendHelpDetails, isUrgent: true },
+  helpExtension: { send: sendHelpExtension, isUrgent: true },
+  helpMessage: {
+    send: sendHelpMessage,
+    isUrgent: true,
+    isReady: isHelpMessageReady,
+    reviewScreen: 'HelpRequest',
+  },
+  helpSubmission: { send: sendHelpSubmission, isUrgent: true },
+  imOk: { send: uploadShareEvent },
+  quietPeriod: { send: sendQuietPeriod, isUrgent: true },
+  recipient: { send: (store, entry) => uploadRecipient(store, entry.subject) },
+  shareMap: { send: uploadShareEvent },
+  tip: {
+    send: sendTipEntry,
+    getDelayMs: getTipDelayMs,
+    onSent: recordSentTip,
+    onDiscard: deleteEntryPhoto,
+    reviewScreen: 'MyTips',
+  },
+  walkEnd: { send: (store, entry) => sendWalkAction(store, entry.payload) },
+};
+
+/**
+ * By the `type` of a track. Tracks are stored, so a type is never renamed. The functions can run in
+ * the background task, with no screen mounted. Android's tracking notification shows the texts at
+ * `tracking.notifications.<type>`, if there are any.
+ *
+ * - `getUrl(store, track)`: the route for its points, or null to keep them buffered.
+ * - `onPoints?(store, track, points)`: new points were recorded.
+ * - `onSent?(store, track, responseBody)`: the server has accepted a batch.
+ * - `onEnded?(store, track, error)`: the server answered 404 or 410, which stopped the track.
+ */
+export const TRACK_TYPES = {
+  help: {
+    getUrl: getHelpPointsUrl,
+    // While Android is locked only the location task runs, so it also retries the submission.
+    onPoints: retryQueuedSubmission,
+    onSent: (store, track, record) => receiveHelpRecord(store, record),
+    onEnded: refreshHelpRequest,
+  },
+  helpCountdown: { getUrl: () => null },
+  walk: {
+    getUrl: getWalkPointsUrl,
+    onPoints: (store, track, points) => handleWalkPoints(store, points),
+    onSent: (store, track, view) => receiveWalk(store, view),
+    onEnded: (store, track, error) => receiveWalkEnd(store, track.id, error.details.state),
+  },
+};
+
+/** Ignores an unknown `type`, which a newer server may send. */
+export function handleFrame(store, { type, data }) {
+  FRAME_HANDLERS[type]?.(store, data);
+}
+
+export function handlePush(store, data) {
+  Object.entries(data).forEach(([key, value]) => PUSH_HANDLERS[key]?.(store, value));
+}
+
+/** Android repeats the tap that launched the app, with the same `id`, on recreating the activity. */
+export function handleTap(store, { id, data }) {
+  if (!store.get(handledTapIdsAtom).includes(id)) {
+    saveHandledTapId(store, id);
+    Object.entries(data).forEach(([key, value]) => TAP_HANDLERS[key]?.(store, value));
+  }
+}

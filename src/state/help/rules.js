@@ -1,0 +1,102 @@
+// `request` is the value of helpRequestAtom, and `record` a HelpRequest from the server.
+import { ACKNOWLEDGEMENT_TIMEOUT_MS, isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
+import { addDuration, getElapsedMs, HOUR_MS, SECOND_MS } from '@quadlight/common/time.js';
+
+export const ANSWER_FIELDS = ['isHiding', 'isHurt', 'isFollowed'];
+export const DELIVERY_TIMEOUT_MS = 5 * SECOND_MS;
+export const ENDED_REQUEST_MAX_AGE_MS = HOUR_MS;
+
+const EMPTY_DETAILS = { isHiding: false, isHurt: false, isFollowed: false, room: '' };
+const STATE_RANKS = { open: 0, acknowledged: 1, cancelled: 2, resolved: 2 };
+
+/** Tells whether the server has ended the request. */
+export function hasRequestEnded({ record }) {
+  return record !== null && !isHelpRequestOpen(record);
+}
+
+/** Tells whether the member is still asking for help. `request` may be null. */
+export function isRequestActive(request) {
+  return request !== null && !request.isCancelled && !hasRequestEnded(request);
+}
+
+/** The server accepts the id of any submission that it has stored in place of the record's id. */
+export function getRequestId({ record, submissionId }) {
+  return record?.id ?? submissionId;
+}
+
+/** Returns the request after `submission`. A call never downgrades an active silent request. */
+export function applySubmission(request, { id, kind, requestedAt }) {
+  const isRepeat = isRequestActive(request);
+  return {
+    kind: isRepeat && request.kind === 'silent' ? 'silent' : kind,
+    submissionId: id,
+    requestedAt,
+    details: isRepeat ? request.details : EMPTY_DETAILS,
+    isCancelled: false,
+    record: null,
+  };
+}
+
+/** Returns the age of `serverTime` as a sum of two same-clock durations, so clock skew cancels. */
+export function getServerAgeMs(record, serverTime, now) {
+  // If the phone's clock was set back, the elapsed time is negative and its magnitude is used.
+  const recordAgeMs = Math.abs(getElapsedMs(record.receivedAt, now));
+  return getElapsedMs(serverTime, record.serverTime) + recordAgeMs;
+}
+
+export function pickDetails({ isHiding, isHurt, isFollowed, room }) {
+  return { isHiding, isHurt, isFollowed, room: room ?? '' };
+}
+
+/** Returns the request for a `record` that the phone has no copy of. */
+export function createRequestFromRecord(record) {
+  const { id, kind, state, alarmedAt, receivedAt } = record;
+  const ageMs = getServerAgeMs(record, alarmedAt, receivedAt);
+  return {
+    kind,
+    submissionId: id,
+    requestedAt: addDuration(receivedAt, -ageMs).toISOString(),
+    details: pickDetails(record),
+    isCancelled: state === 'cancelled',
+    record,
+  };
+}
+
+/** Responses and frames arrive in any order. Only a later `alarmedAt` reopens a request. */
+export function isRecordOutdated(record, knownRecord) {
+  const order =
+    getElapsedMs(knownRecord.alarmedAt, record.alarmedAt) ||
+    STATE_RANKS[record.state] - STATE_RANKS[knownRecord.state] ||
+    getElapsedMs(knownRecord.serverTime, record.serverTime);
+  return order < 0;
+}
+
+/**
+ * Returns what the member is told. Before the server's confirmation it is 'sending', 'unreachable'
+ * or 'failed'; then 'waiting', 'noConsole', 'unanswered' or 'acknowledged'; and at the end
+ * 'cancelling', 'cancelled' or 'resolved'. `isQueued` tells whether the outbox is still trying.
+ */
+export function getHelpStatus(request, { now, isQueued, isOnline }) {
+  const { record, requestedAt, isCancelled } = request;
+  const waitMs = Math.abs(getElapsedMs(requestedAt, now));
+
+  if (hasRequestEnded(request)) {
+    return record.state;
+  }
+  if (isCancelled) {
+    return 'cancelling';
+  }
+  if (!record && !isQueued) {
+    return 'failed';
+  }
+  if (!record) {
+    return isOnline && waitMs < DELIVERY_TIMEOUT_MS ? 'sending' : 'unreachable';
+  }
+  if (record.state === 'acknowledged') {
+    return 'acknowledged';
+  }
+  if (!record.isConsoleConnected) {
+    return 'noConsole';
+  }
+  return waitMs < ACKNOWLEDGEMENT_TIMEOUT_MS ? 'waiting' : 'unanswered';
+}

@@ -1,0 +1,263 @@
+// Sends a help request's outbox entries, and applies the server's records to `helpRequestAtom`.
+import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
+import { SECOND_MS } from '@quadlight/common/time.js';
+
+import {
+  cancelHelpRequest,
+  dismissHelpRequest,
+  stopHelpTrack,
+  submitHelpRequest,
+  updateHelpRequest,
+} from './actions.js';
+import {
+  hasSilentRequestAtom,
+  HELP_CONVERSATION_KEY,
+  helpRequestAtom,
+  helpSyncStatusAtom,
+} from './atoms.js';
+import {
+  createRequestFromRecord,
+  ENDED_REQUEST_MAX_AGE_MS,
+  getServerAgeMs,
+  isRecordOutdated,
+  isRequestActive,
+  pickDetails,
+} from './rules.js';
+import {
+  cancellationEntriesAtom,
+  detailEntriesAtom,
+  hasUnfinishedRequestAtom,
+  isSubmissionQueuedAtom,
+  pendingHelpMessageCountAtom,
+} from './selectors.js';
+import { ApiError } from '../../api/errors.js';
+import {
+  fetchLatestHelpRequest,
+  patchHelpRequest,
+  postHelpAction,
+  postHelpRequest,
+} from '../../api/helpRequests.js';
+import {
+  getConversation,
+  linkConversation,
+  sendMessageEntry,
+  syncConversations,
+} from '../chat/actions.js';
+import { socketStatusAtom } from '../connection/atoms.js';
+import { createSyncAction } from '../core/syncAction.js';
+import { getDeviceApi } from '../device/credentials.js';
+import { flushOutbox } from '../outbox/actions.js';
+import { isOnboardedAtom } from '../profile/selectors.js';
+import { uploadPoints } from '../tracking/actions.js';
+import { openScreen } from '../ui/actions.js';
+import { requestedRouteAtom } from '../ui/atoms.js';
+
+const REQUEST_ENDED_CODES = ['invalid_state', 'tracking_ended'];
+export const HELP_POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+function isOfLatestSubmission(store, entry) {
+  return entry.subject === store.get(helpRequestAtom)?.submissionId;
+}
+
+/** A submission can reopen a cancelled request, whose `record` keeps its earlier details. */
+function adoptServerDetails(store, record) {
+  const unsentChanges = store.get(detailEntriesAtom).map((entry) => entry.payload.changes);
+  updateHelpRequest(store, { details: Object.assign(pickDetails(record), ...unsentChanges) });
+}
+
+export async function sendHelpSubmission(store, entry) {
+  const sentAt = new Date().toISOString();
+  const record = await postHelpRequest(getDeviceApi(store), { ...entry.payload, sentAt });
+
+  if (isOfLatestSubmission(store, entry) && !store.get(helpRequestAtom).record) {
+    adoptServerDetails(store, record);
+    await storeHelpRecord(store, record);
+  }
+  restoreOpenRequest(store);
+  // While the request had no `record`, frames were ignored and no message or point was sent.
+  refreshHelpRequest(store);
+  flushOutbox(store);
+  uploadPoints(store);
+}
+
+async function receiveChange(store, entry, recordPromise) {
+  try {
+    await receiveHelpRecord(store, await recordPromise);
+  } catch (error) {
+    if (REQUEST_ENDED_CODES.includes(error.code)) {
+      refreshHelpRequest(store);
+    } else if (error.code !== 'not_found') {
+      throw error;
+    } else if (isOfLatestSubmission(store, entry)) {
+      await handleMissingRecord(store);
+    }
+  }
+}
+
+export function sendHelpDetails(store, entry) {
+  const { helpRequestId, changes } = entry.payload;
+  return receiveChange(store, entry, patchHelpRequest(getDeviceApi(store), helpRequestId, changes));
+}
+
+function sendAction(store, entry, actionName) {
+  const api = getDeviceApi(store);
+  return receiveChange(store, entry, postHelpAction(api, entry.payload.helpRequestId, actionName));
+}
+
+export function sendHelpExtension(store, entry) {
+  return sendAction(store, entry, 'extend');
+}
+
+/** A cancellation waits for the pending messages, so that they reach an open request. */
+export function isCancellationReady(store) {
+  return !store.get(helpRequestAtom)?.record || store.get(pendingHelpMessageCountAtom) === 0;
+}
+
+export function sendHelpCancellation(store, entry) {
+  return sendAction(store, entry, 'cancel');
+}
+
+/** A message waits for the response to the submission, which has the conversation's id. */
+export function isHelpMessageReady(store) {
+  const record = store.get(helpRequestAtom)?.record;
+  return Boolean(record && getConversation(store, HELP_CONVERSATION_KEY));
+}
+
+/** Messages are a separate outbox subject, so that a rate-limited one delays no 'helpDetails'. */
+export async function sendHelpMessage(store, entry) {
+  try {
+    await sendMessageEntry(store, entry, getConversation(store, HELP_CONVERSATION_KEY).id);
+  } catch (error) {
+    throw error.code === 'invalid_state'
+      ? new ApiError({ code: 'request_closed', message: error.message })
+      : error;
+  }
+}
+
+function addReceiptTime(record) {
+  return { ...record, receivedAt: new Date().toISOString() };
+}
+
+/**
+ * A submission and a cancellation can reach the server out of order, because a submission waits for
+ * no other entry. If `record.state` then contradicts `isCancelled`, the member's last one is resent.
+ */
+async function storeHelpRecord(store, record) {
+  const { kind, isCancelled } = store.get(helpRequestAtom);
+  if (record.state === 'cancelled' && !isCancelled) {
+    submitHelpRequest(store, kind);
+    return;
+  }
+  if (isHelpRequestOpen(record) && isCancelled && store.get(cancellationEntriesAtom).length === 0) {
+    cancelHelpRequest(store);
+  }
+  await Promise.all([
+    updateHelpRequest(store, { record: addReceiptTime(record) }),
+    linkConversation(store, HELP_CONVERSATION_KEY, record.conversationId),
+    isHelpRequestOpen(record) ? null : stopHelpTrack(store),
+  ]);
+}
+
+/** Ignores `record` until the latest submission is confirmed, because it may predate that. */
+export async function receiveHelpRecord(store, record) {
+  const knownRecord = store.get(helpRequestAtom)?.record;
+  if (knownRecord && !isRecordOutdated(record, knownRecord)) {
+    await storeHelpRecord(store, record);
+  }
+}
+
+/** For a request that the server lacks, as after a restore. An active one gets status 'failed'. */
+function handleMissingRecord(store) {
+  return isRequestActive(store.get(helpRequestAtom))
+    ? updateHelpRequest(store, { record: null })
+    : dismissHelpRequest(store);
+}
+
+export const refreshHelpRequest = createSyncAction(async (store) => {
+  const request = store.get(helpRequestAtom);
+  if (!request?.record) {
+    return;
+  }
+  const record = await fetchLatestHelpRequest(getDeviceApi(store));
+  if (record) {
+    await receiveHelpRecord(store, record);
+  } else if (store.get(helpRequestAtom) === request) {
+    await handleMissingRecord(store);
+  }
+}, helpSyncStatusAtom);
+
+async function restoreRequest(store, isRestorable) {
+  if (store.get(helpRequestAtom)) {
+    return;
+  }
+  const record = await fetchLatestHelpRequest(getDeviceApi(store));
+  if (record && isRestorable(record) && !store.get(helpRequestAtom)) {
+    updateHelpRequest(store, createRequestFromRecord(addReceiptTime(record)));
+    await storeHelpRecord(store, record);
+  }
+}
+
+/** Recovers an open request that the phone sent but could not store. */
+const restoreOpenRequest = createSyncAction((store) => restoreRequest(store, isHelpRequestOpen));
+
+/** Recovers even a dismissed request, since a dispatcher can write after its end. */
+const restoreLatestRequest = createSyncAction((store) => restoreRequest(store, () => true));
+
+/** Dismisses a request ENDED_REQUEST_MAX_AGE_MS after its end, so that its quiet mode ends too. */
+export function dismissOldHelpRequest(store) {
+  const record = store.get(helpRequestAtom)?.record;
+  const ageMs = record?.endedAt ? getServerAgeMs(record, record.endedAt, Date.now()) : 0;
+  if (ageMs >= ENDED_REQUEST_MAX_AGE_MS) {
+    dismissHelpRequest(store);
+  }
+}
+
+export function resumeHelpRequest(store) {
+  dismissOldHelpRequest(store);
+  // A tapped notification that launched the app has already set `requestedRouteAtom`.
+  if (store.get(hasSilentRequestAtom) && !store.get(requestedRouteAtom)) {
+    openScreen(store, 'HelpRequest');
+  }
+  if (store.get(isOnboardedAtom)) {
+    restoreOpenRequest(store);
+  }
+}
+
+export function openLatestHelpRequest(store) {
+  restoreLatestRequest(store);
+  openScreen(store, 'HelpRequest');
+}
+
+/** The outbox's own backoff grows to 30 s, which is too long for a request for help. */
+export async function retryQueuedSubmission(store) {
+  if (store.get(isSubmissionQueuedAtom)) {
+    await flushOutbox(store);
+  }
+}
+
+function pollHelpRequest(store) {
+  retryQueuedSubmission(store);
+  if (store.get(socketStatusAtom) !== 'connected') {
+    refreshHelpRequest(store);
+    syncConversations(store);
+  }
+}
+
+/** Polls whenever a request is unfinished, until the returned function is called. */
+export function startHelpPolling(store) {
+  let interval = null;
+
+  function updateInterval() {
+    clearInterval(interval);
+    if (store.get(hasUnfinishedRequestAtom)) {
+      interval = setInterval(() => pollHelpRequest(store), HELP_POLL_INTERVAL_MS);
+    }
+  }
+
+  updateInterval();
+  const unsubscribe = store.sub(hasUnfinishedRequestAtom, updateInterval);
+  return () => {
+    unsubscribe();
+    clearInterval(interval);
+  };
+}

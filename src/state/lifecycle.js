@@ -1,0 +1,216 @@
+// What the app does at launch, on a return to the foreground and on a reconnect. handlers.js routes
+// the events that carry data. The reset is `resetApp`, in deletion/actions.js.
+import { refreshAlerts, refreshAlertsSilently, scheduleReceipts } from './alerts/actions.js';
+import { syncConversations } from './chat/actions.js';
+import { checkConnection, closeSocket } from './connection/actions.js';
+import { isNetworkOnlineAtom, socketClientAtom, socketStatusAtom } from './connection/atoms.js';
+import { restartAbortScope } from './core/abortScope.js';
+import { getServices } from './core/services.js';
+import { retryFailedWrites } from './core/storage.js';
+import { interruptDeletionIfUrgent, resumeDeletion } from './deletion/actions.js';
+import { newestUrgentEntryIdAtom } from './deletion/selectors.js';
+import { registerForPush, syncDevice, syncOnboardedDevice } from './device/actions.js';
+import { credentialsAtom, isForegroundAtom, pushRegistrationAtom } from './device/atoms.js';
+import { refreshDirectory, syncTiles } from './directory/actions.js';
+import { campusesAtom } from './directory/selectors.js';
+import { handleFrame, handlePush, handleTap } from './handlers.js';
+import { completeBackgroundCountdown } from './help/actions.js';
+import { hasSilentRequestAtom, isHelpCountdownActiveAtom } from './help/atoms.js';
+import {
+  dismissOldHelpRequest,
+  refreshHelpRequest,
+  resumeHelpRequest,
+  startHelpPolling,
+} from './help/sync.js';
+import { flushOutbox } from './outbox/actions.js';
+import { refreshPermissions } from './permissions/actions.js';
+import { isLocationGrantedAtom } from './position/selectors.js';
+import { deviceLanguageTagsAtom } from './profile/atoms.js';
+import {
+  campusIdAtom,
+  deviceSettingsAtom,
+  followedCampusIdsAtom,
+  isOnboardedAtom,
+} from './profile/selectors.js';
+import { applyQuietMode, scheduleQuietExpiry } from './quiet/actions.js';
+import { isQuietAtom } from './quiet/atoms.js';
+import { restoreRecipients } from './sharing/actions.js';
+import { loadStoredState } from './storedAtoms.js';
+import { refreshTipsIfAny, watchLinkedEntries } from './tips/actions.js';
+import { recoverDraftPhoto } from './tips/draft.js';
+import {
+  checkScheduledFakeCall,
+  declineFakeCallInBackground,
+  stopToolsIfQuiet,
+} from './toolbox/actions.js';
+import { reconcileTracker, uploadPoints, watchLocationSwitch } from './tracking/actions.js';
+import { dismissOldWalk, queueWalkEnd } from './walks/actions.js';
+import { isWalkCurrentAtom } from './walks/atoms.js';
+import { refreshOpenWalk, syncWalkReminders, syncWalkTrack } from './walks/sync.js';
+import { openDeviceSocket } from '../api/client.js';
+
+/**
+ * Fetches what the phone may have missed and sends what it has queued. It runs each time the socket
+ * opens, on the server's `resync` frame, and from `reconnectApp`; never before onboarding.
+ */
+function resyncApp(store) {
+  refreshAlerts(store);
+  scheduleReceipts(store);
+  syncDevice(store);
+  refreshDirectory(store);
+  syncTiles(store);
+  flushOutbox(store);
+  registerForPush(store);
+  refreshHelpRequest(store);
+  syncConversations(store);
+  refreshTipsIfAny(store);
+  resumeDeletion(store);
+  restoreRecipients(store);
+  uploadPoints(store);
+  refreshOpenWalk(store);
+}
+
+/** Runs each time the socket fails to open, so a network that blocks sockets still gets updates. */
+function pollServer(store) {
+  refreshAlerts(store);
+  // A refused socket carries no error code. Only an HTTP 401 shows that the token is unknown.
+  syncDevice(store);
+  syncConversations(store);
+  refreshOpenWalk(store);
+}
+
+function handleSocketChange(store, isConnected) {
+  const hasAttemptFailed = !isConnected && store.get(socketStatusAtom) !== 'connected';
+  store.set(socketStatusAtom, isConnected ? 'connected' : 'disconnected');
+  if (hasAttemptFailed) {
+    pollServer(store);
+  }
+}
+
+/** Replaces the socket client, which reconnects by itself, with one for the current credentials. */
+function reopenSocket(store) {
+  closeSocket(store);
+  const credentials = store.get(credentialsAtom);
+  if (!credentials) {
+    return;
+  }
+  const { config, WebSocket } = getServices(store);
+  const socketClient = openDeviceSocket({
+    serverUrl: config.serverUrl,
+    credentials,
+    WebSocket,
+    onFrame: (frame) => handleFrame(store, frame),
+    onConnectionChange: (isConnected) => handleSocketChange(store, isConnected),
+    onResync: () => resyncApp(store),
+  });
+  store.set(socketClientAtom, socketClient);
+}
+
+/** Runs at launch, on foreground, when the network returns and when `isOnboardedAtom` changes. */
+function reconnectApp(store) {
+  if (store.get(isOnboardedAtom)) {
+    checkConnection(store);
+    resyncApp(store);
+  } else {
+    refreshDirectory(store);
+  }
+}
+
+function handleNetworkChange(store, isOnline) {
+  store.set(isNetworkOnlineAtom, isOnline);
+  if (isOnline) {
+    reconnectApp(store);
+  } else {
+    checkConnection(store);
+  }
+}
+
+function handleAppStateChange(store, isForeground) {
+  store.set(isForegroundAtom, isForeground);
+  if (!isForeground) {
+    return;
+  }
+  store.set(deviceLanguageTagsAtom, getServices(store).locale.getLanguageTags());
+  refreshPermissions(store);
+  retryFailedWrites(store);
+  refreshAlertsSilently(store);
+  dismissOldHelpRequest(store);
+  scheduleQuietExpiry(store);
+  checkScheduledFakeCall(store);
+  reconcileTracker(store);
+  dismissOldWalk(store);
+  reconnectApp(store);
+}
+
+/** Listens to the phone's services and to changes of state. Returns the unsubscribe functions. */
+function addListeners(store) {
+  const { appState, network, pushGateway } = getServices(store);
+  return [
+    appState.onChange((isForeground) => handleAppStateChange(store, isForeground)),
+    network.onChange((isOnline) => handleNetworkChange(store, isOnline)),
+    store.sub(isOnboardedAtom, () => reconnectApp(store)),
+    store.sub(credentialsAtom, () => reopenSocket(store)),
+
+    store.sub(followedCampusIdsAtom, () => refreshAlertsSilently(store)),
+    store.sub(deviceSettingsAtom, () => syncOnboardedDevice(store)),
+    store.sub(campusesAtom, () => syncOnboardedDevice(store)),
+    store.sub(campusIdAtom, () => syncTiles(store)),
+
+    pushGateway.onMessage((data) => handlePush(store, data)),
+    pushGateway.onTap((tap) => handleTap(store, tap)),
+    pushGateway.onTokenChange((registration) => store.set(pushRegistrationAtom, registration)),
+    store.sub(credentialsAtom, () => registerForPush(store)),
+
+    store.sub(isForegroundAtom, () => completeBackgroundCountdown(store)),
+    startHelpPolling(store),
+    watchLinkedEntries(store),
+
+    store.sub(isHelpCountdownActiveAtom, () => interruptDeletionIfUrgent(store)),
+    store.sub(newestUrgentEntryIdAtom, () => interruptDeletionIfUrgent(store)),
+
+    store.sub(isQuietAtom, () => applyQuietMode(store)),
+    store.sub(isQuietAtom, () => stopToolsIfQuiet(store)),
+    store.sub(isForegroundAtom, () => declineFakeCallInBackground(store)),
+
+    store.sub(isLocationGrantedAtom, () => reconcileTracker(store)),
+    watchLocationSwitch(store),
+
+    store.sub(socketStatusAtom, () => store.set(isWalkCurrentAtom, false)),
+    store.sub(isQuietAtom, () => syncWalkReminders(store)),
+    store.sub(hasSilentRequestAtom, () => syncWalkReminders(store)),
+  ];
+}
+
+/** Reads what the first screen needs from the phone. It makes no request. */
+export async function prepareApp(store) {
+  await Promise.all([loadStoredState(store), refreshPermissions(store)]);
+}
+
+/** Runs the launch steps, after `prepareApp`. Returns the function that stops the app. */
+export function startApp(store) {
+  const { appState, network } = getServices(store);
+  store.set(isForegroundAtom, appState.isForeground());
+  store.set(isNetworkOnlineAtom, network.isOnline());
+  const unsubscribeFunctions = addListeners(store);
+
+  // A background task may have set `credentialsAtom` before its listener was added.
+  reopenSocket(store);
+  resumeHelpRequest(store);
+  applyQuietMode(store);
+  scheduleQuietExpiry(store);
+  recoverDraftPhoto(store);
+  // A deletion that has already erased the profile gets no `resyncApp` to resume it.
+  resumeDeletion(store);
+  checkScheduledFakeCall(store);
+  reconcileTracker(store);
+  syncWalkTrack(store);
+  queueWalkEnd(store);
+  dismissOldWalk(store);
+  reconnectApp(store);
+
+  return () => {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    closeSocket(store);
+    restartAbortScope(store);
+  };
+}

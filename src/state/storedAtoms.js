@@ -1,0 +1,61 @@
+import { alertCopiesAtom, alertsAtom, pendingReceiptIdsAtom } from './alerts/atoms.js';
+import { conversationsAtom, messageDraftsAtom } from './chat/atoms.js';
+import { clearStoredAtoms, loadStoredAtoms } from './core/storage.js';
+import { deletionStatusAtom } from './deletion/atoms.js';
+import { handledTapIdsAtom, isPushConfiguredAtom, isTestDeviceAtom } from './device/atoms.js';
+import { DIRECTORY_RESOURCES, storedTilesAtom } from './directory/atoms.js';
+import { helpProfileAtom, helpRequestAtom } from './help/atoms.js';
+import { outboxAtom } from './outbox/atoms.js';
+import { languageOverrideAtom, profileAtom } from './profile/atoms.js';
+import { quietUntilMsAtom } from './quiet/atoms.js';
+import { areRecipientsRestoredAtom, recipientsAtom } from './sharing/atoms.js';
+import { anonymousTipsAtom, sentTipsAtom, tipDraftAtom } from './tips/atoms.js';
+import { fakeCallSettingsAtom, scheduledFakeCallAtom } from './toolbox/atoms.js';
+import { tracksAtom } from './tracking/atoms.js';
+import {
+  isBackgroundLocationExplainedAtom,
+  walkAtom,
+  walkerNameAtom,
+  walkPathAtom,
+} from './walks/atoms.js';
+
+/** Every result of `createStoredAtom`. One that is not listed is neither loaded nor cleared. */
+export const STORED_ATOMS = [
+  alertCopiesAtom,
+  alertsAtom,
+  anonymousTipsAtom,
+  areRecipientsRestoredAtom,
+  conversationsAtom,
+  deletionStatusAtom,
+  fakeCallSettingsAtom,
+  handledTapIdsAtom,
+  helpProfileAtom,
+  helpRequestAtom,
+  isBackgroundLocationExplainedAtom,
+  isPushConfiguredAtom,
+  isTestDeviceAtom,
+  languageOverrideAtom,
+  messageDraftsAtom,
+  outboxAtom,
+  pendingReceiptIdsAtom,
+  profileAtom,
+  quietUntilMsAtom,
+  recipientsAtom,
+  scheduledFakeCallAtom,
+  sentTipsAtom,
+  storedTilesAtom,
+  tipDraftAtom,
+  tracksAtom,
+  walkAtom,
+  walkerNameAtom,
+  walkPathAtom,
+  ...Object.values(DIRECTORY_RESOURCES).map((resource) => resource.cacheAtom),
+];
+
+export function loadStoredState(store) {
+  return loadStoredAtoms(store, STORED_ATOMS);
+}
+
+export function clearStoredState(store) {
+  return clearStoredAtoms(store, STORED_ATOMS);
+}

@@ -1,0 +1,57 @@
+import { atom } from 'jotai';
+
+import { isWalkCurrentAtom, walkAtom } from './atoms.js';
+import { getWalkPhase, isWalkEndPending } from './rules.js';
+import { socketStatusAtom } from '../connection/atoms.js';
+import { isDisconnectedAtom } from '../connection/selectors.js';
+import { campusAtom, campusesAtom } from '../directory/selectors.js';
+import { visitedCampusAtom } from '../position/selectors.js';
+import { pointUploadStatusAtom } from '../tracking/atoms.js';
+
+// The response to each point replaces `walkAtom`, so components subscribe to single fields.
+function selectWalkField(name) {
+  return atom((get) => get(walkAtom)?.[name]);
+}
+
+const destLatAtom = selectWalkField('destLat');
+const destLngAtom = selectWalkField('destLng');
+const destLabelAtom = selectWalkField('destLabel');
+
+export const watcherNameAtom = selectWalkField('watcherName');
+export const drivingPromptAtom = selectWalkField('drivingPrompt');
+
+export const walkDestinationAtom = atom((get) => ({
+  lat: get(destLatAtom),
+  lng: get(destLngAtom),
+  label: get(destLabelAtom),
+}));
+
+/** The result of `getWalkPhase`, or 'setup' once the walker has dismissed the ending. */
+export const walkPhaseAtom = atom((get) => {
+  const walk = get(walkAtom);
+  const phase = getWalkPhase(walk);
+  return phase === walk?.dismissedPhase ? 'setup' : phase;
+});
+
+export const isWalkEndPendingAtom = atom((get) => isWalkEndPending(get(walkAtom)));
+
+export const isWalkFlaggedAtom = atom((get) => get(walkAtom)?.flags.length > 0);
+
+/** 'watching' or 'away' from `isWatched`; 'offline' or 'checking' while that may be outdated. */
+export const watcherStatusAtom = atom((get) => {
+  // An upload can time out well before the socket's heartbeat does.
+  const isUploadFailing =
+    get(walkPhaseAtom) === 'active' && get(pointUploadStatusAtom) === 'failed';
+  if (get(isDisconnectedAtom) || isUploadFailing) {
+    return 'offline';
+  }
+  if (get(socketStatusAtom) !== 'connected' || !get(isWalkCurrentAtom)) {
+    return 'checking';
+  }
+  return get(walkAtom)?.isWatched ? 'watching' : 'away';
+});
+
+/** The campus whose buildings are offered as destinations. */
+export const walkCampusAtom = atom(
+  (get) => get(visitedCampusAtom) ?? get(campusAtom) ?? get(campusesAtom)[0]
+);
