@@ -10,7 +10,7 @@ export function replaceDatabaseName(databaseUrl, name) {
 }
 
 /** Calls `callback(client, name)` on the maintenance database of the server at `databaseUrl`. */
-async function administerDatabase(databaseUrl, callback) {
+export async function administerDatabase(databaseUrl, callback) {
   const { host, pathname } = new URL(databaseUrl);
   const client = new pg.Client(getConnectionOptions(replaceDatabaseName(databaseUrl, 'postgres')));
   await client.connect().catch((error) => {

@@ -1,18 +1,20 @@
 import { randomBytes } from 'node:crypto';
 
 import {
-  createDatabaseIfMissing,
+  administerDatabase,
   DEV_DATABASE_URL,
   dropDatabase,
   replaceDatabaseName,
 } from '../../dev/databases.js';
 
-/** Creates an empty database on the PostgreSQL server of DATABASE_URL. */
-export async function createTestDatabase() {
+/** Creates a database on the server of DATABASE_URL: an empty one, or a copy of `templateName`. */
+export async function createTestDatabase(templateName = 'template1') {
   const name = `quadlight_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(DEV_DATABASE_URL, name);
-  await createDatabaseIfMissing(url);
-  return { url, drop: () => dropDatabase(url) };
+  await administerDatabase(url, (client) =>
+    client.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`)
+  );
+  return { name, url, drop: () => dropDatabase(url) };
 }
 
 /** Returns the tables, in any schema, that have a row whose text form contains `text`. */

@@ -1,5 +1,4 @@
 import { createApiClient, registerDevice } from './apiClient.js';
-import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
 import { ADMIN_LOGIN, DISPATCHER_LOGIN } from '../../dev/logins.js';
 import { SESSION_COOKIE } from '../../server/src/infrastructure/http/access.js';
 import { createSession } from '../../server/src/staff/sessions/service.js';
@@ -7,7 +6,7 @@ import { createSession } from '../../server/src/staff/sessions/service.js';
 // A session that is dated far ahead outlasts any advance of the test clock.
 const FUTURE_CLOCK = { getCurrentTime: () => new Date('3000-01-01') };
 
-async function signInDirectly({ pool }, { email }) {
+async function signInDirectly(pool, { email }) {
   const { rows } = await pool.query('SELECT id, name FROM staff_users WHERE email = $1', [email]);
   const [{ id, name }] = rows;
   return { id, name, sessionToken: await createSession({ clock: FUTURE_CLOCK }, pool, id) };
@@ -19,9 +18,9 @@ function createStaffClient(url, session) {
 }
 
 /** Signs in the demo district's two staff users, and resolves to `createClients(url)`. */
-export async function signInStaff(context) {
-  const adminSession = await signInDirectly(context, ADMIN_LOGIN);
-  const dispatcherSession = await signInDirectly(context, DISPATCHER_LOGIN);
+export async function signInStaff(pool) {
+  const adminSession = await signInDirectly(pool, ADMIN_LOGIN);
+  const dispatcherSession = await signInDirectly(pool, DISPATCHER_LOGIN);
 
   return (url) => ({
     visitor: createApiClient(url),
@@ -29,13 +28,6 @@ export async function signInStaff(context) {
     dispatcher: createStaffClient(url, dispatcherSession),
     registerDevice: (profile) => registerDevice(url, profile),
   });
-}
-
-/** Seeds the demo district without its maps and queues, and resolves to `createClients(url)`. */
-export async function seedTestDistrict(context) {
-  const { admin } = await seedStaffUsers(context);
-  await seedDistrict(context, admin);
-  return signInStaff(context);
 }
 
 /** Inserts North Campus devices whose token and push token are both "device-<number>". */

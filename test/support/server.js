@@ -1,6 +1,7 @@
 import { createTestDatabase } from './database.js';
 import { restoreReleaseDump } from './releases/index.js';
-import { seedTestDistrict, signInStaff } from './seed.js';
+import { signInStaff } from './seed.js';
+import { createSeededDatabase } from './seededDatabase.js';
 import { waitUntil } from './waitUntil.js';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
@@ -23,7 +24,7 @@ function createFakeClock(startTime) {
  * With `releaseVersion`, it starts on that release's dump instead, at the time of the dump.
  */
 export async function startTestServer({ environment, services, releaseVersion } = {}) {
-  const database = await createTestDatabase();
+  const database = await (releaseVersion ? createTestDatabase() : createSeededDatabase());
   const dumpTime = releaseVersion && (await restoreReleaseDump(database.url, releaseVersion));
   const mails = [];
   const smtpReceiver = await startSmtpReceiver((mail) => mails.push(mail));
@@ -52,7 +53,7 @@ export async function startTestServer({ environment, services, releaseVersion } 
   app.addHook('onRoute', (route) => routes.push(route));
   // The port is known only once the server listens.
   config.publicUrl = await server.startListening();
-  const createClients = await (dumpTime ? signInStaff(context) : seedTestDistrict(context));
+  const createClients = await signInStaff(context.pool);
 
   /** Moves the server's clock, and then runs each periodic task once. */
   async function advanceClock(durationMs) {

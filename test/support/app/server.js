@@ -1,17 +1,13 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
+import { nodeRequire } from './nodeRequire.js';
 
-import { connectCommands } from '../commands.js';
-
-let childProcess;
-let callCommand;
+// Node's module cache outlives a test file, so all the files of a Jest worker share one process.
+const { callCommand } = nodeRequire('./serverConnection.js');
 
 function createCommand(name) {
   return (...parameters) => callCommand(name, ...parameters);
 }
 
-/** The real server, in a child process of the test file. Each test gets a new demo district. */
+/** The real server, in a child process. Each test gets a new demo district. */
 export const server = {
   /** Set before each test: `url` is for browsers and `phoneUrl` for the app. */
   url: null,
@@ -37,18 +33,8 @@ export const server = {
   },
 };
 
-beforeAll(() => {
-  childProcess = fork(path.join(__dirname, 'serverWorker.js'), { execArgv: [] });
-  callCommand = connectCommands(childProcess);
-});
-
 beforeEach(async () => {
-  Object.assign(server, await createCommand('startServer')());
+  Object.assign(server, await callCommand('startServer'));
 });
 
-afterEach(() => createCommand('stopServer')());
-
-afterAll(async () => {
-  childProcess.disconnect();
-  await once(childProcess, 'exit');
-});
+afterEach(() => callCommand('stopServer'));
