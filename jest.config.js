@@ -27,6 +27,7 @@ function createProject(platform) {
 
 export default {
   projects: ['ios', 'android'].map(createProject),
+  testSequencer: './test/support/app/presetSequencer.js',
   maxWorkers: MAX_WORKER_COUNT,
   workerIdleMemoryLimit: '1500MB',
   testTimeout: 180_000,

@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
 
-// Each worker runs a server, and PostgreSQL allows 100 connections by default.
-export const MAX_WORKER_COUNT = Math.min(4, availableParallelism());
+// A worker's server opens up to 17 connections, and PostgreSQL allows 100 by default. The worker
+// beyond the core count runs while another one waits for I/O.
+export const MAX_WORKER_COUNT = Math.min(5, availableParallelism() + 1);

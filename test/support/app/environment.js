@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { configure, userEvent } from '@testing-library/react-native';
 
 // These are native modules, which the presets do not replace.
 jest.mock(
@@ -7,9 +7,12 @@ jest.mock(
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
-// With this set, waitFor waits in real time. It would otherwise race the fake clock past the network.
+// Without this, waitFor advances the fake clock, and requests time out before their responses arrive.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
 configure({ asyncUtilTimeout: 30_000 });
+
+// React's development build captures a stack for each element, and Jest sets this limit to 100.
+Error.stackTraceLimit = 10;
 
 beforeEach(() => {
   // Responses and socket frames update the app at times that a test cannot wrap in act().
@@ -35,4 +38,9 @@ afterEach(() => {
 /** Moves the phone's clock forward and fires the timers that fall due. */
 export function advanceTimers(durationMs) {
   return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Returns a `userEvent` instance that skips the 130 ms of a press on the fake clock. */
+export function createUser() {
+  return userEvent.setup({ advanceTimers });
 }

@@ -6,7 +6,6 @@ import { nodeRequire } from './nodeRequire.js';
 import { pressButton, renderOnboardedApp } from './renderApp.js';
 import { server } from './server.js';
 import { DEMO_CAMPUSES } from '../../../dev/demo/campuses.js';
-import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
 
 export const CAMPUS_CENTER = { lat: DEMO_CAMPUSES[0].lat, lng: DEMO_CAMPUSES[0].lng };
 export const COUNTDOWN_MS = 3000;
@@ -27,13 +26,8 @@ export const STATUS_TITLES = {
 
 /** Opens a dispatcher's socket, which the server closes when it stops. */
 export async function connectConsole() {
-  const { headers } = await nodeRequire('axios').post('/staff/session', DISPATCHER_LOGIN, {
-    baseURL: server.url,
-    proxy: false,
-  });
-  const [cookie] = headers['set-cookie'][0].split(';');
   const WebSocket = nodeRequire('ws');
-  const socket = new WebSocket(`${server.url}/ws`, { headers: { cookie } });
+  const socket = new WebSocket(`${server.url}/ws`, { headers: server.dispatcherHeaders });
   await once(socket, 'open');
   return socket;
 }

@@ -1,6 +1,6 @@
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { advanceTimers } from './environment.js';
+import { advanceTimers, createUser } from './environment.js';
 import { createPhone, loadStore } from './phone.js';
 import { server } from './server.js';
 import { App } from '../../../App.js';
@@ -22,7 +22,7 @@ export async function renderApp(services = createPhone(server.phoneUrl)) {
   await waitFor(() => expect(services.splash.isVisible).toBe(false), {
     timeout: LAUNCH_TIMEOUT_MS,
   });
-  return { user: userEvent.setup(), services, store };
+  return { user: createUser(), services, store };
 }
 
 /** Waits until the socket is open and the phone and the server have each other's data. */
@@ -67,7 +67,7 @@ export async function advanceClocks(durationMs) {
 
 /** Waits for the control with `role` and the accessible name `name`, and presses it. */
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  await createUser().press(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name) {

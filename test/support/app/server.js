@@ -12,6 +12,8 @@ export const server = {
   /** Set before each test: `url` is for browsers and `phoneUrl` for the app. */
   url: null,
   phoneUrl: null,
+  /** The request headers of a signed-in dispatcher. */
+  dispatcherHeaders: null,
   /** `(false)` takes the server down for the phone, while staff can still use it. */
   setReachable: createCommand('setReachable'),
   /** `(durationMs)` moves the server's clock and runs its periodic tasks. */

@@ -21,7 +21,11 @@ const COMMANDS = {
   async startServer(options) {
     server = await startTestServer(options);
     proxy = await startTcpProxy(server.url);
-    return { url: server.url, phoneUrl: new URL(proxy.url).origin };
+    return {
+      url: server.url,
+      phoneUrl: new URL(proxy.url).origin,
+      dispatcherHeaders: server.dispatcher.headers,
+    };
   },
   async stopServer() {
     await proxy.stop();

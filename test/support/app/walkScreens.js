@@ -1,11 +1,12 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderMappedApp } from './campusMap.js';
+import { createUser } from './environment.js';
 import { pressButton } from './renderApp.js';
 import { getRoutePosition } from './walk.js';
 
 export async function pressWalkTile() {
-  await userEvent.press(await screen.findByLabelText('Friend Walk'));
+  await createUser().press(await screen.findByLabelText('Friend Walk'));
 }
 
 /** Opens Friend Walk at the start of the route, after `prepareApp({services, store})`. */
