@@ -1,6 +1,6 @@
+import { createTileUrl } from '@quadlight/common/tiles.js';
 import { Directory, File } from 'expo-file-system';
 
-import { createTileUrl } from './map/tileUrl.js';
 import { ensureDirectory, getTileDirectory } from './support/directories.js';
 import { createTaskQueue } from './support/taskQueue.js';
 

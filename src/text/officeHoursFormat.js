@@ -1,5 +1,6 @@
 // The district's dates ("2030-01-31") and times ("06:00") are wall-clock values. They are handled
 // as UTC here, so that the phone's own time zone cannot shift them.
+import { isOvernightSpan, listOfficeSpans } from '@quadlight/common/officeHours.js';
 import { addDuration, DAY_MS } from '@quadlight/common/time.js';
 import { daysInWeek } from 'date-fns/constants';
 import { intlFormat } from 'date-fns/intlFormat';
@@ -11,16 +12,14 @@ function getDistrictDate(now, timeZone) {
 }
 
 /** Returns `{date, spans}` for the district's current day and the six that follow. */
-export function listOfficeDays({ timeZone, officeHours, closedDates }, now) {
-  const today = getDistrictDate(now, timeZone);
+export function listOfficeDays(district, now) {
+  const today = getDistrictDate(now, district.timeZone);
   return Array.from({ length: daysInWeek }, (_, dayIndex) => {
     const date = addDuration(today, dayIndex * DAY_MS);
-    const isClosedDate = closedDates.some((closedDate) =>
-      date.toISOString().startsWith(closedDate)
+    const [isoDate] = date.toISOString().split('T');
+    const spans = listOfficeSpans(district, isoDate).sort((first, second) =>
+      first.opensAt.localeCompare(second.opensAt)
     );
-    const spans = officeHours
-      .filter((span) => span.day === date.getUTCDay() && !isClosedDate)
-      .sort((first, second) => first.opensAt.localeCompare(second.opensAt));
     return { date, spans };
   });
 }
@@ -38,7 +37,7 @@ function formatSpan({ opensAt, closesAt }, locale, t) {
   if (opensAt === '00:00' && closesAt === '00:00') {
     return t('chat.hours.allDay');
   }
-  const isOvernight = closesAt <= opensAt && closesAt !== '00:00';
+  const isOvernight = isOvernightSpan({ opensAt, closesAt }) && closesAt !== '00:00';
   return t(isOvernight ? 'chat.hours.overnightSpan' : 'chat.hours.span', {
     opensAt: formatWallClockTime(opensAt, locale),
     closesAt: formatWallClockTime(closesAt, locale),

@@ -1,9 +1,9 @@
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
 import { formatCoordinates, isAccurateFix } from '@quadlight/common/geometry.js';
 import { createLocationPageUrl } from '@quadlight/common/mapLinks.js';
+import { describeProximity } from '@quadlight/common/proximity.js';
 import { getElapsedMs, MINUTE_MS } from '@quadlight/common/time.js';
 
-import { describeProximity } from './proximityFormat.js';
 import { formatAge, formatTime } from './timeFormat.js';
 
 /** Returns "Low accuracy: within about 490 ft", or null for an accurate `position`. */
@@ -27,7 +27,7 @@ export function formatPositionMessage({ position, proximity, serverUrl, now, loc
     isOld
       ? t('positionMessage.lastKnown', { time, age: formatAge(position.recordedAt, now, t) })
       : t('positionMessage.current', { time }),
-    proximity && describeProximity(proximity, t),
+    proximity && describeProximity(proximity, { language: locale.split('-')[0] }),
     formatCoordinates(position),
     describeLowAccuracy(position, locale, t),
     createLocationPageUrl(serverUrl, position),

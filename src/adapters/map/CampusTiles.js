@@ -1,7 +1,6 @@
-import { TILE_MAX_ZOOM, TILE_SIZE_PX } from '@quadlight/common/tiles.js';
+import { createTileUrl, TILE_MAX_ZOOM, TILE_SIZE_PX } from '@quadlight/common/tiles.js';
 import { UrlTile } from 'react-native-maps';
 
-import { createTileUrl } from './tileUrl.js';
 import { getTileDirectory } from '../support/directories.js';
 
 // No tiles are ever stored under this version.

@@ -1,11 +1,11 @@
 import { formatCoordinates } from '@quadlight/common/geometry.js';
+import { describeProximity } from '@quadlight/common/proximity.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { knownProximityAtom } from '../../state/position/selectors.js';
 import { localeAtom } from '../../state/profile/selectors.js';
 import { describeLowAccuracy } from '../../text/positionMessage.js';
-import { describeProximity } from '../../text/proximityFormat.js';
 import { formatAge } from '../../text/timeFormat.js';
 import { useCurrentPosition } from '../hooks/useCurrentPosition.js';
 import { useNow } from '../hooks/useNow.js';
@@ -18,7 +18,7 @@ const MISSING_POSITION_TITLE_KEYS = {
 
 /** Returns `useCurrentPosition()` with the words for it: `title`, `coordinates` and `warnings`. */
 export function usePositionSummary() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { status, position } = useCurrentPosition();
   const proximity = useAtomValue(knownProximityAtom);
   const locale = useAtomValue(localeAtom);
@@ -31,7 +31,9 @@ export function usePositionSummary() {
   return {
     status,
     position,
-    title: proximity ? describeProximity(proximity, t) : t('location.approximate'),
+    title: proximity
+      ? describeProximity(proximity, { language: i18n.language })
+      : t('location.approximate'),
     coordinates: formatCoordinates(position),
     warnings: [
       status !== 'fresh' && t('shares.lastKnown', { age }),

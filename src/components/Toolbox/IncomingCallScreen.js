@@ -1,3 +1,4 @@
+import { formatMinutesAndSeconds } from '@quadlight/common/durationFormat.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
@@ -13,14 +14,13 @@ import { CALL_COLORS, CallText } from './components/CallText.js';
 import { endFakeCall } from '../../state/toolbox/actions.js';
 import { activeFakeCallAtom } from '../../state/toolbox/atoms.js';
 import { SPACING } from '../../styles/theme.js';
-import { formatDuration } from '../../text/durationFormat.js';
 import { useNow } from '../hooks/useNow.js';
 import { useScreenKeptOn } from '../hooks/useScreenKeptOn.js';
 
 function CallTimer({ answeredAt }) {
   return (
     <CallText role="timer" variant="status">
-      {formatDuration(useNow(SECOND_MS) - answeredAt)}
+      {formatMinutesAndSeconds(useNow(SECOND_MS) - answeredAt)}
     </CallText>
   );
 }

@@ -1,5 +1,6 @@
 // `request` is the value of helpRequestAtom, and `record` a HelpRequest from the server.
 import { ACKNOWLEDGEMENT_TIMEOUT_MS, isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
+import { getClockOffsetMs, getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
 import { addDuration, getElapsedMs, HOUR_MS, SECOND_MS } from '@quadlight/common/time.js';
 
 export const ANSWER_FIELDS = ['isHiding', 'isHurt', 'isFollowed'];
@@ -37,11 +38,13 @@ export function applySubmission(request, { id, kind, requestedAt }) {
   };
 }
 
-/** Returns the age of `serverTime` as a sum of two same-clock durations, so clock skew cancels. */
+/** Returns the age of `serverTime`, one of the times in `record`, at the phone's time `now`. */
 export function getServerAgeMs(record, serverTime, now) {
-  // If the phone's clock was set back, the elapsed time is negative and its magnitude is used.
+  const clockOffsetMs = getClockOffsetMs(record.serverTime, record.receivedAt);
+  // `now` precedes `receivedAt` if the phone's clock was set back. The difference then counts as
+  // elapsed time, so that an old position does not appear recent.
   const recordAgeMs = Math.abs(getElapsedMs(record.receivedAt, now));
-  return getElapsedMs(serverTime, record.serverTime) + recordAgeMs;
+  return getServerTimeAgeMs(serverTime, record.receivedAt, clockOffsetMs) + recordAgeMs;
 }
 
 export function pickDetails({ isHiding, isHurt, isFollowed, room }) {

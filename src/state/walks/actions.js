@@ -1,6 +1,7 @@
 // What the walker does to a walk. sync.js exchanges it with the server.
 import { isAccurateFix } from '@quadlight/common/geometry.js';
-import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
+import { getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
+import { HOUR_MS } from '@quadlight/common/time.js';
 import { isAtDrivingSpeed } from '@quadlight/common/tracking.js';
 import { isWalkOpen } from '@quadlight/common/walks.js';
 
@@ -11,7 +12,7 @@ import {
   walkerNameAtom,
   walkPathAtom,
 } from './atoms.js';
-import { getWalkPhase, isWalkEndPending, toServerTimeMs } from './rules.js';
+import { getWalkPhase, isWalkEndPending } from './rules.js';
 import {
   notifyWalker,
   receiveWalk,
@@ -205,7 +206,7 @@ export function dismissOldWalk(store) {
   if (!walk || walk.dismissedPhase || isWalkOpen(walk) || getWalkPhase(walk) === 'contactLost') {
     return;
   }
-  const ageMs = getElapsedMs(walk.endedAt ?? walk.serverTime, toServerTimeMs(walk, Date.now()));
+  const ageMs = getServerTimeAgeMs(walk.endedAt ?? walk.serverTime, Date.now(), walk.clockOffsetMs);
   if (ageMs >= ENDING_DISPLAY_DURATION_MS) {
     dismissEndedWalk(store);
   }

@@ -1,3 +1,4 @@
+import { getServerTimeAgeMs, toServerTimeMs } from '@quadlight/common/serverClock.js';
 import { getElapsedMs, toEpochMs } from '@quadlight/common/time.js';
 import {
   CHECK_IN_LEAD_TIME_MS,
@@ -48,18 +49,18 @@ export function getWalkPhase(walk) {
   return walk.state === 'expired' && walk.startedAt ? 'contactLost' : walk.state;
 }
 
-export function toServerTimeMs(walk, phoneTimeMs) {
-  return phoneTimeMs + walk.clockOffsetMs;
-}
-
 /** Returns the time until "Still OK?", or Infinity while the walk has no `dueAt`. */
 export function getCheckInDelayMs(walk, nowMs) {
   const dueTimeMs = walk.dueAt ? toEpochMs(walk.dueAt) : Infinity;
-  return dueTimeMs - CHECK_IN_LEAD_TIME_MS - toServerTimeMs(walk, nowMs);
+  return dueTimeMs - CHECK_IN_LEAD_TIME_MS - toServerTimeMs(nowMs, walk.clockOffsetMs);
 }
 
 /** Returns the time until the watcher's page raises its alarm, if no other point arrives. */
 export function getSignalLossDelayMs(walk, nowMs) {
-  const pointAgeMs = getElapsedMs(walk.lastPointAt ?? walk.startedAt, toServerTimeMs(walk, nowMs));
+  const pointAgeMs = getServerTimeAgeMs(
+    walk.lastPointAt ?? walk.startedAt,
+    nowMs,
+    walk.clockOffsetMs
+  );
   return WATCHER_PROMPT_DELAY_MS - pointAgeMs;
 }

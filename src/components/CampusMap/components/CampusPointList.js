@@ -1,8 +1,8 @@
+import { sortByDistance } from '@quadlight/common/geometry.js';
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { sortByDistance } from '../../../state/directory/mapSearch.js';
 import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
 import { LocationDeniedNotice } from '../../ui/LocationDeniedNotice.js';
 import { MapPointList } from '../../ui/map/MapPointList.js';

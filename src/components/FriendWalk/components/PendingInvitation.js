@@ -1,4 +1,5 @@
-import { getElapsedMs, MINUTE_MS } from '@quadlight/common/time.js';
+import { getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
+import { MINUTE_MS } from '@quadlight/common/time.js';
 import { INVITATION_TIMEOUT_MS } from '@quadlight/common/walks.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { CancelWalkButton } from './CancelWalkButton.js';
 import { LinkButtons } from './LinkButtons.js';
 import { walkAtom } from '../../../state/walks/atoms.js';
-import { toServerTimeMs } from '../../../state/walks/rules.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNow } from '../../hooks/useNow.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';
@@ -18,7 +18,7 @@ import { PHASE_APPEARANCES } from '../appearances.js';
 import { useWalkText } from '../useWalkText.js';
 
 function getRemainingMinutes(walk, nowMs) {
-  const elapsedMs = getElapsedMs(walk.createdAt, toServerTimeMs(walk, nowMs));
+  const elapsedMs = getServerTimeAgeMs(walk.createdAt, nowMs, walk.clockOffsetMs);
   return Math.max(1, Math.round((INVITATION_TIMEOUT_MS - elapsedMs) / MINUTE_MS));
 }
 

@@ -1,6 +1,8 @@
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
-import { getDistanceM } from '@quadlight/common/geometry.js';
-import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
+import { formatMinutesAndSeconds } from '@quadlight/common/durationFormat.js';
+import { getDistanceM, getWalkingMinuteCount } from '@quadlight/common/geometry.js';
+import { getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
+import { SECOND_MS } from '@quadlight/common/time.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,9 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { freshPositionAtom } from '../../../state/position/selectors.js';
 import { localeAtom } from '../../../state/profile/selectors.js';
 import { walkAtom } from '../../../state/walks/atoms.js';
-import { toServerTimeMs } from '../../../state/walks/rules.js';
 import { SPACING } from '../../../styles/theme.js';
-import { formatDuration, getWalkingMinuteCount } from '../../../text/durationFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Text } from '../../ui/Text.js';
 
@@ -59,8 +59,10 @@ function RemainingStatistics({ destination }) {
 function ElapsedStatistic() {
   const { t } = useTranslation();
   const walk = useAtomValue(walkAtom);
-  const elapsedMs = getElapsedMs(walk.startedAt, toServerTimeMs(walk, useNow(SECOND_MS)));
-  return <Statistic value={formatDuration(elapsedMs)} label={t('walk.progress.elapsed')} />;
+  const elapsedMs = getServerTimeAgeMs(walk.startedAt, useNow(SECOND_MS), walk.clockOffsetMs);
+  return (
+    <Statistic value={formatMinutesAndSeconds(elapsedMs)} label={t('walk.progress.elapsed')} />
+  );
 }
 
 export function WalkProgress({ destination }) {

@@ -1,20 +1,24 @@
 import { formatCoordinates, LOW_ACCURACY_THRESHOLD_M } from '@quadlight/common/geometry.js';
+import { describeProximity } from '@quadlight/common/proximity.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { proximityLookupAtom } from '../../../state/position/selectors.js';
-import { describeProximity } from '../../../text/proximityFormat.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Text } from '../../ui/Text.js';
 
 export function LocationRow({ location, trailing }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const proximity = useAtomValue(proximityLookupAtom)(location);
   return (
     <ListRow
       icon={location.source === 'position' ? 'crosshairs-gps' : 'map-marker'}
       isPale
-      title={proximity ? describeProximity(proximity, t) : t('location.offCampus')}
+      title={
+        proximity
+          ? describeProximity(proximity, { language: i18n.language })
+          : t('location.offCampus')
+      }
       description={formatCoordinates(location)}
       trailing={trailing}>
       {location.accuracyM > LOW_ACCURACY_THRESHOLD_M && (

@@ -1,9 +1,9 @@
+import { formatMinutesAndSeconds } from '@quadlight/common/durationFormat.js';
 import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
 import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { cancelScheduledFakeCall } from '../../../state/toolbox/actions.js';
-import { formatDuration } from '../../../text/durationFormat.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Notice } from '../../ui/Notice.js';
 
@@ -15,7 +15,7 @@ export function ScheduledCallNotice({ call: { callerName, ringsAt } }) {
     <Notice
       icon="phone-clock"
       title={t('fakeCall.scheduledTitle', { callerName })}
-      message={t('fakeCall.ringsIn', { duration: formatDuration(remainingMs) })}
+      message={t('fakeCall.ringsIn', { duration: formatMinutesAndSeconds(remainingMs) })}
       actions={[{ label: t('fakeCall.cancel'), onPress: () => cancelScheduledFakeCall(store) }]}
     />
   );

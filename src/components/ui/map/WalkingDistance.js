@@ -1,11 +1,10 @@
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
-import { getDistanceM } from '@quadlight/common/geometry.js';
+import { getDistanceM, getWalkingMinuteCount } from '@quadlight/common/geometry.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { usablePositionAtom } from '../../../state/position/selectors.js';
 import { localeAtom } from '../../../state/profile/selectors.js';
-import { getWalkingMinuteCount } from '../../../text/durationFormat.js';
 import { Text } from '../Text.js';
 
 const MAX_WALK_MINUTES = 60;

@@ -1,7 +1,7 @@
+import { createSearchIndex, searchMapPoints } from '@quadlight/common/mapSearch.js';
 import { useMemo } from 'react';
 
 import { useMapPointTitle } from './useMapPointTitle.js';
-import { createSearchIndex, searchMapPoints } from '../../../state/directory/mapSearch.js';
 
 /** Returns those of `mapPoints`, a memoized array, whose title matches `query`. */
 export function useMapPointSearch(mapPoints, query) {
