@@ -3,7 +3,7 @@ import { ADMIN_LOGIN, DISPATCHER_LOGIN } from '../../dev/logins.js';
 import { SESSION_COOKIE } from '../../server/src/infrastructure/http/access.js';
 import { createSession } from '../../server/src/staff/sessions/service.js';
 
-// A session that is dated far ahead outlasts any advance of the test clock.
+// A session that is created in the year 3000 does not expire when a test advances the clock.
 const FUTURE_CLOCK = { getCurrentTime: () => new Date('3000-01-01') };
 
 async function signInDirectly(pool, { email }) {

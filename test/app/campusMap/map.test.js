@@ -12,6 +12,10 @@ function listMarkerLabels({ map }) {
     .sort();
 }
 
+function removeMapKey({ map }) {
+  map.isAvailable = false;
+}
+
 test('a pin opens its details with the distance', async () => {
   await openCampusMap();
 
@@ -100,9 +104,14 @@ test('a point that an admin adds appears on the open map', async () => {
   expect(await screen.findByRole('button', { name: 'Police Annex' })).toBeOnTheScreen();
 });
 
-test('a build without a map key shows a notice, and its list still works', async () => {
-  await openCampusMap({ preparePhone: ({ map }) => Object.assign(map, { isAvailable: false }) });
+test('a build without a map key shows a notice', async () => {
+  await openCampusMap({ preparePhone: removeMapKey });
+
   expect(screen.getByText("The map isn't available")).toBeOnTheScreen();
+});
+
+test('the list works in a build without a map key', async () => {
+  await openCampusMap({ preparePhone: removeMapKey });
 
   await pressButton('List');
 

@@ -8,7 +8,7 @@ import { server } from '../../support/app/server.js';
 
 const ALL_WEEK = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, opensAt: '00:00', closesAt: '00:00' }));
 
-// The office is open around the clock, except from two to four days from now.
+// The office is open 24 hours a day, except from two to four days from now.
 beforeEach(() => {
   const closedDates = [2, 3, 4].map((dayCount) =>
     new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10)

@@ -4,7 +4,7 @@ import { formatSpans, listOfficeDays } from '../../../src/text/officeHoursFormat
 const { t } = createI18n('en');
 const MONDAY_SPAN = { day: 1, opensAt: '08:00', closesAt: '17:00' };
 const DISTRICT = { timeZone: 'America/Los_Angeles', officeHours: [MONDAY_SPAN], closedDates: [] };
-// It is still Monday, January 7, in the district.
+// This is Monday, January 7, 19:00 in the district's time zone.
 const TUESDAY_UTC = new Date('2030-01-08T03:00:00Z');
 
 test("today is the district's day, not the phone's", () => {

@@ -13,7 +13,7 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 const START_MS = Date.UTC(2027, 0, 1);
 const OPEN_RECORD = { state: 'open', isConsoleConnected: true, alarmedAt: START_MS };
 
-// A response can be stamped after a newer one, since the server reads its clock after the row.
+// The server reads its clock after the row, so a stale response can have the later timestamp.
 const RECORD_HISTORY = [
   { state: 'open', alarmedAt: 0, serverTime: 3 },
   { state: 'acknowledged', alarmedAt: 0, serverTime: 2 },

@@ -101,15 +101,27 @@ test('a late request shows its age and that of its position, under a wrong phone
   expect(getElapsedMs(positionAt, createdAt) / MINUTE_MS).toBeCloseTo(20, -1);
 });
 
-test('with location denied the request is sent with no prompt, and the screen says so', async () => {
-  const { services } = await renderLocatedApp({
-    preparePhone: ({ permissions }) => permissions.setPromptAnswer('location', 'denied'),
+describe('with location denied', () => {
+  let services;
+
+  beforeEach(async () => {
+    ({ services } = await renderLocatedApp({
+      preparePhone: ({ permissions }) => permissions.setPromptAnswer('location', 'denied'),
+    }));
   });
-  services.permissions.requestedNames = [];
 
-  await sendRequestFromHome();
+  test('the request is sent with no prompt', async () => {
+    services.permissions.requestedNames = [];
 
-  await waitForQueuedRequest({ lat: null });
-  expect(services.permissions.requestedNames).toEqual([]);
-  expect(await screen.findByText("Your location isn't being shared")).toBeOnTheScreen();
+    await sendRequestFromHome();
+    await waitForQueuedRequest({ lat: null });
+
+    expect(services.permissions.requestedNames).toEqual([]);
+  });
+
+  test('the screen says that no location is shared', async () => {
+    await sendRequestFromHome();
+
+    expect(await screen.findByText("Your location isn't being shared")).toBeOnTheScreen();
+  });
 });

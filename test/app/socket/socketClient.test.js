@@ -41,7 +41,7 @@ async function measureReconnectDelays(attemptCount) {
   return delaysMs;
 }
 
-// The clock stands still, so a timer fires only when a test runs it.
+// The fake clock does not advance by itself, so a timer fires only when a test runs it.
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   chatServer = await startFakeChatServer();

@@ -17,7 +17,7 @@ import { server } from '../../support/app/server.js';
 import { answerInvitation, inviteFriend, prepareAcceptedWalk } from '../../support/app/walk.js';
 import { openFriendWalk } from '../../support/app/walkScreens.js';
 
-// The others have no back button, and get their own tests.
+// Home and IncomingCall have no back button, and are tested separately.
 const PUSHED_SCREEN_NAMES = SCREENS.map(({ name }) => name).filter(
   (name) => name !== 'Home' && name !== 'IncomingCall'
 );

@@ -15,7 +15,7 @@ import {
 
 let app;
 
-// This store has no socket, so only a request can tell it what the server did.
+// This store has no socket, so it receives the server's state only in HTTP responses.
 beforeEach(async () => {
   const { services } = await createWalker();
   app = { services, store: launchInBackground(services) };

@@ -53,10 +53,10 @@ test('the eleventh sign-in attempt is throttled', async () => {
 });
 
 test('failed attempts from one address do not lock out another', async () => {
-  const guess = { ...DISPATCHER_LOGIN, password: 'x' };
+  const wrongCredentials = { ...DISPATCHER_LOGIN, password: 'x' };
   const headers = { 'x-forwarded-for': '192.0.2.1' };
   await Promise.all(
-    Array.from({ length: 40 }, () => visitor.post('/staff/session', guess, headers))
+    Array.from({ length: 40 }, () => visitor.post('/staff/session', wrongCredentials, headers))
   );
 
   assert.equal((await visitor.post('/staff/session', DISPATCHER_LOGIN)).status, 200);

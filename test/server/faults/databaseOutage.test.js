@@ -23,7 +23,7 @@ beforeEach(async (context) => {
   server = await cluster.startProcess({ DATABASE_URL: proxy.url });
 });
 
-/** Runs `callback` while new sessions are read-only. They stay so afterwards, as a standby's do. */
+/** Simulates a standby: a connection that opens during `callback` is read-only until it closes. */
 async function runWithStandby(callback) {
   const client = await cluster.pool.connect();
   const alterDatabase = (action) => client.query(`ALTER DATABASE ${client.database} ${action}`);

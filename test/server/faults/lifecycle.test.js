@@ -53,6 +53,8 @@ test('after SIGKILL in a fan-out, each device is pushed and only batches in flig
   );
 
   await killedServer.stop('SIGKILL');
+  // Expires the 15 s leases of the killed process.
+  await pool.query("UPDATE pgboss.job SET started_on = started_on - interval '15 s'");
   relay.beforeResponse = () => {};
   const server = await cluster.startProcess();
   await waitUntil(async () => (await getAcceptedCount(server, alert)) === deviceCount, {

@@ -8,36 +8,39 @@ import { openChat } from '../chat/support.js';
 
 const cluster = await startTestCluster();
 after(() => cluster.stop());
-const [first, second] = await Promise.all([cluster.startProcess(), cluster.startProcess()]);
+const [firstProcess, secondProcess] = await Promise.all([
+  cluster.startProcess(),
+  cluster.startProcess(),
+]);
 
 test("an alert reaches the other process's sockets", async () => {
-  const socket = await (await second.registerDevice()).openSocket();
+  const socket = await (await secondProcess.registerDevice()).openSocket();
 
-  const { body: alert } = await postAlert(first.admin);
+  const { body: alert } = await postAlert(firstProcess.admin);
 
   assertFields(await socket.waitForFrame('alert:new'), { id: alert.id });
 });
 
 test("the other process's cached list has a new alert at once", async () => {
-  await second.visitor.get('/alerts');
+  await secondProcess.visitor.get('/alerts');
 
-  const { body: alert } = await postAlert(first.admin);
+  const { body: alert } = await postAlert(firstProcess.admin);
 
-  assertFields((await second.visitor.get('/alerts')).body[0], { id: alert.id });
+  assertFields((await secondProcess.visitor.get('/alerts')).body[0], { id: alert.id });
 });
 
 test("a message reaches the other process's console", async () => {
-  const socket = await second.admin.openSocket();
+  const socket = await secondProcess.admin.openSocket();
 
-  await (await openChat(first)).postMessage('Hello');
+  await (await openChat(firstProcess)).postMessage('Hello');
 
   assertFields(await socket.waitForFrame('message:new'), { body: 'Hello' });
 });
 
 test('the processes share the message limit', async () => {
-  const { device, conversationId } = await openChat(first);
+  const { device, conversationId } = await openChat(firstProcess);
   const clients = Array(8)
-    .fill([device, device.switchServer(second.url)])
+    .fill([device, device.switchServer(secondProcess.url)])
     .flat();
 
   const responses = await Promise.all(
@@ -52,16 +55,16 @@ test('the processes share the message limit', async () => {
 test('the processes share the sign-in limit', async () => {
   const credentials = { email: 'guessed@example.org', password: 'x' };
   await Promise.all(
-    Array.from({ length: 10 }, () => first.visitor.post('/staff/session', credentials))
+    Array.from({ length: 10 }, () => firstProcess.visitor.post('/staff/session', credentials))
   );
 
-  assertError(await second.visitor.post('/staff/session', credentials), 429, 'rate_limit');
+  assertError(await secondProcess.visitor.post('/staff/session', credentials), 429, 'rate_limit');
 });
 
 test("a point reaches the other process's watcher", async () => {
-  const device = await first.registerDevice();
+  const device = await firstProcess.registerDevice();
   const walk = await createActiveWalk(device);
-  const socket = await second.visitor.openSocket(`walkToken=${walk.token}`);
+  const socket = await secondProcess.visitor.openSocket(`walkToken=${walk.token}`);
   const point = createPoint();
 
   await postWalkPoints(device, walk, [point]);
@@ -70,11 +73,11 @@ test("a point reaches the other process's watcher", async () => {
 });
 
 test("the walker sees the other process's watcher", async () => {
-  const device = await first.registerDevice();
+  const device = await firstProcess.registerDevice();
   const walk = await createActiveWalk(device);
   const socket = await device.openSocket();
 
-  await second.visitor.openSocket(`walkToken=${walk.token}`);
+  await secondProcess.visitor.openSocket(`walkToken=${walk.token}`);
 
   assertFields(await socket.waitForFrame('walk:state', ({ isWatched }) => isWatched), {
     id: walk.id,
@@ -82,9 +85,11 @@ test("the walker sees the other process's watcher", async () => {
 });
 
 test('disabling an account closes its socket on the other process', async () => {
-  const socket = await second.dispatcher.openSocket();
+  const socket = await secondProcess.dispatcher.openSocket();
 
-  await first.admin.patch(`/staff/users/${second.dispatcher.id}`, { isDisabled: true });
+  await firstProcess.admin.patch(`/staff/users/${secondProcess.dispatcher.id}`, {
+    isDisabled: true,
+  });
 
   assert.equal(await socket.waitForClose(), 1008);
 });

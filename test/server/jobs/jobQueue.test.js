@@ -11,7 +11,7 @@ import { createTestDatabase } from '../../support/database.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
-// Two job queues on one database stand for two processes.
+// Two job queues on one database simulate two processes.
 const fixture = startForEachTest(async () => {
   const database = await createTestDatabase();
   const pool = createPool(database.url, console);
@@ -40,7 +40,7 @@ function waitForJob(condition) {
   return waitUntil(() => queryRow(fixture.pool, `SELECT * FROM pgboss.job WHERE ${condition}`));
 }
 
-/** Ages the leases as ten seconds would, and waits for their renewal. */
+/** Moves each lease's `started_on` back by 10 s, and waits for its renewal. */
 async function ageLeases() {
   await waitForJob("state = 'active'");
   await fixture.pool.query("UPDATE pgboss.job SET started_on = started_on - interval '10 s'");

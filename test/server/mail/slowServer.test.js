@@ -10,7 +10,7 @@ import { startForEachTest } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
-// One second stands for a minute.
+// Multiplies the SMTP timeouts and delays, so that 60 s take 1 s.
 const TIME_SCALE = 1 / 60;
 
 const server = startForEachTest(startServerWithSmtp);

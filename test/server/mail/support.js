@@ -30,7 +30,7 @@ export function replyOnce(getReply) {
 export async function startServerWithSmtp() {
   const smtp = await startTestSmtpServer();
   const server = await startTestServer({ environment: { SMTP_URL: smtp.url } });
-  // The server's first health probe.
+  // The health probe signs in once at startup, and must end before a test replaces a handler.
   await waitUntil(() => smtp.signInCount === 1);
 
   /** Multiplies every SMTP timeout by `factor`. */

@@ -13,7 +13,7 @@ import { openChat } from '../chat/support.js';
 
 const server = startForEachTest(startServerWithRelay);
 
-/** Makes every attempt that an outage of 45 s would see, without the delays between them. */
+/** Runs each push attempt that falls within a 45 s outage, and skips the retry delays. */
 async function simulateWaiting() {
   for (let elapsedMs = 0; elapsedMs <= 45_000; elapsedMs += OUTAGE_RETRY_DELAY_MS) {
     await server.runDueJobs();

@@ -10,7 +10,7 @@ import { insertDevices } from '../../support/seed.js';
 
 const server = startForEachTest(startServerWithRelay);
 
-/** Makes each answer of the relay take `delayMs` as request timeouts see it, and no real time. */
+/** Counts each relay response as `delayMs` toward the request's timeout, without a real delay. */
 function simulateRelayDelay(context, delayMs) {
   const shorterTimeouts = [];
   context.mock.method(AbortSignal, 'timeout', (timeoutMs) => {

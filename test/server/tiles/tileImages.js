@@ -24,7 +24,7 @@ export async function fetchPixel(client, position) {
   return { color: `#${rgba.toString('hex', 0, 3).toUpperCase()}`, alpha: rgba[3] };
 }
 
-/** Resolves to the number of pixels that are as dark as only label text is. */
+/** Resolves to the number of pixels with a brightness below 140, which only label text has. */
 export async function countTextPixels(png) {
   const pixels = await sharp(png).flatten({ background: 'white' }).greyscale().raw().toBuffer();
   return pixels.filter((brightness) => brightness < 140).length;

@@ -36,7 +36,7 @@ export function createPhone(serverUrl) {
   return services;
 }
 
-/** Returns the store of a launch without a UI, as a background task has it. */
+/** Returns a store with its stored state loaded and no UI, as in a background task. */
 export async function loadStore(services = createPhone()) {
   const store = createAppStore(services);
   loadedStores.push(store);

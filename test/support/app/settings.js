@@ -22,7 +22,7 @@ export async function waitForDeletion() {
   await screen.findByRole('button', { name: 'Get started' });
 }
 
-/** Onboarding fetches the district's public data again, so those keys do not count. */
+/** Returns the stored keys, except those of the public directory, which onboarding refetches. */
 function listPersonalKeys({ storage, fileStorage, secureStorage }) {
   return [storage, fileStorage, secureStorage]
     .flatMap(({ items }) => [...items.keys()])

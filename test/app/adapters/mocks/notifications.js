@@ -48,7 +48,8 @@ export const getPresentedNotificationsAsync = jest.fn(async () =>
 export const getNotificationChannelAsync = jest.fn(async (id) => channelsById.get(id) ?? null);
 export const deleteNotificationChannelAsync = jest.fn(async (id) => channelsById.delete(id));
 
-// A channel vibrates only on request. Once it exists, an app can only rename it or lower it.
+// A channel vibrates only with `enableVibrate` or `vibrationPattern`. For an existing channel, an
+// app can only change `name` and lower `importance`.
 export const setNotificationChannelAsync = jest.fn(async (id, options) => {
   const channel = channelsById.get(id) ?? {
     sound: 'default',
@@ -82,7 +83,7 @@ async function presentInForeground(notification) {
   }
 }
 
-/** What the phone's system does. `push` is one of the `notifications` of a relay request. */
+/** Simulates the operating system. `push` is one of the `notifications` of a relay request. */
 export const system = {
   countTrayEntries: () => trayEntriesByTag.size,
 

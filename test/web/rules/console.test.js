@@ -1,17 +1,17 @@
-import { expect, test } from '@playwright/test';
 import { ALERT_MODES, FOLLOW_UP_KINDS } from '@quadlight/common/enums.js';
 import { ALERT_BODY_MAX_LENGTH, ALERT_TITLE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { applyModeLabel } from '@quadlight/common/modeLabels.js';
 import { followUpSchema } from '@quadlight/common/schemas/alerts.js';
 import * as fc from 'fast-check';
+import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
 
 import { createFollowUpText } from '../../../web/src/console/alerts/followUps/followUpText.js';
 import { createId } from '../../../web/src/console/api/createId.js';
 import { describeError } from '../../../web/src/console/components/status/errorMessages.js';
 import { groupByBuilding } from '../../../web/src/console/helpRequests/helpRequestOrder.js';
-
-const PROPERTY_OPTIONS = { seed: 1 };
+import { assertProperty } from '../../support/assertions.js';
 
 const helpRequestsArbitrary = fc.uniqueArray(
   fc.record({
@@ -54,16 +54,16 @@ test('grouping lists every help request once', () => {
   const property = fc.property(helpRequestsArbitrary, (helpRequests) => {
     const listIds = (records) => records.map(({ id }) => id).sort();
     const groupedRequests = groupByBuilding(helpRequests).flatMap((group) => group.helpRequests);
-    expect(listIds(groupedRequests)).toEqual(listIds(helpRequests));
+    assert.deepEqual(listIds(groupedRequests), listIds(helpRequests));
   });
-  fc.assert(property, PROPERTY_OPTIONS);
+  assertProperty(property);
 });
 
 test('the order of the queue does not depend on the order of arrival', () => {
   const property = fc.property(helpRequestsArbitrary, (helpRequests) => {
-    expect(groupByBuilding(helpRequests.toReversed())).toEqual(groupByBuilding(helpRequests));
+    assert.deepEqual(groupByBuilding(helpRequests.toReversed()), groupByBuilding(helpRequests));
   });
-  fc.assert(property, PROPERTY_OPTIONS);
+  assertProperty(property);
 });
 
 test('the prefilled follow-up of any alert is valid', () => {
@@ -72,10 +72,10 @@ test('the prefilled follow-up of any alert is valid', () => {
     fc.constantFrom(...FOLLOW_UP_KINDS),
     (alert, kind) => {
       const followUp = { id: createId(), kind, ...createFollowUpText(alert, kind) };
-      expect(followUpSchema.safeParse(followUp).error).toBeUndefined();
+      assert.equal(followUpSchema.safeParse(followUp).error, undefined);
     }
   );
-  fc.assert(property, PROPERTY_OPTIONS);
+  assertProperty(property);
 });
 
 test('every error code of the API reference has its own words', () => {
@@ -84,6 +84,9 @@ test('every error code of the API reference has its own words', () => {
     .flatMap((row) => row.match(/(?<=`)\w+(?=`)/g));
   const describeCode = (code) => describeError({ status: 400, code, body: {} });
 
-  expect(codes).toContain('rate_limit');
-  expect(codes.filter((code) => describeCode(code) === describeCode('unlisted'))).toEqual([]);
+  assert.ok(codes.includes('rate_limit'));
+  assert.deepEqual(
+    codes.filter((code) => describeCode(code) === describeCode('unlisted')),
+    []
+  );
 });

@@ -1,9 +1,11 @@
-import { expect, test } from '@playwright/test';
 import { campusIdSchema } from '@quadlight/common/schemas/fields.js';
 import * as fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
 
 import { createCampusId } from '../../../web/src/console/admin/campuses/campusId.js';
 import { mailingListsSchema } from '../../../web/src/console/admin/campuses/mailingLists.js';
+import { assertProperty } from '../../support/assertions.js';
 
 const EQUIVALENT_LISTS = [
   'staff@college.example\nstudents@college.example\n',
@@ -16,18 +18,18 @@ const EQUIVALENT_LISTS = [
 test('any campus name gives a valid id that is not taken', () => {
   const property = fc.property(fc.string({ unit: 'grapheme', maxLength: 100 }), (name) => {
     const takenId = createCampusId(name, []);
-    expect(campusIdSchema.parse(createCampusId(name, [takenId]))).not.toBe(takenId);
+    assert.notEqual(campusIdSchema.parse(createCampusId(name, [takenId])), takenId);
   });
-  fc.assert(property, { seed: 7 });
+  assertProperty(property);
 });
 
 test('a campus id keeps accented letters as plain ones', () => {
-  expect(createCampusId('Cañada College', [])).toBe('canada-college');
+  assert.equal(createCampusId('Cañada College', []), 'canada-college');
 });
 
 for (const text of EQUIVALENT_LISTS) {
   test(`mailing lists are read from ${JSON.stringify(text)}`, () => {
-    expect(mailingListsSchema.parse(text)).toEqual([
+    assert.deepEqual(mailingListsSchema.parse(text), [
       'staff@college.example',
       'students@college.example',
     ]);

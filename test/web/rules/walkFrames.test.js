@@ -1,7 +1,9 @@
-import { expect, test } from '@playwright/test';
 import * as fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
 
 import { applyWalkFrame } from '../../../web/src/watcher/walkFrames.js';
+import { assertProperty } from '../../support/assertions.js';
 
 function createPointFrame(epochMs) {
   const time = new Date(epochMs).toISOString();
@@ -13,8 +15,8 @@ test('repeated and late points never move the walk back', () => {
     const walk = epochTimesMs.map(createPointFrame).reduce(applyWalkFrame, { points: [] });
 
     const pathTimes = walk.points.map(({ recordedAt }) => recordedAt);
-    expect(pathTimes).toEqual([...new Set(pathTimes)].sort());
-    expect(Date.parse(walk.lastPointAt)).toBe(Math.max(...epochTimesMs));
+    assert.deepEqual(pathTimes, [...new Set(pathTimes)].sort());
+    assert.equal(Date.parse(walk.lastPointAt), Math.max(...epochTimesMs));
   });
-  fc.assert(property, { seed: 7 });
+  assertProperty(property);
 });
