@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { openConsole } from '../support/app/browser.js';
-import { openChat, sendMessage, typeMessage, waitForShownMessages } from '../support/app/chat.js';
+import { openChat, sendMessage, typeMessage, expectShownMessages } from '../support/app/chat.js';
 
 async function openChatInConsole() {
   const page = await openConsole();
@@ -22,7 +22,7 @@ test('check 10: a reply from the console appears in the open chat', async () => 
   await page.getByRole('textbox', { name: 'Reply' }).fill('How can we help?');
   await page.getByRole('button', { name: 'Send' }).click();
 
-  await waitForShownMessages(['You: Hello', 'Staff: How can we help?']);
+  await expectShownMessages(['You: Hello', 'Staff: How can we help?']);
 });
 
 test('typing in the console shows "Staff typing" on the phone', async () => {

@@ -6,7 +6,7 @@ import { walkAtom } from '../../src/state/walks/atoms.js';
 import {
   pressButton,
   restartApp,
-  waitForEmptyOutbox,
+  expectEmptyOutbox,
   waitForSync,
 } from '../support/app/renderApp.js';
 import { confirmDeletion, openSettings, waitForDeletion } from '../support/app/settings.js';
@@ -18,7 +18,7 @@ test('check 12: after Delete my data and a restart, saved recipients and walks a
   await inviteFriend({ store });
   expect(await listServerStates()).toEqual(['invited']);
   await saveRecipient(store, JORDAN);
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
 
   await confirmDeletion();
   await waitForDeletion();

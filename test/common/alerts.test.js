@@ -13,7 +13,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertProperty } from '../support/assertions.js';
+import { expectProperty } from '../support/assertions.js';
 
 const NOW = 500;
 
@@ -42,7 +42,7 @@ test('every arrival order gives the same threads', () => {
   ];
   const arrivalOrders = fc.shuffledSubarray(alerts, { minLength: alerts.length });
 
-  assertProperty(
+  expectProperty(
     fc.property(arrivalOrders, (order) =>
       assert.deepEqual(groupAlertThreads(order), groupAlertThreads(alerts))
     )

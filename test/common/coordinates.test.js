@@ -9,7 +9,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertProperty } from '../support/assertions.js';
+import { expectProperty } from '../support/assertions.js';
 
 const EQUIVALENT_TEXTS = [
   '38.65, -121.35',
@@ -73,7 +73,7 @@ for (const text of INVALID_TEXTS) {
 
 for (const formatPosition of [formatCoordinates, createMapsUrl]) {
   test(`parseCoordinates inverts ${formatPosition.name}`, () => {
-    assertProperty(
+    expectProperty(
       fc.property(positionArbitrary, (position) =>
         assert.deepEqual(parseCoordinates(formatPosition(position)), { ...position })
       )
@@ -94,7 +94,7 @@ test('hemisphere letters decide the axes in either order', () => {
     }
   );
 
-  assertProperty(property);
+  expectProperty(property);
 });
 
 test('any accepted text is a position in range', () => {
@@ -104,7 +104,7 @@ test('any accepted text is a position in range', () => {
     return position === null || isValidPosition(position);
   });
 
-  assertProperty(property, 5000);
+  expectProperty(property, 5000);
 });
 
 test('parseCoordinatePair keeps a pair that is out of range', () => {

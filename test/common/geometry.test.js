@@ -10,7 +10,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertFields, assertProperty } from '../support/assertions.js';
+import { expectFields, expectProperty } from '../support/assertions.js';
 
 const CAMPUS = { id: 'north', name: 'North', lat: 40, lng: -100 };
 const LIBRARY = {
@@ -37,7 +37,7 @@ test('the distance between any two positions is symmetric', () => {
     lng: fc.double({ min: -180, max: 180, noNaN: true }),
   });
 
-  assertProperty(
+  expectProperty(
     fc.property(
       positions,
       positions,
@@ -62,19 +62,19 @@ for (const [distanceM, expected] of [
 }
 
 test('a building within 150 m is named', () => {
-  assertFields(getProximityEastOfLibrary(149), { isOnCampus: true, buildingName: 'Library' });
+  expectFields(getProximityEastOfLibrary(149), { isOnCampus: true, buildingName: 'Library' });
 });
 
 test('a building beyond 150 m is not named', () => {
-  assertFields(getProximityEastOfLibrary(151), { isOnCampus: true, buildingName: null });
+  expectFields(getProximityEastOfLibrary(151), { isOnCampus: true, buildingName: null });
 });
 
 test('a coarse fix names no building', () => {
-  assertFields(getProximityEastOfLibrary(0, 500), { buildingName: null });
+  expectFields(getProximityEastOfLibrary(0, 500), { buildingName: null });
 });
 
 test('a position off campus has its distance to the nearest campus', () => {
-  assertFields(getProximityEastOfLibrary(2000), { isOnCampus: false, campusDistanceM: 3000 });
+  expectFields(getProximityEastOfLibrary(2000), { isOnCampus: false, campusDistanceM: 3000 });
 });
 
 for (const [eastM, options, expected] of [

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertProperty } from '../support/assertions.js';
+import { expectProperty } from '../support/assertions.js';
 
 const NAMES = [
   'Stewart Hall',
@@ -55,5 +55,5 @@ test('any prefix of a name finds it exactly once', () => {
     }
   );
 
-  assertProperty(property, 500);
+  expectProperty(property, 500);
 });

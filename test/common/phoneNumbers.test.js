@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertProperty } from '../support/assertions.js';
+import { expectProperty } from '../support/assertions.js';
 
 const DIAL_URLS_BY_TEXT = {
   '(555) 555-0111': 'tel:5555550111',
@@ -31,7 +31,7 @@ for (const text of ['', 'call us', '12', '555-0111 / 555-0112', '555-0111 or 911
 test('any accepted text dials only digits', () => {
   const texts = fc.string({ unit: fc.constantFrom(...'0155 +-().,#*xEXT;/') });
 
-  assertProperty(
+  expectProperty(
     fc.property(
       texts,
       (text) => !parsePhoneNumber(text) || /^tel:\+?\d+(,\d+)?$/.test(createDialUrl(text))

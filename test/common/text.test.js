@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertProperty } from '../support/assertions.js';
+import { expectProperty } from '../support/assertions.js';
 
 test('a length counts code points after trimming', () => {
   assert.equal(countCharacters('  é😀 '), 2);
@@ -20,7 +20,7 @@ test('truncated text fits and never splits a surrogate pair', () => {
     }
   );
 
-  assertProperty(property);
+  expectProperty(property);
 });
 
 test('a text schema accepts its maximum length in emoji', () => {

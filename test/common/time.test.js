@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertProperty } from '../support/assertions.js';
+import { expectProperty } from '../support/assertions.js';
 
 const SERVER_TIME = '2030-01-31T12:00:00.000Z';
 const THURSDAY_SPAN = { day: 4, opensAt: '08:00', closesAt: '17:00' };
@@ -23,7 +23,7 @@ test('the age of a server time does not depend on the error of the local clock',
     return getServerTimeAgeMs(SERVER_TIME, addDuration(receivedAt, ageMs), clockOffsetMs) === ageMs;
   });
 
-  assertProperty(property);
+  expectProperty(property);
 });
 
 for (const [formatText, durationMs, expected] of [

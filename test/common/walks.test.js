@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertProperty } from '../support/assertions.js';
+import { expectProperty } from '../support/assertions.js';
 import { createPoint, NORTH_CAMPUS } from '../support/records.js';
 
 const eventSequences = fc.array(
@@ -27,7 +27,7 @@ function createTrack(distancesM) {
 }
 
 test('no event sequence leaves an ended state', () => {
-  assertProperty(
+  expectProperty(
     fc.property(eventSequences, (events) =>
       listVisitedStates(events)
         .slice(0, -1)
@@ -43,7 +43,7 @@ test('a walk arrives only after it was accepted and started', () => {
     return !path.includes('arrived') || path === 'invited,accepted,active,arrived';
   });
 
-  assertProperty(property, 2000);
+  expectProperty(property, 2000);
 });
 
 for (const [northM, accuracyM, expected] of [

@@ -8,12 +8,12 @@ import {
   listStoredMessages,
   openChat,
   replyAsStaff,
-  waitForShownMessages,
+  expectShownMessages,
 } from '../../support/app/chat.js';
 import { pressButton, renderApp, terminateApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
-function waitForReadReceipt() {
+function expectReadReceipt() {
   return waitFor(async () =>
     expect(await listStoredMessages()).toMatchObject([{ readAt: expect.any(String) }])
   );
@@ -35,7 +35,7 @@ test('a reply is counted on Home until the chat is opened', async () => {
   await replyAsStaff('Hello');
 
   await pressButton('Chat, 1 unread message');
-  await waitForReadReceipt();
+  await expectReadReceipt();
   await pressButton('Back');
 
   expect(screen.getByLabelText('Chat')).toBeOnTheScreen();
@@ -46,11 +46,11 @@ test('a reply to an open chat stays unread while the app is in the background', 
   services.appState.setForeground(false);
 
   await replyAsStaff('Hello');
-  await waitForShownMessages(['Staff: Hello']);
+  await expectShownMessages(['Staff: Hello']);
   expect(store.get(selectUnreadCount(CHAT_KEY))).toBe(1);
 
   services.appState.setForeground(true);
-  await waitForReadReceipt();
+  await expectReadReceipt();
 });
 
 test('a reply stays unread while the member has scrolled away from it', async () => {
@@ -62,7 +62,7 @@ test('a reply stays unread while the member has scrolled away from it', async ()
   expect(await listStoredMessages()).toMatchObject([{ readAt: null }]);
 
   scrollThread(0);
-  await waitForReadReceipt();
+  await expectReadReceipt();
 });
 
 test('a reply that was read offline is confirmed on reconnecting', async () => {
@@ -76,7 +76,7 @@ test('a reply that was read offline is confirmed on reconnecting', async () => {
 
   services.network.setOnline(true);
 
-  await waitForReadReceipt();
+  await expectReadReceipt();
 });
 
 test('a tap on the reply push launches the app into the chat', async () => {
@@ -87,7 +87,7 @@ test('a tap on the reply push launches the app into the chat', async () => {
   services.pushGateway.tapNotification({ conversationId });
   await renderApp(services);
 
-  await waitForShownMessages(['Staff: Hello']);
+  await expectShownMessages(['Staff: Hello']);
 });
 
 test('of 1,000 messages only the newest are rendered', async () => {

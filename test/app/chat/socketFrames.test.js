@@ -33,11 +33,11 @@ function listBodies() {
     .reverse();
 }
 
-function waitForBodies(expectedBodies) {
+function expectBodies(expectedBodies) {
   return waitFor(() => expect(listBodies()).toEqual(expectedBodies));
 }
 
-function waitForSocketStatus(expectedStatus) {
+function expectSocketStatus(expectedStatus) {
   return waitFor(() => expect(store.get(socketStatusAtom)).toBe(expectedStatus));
 }
 
@@ -52,7 +52,7 @@ beforeEach(async () => {
   store.set(credentialsAtom, { id: 'device-1', token: 'token-1' });
   stopApp = startApp(store);
   await linkConversation(store, CHAT_KEY, CONVERSATION_ID);
-  await waitForSocketStatus('connected');
+  await expectSocketStatus('connected');
   await syncConversations(store);
 });
 
@@ -72,13 +72,13 @@ test('a message that is echoed and fetched appears once', async () => {
 
 test('replies that were sent during a dropped connection arrive in order', async () => {
   chatServer.sendStaffReply('First');
-  await waitForBodies(['First']);
+  await expectBodies(['First']);
 
   chatServer.dropConnections();
   chatServer.sendStaffReply('Second');
   chatServer.sendStaffReply('Third');
 
-  await waitForBodies(['First', 'Second', 'Third']);
+  await expectBodies(['First', 'Second', 'Third']);
 });
 
 test('a frame that arrives before the catch-up fetch does not hide a missed message', async () => {
@@ -87,14 +87,14 @@ test('a frame that arrives before the catch-up fetch does not hide a missed mess
   chatServer.isServingMessages = false;
   chatServer.dropConnections();
   chatServer.sendStaffReply('Missed');
-  await waitForSocketStatus('disconnected');
-  await waitForSocketStatus('connected');
+  await expectSocketStatus('disconnected');
+  await expectSocketStatus('connected');
   chatServer.sendStaffReply('Live');
-  await waitForBodies(['First', 'Live']);
+  await expectBodies(['First', 'Live']);
 
   chatServer.isServingMessages = true;
 
-  await waitForBodies(['First', 'Missed', 'Live']);
+  await expectBodies(['First', 'Missed', 'Live']);
 });
 
 test('a missed message with the timestamp of the last known one appears once', async () => {
@@ -105,7 +105,7 @@ test('a missed message with the timestamp of the last known one appears once', a
   chatServer.dropConnections();
   chatServer.sendStaffReply('Second', { id: 'message-2', sentAt });
 
-  await waitForBodies(['First', 'Second']);
+  await expectBodies(['First', 'Second']);
 });
 
 test('a message whose echo is lost is repeated with its id, ahead of the next one', async () => {
@@ -135,6 +135,6 @@ test('a reply ends staff typing', async () => {
 
   chatServer.sendStaffReply('Hello');
 
-  await waitForBodies(['Hello']);
+  await expectBodies(['Hello']);
   expect(store.get(staffTypingAtom)[CHAT_KEY]).toBe(false);
 });

@@ -13,9 +13,9 @@ import {
   renderDeliveredRequest,
   renderLocatedApp,
   sendRequestFromHome,
-  waitForQueuedRequest,
+  expectQueuedRequest,
 } from '../../support/app/help.js';
-import { pressButton, waitForEmptyOutbox } from '../../support/app/renderApp.js';
+import { pressButton, expectEmptyOutbox } from '../../support/app/renderApp.js';
 
 const REPORT_NOTE_PATTERN = /Dispatch also gets a help request with your location/;
 
@@ -27,7 +27,7 @@ async function callPoliceFromHome() {
 async function renderDeliveredCall() {
   const app = await renderLocatedApp();
   await callPoliceFromHome();
-  await waitForEmptyOutbox(app.store);
+  await expectEmptyOutbox(app.store);
   return app;
 }
 
@@ -101,7 +101,7 @@ test("a dispatcher's text on a call can be read and answered", async () => {
   await screen.findByText('Your call dropped. Are you OK?');
   await sendMessage('No');
 
-  await waitForQueuedRequest({ kind: 'call', unreadCount: 1 });
+  await expectQueuedRequest({ kind: 'call', unreadCount: 1 });
 });
 
 test('a silent request upgrades the call', async () => {
@@ -109,7 +109,7 @@ test('a silent request upgrades the call', async () => {
 
   await sendRequestFromHome();
 
-  await waitForQueuedRequest({ kind: 'silent', requestCount: 2 });
+  await expectQueuedRequest({ kind: 'silent', requestCount: 2 });
 });
 
 test('a call after an unsent cancellation leaves dispatch with an open call', async () => {
@@ -122,7 +122,7 @@ test('a call after an unsent cancellation leaves dispatch with an open call', as
 
   services.network.setOnline(true);
 
-  await waitForQueuedRequest({ kind: 'call', state: 'open' });
+  await expectQueuedRequest({ kind: 'call', state: 'open' });
 });
 
 test('a call during a silent request keeps it quiet and tracked', async () => {
@@ -132,7 +132,7 @@ test('a call during a silent request keeps it quiet and tracked', async () => {
   await pressButton(/College Police/);
   await pressButton('Call');
 
-  await waitForQueuedRequest({ kind: 'silent', requestCount: 2 });
+  await expectQueuedRequest({ kind: 'silent', requestCount: 2 });
   expect(store.get(isQuietAtom)).toBe(true);
   expect(services.locationTracker.isStarted()).toBe(true);
 });

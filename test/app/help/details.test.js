@@ -9,12 +9,12 @@ import {
   renderDeliveredRequest,
   renderOfflineRequest,
   sendRoom,
-  waitForQueuedRequest,
+  expectQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
 import { advanceClocks, pressButton, pressControl } from '../../support/app/renderApp.js';
 
-function waitForMessageCount(expectedCount) {
+function expectMessageCount(expectedCount) {
   return waitFor(async () =>
     expect((await getQueuedRequest()).messages).toHaveLength(expectedCount)
   );
@@ -24,7 +24,7 @@ async function exceedMessageLimit() {
   for (let index = 0; index <= MESSAGES_PER_MINUTE; index += 1) {
     await sendMessage(`Message ${index}`);
   }
-  await waitForMessageCount(MESSAGES_PER_MINUTE);
+  await expectMessageCount(MESSAGES_PER_MINUTE);
 }
 
 test.each([
@@ -36,17 +36,17 @@ test.each([
 
   await pressControl('checkbox', label);
 
-  await waitForQueuedRequest({ [field]: true });
+  await expectQueuedRequest({ [field]: true });
 });
 
 test('a second tap withdraws an answer', async () => {
   await renderDeliveredRequest();
   await pressControl('checkbox', "I'm hurt");
-  await waitForQueuedRequest({ isHurt: true });
+  await expectQueuedRequest({ isHurt: true });
 
   await pressControl('checkbox', "I'm hurt");
 
-  await waitForQueuedRequest({ isHurt: false });
+  await expectQueuedRequest({ isHurt: false });
 });
 
 test('an answer is pending until the server has it', async () => {
@@ -101,7 +101,7 @@ test('a rate-limited message is resent automatically', async () => {
 
   await advanceClocks(MINUTE_MS);
 
-  await waitForMessageCount(MESSAGES_PER_MINUTE + 1);
+  await expectMessageCount(MESSAGES_PER_MINUTE + 1);
 });
 
 test('a rate-limited message delays no answer', async () => {
@@ -110,5 +110,5 @@ test('a rate-limited message delays no answer', async () => {
 
   await pressControl('checkbox', "I'm hurt");
 
-  await waitForQueuedRequest({ isHurt: true, unreadCount: MESSAGES_PER_MINUTE });
+  await expectQueuedRequest({ isHurt: true, unreadCount: MESSAGES_PER_MINUTE });
 });

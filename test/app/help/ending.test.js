@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { replyAsStaff, sendMessage, waitForShownMessages } from '../../support/app/chat.js';
+import { replyAsStaff, sendMessage, expectShownMessages } from '../../support/app/chat.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
   cancelRequest,
@@ -13,10 +13,10 @@ import {
   renderOfflineRequest,
   runStaffAction,
   sendRequestFromHome,
-  waitForQueuedRequest,
+  expectQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
-import { pressButton, pressControl, waitForEmptyOutbox } from '../../support/app/renderApp.js';
+import { pressButton, pressControl, expectEmptyOutbox } from '../../support/app/renderApp.js';
 
 async function repeatRequest() {
   await pressButton('Ask for help again');
@@ -40,7 +40,7 @@ test('declining the confirmation keeps the request open', async () => {
   await pressButton('Cancel request');
   await pressButton('I still need help');
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(await listQueue()).toMatchObject([{ state: 'open' }]);
 });
 
@@ -48,14 +48,14 @@ test('asking again after a resolution starts a request with no answers or messag
   const { store } = await renderDeliveredRequest();
   await pressControl('checkbox', "I'm hurt");
   await sendMessage('First');
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   await runStaffAction('resolve');
 
   await repeatRequest();
   await sendMessage('Second');
 
-  await waitForEmptyOutbox(store);
-  await waitForShownMessages(['You: Second']);
+  await expectEmptyOutbox(store);
+  await expectShownMessages(['You: Second']);
   expect(await getQueuedRequest()).toMatchObject({ isHurt: false, messages: [{ body: 'Second' }] });
 });
 
@@ -66,7 +66,7 @@ test('asking again withdraws a cancellation that was not sent', async () => {
 
   services.network.setOnline(true);
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   const { timeline } = await getQueuedRequest();
   expect(timeline.map(({ type }) => type)).toEqual(['requested', 'repeated']);
 });
@@ -92,7 +92,7 @@ test('a delayed cancellation does not end the request made after it', async () =
 
   releaseCancellation();
 
-  await waitForQueuedRequest({ state: 'open', requestCount: 3 });
+  await expectQueuedRequest({ state: 'open', requestCount: 3 });
 });
 
 test('a delayed submission does not reopen the request cancelled after it', async () => {
@@ -106,7 +106,7 @@ test('a delayed submission does not reopen the request cancelled after it', asyn
 
   releaseSubmission();
 
-  await waitForQueuedRequest({ state: 'cancelled', requestCount: 2 });
+  await expectQueuedRequest({ state: 'cancelled', requestCount: 2 });
 });
 
 test('an answer that arrives after the resolution leaves nothing in the outbox', async () => {
@@ -118,7 +118,7 @@ test('an answer that arrives after the resolution leaves nothing in the outbox',
   services.network.setOnline(true);
 
   await waitForStatus('resolved');
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
 });
 
 test('Done removes an ended request from Home', async () => {

@@ -3,12 +3,12 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { advanceTimers } from '../../support/app/environment.js';
-import { CAMPUS_CENTER, COUNTDOWN_MS, waitForQueuedRequest } from '../../support/app/help.js';
+import { CAMPUS_CENTER, COUNTDOWN_MS, expectQueuedRequest } from '../../support/app/help.js';
 import {
   pressButton,
   renderOnboardedApp,
   restartApp,
-  waitForEmptyOutbox,
+  expectEmptyOutbox,
 } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
@@ -41,7 +41,7 @@ test('"I need help" sends a silent request with a fix taken during the countdown
   await pressButton(/I need help/);
   await advanceTimers(COUNTDOWN_MS);
 
-  await waitForQueuedRequest({ kind: 'silent', ...CAMPUS_CENTER });
+  await expectQueuedRequest({ kind: 'silent', ...CAMPUS_CENTER });
 });
 
 test('"Tell someone I\'m OK" opens I\'m OK', async () => {
@@ -88,7 +88,7 @@ test('a period that is sent late carries only its remaining time', async () => {
 
   services.network.setOnline(true);
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(await getServerQuietMinutes()).toBeCloseTo(20, -1);
 });
 
@@ -98,7 +98,7 @@ test('after a restart Home can end the period, on the phone and on the server', 
 
   await pressButton('End quiet mode');
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(services.pushGateway.isQuiet).toBe(false);
   expect(await getServerQuietMinutes()).toBeNull();
 });

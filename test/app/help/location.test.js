@@ -12,7 +12,7 @@ import {
   runStaffAction,
   sendRequestFromHome,
   startCountdownFromHome,
-  waitForQueuedRequest,
+  expectQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
 import { loadStore } from '../../support/app/phone.js';
@@ -36,7 +36,7 @@ async function renderTrackedCountdown() {
   return app;
 }
 
-function waitForStoppedTracker({ locationTracker }) {
+function expectStoppedTracker({ locationTracker }) {
   return waitFor(() => expect(locationTracker.isStarted()).toBe(false));
 }
 
@@ -55,7 +55,7 @@ test('the position streams to dispatch', async () => {
 
   await services.movePhone(NEW_POSITION);
 
-  await waitForQueuedRequest(NEW_POSITION);
+  await expectQueuedRequest(NEW_POSITION);
   expect(screen.getByText(/^Sharing your live location until/)).toBeOnTheScreen();
 });
 
@@ -66,7 +66,7 @@ test('the position streams from a phone that was locked during the countdown', a
 
   await services.movePhone(NEW_POSITION);
 
-  await waitForQueuedRequest(NEW_POSITION);
+  await expectQueuedRequest(NEW_POSITION);
 });
 
 test('a cancelled countdown stops the tracker', async () => {
@@ -74,7 +74,7 @@ test('a cancelled countdown stops the tracker', async () => {
 
   await pressButton('Cancel');
 
-  await waitForStoppedTracker(services);
+  await expectStoppedTracker(services);
 });
 
 test("the tracker's notification does not reveal the request", async () => {
@@ -89,7 +89,7 @@ test('a position recorded offline follows the request', async () => {
 
   services.network.setOnline(true);
 
-  await waitForQueuedRequest(NEW_POSITION);
+  await expectQueuedRequest(NEW_POSITION);
 });
 
 test('the location task delivers a queued request with no screen mounted', async () => {
@@ -100,7 +100,7 @@ test('the location task delivers a queued request with no screen mounted', async
 
   await services.movePhone(NEW_POSITION);
 
-  await waitForQueuedRequest({ kind: 'silent', ...NEW_POSITION });
+  await expectQueuedRequest({ kind: 'silent', ...NEW_POSITION });
 });
 
 test('sharing stops after 60 minutes', async () => {
@@ -110,7 +110,7 @@ test('sharing stops after 60 minutes', async () => {
   await services.movePhone(NEW_POSITION);
 
   await screen.findByText('Location sharing has stopped');
-  await waitForStoppedTracker(services);
+  await expectStoppedTracker(services);
   expect(await listQueue()).toMatchObject([CAMPUS_CENTER]);
 });
 
@@ -122,7 +122,7 @@ test.each([55, 70])('sharing can be extended after %i minutes', async (minuteCou
   await skipMinutes(services, 30);
   await services.movePhone(NEW_POSITION);
 
-  await waitForQueuedRequest(NEW_POSITION);
+  await expectQueuedRequest(NEW_POSITION);
 });
 
 test('a cancellation stops sharing, offline too', async () => {
@@ -131,7 +131,7 @@ test('a cancellation stops sharing, offline too', async () => {
 
   await cancelRequest();
 
-  await waitForStoppedTracker(services);
+  await expectStoppedTracker(services);
 });
 
 test('a resolution stops sharing', async () => {
@@ -140,7 +140,7 @@ test('a resolution stops sharing', async () => {
 
   await runStaffAction('resolve');
 
-  await waitForStoppedTracker(services);
+  await expectStoppedTracker(services);
 });
 
 test('without a fix the screen says that dispatch has no location', async () => {

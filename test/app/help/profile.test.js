@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { sendRequestFromHome, waitForQueuedRequest } from '../../support/app/help.js';
+import { sendRequestFromHome, expectQueuedRequest } from '../../support/app/help.js';
 import {
   fillField,
   pressButton,
@@ -25,7 +25,7 @@ test('the details survive a restart and go with a request', async () => {
 
   await sendRequestFromHome();
 
-  await waitForQueuedRequest({
+  await expectQueuedRequest({
     name: 'Maya Ortiz',
     callbackPhone: '555-0142',
     accessNeeds: 'Deaf, text only',
@@ -53,5 +53,5 @@ test('an invalid field shows its error and cannot get a request refused', async 
 
   await sendRequestFromHome();
 
-  await waitForQueuedRequest({ name: 'Maya', accessNeeds: null });
+  await expectQueuedRequest({ name: 'Maya', accessNeeds: null });
 });

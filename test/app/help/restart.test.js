@@ -8,7 +8,7 @@ import {
   renderOfflineRequest,
   runStaffAction,
   sendRequestFromHome,
-  waitForQueuedRequest,
+  expectQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
 import { pressButton, pressControl, restartApp } from '../../support/app/renderApp.js';
@@ -38,7 +38,7 @@ test('a request made offline is sent after a restart', async () => {
   await restartApp(services);
   services.network.setOnline(true);
 
-  await waitForQueuedRequest({ kind: 'silent', requestCount: 1 });
+  await expectQueuedRequest({ kind: 'silent', requestCount: 1 });
 });
 
 test('a request that the phone could not store is recovered from the server', async () => {

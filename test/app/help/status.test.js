@@ -19,7 +19,7 @@ import {
   runStaffAction,
   sendRequestFromHome,
   STATUS_TITLES,
-  waitForQueuedRequest,
+  expectQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
 import { pressButton } from '../../support/app/renderApp.js';
@@ -132,7 +132,7 @@ test('a request that the server has lost says so, and can be sent again', async 
 
   await pressButton('Try again');
 
-  await waitForQueuedRequest({ kind: 'silent', state: 'open' });
+  await expectQueuedRequest({ kind: 'silent', state: 'open' });
 });
 
 test('the pill bar repeats the status when the keyboard leaves no room for it', async () => {

@@ -13,7 +13,7 @@ import {
   renderLocatedApp,
   sendRequestFromHome,
   startCountdownFromHome,
-  waitForQueuedRequest,
+  expectQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
 import { pressButton, renderOnboardedApp } from '../../support/app/renderApp.js';
@@ -52,7 +52,7 @@ test('the request waits for no position fix', async () => {
 
   await sendRequestFromHome();
 
-  await waitForQueuedRequest({ kind: 'silent', lat: null });
+  await expectQueuedRequest({ kind: 'silent', lat: null });
 });
 
 test('the request waits for no storage write', async () => {
@@ -73,7 +73,7 @@ test('the request waits for no earlier request that hangs', async () => {
 
   await sendRequestFromHome();
 
-  await waitForQueuedRequest({ kind: 'silent', requestCount: 1 });
+  await expectQueuedRequest({ kind: 'silent', requestCount: 1 });
 });
 
 test('a lost response makes no second request', async () => {
@@ -114,7 +114,7 @@ describe('with location denied', () => {
     services.permissions.requestedNames = [];
 
     await sendRequestFromHome();
-    await waitForQueuedRequest({ lat: null });
+    await expectQueuedRequest({ lat: null });
 
     expect(services.permissions.requestedNames).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { resumeDeletion } from '../../../src/state/deletion/actions.js';
 import { syncDevice } from '../../../src/state/device/actions.js';
 import { startHelpCountdown, submitHelpRequest } from '../../../src/state/help/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
-import { COUNTDOWN_MS, waitForQueuedRequest } from '../../support/app/help.js';
+import { COUNTDOWN_MS, expectQueuedRequest } from '../../support/app/help.js';
 import { pressButton, renderApp, restartApp, terminateApp } from '../../support/app/renderApp.js';
 import {
   confirmDeletion,
@@ -123,7 +123,7 @@ test('a help request during an unconfirmed deletion reaches dispatch', async () 
   restoreNetwork();
   services.network.setOnline(true);
 
-  await waitForQueuedRequest({ isDeviceDeleted: false });
+  await expectQueuedRequest({ isDeviceDeleted: false });
 });
 
 test('a deletion does not complete during the countdown of a help request', async () => {
@@ -134,7 +134,7 @@ test('a deletion does not complete during the countdown of a help request', asyn
   await resumeDeletion(store);
   await advanceTimers(COUNTDOWN_MS);
 
-  await waitForQueuedRequest({ isDeviceDeleted: false });
+  await expectQueuedRequest({ isDeviceDeleted: false });
 });
 
 test('a deletion that a help request interrupted says so', async () => {

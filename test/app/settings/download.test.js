@@ -1,14 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveRecipient } from '../../../src/state/sharing/actions.js';
-import { pressButton, waitForEmptyOutbox } from '../../support/app/renderApp.js';
+import { pressButton, expectEmptyOutbox } from '../../support/app/renderApp.js';
 import { openSettings } from '../../support/app/settings.js';
 import { JORDAN } from '../../support/app/sharing.js';
 
 test("Download my data shares a JSON file of the server's records", async () => {
   const { services, store } = await openSettings();
   await saveRecipient(store, JORDAN);
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
 
   await pressButton(/Download my data/);
 

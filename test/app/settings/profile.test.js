@@ -4,7 +4,7 @@ import { fillField, pressButton, pressControl, restartApp } from '../../support/
 import { server } from '../../support/app/server.js';
 import { listDevices, openSettings } from '../../support/app/settings.js';
 
-function waitForDevice(fields) {
+function expectDevice(fields) {
   return waitFor(async () => expect(await listDevices()).toMatchObject([fields]));
 }
 
@@ -32,7 +32,7 @@ test('a campus and a role that were chosen offline reach the server later', asyn
   expect(await screen.findByRole('button', { name: /South Campus/ })).toBeOnTheScreen();
   services.network.setOnline(true);
 
-  await waitForDevice({ campusId: 'south', role: 'faculty' });
+  await expectDevice({ campusId: 'south', role: 'faculty' });
 });
 
 test("an extra campus's alert reaches the phone", async () => {
@@ -41,7 +41,7 @@ test("an extra campus's alert reaches the phone", async () => {
   await pressControl('checkbox', /South Campus/);
   await pressButton('Close');
   await pressButton('Back');
-  await waitForDevice({ extraCampusIds: ['south'] });
+  await expectDevice({ extraCampusIds: ['south'] });
 
   await server.sendAlert({ title: 'Fire in Welding', campusIds: ['south'] });
 
@@ -56,7 +56,7 @@ test("a chosen language overrides the phone's, also after a restart", async () =
   await restartApp(services);
 
   expect(await screen.findByRole('button', { name: 'Ajustes' })).toBeOnTheScreen();
-  await waitForDevice({ language: 'es' });
+  await expectDevice({ language: 'es' });
 });
 
 test("staff's code enrolls the phone for test alerts", async () => {

@@ -5,7 +5,7 @@ import {
   fillField,
   pressButton,
   restartApp,
-  waitForEmptyOutbox,
+  expectEmptyOutbox,
 } from '../../support/app/renderApp.js';
 import { openSettings } from '../../support/app/settings.js';
 import { JORDAN, listServerRecipients } from '../../support/app/sharing.js';
@@ -19,7 +19,7 @@ async function openRecipients(options) {
 async function openRecipientsWithJordan() {
   const app = await openRecipients();
   await saveRecipient(app.store, JORDAN);
-  await waitForEmptyOutbox(app.store);
+  await expectEmptyOutbox(app.store);
   return app;
 }
 
@@ -42,7 +42,7 @@ test('an edit reaches the server', async () => {
 
   await renameJordan('Jo');
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(await listServerRecipients()).toEqual([{ ...JORDAN, name: 'Jo' }]);
 });
 
@@ -54,7 +54,7 @@ test('a deleted recipient leaves the list and the server', async () => {
   await pressButton('Delete');
 
   await screen.findByText('No saved recipients');
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(await listServerRecipients()).toEqual([]);
 });
 
@@ -67,7 +67,7 @@ test('a recipient that was added and edited offline reaches the server after a r
   const { store } = await restartApp(services);
   services.network.setOnline(true);
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(await listServerRecipients()).toEqual([{ ...JORDAN, name: 'Jo' }]);
 });
 
@@ -77,7 +77,7 @@ test('a lost reply does not save a recipient twice', async () => {
 
   await saveRecipient(store, JORDAN);
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(await listServerRecipients()).toEqual([JORDAN]);
 });
 

@@ -8,7 +8,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  waitForEmptyOutbox,
+  expectEmptyOutbox,
 } from '../../support/app/renderApp.js';
 import {
   composeText,
@@ -71,7 +71,7 @@ test('a pending ShareEvent is delivered after a restart', async () => {
 
   services.network.setOnline(true);
 
-  await waitForEmptyOutbox(store);
+  await expectEmptyOutbox(store);
   expect(await listShareEvents()).toMatchObject([{ type: 'imOk', recipient: JORDAN.value }]);
 });
 

@@ -25,7 +25,7 @@ beforeEach(async () => {
   ({ locationTracker } = app.services);
 });
 
-function waitForTracker(isStarted) {
+function expectTrackerStarted(isStarted) {
   return waitFor(() => expect(locationTracker.isStarted()).toBe(isStarted));
 }
 
@@ -90,7 +90,7 @@ test.each([
 
   await resumeApp();
 
-  await waitForTracker(true);
+  await expectTrackerStarted(true);
 });
 
 test('a track that starts with the Location switch off reports it at once', async () => {
@@ -137,5 +137,5 @@ test('erasing the phone’s data stops the tracker', async () => {
 
   await resetApp(app.store);
 
-  await waitForTracker(false);
+  await expectTrackerStarted(false);
 });

@@ -17,7 +17,7 @@ import {
   prepareActiveWalk,
   recordUploads,
   shiftPhoneClock,
-  waitForPhase,
+  expectPhase,
   walkTo,
 } from '../../support/app/walk.js';
 
@@ -33,7 +33,7 @@ async function endWalkOffline(endEvent) {
   await endWalk(app.store, endEvent);
 }
 
-function waitForServerState(state) {
+function expectServerState(state) {
   return waitFor(async () => expect(await listServerStates()).toEqual([state]));
 }
 
@@ -53,7 +53,7 @@ describe.each([
 
     app.services.network.setOnline(true);
 
-    await waitForServerState(state);
+    await expectServerState(state);
   });
 });
 
@@ -63,7 +63,7 @@ test('no point is sent after the end, not even a buffered one', async () => {
 
   app.services.network.setOnline(true);
   await walkTo(app, 40);
-  await waitForServerState('cancelled');
+  await expectServerState('cancelled');
 
   expect(uploads).toEqual([]);
   expect(await listServerPath()).toEqual([0]);
@@ -92,7 +92,7 @@ test('an arrival that is delivered after the expiry becomes lost contact', async
 
   app.services.network.setOnline(true);
 
-  await waitForPhase(app.store, 'contactLost');
+  await expectPhase(app.store, 'contactLost');
   await waitFor(() => expect(app.store.get(outboxAtom)).toEqual([]));
 });
 

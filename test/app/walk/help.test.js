@@ -1,5 +1,5 @@
 import { advanceTimers } from '../../support/app/environment.js';
-import { COUNTDOWN_MS, waitForQueuedRequest, waitForStatus } from '../../support/app/help.js';
+import { COUNTDOWN_MS, expectQueuedRequest, waitForStatus } from '../../support/app/help.js';
 import { pressButton } from '../../support/app/renderApp.js';
 import {
   getRoutePosition,
@@ -21,7 +21,7 @@ beforeEach(async () => {
 test('one fix reaches both the walk and a help request that was sent during it', async () => {
   await walkTo(app, 40);
 
-  await waitForQueuedRequest(getRoutePosition(40));
+  await expectQueuedRequest(getRoutePosition(40));
   expect((await listServerPath()).at(-1)).toBe(40);
 });
 

@@ -9,7 +9,7 @@ import {
   prepareAcceptedWalk,
   RECIPIENT,
   startRoute,
-  waitForPhase,
+  expectPhase,
   walkTo,
 } from '../../support/app/walk.js';
 
@@ -54,7 +54,7 @@ test('a start whose response was lost is still tracked', async () => {
   );
   await expect(startRoute(app)).rejects.toMatchObject({ code: 'network' });
 
-  await waitForPhase(app.store, 'active');
+  await expectPhase(app.store, 'active');
   await walkTo(app, 20);
 
   expect(await listServerPath()).toEqual([20]);

@@ -32,7 +32,7 @@ function getDelayMinutes(title) {
   return Math.round(delayMs / MINUTE_MS);
 }
 
-function waitForShownTitles(titles) {
+function expectShownTitles(titles) {
   const { pushGateway } = app.services;
   return waitFor(() =>
     expect(pushGateway.shownNotifications.map(({ title }) => title)).toEqual(titles)
@@ -65,7 +65,7 @@ test('a walker whose app was killed is told after 2 minutes without a point', as
 
   await advanceTimers(2 * MINUTE_MS);
 
-  await waitForShownTitles([SIGNAL_LOSS_TITLE]);
+  await expectShownTitles([SIGNAL_LOSS_TITLE]);
 });
 
 test('each accepted point postpones the signal warning', async () => {
@@ -101,7 +101,7 @@ test('a locked phone announces the automatic arrival', async () => {
 
   await walkTo(app, DESTINATION_DISTANCE_M);
 
-  await waitForShownTitles(["You've arrived"]);
+  await expectShownTitles(["You've arrived"]);
 });
 
 test('a locked, offline phone asks "Have you arrived?" once at driving speed', async () => {
@@ -113,5 +113,5 @@ test('a locked, offline phone asks "Have you arrived?" once at driving speed', a
     await walkTo(app, northM);
   }
 
-  await waitForShownTitles(['Have you arrived?']);
+  await expectShownTitles(['Have you arrived?']);
 });

@@ -17,7 +17,7 @@ beforeEach(async () => {
   app = await openFriendWalk(prepareActiveWalk);
 });
 
-function waitForRemoval(text) {
+function expectRemoval(text) {
   return waitFor(() => expect(screen.queryByText(text) === null).toBe(true));
 }
 
@@ -34,8 +34,8 @@ test('adding time clears the question and the overdue flag', async () => {
 
   await pressButton("I'm OK, add 15 min");
 
-  await waitForRemoval('Flagged for dispatch');
-  await waitForRemoval('Still OK?');
+  await expectRemoval('Flagged for dispatch');
+  await expectRemoval('Still OK?');
 });
 
 test('a tap on a reminder opens the walk', async () => {
@@ -55,7 +55,7 @@ test('driving speed asks "Have you arrived?" and ends nothing', async () => {
 
   await pressButton('Not yet');
 
-  await waitForRemoval('Have you arrived?');
+  await expectRemoval('Have you arrived?');
   expect(await listServerStates()).toEqual(['active']);
 });
 
@@ -94,7 +94,7 @@ test('a tracker that fails to start is shown, and can be retried', async () => {
 
   await pressButton('Try again');
 
-  await waitForRemoval("Your location isn't being shared");
+  await expectRemoval("Your location isn't being shared");
   expect(locationTracker.isStarted()).toBe(true);
 });
 

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { TOTP } from 'otpauth';
 
 import { createSecondFactor } from '../../../server/src/infrastructure/adapters/secondFactor.js';
-import { assertError } from '../../support/assertions.js';
+import { expectError } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { runCli } from '../../support/serverProcess.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -51,7 +51,7 @@ test('an enrolled user signs in with a code', async () => {
 });
 
 test('a password alone does not sign in', async () => {
-  assertError(await signIn((await enrollUser()).email), 401, 'totp_required');
+  expectError(await signIn((await enrollUser()).email), 401, 'totp_required');
 });
 
 test('a code works once', async () => {
@@ -76,7 +76,7 @@ test('a recovery code works once', async () => {
 });
 
 test('an invitation cannot be redeemed without a matching code', async () => {
-  assertError(await redeemLink({ token: (await inviteUser()).token }), 400, 'invalid_totp');
+  expectError(await redeemLink({ token: (await inviteUser()).token }), 400, 'invalid_totp');
 });
 
 test('redeeming the mailed link ends the copied one', async () => {
@@ -87,7 +87,7 @@ test('redeeming the mailed link ends the copied one', async () => {
     totpCode: generateCode(totpSecret),
   });
 
-  assertError(await redeemLink({ token }), 410, 'link_expired');
+  expectError(await redeemLink({ token }), 410, 'link_expired');
 });
 
 test('an invitation expires after 3 days', async () => {
@@ -95,7 +95,7 @@ test('an invitation expires after 3 days', async () => {
 
   await server.advanceClock(3 * DAY_MS);
 
-  assertError(await redeemLink({ token }), 410, 'link_expired');
+  expectError(await redeemLink({ token }), 410, 'link_expired');
 });
 
 test('disabling an account ends its invitation', async () => {
@@ -103,7 +103,7 @@ test('disabling an account ends its invitation', async () => {
 
   await admin.patch(`/staff/users/${id}`, { isDisabled: true });
 
-  assertError(await redeemLink({ token }), 410, 'link_expired');
+  expectError(await redeemLink({ token }), 410, 'link_expired');
 });
 
 test('a password reset keeps the second factor', async () => {
@@ -113,7 +113,7 @@ test('a password reset keeps the second factor', async () => {
 
   await redeemLink({ token: await waitForMailedToken(email, /Reset/), password: newPassword });
 
-  assertError(
+  expectError(
     await visitor.post('/staff/session', { email, password: newPassword }),
     401,
     'totp_required'

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
 import { createApiClient } from '../../support/apiClient.js';
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 
 const server = await startFileServer();
@@ -42,14 +42,14 @@ test('a wrong password and an unknown account get the same answer', async () => 
     password: 'x',
   });
 
-  assertFields(unknownAccount, { status: 401, body: wrongPassword.body });
+  expectFields(unknownAccount, { status: 401, body: wrongPassword.body });
 });
 
 test('the eleventh sign-in attempt is throttled', async () => {
   const credentials = { email: 'guessed@example.org', password: 'x' };
   await Promise.all(Array.from({ length: 10 }, () => visitor.post('/staff/session', credentials)));
 
-  assertError(await visitor.post('/staff/session', credentials), 429, 'rate_limit');
+  expectError(await visitor.post('/staff/session', credentials), 429, 'rate_limit');
 });
 
 test('failed attempts from one address do not lock out another', async () => {
@@ -63,7 +63,7 @@ test('failed attempts from one address do not lock out another', async () => {
 });
 
 test("a staff request from another site's origin is refused", async () => {
-  assertError(await dispatcher.get('/staff/tips', OTHER_ORIGIN), 403, 'forbidden');
+  expectError(await dispatcher.get('/staff/tips', OTHER_ORIGIN), 403, 'forbidden');
 });
 
 test("a staff socket from another site's origin is refused", async () => {
@@ -79,7 +79,7 @@ test('signing out ends the session', async () => {
 
   await client.delete('/staff/session');
 
-  assertError(await client.get('/staff/session'), 401, 'unauthorized');
+  expectError(await client.get('/staff/session'), 401, 'unauthorized');
 });
 
 test('an unused session ends after 12 hours', async () => {
@@ -87,7 +87,7 @@ test('an unused session ends after 12 hours', async () => {
 
   await server.advanceClock(12 * HOUR_MS);
 
-  assertError(await client.get('/staff/session'), 401, 'unauthorized');
+  expectError(await client.get('/staff/session'), 401, 'unauthorized');
 });
 
 test('an open console stays signed in past 12 hours', async () => {
@@ -102,6 +102,6 @@ test('an open console stays signed in past 12 hours', async () => {
 
 for (const changes of [{ isDisabled: true }, { role: 'dispatcher' }]) {
   test(`the last admin cannot be changed to ${JSON.stringify(changes)}`, async () => {
-    assertError(await admin.patch(`/staff/users/${admin.id}`, changes), 409, 'last_admin');
+    expectError(await admin.patch(`/staff/users/${admin.id}`, changes), 409, 'last_admin');
   });
 }

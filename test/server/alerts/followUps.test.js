@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postAlert, postFollowUp } from '../../support/records.js';
 
@@ -20,7 +20,7 @@ test("a follow-up goes to the original's campuses", async () => {
 
   const { body } = await postFollowUp(dispatcher, alert.id, { campusIds: ['north'] });
 
-  assertFields(body, { parentId: alert.id, campusIds: ['south'] });
+  expectFields(body, { parentId: alert.id, campusIds: ['south'] });
 });
 
 test('a follow-up of a follow-up belongs to the original', async () => {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert, postFollowUp } from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -56,7 +56,7 @@ test("a test does not reach a member's socket", async () => {
   await postAlert(server.dispatcher, { mode: 'test' });
   await postAlert(server.dispatcher);
 
-  assertFields(await socket.waitForFrame('alert:new'), { mode: 'live' });
+  expectFields(await socket.waitForFrame('alert:new'), { mode: 'live' });
 });
 
 test('a test is in no public list', async () => {
@@ -70,14 +70,14 @@ test('an enrolled phone can fetch a test', async () => {
 
   const { body: alert } = await postAlert(server.dispatcher, { mode: 'test' });
 
-  assertFields((await device.get('/device/test-alerts')).body[0], { id: alert.id });
+  expectFields((await device.get('/device/test-alerts')).body[0], { id: alert.id });
 });
 
 test('an enrollment code works once', async () => {
   const code = await createEnrollmentCode();
   await enrollDevice(code);
 
-  assertError((await enrollDevice(code)).response, 400, 'invalid_code');
+  expectError((await enrollDevice(code)).response, 400, 'invalid_code');
 });
 
 test('an enrollment code expires', async () => {
@@ -85,5 +85,5 @@ test('an enrollment code expires', async () => {
 
   await server.advanceClock(15 * MINUTE_MS);
 
-  assertError((await enrollDevice(code)).response, 400, 'invalid_code');
+  expectError((await enrollDevice(code)).response, 400, 'invalid_code');
 });

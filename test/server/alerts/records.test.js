@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -63,7 +63,7 @@ test('a receipt from a phone that was not targeted does not count', async () => 
 test('the export has the Clery category and the author', async () => {
   const { body: alert } = await postAlert(dispatcher, { cleryCategory: 'timelyWarning' });
 
-  assertFields(await findCsvRow(alert.id), {
+  expectFields(await findCsvRow(alert.id), {
     'Clery category': 'Timely warning',
     Author: dispatcher.name,
   });
@@ -72,7 +72,7 @@ test('the export has the Clery category and the author', async () => {
 test('the export keeps a formula as text', async () => {
   const { body: alert } = await postAlert(dispatcher, { title: '=1+1' });
 
-  assertFields(await findCsvRow(alert.id), { Title: "'=1+1" });
+  expectFields(await findCsvRow(alert.id), { Title: "'=1+1" });
 });
 
 test('the export filters by campus', async () => {

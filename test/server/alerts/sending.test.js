@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 
@@ -19,7 +19,7 @@ test('an open app on the campus gets alert:new', async () => {
 
   const { body: alert } = await postAlert(dispatcher);
 
-  assertFields(await socket.waitForFrame('alert:new'), { id: alert.id, title: alert.title });
+  expectFields(await socket.waitForFrame('alert:new'), { id: alert.id, title: alert.title });
 });
 
 test('an open app on another campus gets only district-wide alerts', async () => {
@@ -28,7 +28,7 @@ test('an open app on another campus gets only district-wide alerts', async () =>
   await postAlert(dispatcher);
   const { body: districtAlert } = await postAlert(dispatcher, { allCampuses: true });
 
-  assertFields(await socket.waitForFrame('alert:new'), { id: districtAlert.id, campusIds: [] });
+  expectFields(await socket.waitForFrame('alert:new'), { id: districtAlert.id, campusIds: [] });
 });
 
 test('an open socket follows a change of campus', async () => {
@@ -38,7 +38,7 @@ test('an open socket follows a change of campus', async () => {
   await device.patch('/device', { campusId: 'north' });
   const { body: alert } = await postAlert(dispatcher);
 
-  assertFields(await socket.waitForFrame('alert:new'), { id: alert.id });
+  expectFields(await socket.waitForFrame('alert:new'), { id: alert.id });
 });
 
 test('a device with two targeted campuses gets one frame', async () => {
@@ -97,7 +97,7 @@ test('sending is audited', async () => {
 
   const { body: entries } = await server.admin.get('/staff/audit-entries');
 
-  assertFields(entries[0], {
+  expectFields(entries[0], {
     action: 'alert.send',
     subjectId: alert.id,
     staffName: dispatcher.name,
@@ -128,6 +128,6 @@ const REFUSALS = [
 
 for (const [description, fields, expectedCode] of REFUSALS) {
   test(`an alert with ${description} is refused`, async () => {
-    assertError(await postAlert(dispatcher, fields), 400, expectedCode);
+    expectError(await postAlert(dispatcher, fields), 400, expectedCode);
   });
 }

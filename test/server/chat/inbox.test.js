@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { openChat } from './support.js';
 import { pushReply } from '../../../server/src/channels/push/replyPush.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 
 const server = await startFileServer();
@@ -24,7 +24,7 @@ test('a chat waits from its first unanswered message', async () => {
   await server.advanceClock(MINUTE_MS);
   await chat.postMessage();
 
-  assertFields(await chat.getInboxEntry(), { unreadCount: 2, waitingSince });
+  expectFields(await chat.getInboxEntry(), { unreadCount: 2, waitingSince });
 });
 
 test('a reply ends the wait and names its author', async () => {
@@ -33,7 +33,7 @@ test('a reply ends the wait and names its author', async () => {
 
   await chat.postReply();
 
-  assertFields(await chat.getInboxEntry(), { waitingSince: null, lastStaffName: dispatcher.name });
+  expectFields(await chat.getInboxEntry(), { waitingSince: null, lastStaffName: dispatcher.name });
 });
 
 test('the member is told when staff read a message', async () => {
@@ -43,7 +43,7 @@ test('the member is told when staff read a message', async () => {
 
   (await dispatcher.openSocket()).sendFrame('read', { messageId: message.id });
 
-  assertFields(await socket.waitForFrame('read'), { messageId: message.id, reader: 'staff' });
+  expectFields(await socket.waitForFrame('read'), { messageId: message.id, reader: 'staff' });
 });
 
 test("typing without a conversation id refers to the device's chat", async () => {
@@ -52,7 +52,7 @@ test("typing without a conversation id refers to the device's chat", async () =>
 
   (await device.openSocket()).sendFrame('typing', { on: true });
 
-  assertFields(await staffSocket.waitForFrame('typing'), { conversationId, on: true });
+  expectFields(await staffSocket.waitForFrame('typing'), { conversationId, on: true });
 });
 
 test('a message reopens a closed chat', async () => {
@@ -61,7 +61,7 @@ test('a message reopens a closed chat', async () => {
 
   await chat.postMessage();
 
-  assertFields(await chat.getInboxEntry(), { status: 'open' });
+  expectFields(await chat.getInboxEntry(), { status: 'open' });
 });
 
 test('an unread reply is pushed without its text', async () => {

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { openChat } from './support.js';
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -22,7 +22,7 @@ test('a message sent by socket reaches staff', async () => {
 
   (await device.openSocket()).sendFrame('message:send', { conversationId, body: ' Hello ' });
 
-  assertFields(await staffSocket.waitForFrame('message:new'), { sender: 'user', body: 'Hello' });
+  expectFields(await staffSocket.waitForFrame('message:new'), { sender: 'user', body: 'Hello' });
 });
 
 test('a reply does not tell the member who wrote it', async () => {
@@ -31,7 +31,7 @@ test('a reply does not tell the member who wrote it', async () => {
 
   await chat.postReply();
 
-  assertFields(await socket.waitForFrame('message:new'), { sender: 'staff', staffName: undefined });
+  expectFields(await socket.waitForFrame('message:new'), { sender: 'staff', staffName: undefined });
 });
 
 test('simultaneous messages arrive in their stored order', async () => {
@@ -70,7 +70,7 @@ test('the eleventh message in a minute is refused, also on a new socket', async 
 
   socket.sendFrame('message:send', { id, conversationId: chat.conversationId, body: 'Hello' });
 
-  assertFields(await socket.waitForFrame('error'), {
+  expectFields(await socket.waitForFrame('error'), {
     id,
     code: 'rate_limit',
     retryAfterMs: MINUTE_MS,
@@ -97,6 +97,6 @@ for (const [description, body] of [
   ['1,001 characters', 'a'.repeat(1001)],
 ]) {
   test(`a message of ${description} is refused`, async () => {
-    assertError(await (await openChat(server)).postMessage(body), 400, 'invalid_request');
+    expectError(await (await openChat(server)).postMessage(body), 400, 'invalid_request');
   });
 }

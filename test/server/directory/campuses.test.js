@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 
@@ -39,13 +39,13 @@ function postContact(campusId, fields) {
 test('a new campus has its police contact', async () => {
   const { id, policePhone } = await createCampus();
 
-  assertFields((await listContacts(id))[0], { kind: 'police', phone: policePhone });
+  expectFields((await listContacts(id))[0], { kind: 'police', phone: policePhone });
 });
 
 test('another campus cannot take an existing id', async () => {
   const campus = await createCampus();
 
-  assertError(
+  expectError(
     await admin.post('/staff/campuses', { ...campus, name: 'East' }),
     409,
     'already_exists'
@@ -75,7 +75,7 @@ test('an open app is told of a change', async () => {
 });
 
 test('an undialable number is refused', async () => {
-  assertError(await postContact('north', { phone: 'ask the desk' }), 400, 'invalid_phone');
+  expectError(await postContact('north', { phone: 'ask the desk' }), 400, 'invalid_phone');
 });
 
 test('the last police contact cannot change its kind', async () => {
@@ -83,7 +83,7 @@ test('the last police contact cannot change its kind', async () => {
 
   const response = await admin.patch(`/staff/contacts/${contact.id}`, { kind: 'emergency' });
 
-  assertError(response, 409, 'last_police_contact');
+  expectError(response, 409, 'last_police_contact');
 });
 
 test('simultaneous deletions leave one police contact', async () => {
@@ -113,7 +113,7 @@ test('a campus with devices cannot simply be deleted', async () => {
   const { id } = await createCampus();
   await server.registerDevice({ campusId: id });
 
-  assertError(await admin.delete(`/staff/campuses/${id}`), 409, 'campus_in_use');
+  expectError(await admin.delete(`/staff/campuses/${id}`), 409, 'campus_in_use');
 });
 
 test("an open app of a merged campus gets the new campus's alerts", async () => {
@@ -124,7 +124,7 @@ test("an open app of a merged campus gets the new campus's alerts", async () => 
   await socket.waitForFrame('resync');
   const { body: alert } = await postAlert(admin);
 
-  assertFields(await socket.waitForFrame('alert:new'), { id: alert.id });
+  expectFields(await socket.waitForFrame('alert:new'), { id: alert.id });
 });
 
 test('only a published guide is public', async () => {
@@ -145,5 +145,5 @@ test('only a published guide is public', async () => {
 test('an accepted test mail completes its set-up step', async () => {
   await admin.post('/staff/district/test-mail');
 
-  assertFields((await admin.get('/staff/setup')).body, { hasTestMail: true });
+  expectFields((await admin.get('/staff/setup')).body, { hasTestMail: true });
 });

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
 
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startTestCluster } from '../../support/cluster.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
@@ -36,7 +36,7 @@ for (const [fault, handleConnection] of Object.entries(CONNECTION_HANDLERS)) {
 
     const { body: alert } = await postAlert(server.dispatcher);
 
-    assertFields(await waitUntil(() => cluster.mails[0]), { subject: alert.title });
+    expectFields(await waitUntil(() => cluster.mails[0]), { subject: alert.title });
   });
 
   test(`an alert is pushed while the SMTP server ${fault}`, async (context) => {
@@ -50,7 +50,7 @@ for (const [fault, handleConnection] of Object.entries(CONNECTION_HANDLERS)) {
 
     await postAlert(server.dispatcher, { severity: 'info' });
 
-    assertFields(await waitUntil(() => cluster.relay.notifications[0]), { tokens: ['phone'] });
+    expectFields(await waitUntil(() => cluster.relay.notifications[0]), { tokens: ['phone'] });
   });
 }
 

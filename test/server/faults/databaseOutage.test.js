@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { runTransaction } from '../../../server/src/infrastructure/database/pool.js';
 import { VALIDATE_AFTER_IDLE_MS } from '../../../server/src/infrastructure/database/validatingPool.js';
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startTestCluster } from '../../support/cluster.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert, postHelpRequest, postTip } from '../../support/records.js';
@@ -53,7 +53,7 @@ test('a write gets 503 while the database is unreachable', async () => {
 
   proxy.cutConnections();
 
-  assertError(await postHelpRequest(device), 503, 'unavailable');
+  expectError(await postHelpRequest(device), 503, 'unavailable');
 });
 
 test('an outage fails readiness and not liveness', async () => {
@@ -90,7 +90,7 @@ test('a connected phone is told to refetch the alert that it missed', async () =
   proxy.restoreConnections();
   await socket.waitForFrame('resync');
 
-  assertFields((await device.get('/alerts')).body[0], { id: alert.id });
+  expectFields((await device.get('/alerts')).body[0], { id: alert.id });
 });
 
 test('live events resume unaided', async () => {
@@ -101,7 +101,7 @@ test('live events resume unaided', async () => {
 
   const { body: alert } = await postAlert(server.dispatcher);
 
-  assertFields(await socket.waitForFrame('alert:new'), { id: alert.id });
+  expectFields(await socket.waitForFrame('alert:new'), { id: alert.id });
 });
 
 test('an outage during a push job does not end the process', async () => {
@@ -120,7 +120,7 @@ test('a standby fails readiness', async () => {
     return server.visitor.get('/readyz');
   });
 
-  assertError(response, 503, 'unavailable');
+  expectError(response, 503, 'unavailable');
 });
 
 test('readiness fails until live events resume', async () => {
@@ -134,7 +134,7 @@ test('readiness fails until live events resume', async () => {
        WHERE datname = current_database() AND application_name = 'quadlight-listener'`
     );
     await waitUntil(() => server.getOutput().includes('Event listener disconnected'));
-    assertError(await server.visitor.get('/readyz'), 503, 'unavailable');
+    expectError(await server.visitor.get('/readyz'), 503, 'unavailable');
   });
 
   await waitUntil(async () => (await server.visitor.get('/readyz')).status === 200);

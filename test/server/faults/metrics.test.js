@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createApiClient } from '../../support/apiClient.js';
-import { assertError } from '../../support/assertions.js';
+import { expectError } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { findFreePort } from '../../support/serverProcess.js';
 
@@ -23,5 +23,5 @@ test('the metrics name a route by its pattern, without the token', async () => {
 });
 
 test('the public port serves no metrics', async () => {
-  assertError(await server.visitor.get('/metrics'), 404, 'not_found');
+  expectError(await server.visitor.get('/metrics'), 404, 'not_found');
 });

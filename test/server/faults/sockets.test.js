@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -19,7 +19,7 @@ for (const frame of ['{', 'null', '{"type":"constructor"}', '{"type":"typing"}']
     client.sendFrame('ping');
     await client.waitForFrame('pong');
 
-    assertFields(client.listFrameData('error')[0], { code: 'invalid_request' });
+    expectFields(client.listFrameData('error')[0], { code: 'invalid_request' });
   });
 }
 

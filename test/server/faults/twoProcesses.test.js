@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startTestCluster } from '../../support/cluster.js';
 import { createActiveWalk, createPoint, postAlert, postWalkPoints } from '../../support/records.js';
 import { openChat } from '../chat/support.js';
@@ -18,7 +18,7 @@ test("an alert reaches the other process's sockets", async () => {
 
   const { body: alert } = await postAlert(firstProcess.admin);
 
-  assertFields(await socket.waitForFrame('alert:new'), { id: alert.id });
+  expectFields(await socket.waitForFrame('alert:new'), { id: alert.id });
 });
 
 test("the other process's cached list has a new alert at once", async () => {
@@ -26,7 +26,7 @@ test("the other process's cached list has a new alert at once", async () => {
 
   const { body: alert } = await postAlert(firstProcess.admin);
 
-  assertFields((await secondProcess.visitor.get('/alerts')).body[0], { id: alert.id });
+  expectFields((await secondProcess.visitor.get('/alerts')).body[0], { id: alert.id });
 });
 
 test("a message reaches the other process's console", async () => {
@@ -34,7 +34,7 @@ test("a message reaches the other process's console", async () => {
 
   await (await openChat(firstProcess)).postMessage('Hello');
 
-  assertFields(await socket.waitForFrame('message:new'), { body: 'Hello' });
+  expectFields(await socket.waitForFrame('message:new'), { body: 'Hello' });
 });
 
 test('the processes share the message limit', async () => {
@@ -58,7 +58,7 @@ test('the processes share the sign-in limit', async () => {
     Array.from({ length: 10 }, () => firstProcess.visitor.post('/staff/session', credentials))
   );
 
-  assertError(await secondProcess.visitor.post('/staff/session', credentials), 429, 'rate_limit');
+  expectError(await secondProcess.visitor.post('/staff/session', credentials), 429, 'rate_limit');
 });
 
 test("a point reaches the other process's watcher", async () => {
@@ -69,7 +69,7 @@ test("a point reaches the other process's watcher", async () => {
 
   await postWalkPoints(device, walk, [point]);
 
-  assertFields(await socket.waitForFrame('walk:point'), point);
+  expectFields(await socket.waitForFrame('walk:point'), point);
 });
 
 test("the walker sees the other process's watcher", async () => {
@@ -79,7 +79,7 @@ test("the walker sees the other process's watcher", async () => {
 
   await secondProcess.visitor.openSocket(`walkToken=${walk.token}`);
 
-  assertFields(await socket.waitForFrame('walk:state', ({ isWatched }) => isWatched), {
+  expectFields(await socket.waitForFrame('walk:state', ({ isWatched }) => isWatched), {
     id: walk.id,
   });
 });

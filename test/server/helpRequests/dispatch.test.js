@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postHelpRequest } from '../../support/records.js';
 
@@ -32,7 +32,7 @@ test('the member learns when a console connects', async () => {
 
   await server.dispatcher.openSocket();
 
-  assertFields(await socket.waitForFrame('helpRequest:state', (data) => data.isConsoleConnected), {
+  expectFields(await socket.waitForFrame('helpRequest:state', (data) => data.isConsoleConnected), {
     state: 'open',
   });
 });
@@ -42,7 +42,7 @@ test('an acknowledgement reaches the member without a name', async () => {
 
   await postAction('acknowledge');
 
-  assertFields(await socket.waitForFrame('helpRequest:state', (data) => data.acknowledgedAt), {
+  expectFields(await socket.waitForFrame('helpRequest:state', (data) => data.acknowledgedAt), {
     state: 'acknowledged',
     acknowledgedBy: undefined,
   });
@@ -51,7 +51,7 @@ test('an acknowledgement reaches the member without a name', async () => {
 test('the first dispatcher to acknowledge keeps the request', async () => {
   await postAction('acknowledge');
 
-  assertFields((await postAction('acknowledge', server.admin)).body, {
+  expectFields((await postAction('acknowledge', server.admin)).body, {
     acknowledgedBy: server.dispatcher.name,
   });
 });
@@ -59,7 +59,7 @@ test('the first dispatcher to acknowledge keeps the request', async () => {
 test('a cancellation does not stop the alarm', async () => {
   await cancelRequest();
 
-  assertFields((await listQueue())[0], { state: 'cancelled', isAlarming: true });
+  expectFields((await listQueue())[0], { state: 'cancelled', isAlarming: true });
 });
 
 test('a cancellation leaves the queue once a dispatcher has seen it', async () => {
@@ -76,7 +76,7 @@ test("a muted device's next request is listed without an alarm", async () => {
 
   await postHelpRequest(device);
 
-  assertFields((await listQueue())[0], { state: 'open', isAlarming: false });
+  expectFields((await listQueue())[0], { state: 'open', isAlarming: false });
 });
 
 test('a mute ends after an hour', async () => {
@@ -84,7 +84,7 @@ test('a mute ends after an hour', async () => {
 
   await server.advanceClock(HOUR_MS);
 
-  assertFields((await listQueue())[0], { isAlarming: true });
+  expectFields((await listQueue())[0], { isAlarming: true });
 });
 
 test('a member who is hurt is listed first', async () => {
@@ -101,7 +101,7 @@ test('a member who is hurt is listed first', async () => {
 test("a member's message counts as unread on the queue row", async () => {
   await device.post(`/conversations/${request.conversationId}/messages`, { body: 'Room 204' });
 
-  assertFields((await listQueue())[0], { unreadCount: 1 });
+  expectFields((await listQueue())[0], { unreadCount: 1 });
 });
 
 test('a group message acknowledges nobody', async () => {
@@ -110,7 +110,7 @@ test('a group message acknowledges nobody', async () => {
     body: 'Stay inside.',
   });
 
-  assertFields(await getDetail(), { state: 'open' });
+  expectFields(await getDetail(), { state: 'open' });
 });
 
 test('a repeated group message is stored once', async () => {
@@ -135,7 +135,7 @@ test('the last reply to a resolved silent request is pushed silently', async () 
   });
   await server.drainJobs();
 
-  assertFields(server.push.sentAlerts[0].devices[0], { isQuiet: true });
+  expectFields(server.push.sentAlerts[0].devices[0], { isQuiet: true });
 });
 
 test('the timeline lists each step in order', async () => {
@@ -156,5 +156,5 @@ test('a message to a closed request is refused, since nobody would see it', asyn
     body: 'He is back',
   });
 
-  assertError(response, 409, 'invalid_state');
+  expectError(response, 409, 'invalid_state');
 });

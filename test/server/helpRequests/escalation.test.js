@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { createActiveWalk, createPoint, postHelpRequest, postTip } from '../../support/records.js';
 
@@ -58,7 +58,7 @@ test('a digest holds only counts and a link', async () => {
 
   await listSubjectsAfter(30 * SECOND_MS);
 
-  assertFields(server.mails[0], {
+  expectFields(server.mails[0], {
     to: 'duty@example.edu',
     text: `Waiting for a dispatcher:\n\n1 unacknowledged help request\n\n${server.url}/console\n`,
   });

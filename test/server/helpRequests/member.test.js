@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { createPoint, postHelpRequest } from '../../support/records.js';
 
@@ -20,7 +20,7 @@ const postPoints = ({ id }, points) =>
   device.post(`/device/help-requests/${id}/points`, { sentAt: new Date(), points });
 
 test('a request without a position is accepted as unseen', async () => {
-  assertFields((await postHelpRequest(device)).body, { state: 'open', acknowledgedAt: null });
+  expectFields((await postHelpRequest(device)).body, { state: 'open', acknowledgedAt: null });
 });
 
 test('a retry after resolution does not reopen the request', async () => {
@@ -29,13 +29,13 @@ test('a retry after resolution does not reopen the request', async () => {
 
   await postHelpRequest(device, { id: request.id });
 
-  assertFields(await getDetail(request), { state: 'resolved', requestCount: 1 });
+  expectFields(await getDetail(request), { state: 'resolved', requestCount: 1 });
 });
 
 test('simultaneous requests of a device are one row with a count', async () => {
   const responses = await Promise.all([1, 2, 3].map(() => postHelpRequest(device)));
 
-  assertFields(await getDetail(responses[0].body), { requestCount: 3 });
+  expectFields(await getDetail(responses[0].body), { requestCount: 3 });
 });
 
 test('a silent request upgrades an acknowledged call and alarms again', async () => {
@@ -44,7 +44,7 @@ test('a silent request upgrades an acknowledged call and alarms again', async ()
 
   await postHelpRequest(device);
 
-  assertFields(await getDetail(request), { kind: 'silent', state: 'open', isAlarming: true });
+  expectFields(await getDetail(request), { kind: 'silent', state: 'open', isAlarming: true });
 });
 
 test('a call keeps the kind and the answers of a silent request', async () => {
@@ -57,7 +57,7 @@ test('a call keeps the kind and the answers of a silent request', async () => {
 
   await postHelpRequest(device, { kind: 'call', isHurt: false, room: '' });
 
-  assertFields(await getDetail(request), { kind: 'silent', isHurt: true, room: '204', lat: 1 });
+  expectFields(await getDetail(request), { kind: 'silent', isHurt: true, room: '204', lat: 1 });
 });
 
 test('the id of a merged repeat addresses the request', async () => {
@@ -67,7 +67,7 @@ test('the id of a merged repeat addresses the request', async () => {
 
   await device.patch(`/device/help-requests/${id}`, { isHiding: true });
 
-  assertFields(await getDetail(request), { isHiding: true });
+  expectFields(await getDetail(request), { isHiding: true });
 });
 
 test('a late request shows its age', async () => {
@@ -86,7 +86,7 @@ test('an old point does not replace the position', async () => {
 
   await postPoints(request, [createPoint({ ageMs: MINUTE_MS })]);
 
-  assertFields(await getDetail(request), { lat: point.lat });
+  expectFields(await getDetail(request), { lat: point.lat });
 });
 
 test('tracking ends after 60 minutes', async () => {
@@ -94,7 +94,7 @@ test('tracking ends after 60 minutes', async () => {
 
   await server.advanceClock(HOUR_MS);
 
-  assertError(await postPoints(request, [createPoint()]), 410, 'tracking_ended');
+  expectError(await postPoints(request, [createPoint()]), 410, 'tracking_ended');
 });
 
 test('extending resumes tracking', async () => {
@@ -110,7 +110,7 @@ test("a repeat moves the request to the device's current campus", async () => {
   await postHelpRequest(device, { kind: 'call' });
   await device.patch('/device', { campusId: 'south' });
 
-  assertFields((await postHelpRequest(device)).body, { campusId: 'south' });
+  expectFields((await postHelpRequest(device)).body, { campusId: 'south' });
 });
 
 test('a request with impossible phone times is still accepted', async () => {

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { REPLIES, replyOnce, startServerWithSmtp } from './support.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 
 const server = startForEachTest(startServerWithSmtp);
@@ -16,7 +16,7 @@ async function deliverWithOneRefusedList() {
 }
 
 test('a 550 for one of three lists is reported with its address', async () => {
-  assertFields(await deliverWithOneRefusedList(), {
+  expectFields(await deliverWithOneRefusedList(), {
     mailAcceptedCount: 2,
     mailFailedCount: 1,
     mails: [
@@ -32,7 +32,7 @@ test('the export names the list that refused', async () => {
 
   const { body } = await server.dispatcher.get('/staff/alerts/export.csv');
 
-  assertFields(parse(body, { columns: true })[0], {
+  expectFields(parse(body, { columns: true })[0], {
     'Mailing lists': '2 of 3 lists accepted',
     'Lists that did not accept': 'old@example.edu: Refused (550 5.1.1 User unknown)',
   });
@@ -55,7 +55,7 @@ test('a 554 after the message is final', async () => {
 
   const { mails } = await server.deliverAlert();
 
-  assertFields(mails[0], { state: 'refused', error: REPLIES.spam });
+  expectFields(mails[0], { state: 'refused', error: REPLIES.spam });
   assert.equal(server.smtp.messages.length, 1);
 });
 
@@ -70,7 +70,7 @@ test('a 554 after the message reports that mail is failing', async () => {
 test('a greylisted mail is retried', async () => {
   server.smtp.onRecipient = replyOnce(() => REPLIES.greylisted);
 
-  assertFields(await server.deliverAlert(), { mailAcceptedCount: 1 });
+  expectFields(await server.deliverAlert(), { mailAcceptedCount: 1 });
 });
 
 test('a 535 at sign-in is shown while the mail waits', async () => {
@@ -78,7 +78,7 @@ test('a 535 at sign-in is shown while the mail waits', async () => {
 
   const { mails } = await server.getDelivery(await server.sendFailingAlert());
 
-  assertFields(mails[0], { state: 'waiting', error: REPLIES.wrongPassword });
+  expectFields(mails[0], { state: 'waiting', error: REPLIES.wrongPassword });
 });
 
 for (const [handlerName, reply] of [
@@ -111,7 +111,7 @@ test("a health probe's 535 does not delay an alert", async () => {
   server.smtp.onSignIn = replyOnce(() => REPLIES.wrongPassword);
   await server.advanceClock(MINUTE_MS);
 
-  assertFields(await server.deliverAlert(), { mailAcceptedCount: 1 });
+  expectFields(await server.deliverAlert(), { mailAcceptedCount: 1 });
 });
 
 test('a waiting mail is sent once the backoff has passed', async () => {
@@ -121,7 +121,7 @@ test('a waiting mail is sent once the backoff has passed', async () => {
   await server.advanceClock(5 * MINUTE_MS);
   await server.drainJobs();
 
-  assertFields(await server.getDelivery(alertId), { mailAcceptedCount: 1 });
+  expectFields(await server.getDelivery(alertId), { mailAcceptedCount: 1 });
 });
 
 test('a test mail ends the backoff', async () => {
@@ -131,7 +131,7 @@ test('a test mail ends the backoff', async () => {
   await server.admin.post('/staff/district/test-mail');
   await server.drainJobs();
 
-  assertFields(await server.getDelivery(alertId), { mailAcceptedCount: 1 });
+  expectFields(await server.getDelivery(alertId), { mailAcceptedCount: 1 });
 });
 
 test('a mail that still waits when its alert expires counts as failed', async () => {
@@ -142,7 +142,7 @@ test('a mail that still waits when its alert expires counts as failed', async ()
   await server.advanceClock(MINUTE_MS);
   await server.drainJobs();
 
-  assertFields(await server.getDelivery(alertId), { mailAcceptedCount: 0, mailFailedCount: 1 });
+  expectFields(await server.getDelivery(alertId), { mailAcceptedCount: 0, mailFailedCount: 1 });
 });
 
 test('a Sympa list distributes an alert', async () => {

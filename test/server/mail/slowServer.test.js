@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { REPLIES, replyOnce, startServerWithSmtp, withholdReply } from './support.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -33,14 +33,14 @@ test('a list does not count as accepted before the server answers', async () => 
   const { body: alert } = await postAlert(server.dispatcher);
   await waitUntil(() => server.smtp.messages[0]);
 
-  assertFields(await server.getDelivery(alert.id), { mailAcceptedCount: 0, mailFailedCount: 0 });
+  expectFields(await server.getDelivery(alert.id), { mailAcceptedCount: 0, mailFailedCount: 0 });
 });
 
 test('a server that stalls before the message is tried again', async () => {
   server.scaleTimeouts(TIME_SCALE);
   server.smtp.onSender = replyOnce(withholdReply);
 
-  assertFields(await server.deliverAlert(), { mailAcceptedCount: 1 });
+  expectFields(await server.deliverAlert(), { mailAcceptedCount: 1 });
 });
 
 test('a retry has the Message-ID and Date of the first attempt', async () => {
@@ -51,7 +51,7 @@ test('a retry has the Message-ID and Date of the first attempt', async () => {
   await server.drainJobs();
 
   const [{ messageId, date }, retry] = server.smtp.messages;
-  assertFields(retry, { messageId, date });
+  expectFields(retry, { messageId, date });
 });
 
 test("each list's mail has its own Message-ID", async () => {

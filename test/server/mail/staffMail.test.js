@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { REPLIES, replyOnce, startServerWithSmtp } from './support.js';
 import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postHelpRequest } from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -47,7 +47,7 @@ test('a 554 after a password reset is reported with its account', async () => {
 
   await server.admin.post(`/staff/users/${server.dispatcher.id}/links`);
 
-  assertFields(await getFinalLinkMail(server.dispatcher.id), { error: REPLIES.spam });
+  expectFields(await getFinalLinkMail(server.dispatcher.id), { error: REPLIES.spam });
 });
 
 test("a new link's result replaces a refusal", async () => {
@@ -87,7 +87,7 @@ for (const [kind, queueMail] of [
     await server.drainJobs();
 
     const [{ messageId }, retry] = server.smtp.messages;
-    assertFields(retry, { messageId });
+    expectFields(retry, { messageId });
   });
 }
 
@@ -132,5 +132,5 @@ test("a refused test mail returns the server's reply", async () => {
 
   const { body } = await server.admin.post('/staff/district/test-mail');
 
-  assertFields(body, { code: 'mail_failed', mailError: REPLIES.wrongPassword });
+  expectFields(body, { code: 'mail_failed', mailError: REPLIES.wrongPassword });
 });

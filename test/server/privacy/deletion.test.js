@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { createDeviceWithRecords } from './support.js';
 import { hashToken } from '../../../server/src/infrastructure/tokens.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { listTablesContaining } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';
 
@@ -25,7 +25,7 @@ test('a help request stays with dispatch', async () => {
   await device.delete('/device');
 
   const { body: queue } = await server.dispatcher.get('/staff/help-requests');
-  assertFields(
+  expectFields(
     queue.find(({ id }) => id === helpRequest.id),
     { state: 'open', isDeviceDeleted: true }
   );
@@ -47,7 +47,7 @@ test('deletion ends the walk for its watcher', async () => {
   await device.delete('/device');
   await socket.waitForClose();
 
-  assertFields(socket.listFrameData('walk:state').at(-1), { state: 'cancelled' });
+  expectFields(socket.listFrameData('walk:state').at(-1), { state: 'cancelled' });
 });
 
 test('the export holds every kind of record', async () => {

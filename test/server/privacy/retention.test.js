@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createDeviceWithRecords } from './support.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 
 const server = startForEachTest();
@@ -59,7 +59,7 @@ test("an alert's received count outlives its receipts", async () => {
 
   await server.advanceClock(31 * DAY_MS);
 
-  assertFields((await server.dispatcher.get(`/staff/alerts/${alert.id}`)).body.delivery, {
+  expectFields((await server.dispatcher.get(`/staff/alerts/${alert.id}`)).body.delivery, {
     receivedCount: 1,
   });
 });

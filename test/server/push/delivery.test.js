@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { startServerWithRelay } from './support.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postFollowUp, postHelpRequest } from '../../support/records.js';
 
@@ -57,7 +57,7 @@ test('the counts separate accepted, failed and unreachable phones', async () => 
 
   const alert = await server.deliverAlert();
 
-  assertFields(await server.getDelivery(alert.id), {
+  expectFields(await server.getDelivery(alert.id), {
     targetCount: 3,
     pushAcceptedCount: 1,
     pushWaitingCount: 0,
@@ -72,7 +72,7 @@ test('an unregistered token is deleted', async () => {
 
   await server.deliverAlert();
 
-  assertFields((await device.get('/device')).body, { pushToken: null });
+  expectFields((await device.get('/device')).body, { pushToken: null });
 });
 
 test('a reinstalled app with the same token gets one push', async () => {
@@ -124,7 +124,7 @@ test('the status reports a relay that accepts nothing', async () => {
 
   await server.deliverAlert();
 
-  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
+  expectFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
 });
 
 test('the status reports a platform that fails while the other works', async () => {
@@ -136,7 +136,7 @@ test('the status reports a platform that fails while the other works', async () 
 
   await server.deliverAlert();
 
-  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
+  expectFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
 });
 
 test('one bad token among good ones is not a failing relay', async () => {
@@ -145,11 +145,11 @@ test('one bad token among good ones is not a failing relay', async () => {
 
   await server.deliverAlert();
 
-  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: false });
+  expectFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: false });
 });
 
 test('an accepted retry clears the failing status', async () => {
   await countAttemptsAround(() => {});
 
-  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: false });
+  expectFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: false });
 });

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
 import { createPushGateway } from '../../../server/src/infrastructure/adapters/pushGateway.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startTestRelay } from '../../support/relay.js';
 
 const IPHONE = { pushToken: 'ios-1', platform: 'ios', language: 'en', isQuiet: false };
@@ -39,7 +39,7 @@ function sendAlert(devices, fields) {
 test('an iOS emergency is time-sensitive, with the emergency sound', async () => {
   await sendAlert([IPHONE]);
 
-  assertFields(relay.notifications[0], {
+  expectFields(relay.notifications[0], {
     tokens: ['ios-1'],
     platform: 1,
     topic: 'edu.example.safety',
@@ -54,7 +54,7 @@ test('an iOS emergency is time-sensitive, with the emergency sound', async () =>
 test('an Android emergency uses the emergency channel and no topic', async () => {
   await sendAlert([ANDROID]);
 
-  assertFields(relay.notifications[0], {
+  expectFields(relay.notifications[0], {
     platform: 2,
     priority: 'high',
     topic: undefined,
@@ -65,7 +65,7 @@ test('an Android emergency uses the emergency channel and no topic', async () =>
 test('a quiet iPhone gets a passive push without sound', async () => {
   await sendAlert([{ ...IPHONE, isQuiet: true }]);
 
-  assertFields(relay.notifications[0], { interruption_level: 'passive', sound: undefined });
+  expectFields(relay.notifications[0], { interruption_level: 'passive', sound: undefined });
 });
 
 test('a quiet Android phone gets the silent channel', async () => {
@@ -79,13 +79,13 @@ test('a Spanish device gets the Spanish text', async () => {
 
   await sendAlert([{ ...IPHONE, language: 'es' }], { translations });
 
-  assertFields(relay.notifications[0], { title: 'Cierre', message: 'Cierra la puerta.' });
+  expectFields(relay.notifications[0], { title: 'Cierre', message: 'Cierra la puerta.' });
 });
 
 test('a Spanish device gets the English text when there is no other', async () => {
   await sendAlert([{ ...IPHONE, language: 'es' }]);
 
-  assertFields(relay.notifications[0], { title: 'Lockdown' });
+  expectFields(relay.notifications[0], { title: 'Lockdown' });
 });
 
 test('a push has the tag that replaces it in an open Android app', async () => {
@@ -149,7 +149,7 @@ for (const error of ['Unregistered', 'ExpiredToken', 'Requested entity was not f
   test(`the error "${error}" marks a token as unregistered`, async () => {
     relay.errorsByToken.set('ios-1', error);
 
-    assertFields(await sendAlert([IPHONE]), {
+    expectFields(await sendAlert([IPHONE]), {
       failedTokens: [],
       unregisteredTokens: ['ios-1'],
     });
@@ -170,7 +170,7 @@ for (const [description, response] of Object.entries(FAILED_RESPONSES)) {
   test(`${description} fails the push and keeps the token`, async () => {
     relay.beforeResponse = () => response;
 
-    assertFields(await sendAlert([IPHONE]), {
+    expectFields(await sendAlert([IPHONE]), {
       failedTokens: ['ios-1'],
       unregisteredTokens: [],
     });
@@ -187,7 +187,7 @@ for (const error of [
   test(`the error "${error}" defers the push`, async () => {
     relay.errorsByToken.set('ios-1', error);
 
-    assertFields(await sendAlert([IPHONE]), { failedTokens: [], deferredTokens: ['ios-1'] });
+    expectFields(await sendAlert([IPHONE]), { failedTokens: [], deferredTokens: ['ios-1'] });
   });
 }
 
@@ -199,6 +199,6 @@ for (const [status, field] of [
   test(`status ${status} puts the push in ${field}`, async () => {
     relay.errorStatus = status;
 
-    assertFields(await sendAlert([IPHONE]), { [field]: ['ios-1'] });
+    expectFields(await sendAlert([IPHONE]), { [field]: ['ios-1'] });
   });
 }

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { startServerWithRelay } from './support.js';
 import { OUTAGE_RETRY_DELAY_MS } from '../../../server/src/channels/push/service.js';
 import { queryRow } from '../../../server/src/infrastructure/database/rows.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert, postFollowUp } from '../../support/records.js';
 import { insertDevices } from '../../support/seed.js';
@@ -56,13 +56,13 @@ test('after an outage of 45 s, the next attempt is due within 5 s', async () => 
 test('pushes count as waiting during an outage', async () => {
   const alert = await sendDuringOutage();
 
-  assertFields(await server.getDelivery(alert.id), { pushWaitingCount: 40, pushFailedCount: 0 });
+  expectFields(await server.getDelivery(alert.id), { pushWaitingCount: 40, pushFailedCount: 0 });
 });
 
 test('the status reports an outage', async () => {
   await sendDuringOutage();
 
-  assertFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
+  expectFields((await server.dispatcher.get('/staff/status')).body, { isPushFailing: true });
 });
 
 test('an all-clear waits for the relay, and its emergency is dropped', async () => {
@@ -82,7 +82,7 @@ test('the pushes of an alert that expires during an outage count as failed', asy
 
   await endOutage();
 
-  assertFields(await server.getDelivery(alert.id), { pushWaitingCount: 0, pushFailedCount: 40 });
+  expectFields(await server.getDelivery(alert.id), { pushWaitingCount: 0, pushFailedCount: 40 });
 });
 
 test('an unread reply waits for the relay', async () => {
@@ -121,7 +121,7 @@ test("after Apple's outage, each phone of a mixed batch is counted once", async 
   server.relay.errorsByToken.delete('iphone');
   await server.drainJobs();
 
-  assertFields(await server.getDelivery(alert.id), {
+  expectFields(await server.getDelivery(alert.id), {
     pushAcceptedCount: 2,
     pushWaitingCount: 0,
     pushFailedCount: 1,

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { startServerWithRelay } from './support.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 import { insertDevices } from '../../support/seed.js';
@@ -41,7 +41,7 @@ test('a timeout leaves the push waiting, not failed', async (context) => {
   const { body: alert } = await postAlert(server.dispatcher);
   await server.runDueJobs();
 
-  assertFields(await server.getDelivery(alert.id), { pushWaitingCount: 1, pushFailedCount: 0 });
+  expectFields(await server.getDelivery(alert.id), { pushWaitingCount: 1, pushFailedCount: 0 });
 });
 
 test('batches in flight and batches behind them count as waiting', async () => {
@@ -50,7 +50,7 @@ test('batches in flight and batches behind them count as waiting', async () => {
 
   const { body: alert } = await postAlert(server.dispatcher);
 
-  assertFields(await server.getDelivery(alert.id), { pushWaitingCount: 9000 });
+  expectFields(await server.getDelivery(alert.id), { pushWaitingCount: 9000 });
 });
 
 test('a relay at its default concurrency pushes each of 10,000 phones once', async () => {

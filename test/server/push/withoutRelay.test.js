@@ -1,6 +1,6 @@
 import { test } from 'node:test';
 
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 
@@ -10,11 +10,11 @@ const device = await server.registerDevice({ pushToken: 'phone', platform: 'ios'
 test('without a relay the audience says that push is not configured', async () => {
   const { body } = await server.dispatcher.post('/staff/alerts/audience', { allCampuses: true });
 
-  assertFields(body, { targetCount: 1, mailingListCount: 3, isPushConfigured: false });
+  expectFields(body, { targetCount: 1, mailingListCount: 3, isPushConfigured: false });
 });
 
 test('without a relay a device is told that push is not configured', async () => {
-  assertFields((await device.get('/device')).body, { isPushConfigured: false });
+  expectFields((await device.get('/device')).body, { isPushConfigured: false });
 });
 
 test('without a relay no push counts as sent', async () => {
@@ -23,5 +23,5 @@ test('without a relay no push counts as sent', async () => {
 
   const { body } = await server.dispatcher.get(`/staff/alerts/${alert.id}`);
 
-  assertFields(body.delivery, { targetCount: 1, pushAcceptedCount: 0 });
+  expectFields(body.delivery, { targetCount: 1, pushAcceptedCount: 0 });
 });

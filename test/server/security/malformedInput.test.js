@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { createOwner, createValidBody, listRoutes } from './support.js';
 import { FRAME_HANDLERS } from '../../../server/src/infrastructure/realtime/frames.js';
-import { assertError, assertProperty } from '../../support/assertions.js';
+import { expectError, expectProperty } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postTip } from '../../support/records.js';
 
@@ -68,7 +68,7 @@ function createMutatedBodies(extraFields) {
   });
 }
 
-function assertHandled({ status, body }) {
+function expectHandled({ status, body }) {
   assert.ok(status < 500, `Status ${status}: ${JSON.stringify(body)}`);
 }
 
@@ -91,7 +91,7 @@ for (const { method, url, name } of inputRoutes) {
         : fc.oneof({ weight: 9, arbitrary: createMutatedBodies() }, malformedValues);
 
     const property = fc.asyncProperty(paths, queries, bodies, async (path, query, body) =>
-      assertHandled(
+      expectHandled(
         await client.sendRequest(
           method,
           `${path}?${new URLSearchParams(query)}`,
@@ -101,7 +101,7 @@ for (const { method, url, name } of inputRoutes) {
       )
     );
 
-    await assertProperty(property, 50);
+    await expectProperty(property, 50);
   });
 }
 
@@ -117,7 +117,7 @@ test('malformed frames get no internal error', async () => {
   );
   const lastId = randomUUID();
 
-  assertProperty(
+  expectProperty(
     fc.property(frames, (frame) => client.socket.send(frame)),
     500
   );
@@ -142,9 +142,9 @@ test('malformed tip fields and photos get no server error', async () => {
     { freq: 2 }
   );
 
-  await assertProperty(
+  await expectProperty(
     fc.asyncProperty(fields, photos, async (overrides, photo) =>
-      assertHandled(await postTip(server.visitor, { anonymous: true, photo, ...overrides }))
+      expectHandled(await postTip(server.visitor, { anonymous: true, photo, ...overrides }))
     )
   );
 });
@@ -156,5 +156,5 @@ test('a truncated multipart body is a 400', async () => {
     'content-type': 'multipart/form-data; boundary=x',
   });
 
-  assertError(response, 400, 'invalid_request');
+  expectError(response, 400, 'invalid_request');
 });

@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import sharp from 'sharp';
 
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postTip } from '../../support/records.js';
 
@@ -28,13 +28,13 @@ test('a stored photo has no EXIF data', async () => {
     IFD3: { GPSLatitudeRef: 'N' },
   });
 
-  assertFields(await getStoredMetadata(image), { format: 'jpeg', exif: undefined });
+  expectFields(await getStoredMetadata(image), { format: 'jpeg', exif: undefined });
 });
 
 test('a stored photo is upright and at most 1,600 px', async () => {
   const image = createImage(3200, 1600).withMetadata({ orientation: 6 });
 
-  assertFields(await getStoredMetadata(image), { width: 800, height: 1600 });
+  expectFields(await getStoredMetadata(image), { width: 800, height: 1600 });
 });
 
 const REFUSED_FILES = [

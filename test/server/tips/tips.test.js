@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postTip } from '../../support/records.js';
 
@@ -47,13 +47,13 @@ for (const [description, text, expectedStatus] of [
 }
 
 test('a tip that is not anonymous needs a device token', async () => {
-  assertError(await postTip(server.visitor), 401, 'unauthorized');
+  expectError(await postTip(server.visitor), 401, 'unauthorized');
 });
 
 test("another device's tip id reveals no reference code", async () => {
   const { body: tip } = await postTip(device);
 
-  assertError(await postTip(await server.registerDevice(), { id: tip.id }), 404, 'not_found');
+  expectError(await postTip(await server.registerDevice(), { id: tip.id }), 404, 'not_found');
 });
 
 test('a late tip from a wrong clock shows its true age', async () => {
@@ -73,7 +73,7 @@ test("a status change reaches the sender's socket", async () => {
 
   await dispatcher.patch(`/staff/tips/${tip.id}`, { status: 'reviewing' });
 
-  assertFields(await socket.waitForFrame('tip:updated', ({ status }) => status === 'reviewing'), {
+  expectFields(await socket.waitForFrame('tip:updated', ({ status }) => status === 'reviewing'), {
     id: tip.id,
   });
 });

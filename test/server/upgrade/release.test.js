@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { ADMIN_LOGIN } from '../../../dev/logins.js';
-import { assertFields } from '../../support/assertions.js';
+import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 
 const server = await startFileServer({ releaseVersion: '1.0.0' });
@@ -39,14 +39,14 @@ describe('a database of release 1.0.0', () => {
   test('a staff password still signs in', async () => {
     const response = await server.visitor.post('/staff/session', ADMIN_LOGIN);
 
-    assertFields(response.body, { name: 'Avery Chen', role: 'admin' });
+    expectFields(response.body, { name: 'Avery Chen', role: 'admin' });
   });
 
   test('a tip keeps its note', async () => {
     const [{ id }] = await getBody('/staff/tips?category=theft');
     const { notes } = await getBody(`/staff/tips/${id}`);
 
-    assertFields(notes[0], { note: 'Officer sent to look.', staffName: 'Avery Chen' });
+    expectFields(notes[0], { note: 'Officer sent to look.', staffName: 'Avery Chen' });
   });
 
   test('a tip keeps its photo', async () => {

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { createActiveWalk, createPoint, postWalkPoints } from '../../support/records.js';
 
@@ -27,7 +27,7 @@ async function reportAfter(durationMs) {
 }
 
 test('staff cannot open a walk that is not flagged', async () => {
-  assertError(await dispatcher.get(`/staff/walks/${walk.id}`), 403, 'walk_not_flagged');
+  expectError(await dispatcher.get(`/staff/walks/${walk.id}`), 403, 'walk_not_flagged');
 });
 
 test('the monitor list holds no name, contact or position', async () => {
@@ -41,7 +41,7 @@ test('five minutes without a point are told to the watcher', async () => {
 
   await server.advanceClock(5 * MINUTE_MS);
 
-  assertFields(await socket.waitForFrame('walk:state', ({ flags }) => flags.length > 0), {
+  expectFields(await socket.waitForFrame('walk:state', ({ flags }) => flags.length > 0), {
     flags: ['noSignal'],
   });
 });
@@ -49,19 +49,19 @@ test('five minutes without a point are told to the watcher', async () => {
 test('a new point clears the flag', async () => {
   await reportAfter(5 * MINUTE_MS);
 
-  assertFields(await findMonitorRow(), { flags: [], isAlarming: false });
+  expectFields(await findMonitorRow(), { flags: [], isAlarming: false });
 });
 
 test('a 5-minute walk is overdue after 20 minutes', async () => {
   await reportAfter(20 * MINUTE_MS);
 
-  assertFields(await findMonitorRow(), { flags: ['overdue'], isAlarming: true });
+  expectFields(await findMonitorRow(), { flags: ['overdue'], isAlarming: true });
 });
 
 test('extending clears the overdue flag', async () => {
   await reportAfter(20 * MINUTE_MS);
 
-  assertFields((await device.post(`/device/walks/${walk.id}/extend`)).body, { flags: [] });
+  expectFields((await device.post(`/device/walks/${walk.id}/extend`)).body, { flags: [] });
 });
 
 test('a second flag alarms again after an acknowledgement', async () => {
@@ -70,7 +70,7 @@ test('a second flag alarms again after an acknowledgement', async () => {
 
   await server.advanceClock(5 * MINUTE_MS);
 
-  assertFields(await findMonitorRow(), { isAlarming: true });
+  expectFields(await findMonitorRow(), { isAlarming: true });
 });
 
 test('each view of a flagged walk is audited', async () => {
@@ -78,7 +78,7 @@ test('each view of a flagged walk is audited', async () => {
 
   await dispatcher.get(`/staff/walks/${walk.id}`);
 
-  assertFields((await server.admin.get('/staff/audit-entries')).body[0], {
+  expectFields((await server.admin.get('/staff/audit-entries')).body[0], {
     action: 'walk.view',
     subjectId: walk.id,
   });
@@ -87,13 +87,13 @@ test('each view of a flagged walk is audited', async () => {
 test('a flagged walk stays listed after it expires', async () => {
   await server.advanceClock(HOUR_MS);
 
-  assertFields(await findMonitorRow(), { state: 'expired', isFlagged: true });
+  expectFields(await findMonitorRow(), { state: 'expired', isFlagged: true });
 });
 
 test('the watcher of a walk that expired while active learns that contact was lost', async () => {
   await server.advanceClock(HOUR_MS);
 
-  assertFields((await server.visitor.get(`/walks/${walk.token}`)).body, { isContactLost: true });
+  expectFields((await server.visitor.get(`/walks/${walk.token}`)).body, { isContactLost: true });
 });
 
 test('closing with a note takes an expired walk off the list', async () => {
@@ -109,7 +109,7 @@ test('cancelling a flagged walk does not take it off the list', async () => {
 
   await device.post(`/device/walks/${walk.id}/cancel`);
 
-  assertFields(await findMonitorRow(), { state: 'cancelled', isAlarming: true });
+  expectFields(await findMonitorRow(), { state: 'cancelled', isAlarming: true });
 });
 
 test('arriving clears the flag', async () => {

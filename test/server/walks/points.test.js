@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
-import { assertError, assertFields, assertProperty } from '../../support/assertions.js';
+import { expectError, expectFields, expectProperty } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import {
   createActiveWalk,
@@ -31,7 +31,7 @@ test("a point reaches the watcher's socket", async () => {
 
   await postPoints([point]);
 
-  assertFields(await socket.waitForFrame('walk:point'), point);
+  expectFields(await socket.waitForFrame('walk:point'), point);
 });
 
 test('duplicate, late and shuffled batches give one ordered path', async () => {
@@ -49,7 +49,7 @@ test('duplicate, late and shuffled batches give one ordered path', async () => {
     );
   });
 
-  await assertProperty(property, 20);
+  await expectProperty(property, 20);
 });
 
 test('an old point neither moves the dot nor makes it fresh', async () => {
@@ -92,15 +92,15 @@ test('driving speed is told to the watcher and ends nothing', async () => {
     [0, 1, 2].map((index) => createPoint({ northM: index * -150, ageMs: (2 - index) * 11_000 }))
   );
 
-  assertFields(await getWatchedWalk(), { state: 'active', isDriving: true });
+  expectFields(await getWatchedWalk(), { state: 'active', isDriving: true });
 });
 
 test('a batch of 501 points is refused', async () => {
-  assertError(await postPoints(Array(501).fill(createPoint())), 400, 'invalid_request');
+  expectError(await postPoints(Array(501).fill(createPoint())), 400, 'invalid_request');
 });
 
 test('an ended walk takes no point', async () => {
   await device.post(`/device/walks/${walk.id}/cancel`);
 
-  assertError(await postPoints([createPoint()]), 410, 'walk_ended');
+  expectError(await postPoints([createPoint()]), 410, 'walk_ended');
 });

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
-import { assertError, assertFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import {
   createActiveWalk,
@@ -27,7 +27,7 @@ test("accepting reaches the walker's socket", async () => {
 
   await visitor.post(`/walks/${walk.token}/accept`);
 
-  assertFields(await socket.waitForFrame('walk:state', ({ state }) => state === 'accepted'), {
+  expectFields(await socket.waitForFrame('walk:state', ({ state }) => state === 'accepted'), {
     id: walk.id,
   });
 });
@@ -35,7 +35,7 @@ test("accepting reaches the walker's socket", async () => {
 test('opening the link does not accept', async () => {
   const { body: walk } = await postWalk(device);
 
-  assertFields((await visitor.get(`/walks/${walk.token}`)).body, { state: 'invited' });
+  expectFields((await visitor.get(`/walks/${walk.token}`)).body, { state: 'invited' });
 });
 
 test('of simultaneous invitations one is created', async () => {
@@ -74,7 +74,7 @@ test('a repeated arrival succeeds', async () => {
 test('a walk cannot start before it is accepted', async () => {
   const { body: walk } = await postWalk(device);
 
-  assertError(
+  expectError(
     await device.post(`/device/walks/${walk.id}/start`, { destLat: 1, destLng: 1 }),
     409,
     'invalid_state'
@@ -90,7 +90,7 @@ test('a destination within 30 m is refused', async () => {
     ...createPoint({ northM: 20 }),
   };
 
-  assertError(
+  expectError(
     await device.post(`/device/walks/${walk.id}/start`, fields),
     400,
     'destination_too_close'
@@ -102,7 +102,7 @@ test('an invitation has expired after 30 minutes, before any periodic task runs'
 
   server.clock.offsetMs += 30 * MINUTE_MS;
 
-  assertFields((await visitor.post(`/walks/${walk.token}/accept`)).body, {
+  expectFields((await visitor.post(`/walks/${walk.token}/accept`)).body, {
     code: 'walk_ended',
     state: 'expired',
     isContactLost: false,
@@ -122,7 +122,7 @@ test('an ended link gives only the final state and the police number', async () 
 
   await device.post(`/device/walks/${walk.id}/arrive`);
 
-  assertFields(await visitor.get(`/walks/${walk.token}`), {
+  expectFields(await visitor.get(`/walks/${walk.token}`), {
     status: 410,
     body: {
       code: 'walk_ended',

@@ -33,7 +33,7 @@ export function listShownMessages() {
   return elements.map((element) => element.props['aria-label']).reverse();
 }
 
-export function waitForShownMessages(expectedMessages) {
+export function expectShownMessages(expectedMessages) {
   return waitFor(() => expect(listShownMessages()).toEqual(expectedMessages));
 }
 

@@ -86,7 +86,7 @@ export function listQueue() {
 }
 
 /** Waits until dispatch's queue is one request that has `expectedFields`. */
-export function waitForQueuedRequest(expectedFields) {
+export function expectQueuedRequest(expectedFields) {
   return waitFor(async () => expect(await listQueue()).toMatchObject([expectedFields]));
 }
 

@@ -31,7 +31,7 @@ export async function waitForSync(store) {
   await Promise.all([refreshDirectory(store), refreshAlerts(store), syncDevice(store)]);
 }
 
-export function waitForEmptyOutbox(store) {
+export function expectEmptyOutbox(store) {
   return waitFor(() => expect(store.get(outboxAtom)).toEqual([]));
 }
 

@@ -119,6 +119,6 @@ export function recordUploads({ services }) {
   return uploads;
 }
 
-export function waitForPhase(store, phase) {
+export function expectPhase(store, phase) {
   return waitFor(() => expect(store.get(walkPhaseAtom)).toBe(phase));
 }

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { createCampusId } from '../../../web/src/console/admin/campuses/campusId.js';
 import { mailingListsSchema } from '../../../web/src/console/admin/campuses/mailingLists.js';
-import { assertProperty } from '../../support/assertions.js';
+import { expectProperty } from '../../support/assertions.js';
 
 const EQUIVALENT_LISTS = [
   'staff@college.example\nstudents@college.example\n',
@@ -20,7 +20,7 @@ test('any campus name gives a valid id that is not taken', () => {
     const takenId = createCampusId(name, []);
     assert.notEqual(campusIdSchema.parse(createCampusId(name, [takenId])), takenId);
   });
-  assertProperty(property);
+  expectProperty(property);
 });
 
 test('a campus id keeps accented letters as plain ones', () => {

@@ -11,7 +11,7 @@ import { createFollowUpText } from '../../../web/src/console/alerts/followUps/fo
 import { createId } from '../../../web/src/console/api/createId.js';
 import { describeError } from '../../../web/src/console/components/status/errorMessages.js';
 import { groupByBuilding } from '../../../web/src/console/helpRequests/helpRequestOrder.js';
-import { assertProperty } from '../../support/assertions.js';
+import { expectProperty } from '../../support/assertions.js';
 
 const helpRequestsArbitrary = fc.uniqueArray(
   fc.record({
@@ -56,14 +56,14 @@ test('grouping lists every help request once', () => {
     const groupedRequests = groupByBuilding(helpRequests).flatMap((group) => group.helpRequests);
     assert.deepEqual(listIds(groupedRequests), listIds(helpRequests));
   });
-  assertProperty(property);
+  expectProperty(property);
 });
 
 test('the order of the queue does not depend on the order of arrival', () => {
   const property = fc.property(helpRequestsArbitrary, (helpRequests) => {
     assert.deepEqual(groupByBuilding(helpRequests.toReversed()), groupByBuilding(helpRequests));
   });
-  assertProperty(property);
+  expectProperty(property);
 });
 
 test('the prefilled follow-up of any alert is valid', () => {
@@ -75,7 +75,7 @@ test('the prefilled follow-up of any alert is valid', () => {
       assert.equal(followUpSchema.safeParse(followUp).error, undefined);
     }
   );
-  assertProperty(property);
+  expectProperty(property);
 });
 
 test('every error code of the API reference has its own words', () => {

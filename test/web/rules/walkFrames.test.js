@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { applyWalkFrame } from '../../../web/src/watcher/walkFrames.js';
-import { assertProperty } from '../../support/assertions.js';
+import { expectProperty } from '../../support/assertions.js';
 
 function createPointFrame(epochMs) {
   const time = new Date(epochMs).toISOString();
@@ -18,5 +18,5 @@ test('repeated and late points never move the walk back', () => {
     assert.deepEqual(pathTimes, [...new Set(pathTimes)].sort());
     assert.equal(Date.parse(walk.lastPointAt), Math.max(...epochTimesMs));
   });
-  assertProperty(property);
+  expectProperty(property);
 });

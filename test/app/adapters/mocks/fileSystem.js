@@ -14,7 +14,7 @@ function listUrisUnder(parentUri) {
   return uris.filter((uri) => `${uri}/`.startsWith(`${parentUri}/`));
 }
 
-function assertExists(entry) {
+function requireExistingEntry(entry) {
   if (!entry.exists) {
     throw new Error(`${entry.uri} does not exist`);
   }
@@ -38,7 +38,7 @@ class Entry {
   }
 
   delete() {
-    assertExists(this);
+    requireExistingEntry(this);
     for (const uri of listUrisUnder(this.uri)) {
       contentsByUri.delete(uri);
       directoryUris.delete(uri);
@@ -61,12 +61,12 @@ export class File extends Entry {
   static downloadFileAsync = jest.fn();
 
   write(content) {
-    assertExists(this.parentDirectory);
+    requireExistingEntry(this.parentDirectory);
     contentsByUri.set(this.uri, content);
   }
 
   textSync() {
-    assertExists(this);
+    requireExistingEntry(this);
     return contentsByUri.get(this.uri);
   }
 
