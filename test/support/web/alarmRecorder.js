@@ -22,6 +22,11 @@ function recordInPage() {
   window.notificationBodies = [];
   // Safari on iOS has no Notification.
   window.Notification &&= class extends Notification {
+    // Chromium's headless shell reports 'denied' even after grantPermissions().
+    static get permission() {
+      return 'granted';
+    }
+
     constructor(title, options) {
       super(title, options);
       window.notificationBodies.push(options.body);
