@@ -1,13 +1,18 @@
-import { Provider as StoreProvider } from 'jotai';
+import { Provider as StoreProvider, useAtomValue } from 'jotai';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootNavigator } from './src/RootNavigator.js';
 import { ErrorBoundary } from './src/components/Root/ErrorBoundary.js';
-import { LanguageProvider } from './src/components/Root/LanguageProvider.js';
 import { LaunchGate } from './src/components/Root/LaunchGate.js';
 import { OverlayHost } from './src/components/Root/OverlayHost.js';
+import { i18nAtom } from './src/state/profile/selectors.js';
 import { ThemeProvider } from './src/styles/ThemeProvider.js';
+
+function LanguageProvider({ children }) {
+  return <I18nextProvider i18n={useAtomValue(i18nAtom)}>{children}</I18nextProvider>;
+}
 
 export function App({ store }) {
   return (

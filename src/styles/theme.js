@@ -42,7 +42,9 @@ const fonts = configureFonts({
   },
 });
 
-/** A tone has a solid `fill` with `onFill` content, and a pale `container` with `accent` content. */
+/**
+ * A tone has a solid `fill` with `onFill` content, and a tonal `container` with `accent` content.
+ */
 function createTones(palette, isDark) {
   function createTone(fill, accent, container) {
     return { fill, onFill: BRAND_COLORS.white, accent, container };

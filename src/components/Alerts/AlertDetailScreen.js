@@ -1,15 +1,84 @@
-import { useAtomValue } from 'jotai';
+import { getThreadStatus } from '@quadlight/common/alerts.js';
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { ThreadDetail } from './components/ThreadDetail.js';
+import { AlertCard } from './components/AlertCard.js';
 import { refreshAlerts } from '../../state/alerts/actions.js';
 import { alertSyncStatusAtom } from '../../state/alerts/atoms.js';
 import { alertThreadsAtom } from '../../state/alerts/selectors.js';
+import { startPoliceCountdown } from '../../state/calls/actions.js';
+import { localeAtom } from '../../state/profile/selectors.js';
+import { formatDateTime } from '../../text/timeFormat.js';
+import { QuietControl } from '../Help/QuietControl.js';
+import { SendForHelpRow } from '../Help/SendForHelp.js';
+import { useNow } from '../hooks/useNow.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
+import { ConnectionNotice } from '../ui/ConnectionNotice.js';
+import { ListRow } from '../ui/ListRow.js';
 import { MissingContent } from '../ui/MissingContent.js';
+import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
+import { SectionHeader } from '../ui/SectionHeader.js';
 
-/** Shows the whole thread of `alertId`, so that an old notification never opens old instructions. */
+/** The actions that the detail of an active emergency alert offers. */
+function EmergencyActions() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <SendForHelpRow title={t('alerts.needHelp')} />
+      <ListRow
+        icon="phone"
+        tone="emergency"
+        title={t('call.callPolice')}
+        onPress={() => startPoliceCountdown(store)}
+      />
+      <QuietControl note={t('quiet.summary')} />
+      <ListRow
+        icon="check-circle"
+        tone="success"
+        isTonal
+        title={t('alerts.tellSomeone')}
+        onPress={() => navigation.navigate('ImOk')}
+      />
+    </>
+  );
+}
+
+function ThreadDetail({ thread }) {
+  const { t } = useTranslation();
+  const locale = useAtomValue(localeAtom);
+  const status = getThreadStatus(thread, useNow());
+  const { current } = thread;
+  const earlierAlerts = thread.alerts.filter((alert) => alert !== current);
+
+  return (
+    <>
+      {current.mode !== 'live' && (
+        <Notice icon="information" title={t(`alerts.modeNotices.${current.mode}`)} />
+      )}
+      {status === 'expired' && (
+        <Notice
+          tone="neutral"
+          icon="clock-outline"
+          message={t('alerts.expiredAt', { time: formatDateTime(current.expiresAt, locale) })}
+        />
+      )}
+      <AlertCard alert={current} isCurrent isMuted={status === 'expired'} />
+      {status === 'active' && current.severity === 'emergency' && <EmergencyActions />}
+      {status === 'active' && <ConnectionNotice message={t('alerts.offline')} />}
+      {earlierAlerts.length > 0 && <SectionHeader title={t('alerts.earlier')} />}
+      {earlierAlerts.map((alert) => (
+        <AlertCard key={alert.id} alert={alert} isMuted />
+      ))}
+    </>
+  );
+}
+
+/** Shows the whole thread of `alertId`, so that an old notification opens the latest update. */
 export function AlertDetailScreen({ route }) {
   const { t } = useTranslation();
   const { alertId } = route.params;

@@ -34,7 +34,7 @@ export function useAlertPresentation(alert) {
   const { t } = useTranslation();
   const { title, body } = applyTranslation(alert, useAtomValue(languageAtom));
   const isForChosenCampus = alert.campusIds.includes(useAtomValue(campusIdAtom));
-  // A push's copy also has no `campusIds` when they did not fit.
+  // A copy from a push also has empty `campusIds` if the ids exceeded the payload limit.
   const isForAllCampuses = alert.campusIds.length === 0 && !alert.isCopy;
   const campusNames = useAtomValue(campusesAtom)
     .filter((campus) => alert.campusIds.includes(campus.id))

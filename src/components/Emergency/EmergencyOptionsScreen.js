@@ -6,7 +6,7 @@ import { PositionNotice } from './components/PositionNotice.js';
 import { confirmCall } from '../../state/calls/actions.js';
 import { emergencyContactsAtom, nonEmergencyContactsAtom } from '../../state/calls/selectors.js';
 import { isLocationGrantedAtom } from '../../state/position/selectors.js';
-import { SendForHelpRow } from '../Help/SendForHelpRow.js';
+import { SendForHelpRow } from '../Help/SendForHelp.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Screen } from '../ui/Screen.js';
@@ -18,9 +18,10 @@ export function EmergencyOptionsScreen({ navigation }) {
   const emergencyContacts = useAtomValue(emergencyContactsAtom);
   const nonEmergencyContacts = useAtomValue(nonEmergencyContactsAtom);
   const isCompact = useIsCompact();
-  // Neither large text nor a request for a permission may push the numbers out of view.
+  // With large text or a permission button, PositionNotice is tall enough to push the contacts out
+  // of view, so it renders after them.
   const isPositionFirst = useAtomValue(isLocationGrantedAtom) && !isCompact;
-  // Nor may the numbers push the silent request out of view.
+  // Limits the contacts above SendForHelpRow, so that it is visible without scrolling.
   const leadingContactCount = isCompact ? 1 : 2;
 
   function renderContact(contact) {
@@ -44,7 +45,7 @@ export function EmergencyOptionsScreen({ navigation }) {
       <SectionHeader title={t('emergency.preparationSection')} />
       <ListRow
         icon="card-account-details"
-        isPale
+        isTonal
         title={t('help.profile.title')}
         description={t('help.profile.summary')}
         onPress={() => navigation.navigate('HelpProfile')}

@@ -17,13 +17,14 @@ const COMPONENTS_BY_PHASE = {
   active: ActiveWalk,
 };
 
-/** One route for every phase, so that Back never leads to a phase that is over. */
+/** All walk phases share one route, so that Back cannot open a finished phase. */
 export function FriendWalkScreen() {
   const store = useStore();
   const PhaseComponent = COMPONENTS_BY_PHASE[useAtomValue(walkPhaseAtom)] ?? EndedWalk;
 
   useEffect(() => {
-    // After a reinstall or a lost response, only the server knows of an open walk.
+    // After a reinstall or a lost response, the server may have an open walk that is not stored
+    // here.
     refreshWalk(store);
     return () => dismissConfirmedEnding(store);
   }, [store]);

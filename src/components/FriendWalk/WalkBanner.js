@@ -54,7 +54,7 @@ function ActiveBannerRow() {
   );
 }
 
-/** Home's link to an open walk, or to an ending that the walker needs to know about. */
+/** Links Home to the walk if its phase is not in `HIDDEN_PHASES` or its ending is still unsent. */
 export function WalkBanner() {
   const phase = useAtomValue(walkPhaseAtom);
   const isEndPending = useAtomValue(isWalkEndPendingAtom);

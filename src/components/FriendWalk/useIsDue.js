@@ -4,7 +4,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { walkAtom } from '../../state/walks/atoms.js';
 
-/** Tells whether `getDelayMs(walk, nowMs)` has run out. It re-renders only when that changes. */
+/** Returns whether `getDelayMs(walk, nowMs)` is at most 0. Re-renders only when that changes. */
 export function useIsDue(getDelayMs) {
   const store = useStore();
   const subscribe = useCallback(

@@ -1,11 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { RequestRow } from './components/RequestRow.js';
+import { useHelpStatus } from './HelpRequestScreen.js';
 import { helpRequestAtom } from '../../state/help/atoms.js';
 import { hasRequestEnded } from '../../state/help/rules.js';
 import { unreadHelpCountAtom } from '../../state/help/selectors.js';
+import { createStylesHook, SPACING } from '../../styles/theme.js';
+import { Badge } from '../ui/Badge.js';
+import { ListRow } from '../ui/ListRow.js';
 
-/** Links Home to the request. A call that has ended needs no dismissal, unless it has a new message. */
+function RequestRow({ request, unreadCount }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, icon, tone } = useHelpStatus(request);
+  const styles = useStyles(tone);
+  const unreadLabel = t('messages.unread', { count: unreadCount });
+
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={t('help.bannerTitle')}
+      description={t(`help.statuses.${status}.title`)}
+      onPress={() => navigation.navigate('HelpRequest')}
+      style={styles.row}>
+      {unreadCount > 0 && (
+        <View aria-live="polite" style={styles.badge}>
+          <Badge tone="emergency" icon="message-text" isSolid label={unreadLabel} />
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+/** Links Home to the request. An ended 'call' request is hidden unless it has unread messages. */
 export function HelpRequestBanner() {
   const request = useAtomValue(helpRequestAtom);
   const unreadCount = useAtomValue(unreadHelpCountAtom);
@@ -15,3 +45,8 @@ export function HelpRequestBanner() {
   }
   return <RequestRow request={request} unreadCount={unreadCount} />;
 }
+
+const useStyles = createStylesHook((theme, tone) => ({
+  row: { borderWidth: 2, borderColor: tone.accent, backgroundColor: tone.container },
+  badge: { marginTop: SPACING.xs },
+}));

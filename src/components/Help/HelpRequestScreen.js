@@ -1,26 +1,180 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { QuietControl } from './QuietControl.js';
+import { SendForHelpRow } from './SendForHelp.js';
 import { CancelRequestButton } from './components/CancelRequestButton.js';
-import { EndedRequestActions } from './components/EndedRequestActions.js';
-import { RequestPanel } from './components/RequestPanel.js';
-import { StatusPillBar } from './components/StatusPillBar.js';
-import { startHelpCountdown } from '../../state/help/actions.js';
+import { EmergencyNumberOffer } from './components/EmergencyNumberOffer.js';
+import { LocationSharing } from './components/LocationSharing.js';
+import { QuickAnswers } from './components/QuickAnswers.js';
+import { StatusLine } from './components/StatusLine.js';
+import { isNetworkOnlineAtom } from '../../state/connection/atoms.js';
+import {
+  dismissHelpRequest,
+  startHelpCountdown,
+  submitHelpRequest,
+} from '../../state/help/actions.js';
 import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../../state/help/atoms.js';
-import { isRequestActive } from '../../state/help/rules.js';
-import { hasHelpMessagesAtom } from '../../state/help/selectors.js';
-import { createStylesHook } from '../../styles/theme.js';
+import { getHelpStatus, hasRequestEnded, isRequestActive } from '../../state/help/rules.js';
+import {
+  hasHelpMessagesAtom,
+  isHelpContactLostAtom,
+  isSubmissionQueuedAtom,
+  wasLastOffCampusAtom,
+} from '../../state/help/selectors.js';
+import { createStylesHook, SPACING } from '../../styles/theme.js';
+import { AlertBanners } from '../Home/components/AlertBanners.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useNow } from '../hooks/useNow.js';
 import { usePositionWatch } from '../hooks/usePositionWatch.js';
+import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
+import { Notice } from '../ui/Notice.js';
 import { PillBar } from '../ui/PillBar.js';
 import { Screen } from '../ui/Screen.js';
+import { Text } from '../ui/Text.js';
+import { TrackingNotice } from '../ui/TrackingNotice.js';
 import { MessageInput } from '../ui/chat/MessageInput.js';
 import { MessageThread } from '../ui/chat/MessageThread.js';
 import { TypingIndicator } from '../ui/chat/TypingIndicator.js';
 
+// `shouldOfferEmergencyNumber` is set for statuses in which dispatch may not see the request.
+const STATUS_PRESENTATIONS = {
+  sending: { icon: 'send', tone: 'info' },
+  unreachable: { icon: 'cloud-off-outline', tone: 'warning', shouldOfferEmergencyNumber: true },
+  failed: { icon: 'alert-circle', tone: 'warning', shouldOfferEmergencyNumber: true },
+  waiting: { icon: 'timer-sand', tone: 'info' },
+  noConsole: { icon: 'account-off', tone: 'warning', shouldOfferEmergencyNumber: true },
+  unanswered: { icon: 'clock-alert', tone: 'warning', shouldOfferEmergencyNumber: true },
+  acknowledged: { icon: 'account-check', tone: 'success' },
+  cancelling: { icon: 'clock-outline', tone: 'neutral' },
+  cancelled: { icon: 'close-circle', tone: 'neutral' },
+  resolved: { icon: 'check-circle', tone: 'neutral' },
+};
+
 const STATUS_MIN_HEIGHT = 72;
+
+/** Returns `{status, icon, tone, isOutdated, shouldOfferEmergencyNumber}` for `request`. */
+export function useHelpStatus(request) {
+  const now = useNow(SECOND_MS);
+  const isQueued = useAtomValue(isSubmissionQueuedAtom);
+  const isOnline = useAtomValue(isNetworkOnlineAtom);
+  const isContactLost = useAtomValue(isHelpContactLostAtom);
+  const status = getHelpStatus(request, { now, isQueued, isOnline });
+  const isOutdated = isContactLost && isRequestActive(request) && request.record !== null;
+  const { icon, tone, shouldOfferEmergencyNumber = isOutdated } = STATUS_PRESENTATIONS[status];
+
+  return { status, icon, tone, isOutdated, shouldOfferEmergencyNumber };
+}
+
+function StatusCard({ kind, status, icon, tone, isOutdated }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const title = t(`help.statuses.${status}.title`);
+  const retryAction = {
+    label: t('common.tryAgain'),
+    onPress: () => submitHelpRequest(store, kind),
+  };
+  useAnnouncement(title);
+  useAnnouncement(isOutdated && t('help.outdated'));
+
+  return (
+    <Notice icon={icon} tone={tone} actions={status === 'failed' ? [retryAction] : []}>
+      <Text role="heading" variant="titleLarge">
+        {title}
+      </Text>
+      <Text variant="bodyMedium" color={isOutdated ? 'warning' : 'text'}>
+        {isOutdated ? t('help.outdated') : t(`help.statuses.${status}.message`)}
+      </Text>
+    </Notice>
+  );
+}
+
+function StatusPillBar({ request }) {
+  const { t } = useTranslation();
+  const { status, isOutdated } = useHelpStatus(request);
+  const title = isOutdated ? t('common.notConnected') : t(`help.statuses.${status}.title`);
+  return <PillBar title={title} />;
+}
+
+/** Shows the status, details and actions of `request`, most urgent first. */
+function RequestPanel({ request, style, onLayout }) {
+  const { t } = useTranslation();
+  const scrollRef = useRef(null);
+  const { shouldOfferEmergencyNumber, ...presentation } = useHelpStatus(request);
+  const isOffCampus = useAtomValue(wasLastOffCampusAtom);
+  const { kind, record } = request;
+  const isActive = isRequestActive(request);
+
+  // A status change has no sound or vibration, so the panel scrolls the status card into view.
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0 });
+  }, [presentation.status, shouldOfferEmergencyNumber, isOffCampus]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      testID="requestPanel"
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      keyboardShouldPersistTaps="handled"
+      onLayout={onLayout}
+      style={style}
+      contentContainerStyle={requestPanelStyles.content}>
+      {isOffCampus && <EmergencyNumberOffer isOffCampus />}
+      <StatusCard kind={kind} {...presentation} />
+      {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
+      {isActive && kind === 'silent' && <TrackingNotice />}
+      {isActive && <QuickAnswers request={request} />}
+      {isActive && kind === 'silent' && (
+        <>
+          <LocationSharing record={record} />
+          <StatusLine icon="volume-off" message={t('help.quietNote')} />
+        </>
+      )}
+      {isActive && kind === 'call' && (
+        <>
+          <StatusLine
+            icon="map-marker"
+            message={record?.positionAt ? t('help.location.once') : t('help.location.missing')}
+          />
+          <SendForHelpRow title={t('help.start')} />
+        </>
+      )}
+      {!isActive && kind === 'silent' && <QuietControl note={t('help.quietEndNote')} />}
+      <AlertBanners />
+    </ScrollView>
+  );
+}
+
+function EndedRequestActions({ request }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const navigation = useNavigation();
+
+  function closeRequest() {
+    navigation.popToTop();
+    dismissHelpRequest(store);
+  }
+
+  return (
+    <>
+      <Button
+        tone="emergency"
+        icon="message-alert"
+        label={t('help.askAgain')}
+        onPress={() => startHelpCountdown(store)}
+      />
+      {hasRequestEnded(request) && (
+        <Button variant="outlined" label={t('common.done')} onPress={closeRequest} />
+      )}
+    </>
+  );
+}
 
 export function HelpRequestScreen() {
   const { t } = useTranslation();
@@ -85,3 +239,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
   },
 }));
+
+const requestPanelStyles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -14,7 +14,7 @@ export function QuietControl({ note }) {
   return useAtomValue(quietUntilMsAtom) === null ? (
     <ListRow
       icon="volume-off"
-      isPale
+      isTonal
       title={t('quiet.start')}
       description={note}
       onPress={() => startQuietPeriod(store)}

@@ -8,7 +8,9 @@ import { quietUntilMsAtom } from '../../state/quiet/atoms.js';
 import { formatTime } from '../../text/timeFormat.js';
 import { Notice } from '../ui/Notice.js';
 
-/** The server chooses the sound of a push, so a change counts only once the server has it. */
+/**
+ * The server selects each push's sound, so a quiet change is unconfirmed while it is in the outbox.
+ */
 export function QuietNotice() {
   const { t } = useTranslation();
   const store = useStore();

@@ -1,22 +1,93 @@
+import { useAtomValue, useStore } from 'jotai';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlertBanners } from './components/AlertBanners.js';
-import { CampusSwitchOffer } from './components/CampusSwitchOffer.js';
 import { EmergencyButton } from './components/EmergencyButton.js';
 import { HomeBar } from './components/HomeBar.js';
-import { NoPushNotice } from './components/NoPushNotice.js';
-import { NotificationsNotice } from './components/NotificationsNotice.js';
 import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
 import { refreshAlerts } from '../../state/alerts/actions.js';
+import { isPushUnavailableAtom } from '../../state/alerts/selectors.js';
+import { permissionsAtom } from '../../state/permissions/atoms.js';
+import { visitedCampusAtom } from '../../state/position/selectors.js';
+import { saveProfile } from '../../state/profile/actions.js';
 import { WalkBanner } from '../FriendWalk/WalkBanner.js';
 import { HelpRequestBanner } from '../Help/HelpRequestBanner.js';
 import { QuietNotice } from '../Help/QuietNotice.js';
 import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
+import { usePermissionFix } from '../hooks/usePermissionFix.js';
+import { usePositionWatch } from '../hooks/usePositionWatch.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';
+import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
+
+function CampusSwitchOffer() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const campus = useAtomValue(visitedCampusAtom);
+  const [declinedCampusId, setDeclinedCampusId] = useState(null);
+  usePositionWatch();
+
+  if (!campus || campus.id === declinedCampusId) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="map-marker-radius"
+      title={t('home.switchOffer.title', { campusName: campus.name })}
+      message={t('home.switchOffer.message')}
+      actions={[
+        {
+          label: t('home.switchOffer.accept'),
+          onPress: () => saveProfile(store, { campusId: campus.id }),
+        },
+        { label: t('common.notNow'), onPress: () => setDeclinedCampusId(campus.id) },
+      ]}
+    />
+  );
+}
+
+function NotificationsNotice() {
+  const { t } = useTranslation();
+  const { status, isEmergencyMuted } = useAtomValue(permissionsAtom).notifications;
+  const fixAction = usePermissionFix('notifications');
+
+  if (status === 'granted' && !isEmergencyMuted) {
+    return null;
+  }
+  const cause = status === 'granted' ? 'emergencyMuted' : 'notificationsOff';
+  return (
+    <Notice
+      tone="warning"
+      icon="bell-off"
+      title={t(`home.${cause}.title`)}
+      message={t(`home.${cause}.message`)}
+      actions={[fixAction]}
+    />
+  );
+}
+
+function NoPushNotice() {
+  const { t } = useTranslation();
+  const isPushUnavailable = useAtomValue(isPushUnavailableAtom);
+  // Without the permission, NotificationsNotice already shows an equivalent warning.
+  const hasPermission = useAtomValue(permissionsAtom).notifications.status === 'granted';
+
+  if (!isPushUnavailable || !hasPermission) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="bell-off"
+      title={t('home.noPush.title')}
+      message={t('home.noPush.message')}
+    />
+  );
+}
 
 export function HomeScreen() {
   const { t } = useTranslation();

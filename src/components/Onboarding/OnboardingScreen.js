@@ -1,15 +1,81 @@
 import { deviceSchema } from '@quadlight/common/schemas/devices.js';
+import { useAtomValue } from 'jotai';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { CampusStep } from './components/CampusStep.js';
 import { OnboardingBar } from './components/OnboardingBar.js';
 import { PermissionsStep } from './components/PermissionsStep.js';
-import { RoleStep } from './components/RoleStep.js';
+import { StepHeading } from './components/StepHeading.js';
 import { WelcomeStep } from './components/WelcomeStep.js';
+import { refreshDirectory } from '../../state/directory/actions.js';
+import { DIRECTORY_RESOURCES } from '../../state/directory/atoms.js';
+import { campusesAtom } from '../../state/directory/selectors.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';
+import { Button } from '../ui/Button.js';
+import { MissingContent } from '../ui/MissingContent.js';
+import { Screen } from '../ui/Screen.js';
+import { FieldError } from '../ui/form/FieldError.js';
 import { useSchemaForm } from '../ui/form/useSchemaForm.js';
+import { CampusRadioList } from '../ui/profile/CampusRadioList.js';
+import { RoleRadioList } from '../ui/profile/RoleRadioList.js';
 
 const STEPS = [WelcomeStep, CampusStep, RoleStep, PermissionsStep];
+
+/** Asks for the form field `name`, with the radio list `Choices`. */
+function ChoiceStep({ name, Choices, form, header, onNext }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+
+  function handleChange(value) {
+    field.onChange(value);
+    form.clearErrors(name);
+  }
+
+  async function handleContinue() {
+    if (await form.trigger(name)) {
+      onNext();
+    }
+  }
+
+  const footer = (
+    <>
+      <FieldError message={fieldState.invalid && t(`onboarding.${name}.missing`)} />
+      <Button label={t('common.continue')} onPress={handleContinue} />
+    </>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <StepHeading
+        title={t(`onboarding.${name}.title`)}
+        message={t(`onboarding.${name}.message`)}
+      />
+      <Choices value={field.value} onChange={handleChange} />
+    </Screen>
+  );
+}
+
+function CampusStep(stepProps) {
+  const hasCampuses = useAtomValue(campusesAtom).length > 0;
+
+  if (hasCampuses) {
+    return <ChoiceStep name="campusId" Choices={CampusRadioList} {...stepProps} />;
+  }
+  return (
+    <Screen header={stepProps.header}>
+      <MissingContent
+        statusAtom={DIRECTORY_RESOURCES.campuses.statusAtom}
+        syncAction={refreshDirectory}
+        textKey="onboarding.missingCampuses"
+        icon="town-hall"
+      />
+    </Screen>
+  );
+}
+
+function RoleStep(stepProps) {
+  return <ChoiceStep name="role" Choices={RoleRadioList} {...stepProps} />;
+}
 
 export function OnboardingScreen() {
   const form = useSchemaForm(deviceSchema);

@@ -5,7 +5,7 @@ import { Portal } from 'react-native-paper';
 import { Toast } from './Toast.js';
 import { openModalCountAtom } from '../../state/ui/atoms.js';
 import { CallPrompt } from '../Emergency/CallPrompt.js';
-import { HelpCountdown } from '../Help/HelpCountdown.js';
+import { HelpCountdown } from '../Help/SendForHelp.js';
 
 /** Shows sheets and toasts over `children`. Its portal host puts them inside the error boundary. */
 export function OverlayHost({ children }) {

@@ -11,7 +11,7 @@ import { IconButton } from '../ui/IconButton.js';
 import { BAR_MAX_FONT_SCALE } from '../ui/PillBar.js';
 import { Text } from '../ui/Text.js';
 
-/** It lies under the pill bar: at the bottom, the keyboard would hide it. */
+/** Renders below the pill bar, because the keyboard would cover a toast at the bottom. */
 export function Toast() {
   const { t } = useTranslation();
   const [toast, setToast] = useAtom(toastAtom);
@@ -39,7 +39,7 @@ export function Toast() {
             style={styles.message}>
             {message}
           </Text>
-          {/* Snackbar's own button would play Android's click. */}
+          {/* Snackbar's built-in button would play Android's touch sound. */}
           <IconButton
             icon="close"
             color="inverseOnSurface"

@@ -1,16 +1,43 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
 
 import { DeletionNotice } from './DeletionNotice.js';
-import { FactList } from './components/FactList.js';
 import { startDeletion } from '../../state/deletion/actions.js';
 import { isDeletionPendingAtom } from '../../state/deletion/selectors.js';
+import { SPACING } from '../../styles/theme.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { Button } from '../ui/Button.js';
+import { Card } from '../ui/Card.js';
 import { ConfirmSheet } from '../ui/ConfirmSheet.js';
 import { Screen } from '../ui/Screen.js';
+import { Text } from '../ui/Text.js';
 import { FieldError } from '../ui/form/FieldError.js';
+
+/** `textKey` has `title` and `items`. `color` is the icons' key in the theme's colors. */
+function FactList({ textKey, icon, color }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isCompact = useIsCompact();
+  const items = Object.values(t(`${textKey}.items`, { returnObjects: true }));
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="titleLarge">
+        {t(`${textKey}.title`)}
+      </Text>
+      {items.map((item) => (
+        <View key={item} style={styles.row}>
+          {!isCompact && <Icon source={icon} size={22} color={colors[color]} />}
+          <Text style={styles.text}>{item}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
 
 export function DeleteDataScreen() {
   const { t } = useTranslation();
@@ -60,3 +87,9 @@ export function DeleteDataScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  text: { flex: 1 },
+});

@@ -42,17 +42,17 @@ export function RecipientFormScreen({ navigation, route }) {
   const otherRecipients = useAtomValue(recipientsAtom).filter(
     ({ id }) => id !== savedRecipient?.id
   );
-  const [isDone, setIsDone] = useState(false);
+  const [isCompleted, setIsCompleted] = useState(false);
   const form = useSchemaForm(formSchema, {
     defaultValues: { recipient: { ...EMPTY_RECIPIENT_ENTRY, ...savedRecipient } },
   });
 
-  // Leaving waits for the render that turns the DiscardPrompt off.
+  // Navigates in an effect, after `isCompleted` has disabled DiscardPrompt.
   useEffect(() => {
-    if (isDone) {
+    if (isCompleted) {
       navigation.goBack();
     }
-  }, [isDone, navigation]);
+  }, [isCompleted, navigation]);
 
   function handleSave({ recipient }) {
     const duplicate = findByAddress(otherRecipients, recipient);
@@ -61,13 +61,13 @@ export function RecipientFormScreen({ navigation, route }) {
       form.setError('recipient.value', { message }, { shouldFocus: true });
     } else {
       saveRecipient(store, { ...recipient, id: savedRecipient?.id });
-      setIsDone(true);
+      setIsCompleted(true);
     }
   }
 
   function handleDelete() {
     removeRecipient(store, savedRecipient.id);
-    setIsDone(true);
+    setIsCompleted(true);
   }
 
   return (
@@ -75,10 +75,10 @@ export function RecipientFormScreen({ navigation, route }) {
       title={savedRecipient ? t('savedRecipients.edit') : t('savedRecipients.add')}
       footer={<Button label={t('savedRecipients.save')} onPress={form.handleSubmit(handleSave)} />}>
       <RecipientEntry form={form} hasSavedRecipients={false} />
-      {savedRecipient && !isDone && (
+      {savedRecipient && !isCompleted && (
         <DeleteButton name={savedRecipient.name} onDelete={handleDelete} />
       )}
-      <DiscardPrompt isEnabled={form.formState.isDirty && !isDone} />
+      <DiscardPrompt isEnabled={form.formState.isDirty && !isCompleted} />
     </Screen>
   );
 }

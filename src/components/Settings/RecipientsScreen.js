@@ -24,7 +24,7 @@ export function RecipientsScreen({ navigation }) {
         renderItem={({ item }) => (
           <ListRow
             icon={CHANNEL_ICONS[item.channel]}
-            isPale
+            isTonal
             title={item.name}
             description={item.value}
             onPress={() => openForm(item)}

@@ -1,13 +1,18 @@
 import { MESSAGE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { createTextSchema } from '@quadlight/common/schemas/fields.js';
 import { useStore } from 'jotai';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { ComposeButton } from './components/ComposeButton.js';
-import { IncludedPosition } from './components/IncludedPosition.js';
 import { PendingShares } from './components/PendingShares.js';
+import { PositionDetails } from './components/PositionDetails.js';
+import { usePositionSummary } from './usePositionSummary.js';
 import { sendImOk } from '../../state/sharing/actions.js';
+import { CheckboxRow } from '../ui/CheckboxRow.js';
+import { LocationDeniedNotice } from '../ui/LocationDeniedNotice.js';
+import { Notice } from '../ui/Notice.js';
 import { PillBar } from '../ui/PillBar.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
@@ -23,6 +28,37 @@ const formSchema = z.object({
   hasPosition: z.boolean(),
 });
 
+/** Shows the position that the message will hold, and edits the form's field `hasPosition`. */
+function IncludedPosition({ control }) {
+  const { t } = useTranslation();
+  const summary = usePositionSummary();
+  const { value, onChange } = useController({ control, name: 'hasPosition' }).field;
+
+  if (summary.status === 'denied') {
+    return <LocationDeniedNotice message={t('imOk.denied')} />;
+  }
+  if (!summary.position) {
+    return (
+      <Notice
+        tone={summary.status === 'locating' ? 'info' : 'warning'}
+        icon="crosshairs-question"
+        title={summary.title}
+        message={t('imOk.noFix')}
+      />
+    );
+  }
+  return (
+    <CheckboxRow
+      icon="map-marker"
+      title={t('imOk.includeLocation')}
+      description={summary.title}
+      isChecked={value}
+      onChange={onChange}>
+      <PositionDetails summary={summary} />
+    </CheckboxRow>
+  );
+}
+
 export function ImOkScreen() {
   const { t } = useTranslation();
   const store = useStore();
@@ -36,7 +72,7 @@ export function ImOkScreen() {
 
   async function handleSubmit(values) {
     if (await sendImOk(store, values)) {
-      // The values stay, for a resend or the next person, but no longer count as unsent.
+      // Keeps `values` for another message, and clears `isDirty` to disable DiscardPrompt.
       form.reset(values);
     }
   }

@@ -1,21 +1,53 @@
+import { useStore } from 'jotai';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingPosition } from './components/MissingPosition.js';
 import { PendingShares } from './components/PendingShares.js';
 import { ShareSheet } from './components/ShareSheet.js';
 import { usePositionSummary } from './usePositionSummary.js';
+import { locatePhone } from '../../state/position/actions.js';
+import { usePermissionFix } from '../hooks/usePermissionFix.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { LoadingState } from '../ui/LoadingState.js';
 import { PillBar } from '../ui/PillBar.js';
 import { Screen } from '../ui/Screen.js';
 import { MapScreen } from '../ui/map/MapScreen.js';
 
 const PREVIEW_ZOOM = 17;
 
+/** Shows why there is no position to share. `status` is 'locating', 'denied' or 'stale'. */
+function MissingPosition({ status }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const permissionFix = usePermissionFix('location');
+
+  if (status === 'locating') {
+    return <LoadingState label={t('location.locating')} />;
+  }
+  return status === 'denied' ? (
+    <EmptyState
+      icon="map-marker-off"
+      tone="warning"
+      title={t('location.denied')}
+      message={t('shareLocation.denied')}
+      action={{ ...permissionFix, variant: 'filled' }}
+    />
+  ) : (
+    <EmptyState
+      icon="crosshairs-question"
+      tone="warning"
+      title={t('location.unavailable')}
+      message={t('shareLocation.noFix')}
+      action={{ label: t('common.tryAgain'), onPress: () => locatePhone(store) }}
+    />
+  );
+}
+
 function PositionPreview({ summary, header }) {
   const { t } = useTranslation();
   const mapRef = useRef(null);
   const { lat, lng } = summary.position;
-  // The blue dot stands for a current position, so an old one gets a pin.
+  // The position dot implies a fresh fix, so a stale fix is drawn as a pin.
   const pin = { id: 'lastKnown', kind: 'pin', lat, lng, label: t('shareLocation.lastKnownPin') };
 
   useEffect(() => {

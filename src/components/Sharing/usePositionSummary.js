@@ -16,7 +16,7 @@ const MISSING_POSITION_TITLE_KEYS = {
   stale: 'location.unavailable',
 };
 
-/** Returns `useCurrentPosition()` with the words for it: `title`, `coordinates` and `warnings`. */
+/** Returns `useCurrentPosition()` with its localized `title`, `coordinates` and `warnings`. */
 export function usePositionSummary() {
   const { t, i18n } = useTranslation();
   const { status, position } = useCurrentPosition();

@@ -21,7 +21,10 @@ function renderRow({ item: { kind, record } }) {
   return kind === 'sent' ? <SentTipRow tip={record} /> : <AnonymousTipRow tip={record} />;
 }
 
-/** Opening it makes no request: one with the token could follow an anonymous tip by seconds. */
+/**
+ * Sends no request on mount: an authenticated request seconds after an anonymous tip would let the
+ * server link the tip to the device by time.
+ */
 export function MyTipsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,15 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAtom, useAtomValue } from 'jotai';
+import { useAtom, useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EditTipButton } from './components/EditTipButton.js';
-import { SentOutcome } from './components/SentOutcome.js';
-import { UnsentOutcome } from './components/UnsentOutcome.js';
+import { EmergencyLine } from './components/EmergencyLine.js';
+import { PhotoOmittedNotice } from './components/PhotoOmittedNotice.js';
+import { RefCodeCard } from './components/RefCodeCard.js';
+import { describeTipRefusal } from './tipRefusals.js';
+import { isDisconnectedAtom } from '../../state/connection/selectors.js';
+import { playHaptic } from '../../state/quiet/actions.js';
 import { tipSubmissionAtom } from '../../state/tips/atoms.js';
 import { submittedEntryAtom } from '../../state/tips/selectors.js';
+import { SPACING } from '../../styles/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Button } from '../ui/Button.js';
+import { EmptyState } from '../ui/EmptyState.js';
 import { Screen } from '../ui/Screen.js';
+
+function SentOutcome({ refCode, isAnonymous, isPhotoOmitted }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const textKey = isAnonymous ? 'tips.outcome.sentAnonymously' : 'tips.outcome.sent';
+  const title = t(`${textKey}.title`);
+
+  useAnnouncement(title);
+  useEffect(() => playHaptic(store, 'success'), [store]);
+
+  return (
+    <View style={styles.outcome}>
+      {isPhotoOmitted && <PhotoOmittedNotice />}
+      <View>
+        <EmptyState
+          icon="check-bold"
+          tone="success"
+          title={title}
+          message={t(`${textKey}.message`)}
+        />
+      </View>
+      <RefCodeCard refCode={refCode} />
+    </View>
+  );
+}
+
+function describeOutcome({ refusal }, isDisconnected, t) {
+  if (refusal) {
+    const message = describeTipRefusal(refusal, t);
+    return { icon: 'alert-circle', tone: 'warning', title: t('outbox.refused.tip'), message };
+  }
+  return isDisconnected
+    ? {
+        icon: 'clock-outline',
+        tone: 'warning',
+        ...t('tips.outcome.pending', { returnObjects: true }),
+      }
+    : { icon: 'send-clock', ...t('tips.outcome.sending', { returnObjects: true }) };
+}
+
+function UnsentOutcome({ entry }) {
+  const { t } = useTranslation();
+  const outcome = describeOutcome(entry, useAtomValue(isDisconnectedAtom), t);
+
+  useAnnouncement(outcome.title);
+  return (
+    <>
+      <EmptyState {...outcome} />
+      <EmergencyLine />
+    </>
+  );
+}
 
 export function TipConfirmationScreen() {
   const { t } = useTranslation();
@@ -42,3 +102,7 @@ export function TipConfirmationScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+});

@@ -3,15 +3,29 @@ import { useAtomValue, useStore } from 'jotai';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PinSheet } from './components/PinSheet.js';
+import { LocationRow } from './components/LocationRow.js';
 import { campusAtom, campusesAtom } from '../../state/directory/selectors.js';
 import { updateTipDraft } from '../../state/tips/draft.js';
 import { campusBuildingsAtom } from '../../state/tips/selectors.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';
+import { Button } from '../ui/Button.js';
+import { Sheet } from '../ui/Sheet.js';
+import { Text } from '../ui/Text.js';
 import { MapPointList } from '../ui/map/MapPointList.js';
 import { MapScreen } from '../ui/map/MapScreen.js';
 import { SearchBar } from '../ui/map/SearchBar.js';
 import { useMapPointSearch } from '../ui/map/useMapPointSearch.js';
+
+function PinSheet({ pin, onConfirm }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t('tips.pin.title')}
+      footer={pin && <Button icon="check" label={t('tips.pin.confirm')} onPress={onConfirm} />}>
+      {pin ? <LocationRow location={pin} /> : <Text>{t('tips.pin.instruction')}</Text>}
+    </Sheet>
+  );
+}
 
 export function TipPinScreen() {
   const { t } = useTranslation();

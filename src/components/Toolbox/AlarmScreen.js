@@ -20,7 +20,7 @@ export function AlarmScreen() {
   const [requestStart, quietSheet] = useQuietConfirmation('alarm', () => startSiren(store));
 
   useScreenKeptOn(isOn);
-  // The siren must not outlive the screen that has its stop button.
+  // Stops the siren on unmount, because only this screen has a stop button.
   useEffect(() => () => stopSiren(store), [store]);
 
   function callPolice() {

@@ -26,7 +26,7 @@ export function GuidesScreen({ navigation }) {
         renderItem={({ item }) => (
           <ListRow
             icon="book-open-variant"
-            isPale
+            isTonal
             title={item.title}
             onPress={() => navigation.navigate('Guide', { guideId: item.id })}
           />

@@ -1,15 +1,18 @@
+import { formatMinutesAndSeconds } from '@quadlight/common/durationFormat.js';
+import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
 import { useNavigation } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScheduledCallNotice } from './components/ScheduledCallNotice.js';
 import { ToolCard } from './components/ToolCard.js';
-import { startSiren, turnOnLight } from '../../state/toolbox/actions.js';
+import { cancelScheduledFakeCall, startSiren, turnOnLight } from '../../state/toolbox/actions.js';
 import { scheduledFakeCallAtom } from '../../state/toolbox/atoms.js';
 import { SPACING } from '../../styles/theme.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
+import { useNow } from '../hooks/useNow.js';
 import { ListRow } from '../ui/ListRow.js';
+import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 
@@ -23,6 +26,20 @@ const TOOL_CARDS = [
     startAction: startSiren,
   },
 ];
+
+function ScheduledCallNotice({ call: { callerName, ringsAt } }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const remainingMs = getElapsedMs(useNow(SECOND_MS), ringsAt);
+  return (
+    <Notice
+      icon="phone-clock"
+      title={t('fakeCall.scheduledTitle', { callerName })}
+      message={t('fakeCall.ringsIn', { duration: formatMinutesAndSeconds(remainingMs) })}
+      actions={[{ label: t('fakeCall.cancel'), onPress: () => cancelScheduledFakeCall(store) }]}
+    />
+  );
+}
 
 function ToolRow({ textKey, icon, screen }) {
   const { t } = useTranslation();

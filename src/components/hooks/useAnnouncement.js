@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` when it appears or changes. */
+/** Announces `message` to the screen reader on mount and on each change. */
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const COMPACT_WIDTH = 240;
 
-/** Tells whether the text is so large for the screen that decoration has to give way to it. */
+/** Returns whether `width / fontScale` is under `COMPACT_WIDTH`. Layouts then omit decoration. */
 export function useIsCompact() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < COMPACT_WIDTH;

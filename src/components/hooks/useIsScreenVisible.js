@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 
 import { isForegroundAtom } from '../../state/device/atoms.js';
 
-/** Tells whether the screen is on top of the stack and the app is in the foreground. */
+/** Returns whether the screen is on top of the stack and the app is in the foreground. */
 export function useIsScreenVisible() {
   const isFocused = useIsFocused();
   return useAtomValue(isForegroundAtom) && isFocused;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { canPromptFor, fixPermission } from '../../state/permissions/actions.js';
 import { permissionsAtom } from '../../state/permissions/atoms.js';
 
-/** Returns the props of a Button that prompts for the permission `name`, or opens the settings. */
+/** Returns the props of a Button that requests the permission `name`, or opens the settings. */
 export function usePermissionFix(name) {
   const { t } = useTranslation();
   const store = useStore();

@@ -7,7 +7,7 @@ import { createStylesHook, RADIUS, SPACING } from '../../styles/theme.js';
 /** A short status or count. */
 export function Badge({ label, icon, tone = 'neutral', isSolid = false }) {
   const styles = useStyles(tone);
-  const contentStyle = isSolid ? styles.solidContent : styles.paleContent;
+  const contentStyle = isSolid ? styles.solidContent : styles.tonalContent;
   return (
     <View style={[styles.badge, isSolid && styles.solid]}>
       {icon && <Icon source={icon} size={14} color={contentStyle.color} />}
@@ -32,6 +32,6 @@ const useStyles = createStylesHook((theme, tone) => ({
   },
   solid: { backgroundColor: tone.fill },
   label: { flexShrink: 1 },
-  paleContent: { color: tone.accent },
+  tonalContent: { color: tone.accent },
   solidContent: { color: tone.onFill },
 }));

@@ -8,7 +8,7 @@ export function CheckboxRow({ isChecked, onChange, ...rowProps }) {
     <ListRow
       role="checkbox"
       aria-checked={isChecked}
-      isPale={!isChecked}
+      isTonal={!isChecked}
       onPress={() => onChange(!isChecked)}
       trailing={
         <Icon

@@ -4,7 +4,7 @@ import { Button } from './Button.js';
 import { ModalSheet } from './ModalSheet.js';
 import { Text } from './Text.js';
 
-/** Asks before an action. `action` holds the props of the confirming Button. */
+/** A confirmation dialog. `action` holds the props of the confirming Button. */
 export function ConfirmSheet({ message, action, cancelLabel, onCancel, children, ...sheetProps }) {
   const { t } = useTranslation();
   return (

@@ -1,5 +1,6 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
 import { useStore } from 'jotai';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,9 +8,29 @@ import { ConfirmSheet } from './ConfirmSheet.js';
 import { Text } from './Text.js';
 import { playHaptic } from '../../state/quiet/actions.js';
 import { createStylesHook } from '../../styles/theme.js';
-import { useCountdown } from '../hooks/useCountdown.js';
 
 const COUNTDOWN_SECONDS = 3;
+
+/** Returns the seconds left and calls `onComplete` once at zero. Unmounting cancels it. */
+function useCountdown(durationSeconds, onComplete) {
+  const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
+  const handleComplete = useEffectEvent(onComplete);
+
+  useEffect(() => {
+    let elapsedSeconds = 0;
+    const interval = setInterval(() => {
+      elapsedSeconds += 1;
+      setRemainingSeconds(durationSeconds - elapsedSeconds);
+      if (elapsedSeconds >= durationSeconds) {
+        clearInterval(interval);
+        handleComplete();
+      }
+    }, SECOND_MS);
+    return () => clearInterval(interval);
+  }, [durationSeconds]);
+
+  return remainingSeconds;
+}
 
 /**
  * Counts down from its mount and then calls `onComplete`, which the `skipLabel` button does at once.

@@ -5,12 +5,12 @@ import { createStylesHook } from '../../styles/theme.js';
 
 const ICON_SIZES = { medium: 24, large: 40 };
 
-/** An icon on a colored circle. `isPale` uses the tone's container color instead of its fill. */
-export function Disc({ icon, tone, isPale = false, size = 'medium' }) {
+/** An icon on a colored circle. `isTonal` uses the tone's container color instead of its fill. */
+export function Disc({ icon, tone, isTonal = false, size = 'medium' }) {
   const styles = useStyles(tone);
-  const { color } = isPale ? styles.paleIcon : styles.solidIcon;
+  const { color } = isTonal ? styles.tonalIcon : styles.solidIcon;
   return (
-    <View aria-hidden style={[styles.disc, styles[size], isPale ? styles.pale : styles.solid]}>
+    <View aria-hidden style={[styles.disc, styles[size], isTonal ? styles.tonal : styles.solid]}>
       <Icon source={icon} size={ICON_SIZES[size]} color={color} />
     </View>
   );
@@ -22,6 +22,6 @@ const useStyles = createStylesHook((theme, tone) => ({
   large: { width: 80, height: 80, borderRadius: 40 },
   solid: { backgroundColor: tone.fill },
   solidIcon: { color: tone.onFill },
-  pale: { backgroundColor: tone.container },
-  paleIcon: { color: tone.accent },
+  tonal: { backgroundColor: tone.container },
+  tonalIcon: { color: tone.accent },
 }));

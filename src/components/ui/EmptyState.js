@@ -9,7 +9,7 @@ import { SPACING } from '../../styles/theme.js';
 export function EmptyState({ icon, tone, title, message, action }) {
   return (
     <View style={styles.container}>
-      <Disc icon={icon} tone={tone} size="large" isPale />
+      <Disc icon={icon} tone={tone} size="large" isTonal />
       <Text role="heading" variant="titleLarge" isCentered>
         {title}
       </Text>

@@ -7,11 +7,13 @@ import { Text } from './Text.js';
 import { SPACING } from '../../styles/theme.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 
-/** A card led by a disc. `children` go under the description; `trailing` replaces the chevron. */
+/**
+ * A row with a leading Disc. `children` go under the description; `trailing` replaces the chevron.
+ */
 export function ListRow({
   icon,
   tone,
-  isPale,
+  isTonal,
   title,
   description,
   trailing,
@@ -25,7 +27,7 @@ export function ListRow({
 
   return (
     <Card style={[styles.row, style]} {...cardProps}>
-      {icon && !isCompact && <Disc icon={icon} tone={tone} isPale={isPale} />}
+      {icon && !isCompact && <Disc icon={icon} tone={tone} isTonal={isTonal} />}
       <View style={styles.content}>
         <Text variant="titleMedium">{title}</Text>
         {description ? (

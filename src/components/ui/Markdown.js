@@ -33,7 +33,7 @@ const RENDER_RULES = {
   ...Object.fromEntries(HEADING_TYPES.map((type) => [type, renderHeading])),
   link: renderLink,
   blocklink: renderLink,
-  // An image would be missing offline, and would tell its host who reads the page.
+  // Images are omitted: they fail offline, and a request reveals the reader's IP address.
   image: () => null,
   // As in the console's preview, a single line break is a space.
   softbreak: (node) => <Text key={node.key}> </Text>,
@@ -48,7 +48,7 @@ export const Markdown = memo(function Markdown({ source }) {
 });
 
 const useStyles = createStylesHook(({ colors, fonts }) => {
-  const box = { borderColor: colors.border, backgroundColor: colors.surface };
+  const blockStyle = { borderColor: colors.border, backgroundColor: colors.surface };
   const listMarker = { marginLeft: SPACING.xs, marginRight: SPACING.md };
   return {
     body: { ...fonts.bodyLarge, color: colors.text },
@@ -62,11 +62,11 @@ const useStyles = createStylesHook(({ colors, fonts }) => {
     list_item: { marginVertical: SPACING.xs },
     bullet_list_icon: { ...listMarker, fontFamily: FONT_FAMILIES.bold },
     ordered_list_icon: listMarker,
-    blockquote: { ...box, borderColor: colors.gold, paddingHorizontal: SPACING.md },
-    code_inline: { ...box, padding: 0 },
-    code_block: box,
-    fence: box,
-    table: box,
+    blockquote: { ...blockStyle, borderColor: colors.gold, paddingHorizontal: SPACING.md },
+    code_inline: { ...blockStyle, padding: 0 },
+    code_block: blockStyle,
+    fence: blockStyle,
+    table: blockStyle,
     tr: { borderColor: colors.border },
     hr: { marginVertical: SPACING.md, backgroundColor: colors.border },
   };

@@ -1,11 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BackButton } from './BackButton.js';
+import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { createStylesHook, RADIUS, SPACING } from '../../styles/theme.js';
 
-// The bar does not scroll, so its text grows less than the content's.
+// Caps the font scale, because the bar is fixed and its height reduces the scrolling area.
 export const BAR_MAX_FONT_SCALE = 1.5;
+
+function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
+  );
+}
 
 /** The header of every screen. `children` replace the title, and `leading` the back button. */
 export function PillBar({ title, leading = <BackButton />, trailing, children }) {

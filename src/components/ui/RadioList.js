@@ -18,7 +18,7 @@ export function RadioList({ label, options, value, onChange }) {
             key={optionValue}
             role="radio"
             aria-checked={isChecked}
-            isPale={!isChecked}
+            isTonal={!isChecked}
             style={isChecked && styles.checked}
             onPress={() => onChange(optionValue)}
             trailing={

@@ -7,7 +7,7 @@ export function Touchable({ role = 'button', disabled, style, ...pressableProps 
   return (
     <Pressable
       role={role}
-      // Android's click on each tap could reveal a member who is hiding.
+      // Android's touch sound could reveal a member who is hiding.
       android_disableSound
       disabled={disabled}
       style={({ pressed }) => [

@@ -9,7 +9,7 @@ import { usePermissionFix } from '../hooks/usePermissionFix.js';
 import { useRetryAction } from '../hooks/useRetryAction.js';
 import { useServices } from '../hooks/useServices.js';
 
-/** For a screen whose record is being tracked. It appears while the phone cannot do that properly. */
+/** Shows the current `trackingProblemAtom` value, if any, with the action that resolves it. */
 export function TrackingNotice() {
   const { t } = useTranslation();
   const { location } = useServices();

@@ -23,7 +23,7 @@ export const ThreadRow = memo(function ThreadRow({ thread: { current, alerts }, 
     <ListRow
       icon={icon}
       tone={rowTone}
-      isPale={status !== 'active'}
+      isTonal={status !== 'active'}
       title={title}
       description={formatDateTime(current.sentAt, locale)}
       onPress={() => navigation.navigate('AlertDetail', { alertId: current.id })}

@@ -17,7 +17,7 @@ import { Touchable } from '../../ui/Touchable.js';
 
 const STATUS_TONES = { open: 'success', closed: 'warning', unknown: 'neutral' };
 
-/** Shows `status` and today's hours, and opens those of the week. */
+/** Shows `status` and today's office hours. A press opens the weekly schedule. */
 export function OfficeHoursButton({ district, status }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

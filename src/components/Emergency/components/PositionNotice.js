@@ -21,7 +21,7 @@ function describePosition({ status, position, proximity, language }, t) {
   };
 }
 
-/** Has the same lines with and without a fix, so that the numbers below do not move under a thumb. */
+/** Renders the same lines with and without a fix, so that the contact rows below do not shift. */
 export function PositionNotice() {
   const { t, i18n } = useTranslation();
   const { status, position } = useCurrentPosition();

@@ -5,7 +5,7 @@ import { endWalk } from '../../../state/walks/actions.js';
 import { ConfirmingButton } from '../../ui/ConfirmingButton.js';
 import { useWalkText } from '../useWalkText.js';
 
-/** It asks first, because a thumb that aims for Call Police can land on it. */
+/** Requires confirmation, because it is adjacent to Call Police and can be pressed by mistake. */
 export function CancelWalkButton(buttonProps) {
   const { t } = useTranslation();
   const store = useStore();

@@ -2,22 +2,41 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DestinationPrompt } from './DestinationPrompt.js';
+import { CancelWalkButton } from './CancelWalkButton.js';
 import { StartSheet } from './StartSheet.js';
 import { WalkMap } from './WalkMap.js';
 import { WatcherChip } from './WatcherChip.js';
-import { walkCampusAtom } from '../../../state/walks/selectors.js';
+import { walkCampusAtom, watcherNameAtom } from '../../../state/walks/selectors.js';
 import { useCampusPoints } from '../../CampusMap/useCampusPoints.js';
 import { useListMode } from '../../CampusMap/useListMode.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useBackHandler } from '../../hooks/useBackHandler.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Chip } from '../../ui/Chip.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { Text } from '../../ui/Text.js';
 import { MapPointList } from '../../ui/map/MapPointList.js';
 import { MissingMapPoints } from '../../ui/map/MissingMapPoints.js';
 import { SearchBar } from '../../ui/map/SearchBar.js';
 import { useMapPointSearch } from '../../ui/map/useMapPointSearch.js';
+import { useWalkText } from '../useWalkText.js';
 
 const DESTINATION_TYPES = ['building'];
+
+function DestinationPrompt() {
+  const { t } = useTranslation();
+  const hasMap = useServices().map.isAvailable;
+  const watcherName = useAtomValue(watcherNameAtom);
+  const { title, message } = useWalkText('accepted');
+  useAnnouncement(title);
+
+  return (
+    <Sheet title={title}>
+      <Text>{hasMap ? t('walk.destination.hint', { watcherName }) : message}</Text>
+      <CancelWalkButton variant="outlined" label={t('walk.cancel.action')} />
+    </Sheet>
+  );
+}
 
 export function DestinationPicker() {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ import { Screen } from '../../ui/Screen.js';
 import { PHASE_APPEARANCES } from '../appearances.js';
 import { useWalkText } from '../useWalkText.js';
 
-// The first button of each ending is its main action.
+// The first name in each list is the primary button.
 const BUTTON_NAMES_BY_PHASE = {
   arrived: ['done', 'newWalk'],
   cancelled: ['done', 'newWalk'],

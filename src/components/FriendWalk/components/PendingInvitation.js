@@ -35,7 +35,7 @@ export function PendingInvitation() {
       <EmptyState {...PHASE_APPEARANCES.invited} {...text} />
       <ListRow
         icon={CHANNEL_ICONS[walk.channel]}
-        isPale
+        isTonal
         title={walk.watcherValue}
         description={t('walk.invited.expiry', { minuteCount })}
       />

@@ -42,12 +42,12 @@ function BackgroundLocationSheet({ onAnswer }) {
   );
 }
 
-/** Before the first walk it explains background location. The walk starts with either answer. */
+/** Explains background location before the first walk, which starts even if that is declined. */
 export function StartButton({ destination, disabled }) {
   const { t } = useTranslation();
   const store = useStore();
   const [runStartWalk, isStarting] = useAsyncAction(startWalk);
-  const [isExplaining, setIsExplaining] = useState(false);
+  const [isRationaleOpen, setIsRationaleOpen] = useState(false);
   const [error, setError] = useState(null);
 
   function submitStart() {
@@ -57,14 +57,14 @@ export function StartButton({ destination, disabled }) {
 
   function handlePress() {
     if (shouldExplainBackgroundLocation(store)) {
-      setIsExplaining(true);
+      setIsRationaleOpen(true);
     } else {
       submitStart();
     }
   }
 
   async function handleAnswer(isAccepted) {
-    setIsExplaining(false);
+    setIsRationaleOpen(false);
     await answerBackgroundLocation(store, isAccepted);
     submitStart();
   }
@@ -79,7 +79,7 @@ export function StartButton({ destination, disabled }) {
         isLoading={isStarting}
         onPress={handlePress}
       />
-      {isExplaining && <BackgroundLocationSheet onAnswer={handleAnswer} />}
+      {isRationaleOpen && <BackgroundLocationSheet onAnswer={handleAnswer} />}
     </>
   );
 }

@@ -18,7 +18,7 @@ import { WalkingDistance } from '../../ui/map/WalkingDistance.js';
 import { formatDestinationTitle } from '../destinations.js';
 import { useWalkText } from '../useWalkText.js';
 
-function selectIsTooClose(destination) {
+function createArrivalRadiusAtom(destination) {
   return atom((get) => {
     const position = get(freshPositionAtom);
     return position !== null && isArrivalFix(position, destination);
@@ -35,7 +35,9 @@ export function StartSheet({ destination, onClose }) {
   const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
   const isLocationGranted = useAtomValue(isLocationGrantedAtom);
-  const isTooClose = useAtomValue(useMemo(() => selectIsTooClose(destination), [destination]));
+  const isWithinArrivalRadius = useAtomValue(
+    useMemo(() => createArrivalRadiusAtom(destination), [destination])
+  );
   const privacyText = useWalkText('privacy');
   const title = formatDestinationTitle(destination, t);
   useAnnouncement(title);
@@ -45,11 +47,14 @@ export function StartSheet({ destination, onClose }) {
       title={title}
       onClose={onClose}
       footer={
-        <StartButton destination={destination} disabled={isTooClose || !isLocationGranted} />
+        <StartButton
+          destination={destination}
+          disabled={isWithinArrivalRadius || !isLocationGranted}
+        />
       }>
       <WalkingDistance destination={destination} />
       <LocationAccessNotice />
-      {isTooClose ? (
+      {isWithinArrivalRadius ? (
         <WalkNotice
           icon="map-marker-radius"
           textName="tooClose"

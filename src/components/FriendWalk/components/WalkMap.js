@@ -11,7 +11,7 @@ import { walkCampusAtom } from '../../../state/walks/selectors.js';
 import { MapScreen } from '../../ui/map/MapScreen.js';
 import { createDestinationMarker } from '../destinations.js';
 
-// A camera that followed every fix would undo the walker's own pan and zoom.
+// The camera refits only after a move this long, because a refit resets the user's pan and zoom.
 const REFIT_DISTANCE_M = 50;
 
 const cameraAnchorAtom = selectAtom(usablePositionAtom, (position, anchor) => {

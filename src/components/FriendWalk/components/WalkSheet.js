@@ -15,12 +15,15 @@ import { formatDestinationTitle } from '../destinations.js';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
-/** The less room there is, the more buttons scroll with the warnings. Call Police never does. */
+/**
+ * In a short window or with large text, buttons move from the footer to the scrolling content. Call
+ * Police always stays in the footer.
+ */
 export function WalkSheet({ destination }) {
   const { t } = useTranslation();
   const store = useStore();
   const isCompact = useIsCompact();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+  const isHeightConstrained = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
 
   const arriveButton = (
     <Button icon="check" label={t('walk.arrive')} onPress={() => endWalk(store, 'arrive')} />
@@ -34,7 +37,7 @@ export function WalkSheet({ destination }) {
   );
   const footer = (
     <>
-      {!isShort && arriveButton}
+      {!isHeightConstrained && arriveButton}
       <View style={styles.row}>
         {!isCompact && cancelButton}
         <Button
@@ -51,7 +54,7 @@ export function WalkSheet({ destination }) {
     <Sheet title={formatDestinationTitle(destination, t)} footer={footer}>
       <WalkWarnings />
       {!isCompact && <WalkProgress destination={destination} />}
-      {isShort && arriveButton}
+      {isHeightConstrained && arriveButton}
       {isCompact && <WalkProgress destination={destination} />}
       {isCompact && cancelButton}
     </Sheet>

@@ -49,16 +49,16 @@ function DrivingPrompt() {
 
 function SignalNotice() {
   const { t } = useTranslation();
-  const isTrackingProperly = useAtomValue(trackingProblemAtom) === null;
+  const hasTrackingProblem = useAtomValue(trackingProblemAtom) !== null;
   const isSignalLost = useIsDue(getSignalLossDelayMs);
 
   if (isSignalLost) {
     return <WalkNotice icon="signal-off" textName="signalLoss" />;
   }
-  return isTrackingProperly && <ConnectionNotice message={t('walk.active.offline')} />;
+  return !hasTrackingProblem && <ConnectionNotice message={t('walk.active.offline')} />;
 }
 
-/** None of these is modal, so that a question never covers Call Police. */
+/** The warnings render inline, because a modal would cover the Call Police button. */
 export function WalkWarnings() {
   const isFlagged = useAtomValue(isWalkFlaggedAtom);
   return (

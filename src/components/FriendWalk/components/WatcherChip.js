@@ -10,7 +10,7 @@ import { ModalSheet } from '../../ui/ModalSheet.js';
 import { Text } from '../../ui/Text.js';
 import { WATCHER_APPEARANCES } from '../appearances.js';
 
-/** Says whether anyone is watching. A tap explains that, and offers the link again. */
+/** Shows the watcher status. A press opens its explanation and the buttons that resend the link. */
 export function WatcherChip() {
   const { t } = useTranslation();
   const status = useAtomValue(watcherStatusAtom);

@@ -16,7 +16,7 @@ import { Notice } from '../../ui/Notice.js';
 const EXTENSION_OFFER_MS = 10 * MINUTE_MS;
 const LIVE_POSITION_MAX_AGE_MS = MINUTE_MS;
 
-/** Says "live" only while the phone tracks and the server confirms a recent position. */
+/** Returns the "live" text only if tracking is uninterrupted and `record.positionAt` is recent. */
 function describeSharing({ record, isInterrupted, now, time }, t) {
   if (!record?.positionAt) {
     return t('help.location.missing');

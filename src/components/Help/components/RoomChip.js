@@ -13,7 +13,7 @@ import { useSchemaForm } from '../../ui/form/useSchemaForm.js';
 
 const roomSchema = helpDetailsSchema.pick({ room: true });
 
-/** The form outlives its sheet, so that closing the sheet keeps what was typed. */
+/** The form state is held outside the sheet, so that closing the sheet keeps the input. */
 export function RoomChip({ room }) {
   const { t } = useTranslation();
   const store = useStore();
@@ -47,7 +47,7 @@ export function RoomChip({ room }) {
             name="room"
             label={t('help.room.label')}
             hint={t('help.room.hint')}
-            // The sheet would miss a keyboard that never closed, and so stay behind it.
+            // A keyboard that is already open emits no show event, so it would cover the sheet.
             autoFocus={!Keyboard.isVisible()}
             enterKeyHint="send"
             onSubmitEditing={submitRoom}

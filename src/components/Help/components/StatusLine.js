@@ -4,7 +4,7 @@ import { Icon, useTheme } from 'react-native-paper';
 import { SPACING } from '../../../styles/theme.js';
 import { Text } from '../../ui/Text.js';
 
-/** A fact that needs no action, so it is less prominent than a Notice. */
+/** An icon and `message` with no action, less prominent than a Notice. */
 export function StatusLine({ icon, message }) {
   const { colors } = useTheme();
   return (

@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/IconButton.js';
 import { Logo } from '../../ui/Logo.js';
 import { PillBar } from '../../ui/PillBar.js';
 
-/** Offers the public emergency number on every step: someone may install the app because of one. */
+/** Offers the public emergency number on every step, since setup may happen during an emergency. */
 export function OnboardingBar({ stepIndex, stepCount, onBack }) {
   const { t } = useTranslation();
   const store = useStore();

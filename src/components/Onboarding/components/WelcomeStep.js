@@ -42,7 +42,7 @@ export function WelcomeStep({ header, onNext }) {
       {BENEFITS.map(({ name, ...discProps }) => (
         <ListRow
           key={name}
-          isPale
+          isTonal
           title={t(`onboarding.benefits.${name}.title`)}
           description={t(`onboarding.benefits.${name}.description`)}
           {...discProps}

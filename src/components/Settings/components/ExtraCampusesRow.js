@@ -14,9 +14,9 @@ export function ExtraCampusesRow() {
   const otherCampuses = useAtomValue(campusesAtom).filter(({ id }) => id !== campusId);
   const extraCampuses = otherCampuses.filter(({ id }) => extraCampusIds.includes(id));
 
-  function setFollowed(id, isFollowed) {
+  function setCampusSubscription(id, isSubscribed) {
     const otherIds = extraCampusIds.filter((extraId) => extraId !== id);
-    saveProfile(store, { extraCampusIds: isFollowed ? [...otherIds, id] : otherIds });
+    saveProfile(store, { extraCampusIds: isSubscribed ? [...otherIds, id] : otherIds });
   }
 
   if (otherCampuses.length === 0) {
@@ -37,7 +37,7 @@ export function ExtraCampusesRow() {
             icon="town-hall"
             title={name}
             isChecked={extraCampusIds.includes(id)}
-            onChange={(isFollowed) => setFollowed(id, isFollowed)}
+            onChange={(isSubscribed) => setCampusSubscription(id, isSubscribed)}
           />
         ))
       }

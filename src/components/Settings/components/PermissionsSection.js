@@ -62,7 +62,7 @@ export function PermissionsSection() {
       <PermissionRow
         name="backgroundLocation"
         icon="map-marker-path"
-        // The system offers "always" only to an app that has "while using".
+        // The system grants background location only after foreground location.
         fixName={isLocationGranted ? 'backgroundLocation' : 'location'}
       />
       <PermissionRow name="camera" icon="camera" />

@@ -5,7 +5,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../../styles/theme.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { Text } from '../../ui/Text.js';
 
-/** `color`, a key of the theme's colors, is that of the icon. `children` go under the description. */
+/** `color` is the icon's key in the theme's colors. `children` render under the description. */
 export function SettingsRow({
   icon,
   color = 'primary',

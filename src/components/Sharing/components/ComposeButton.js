@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button.js';
 import { CHANNEL_ICONS } from '../../ui/recipients/channels.js';
 
-/** Submits a `form` with a RecipientEntry. It names the composer, since the member sends from there. */
+/** Submits a `form` with a RecipientEntry. Its label names the composer, which does the sending. */
 export function ComposeButton({ form: { control, handleSubmit }, onSubmit }) {
   const { t } = useTranslation();
   const channel = useWatch({ control, name: 'recipient.channel' });

@@ -17,7 +17,10 @@ import {
 
 const formSchema = z.object({ recipient: optionalNameEntrySchema });
 
-/** Asks for a recipient on `channel`. The form outlives its sheet, so closing that loses nothing. */
+/**
+ * Asks for a recipient on `channel`. The form state is held here, so that closing the sheet keeps
+ * the input.
+ */
 export function ShareChannelButton({ channel, ...buttonProps }) {
   const { t } = useTranslation();
   const store = useStore();

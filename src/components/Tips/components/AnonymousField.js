@@ -52,7 +52,7 @@ export function AnonymousField({ control }) {
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.xs },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  // The whole row is the control.
+  // The enclosing row handles the press, so the switch ignores touches.
   switch: { pointerEvents: 'none' },
   caveat: { flexDirection: 'row', gap: SPACING.sm },
   text: { flex: 1 },

@@ -13,7 +13,7 @@ export function LocationRow({ location, trailing }) {
   return (
     <ListRow
       icon={location.source === 'position' ? 'crosshairs-gps' : 'map-marker'}
-      isPale
+      isTonal
       title={
         proximity
           ? describeProximity(proximity, { language: i18n.language })

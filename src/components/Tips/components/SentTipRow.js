@@ -30,7 +30,7 @@ export function SentTipRow({ tip }) {
       <TipRow
         tip={tip}
         badges={badges}
-        isPale={status === 'closed'}
+        isTonal={status === 'closed'}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -22,7 +22,7 @@ export function UnsentTipRow({ entry }) {
   );
 
   return (
-    <TipRow tip={{ ...payload, writtenAt: createdAt }} tone="warning" isPale badges={badges}>
+    <TipRow tip={{ ...payload, writtenAt: createdAt }} tone="warning" isTonal badges={badges}>
       {refusal && (
         <View>
           <Text variant="bodyMedium" color="warning">

@@ -21,7 +21,7 @@ export function CallButton({ icon, label, variant, ...touchableProps }) {
   );
 }
 
-/** Reacts like a control of a real call. There is no audio for it to change. */
+/** Toggles only its appearance, because the fake call has no audio. */
 export function CallToggle(buttonProps) {
   const [isOn, setIsOn] = useState(false);
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
-// The fake call has to pass for the phone's own, so it uses neither our theme nor our font.
+// The fake call imitates the system call screen, so it uses neither the app's theme nor its font.
 export const CALL_COLORS = {
   background: '#1C1C1E',
   control: '#48484A',

@@ -26,7 +26,7 @@ export function ToolCard({ textKey, icon, tone, screen, startAction, style }) {
         accessibilityHint={t(`${textKey}.summary`)}
         onPress={() => requestStart()}
         style={[styles.card, style]}>
-        <Disc icon={icon} tone={tone} size="large" isPale />
+        <Disc icon={icon} tone={tone} size="large" isTonal />
         <Text variant="titleLarge" isCentered style={styles.title}>
           {t(`${textKey}.title`)}
         </Text>

@@ -1,17 +1,30 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
 
-import { FailedMessageActions } from './FailedMessageActions.js';
-import { MessageCaption } from './MessageCaption.js';
+import { isDisconnectedAtom } from '../../../state/connection/selectors.js';
+import { retryOutboxEntry } from '../../../state/outbox/actions.js';
 import { localeAtom } from '../../../state/profile/selectors.js';
 import { createStylesHook, RADIUS, SPACING } from '../../../styles/theme.js';
-import { formatDateTime } from '../../../text/timeFormat.js';
+import { describeError } from '../../../text/errorMessages.js';
+import { formatDateTime, formatTime } from '../../../text/timeFormat.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { Button } from '../Button.js';
+import { DiscardEntryButton } from '../DiscardEntryButton.js';
 import { Text } from '../Text.js';
 
-// Only a message that the server has stored gets the solid bubble.
-const APPEARANCES = {
+const CAPTION_APPEARANCES = {
+  received: { color: 'secondaryText' },
+  waiting: { icon: 'clock-outline', color: 'warning' },
+  sending: { icon: 'clock-outline', color: 'secondaryText' },
+  sent: { icon: 'check', color: 'secondaryText' },
+  read: { icon: 'check-all', color: 'success' },
+};
+
+// Only 'sent' and 'read' use the filled bubble, which shows that the server stored the message.
+const BUBBLE_APPEARANCES = {
   received: { bubble: 'receivedBubble', color: 'text' },
   sending: { bubble: 'sendingBubble', color: 'text' },
   failed: { bubble: 'failedBubble', color: 'text' },
@@ -19,18 +32,62 @@ const APPEARANCES = {
   read: { bubble: 'sentBubble', color: 'onPrimary' },
 };
 
+function FailedMessageActions({ entryId, refusal }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const message = t('messages.captions.failed', { reason: describeError(refusal, t) });
+
+  useAnnouncement(message);
+  return (
+    <>
+      <Text variant="bodySmall" color="warning" style={failureStyles.message}>
+        {message}
+      </Text>
+      <View style={failureStyles.actions}>
+        <DiscardEntryButton entryId={entryId} />
+        {refusal.code !== 'request_closed' && (
+          <Button
+            variant="text"
+            icon="refresh"
+            label={t('common.tryAgain')}
+            onPress={() => retryOutboxEntry(store, entryId)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function MessageCaption({ time, status }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const locale = useAtomValue(localeAtom);
+  const isDisconnected = useAtomValue(isDisconnectedAtom);
+  const shownStatus = status === 'sending' && isDisconnected ? 'waiting' : status;
+  const { icon, color } = CAPTION_APPEARANCES[shownStatus];
+
+  return (
+    <View style={captionStyles.caption}>
+      <Text variant="bodySmall" color={color} style={captionStyles.text}>
+        {t(`messages.captions.${shownStatus}`, { time: formatTime(time, locale) })}
+      </Text>
+      {icon && <Icon source={icon} size={14} color={colors[color]} />}
+    </View>
+  );
+}
+
 /** Takes a row of `createMessageRows` as its props. */
 export const MessageRow = memo(function MessageRow(row) {
   const { id, sender, body, time, status, refusal, isSectionStart, isGroupEnd } = row;
   const { t } = useTranslation();
   const styles = useStyles();
   const locale = useAtomValue(localeAtom);
-  const { bubble, color } = APPEARANCES[status];
-  const isOwn = sender === 'user';
-  const cornerStyle = isOwn ? styles.ownCorner : styles.staffCorner;
+  const { bubble, color } = BUBBLE_APPEARANCES[status];
+  const isOutgoing = sender === 'user';
+  const cornerStyle = isOutgoing ? styles.outgoingCorner : styles.incomingCorner;
 
   return (
-    <View style={[styles.row, isOwn && styles.ownRow]}>
+    <View style={[styles.row, isOutgoing && styles.outgoingRow]}>
       {isSectionStart && (
         <Text variant="labelSmall" color="secondaryText" isCentered style={styles.date}>
           {formatDateTime(time, locale)}
@@ -49,7 +106,7 @@ export const MessageRow = memo(function MessageRow(row) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { alignItems: 'flex-start', paddingTop: SPACING.xs },
-  ownRow: { alignItems: 'flex-end' },
+  outgoingRow: { alignItems: 'flex-end' },
   date: { alignSelf: 'stretch', marginVertical: SPACING.md },
   bubble: {
     maxWidth: '84%',
@@ -58,10 +115,20 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
   },
-  ownCorner: { borderBottomRightRadius: SPACING.xs },
-  staffCorner: { borderBottomLeftRadius: SPACING.xs },
+  outgoingCorner: { borderBottomRightRadius: SPACING.xs },
+  incomingCorner: { borderBottomLeftRadius: SPACING.xs },
   receivedBubble: { borderColor: colors.border, backgroundColor: colors.surface },
   sendingBubble: { borderColor: colors.border, backgroundColor: colors.infoContainer },
   failedBubble: { borderColor: colors.warning, backgroundColor: colors.warningContainer },
   sentBubble: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
+
+const failureStyles = StyleSheet.create({
+  message: { maxWidth: '84%', marginTop: SPACING.xs, marginRight: SPACING.xs, textAlign: 'right' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', maxWidth: '100%' },
+});
+
+const captionStyles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, margin: SPACING.xs },
+  text: { flexShrink: 1 },
+});

@@ -12,7 +12,8 @@ export function DiscardPrompt({ isEnabled }) {
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(isEnabled, ({ data }) => {
     setBlockedAction(data.action);
-    // The action may come from a screen above this one, which would hide the prompt.
+    // Focuses this screen, because a screen above it may have dispatched `data.action` and would
+    // cover the prompt.
     navigation.popTo(route.name, route.params);
   });
 

@@ -5,7 +5,7 @@ import * as z from 'zod';
 
 import { describeIssue } from '../../../text/errorMessages.js';
 
-// A zod error map is not enough: the technical messages of the shared schemas take precedence.
+// Messages set in the shared schemas override a zod error map, so issues are translated here.
 function translateIssues(schema, t) {
   return z.transform((values, context) => {
     const { data, error } = schema.safeParse(values);

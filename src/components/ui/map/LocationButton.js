@@ -17,7 +17,7 @@ export const LocationButton = memo(function LocationButton({ mapRef }) {
   const styles = useStyles();
   const isGranted = useAtomValue(isLocationGrantedAtom);
   const [findPosition, isLocating] = useAsyncAction(locatePhone);
-  const [isExplaining, setIsExplaining] = useState(false);
+  const [isRationaleOpen, setIsRationaleOpen] = useState(false);
 
   async function handlePress() {
     const position = await findPosition();
@@ -26,7 +26,7 @@ export const LocationButton = memo(function LocationButton({ mapRef }) {
     } else if (store.get(isLocationGrantedAtom)) {
       showToast(store, 'location.noFix');
     } else {
-      setIsExplaining(true);
+      setIsRationaleOpen(true);
     }
   }
 
@@ -40,8 +40,8 @@ export const LocationButton = memo(function LocationButton({ mapRef }) {
         onPress={handlePress}
         style={styles.button}
       />
-      {isExplaining && !isGranted && (
-        <ModalSheet title={t('map.myLocation')} onClose={() => setIsExplaining(false)}>
+      {isRationaleOpen && !isGranted && (
+        <ModalSheet title={t('map.myLocation')} onClose={() => setIsRationaleOpen(false)}>
           <LocationDeniedNotice message={t('map.locationDenied')} />
         </ModalSheet>
       )}

@@ -1,14 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { QuietOverlay } from './QuietOverlay.js';
 import { isNetworkOnlineAtom } from '../../../state/connection/atoms.js';
 import { storedTilesAtom } from '../../../state/directory/atoms.js';
+import { isQuietAtom } from '../../../state/quiet/atoms.js';
+import { createStylesHook } from '../../../styles/theme.js';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition.js';
 import { useServices } from '../../hooks/useServices.js';
 import { EmptyState } from '../EmptyState.js';
+
+/** Dims the map in quiet mode, because the campus tiles are light in every theme. */
+function QuietOverlay() {
+  const styles = useStyles();
+  return useAtomValue(isQuietAtom) && <View testID="quietOverlay" style={styles.overlay} />;
+}
 
 /** The map with our tiles and the phone's position. It fills its parent and takes MapView's props. */
 export function MapCanvas(mapViewProps) {
@@ -46,3 +53,12 @@ export function MapCanvas(mapViewProps) {
     </>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    pointerEvents: 'none',
+    backgroundColor: colors.backdrop,
+  },
+}));

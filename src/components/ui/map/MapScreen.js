@@ -60,7 +60,7 @@ export function MapScreen({ mapRef, mapProps, header, chips, status, controls, o
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  // The tiles are light in both themes, and the status bar's text is not.
+  // Keeps the dark theme's light status bar text readable over the tiles, which are always light.
   statusBarScrim: {
     position: 'absolute',
     top: 0,

@@ -52,7 +52,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     fontFamily: FONT_FAMILIES.semiBold,
     fontSize: 16,
   },
-  // The icon lies over the input, so that a tap on it starts a search too.
+  // The icon overlays the input, so that a tap on it focuses the input.
   icon: {
     position: 'absolute',
     right: SPACING.lg,

@@ -6,9 +6,10 @@ export const MAP_POINT_APPEARANCES = {
   building: { icon: 'office-building', tone: 'neutral' },
 };
 
-/** Returns "AED · Library", or only the name if that already says what the point is. */
+/** Returns "AED · Library", or only `name` for a building or if `name` includes the type's name. */
 export function formatMapPointTitle({ type, name }, typeNames) {
   const typeName = typeNames[type];
-  const isNameEnough = type === 'building' || name.toLowerCase().includes(typeName.toLowerCase());
-  return isNameEnough ? name : `${typeName} · ${name}`;
+  const isTypeRedundant =
+    type === 'building' || name.toLowerCase().includes(typeName.toLowerCase());
+  return isTypeRedundant ? name : `${typeName} · ${name}`;
 }

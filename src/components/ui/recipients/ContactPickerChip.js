@@ -22,7 +22,7 @@ function AddressSheet({ contact, onSelect, onClose }) {
         <ListRow
           key={address.value}
           icon={CHANNEL_ICONS[address.channel]}
-          isPale
+          isTonal
           title={address.value}
           description={t([
             `recipients.addressLabels.${address.label?.toLowerCase()}`,

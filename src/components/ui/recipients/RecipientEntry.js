@@ -1,18 +1,34 @@
 import { useAtomValue } from 'jotai';
 import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { ChannelSelector } from './ChannelSelector.js';
 import { ContactPickerChip } from './ContactPickerChip.js';
-import { SaveCheckbox } from './SaveCheckbox.js';
 import { CHANNEL_ICONS, CHANNEL_KEYBOARD_TYPES } from './channels.js';
 import { findByAddress } from '../../../state/sharing/rules.js';
 import { sortedRecipientsAtom } from '../../../state/sharing/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
+import { Button } from '../Button.js';
 import { Chip } from '../Chip.js';
 import { TextField } from '../form/TextField.js';
+
+function SaveCheckbox({ control }) {
+  const { t } = useTranslation();
+  const { value, onChange } = useController({ control, name: 'recipient.shouldSave' }).field;
+  return (
+    <Button
+      role="checkbox"
+      aria-checked={value}
+      variant="text"
+      icon={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      label={t('recipients.saveForLater')}
+      onPress={() => onChange(!value)}
+      style={saveCheckboxStyles.checkbox}
+    />
+  );
+}
 
 /**
  * Edits the field `recipient` of `form`, whose schema and default are in entrySchemas.js. Pass the
@@ -97,4 +113,8 @@ const styles = StyleSheet.create({
   // The chips scroll to the edges of the screen.
   chipRow: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});
+
+const saveCheckboxStyles = StyleSheet.create({
+  checkbox: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xs },
 });

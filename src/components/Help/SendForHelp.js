@@ -1,12 +1,33 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
-import { sendSilentRequest, stopHelpCountdown } from '../../state/help/actions.js';
+import {
+  sendSilentRequest,
+  startHelpCountdown,
+  stopHelpCountdown,
+} from '../../state/help/actions.js';
 import { isHelpCountdownActiveAtom } from '../../state/help/atoms.js';
 import { isLocationGrantedAtom } from '../../state/position/selectors.js';
 import { CountdownSheet } from '../ui/CountdownSheet.js';
+import { ListRow } from '../ui/ListRow.js';
 
-/** Shows the sheet that `startHelpCountdown` asked for, over any screen. */
+export function SendForHelpRow({ title }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const isLocationGranted = useAtomValue(isLocationGrantedAtom);
+
+  return (
+    <ListRow
+      icon="message-alert"
+      tone="emergency"
+      title={title}
+      description={isLocationGranted ? t('help.summary.located') : t('help.summary.unlocated')}
+      onPress={() => startHelpCountdown(store)}
+    />
+  );
+}
+
+/** Shows the countdown over any screen after `startHelpCountdown`, then sends the request. */
 export function HelpCountdown() {
   const { t } = useTranslation();
   const store = useStore();
