@@ -1,6 +1,7 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import universeNative from 'eslint-config-universe/flat/native.js';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 
 import { HERMES_AND_SAFARI_RULES, HERMES_RULES, SAFARI_RULES } from './dev/engineRules.js';
 
@@ -37,6 +38,16 @@ const DEVICE_LIBRARIES = [
   'react-native-maps',
   'react-native-volume-manager',
 ];
+
+const SERVER_DIRECTORIES = readdirSync(new URL('./server/src', import.meta.url)).filter(
+  (name) => !name.includes('.')
+);
+
+const CROSS_DOMAIN_WRITES = {
+  regex: `^(\\.\\./)+(${SERVER_DIRECTORIES.join('|')})/(.+/)?queries\\.js$`,
+  allowImportNamePattern: '^(find|list|count|has)[A-Z]',
+  message: "Change another domain's rows through its service.",
+};
 
 function restrictImports(options) {
   return { 'no-restricted-imports': ['error', options] };
@@ -78,9 +89,7 @@ export default defineConfig([
   { files: ['common/**'], rules: HERMES_AND_SAFARI_RULES },
   {
     files: ['server/src/**'],
-    rules: restrictImports({
-      patterns: [{ regex: '^\\.\\./.*[qQ]ueries\\.js$', message: "Call that feature's service." }],
-    }),
+    rules: restrictImports({ patterns: [CROSS_DOMAIN_WRITES] }),
   },
   {
     files: ['*.config.{js,cjs}', 'server/**', 'dev/**', 'test/**', 'bench/**', 'appConfig/**'],

@@ -1,7 +1,7 @@
 // Everything that the server does outside a request: events, jobs and periodic tasks.
 import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 
-import { pushAlertBatch } from './alerts/delivery/jobs.js';
+import { pushAlertBatch } from './alerts/delivery/service.js';
 import { mailAlert } from './alerts/mails/service.js';
 import { forwardAlert } from './alerts/service.js';
 import { deleteOldCapMessages } from './cap/inbound/service.js';

@@ -6,7 +6,6 @@ import { registerIntegrationRoutes } from './cap/integrations/routes.js';
 import { registerCapRoutes } from './cap/routes.js';
 import { registerStatusRoutes } from './channels/status/routes.js';
 import { registerChatRoutes } from './chat/routes.js';
-import { registerDeviceDataRoutes } from './devices/data/routes.js';
 import { registerDeviceRoutes } from './devices/routes.js';
 import { registerSharingRoutes } from './devices/sharing/routes.js';
 import { registerCampusRoutes } from './directory/campuses/routes.js';
@@ -35,7 +34,6 @@ const FEATURE_ROUTES = [
   registerChatRoutes,
   registerContactRoutes,
   registerDeviceRoutes,
-  registerDeviceDataRoutes,
   registerDistrictRoutes,
   registerGuideRoutes,
   registerHelpRequestRoutes,

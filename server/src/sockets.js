@@ -1,5 +1,5 @@
 import { authenticateDevice } from './devices/authentication.js';
-import { announceConsolePresence } from './helpRequests/events.js';
+import { publishConsolePresence } from './helpRequests/events.js';
 import { toPriorityContext } from './infrastructure/context.js';
 import { ApiError, createUnauthorizedError } from './infrastructure/errors.js';
 import { authenticateStaff } from './infrastructure/http/access.js';
@@ -10,7 +10,7 @@ import {
   listDeviceTopics,
   STAFF_TOPIC,
 } from './infrastructure/realtime/topics.js';
-import { announceWatcherPresence, requireOpenWalk } from './walks/watcherService.js';
+import { publishWatcherPresence, requireOpenWalk } from './walks/watcherService.js';
 
 async function connectDevice(context, query) {
   const device = await authenticateDevice(context, query.get('token'), 'upgrade');
@@ -25,7 +25,7 @@ async function connectWatcher(context, token) {
   return {
     topics: [getWatcherTopic(id), PRESENCE_TOPIC],
     presenceTopic: getWatcherTopic(id),
-    onPresenceChange: () => announceWatcherPresence(context, id),
+    onPresenceChange: () => publishWatcherPresence(context, id),
   };
 }
 
@@ -35,7 +35,7 @@ async function connectStaff(context, headers) {
     staffUser,
     topics: [STAFF_TOPIC, getSessionTopic(staffUser.sessionId), PRESENCE_TOPIC],
     presenceTopic: STAFF_TOPIC,
-    onPresenceChange: () => announceConsolePresence(context),
+    onPresenceChange: () => publishConsolePresence(context),
   };
 }
 

@@ -12,7 +12,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { getDeliveriesByAlertId } from './delivery/service.js';
 import { getMailDeliveriesByAlertId } from './mails/service.js';
 import { listAlertsInPeriod } from './queries.js';
-import { getDistrict } from '../directory/district/service.js';
+import { findDistrict } from '../directory/district/queries.js';
 import { recordAuditEntry } from '../records/audit/service.js';
 
 const COLUMN_HEADERS = {
@@ -61,7 +61,7 @@ function formatMailColumns({ mails }) {
 
 /** `from` and `to` are inclusive dates in the district's time zone. */
 export async function exportAlertsCsv({ pool }, staffUser, { campus, from, to }) {
-  const { timeZone } = await getDistrict(pool);
+  const { timeZone } = await findDistrict(pool);
   const zoneOptions = { in: tz(timeZone) };
   const alerts = await listAlertsInPeriod(pool, campus, {
     startTime: from && new Date(parseISO(from, zoneOptions)),

@@ -2,9 +2,9 @@ import { alertSchema, followUpSchema } from '@quadlight/common/schemas/alerts.js
 import * as z from 'zod';
 
 import { exportAlertsCsv } from './csvExport.js';
-import { listTestAlerts } from './queries.js';
+import { listPublicAlerts, listTestAlerts } from './queries.js';
 import { sendAlert, sendFollowUp } from './sending.js';
-import { getPublicAlerts, toPublicAlert } from './service.js';
+import { toPublicAlert } from './service.js';
 import { getStaffAlert, listStaffAlerts } from './staffViews.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
@@ -33,7 +33,7 @@ export function registerAlertRoutes(app, context) {
   app.get('/alerts', PUBLIC, ({ query }, reply) =>
     sendCachedList(context, reply, 'alerts', async () => {
       const { campus, ...page } = publicListSchema.parse(query);
-      return (await getPublicAlerts(pool, campus, page)).map(toPublicAlert);
+      return (await listPublicAlerts(pool, campus, page)).map(toPublicAlert);
     })
   );
 

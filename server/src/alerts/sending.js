@@ -10,9 +10,9 @@ import { max as getLatestTime } from 'date-fns/max';
 import { queueDelivery } from './delivery/service.js';
 import { findAlert, insertAlert } from './queries.js';
 import { requireThread } from './service.js';
-import { getAudienceSize } from '../channels/push/service.js';
+import { countAudience } from '../channels/push/queries.js';
 import { requireCampuses } from '../directory/campuses/service.js';
-import { invalidateResource } from '../infrastructure/cache/service.js';
+import { invalidateResource } from '../infrastructure/cache.js';
 import { lockKey, pickFields } from '../infrastructure/database/rows.js';
 import { ApiError } from '../infrastructure/errors.js';
 import { publishEvent } from '../infrastructure/realtime/events.js';
@@ -39,7 +39,7 @@ async function storeOnce(
   if (fields.expiresAt <= fields.sentAt) {
     throw new ApiError(400, 'invalid_expiry', 'expiresAt is in the past', { field: 'expiresAt' });
   }
-  const audienceSize = await getAudienceSize(client, fields);
+  const audienceSize = await countAudience(client, fields);
   const alert = await insertAlert(client, {
     ...fields,
     authorId: staffUser.id,

@@ -1,9 +1,9 @@
 import { getThreadStatus, groupAlertThreads, isClosingKind } from '@quadlight/common/alerts.js';
 
-import { findAlert, listPublicAlerts, listThreadAlerts } from './queries.js';
+import { findAlert, listThreadAlerts } from './queries.js';
+import { listTestDeviceTopics } from './testDevices/service.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { requireRecord } from '../infrastructure/errors.js';
-import { listTestDeviceTopics } from './testDevices/service.js';
 import { DEVICES_TOPIC, getCampusTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 
 const PUBLIC_FIELDS = [
@@ -22,11 +22,6 @@ const PUBLIC_FIELDS = [
 
 export function toPublicAlert(alert) {
   return pickFields(alert, PUBLIC_FIELDS);
-}
-
-/** Resolves to the stored rows, which never include a test. */
-export function getPublicAlerts(database, campusIds, page) {
-  return listPublicAlerts(database, campusIds, page);
 }
 
 /** Resolves to the thread `{id, alerts, current}` of `alertId`, with that alert as `alert`. */

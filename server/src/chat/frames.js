@@ -3,7 +3,7 @@ import { messageSchema } from '@quadlight/common/schemas/messages.js';
 import * as z from 'zod';
 
 import { markMessagesRead, sendMessage } from './messageService.js';
-import { announceTyping } from './service.js';
+import { publishTyping } from './service.js';
 import { ApiError } from '../infrastructure/errors.js';
 
 const sendSchema = messageSchema.extend({ conversationId: idSchema });
@@ -27,7 +27,7 @@ async function handleMessage(context, connection, data) {
 export const CHAT_FRAME_HANDLERS = {
   'message:send': handleMessage,
   typing: (context, connection, data) =>
-    announceTyping(context, requireParticipant(connection), typingSchema.parse(data)),
+    publishTyping(context, requireParticipant(connection), typingSchema.parse(data)),
   read: (context, connection, data) =>
     markMessagesRead(context, requireParticipant(connection), readSchema.parse(data).messageId),
 };

@@ -3,11 +3,17 @@ import { addDuration, getElapsedMs, MINUTE_MS } from '@quadlight/common/time.js'
 import { max as getLatestTime } from 'date-fns/max';
 import { randomUUID } from 'node:crypto';
 
-import { findMessage, insertMessage, listMessages, updateReadTimes } from './messageQueries.js';
-import { lockConversation, updateConversation } from './queries.js';
-import { announceConversation, getSenderType, requireConversation } from './service.js';
+import {
+  findMessage,
+  insertMessage,
+  listMessages,
+  lockConversation,
+  updateConversation,
+  updateReadTimes,
+} from './queries.js';
+import { getSenderType, publishConversation, requireConversation } from './service.js';
 import { queueReplyPush } from '../channels/push/replyPush.js';
-import { announceHelpRequest } from '../helpRequests/events.js';
+import { publishHelpRequest } from '../helpRequests/events.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { ApiError, createRateLimitError, requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected } from '../infrastructure/presence/service.js';
@@ -56,13 +62,13 @@ async function getWaitingChanges(context, client, { device }, conversation) {
 }
 
 /** A help request's row in the queue shows its number of unread messages. */
-async function announceUnreadCount(client, { helpRequestId }) {
+async function publishUnreadCount(client, { helpRequestId }) {
   if (helpRequestId) {
-    await announceHelpRequest(client, helpRequestId);
+    await publishHelpRequest(client, helpRequestId);
   }
 }
 
-async function announceMessage(client, { ownerDeviceId }, message) {
+async function publishMessage(client, { ownerDeviceId }, message) {
   await publishFrame(client, [STAFF_TOPIC], { type: 'message:new', data: message });
   const memberFrame = { type: 'message:new', data: toMemberView(message) };
   await publishFrame(client, [getDeviceTopic(ownerDeviceId)], memberFrame);
@@ -96,7 +102,7 @@ export async function storeMessage(context, client, participant, request) {
   } else {
     rejectClosedHelpRequest(ownership);
     await enforceRateLimit(client, conversationId, now);
-    await announceUnreadCount(client, ownership);
+    await publishUnreadCount(client, ownership);
   }
 
   const sentAt = getLatestTime([now, addDuration(conversation.lastMessageAt ?? 0, 1)]);
@@ -108,10 +114,10 @@ export async function storeMessage(context, client, participant, request) {
     lastMessageAt: sentAt,
   });
   if (conversation.status === 'closed') {
-    await announceConversation(client, openConversation);
+    await publishConversation(client, openConversation);
   }
   const message = { ...fields, staffName: staffUser?.name ?? null };
-  await announceMessage(client, ownership, message);
+  await publishMessage(client, ownership, message);
   return { record: toParticipantView(participant, message), isCreated: true };
 }
 
@@ -135,7 +141,7 @@ export function markMessagesRead({ pool, clock }, participant, messageId) {
     if (await updateReadTimes(client, message, receipt)) {
       const data = { ...receipt, messageId, conversationId: ownership.id };
       await publishFrame(client, listRecordTopics(ownership.ownerDeviceId), { type: 'read', data });
-      await announceUnreadCount(client, ownership);
+      await publishUnreadCount(client, ownership);
     }
   });
 }

@@ -1,5 +1,6 @@
 import { queryPage } from '../infrastructure/database/paging.js';
-import { insertRow, queryRow, updateRow } from '../infrastructure/database/rows.js';
+import { runQuery } from '../infrastructure/database/pool.js';
+import { insertRow, queryRow, queryRows, updateRow } from '../infrastructure/database/rows.js';
 
 const SELECT_INBOX = `
   SELECT conversation.id, conversation.campus_id, status, conversation.created_at, last_message_at,
@@ -12,6 +13,10 @@ const SELECT_INBOX = `
   FROM conversations AS conversation LEFT JOIN messages AS last_message
     ON last_message.conversation_id = conversation.id AND last_message.sent_at = last_message_at
   WHERE device_id IS NOT NULL`;
+
+const SELECT_MESSAGES = `
+  SELECT messages.id, conversation_id, sender, body, sent_at, read_at, name AS staff_name
+  FROM messages LEFT JOIN staff_users ON staff_users.id = staff_user_id`;
 
 export function insertConversation(database, conversation) {
   return insertRow(database, 'conversations', conversation);
@@ -31,8 +36,10 @@ export function findConversationOwner(database, id) {
   return queryRow(database, 'SELECT * FROM owned_conversations WHERE id = $1', [id]);
 }
 
-export function findDeviceConversation(database, deviceId) {
-  return queryRow(database, 'SELECT id FROM conversations WHERE device_id = $1', [deviceId]);
+export async function findChatId(database, deviceId) {
+  const sql = 'SELECT id FROM conversations WHERE device_id = $1';
+  const conversation = await queryRow(database, sql, [deviceId]);
+  return conversation?.id;
 }
 
 export function lockConversation(client, id) {
@@ -53,4 +60,31 @@ export function listInbox(database, { status, isWaiting }, page) {
     AND ($1::text IS NULL OR status = $1) AND (NOT $2 OR waiting_since IS NOT NULL)`;
   const parameters = [status, isWaiting];
   return queryPage(database, { sql, parameters, timeColumn: 'last_message_at', page });
+}
+
+export function findMessage(database, id) {
+  return queryRow(database, `${SELECT_MESSAGES} WHERE messages.id = $1`, [id]);
+}
+
+export function listMessages(database, conversationId, since = '-infinity') {
+  return queryRows(
+    database,
+    `${SELECT_MESSAGES} WHERE conversation_id = $1 AND sent_at >= $2 ORDER BY sent_at`,
+    [conversationId, since]
+  );
+}
+
+export function insertMessage(database, message) {
+  return insertRow(database, 'messages', message);
+}
+
+/** Returns whether any message was unread. */
+export async function updateReadTimes(database, lastMessage, { reader, readAt }) {
+  const { rowCount } = await runQuery(
+    database,
+    `UPDATE messages SET read_at = $4
+     WHERE conversation_id = $1 AND sent_at <= $2 AND sender <> $3 AND read_at IS NULL`,
+    [lastMessage.conversationId, lastMessage.sentAt, reader, readAt]
+  );
+  return rowCount > 0;
 }

@@ -1,7 +1,7 @@
 // A `participant` is a request or a connection: it has either `device` or `staffUser`.
 import {
+  findChatId,
   findConversationOwner,
-  findDeviceConversation,
   findInboxEntry,
   insertConversation,
   updateConversation,
@@ -27,16 +27,11 @@ export async function requireConversation(database, { device, staffUser }, id) {
   return requireRecord(isAllowed && conversation, 'Conversation');
 }
 
-export async function findChatId(database, deviceId) {
-  const conversation = await findDeviceConversation(database, deviceId);
-  return conversation?.id;
-}
-
 export function createHelpConversation(client, { campusId, createdAt }) {
   return insertConversation(client, { campusId, createdAt });
 }
 
-export function announceConversation(client, { id, status, deviceId }) {
+export function publishConversation(client, { id, status, deviceId }) {
   const frame = { type: 'conversation:updated', data: { id, status } };
   return publishFrame(client, listRecordTopics(deviceId), frame);
 }
@@ -48,12 +43,12 @@ export function changeConversationStatus({ pool }, staffUser, id, status) {
     const conversation = await updateConversation(client, id, changes);
     const auditEntry = { action: 'conversation.status', subjectId: id, summary: status };
     await recordAuditEntry(client, staffUser, auditEntry);
-    await announceConversation(client, conversation);
+    await publishConversation(client, conversation);
     return findInboxEntry(client, id);
   });
 }
 
-export async function announceTyping({ pool }, participant, { on, conversationId }) {
+export async function publishTyping({ pool }, participant, { on, conversationId }) {
   const id = conversationId ?? (await findChatId(pool, participant.device?.id));
   const { ownerDeviceId } = await requireConversation(pool, participant, id);
   const topic = participant.staffUser ? getDeviceTopic(ownerDeviceId) : STAFF_TOPIC;

@@ -1,5 +1,11 @@
 import { runQuery } from '../infrastructure/database/pool.js';
-import { insertRow, queryRow, queryRows, updateRow } from '../infrastructure/database/rows.js';
+import {
+  deleteRow,
+  insertRow,
+  queryRow,
+  queryRows,
+  updateRow,
+} from '../infrastructure/database/rows.js';
 
 export function insertDevice(database, device) {
   return insertRow(database, 'devices', device);
@@ -31,4 +37,9 @@ export function clearPushTokens(database, pushTokens) {
   return runQuery(database, 'UPDATE devices SET push_token = NULL WHERE push_token = ANY($1)', [
     pushTokens,
   ]);
+}
+
+/** The foreign keys delete the device's records, and unlink its help requests. */
+export function deleteDevice(database, id) {
+  return deleteRow(database, 'devices', id);
 }

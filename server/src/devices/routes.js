@@ -1,6 +1,8 @@
 import { deviceChangesSchema, deviceSchema } from '@quadlight/common/schemas/devices.js';
 
-import { changeDevice, getDeviceProfile, registerDevice } from './service.js';
+import { deleteDeviceData, exportDeviceData } from './personalData.js';
+import { findDeviceProfile } from './queries.js';
+import { changeDevice, registerDevice } from './service.js';
 import { DEVICE, PUBLIC } from '../infrastructure/http/access.js';
 import { createProcessRateLimit } from '../infrastructure/rateLimits.js';
 
@@ -15,11 +17,18 @@ export function registerDeviceRoutes(app, context) {
   });
 
   app.get('/device', DEVICE, async ({ device }) => ({
-    ...(await getDeviceProfile(context.pool, device.id)),
+    ...(await findDeviceProfile(context.pool, device.id)),
     isPushConfigured: context.pushGateway !== null,
   }));
 
   app.patch('/device', DEVICE, ({ device, body }) =>
     changeDevice(context, device.id, deviceChangesSchema.parse(body))
   );
+
+  app.delete('/device', DEVICE, async ({ device }, reply) => {
+    await deleteDeviceData(context, device.id);
+    return reply.code(204).send();
+  });
+
+  app.get('/device/export', DEVICE, ({ device }) => exportDeviceData(context, device));
 }

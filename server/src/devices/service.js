@@ -16,10 +16,6 @@ export async function registerDevice({ pool, clock }, profile) {
   return { id, token };
 }
 
-export function getDeviceProfile(database, id) {
-  return findDeviceProfile(database, id);
-}
-
 export async function removePushTokens(database, pushTokens) {
   if (pushTokens.length > 0) {
     await clearPushTokens(database, pushTokens);

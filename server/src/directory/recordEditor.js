@@ -1,4 +1,4 @@
-import { announceDirectoryChange } from '../infrastructure/cache/service.js';
+import { publishDirectoryChange } from '../infrastructure/cache.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import {
   deleteRow,
@@ -27,7 +27,7 @@ export function createRecordEditor({ pool }, { table, subject, resource, checkTa
       summary: record.name ?? record.title ?? record.label,
     });
     if (resource) {
-      await announceDirectoryChange(client, resource);
+      await publishDirectoryChange(client, resource);
     }
     return record;
   }

@@ -4,7 +4,7 @@ import { storePresence } from '../infrastructure/presence/service.js';
 import { publishEvent } from '../infrastructure/realtime/events.js';
 import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 
-export function announceHelpRequest(database, id) {
+export function publishHelpRequest(database, id) {
   return publishEvent(database, { type: 'helpRequest:changed', id });
 }
 
@@ -17,11 +17,11 @@ export async function forwardHelpRequest(context, { id }) {
 }
 
 /** Tells each member who is waiting for a dispatcher whether a console is connected. */
-export async function announceConsolePresence(context) {
+export async function publishConsolePresence(context) {
   await storePresence(context, STAFF_TOPIC);
   for (const { id, state } of await listQueuedHelpRequests(context.pool)) {
     if (state === 'open') {
-      await announceHelpRequest(context.pool, id);
+      await publishHelpRequest(context.pool, id);
     }
   }
 }

@@ -6,11 +6,11 @@ import { getPositionChanges } from './positions.js';
 import { listDeviceHelpRequests } from './queries.js';
 import { changeHelpRequest } from './service.js';
 import { toMemberView } from './views.js';
-import { ApiError, requireOwnRecord } from '../infrastructure/errors.js';
+import { ApiError, requireDeviceRecord } from '../infrastructure/errors.js';
 
 async function changeOwnRequest(context, device, id, getUpdate) {
   const nextRequest = await changeHelpRequest(context, id, (helpRequest, { now }) =>
-    getUpdate(requireOwnRecord(helpRequest, device.id, 'Help request'), now)
+    getUpdate(requireDeviceRecord(helpRequest, device.id, 'Help request'), now)
   );
   return toMemberView(context, nextRequest);
 }

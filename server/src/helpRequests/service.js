@@ -1,4 +1,4 @@
-import { announceHelpRequest } from './events.js';
+import { publishHelpRequest } from './events.js';
 import { insertTimelineEvent, lockHelpRequest, updateHelpRequest } from './queries.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { requireRecord } from '../infrastructure/errors.js';
@@ -8,7 +8,7 @@ export async function saveHelpRequest(client, id, { changes, event }, now) {
   const [helpRequest] = await Promise.all([
     updateHelpRequest(client, id, changes),
     event && insertTimelineEvent(client, { ...event, helpRequestId: id, createdAt: now }),
-    announceHelpRequest(client, id),
+    publishHelpRequest(client, id),
   ]);
   return helpRequest;
 }

@@ -14,7 +14,7 @@ import { toMemberView } from './views.js';
 import { createHelpConversation } from '../chat/service.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { lockKey, pickFields } from '../infrastructure/database/rows.js';
-import { requireOwnRecord, requireRecord } from '../infrastructure/errors.js';
+import { requireDeviceRecord, requireRecord } from '../infrastructure/errors.js';
 
 const OPTIONAL_FIELDS = Object.keys({ ...helpProfileSchema.shape, ...helpDetailsSchema.shape });
 
@@ -83,7 +83,7 @@ export async function submitHelpRequest(context, device, submission) {
       lockLatestHelpRequest(client, device.id),
     ]);
     if (knownRequest) {
-      requireOwnRecord(knownRequest, device.id, 'Help request');
+      requireDeviceRecord(knownRequest, device.id, 'Help request');
       return { helpRequest: knownRequest, isCreated: false };
     }
     const now = context.clock.getCurrentTime();

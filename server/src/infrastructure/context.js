@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { createVersionedCache } from './cache.js';
 import { migrateDatabase } from './database/migrations.js';
 import { createPool } from './database/pool.js';
-import { createDeviceLoaders } from '../devices/authentication.js';
-import { createVersionedCache } from './cache/service.js';
 import { createJobQueue } from './jobs/jobQueue.js';
 import { createHub } from './realtime/hub.js';
+import { createDeviceLoaders } from '../devices/authentication.js';
 
 /** Migrates the database, and creates the object that every service takes as its first argument. */
 export async function createContext({ config, services, logger }) {

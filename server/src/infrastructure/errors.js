@@ -21,7 +21,7 @@ export function requireRecord(record, recordName) {
 }
 
 /** Another device's record is a 404 too, which hides that it exists. */
-export function requireOwnRecord(record, deviceId, recordName) {
+export function requireDeviceRecord(record, deviceId, recordName) {
   return requireRecord(record?.deviceId === deviceId && record, recordName);
 }
 

@@ -4,8 +4,14 @@ import { campusIdSchema, createTextSchema, noteSchema } from '@quadlight/common/
 import { tipSchema } from '@quadlight/common/schemas/tips.js';
 import * as z from 'zod';
 
-import { addTipNote, changeTipStatus, getTipDetail, getTipPhoto, getTips } from './service.js';
-import { submitTip } from './submission.js';
+import {
+  addTipNote,
+  changeTipStatus,
+  getTipDetail,
+  getTipPhoto,
+  getTips,
+  submitTip,
+} from './service.js';
 import { authenticateDevice } from '../devices/authentication.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { DEVICE, getBearerToken, PUBLIC, STAFF } from '../infrastructure/http/access.js';

@@ -1,18 +1,29 @@
+import { addDuration, DAY_MS } from '@quadlight/common/time.js';
+import { toServerTime } from '@quadlight/common/tracking.js';
+
+import { sanitizePhoto } from './photos.js';
 import {
+  countPhotosSince,
   findTip,
   findTipPhoto,
+  insertTip,
   insertTipNote,
+  insertTipPhoto,
   listTipNotes,
   listTips,
   updateTip,
 } from './queries.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
-import { pickFields } from '../infrastructure/database/rows.js';
-import { requireRecord } from '../infrastructure/errors.js';
+import { lockKey, pickFields } from '../infrastructure/database/rows.js';
+import { requireDeviceRecord, requireRecord } from '../infrastructure/errors.js';
+import { isConsoleConnected } from '../infrastructure/presence/service.js';
 import { publishFrame } from '../infrastructure/realtime/events.js';
 import { listRecordTopics } from '../infrastructure/realtime/topics.js';
+import { createReadableCode } from '../infrastructure/tokens.js';
 import { loadProximity } from '../maps/points/service.js';
 import { recordAuditEntry } from '../records/audit/service.js';
+
+const REF_CODE_LENGTH = 6;
 
 const TIP_FIELDS = [
   'id',
@@ -30,9 +41,52 @@ const TIP_FIELDS = [
   'createdAt',
 ];
 
-export function announceTip(client, { id, status, deviceId }) {
+function publishTip(client, { id, status, deviceId }) {
   const frame = { type: 'tip:updated', data: { id, status } };
   return publishFrame(client, listRecordTopics(deviceId), frame);
+}
+
+async function hasPhotoQuota({ pool, config }, now) {
+  return (await countPhotosSince(pool, addDuration(now, -DAY_MS))) < config.dailyPhotoQuota;
+}
+
+async function insertWithUniqueCode(client, fields) {
+  const tip = await insertTip(client, { ...fields, refCode: createReadableCode(REF_CODE_LENGTH) });
+  return tip ?? insertWithUniqueCode(client, fields);
+}
+
+function toConfirmation({ id, refCode, isPhotoOmitted }) {
+  return { id, refCode, isPhotoOmitted };
+}
+
+/** `deviceId` is null for an anonymous tip. */
+export async function submitTip(context, { deviceId, photoBytes, writtenAt, sentAt, ...fields }) {
+  const now = context.clock.getCurrentTime();
+  const isPhotoAccepted = photoBytes !== undefined && (await hasPhotoQuota(context, now));
+  const jpeg = isPhotoAccepted ? await sanitizePhoto(photoBytes) : null;
+
+  return runTransaction(context.pool, async (client) => {
+    await lockKey(client, `tip:${fields.id}`);
+    const existingTip = await findTip(client, fields.id);
+    if (existingTip) {
+      const record = toConfirmation(requireDeviceRecord(existingTip, deviceId, 'Tip'));
+      return { record, isCreated: false };
+    }
+    const tip = await insertWithUniqueCode(client, {
+      ...fields,
+      deviceId,
+      hasPhoto: isPhotoAccepted,
+      isPhotoOmitted: photoBytes !== undefined && !isPhotoAccepted,
+      needsEscalation: !(await isConsoleConnected(context, client)),
+      writtenAt: writtenAt ? toServerTime(writtenAt, { sentAt, now }) : now,
+      createdAt: now,
+    });
+    if (jpeg) {
+      await insertTipPhoto(client, { tipId: tip.id, jpeg });
+    }
+    await publishTip(client, tip);
+    return { record: toConfirmation(tip), isCreated: true };
+  });
 }
 
 export async function getTips(database, filters, page) {
@@ -59,7 +113,7 @@ export function changeTipStatus({ pool, clock }, staffUser, id, status) {
     const tip = requireRecord(await updateTip(client, id, { status, closedAt }), 'Tip');
     const summary = `${tip.refCode}: ${status}`;
     await recordAuditEntry(client, staffUser, { action: 'tip.status', subjectId: id, summary });
-    await announceTip(client, tip);
+    await publishTip(client, tip);
   });
 }
 
@@ -71,7 +125,7 @@ export function addTipNote({ pool, clock }, staffUser, tipId, note) {
       const auditEntry = { action: 'tip.note', subjectId: tipId, summary: tip.refCode };
       await recordAuditEntry(client, staffUser, auditEntry);
       // A note is internal, so the sender is not told.
-      await announceTip(client, { ...tip, deviceId: null });
+      await publishTip(client, { ...tip, deviceId: null });
     }
   });
 }

@@ -40,8 +40,8 @@ export async function addWalkPoints(context, device, id, { points, sentAt }) {
         isDriving: isAtDrivingSpeed([...recentPoints, ...appendedPoints]),
       };
     }
-    const announcedCount = Math.min(appendedPoints.length, 1);
-    if (insertedPoints.length > announcedCount) {
+    const publishedCount = Math.min(appendedPoints.length, 1);
+    if (insertedPoints.length > publishedCount) {
       await publishFrame(client, topics, { type: 'resync' });
     }
     const hasArrived = appendedPoints.some((point) => isArrivalFix(point, getDestination(walk)));

@@ -14,7 +14,7 @@ function listChangedFields(storedWalk, walk) {
   return Object.keys(walk).filter((field) => !isDeepStrictEqual(walk[field], storedWalk[field]));
 }
 
-export function announceWalk(database, id) {
+export function publishWalk(database, id) {
   return publishEvent(database, { type: 'walk:changed', id });
 }
 
@@ -23,7 +23,7 @@ export async function saveWalk(client, storedWalk, walk) {
   await updateWalk(client, walk.id, pickFields(walk, changedFields));
   // A new point alone reaches the watcher as walk:point.
   if (changedFields.some((field) => field !== 'lastPointAt')) {
-    await announceWalk(client, walk.id);
+    await publishWalk(client, walk.id);
   }
 }
 

@@ -4,7 +4,7 @@ import { isWalkOpen } from '@quadlight/common/walks.js';
 import { listPoints } from './queries.js';
 import { loadCampuses } from '../directory/campuses/service.js';
 import { getPolicePhone } from '../directory/contacts/service.js';
-import { getDistrict } from '../directory/district/service.js';
+import { findDistrict } from '../directory/district/queries.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { hasSubscribers } from '../infrastructure/presence/service.js';
 import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
@@ -37,7 +37,7 @@ export async function toWatcherView(context, walk) {
   }
   const [campuses, district, policePhone, [lastPoint]] = await Promise.all([
     loadCampuses(context),
-    getDistrict(pool),
+    findDistrict(pool),
     getPolicePhone(pool, walk.campusId),
     listPoints(pool, walk.id, 1),
   ]);

@@ -9,13 +9,13 @@ import {
 } from '@quadlight/common/walks.js';
 import { max as getLatestTime } from 'date-fns/max';
 
-import { findWalk, insertWalk, listDeviceWalks, listPoints, lockUnendedWalk } from './queries.js';
+import { findWalk, insertWalk, listDeviceWalks, lockUnendedWalk } from './queries.js';
 import { applyClock, applyEvent, createWalkStateError } from './rules.js';
-import { announceWalk, changeWalk, saveWalk } from './service.js';
+import { changeWalk, publishWalk, saveWalk } from './service.js';
 import { toEndedView, toWalkerView } from './views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { lockKey } from '../infrastructure/database/rows.js';
-import { ApiError, requireOwnRecord, requireRecord } from '../infrastructure/errors.js';
+import { ApiError, requireDeviceRecord, requireRecord } from '../infrastructure/errors.js';
 import { publishDisconnect, publishFrame } from '../infrastructure/realtime/events.js';
 import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
 import { createToken } from '../infrastructure/tokens.js';
@@ -38,7 +38,7 @@ export async function createWalk(context, device, fields) {
     const now = context.clock.getCurrentTime();
     const existingWalk = await findWalk(client, fields.id);
     if (existingWalk) {
-      requireOwnRecord(existingWalk, device.id, 'Walk');
+      requireDeviceRecord(existingWalk, device.id, 'Walk');
       return { walk: applyClock(existingWalk, now), isCreated: false };
     }
     await requireNoOpenWalk(client, device.id, now);
@@ -49,7 +49,7 @@ export async function createWalk(context, device, fields) {
       token: createToken(),
       createdAt: now,
     });
-    await announceWalk(client, fields.id);
+    await publishWalk(client, fields.id);
     return { walk: requireRecord(newWalk, 'Walk'), isCreated: true };
   });
   return { record: await toWalkerView(context, walk), isCreated };
@@ -57,7 +57,7 @@ export async function createWalk(context, device, fields) {
 
 export async function changeOwnWalk(context, device, id, getNextWalk) {
   const nextWalk = await changeWalk(context, id, (walk, transaction) =>
-    getNextWalk(requireOwnRecord(walk, device.id, 'Walk'), transaction)
+    getNextWalk(requireDeviceRecord(walk, device.id, 'Walk'), transaction)
   );
   return toWalkerView(context, nextWalk);
 }
@@ -100,10 +100,6 @@ export async function getDeviceWalks(context, deviceId, page) {
   const now = context.clock.getCurrentTime();
   const walks = await listDeviceWalks(context.pool, deviceId, page);
   return Promise.all(walks.map((walk) => toWalkerView(context, applyClock(walk, now))));
-}
-
-export function getWalkPoints(database, walkId) {
-  return listPoints(database, walkId);
 }
 
 /** Tells the watcher that the open walk of a device which is being deleted is cancelled. */

@@ -2,7 +2,7 @@ import { isWalkOpen } from '@quadlight/common/walks.js';
 
 import { findWalkByToken, listPoints } from './queries.js';
 import { applyClock, applyEvent, createWalkEndedError } from './rules.js';
-import { announceWalk, changeWalk } from './service.js';
+import { publishWalk, changeWalk } from './service.js';
 import { toEndedView, toWatcherView } from './views.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { storePresence } from '../infrastructure/presence/service.js';
@@ -41,7 +41,7 @@ export async function answerInvitation(context, token, event) {
   return toWatcherResponse(context, nextWalk);
 }
 
-export async function announceWatcherPresence(context, walkId) {
+export async function publishWatcherPresence(context, walkId) {
   await storePresence(context, getWatcherTopic(walkId));
-  await announceWalk(context.pool, walkId);
+  await publishWalk(context.pool, walkId);
 }

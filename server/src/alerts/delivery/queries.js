@@ -99,8 +99,8 @@ export function listDeliveries(database, alertIds) {
   );
 }
 
-export function listReceipts(database, deviceId) {
-  return queryRows(database, 'SELECT alert_id FROM alert_receipts WHERE device_id = $1', [
-    deviceId,
-  ]);
+export async function listReceivedAlertIds(database, deviceId) {
+  const sql = 'SELECT alert_id FROM alert_receipts WHERE device_id = $1';
+  const receipts = await queryRows(database, sql, [deviceId]);
+  return receipts.map((receipt) => receipt.alertId);
 }

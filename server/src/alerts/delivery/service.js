@@ -1,14 +1,37 @@
 import { addDuration } from '@quadlight/common/time.js';
 
-import { insertPushBatches, insertReceipts, listDeliveries, listReceipts } from './queries.js';
-import { getAudienceSize, getBatchRanges, JOB_PRIORITIES } from '../../channels/push/service.js';
+import {
+  closePushBatch,
+  findPushBatch,
+  insertPushBatches,
+  insertReceipts,
+  insertRetryBatch,
+  listDeliveries,
+  recordPushResult,
+} from './queries.js';
+import {
+  countAudience,
+  listAudienceRanges,
+  listBatchTargets,
+} from '../../channels/push/queries.js';
+import {
+  JOB_PRIORITIES,
+  OUTAGE_RETRY_DELAY_MS,
+  PUSH_BATCH_SIZE,
+  pushToDevices,
+  queuePushRetry,
+  recordPushHealth,
+} from '../../channels/push/service.js';
 import { requireCampuses } from '../../directory/campuses/service.js';
+import { runTransaction } from '../../infrastructure/database/pool.js';
+import { RetryJobError } from '../../infrastructure/jobs/retryJobError.js';
 import { RETENTION_PERIODS_MS } from '../../records/retention/periods.js';
 import { listMailAddresses, queueAlertMails } from '../mails/service.js';
+import { findDeliverableAlert, toPublicAlert } from '../service.js';
 
 export async function describeAudience({ pool, pushGateway }, audience) {
   await requireCampuses(pool, audience.campusIds, 'campusIds');
-  const { targetCount, pushTargetCount } = await getAudienceSize(pool, audience);
+  const { targetCount, pushTargetCount } = await countAudience(pool, audience);
   const addresses = await listMailAddresses(pool, audience);
   const isPushConfigured = pushGateway !== null;
   return { targetCount, pushTargetCount, mailingListCount: addresses.length, isPushConfigured };
@@ -19,7 +42,7 @@ export async function queueDelivery({ jobs, pushGateway }, client, alert, audien
   const createJob = (data) => ({ data, priority: JOB_PRIORITIES[alert.severity] });
 
   if (pushGateway && audienceSize.pushTargetCount > 0) {
-    const ranges = await getBatchRanges(client, alert);
+    const ranges = await listAudienceRanges(client, alert, PUSH_BATCH_SIZE);
     const batches = await insertPushBatches(client, alert.id, ranges);
     const pushJobs = batches.map(({ id }) =>
       createJob({ type: 'alertPush', batchId: id, attemptIndex: 0 })
@@ -35,13 +58,43 @@ export function recordReceipts({ pool, clock }, deviceId, alertIds) {
   return insertReceipts(pool, { deviceId, alertIds, minSentAt });
 }
 
-export async function getReceivedAlertIds(database, deviceId) {
-  const receipts = await listReceipts(database, deviceId);
-  return receipts.map((receipt) => receipt.alertId);
-}
-
 export async function getDeliveriesByAlertId(database, alerts) {
   const alertIds = alerts.map((alert) => alert.id);
   const deliveries = await listDeliveries(database, alertIds);
   return new Map(deliveries.map(({ id, ...counts }) => [id, counts]));
+}
+
+export async function pushAlertBatch(context, data) {
+  const { pool, clock } = context;
+  const batch = await findPushBatch(pool, data.batchId);
+  // A job runs again when its process dies between recording the attempt and completing the job.
+  if (batch.attemptCount > data.attemptIndex) {
+    return;
+  }
+  const alert = await findDeliverableAlert(context, batch.alertId);
+  const now = clock.getCurrentTime();
+  const devices = alert ? await listBatchTargets(pool, { alert, batch, now }) : [];
+  if (devices.length === 0) {
+    await closePushBatch(pool, batch.id);
+    return;
+  }
+
+  const content = { ...toPublicAlert(alert), data: { alertId: alert.id } };
+  const result = await pushToDevices(context, content, devices);
+  const isWaiting = result.deferredDevices.length > 0;
+  await runTransaction(pool, async (client) => {
+    const isFirstRun = await recordPushResult(client, batch, result);
+    if (isFirstRun && result.failedDevices.length > 0) {
+      // Refused pushes keep their own retry schedule while the rest of the batch waits.
+      const { id } = isWaiting
+        ? await insertRetryBatch(client, batch, result.failedDevices)
+        : batch;
+      const priority = JOB_PRIORITIES[alert.severity];
+      await queuePushRetry(context, client, { data: { ...data, batchId: id }, priority });
+    }
+  });
+  await recordPushHealth(pool, result, { isRetry: batch.retrySequenceNumbers !== null });
+  if (isWaiting) {
+    throw new RetryJobError(OUTAGE_RETRY_DELAY_MS);
+  }
 }

@@ -5,7 +5,7 @@ import { findAlertMail, insertAlertMails, listMailResults } from './queries.js';
 import { deliverMail } from '../../channels/mail/service.js';
 import { JOB_PRIORITIES } from '../../channels/push/service.js';
 import { listMailingLists } from '../../directory/campuses/service.js';
-import { getDistrict } from '../../directory/district/service.js';
+import { findDistrict } from '../../directory/district/queries.js';
 import { findDeliverableAlert } from '../service.js';
 
 export function listMailAddresses(database, audience) {
@@ -36,7 +36,7 @@ export function mailAlert(context, { mailId }) {
   return deliverMail(context, mailId, async () => {
     const { alertId, address } = await findAlertMail(context.pool, mailId);
     const alert = await findDeliverableAlert(context, alertId);
-    return alert && { to: address, ...formatAlertMail(alert, await getDistrict(context.pool)) };
+    return alert && { to: address, ...formatAlertMail(alert, await findDistrict(context.pool)) };
   });
 }
 

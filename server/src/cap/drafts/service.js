@@ -1,4 +1,4 @@
-import { isClosingKind } from '@quadlight/common/alerts.js';
+import { isAlertForCampuses, isClosingKind } from '@quadlight/common/alerts.js';
 
 import {
   findDraft,
@@ -7,7 +7,6 @@ import {
   supersedePendingDrafts,
   updateDraft,
 } from './queries.js';
-import { listDraftTargets } from './targets.js';
 import { sendAlert, sendFollowUp } from '../../alerts/sending.js';
 import { requireThread } from '../../alerts/service.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
@@ -16,6 +15,39 @@ import { ApiError, requireRecord } from '../../infrastructure/errors.js';
 import { publishFrame } from '../../infrastructure/realtime/events.js';
 import { STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
+import { compareSeverities } from '../severities.js';
+
+function createFollowUpTarget({ alert }) {
+  return { parentAlertId: alert.id, campusIds: alert.campusIds };
+}
+
+/** The draft counts too: a severity or campus that a dispatcher took off it is not news. */
+function isReviewed({ draft, alert }, predicate) {
+  return predicate(draft) || predicate(alert);
+}
+
+/**
+ * Returns the `{parentAlertId, campusIds}` of each draft that a message needs. `broadcasts` are the
+ * `{draft, alert}` pairs that were sent from its thread and have not been ended.
+ */
+function listDraftTargets({ kind, severity, campusIds }, broadcasts) {
+  if (isClosingKind(kind) && broadcasts.length > 0) {
+    return broadcasts.map(createFollowUpTarget);
+  }
+  // A follow-up keeps its original's severity and campuses, so more of either takes a new alert.
+  const parents = broadcasts.filter((broadcast) =>
+    isReviewed(broadcast, (record) => compareSeverities(record.severity, severity) >= 0)
+  );
+  const isCovered = (campusId) =>
+    parents.some((parent) =>
+      isReviewed(parent, (record) => isAlertForCampuses(record, [campusId]))
+    );
+  const uncoveredIds = campusIds.filter((campusId) => !isCovered(campusId));
+  const targets = parents.map(createFollowUpTarget);
+  return uncoveredIds.length === 0
+    ? targets
+    : [...targets, { parentAlertId: null, campusIds: uncoveredIds }];
+}
 
 /** Orders all changes to drafts, so that a Cancel sees an alert that is sent at the same moment. */
 export function lockDrafts(client) {
@@ -26,7 +58,7 @@ export async function requireDraft(database, id) {
   return requireRecord(await findDraft(database, id), 'Draft');
 }
 
-function announceDraft(client, { id }) {
+function publishDraft(client, { id }) {
   return publishFrame(client, [STAFF_TOPIC], { type: 'capDraft:updated', data: { id } });
 }
 
@@ -46,7 +78,7 @@ export async function replaceThreadDrafts(client, message) {
   await supersedePendingDrafts(client, message.threadId);
   const broadcasts = await listOpenBroadcasts(client, message.threadId);
   for (const target of listDraftTargets(message, broadcasts)) {
-    await announceDraft(client, await insertDraft(client, { ...target, messageId: message.id }));
+    await publishDraft(client, await insertDraft(client, { ...target, messageId: message.id }));
   }
 }
 
@@ -60,10 +92,10 @@ function runDraftTransaction({ pool }, id, callback) {
 async function changeDraft(client, staffUser, draft, { action, ...changes }) {
   await updateDraft(client, draft.id, changes);
   await recordAuditEntry(client, staffUser, { action, subjectId: draft.id, summary: draft.title });
-  await announceDraft(client, draft);
+  await publishDraft(client, draft);
 }
 
-function assertPending({ id, status }) {
+function requirePendingDraft({ id, status }) {
   if (status !== 'pending') {
     throw new ApiError(409, 'invalid_state', `Draft ${id} is ${status}`, { status });
   }
@@ -75,7 +107,7 @@ export function sendDraft(context, staffUser, id, request) {
     if (draft.alertId === request.id) {
       return false;
     }
-    assertPending(draft);
+    requirePendingDraft(draft);
     const { record: alert, isCreated } = draft.parentAlertId
       ? await sendFollowUp(context, client, staffUser, { ...request, alertId: draft.parentAlertId })
       : await sendAlert(context, client, staffUser, request);
@@ -105,7 +137,7 @@ export function acknowledgeDraft(context, staffUser, id) {
 export function dismissDraft(context, staffUser, id) {
   return runDraftTransaction(context, id, async (client, draft) => {
     if (draft.status !== 'dismissed') {
-      assertPending(draft);
+      requirePendingDraft(draft);
       await changeDraft(client, staffUser, draft, {
         action: 'capDraft.dismiss',
         status: 'dismissed',

@@ -1,10 +1,11 @@
 import { createAtomFeed } from './atomFeed.js';
 import { createCapDocument } from './capDocument.js';
-import { getPublicAlerts, requireThread } from '../../alerts/service.js';
+import { listPublicAlerts } from '../../alerts/queries.js';
+import { requireThread } from '../../alerts/service.js';
 import { requireCampuses } from '../../directory/campuses/service.js';
 import { loadDistrict } from '../../directory/district/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
-import { loadCampusAreas } from '../campusAreas/service.js';
+import { loadCampusAreas } from '../campusAreas.js';
 
 const FEED_ENTRY_COUNT = 100;
 
@@ -19,7 +20,7 @@ export async function loadAtomFeed(context, campusIds) {
   const publisher = await loadPublisher(context);
   return cache.loadValue('alerts', `atom ${campusIds} ${publisher.name}`, async () => {
     await requireCampuses(pool, campusIds, 'campus');
-    const alerts = await getPublicAlerts(pool, campusIds, { limit: FEED_ENTRY_COUNT });
+    const alerts = await listPublicAlerts(pool, campusIds, { limit: FEED_ENTRY_COUNT });
     return createAtomFeed(alerts, { publisher, campusIds });
   });
 }

@@ -14,7 +14,7 @@ import { isDuplicate, isSuperseded, listReferencedThreadIds } from './references
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { ApiError } from '../../infrastructure/errors.js';
 import { createThreadPool } from '../../infrastructure/threadPool.js';
-import { loadCampusAreas } from '../campusAreas/service.js';
+import { loadCampusAreas } from '../campusAreas.js';
 import { lockDrafts, replaceThreadDrafts } from '../drafts/service.js';
 
 const MESSAGE_RETENTION_MS = 90 * DAY_MS;

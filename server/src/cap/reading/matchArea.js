@@ -1,7 +1,30 @@
 import { getDistanceM } from '@quadlight/common/geometry.js';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
-import { areGeocodesOverlapping } from './geocodes.js';
+const SAME_VALUE_NAME_PATTERN = /^(SAME|FIPS6?)$/i;
+const SAME_VALUE_PATTERN = /^(\d)(\d{2})(\d{3})$/;
+
+/** Returns the `[county part, state, county]` of a SAME code, or undefined for another geocode. */
+function parseSameCode({ valueName, value }) {
+  // A five-digit FIPS code is the SAME code without its leading zero.
+  const match = SAME_VALUE_PATTERN.exec(value.padStart(6, '0'));
+  return SAME_VALUE_NAME_PATTERN.test(valueName) ? match?.slice(1).map(Number) : undefined;
+}
+
+function formatGeocode({ valueName, value }) {
+  return `${valueName}=${value}`.toLowerCase();
+}
+
+function areGeocodesOverlapping(first, second) {
+  const [firstParts, secondParts] = [first, second].map(parseSameCode);
+  if (!firstParts || !secondParts) {
+    return formatGeocode(first) === formatGeocode(second);
+  }
+  // A zero stands for the whole county, country or state.
+  return firstParts.every(
+    (part, index) => part === secondParts[index] || part === 0 || secondParts[index] === 0
+  );
+}
 
 /** Returns the distance from `position` to the nearest point of the edge from `start` to `end`. */
 function getEdgeDistanceM(position, start, end) {
@@ -30,7 +53,9 @@ function isCampusInArea(campus, { polygons, circles, geocodes }) {
   return (
     polygons.some((ring) => isCampusInPolygon(campus, ring)) ||
     circles.some((circle) => getDistanceM(circle, campus) <= circle.radiusM + campus.radiusM) ||
-    geocodes.some((geocode) => campus.geocodes.some((own) => areGeocodesOverlapping(own, geocode)))
+    geocodes.some((geocode) =>
+      campus.geocodes.some((campusGeocode) => areGeocodesOverlapping(campusGeocode, geocode))
+    )
   );
 }
 

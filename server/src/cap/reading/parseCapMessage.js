@@ -1,8 +1,7 @@
+import { isValidPosition } from '@quadlight/common/geometry.js';
 import { timeSchema } from '@quadlight/common/schemas/fields.js';
 import { truncateText } from '@quadlight/common/text.js';
 
-import { listChildren, readNamedValues, readText, readTexts } from './elements.js';
-import { parseArea } from './parseArea.js';
 import { ApiError } from '../../infrastructure/errors.js';
 import { hashToken } from '../../infrastructure/tokens.js';
 import { parseXml } from '../../infrastructure/xml/parseXml.js';
@@ -16,6 +15,73 @@ const ERROR_MAX_LENGTH = 300;
 const STATUSES = ['Actual', 'Exercise', 'System', 'Test', 'Draft'];
 const MESSAGE_TYPES = ['Alert', 'Update', 'Cancel', 'Ack', 'Error'];
 const SCOPES = ['Public', 'Restricted', 'Private'];
+
+function listChildren(element, localName) {
+  return Array.from(element.childNodes).filter((child) => child.localName === localName);
+}
+
+/** Returns trimmed text that PostgreSQL can store: a character reference can produce NUL. */
+function readElementText(element) {
+  return element.textContent
+    .toWellFormed()
+    .split('\n')
+    .map((line) => line.replace(/\p{Control}/gu, ' ').trim())
+    .join('\n')
+    .trim();
+}
+
+/** Returns the texts of the children named `localName`, without the empty ones. */
+function readTexts(element, localName) {
+  return listChildren(element, localName).map(readElementText).filter(Boolean);
+}
+
+function readText(element, localName) {
+  return readTexts(element, localName)[0] ?? '';
+}
+
+function readNamedValues(element, localName) {
+  return listChildren(element, localName)
+    .map((child) => ({ valueName: readText(child, 'valueName'), value: readText(child, 'value') }))
+    .filter(({ value }) => value !== '');
+}
+
+// Agencies put stray commas between pairs, so commas and spaces separate alike.
+function parseNumbers(text) {
+  return text
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .map(Number);
+}
+
+/** Returns a closed ring of `{lat, lng}`, or null. */
+function parsePolygon(text) {
+  const numbers = parseNumbers(text);
+  const ring = Array.from({ length: Math.ceil(numbers.length / 2) }, (_, index) => ({
+    lat: numbers[2 * index],
+    lng: numbers[2 * index + 1],
+  }));
+  return ring.length >= 3 && ring.every(isValidPosition) ? [...ring, ring[0]] : null;
+}
+
+function parseCircle(text) {
+  const [lat, lng, radiusKm] = parseNumbers(text);
+  return isValidPosition({ lat, lng }) && radiusKm >= 0
+    ? { lat, lng, radiusM: radiusKm * 1000 }
+    : null;
+}
+
+/** Returns the union of CAP `<area>` elements. */
+function parseArea(elements) {
+  const polygons = elements.flatMap((element) => readTexts(element, 'polygon')).map(parsePolygon);
+  const circles = elements.flatMap((element) => readTexts(element, 'circle')).map(parseCircle);
+  return {
+    description: elements.map((element) => readText(element, 'areaDesc')).join('; '),
+    polygons: polygons.filter(Boolean),
+    circles: circles.filter(Boolean),
+    geocodes: elements.flatMap((element) => readNamedValues(element, 'geocode')),
+    hasUnreadableShape: polygons.includes(null) || circles.includes(null),
+  };
+}
 
 function createCapError(message) {
   return new ApiError(400, 'invalid_cap', truncateText(message, ERROR_MAX_LENGTH));

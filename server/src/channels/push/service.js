@@ -1,12 +1,11 @@
 import { PLATFORMS } from '@quadlight/common/enums.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
 
-import { countAudience, listAudienceRanges, listBatchTargets } from './queries.js';
 import { removePushTokens } from '../../devices/service.js';
 import { recordCheckResult } from '../status/service.js';
 
 // The relay's limit of Android tokens per notification.
-const PUSH_BATCH_SIZE = 500;
+export const PUSH_BATCH_SIZE = 500;
 
 const RETRY_DELAYS_MS = [1, 3, 9].map((delayS) => delayS * SECOND_MS);
 
@@ -15,18 +14,6 @@ export const OUTAGE_RETRY_DELAY_MS = 3 * SECOND_MS;
 
 // A job with a higher number runs first.
 export const JOB_PRIORITIES = { info: 0, message: 1, warning: 2, helpRequest: 3, emergency: 4 };
-
-export function getAudienceSize(database, audience) {
-  return countAudience(database, audience);
-}
-
-export function getBatchRanges(database, audience) {
-  return listAudienceRanges(database, audience, PUSH_BATCH_SIZE);
-}
-
-export function getBatchTargets({ pool, clock }, alert, batch) {
-  return listBatchTargets(pool, { alert, batch, now: clock.getCurrentTime() });
-}
 
 function filterByToken(devices, tokens) {
   const tokenSet = new Set(tokens);

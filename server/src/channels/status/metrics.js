@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
-import { getStatus } from './service.js';
+import { findStatus } from './queries.js';
 import { DEVICES_TOPIC, STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
 
 function listGauges({ hub, jobs, pool }) {
@@ -35,7 +35,7 @@ function listGauges({ hub, jobs, pool }) {
       help: '1 while the last send or probe of a channel failed',
       label: 'channel',
       async readValues() {
-        const { isPushFailing, isMailFailing } = await getStatus(pool);
+        const { isPushFailing, isMailFailing } = await findStatus(pool);
         return { push: Number(isPushFailing), mail: Number(isMailFailing) };
       },
     },

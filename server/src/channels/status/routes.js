@@ -1,4 +1,4 @@
-import { getStatus } from './service.js';
+import { findStatus } from './queries.js';
 import { throwDatabaseError } from '../../infrastructure/database/pool.js';
 import { requireWritable } from '../../infrastructure/database/validatingPool.js';
 import { ApiError } from '../../infrastructure/errors.js';
@@ -25,7 +25,7 @@ export function registerStatusRoutes(app, context) {
   });
 
   app.get('/staff/status', STAFF, async () => ({
-    ...(await getStatus(pool)),
+    ...(await findStatus(pool)),
     isPushConfigured: pushGateway !== null,
     serverTime: clock.getCurrentTime(),
   }));

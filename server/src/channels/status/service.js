@@ -1,6 +1,6 @@
 import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 
-import { deleteFailingCheck, findStatus, hasWaitingMail, insertFailingCheck } from './queries.js';
+import { deleteFailingCheck, hasWaitingMail, insertFailingCheck } from './queries.js';
 
 // Longer than the mailer's timeouts together.
 const MAX_MAIL_ATTEMPT_MS = 11 * MINUTE_MS;
@@ -36,8 +36,4 @@ async function probeMail(context) {
 /** Detects an outage before an alert depends on the channel. */
 export function probeChannels(context) {
   return Promise.all([probeChannel(context, 'push', context.pushGateway), probeMail(context)]);
-}
-
-export function getStatus(database) {
-  return findStatus(database);
 }

@@ -15,6 +15,10 @@ export function findRecipient(database, id) {
   return findRow(database, 'recipients', id);
 }
 
+export function insertRecipient(database, recipient) {
+  return insertRow(database, 'recipients', recipient);
+}
+
 export function updateRecipient(database, id, changes) {
   return updateRow(database, 'recipients', id, changes);
 }
@@ -28,10 +32,10 @@ export function listShareEvents(database, deviceId) {
   return queryRows(database, sql, [deviceId]);
 }
 
-export async function insertOrFindRow(database, table, fields) {
-  const record = await insertRow(database, table, fields);
-  return {
-    record: record ?? (await findRow(database, table, fields.id)),
-    isCreated: Boolean(record),
-  };
+export function findShareEvent(database, id) {
+  return findRow(database, 'share_events', id);
+}
+
+export function insertShareEvent(database, shareEvent) {
+  return insertRow(database, 'share_events', shareEvent);
 }

@@ -1,13 +1,7 @@
 import { recipientSchema, shareEventSchema } from '@quadlight/common/schemas/sharing.js';
 
-import {
-  deleteRecipient,
-  findRecipient,
-  insertOrFindRow,
-  listRecipients,
-  updateRecipient,
-} from './queries.js';
-import { requireOwnRecord } from '../../infrastructure/errors.js';
+import { deleteRecipient, listRecipients, updateRecipient } from './queries.js';
+import { createRecipient, createShareEvent, requireRecipient } from './service.js';
 import { DEVICE } from '../../infrastructure/http/access.js';
 import { addIdField, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCreation } from '../../infrastructure/http/responses.js';
@@ -15,41 +9,32 @@ import { createDeviceWriteLimit } from '../../infrastructure/rateLimits.js';
 
 const newRecipientSchema = addIdField(recipientSchema);
 
-export function registerSharingRoutes(app, { pool, clock }) {
+export function registerSharingRoutes(app, context) {
+  const { pool } = context;
   const deviceLimit = createDeviceWriteLimit();
-
-  async function createOwnRecord(reply, table, fields) {
-    const deviceId = reply.request.device.id;
-    await deviceLimit.consumeAttempt(deviceId);
-    const creation = await insertOrFindRow(pool, table, { ...fields, deviceId });
-    requireOwnRecord(creation.record, deviceId, 'Record');
-    return sendCreation(reply, creation);
-  }
-
-  async function requireRecipient(request) {
-    const recipient = await findRecipient(pool, parsePathId(request));
-    return requireOwnRecord(recipient, request.device.id, 'Recipient');
-  }
 
   app.get('/recipients', DEVICE, ({ device }) => listRecipients(pool, device.id));
 
-  app.post('/recipients', DEVICE, ({ body }, reply) =>
-    createOwnRecord(reply, 'recipients', newRecipientSchema.parse(body))
-  );
+  app.post('/recipients', DEVICE, async ({ device, body }, reply) => {
+    const fields = newRecipientSchema.parse(body);
+    await deviceLimit.consumeAttempt(device.id);
+    return sendCreation(reply, await createRecipient(context, device.id, fields));
+  });
 
   app.put('/recipients/:id', DEVICE, async (request) => {
-    const { id } = await requireRecipient(request);
+    const { id } = await requireRecipient(context, request.device.id, parsePathId(request));
     return updateRecipient(pool, id, recipientSchema.parse(request.body));
   });
 
   app.delete('/recipients/:id', DEVICE, async (request, reply) => {
-    const { id } = await requireRecipient(request);
+    const { id } = await requireRecipient(context, request.device.id, parsePathId(request));
     await deleteRecipient(pool, id);
     return reply.code(204).send();
   });
 
-  app.post('/shares', DEVICE, ({ body }, reply) => {
-    const fields = { ...shareEventSchema.parse(body), createdAt: clock.getCurrentTime() };
-    return createOwnRecord(reply, 'share_events', fields);
+  app.post('/shares', DEVICE, async ({ device, body }, reply) => {
+    const fields = shareEventSchema.parse(body);
+    await deviceLimit.consumeAttempt(device.id);
+    return sendCreation(reply, await createShareEvent(context, device.id, fields));
   });
 }

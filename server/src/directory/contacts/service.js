@@ -4,7 +4,7 @@ import {
   listContacts,
   updateContactOrder,
 } from './queries.js';
-import { announceDirectoryChange } from '../../infrastructure/cache/service.js';
+import { publishDirectoryChange } from '../../infrastructure/cache.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { ApiError, requireRecord } from '../../infrastructure/errors.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
@@ -16,7 +16,7 @@ export async function getPolicePhone(database, campusId) {
 
 export async function createPoliceContact(client, { campusId, phone }) {
   await insertContact(client, { campusId, phone, kind: 'police', name: 'College Police' });
-  await announceDirectoryChange(client, 'contacts');
+  await publishDirectoryChange(client, 'contacts');
 }
 
 export async function requirePoliceContacts(client) {
@@ -31,6 +31,6 @@ export function reorderContacts({ pool }, staffUser, { campusId, contactIds }) {
     const { rowCount } = await updateContactOrder(client, campusId, contactIds);
     requireRecord(rowCount, 'Campus');
     await recordAuditEntry(client, staffUser, { action: 'contact.reorder', subjectId: campusId });
-    await announceDirectoryChange(client, 'contacts');
+    await publishDirectoryChange(client, 'contacts');
   });
 }

@@ -1,8 +1,8 @@
 import { districtSchema } from '@quadlight/common/schemas/directory.js';
 
 import { isOfficeOpen } from './officeHours.js';
-import { findSetupProgress } from './queries.js';
-import { getDistrict, loadDistrict, saveDistrict, sendTestMail } from './service.js';
+import { findDistrict, findSetupProgress } from './queries.js';
+import { loadDistrict, saveDistrict, sendTestMail } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
 import { sendWithEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
@@ -23,7 +23,7 @@ export function registerDistrictRoutes(app, context) {
 
   app.get('/staff/setup', () => findSetupProgress(pool));
 
-  app.get('/staff/district', () => getDistrict(pool));
+  app.get('/staff/district', () => findDistrict(pool));
 
   app.put('/staff/district', ({ staffUser, body }) =>
     saveDistrict(context, staffUser, districtSchema.parse(body))

@@ -2,14 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { findDistrict, updateDistrict } from './queries.js';
 import { sendMailNow } from '../../channels/mail/service.js';
-import { announceDirectoryChange } from '../../infrastructure/cache/service.js';
+import { publishDirectoryChange } from '../../infrastructure/cache.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { ApiError } from '../../infrastructure/errors.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
-
-export function getDistrict(database) {
-  return findDistrict(database);
-}
 
 /** Resolves to the cached district. Do not call it inside a transaction. */
 export function loadDistrict({ pool, cache }) {
@@ -23,7 +19,7 @@ export function saveDistrict({ pool }, staffUser, settings) {
       action: 'district.update',
       summary: settings.name,
     });
-    await announceDirectoryChange(client, 'district');
+    await publishDirectoryChange(client, 'district');
     return findDistrict(client);
   });
 }

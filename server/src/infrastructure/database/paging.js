@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { queryRows } from './rows.js';
 
 const MAX_PAGE_SIZE = 500;
-const SMALLEST_ID = '00000000-0000-0000-0000-000000000000';
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 export const pageSchema = z.object({
   limit: z.coerce
@@ -25,6 +25,6 @@ export function queryPage(database, { sql, parameters = [], timeColumn, page = {
     `SELECT * FROM (${sql}) AS records
      WHERE (${timeColumn}, id) < ($${offset + 1}, $${offset + 2})
      ORDER BY ${timeColumn} DESC, id DESC LIMIT $${offset + 3}`,
-    [...parameters, page.before ?? 'infinity', page.beforeId ?? SMALLEST_ID, page.limit]
+    [...parameters, page.before ?? 'infinity', page.beforeId ?? NIL_UUID, page.limit]
   );
 }

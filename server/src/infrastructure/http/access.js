@@ -15,7 +15,7 @@ export function getBearerToken(request) {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
-export function requireOwnOrigin({ publicUrl }, { origin, host }) {
+export function requireSameOrigin({ publicUrl }, { origin, host }) {
   // A server that is reached without its proxy answers to other names, such as localhost.
   if (origin !== undefined && origin !== publicUrl && origin !== `http://${host}`) {
     throw new ApiError(403, 'forbidden', 'The Origin header names another site');
@@ -24,7 +24,7 @@ export function requireOwnOrigin({ publicUrl }, { origin, host }) {
 
 /** Resolves to the staff user whose request or socket upgrade has `headers`. */
 export function authenticateStaff(context, headers) {
-  requireOwnOrigin(context.config, headers);
+  requireSameOrigin(context.config, headers);
   return authenticateSession(context, fastifyCookie.parse(headers.cookie ?? '')[SESSION_COOKIE]);
 }
 

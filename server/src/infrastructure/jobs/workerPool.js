@@ -70,7 +70,7 @@ export function startWorkerPool({ boss, pool, logger, name, concurrency, runJob 
       });
   }
 
-  async function renewOwnLeases() {
+  async function renewRunningLeases() {
     if (isRenewing || completionsByJob.size === 0) {
       return;
     }
@@ -83,7 +83,7 @@ export function startWorkerPool({ boss, pool, logger, name, concurrency, runJob 
   }
 
   const pollTimer = setInterval(wakeWorker, POLL_INTERVAL_MS);
-  const leaseTimer = setInterval(renewOwnLeases, LEASE_RENEWAL_INTERVAL_MS);
+  const leaseTimer = setInterval(renewRunningLeases, LEASE_RENEWAL_INTERVAL_MS);
 
   /** Resolves when the running jobs have finished. */
   async function stopWorkers() {

@@ -1,12 +1,33 @@
+import { MINUTE_MS } from '@quadlight/common/time.js';
+
 import { DEFAULT_FEATURE_NAMES } from './defaultNames.js';
 import { deleteFeatures, insertFeatures, listImportKeys } from './queries.js';
-import { runImportTask } from './runImportTask.js';
 import { loadCampuses } from '../../directory/campuses/service.js';
-import { announceDirectoryChange } from '../../infrastructure/cache/service.js';
+import { publishDirectoryChange } from '../../infrastructure/cache.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { lockKey } from '../../infrastructure/database/rows.js';
-import { requireRecord } from '../../infrastructure/errors.js';
+import { ApiError, requireRecord } from '../../infrastructure/errors.js';
+import { createThreadPool } from '../../infrastructure/threadPool.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
+
+const STATUSES_BY_REFUSAL_CODE = { too_many_features: 413, unsupported_file: 415 };
+
+const threadPool = createThreadPool(new URL('./worker.js', import.meta.url), {
+  threadCount: 1,
+  maxQueueSize: 4,
+  taskTimeoutMs: MINUTE_MS,
+  idleTimeoutMs: MINUTE_MS,
+});
+
+/** Runs the function `name` of worker.js on `task`, and throws its refusal as an ApiError. */
+async function runImportTask(name, task) {
+  const { refusal, ...result } = await threadPool.runTask(name, task);
+  if (refusal) {
+    const { code, message, columns } = refusal;
+    throw new ApiError(STATUSES_BY_REFUSAL_CODE[code] ?? 400, code, message, { columns });
+  }
+  return result;
+}
 
 async function requireCampus(context, campusId) {
   const campuses = await loadCampuses(context);
@@ -28,7 +49,7 @@ function changeLayer({ pool }, staffUser, { action, campus, layer }, changeRows)
     const summary = `${campus.name}: ${DEFAULT_FEATURE_NAMES[layer]} (${featureCount})`;
     await recordAuditEntry(client, staffUser, { action, subjectId: campus.id, summary });
     if (featureCount > 0) {
-      await announceDirectoryChange(client, 'mappoints');
+      await publishDirectoryChange(client, 'mappoints');
     }
     return featureCount;
   });

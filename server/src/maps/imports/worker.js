@@ -1,9 +1,25 @@
 // These functions run in a worker thread. They return geometry already serialized, because copying
 // a million vertices between threads as objects would block the event loop.
+import { createHash } from 'node:crypto';
+
 import { convertMapFile } from './conversion/convertMapFile.js';
-import { addImportKeys } from './conversion/importKeys.js';
 
 const FEATURES_PER_BATCH = 250;
+
+/**
+ * Gives each feature an `importKey` that is the same in every import of the file. Equal features
+ * are numbered, because two AEDs on different floors can share a name and a position.
+ */
+function addImportKeys(features, layer) {
+  const countsByDigest = new Map();
+  return features.map((feature) => {
+    const identity = JSON.stringify([layer, feature.name, feature.geometry]);
+    const digest = createHash('sha256').update(identity).digest('base64url');
+    const occurrenceCount = (countsByDigest.get(digest) ?? 0) + 1;
+    countsByDigest.set(digest, occurrenceCount);
+    return { ...feature, importKey: `${digest}:${occurrenceCount}` };
+  });
+}
 
 function findNewFeatures({ bytes, existingKeys, ...options }) {
   const { refusal, features, skippedFeatures, columns } = convertMapFile(bytes, options);

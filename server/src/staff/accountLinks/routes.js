@@ -1,7 +1,7 @@
 import { credentialsSchema } from '@quadlight/common/schemas/staff.js';
 import * as z from 'zod';
 
-import { describeAccountLink, redeemAccountLink } from './redemption.js';
+import { describeAccountLink, redeemAccountLink } from './service.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
 
 const lookupSchema = z.object({ token: z.string().max(200) });

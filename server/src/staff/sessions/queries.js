@@ -7,12 +7,6 @@ import {
   updateRow,
 } from '../../infrastructure/database/rows.js';
 
-export function findCredentials(database, email) {
-  return queryRow(database, 'SELECT * FROM staff_users WHERE email = $1 AND NOT is_disabled', [
-    email,
-  ]);
-}
-
 export function updateTotpCounter(database, staffUserId, totpLastCounter) {
   return updateRow(database, 'staff_users', staffUserId, { totpLastCounter });
 }

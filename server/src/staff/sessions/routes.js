@@ -1,11 +1,10 @@
 import { signInSchema } from '@quadlight/common/schemas/staff.js';
 
-import { signOut } from './service.js';
-import { signIn } from './signIn.js';
+import { signIn, signOut } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import {
   PUBLIC,
-  requireOwnOrigin,
+  requireSameOrigin,
   SESSION_COOKIE,
   STAFF,
 } from '../../infrastructure/http/access.js';
@@ -28,7 +27,7 @@ export function registerSessionRoutes(app, context) {
   };
 
   app.post('/staff/session', PUBLIC, async ({ headers, body, ip }, reply) => {
-    requireOwnOrigin(config, headers);
+    requireSameOrigin(config, headers);
     const credentials = signInSchema.parse(body);
     const clientKey = `${credentials.email} ${ip}`;
     await clientLimit.consumeAttempt(clientKey);

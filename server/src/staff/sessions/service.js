@@ -1,18 +1,23 @@
 import { addDuration, getElapsedMs, HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 
+import { verifyPassword } from './passwords.js';
 import {
+  consumeRecoveryCode,
   deleteSession,
   extendSessions,
   findSessionUser,
   insertSession,
   listSessions,
+  lockCredentials,
+  updateTotpCounter,
 } from './queries.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
-import { createUnauthorizedError } from '../../infrastructure/errors.js';
+import { ApiError, createUnauthorizedError } from '../../infrastructure/errors.js';
 import { publishDisconnect } from '../../infrastructure/realtime/events.js';
 import { getSessionTopic, STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
-import { createToken, hashToken } from '../../infrastructure/tokens.js';
+import { createToken, hashToken, normalizeReadableCode } from '../../infrastructure/tokens.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
+import { findEnabledStaffUser } from '../users/queries.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 12 * HOUR_MS;
 
@@ -26,6 +31,39 @@ export async function createSession({ clock }, database, staffUserId) {
   const expiresAt = getSessionExpiry(clock);
   await insertSession(database, { staffUserId, tokenHash: hashToken(token), expiresAt });
   return token;
+}
+
+async function verifySecondFactor({ secondFactor, clock }, client, staffUser, typedCode) {
+  const code = normalizeReadableCode(typedCode);
+  const counter = secondFactor.verifyCode({
+    code,
+    secret: staffUser.totpSecret,
+    lastCounter: staffUser.totpLastCounter,
+    now: clock.getCurrentTime(),
+  });
+  if (counter !== null) {
+    await updateTotpCounter(client, staffUser.id, counter);
+  } else if (!code) {
+    throw new ApiError(401, 'totp_required', 'totpCode is required', { field: 'totpCode' });
+  } else if (!(await consumeRecoveryCode(client, staffUser.id, hashToken(code)))) {
+    throw new ApiError(401, 'invalid_totp', 'totpCode is wrong or used', { field: 'totpCode' });
+  }
+}
+
+/** Resolves to `{staffUser, token}`. */
+export async function signIn(context, { email, password, totpCode }) {
+  const credentials = await findEnabledStaffUser(context.pool, email);
+  const isPasswordValid = await verifyPassword(password, credentials?.passwordHash);
+
+  return runTransaction(context.pool, async (client) => {
+    const staffUser = isPasswordValid && (await lockCredentials(client, credentials));
+    if (!staffUser) {
+      throw new ApiError(401, 'invalid_credentials', 'email or password is wrong');
+    }
+    await verifySecondFactor(context, client, staffUser, totpCode ?? '');
+    await recordAuditEntry(client, staffUser, { action: 'session.create' });
+    return { staffUser, token: await createSession(context, client, staffUser.id) };
+  });
 }
 
 export async function authenticateSession({ pool, clock }, token) {

@@ -9,11 +9,8 @@ import { runTransaction } from '../../infrastructure/database/pool.js';
 import { lockKey, pickFields } from '../../infrastructure/database/rows.js';
 import { ApiError, requireRecord } from '../../infrastructure/errors.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
-import {
-  getLinkMailsByStaffUserId,
-  issueAccountLink,
-  revokeAccountLinks,
-} from '../accountLinks/service.js';
+import { deleteAccountLinks } from '../accountLinks/queries.js';
+import { getLinkMailsByStaffUserId, issueAccountLink } from '../accountLinks/service.js';
 import { endAllSessions } from '../sessions/service.js';
 
 function toStaffUserView(account) {
@@ -67,7 +64,7 @@ export function changeStaffUser({ pool }, staffUser, id, changes) {
     }
     if (account.isDisabled) {
       await endAllSessions(client, id);
-      await revokeAccountLinks(client, id);
+      await deleteAccountLinks(client, id);
     }
     const summary = `${account.email}: ${account.isDisabled ? 'disabled' : account.role}`;
     await recordAuditEntry(client, staffUser, {
@@ -85,7 +82,7 @@ export function sendAccountLink(context, staffUser, id) {
     if (account.isDisabled) {
       throw new ApiError(409, 'invalid_state', `Staff user ${id} is disabled`);
     }
-    await revokeAccountLinks(client, id);
+    await deleteAccountLinks(client, id);
     await auditAccount(client, staffUser, 'staffUser.link', account);
     return issueAccountLink(context, client, account);
   });
@@ -107,7 +104,7 @@ export function resetSecondFactor(context, email) {
     const changes = { passwordHash: null, totpSecret: null, recoveryCodeHashes: [] };
     const account = await updateStaffUser(client, id, changes);
     await endAllSessions(client, id);
-    await revokeAccountLinks(client, id);
+    await deleteAccountLinks(client, id);
     await auditAccount(client, null, 'staffUser.resetSecondFactor', account);
     return issueAccountLink(context, client, account);
   });

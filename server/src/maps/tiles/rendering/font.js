@@ -19,7 +19,7 @@ export function createSvgImage(elements, sizePx) {
   return new Resvg(createElement('svg', elements, attributes), RESVG_OPTIONS);
 }
 
-function measureInkWidthEm(text) {
+function measureBoundingWidthEm(text) {
   const element = createElement('text', text, { 'font-size': SAMPLE_FONT_SIZE_PX });
   return createSvgImage([element], SAMPLE_FONT_SIZE_PX).getBBox().width / SAMPLE_FONT_SIZE_PX;
 }
@@ -27,7 +27,7 @@ function measureInkWidthEm(text) {
 function getAdvanceEm(character) {
   if (!advancesEmByCharacter.has(character)) {
     // Between two bars, the character's side bearings count too.
-    const advanceEm = measureInkWidthEm(`|${character}|`) - measureInkWidthEm('||');
+    const advanceEm = measureBoundingWidthEm(`|${character}|`) - measureBoundingWidthEm('||');
     advancesEmByCharacter.set(character, advanceEm);
   }
   return advancesEmByCharacter.get(character);

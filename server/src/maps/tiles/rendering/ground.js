@@ -11,7 +11,9 @@ const DIRECTIONS = Array.from({ length: DIRECTION_COUNT }, (_, index) => {
 
 function findExtremePoint(ring, direction) {
   const getExtent = (point) => point[0] * direction.x + point[1] * direction.y;
-  return ring.reduce((best, point) => (getExtent(point) > getExtent(best) ? point : best));
+  return ring.reduce((extremePoint, point) =>
+    getExtent(point) > getExtent(extremePoint) ? point : extremePoint
+  );
 }
 
 /** Approximates the convex hull of `ring`, widened by the ground margin, in world coordinates. */

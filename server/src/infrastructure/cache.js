@@ -1,9 +1,10 @@
 import { LRUCache } from 'lru-cache';
 
-import { listVersions, updateVersion } from './queries.js';
-import { createBatchLoader } from '../database/batchLoader.js';
-import { publishFrame } from '../realtime/events.js';
-import { DEVICES_TOPIC, STAFF_TOPIC } from '../realtime/topics.js';
+import { createBatchLoader } from './database/batchLoader.js';
+import { runQuery } from './database/pool.js';
+import { queryRows } from './database/rows.js';
+import { publishFrame } from './realtime/events.js';
+import { DEVICES_TOPIC, STAFF_TOPIC } from './realtime/topics.js';
 
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
@@ -12,7 +13,9 @@ const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
  * that concurrent reads share. It does not depend on the event listener.
  */
 export function createVersionedCache(pool) {
-  const loadVersionRow = createBatchLoader('resource', () => listVersions(pool));
+  const loadVersionRow = createBatchLoader('resource', () =>
+    queryRows(pool, 'SELECT resource, version FROM resource_versions')
+  );
   const entries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
 
   /** Resolves to `computeValue()`, which runs once for each `key` and version of `resource`. */
@@ -37,11 +40,12 @@ export function createVersionedCache(pool) {
 }
 
 export function invalidateResource(client, resource) {
-  return updateVersion(client, resource);
+  const sql = 'UPDATE resource_versions SET version = DEFAULT WHERE resource = $1';
+  return runQuery(client, sql, [resource]);
 }
 
 /** Invalidates `resource`, and tells the open apps and consoles to refetch it. */
-export async function announceDirectoryChange(client, resource) {
+export async function publishDirectoryChange(client, resource) {
   await invalidateResource(client, resource);
   const frame = { type: 'directory:changed', data: { resource } };
   await publishFrame(client, [DEVICES_TOPIC, STAFF_TOPIC], frame);

@@ -1,16 +1,16 @@
 import { getDistanceM } from '@quadlight/common/geometry.js';
 
-import { listMapPositions } from './queries.js';
-import { loadCampuses } from '../../directory/campuses/service.js';
+import { loadCampuses } from '../directory/campuses/service.js';
+import { listMapPoints } from '../maps/points/queries.js';
 
 const MIN_RADIUS_M = 400;
 // A map point beyond this is an outlying site, which must not widen the whole campus.
 const MAX_RADIUS_M = 2000;
 
 async function measureRadiusM(pool, campus) {
-  const positions = await listMapPositions(pool, campus.id);
-  return positions
-    .map((position) => Math.ceil(getDistanceM(position, campus)))
+  const mapPoints = await listMapPoints(pool, [campus.id]);
+  return mapPoints
+    .map((mapPoint) => Math.ceil(getDistanceM(mapPoint, campus)))
     .filter((distanceM) => distanceM <= MAX_RADIUS_M)
     .reduce((radiusM, distanceM) => Math.max(radiusM, distanceM), MIN_RADIUS_M);
 }
