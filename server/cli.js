@@ -3,9 +3,9 @@ import { staffUserSchema } from '@quadlight/common/schemas/staff.js';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
+import { closeContext, createContext } from './src/createServer.js';
 import { createServices } from './src/infrastructure/adapters/createServices.js';
 import { parseConfig } from './src/infrastructure/config.js';
-import { closeContext, createContext } from './src/infrastructure/context.js';
 import { inviteStaffUser, resetSecondFactor } from './src/staff/users/service.js';
 
 const USAGE = `Usage:

@@ -6,10 +6,9 @@ import { DEMO_CAMPUSES } from './campuses.js';
 import { sendMessage } from '../../server/src/chat/messageService.js';
 import { upsertDeviceConversation } from '../../server/src/chat/queries.js';
 import { registerDevice } from '../../server/src/devices/service.js';
-import { submitHelpRequest } from '../../server/src/helpRequests/submission.js';
+import { submitHelpRequest } from '../../server/src/helpRequests/service.js';
 import { submitTip } from '../../server/src/tips/service.js';
-import { addWalkPoints } from '../../server/src/walks/pointService.js';
-import { createWalk, startWalk } from '../../server/src/walks/walkerService.js';
+import { addWalkPoints, createWalk, startWalk } from '../../server/src/walks/walkerService.js';
 import { answerInvitation } from '../../server/src/walks/watcherService.js';
 
 const [NORTH_CAMPUS] = DEMO_CAMPUSES;

@@ -10,16 +10,16 @@ import { pushReply } from './channels/push/replyPush.js';
 import { probeChannels } from './channels/status/service.js';
 import { reauthenticateDevices } from './devices/authentication.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
-import { forwardHelpRequest } from './helpRequests/events.js';
+import { forwardHelpRequest } from './helpRequests/views.js';
 import { startScheduler } from './infrastructure/jobs/scheduler.js';
 import { PRESENCE_TOPIC, renewPresence } from './infrastructure/presence/service.js';
-import { createEventDispatcher } from './infrastructure/realtime/eventDispatcher.js';
-import { startEventListener } from './infrastructure/realtime/listener.js';
+import { createEventDispatcher, startEventListener } from './infrastructure/realtime/events.js';
 import { DEVICES_TOPIC } from './infrastructure/realtime/topics.js';
 import { enforceRetention } from './records/retention/service.js';
 import { mailAccountLink } from './staff/accountLinks/service.js';
 import { renewConnectedSessions } from './staff/sessions/service.js';
-import { forwardWalk, reviewWalks } from './walks/service.js';
+import { reviewWalks } from './walks/service.js';
+import { forwardWalk } from './walks/views.js';
 
 /** Reloads each connection's access and subscriptions, and then tells its client to refetch. */
 async function resyncConnections(context) {

@@ -1,14 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
 import { startBackgroundWork } from './background.js';
 import { createMetricsApp } from './channels/status/metrics.js';
+import { createDeviceLoaders } from './devices/authentication.js';
+import { createVersionedCache } from './infrastructure/cache.js';
 import { ConfigError } from './infrastructure/config.js';
-import { closeContext, createContext, toPriorityContext } from './infrastructure/context.js';
+import { migrateDatabase } from './infrastructure/database/migrations.js';
+import { createPool } from './infrastructure/database/pool.js';
 import { createApp } from './infrastructure/http/createApp.js';
-import { startSocketServer } from './infrastructure/realtime/socketServer.js';
+import { createJobQueue } from './infrastructure/jobs/jobQueue.js';
+import { createHub } from './infrastructure/realtime/hub.js';
 import { registerRoutes } from './routes.js';
+import { startSockets } from './sockets.js';
 
 // Every phone reconnects at once after an outage. The kernel caps this at net.core.somaxconn.
 const LISTEN_BACKLOG = 65_535;
 const DRAIN_INTERVAL_MS = 100;
+
+/** Migrates the database, and creates the object that every service takes as its first argument. */
+export async function createContext({ config, services, logger }) {
+  const { databaseUrl } = config;
+  await migrateDatabase(databaseUrl);
+  const pool = createPool(databaseUrl, logger);
+  const priorityPool = createPool(databaseUrl, logger);
+  return {
+    ...services,
+    config,
+    logger,
+    pool,
+    priorityPool,
+    listenerStatus: { isListening: false },
+    processId: randomUUID(),
+    hub: createHub(),
+    cache: createVersionedCache(priorityPool),
+    deviceLoaders: createDeviceLoaders(priorityPool),
+    jobs: await createJobQueue({ pool: priorityPool, logger }),
+  };
+}
+
+export async function closeContext({ jobs, pool, priorityPool }) {
+  await jobs.stop();
+  await Promise.all([pool.end(), priorityPool.end()]);
+}
 
 function listenOnPort(app, host, port, settingName) {
   return app.listen({ host, port, backlog: LISTEN_BACKLOG }).catch((error) => {
@@ -22,13 +55,16 @@ function listenOnPort(app, host, port, settingName) {
 export async function createServer({ config, services }) {
   const app = createApp(config);
   const context = await createContext({ config, services, logger: app.log });
+  // When every phone opens at once, their queries queue on `context.pool`. Urgent work avoids that
+  // queue through `priorityContext`, which only the wiring files hand out.
+  const priorityContext = { ...context, pool: context.priorityPool };
   const metricsApp = config.metricsPort === undefined ? null : createMetricsApp(app, context);
-  const socketServer = startSocketServer(context, app.server);
-  const backgroundWork = await startBackgroundWork(toPriorityContext(context));
+  const socketServer = startSockets(app.server, { context, priorityContext });
+  const backgroundWork = await startBackgroundWork(priorityContext);
 
   /** Resolves to the server's address. A plugin added to `app` before this applies to every route. */
   async function startListening() {
-    registerRoutes(app, context);
+    registerRoutes(app, { context, priorityContext });
     if (metricsApp) {
       await listenOnPort(metricsApp, config.metricsHost, config.metricsPort, 'METRICS_PORT');
     }

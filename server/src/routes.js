@@ -1,20 +1,26 @@
-import { registerAlertDeliveryRoutes } from './alerts/delivery/routes.js';
-import { registerAlertRoutes } from './alerts/routes.js';
+import { registerAlertReceiptRoutes, registerAlertRoutes } from './alerts/routes.js';
 import { registerAlertTemplateRoutes } from './alerts/templates/routes.js';
 import { registerTestDeviceRoutes } from './alerts/testDevices/routes.js';
+import { registerCapDraftRoutes } from './cap/drafts/routes.js';
+import { registerCapFeedRoutes } from './cap/feed/routes.js';
+import { registerCapInboundRoutes } from './cap/inbound/routes.js';
 import { registerIntegrationRoutes } from './cap/integrations/routes.js';
-import { registerCapRoutes } from './cap/routes.js';
 import { registerStatusRoutes } from './channels/status/routes.js';
-import { registerChatRoutes } from './chat/routes.js';
+import { registerConversationRoutes, registerMessageRoutes } from './chat/routes.js';
+import { authenticateDevice } from './devices/authentication.js';
 import { registerDeviceRoutes } from './devices/routes.js';
 import { registerSharingRoutes } from './devices/sharing/routes.js';
 import { registerCampusRoutes } from './directory/campuses/routes.js';
 import { registerContactRoutes } from './directory/contacts/routes.js';
 import { registerDistrictRoutes } from './directory/district/routes.js';
 import { registerGuideRoutes } from './directory/guides/routes.js';
-import { registerHelpRequestRoutes } from './helpRequests/routes.js';
-import { toPriorityContext } from './infrastructure/context.js';
-import { enforceAccess } from './infrastructure/http/access.js';
+import {
+  registerHelpDispatchRoutes,
+  registerHelpHistoryRoutes,
+  registerHelpRequestRoutes,
+} from './helpRequests/routes.js';
+import { ApiError } from './infrastructure/errors.js';
+import { getBearerToken } from './infrastructure/http/access.js';
 import { registerPageRoutes } from './infrastructure/http/pages.js';
 import { registerMapImportRoutes } from './maps/imports/routes.js';
 import { registerMapPointRoutes } from './maps/points/routes.js';
@@ -22,21 +28,42 @@ import { registerTileRoutes } from './maps/tiles/routes.js';
 import { registerAuditRoutes } from './records/audit/routes.js';
 import { registerAccountLinkRoutes } from './staff/accountLinks/routes.js';
 import { registerSessionRoutes } from './staff/sessions/routes.js';
+import { authenticateStaff } from './staff/sessions/service.js';
 import { registerStaffUserRoutes } from './staff/users/routes.js';
 import { registerTipRoutes } from './tips/routes.js';
-import { registerWalkRoutes } from './walks/routes.js';
+import {
+  registerWalkerRoutes,
+  registerWalkMonitorRoutes,
+  registerWatcherRoutes,
+} from './walks/routes.js';
 
-const FEATURE_ROUTES = [
+/** These get the context whose `pool` is the priority pool: see createServer.js. */
+const PRIORITY_ROUTES = [
+  registerAlertRoutes,
+  registerAlertTemplateRoutes,
+  registerCapDraftRoutes,
+  registerCapFeedRoutes,
+  registerCapInboundRoutes,
+  registerHelpDispatchRoutes,
+  registerHelpRequestRoutes,
+  registerMessageRoutes,
+  registerSessionRoutes,
+  registerStatusRoutes,
+  registerWalkMonitorRoutes,
+];
+
+/** An uncached request that every phone sends at launch belongs here, whatever its subject. */
+const STANDARD_ROUTES = [
   registerAccountLinkRoutes,
-  registerAlertDeliveryRoutes,
+  registerAlertReceiptRoutes,
   registerAuditRoutes,
   registerCampusRoutes,
-  registerChatRoutes,
   registerContactRoutes,
+  registerConversationRoutes,
   registerDeviceRoutes,
   registerDistrictRoutes,
   registerGuideRoutes,
-  registerHelpRequestRoutes,
+  registerHelpHistoryRoutes,
   registerIntegrationRoutes,
   registerMapImportRoutes,
   registerMapPointRoutes,
@@ -46,25 +73,37 @@ const FEATURE_ROUTES = [
   registerTestDeviceRoutes,
   registerTileRoutes,
   registerTipRoutes,
-  registerWalkRoutes,
+  registerWalkerRoutes,
+  registerWatcherRoutes,
 ];
 
-const PRIORITY_ROUTES = [
-  registerAlertRoutes,
-  registerAlertTemplateRoutes,
-  registerCapRoutes,
-  registerSessionRoutes,
-  registerStatusRoutes,
-];
+/** Checks credentials before the body is read, and sets `request.device` or `request.staffUser`. */
+function enforceAccess(app, context) {
+  app.decorateRequest('device', null);
+  app.decorateRequest('staffUser', null);
 
-function registerFeatures(app, context, features) {
-  for (const registerFeatureRoutes of features) {
-    app.register(async (scope) => registerFeatureRoutes(scope, context));
-  }
+  app.addHook('onRequest', async (request) => {
+    const { access = 'admin' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) {
+      return;
+    }
+    if (access === 'device') {
+      request.device = await authenticateDevice(context, getBearerToken(request));
+      return;
+    }
+    request.staffUser = await authenticateStaff(context, request.headers);
+    if (access === 'admin' && request.staffUser.role !== 'admin') {
+      throw new ApiError(403, 'forbidden', 'This route requires the admin role');
+    }
+  });
 }
 
-export function registerRoutes(app, context) {
-  enforceAccess(app, toPriorityContext(context));
-  registerFeatures(app, context, FEATURE_ROUTES);
-  registerFeatures(app, toPriorityContext(context), PRIORITY_ROUTES);
+export function registerRoutes(app, { context, priorityContext }) {
+  enforceAccess(app, priorityContext);
+  for (const registerGroup of PRIORITY_ROUTES) {
+    app.register(async (scope) => registerGroup(scope, priorityContext));
+  }
+  for (const registerGroup of STANDARD_ROUTES) {
+    app.register(async (scope) => registerGroup(scope, context));
+  }
 }

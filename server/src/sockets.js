@@ -1,16 +1,25 @@
+import { handleMessageFrame, handleReadFrame, handleTypingFrame } from './chat/frames.js';
 import { authenticateDevice } from './devices/authentication.js';
-import { publishConsolePresence } from './helpRequests/events.js';
-import { toPriorityContext } from './infrastructure/context.js';
+import { publishConsolePresence } from './helpRequests/views.js';
 import { ApiError, createUnauthorizedError } from './infrastructure/errors.js';
-import { authenticateStaff } from './infrastructure/http/access.js';
 import { PRESENCE_TOPIC } from './infrastructure/presence/service.js';
+import { startSocketServer } from './infrastructure/realtime/socketServer.js';
 import {
   getSessionTopic,
   getWatcherTopic,
   listDeviceTopics,
   STAFF_TOPIC,
 } from './infrastructure/realtime/topics.js';
+import { authenticateStaff } from './staff/sessions/service.js';
 import { publishWatcherPresence, requireOpenWalk } from './walks/watcherService.js';
+
+/** A handler takes `(context, connection, data)` and may resolve to a reply frame. */
+export const FRAME_HANDLERS = {
+  ping: () => ({ type: 'pong' }),
+  'message:send': handleMessageFrame,
+  typing: handleTypingFrame,
+  read: handleReadFrame,
+};
 
 async function connectDevice(context, query) {
   const device = await authenticateDevice(context, query.get('token'), 'upgrade');
@@ -43,7 +52,7 @@ async function connectStaff(context, headers) {
  * Resolves to the connection that an upgrade request's credentials allow: its `topics`, its owner
  * and an optional `onPresenceChange`, which runs when it opens or closes.
  */
-export function authenticateUpgrade(context, { url, headers }) {
+function authenticateUpgrade({ context, priorityContext }, { url, headers }) {
   const [path, queryString] = url.split('?');
   if (path !== '/ws') {
     throw new ApiError(404, 'not_found', 'Sockets are served at /ws');
@@ -55,5 +64,12 @@ export function authenticateUpgrade(context, { url, headers }) {
   if (query.has('walkToken')) {
     return connectWatcher(context, query.get('walkToken'));
   }
-  return connectStaff(toPriorityContext(context), headers);
+  return connectStaff(priorityContext, headers);
+}
+
+export function startSockets(httpServer, contexts) {
+  return startSocketServer(contexts.priorityContext, httpServer, {
+    authenticateUpgrade: (request) => authenticateUpgrade(contexts, request),
+    frameHandlers: FRAME_HANDLERS,
+  });
 }

@@ -6,9 +6,9 @@ import path from 'node:path';
 import { createTestDatabase } from './database.js';
 import { administerDatabase, DEV_DATABASE_URL } from '../../dev/databases.js';
 import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
+import { closeContext, createContext } from '../../server/src/createServer.js';
 import { createServices } from '../../server/src/infrastructure/adapters/createServices.js';
 import { parseConfig } from '../../server/src/infrastructure/config.js';
-import { closeContext, createContext } from '../../server/src/infrastructure/context.js';
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
 // Everything that the template's content can depend on. A change here gives a new template.

@@ -1,19 +1,22 @@
-import { alertSchema, followUpSchema } from '@quadlight/common/schemas/alerts.js';
+import { RECEIPTS_PER_REQUEST } from '@quadlight/common/limits.js';
+import { alertSchema, audienceSchema, followUpSchema } from '@quadlight/common/schemas/alerts.js';
+import { idSchema } from '@quadlight/common/schemas/fields.js';
 import * as z from 'zod';
 
 import { exportAlertsCsv } from './csvExport.js';
+import { describeAudience, recordReceipts } from './delivery/service.js';
 import { listPublicAlerts, listTestAlerts } from './queries.js';
 import { sendAlert, sendFollowUp } from './sending.js';
 import { toPublicAlert } from './service.js';
 import { getStaffAlert, listStaffAlerts } from './staffViews.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
-import { runTransaction } from '../infrastructure/database/pool.js';
 import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
 import { campusFilterSchema, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../infrastructure/http/responses.js';
 
 const publicListSchema = pageSchema.extend({ campus: campusFilterSchema });
 const staffListSchema = pageSchema.extend({ status: z.literal('active').optional() });
+const receiptsSchema = z.object({ alertIds: z.array(idSchema).max(RECEIPTS_PER_REQUEST) });
 const exportSchema = z.object({
   campus: campusFilterSchema,
   from: z.iso.date().optional(),
@@ -22,13 +25,6 @@ const exportSchema = z.object({
 
 export function registerAlertRoutes(app, context) {
   const { pool } = context;
-
-  async function commitAlert(reply, storeAlert, fields) {
-    const { isCreated } = await runTransaction(pool, (client) =>
-      storeAlert(context, client, reply.request.staffUser, fields)
-    );
-    return sendCreation(reply, { record: await getStaffAlert(context, fields.id), isCreated });
-  }
 
   app.get('/alerts', PUBLIC, ({ query }, reply) =>
     sendCachedList(context, reply, 'alerts', async () => {
@@ -41,13 +37,19 @@ export function registerAlertRoutes(app, context) {
     (await listTestAlerts(pool, device.id, pageSchema.parse(query))).map(toPublicAlert)
   );
 
-  app.post('/staff/alerts', STAFF, ({ body }, reply) =>
-    commitAlert(reply, sendAlert, alertSchema.parse(body))
+  app.post('/staff/alerts/audience', STAFF, ({ body }) =>
+    describeAudience(context, audienceSchema.parse(body))
   );
 
-  app.post('/staff/alerts/:id/updates', STAFF, (request, reply) => {
+  app.post('/staff/alerts', STAFF, async ({ staffUser, body }, reply) => {
+    const { record, isCreated } = await sendAlert(context, staffUser, alertSchema.parse(body));
+    return sendCreation(reply, { record: await getStaffAlert(context, record.id), isCreated });
+  });
+
+  app.post('/staff/alerts/:id/updates', STAFF, async (request, reply) => {
     const fields = { ...followUpSchema.parse(request.body), alertId: parsePathId(request) };
-    return commitAlert(reply, sendFollowUp, fields);
+    const { record, isCreated } = await sendFollowUp(context, request.staffUser, fields);
+    return sendCreation(reply, { record: await getStaffAlert(context, record.id), isCreated });
   });
 
   app.get('/staff/alerts', STAFF, ({ query }) =>
@@ -60,5 +62,12 @@ export function registerAlertRoutes(app, context) {
     const csv = await exportAlertsCsv(context, staffUser, exportSchema.parse(query));
     reply.header('content-disposition', 'attachment; filename="quadlight-alerts.csv"');
     return reply.type('text/csv; charset=utf-8').send(csv);
+  });
+}
+
+export function registerAlertReceiptRoutes(app, context) {
+  app.post('/device/alert-receipts', DEVICE, async ({ device, body }, reply) => {
+    await recordReceipts(context, device.id, receiptsSchema.parse(body).alertIds);
+    return reply.code(204).send();
   });
 }

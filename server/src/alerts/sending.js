@@ -7,73 +7,75 @@ import { applyModeLabel } from '@quadlight/common/modeLabels.js';
 import { addDuration, HOUR_MS } from '@quadlight/common/time.js';
 import { max as getLatestTime } from 'date-fns/max';
 
-import { queueDelivery } from './delivery/service.js';
+import { queueAlertPushes } from './delivery/service.js';
+import { queueAlertMails } from './mails/service.js';
 import { findAlert, insertAlert } from './queries.js';
-import { requireThread } from './service.js';
+import { publishAlert, requireThread } from './service.js';
 import { countAudience } from '../channels/push/queries.js';
 import { requireCampuses } from '../directory/campuses/service.js';
 import { invalidateResource } from '../infrastructure/cache.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
 import { lockKey, pickFields } from '../infrastructure/database/rows.js';
 import { ApiError } from '../infrastructure/errors.js';
-import { publishEvent } from '../infrastructure/realtime/events.js';
 import { recordAuditEntry } from '../records/audit/service.js';
 
 const INHERITED_FIELDS = ['severity', 'mode', 'cleryCategory', 'campusIds', 'campusNames'];
 
-/** Stores the alert that `buildFields()` resolves to, unless `id` was sent before. */
-async function storeOnce(
-  context,
-  client,
-  { request: { id, kind = 'alert' }, staffUser, buildFields }
-) {
+/** Locks `id`, and resolves to the alert that an earlier request stored with it, if any. */
+async function lockAlertId(client, id, kind) {
   await lockKey(client, `alert:${id}`);
   const existingAlert = await findAlert(client, id);
   if (existingAlert && existingAlert.kind !== kind) {
     throw new ApiError(409, 'already_exists', `id ${id} belongs to another alert`, { field: 'id' });
   }
-  if (existingAlert) {
-    return { record: existingAlert, isCreated: false };
-  }
+  return existingAlert;
+}
 
-  const fields = applyModeLabel(await buildFields());
+async function broadcastAlert(context, client, staffUser, fields) {
   if (fields.expiresAt <= fields.sentAt) {
     throw new ApiError(400, 'invalid_expiry', 'expiresAt is in the past', { field: 'expiresAt' });
   }
   const audienceSize = await countAudience(client, fields);
   const alert = await insertAlert(client, {
-    ...fields,
+    ...applyModeLabel(fields),
     authorId: staffUser.id,
     authorName: staffUser.name,
     targetCount: audienceSize.targetCount,
   });
-  await queueDelivery(context, client, alert, audienceSize);
+  await queueAlertPushes(context, client, alert, audienceSize);
+  await queueAlertMails(context, client, alert);
   await recordAuditEntry(client, staffUser, {
     action: alert.parentId ? `alert.${alert.kind}` : 'alert.send',
-    subjectId: id,
+    subjectId: alert.id,
     summary: alert.title,
   });
-  await publishEvent(client, { type: 'alert:new', id });
+  await publishAlert(client, alert.id);
   await invalidateResource(client, 'alerts');
-  return { record: alert, isCreated: true };
+  return alert;
 }
 
 /** Sends `request`, a parsed alertSchema, in the transaction of `client`. */
-export function sendAlert(context, client, staffUser, { allCampuses, ...request }) {
-  async function buildFields() {
-    const campuses = await requireCampuses(client, request.campusIds, 'campusIds');
-    const sentAt = context.clock.getCurrentTime();
-    const liveCategory = request.cleryCategory ?? getDefaultCleryCategory(request.severity);
-    return {
-      ...request,
-      kind: 'alert',
-      campusNames: allCampuses ? [] : campuses.map((campus) => campus.name),
-      cleryCategory: request.mode === 'live' ? liveCategory : 'test',
-      sentAt,
-      expiresAt: request.expiresAt ?? addDuration(sentAt, DEFAULT_ALERT_DURATION_MS),
-    };
+export async function storeAlert(context, client, staffUser, { allCampuses, ...request }) {
+  const existingAlert = await lockAlertId(client, request.id, 'alert');
+  if (existingAlert) {
+    return { record: existingAlert, isCreated: false };
   }
+  const campuses = await requireCampuses(client, request.campusIds, 'campusIds');
+  const sentAt = context.clock.getCurrentTime();
+  const liveCategory = request.cleryCategory ?? getDefaultCleryCategory(request.severity);
+  const alert = await broadcastAlert(context, client, staffUser, {
+    ...request,
+    kind: 'alert',
+    campusNames: allCampuses ? [] : campuses.map((campus) => campus.name),
+    cleryCategory: request.mode === 'live' ? liveCategory : 'test',
+    sentAt,
+    expiresAt: request.expiresAt ?? addDuration(sentAt, DEFAULT_ALERT_DURATION_MS),
+  });
+  return { record: alert, isCreated: true };
+}
 
-  return storeOnce(context, client, { request, staffUser, buildFields });
+export function sendAlert(context, staffUser, request) {
+  return runTransaction(context.pool, (client) => storeAlert(context, client, staffUser, request));
 }
 
 /** An update keeps its thread's expiry, but lasts long enough to be delivered and read. */
@@ -83,25 +85,32 @@ function getDefaultFollowUpExpiry(kind, sentAt, previousAlert) {
     : getLatestTime([previousAlert.expiresAt, addDuration(sentAt, HOUR_MS)]);
 }
 
-/** Sends `request`, a parsed followUpSchema, to the thread of `alertId`. */
-export function sendFollowUp(context, client, staffUser, { alertId, ...request }) {
-  async function buildFields() {
-    const { id: parentId } = await requireThread(client, alertId);
-    await lockKey(client, `thread:${parentId}`);
-    const { current } = await requireThread(client, parentId);
-    if (isClosingKind(current.kind)) {
-      throw new ApiError(409, 'alert_ended', `Alert ${parentId} was ended by ${current.kind}`);
-    }
-    // A thread stays in order even when the clocks of two servers differ.
-    const sentAt = getLatestTime([context.clock.getCurrentTime(), addDuration(current.sentAt, 1)]);
-    return {
-      ...request,
-      ...pickFields(current, INHERITED_FIELDS),
-      parentId,
-      sentAt,
-      expiresAt: request.expiresAt ?? getDefaultFollowUpExpiry(request.kind, sentAt, current),
-    };
+/** Sends `request`, a parsed followUpSchema, to the thread of `alertId`, in `client`'s transaction. */
+export async function storeFollowUp(context, client, staffUser, { alertId, ...request }) {
+  const existingAlert = await lockAlertId(client, request.id, request.kind);
+  if (existingAlert) {
+    return { record: existingAlert, isCreated: false };
   }
+  const { id: parentId } = await requireThread(client, alertId);
+  await lockKey(client, `thread:${parentId}`);
+  const { current } = await requireThread(client, parentId);
+  if (isClosingKind(current.kind)) {
+    throw new ApiError(409, 'alert_ended', `Alert ${parentId} was ended by ${current.kind}`);
+  }
+  // `sentAt` orders the thread, so it must increase even when the clocks of two servers differ.
+  const sentAt = getLatestTime([context.clock.getCurrentTime(), addDuration(current.sentAt, 1)]);
+  const alert = await broadcastAlert(context, client, staffUser, {
+    ...request,
+    ...pickFields(current, INHERITED_FIELDS),
+    parentId,
+    sentAt,
+    expiresAt: request.expiresAt ?? getDefaultFollowUpExpiry(request.kind, sentAt, current),
+  });
+  return { record: alert, isCreated: true };
+}
 
-  return storeOnce(context, client, { request, staffUser, buildFields });
+export function sendFollowUp(context, staffUser, request) {
+  return runTransaction(context.pool, (client) =>
+    storeFollowUp(context, client, staffUser, request)
+  );
 }

@@ -4,6 +4,7 @@ import { findAlert, listThreadAlerts } from './queries.js';
 import { listTestDeviceTopics } from './testDevices/service.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { requireRecord } from '../infrastructure/errors.js';
+import { publishEvent } from '../infrastructure/realtime/events.js';
 import { DEVICES_TOPIC, getCampusTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 
 const PUBLIC_FIELDS = [
@@ -46,6 +47,11 @@ function listAudienceTopics(database, { mode, campusIds }) {
     return listTestDeviceTopics(database);
   }
   return campusIds.length === 0 ? [DEVICES_TOPIC] : campusIds.map(getCampusTopic);
+}
+
+/** Makes every server process run forwardAlert once the transaction commits. */
+export function publishAlert(client, id) {
+  return publishEvent(client, { type: 'alert:new', id });
 }
 
 export async function forwardAlert({ pool, hub }, { id }) {

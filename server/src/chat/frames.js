@@ -17,17 +17,18 @@ function requireParticipant(connection) {
   return connection;
 }
 
-async function handleMessage(context, connection, data) {
+export async function handleMessageFrame(context, connection, data) {
   const participant = requireParticipant(connection);
   const { record, isCreated } = await sendMessage(context, participant, sendSchema.parse(data));
   // A new message is broadcast. A repeat is confirmed to its sender only.
   return isCreated ? undefined : { type: 'message:new', data: record };
 }
 
-export const CHAT_FRAME_HANDLERS = {
-  'message:send': handleMessage,
-  typing: (context, connection, data) =>
-    publishTyping(context, requireParticipant(connection), typingSchema.parse(data)),
-  read: (context, connection, data) =>
-    markMessagesRead(context, requireParticipant(connection), readSchema.parse(data).messageId),
-};
+export function handleTypingFrame(context, connection, data) {
+  return publishTyping(context, requireParticipant(connection), typingSchema.parse(data));
+}
+
+export function handleReadFrame(context, connection, data) {
+  const participant = requireParticipant(connection);
+  return markMessagesRead(context, participant, readSchema.parse(data).messageId);
+}

@@ -13,7 +13,7 @@ import {
 } from './queries.js';
 import { getSenderType, publishConversation, requireConversation } from './service.js';
 import { queueReplyPush } from '../channels/push/replyPush.js';
-import { publishHelpRequest } from '../helpRequests/events.js';
+import { publishHelpRequest } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { ApiError, createRateLimitError, requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected } from '../infrastructure/presence/service.js';

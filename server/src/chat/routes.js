@@ -6,7 +6,6 @@ import * as z from 'zod';
 import { getMessages, sendMessage } from './messageService.js';
 import { findInboxEntry, listInbox, upsertDeviceConversation } from './queries.js';
 import { changeConversationStatus } from './service.js';
-import { toPriorityContext } from '../infrastructure/context.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { DEVICE, STAFF } from '../infrastructure/http/access.js';
@@ -17,31 +16,39 @@ const historySchema = z.object({ since: timeSchema.optional() });
 const statusSchema = z.object({ status: z.enum(CONVERSATION_STATUSES) });
 const filterSchema = statusSchema.partial().extend({ isWaiting: z.stringbool().default(false) });
 
-export function registerChatRoutes(app, context) {
+function handleHistoryRequest({ pool }, request) {
+  return getMessages(pool, request, parsePathId(request), historySchema.parse(request.query).since);
+}
+
+async function handleSendRequest(context, request, reply) {
+  const fields = { ...messageSchema.parse(request.body), conversationId: parsePathId(request) };
+  return sendCreation(reply, await sendMessage(context, request, fields));
+}
+
+/** These routes also carry the messages of help requests. */
+export function registerMessageRoutes(app, context) {
+  app.post('/conversations/:id/messages', DEVICE, (request, reply) =>
+    handleSendRequest(context, request, reply)
+  );
+
+  app.post('/staff/conversations/:id/messages', STAFF, (request, reply) =>
+    handleSendRequest(context, request, reply)
+  );
+
+  app.get('/staff/conversations/:id/messages', STAFF, (request) =>
+    handleHistoryRequest(context, request)
+  );
+}
+
+export function registerConversationRoutes(app, context) {
   const { pool, clock } = context;
-  const priorityContext = toPriorityContext(context);
-
-  function registerMessageRoutes(path, options, historyPool) {
-    app.get(path, options, (request) =>
-      getMessages(
-        historyPool,
-        request,
-        parsePathId(request),
-        historySchema.parse(request.query).since
-      )
-    );
-
-    app.post(path, options, async (request, reply) => {
-      const fields = { ...messageSchema.parse(request.body), conversationId: parsePathId(request) };
-      return sendCreation(reply, await sendMessage(priorityContext, request, fields));
-    });
-  }
-
-  registerMessageRoutes('/conversations/:id/messages', DEVICE, pool);
-  registerMessageRoutes('/staff/conversations/:id/messages', STAFF, priorityContext.pool);
 
   app.post('/conversations', DEVICE, ({ device }) =>
     upsertDeviceConversation(pool, device, clock.getCurrentTime())
+  );
+
+  app.get('/conversations/:id/messages', DEVICE, (request) =>
+    handleHistoryRequest(context, request)
   );
 
   app.get('/staff/conversations', STAFF, ({ query }) => {

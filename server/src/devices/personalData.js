@@ -3,7 +3,7 @@ import { listRecipients, listShareEvents } from './sharing/queries.js';
 import { listReceivedAlertIds } from '../alerts/delivery/queries.js';
 import { getMessages } from '../chat/messageService.js';
 import { findChatId } from '../chat/queries.js';
-import { getDeviceHelpRequests } from '../helpRequests/memberService.js';
+import { getDeviceHelpRequests } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { publishDisconnect, publishFrame } from '../infrastructure/realtime/events.js';
 import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';

@@ -6,7 +6,7 @@ import { claimDueItems, lockDigestState, updateLastDigestTime } from './queries.
 import { deliverMail } from '../channels/mail/service.js';
 import { JOB_PRIORITIES } from '../channels/push/service.js';
 import { findDistrict } from '../directory/district/queries.js';
-import { changeHelpRequest } from '../helpRequests/service.js';
+import { addTimelineEvent } from '../helpRequests/service.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 
 const DIGEST_INTERVAL_MS = MINUTE_MS;
@@ -67,6 +67,6 @@ export async function mailDutyDigest(context, { mailId = randomUUID(), ...items 
       ? { type: 'escalated' }
       : { type: 'escalationFailed', details: { note: error } };
   for (const id of items.helpRequestIds) {
-    await changeHelpRequest(context, id, () => ({ changes: {}, event }));
+    await addTimelineEvent(context, id, event);
   }
 }

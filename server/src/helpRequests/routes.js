@@ -4,23 +4,25 @@ import { messageSchema } from '@quadlight/common/schemas/messages.js';
 import { pointBatchSchema } from '@quadlight/common/schemas/tracking.js';
 import * as z from 'zod';
 
+import { findHelpRequest } from './queries.js';
 import {
   acknowledgeHelpRequest,
-  getHelpRequestDetail,
-  getStaffHelpRequests,
-  muteHelpRequest,
-  resolveHelpRequest,
-  sendGroupMessage,
-} from './dispatchService.js';
-import {
   addHelpPoints,
   cancelHelpRequest,
   extendHelpTracking,
-  getDeviceHelpRequests,
+  muteHelpRequest,
+  resolveHelpRequest,
   saveHelpDetails,
-} from './memberService.js';
-import { submitHelpRequest } from './submission.js';
-import { toPriorityContext } from '../infrastructure/context.js';
+  sendGroupMessage,
+  submitHelpRequest,
+} from './service.js';
+import {
+  getDeviceHelpRequests,
+  getHelpRequestDetail,
+  getStaffHelpRequests,
+  toMemberView,
+  toStaffView,
+} from './views.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { DEVICE, STAFF } from '../infrastructure/http/access.js';
 import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
@@ -32,62 +34,69 @@ const groupMessageSchema = addIdField(
   messageSchema.extend({ helpRequestIds: z.array(idSchema).min(1).max(5000) })
 );
 
-function registerMemberRoutes(app, context) {
-  app.post('/help-requests', DEVICE, async ({ device, body }, reply) =>
-    sendCreation(reply, await submitHelpRequest(context, device, helpRequestSchema.parse(body)))
-  );
+export function registerHelpRequestRoutes(app, context) {
+  app.post('/help-requests', DEVICE, async ({ device, body }, reply) => {
+    const submission = helpRequestSchema.parse(body);
+    const { record, isCreated } = await submitHelpRequest(context, device, submission);
+    return sendCreation(reply, { record: await toMemberView(context, record), isCreated });
+  });
 
-  app.patch('/device/help-requests/:id', DEVICE, (request) => {
+  app.patch('/device/help-requests/:id', DEVICE, async (request) => {
     const details = helpDetailsSchema.parse(request.body);
-    return saveHelpDetails(context, request.device, parsePathId(request), details);
+    const id = parsePathId(request);
+    return toMemberView(context, await saveHelpDetails(context, request.device, id, details));
   });
 
-  app.post('/device/help-requests/:id/points', DEVICE, (request) => {
+  app.post('/device/help-requests/:id/points', DEVICE, async (request) => {
     const batch = pointBatchSchema.parse(request.body);
-    return addHelpPoints(context, request.device, parsePathId(request), batch);
+    const id = parsePathId(request);
+    return toMemberView(context, await addHelpPoints(context, request.device, id, batch));
   });
 
-  app.post('/device/help-requests/:id/extend', DEVICE, (request) =>
-    extendHelpTracking(context, request.device, parsePathId(request))
+  app.post('/device/help-requests/:id/extend', DEVICE, async (request) =>
+    toMemberView(context, await extendHelpTracking(context, request.device, parsePathId(request)))
   );
 
-  app.post('/device/help-requests/:id/cancel', DEVICE, (request) =>
-    cancelHelpRequest(context, request.device, parsePathId(request))
+  app.post('/device/help-requests/:id/cancel', DEVICE, async (request) =>
+    toMemberView(context, await cancelHelpRequest(context, request.device, parsePathId(request)))
   );
 }
 
-function registerDispatchRoutes(app, context) {
+export function registerHelpHistoryRoutes(app, context) {
+  app.get('/device/help-requests', DEVICE, ({ device, query }) =>
+    getDeviceHelpRequests(context, device.id, pageSchema.parse(query))
+  );
+}
+
+export function registerHelpDispatchRoutes(app, context) {
+  // A transaction resolves to the row without its `unreadCount`, which the staff view has.
+  async function reloadStaffView({ id }) {
+    return toStaffView(context, await findHelpRequest(context.pool, id));
+  }
+
   app.get('/staff/help-requests', STAFF, ({ query }) =>
     getStaffHelpRequests(context, queueSchema.parse(query))
   );
 
   app.get('/staff/help-requests/:id', STAFF, (request) =>
-    getHelpRequestDetail(context, request.staffUser, parsePathId(request))
+    getHelpRequestDetail(context, parsePathId(request))
   );
 
-  app.post('/staff/help-requests/:id/acknowledge', STAFF, (request) =>
-    acknowledgeHelpRequest(context, request.staffUser, parsePathId(request))
+  app.post('/staff/help-requests/:id/acknowledge', STAFF, async (request) =>
+    reloadStaffView(await acknowledgeHelpRequest(context, request.staffUser, parsePathId(request)))
   );
 
-  app.post('/staff/help-requests/:id/resolve', STAFF, (request) => {
+  app.post('/staff/help-requests/:id/resolve', STAFF, async (request) => {
     const { note } = resolutionSchema.parse(request.body);
-    return resolveHelpRequest(context, request.staffUser, parsePathId(request), note);
+    const id = parsePathId(request);
+    return reloadStaffView(await resolveHelpRequest(context, request.staffUser, id, note));
   });
 
-  app.post('/staff/help-requests/:id/mute', STAFF, (request) =>
-    muteHelpRequest(context, request.staffUser, parsePathId(request))
+  app.post('/staff/help-requests/:id/mute', STAFF, async (request) =>
+    reloadStaffView(await muteHelpRequest(context, request.staffUser, parsePathId(request)))
   );
 
   app.post('/staff/help-requests/messages', STAFF, ({ staffUser, body }) =>
     sendGroupMessage(context, staffUser, groupMessageSchema.parse(body))
-  );
-}
-
-export function registerHelpRequestRoutes(app, context) {
-  registerMemberRoutes(app, toPriorityContext(context));
-  registerDispatchRoutes(app, toPriorityContext(context));
-
-  app.get('/device/help-requests', DEVICE, ({ device, query }) =>
-    getDeviceHelpRequests(context, device.id, pageSchema.parse(query))
   );
 }

@@ -1,8 +1,19 @@
+// What the member and staff each see of a help request, over HTTP and on their sockets.
+import {
+  findHelpRequest,
+  listClosedHelpRequests,
+  listDeviceHelpRequests,
+  listQueuedHelpRequests,
+  listTimeline,
+} from './queries.js';
+import { listMessages } from '../chat/queries.js';
 import { pickFields } from '../infrastructure/database/rows.js';
-import { isConsoleConnected } from '../infrastructure/presence/service.js';
+import { requireRecord } from '../infrastructure/errors.js';
+import { isConsoleConnected, storePresence } from '../infrastructure/presence/service.js';
+import { publishEvent } from '../infrastructure/realtime/events.js';
+import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 import { loadProximity } from '../maps/points/service.js';
 
-// Everything that the member sent, and its progress.
 const MEMBER_FIELDS = [
   'id',
   'kind',
@@ -56,4 +67,49 @@ export async function toStaffView(context, helpRequest) {
     proximity: await loadProximity(context, helpRequest),
     serverTime: now,
   };
+}
+
+export async function getDeviceHelpRequests(context, deviceId, page) {
+  const helpRequests = await listDeviceHelpRequests(context.pool, deviceId, page);
+  return Promise.all(helpRequests.map((helpRequest) => toMemberView(context, helpRequest)));
+}
+
+export async function getStaffHelpRequests(context, { isClosed, ...page }) {
+  const helpRequests = isClosed
+    ? await listClosedHelpRequests(context.pool, page)
+    : await listQueuedHelpRequests(context.pool);
+  return Promise.all(helpRequests.map((helpRequest) => toStaffView(context, helpRequest)));
+}
+
+export async function getHelpRequestDetail(context, id) {
+  const { pool } = context;
+  const helpRequest = requireRecord(await findHelpRequest(pool, id), 'Help request');
+  return {
+    ...(await toStaffView(context, helpRequest)),
+    timeline: await listTimeline(pool, id),
+    messages: await listMessages(pool, helpRequest.conversationId),
+  };
+}
+
+/** Makes every server process run forwardHelpRequest once the transaction commits. */
+export function publishHelpRequest(database, id) {
+  return publishEvent(database, { type: 'helpRequest:changed', id });
+}
+
+export async function forwardHelpRequest(context, { id }) {
+  const helpRequest = await findHelpRequest(context.pool, id);
+  await context.hub.sendViews('helpRequest:state', {
+    [STAFF_TOPIC]: () => toStaffView(context, helpRequest),
+    [getDeviceTopic(helpRequest.deviceId)]: () => toMemberView(context, helpRequest),
+  });
+}
+
+/** Tells each member who is waiting for a dispatcher whether a console is connected. */
+export async function publishConsolePresence(context) {
+  await storePresence(context, STAFF_TOPIC);
+  for (const { id, state } of await listQueuedHelpRequests(context.pool)) {
+    if (state === 'open') {
+      await publishHelpRequest(context.pool, id);
+    }
+  }
 }

@@ -8,77 +8,83 @@ import {
   getMonitoredWalks,
   viewFlaggedWalk,
 } from './monitorService.js';
-import { addWalkPoints } from './pointService.js';
-import { createWalk, endWalk, extendWalk, getDeviceWalks, startWalk } from './walkerService.js';
+import { toFlaggedView, toMonitorView, toWalkerView } from './views.js';
+import {
+  addWalkPoints,
+  createWalk,
+  endWalk,
+  extendWalk,
+  getDeviceWalks,
+  startWalk,
+} from './walkerService.js';
 import { answerInvitation, getWatchedWalk } from './watcherService.js';
-import { toPriorityContext } from '../infrastructure/context.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
 import { parsePathId } from '../infrastructure/http/requests.js';
 import { sendCreation } from '../infrastructure/http/responses.js';
 
-function registerWalkerRoutes(app, context) {
-  app.post('/walks', DEVICE, async ({ device, body }, reply) =>
-    sendCreation(reply, await createWalk(context, device, walkSchema.parse(body)))
-  );
+export function registerWalkerRoutes(app, context) {
+  app.post('/walks', DEVICE, async ({ device, body }, reply) => {
+    const { record, isCreated } = await createWalk(context, device, walkSchema.parse(body));
+    return sendCreation(reply, { record: await toWalkerView(context, record), isCreated });
+  });
 
   app.get('/device/walks', DEVICE, ({ device, query }) =>
     getDeviceWalks(context, device.id, pageSchema.parse(query))
   );
 
-  app.post('/device/walks/:id/start', DEVICE, (request) =>
-    startWalk(context, request.device, parsePathId(request), walkStartSchema.parse(request.body))
+  app.post('/device/walks/:id/start', DEVICE, async (request) => {
+    const id = parsePathId(request);
+    const fields = walkStartSchema.parse(request.body);
+    return toWalkerView(context, await startWalk(context, request.device, id, fields));
+  });
+
+  app.post('/device/walks/:id/points', DEVICE, async (request) => {
+    const id = parsePathId(request);
+    const batch = pointBatchSchema.parse(request.body);
+    return toWalkerView(context, await addWalkPoints(context, request.device, id, batch));
+  });
+
+  app.post('/device/walks/:id/extend', DEVICE, async (request) =>
+    toWalkerView(context, await extendWalk(context, request.device, parsePathId(request)))
   );
 
-  app.post('/device/walks/:id/points', DEVICE, (request) =>
-    addWalkPoints(
-      context,
-      request.device,
-      parsePathId(request),
-      pointBatchSchema.parse(request.body)
-    )
+  app.post('/device/walks/:id/arrive', DEVICE, async (request) =>
+    toWalkerView(context, await endWalk(context, request.device, parsePathId(request), 'arrive'))
   );
 
-  app.post('/device/walks/:id/extend', DEVICE, (request) =>
-    extendWalk(context, request.device, parsePathId(request))
+  app.post('/device/walks/:id/cancel', DEVICE, async (request) =>
+    toWalkerView(context, await endWalk(context, request.device, parsePathId(request), 'cancel'))
   );
-
-  for (const event of ['arrive', 'cancel']) {
-    app.post(`/device/walks/:id/${event}`, DEVICE, (request) =>
-      endWalk(context, request.device, parsePathId(request), event)
-    );
-  }
 }
 
-// The token in the path is the watcher's only credential.
-function registerWatcherRoutes(app, context) {
+/** The token in the path is the watcher's only credential. */
+export function registerWatcherRoutes(app, context) {
   app.get('/walks/:token', PUBLIC, ({ params }) => getWatchedWalk(context, params.token));
 
-  for (const event of ['accept', 'decline']) {
-    app.post(`/walks/:token/${event}`, PUBLIC, ({ params }) =>
-      answerInvitation(context, params.token, event)
-    );
-  }
+  app.post('/walks/:token/accept', PUBLIC, ({ params }) =>
+    answerInvitation(context, params.token, 'accept')
+  );
+
+  app.post('/walks/:token/decline', PUBLIC, ({ params }) =>
+    answerInvitation(context, params.token, 'decline')
+  );
 }
 
-function registerMonitorRoutes(app, context) {
+export function registerWalkMonitorRoutes(app, context) {
   app.get('/staff/walks', STAFF, () => getMonitoredWalks(context));
 
-  app.get('/staff/walks/:id', STAFF, (request) =>
-    viewFlaggedWalk(context, request.staffUser, parsePathId(request))
+  app.get('/staff/walks/:id', STAFF, async (request) =>
+    toFlaggedView(context, await viewFlaggedWalk(context, request.staffUser, parsePathId(request)))
   );
 
-  app.post('/staff/walks/:id/acknowledge', STAFF, (request) =>
-    acknowledgeWalk(context, request.staffUser, parsePathId(request))
+  app.post('/staff/walks/:id/acknowledge', STAFF, async (request) =>
+    toMonitorView(await acknowledgeWalk(context, request.staffUser, parsePathId(request)))
   );
 
-  app.post('/staff/walks/:id/close', STAFF, (request) =>
-    closeWalk(context, request.staffUser, parsePathId(request), noteSchema.parse(request.body).note)
-  );
-}
-
-export function registerWalkRoutes(app, context) {
-  registerWalkerRoutes(app, context);
-  registerWatcherRoutes(app, context);
-  registerMonitorRoutes(app, toPriorityContext(context));
+  app.post('/staff/walks/:id/close', STAFF, async (request) => {
+    const id = parsePathId(request);
+    const { note } = noteSchema.parse(request.body);
+    return toMonitorView(await closeWalk(context, request.staffUser, id, note));
+  });
 }

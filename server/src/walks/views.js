@@ -1,13 +1,14 @@
-// What the walker, the watcher and staff may each see of a walk.
+// What the walker, the watcher and staff each see of a walk, over HTTP and on their sockets.
 import { isWalkOpen } from '@quadlight/common/walks.js';
 
-import { listPoints } from './queries.js';
+import { findWalk, listPoints } from './queries.js';
 import { loadCampuses } from '../directory/campuses/service.js';
 import { getPolicePhone } from '../directory/contacts/service.js';
 import { findDistrict } from '../directory/district/queries.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { hasSubscribers } from '../infrastructure/presence/service.js';
-import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
+import { publishEvent } from '../infrastructure/realtime/events.js';
+import { getDeviceTopic, getWatcherTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 import { loadProximity } from '../maps/points/service.js';
 
 const PROGRESS_FIELDS = ['state', 'startedAt', 'dueAt', 'lastPointAt', 'flags', 'isDriving'];
@@ -68,4 +69,25 @@ export async function toFlaggedView(context, walk) {
     points,
     proximity: await loadProximity(context, points.at(-1)),
   };
+}
+
+/** Makes every server process run forwardWalk once the transaction commits. */
+export function publishWalk(database, id) {
+  return publishEvent(database, { type: 'walk:changed', id });
+}
+
+export async function forwardWalk(context, { id }) {
+  const { pool, hub } = context;
+  const walk = await findWalk(pool, id);
+  if (!walk) {
+    return;
+  }
+  await hub.sendViews('walk:state', {
+    [STAFF_TOPIC]: () => toMonitorView(walk),
+    [getDeviceTopic(walk.deviceId)]: () => toWalkerView(context, walk),
+    [getWatcherTopic(id)]: () => toWatcherView(context, walk),
+  });
+  if (!isWalkOpen(walk)) {
+    hub.closeConnections(getWatcherTopic(id));
+  }
 }

@@ -2,8 +2,9 @@ import { isWalkOpen } from '@quadlight/common/walks.js';
 
 import { findWalkByToken, listPoints } from './queries.js';
 import { applyClock, applyEvent, createWalkEndedError } from './rules.js';
-import { publishWalk, changeWalk } from './service.js';
-import { toEndedView, toWatcherView } from './views.js';
+import { lockCurrentWalk, saveWalk } from './service.js';
+import { publishWalk, toEndedView, toWatcherView } from './views.js';
+import { runTransaction } from '../infrastructure/database/pool.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { storePresence } from '../infrastructure/presence/service.js';
 import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
@@ -32,13 +33,15 @@ export async function getWatchedWalk(context, token) {
   return toWatcherResponse(context, await requireOpenWalk(context, token));
 }
 
+/** `event` is 'accept' or 'decline'. */
 export async function answerInvitation(context, token, event) {
   const { id } = await requireOpenWalk(context, token);
-  const nextWalk = await changeWalk(context, id, async (walk, { client, now }) => {
+  const answeredWalk = await runTransaction(context.pool, async (client) => {
+    const { storedWalk, walk, now } = await lockCurrentWalk(client, context.clock, id);
     await rejectEndedWalk(client, walk);
-    return applyEvent(walk, event, now);
+    return saveWalk(client, storedWalk, applyEvent(walk, event, now), now);
   });
-  return toWatcherResponse(context, nextWalk);
+  return toWatcherResponse(context, answeredWalk);
 }
 
 export async function publishWatcherPresence(context, walkId) {

@@ -8,8 +8,10 @@ import {
   runTransaction,
 } from '../../../server/src/infrastructure/database/pool.js';
 import { VALIDATE_AFTER_IDLE_MS } from '../../../server/src/infrastructure/database/validatingPool.js';
-import { publishEvent } from '../../../server/src/infrastructure/realtime/events.js';
-import { startEventListener } from '../../../server/src/infrastructure/realtime/listener.js';
+import {
+  publishEvent,
+  startEventListener,
+} from '../../../server/src/infrastructure/realtime/events.js';
 import { createTestDatabase } from '../../support/database.js';
 import { startTcpProxy } from '../../support/tcpProxy.js';
 import { waitUntil } from '../../support/waitUntil.js';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { createOwner, createValidBody, listRoutes } from './support.js';
 import { SESSION_COOKIE } from '../../../server/src/infrastructure/http/access.js';
-import { FRAME_HANDLERS } from '../../../server/src/infrastructure/realtime/frames.js';
+import { FRAME_HANDLERS } from '../../../server/src/sockets.js';
 import { createSession } from '../../../server/src/staff/sessions/service.js';
 import { createApiClient } from '../../support/apiClient.js';
 import { startFileServer } from '../../support/hooks.js';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { createOwner, createValidBody, listRoutes } from './support.js';
-import { FRAME_HANDLERS } from '../../../server/src/infrastructure/realtime/frames.js';
+import { FRAME_HANDLERS } from '../../../server/src/sockets.js';
 import { expectError, expectProperty } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postTip } from '../../support/records.js';

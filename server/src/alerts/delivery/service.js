@@ -26,7 +26,7 @@ import { requireCampuses } from '../../directory/campuses/service.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { RetryJobError } from '../../infrastructure/jobs/retryJobError.js';
 import { RETENTION_PERIODS_MS } from '../../records/retention/periods.js';
-import { listMailAddresses, queueAlertMails } from '../mails/service.js';
+import { listMailAddresses } from '../mails/service.js';
 import { findDeliverableAlert, toPublicAlert } from '../service.js';
 
 export async function describeAudience({ pool, pushGateway }, audience) {
@@ -37,20 +37,18 @@ export async function describeAudience({ pool, pushGateway }, audience) {
   return { targetCount, pushTargetCount, mailingListCount: addresses.length, isPushConfigured };
 }
 
-/** Queues the pushes and mails of `alert` in the transaction that stores it. */
-export async function queueDelivery({ jobs, pushGateway }, client, alert, audienceSize) {
-  const createJob = (data) => ({ data, priority: JOB_PRIORITIES[alert.severity] });
-
-  if (pushGateway && audienceSize.pushTargetCount > 0) {
-    const ranges = await listAudienceRanges(client, alert, PUSH_BATCH_SIZE);
-    const batches = await insertPushBatches(client, alert.id, ranges);
-    const pushJobs = batches.map(({ id }) =>
-      createJob({ type: 'alertPush', batchId: id, attemptIndex: 0 })
-    );
-    await jobs.enqueueJobs(client, 'push', pushJobs);
+/** Queues a pushAlertBatch job for each range of the audience, in the transaction of `client`. */
+export async function queueAlertPushes({ jobs, pushGateway }, client, alert, { pushTargetCount }) {
+  if (!pushGateway || pushTargetCount === 0) {
+    return;
   }
-
-  await queueAlertMails({ jobs }, client, alert);
+  const ranges = await listAudienceRanges(client, alert, PUSH_BATCH_SIZE);
+  const batches = await insertPushBatches(client, alert.id, ranges);
+  const pushJobs = batches.map(({ id }) => ({
+    data: { type: 'alertPush', batchId: id, attemptIndex: 0 },
+    priority: JOB_PRIORITIES[alert.severity],
+  }));
+  await jobs.enqueueJobs(client, 'push', pushJobs);
 }
 
 export function recordReceipts({ pool, clock }, deviceId, alertIds) {

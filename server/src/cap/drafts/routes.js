@@ -7,7 +7,7 @@ import { STAFF } from '../../infrastructure/http/access.js';
 import { parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCreation } from '../../infrastructure/http/responses.js';
 
-export function registerDraftRoutes(app, context) {
+export function registerCapDraftRoutes(app, context) {
   const { pool, clock } = context;
 
   app.get('/staff/cap-drafts', STAFF, () => listPendingDrafts(pool, clock.getCurrentTime()));

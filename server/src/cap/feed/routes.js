@@ -7,7 +7,7 @@ function sendXml(reply, mediaType, xml) {
   return sendWithEtag(reply, addEtag({ body: xml, type: `${mediaType}; charset=utf-8` }));
 }
 
-export function registerFeedRoutes(app, context) {
+export function registerCapFeedRoutes(app, context) {
   app.get('/feeds/cap.atom', PUBLIC, async ({ query }, reply) => {
     const xml = await loadAtomFeed(context, campusFilterSchema.parse(query.campus));
     return sendXml(reply, 'application/atom+xml', xml);

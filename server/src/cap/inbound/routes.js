@@ -9,7 +9,8 @@ function getCharset({ headers }) {
   return headers['content-type']?.match(/;\s*charset="?([\w.:-]+)/i)?.[1];
 }
 
-export function registerInboundRoute(app, context) {
+/** `app` is a plugin scope, so the XML parser and the hook apply to no other route. */
+export function registerCapInboundRoutes(app, context) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(
     MEDIA_TYPES,

@@ -5,10 +5,8 @@ import { ApiError } from '../../infrastructure/errors.js';
 import { PUBLIC, STAFF } from '../../infrastructure/http/access.js';
 
 /** Throws a 503 unless this process can both store a request and deliver live events. */
-async function requireReadiness({ pool, priorityPool, listenerStatus }) {
-  await Promise.all([requireWritable(pool), requireWritable(priorityPool)]).catch(
-    throwDatabaseError
-  );
+async function requireReadiness({ pool, listenerStatus }) {
+  await requireWritable(pool).catch(throwDatabaseError);
   if (!listenerStatus.isListening) {
     throw new ApiError(503, 'unavailable', 'The event listener is reconnecting to the database');
   }

@@ -1,5 +1,11 @@
 import { runQuery } from '../../infrastructure/database/pool.js';
-import { insertRow, queryRow, queryRows } from '../../infrastructure/database/rows.js';
+import {
+  deleteRow,
+  insertRow,
+  queryRow,
+  queryRows,
+  updateRow,
+} from '../../infrastructure/database/rows.js';
 
 /** An empty `campusIds` selects every campus. */
 export function listContacts(database, campusIds) {
@@ -13,6 +19,14 @@ export function listContacts(database, campusIds) {
 
 export function insertContact(database, contact) {
   return insertRow(database, 'contacts', contact);
+}
+
+export function updateContact(database, id, changes) {
+  return updateRow(database, 'contacts', id, changes);
+}
+
+export function deleteContact(database, id) {
+  return deleteRow(database, 'contacts', id);
 }
 
 export function findCampusWithoutPolice(database) {

@@ -3,13 +3,20 @@ import { campusIdSchema, idSchema } from '@quadlight/common/schemas/fields.js';
 import * as z from 'zod';
 
 import { listContacts } from './queries.js';
-import { reorderContacts, requirePoliceContacts } from './service.js';
+import { changeContact, removeContact, reorderContacts } from './service.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
-import { registerEditorRoutes } from '../../infrastructure/http/editorRoutes.js';
-import { campusFilterSchema, parsePathId } from '../../infrastructure/http/requests.js';
-import { sendCachedList } from '../../infrastructure/http/responses.js';
-import { createRecordEditor } from '../recordEditor.js';
+import {
+  addIdField,
+  campusFilterSchema,
+  parseChanges,
+  parsePathId,
+} from '../../infrastructure/http/requests.js';
+import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
+import { createRecord } from '../../records/editor.js';
 
+const RECORD_TYPE = { table: 'contacts', subject: 'contact', resource: 'contacts' };
+
+const newContactSchema = addIdField(contactSchema);
 const orderSchema = z.object({ contactIds: z.array(idSchema).max(500) });
 
 export function registerContactRoutes(app, context) {
@@ -19,13 +26,24 @@ export function registerContactRoutes(app, context) {
     )
   );
 
-  const editor = createRecordEditor(context, {
-    table: 'contacts',
-    subject: 'contact',
-    resource: 'contacts',
-    checkTable: requirePoliceContacts,
+  app.post('/staff/contacts', async ({ staffUser, body }, reply) => {
+    const fields = newContactSchema.parse(body);
+    return sendCreation(reply, await createRecord(context, staffUser, RECORD_TYPE, fields));
   });
-  registerEditorRoutes(app, { path: '/staff/contacts', schema: contactSchema, editor });
+
+  app.route({
+    method: ['PUT', 'PATCH'],
+    url: '/staff/contacts/:id',
+    handler(request) {
+      const changes = parseChanges(request, contactSchema);
+      return changeContact(context, request.staffUser, parsePathId(request), changes);
+    },
+  });
+
+  app.delete('/staff/contacts/:id', async (request, reply) => {
+    await removeContact(context, request.staffUser, parsePathId(request));
+    return reply.code(204).send();
+  });
 
   app.put('/staff/campuses/:id/contact-order', async (request, reply) => {
     const campusId = parsePathId(request, campusIdSchema);

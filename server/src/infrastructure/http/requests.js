@@ -2,6 +2,7 @@ import { campusIdSchema, idSchema } from '@quadlight/common/schemas/fields.js';
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
+import { pickFields } from '../database/rows.js';
 import { requireRecord } from '../errors.js';
 
 /** Parses a `campus` query parameter that may be absent or repeated into a list of ids. */
@@ -18,4 +19,15 @@ export function parsePathId(request, schema = idSchema) {
 /** Adds the idempotency key `id` to `schema`. A request without one gets a new id. */
 export function addIdField(schema) {
   return schema.safeExtend({ id: idSchema.default(randomUUID) });
+}
+
+/** Parses the body of a PUT as all of `schema`, and that of a PATCH as the fields that it has. */
+export function parseChanges({ method, body }, schema) {
+  if (method === 'PUT') {
+    return schema.parse(body);
+  }
+  const values = schema.partial().parse(body);
+  // A partial schema still fills in defaults, which would overwrite the stored values.
+  const sentFields = Object.keys(schema.shape).filter((field) => field in body);
+  return pickFields(values, sentFields);
 }

@@ -1,7 +1,15 @@
 // An event reaches every server process when the transaction that published it commits.
-import { runQuery } from '../database/pool.js';
+import { Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
 
-export const EVENT_CHANNEL = 'quadlight_events';
+import { getConnectionOptions, runQuery } from '../database/pool.js';
+import { requireWritable } from '../database/validatingPool.js';
+
+const EVENT_CHANNEL = 'quadlight_events';
+
+const RECONNECT_DELAY_MS = 500;
+const PROBE_INTERVAL_MS = 5000;
 
 /** Publishes `{type, ...}` to its handler in background.js. Its JSON must be under 8,000 bytes. */
 export function publishEvent(database, event) {
@@ -15,4 +23,94 @@ export function publishFrame(database, topics, frame) {
 
 export function publishDisconnect(database, topic) {
   return publishEvent(database, { type: 'sockets:close', topic });
+}
+
+/**
+ * Listens for events on one connection, and resolves to `{stop}` once it does. Events published
+ * while the connection is down are lost, so `onListening` runs after each successful LISTEN.
+ * Keeps `status.isListening` current.
+ */
+export function startEventListener({ databaseUrl, logger, status, onEvent, onListening }) {
+  const stopController = new AbortController();
+
+  async function listenUntilFailure(onReady) {
+    const failureController = new AbortController();
+    const signal = AbortSignal.any([stopController.signal, failureController.signal]);
+    const socket = new Socket();
+    const client = new pg.Client({
+      ...getConnectionOptions(databaseUrl),
+      stream: socket,
+      application_name: 'quadlight-listener',
+      query_timeout: PROBE_INTERVAL_MS,
+    });
+    client.on('error', (error) => failureController.abort(error));
+    // An event whose handler fails is lost too, and is recovered in the same way.
+    client.on('notification', ({ payload }) =>
+      onEvent(JSON.parse(payload)).catch((error) => failureController.abort(error))
+    );
+    try {
+      await client.connect();
+      await requireWritable(client);
+      await client.query(`LISTEN ${EVENT_CHANNEL}`);
+      await onListening();
+      status.isListening = true;
+      onReady();
+      // The probe detects a connection that was lost without a TCP reset.
+      for (;;) {
+        await sleep(PROBE_INTERVAL_MS, undefined, { signal });
+        await requireWritable(client);
+      }
+    } finally {
+      status.isListening = false;
+      // end() waits for the server to close the connection, which a dropped one never does.
+      const closure = client.end();
+      socket.destroy();
+      await closure;
+    }
+  }
+
+  async function listenUntilStopped(onReady) {
+    while (!stopController.signal.aborted) {
+      await listenUntilFailure(onReady).catch(async (error) => {
+        if (!stopController.signal.aborted) {
+          logger.warn({ err: error.cause ?? error }, 'Event listener disconnected; reconnecting');
+          await sleep(RECONNECT_DELAY_MS);
+        }
+      });
+    }
+  }
+
+  return new Promise((resolve) => {
+    const completion = listenUntilStopped(() => resolve({ stop: stopListener }));
+
+    function stopListener() {
+      stopController.abort();
+      return completion;
+    }
+  });
+}
+
+/**
+ * Returns `dispatchEvent(event)`, which calls `handlers[event.type](context, event)`. Events with
+ * the same `id` run one at a time, so a record loaded earlier is never sent after a later one.
+ */
+export function createEventDispatcher(context, handlers) {
+  const lastRunsById = new Map();
+
+  return async function dispatchEvent(event) {
+    const attemptHandler = async () => handlers[event.type](context, event);
+    // A second failure makes every client refetch, which is costly, so one is retried first.
+    const runHandler = () => attemptHandler().catch(attemptHandler);
+    if (!event.id) {
+      return runHandler();
+    }
+    const previousRun = lastRunsById.get(event.id) ?? Promise.resolve();
+    const currentRun = previousRun.then(runHandler, runHandler);
+    lastRunsById.set(event.id, currentRun);
+    return currentRun.finally(() => {
+      if (lastRunsById.get(event.id) === currentRun) {
+        lastRunsById.delete(event.id);
+      }
+    });
+  };
 }

@@ -1,9 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { WebSocketServer } from 'ws';
 
-import { receiveFrame } from './frames.js';
-import { authenticateUpgrade } from '../../sockets.js';
-import { toPriorityContext } from '../context.js';
+import { createFrameReceiver } from './frames.js';
 import { toApiError } from '../http/errorHandler.js';
 
 const MAX_FRAME_SIZE_BYTES = 16 * 1024;
@@ -37,9 +35,9 @@ function checkLiveness(socket) {
   }
 }
 
-export function startSocketServer(context, httpServer) {
+export function startSocketServer(context, httpServer, { authenticateUpgrade, frameHandlers }) {
   const { hub, logger } = context;
-  const priorityContext = toPriorityContext(context);
+  const receiveFrame = createFrameReceiver(context, frameHandlers);
   const server = new WebSocketServer({
     noServer: true,
     maxPayload: MAX_FRAME_SIZE_BYTES,
@@ -60,7 +58,7 @@ export function startSocketServer(context, httpServer) {
     socket.on('pong', markAlive);
     socket.on('message', (bytes) => {
       socket.idleIntervalCount = 0;
-      receiveFrame(priorityContext, connection, bytes);
+      receiveFrame(connection, bytes);
     });
     socket.on('close', () => {
       hub.removeConnection(connection);
@@ -73,7 +71,7 @@ export function startSocketServer(context, httpServer) {
   httpServer.on('upgrade', async (request, tcpSocket, head) => {
     tcpSocket.on('error', ignoreError);
     try {
-      const connection = await authenticateUpgrade(context, request);
+      const connection = await authenticateUpgrade(request);
       server.handleUpgrade(request, tcpSocket, head, (socket) => acceptSocket(socket, connection));
     } catch (error) {
       refuseUpgrade(tcpSocket, toApiError(error, logger));

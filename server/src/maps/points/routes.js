@@ -1,11 +1,19 @@
 import { mapPointSchema } from '@quadlight/common/schemas/directory.js';
 
 import { listMapPoints } from './queries.js';
-import { createRecordEditor } from '../../directory/recordEditor.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
-import { registerEditorRoutes } from '../../infrastructure/http/editorRoutes.js';
-import { campusFilterSchema } from '../../infrastructure/http/requests.js';
-import { sendCachedList } from '../../infrastructure/http/responses.js';
+import {
+  addIdField,
+  campusFilterSchema,
+  parseChanges,
+  parsePathId,
+} from '../../infrastructure/http/requests.js';
+import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
+import { createRecord, deleteRecord, updateRecord } from '../../records/editor.js';
+
+const RECORD_TYPE = { table: 'map_points', subject: 'mapPoint', resource: 'mappoints' };
+
+const newMapPointSchema = addIdField(mapPointSchema);
 
 export function registerMapPointRoutes(app, context) {
   app.get('/mappoints', PUBLIC, ({ query }, reply) =>
@@ -14,10 +22,22 @@ export function registerMapPointRoutes(app, context) {
     )
   );
 
-  const editor = createRecordEditor(context, {
-    table: 'map_points',
-    subject: 'mapPoint',
-    resource: 'mappoints',
+  app.post('/staff/mappoints', async ({ staffUser, body }, reply) => {
+    const fields = newMapPointSchema.parse(body);
+    return sendCreation(reply, await createRecord(context, staffUser, RECORD_TYPE, fields));
   });
-  registerEditorRoutes(app, { path: '/staff/mappoints', schema: mapPointSchema, editor });
+
+  app.route({
+    method: ['PUT', 'PATCH'],
+    url: '/staff/mappoints/:id',
+    handler(request) {
+      const changes = parseChanges(request, mapPointSchema);
+      return updateRecord(context, request.staffUser, RECORD_TYPE, parsePathId(request), changes);
+    },
+  });
+
+  app.delete('/staff/mappoints/:id', async (request, reply) => {
+    await deleteRecord(context, request.staffUser, RECORD_TYPE, parsePathId(request));
+    return reply.code(204).send();
+  });
 }

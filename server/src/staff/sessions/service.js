@@ -1,3 +1,4 @@
+import fastifyCookie from '@fastify/cookie';
 import { addDuration, getElapsedMs, HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 
 import { verifyPassword } from './passwords.js';
@@ -13,6 +14,7 @@ import {
 } from './queries.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { ApiError, createUnauthorizedError } from '../../infrastructure/errors.js';
+import { requireSameOrigin, SESSION_COOKIE } from '../../infrastructure/http/access.js';
 import { publishDisconnect } from '../../infrastructure/realtime/events.js';
 import { getSessionTopic, STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
 import { createToken, hashToken, normalizeReadableCode } from '../../infrastructure/tokens.js';
@@ -66,7 +68,10 @@ export async function signIn(context, { email, password, totpCode }) {
   });
 }
 
-export async function authenticateSession({ pool, clock }, token) {
+/** Resolves to the staff user whose request or socket upgrade has `headers`. */
+export async function authenticateStaff({ config, pool, clock }, headers) {
+  requireSameOrigin(config, headers);
+  const token = fastifyCookie.parse(headers.cookie ?? '')[SESSION_COOKIE];
   const session = token && (await findSessionUser(pool, hashToken(token), clock.getCurrentTime()));
   if (!session) {
     throw createUnauthorizedError();
