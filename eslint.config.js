@@ -28,6 +28,25 @@ const IMPORT_ZONES = [
   { target: ['./src/api', './src/adapters'], from: ['./src/components', './src/state'] },
 ];
 
+const SERVER_IMPORT_ZONES = [
+  {
+    target: './server/src/infrastructure',
+    from: './server/src',
+    except: ['./infrastructure'],
+    message: 'infrastructure/ imports no domain.',
+  },
+  {
+    target: './server/src/*/**',
+    from: ['./server/src/*.js', './server/src/*/**/routes.js'],
+    message: 'A domain imports neither routes nor the wiring files of server/src.',
+  },
+  {
+    target: './server/src/**/queries.js',
+    from: './server/src/!(infrastructure)/**/!(queries).js',
+    message: 'Imports run from routes to services to queries.',
+  },
+];
+
 const DEVICE_LIBRARIES = [
   'expo-*',
   '!expo-font',
@@ -49,6 +68,18 @@ const CROSS_DOMAIN_WRITES = {
   message: "Change another domain's rows through its service.",
 };
 
+const SQL_HELPERS = {
+  regex: '/infrastructure/database/',
+  importNamePattern: '^(runQuery|queryPage|\\w+Rows?)$',
+  message: "Write SQL in the domain's queries.js.",
+};
+
+const TRANSACTIONS = {
+  regex: '/infrastructure/database/',
+  importNames: ['runTransaction'],
+  message: 'Run the transaction in a service.',
+};
+
 function restrictImports(options) {
   return { 'no-restricted-imports': ['error', options] };
 }
@@ -65,7 +96,7 @@ export default defineConfig([
     rules: {
       // `npm run lint` runs Prettier itself.
       'prettier/prettier': 'off',
-      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'import/no-restricted-paths': ['error', { zones: [...IMPORT_ZONES, ...SERVER_IMPORT_ZONES] }],
       'no-nested-ternary': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
@@ -89,6 +120,15 @@ export default defineConfig([
   { files: ['common/**'], rules: HERMES_AND_SAFARI_RULES },
   {
     files: ['server/src/**'],
+    rules: restrictImports({ patterns: [CROSS_DOMAIN_WRITES, SQL_HELPERS] }),
+  },
+  {
+    files: ['server/src/**/routes.js'],
+    rules: restrictImports({ patterns: [CROSS_DOMAIN_WRITES, SQL_HELPERS, TRANSACTIONS] }),
+  },
+  {
+    // The record editor takes its table as a parameter, so it calls the row helpers itself.
+    files: ['server/src/**/queries.js', 'server/src/records/editor.js'],
     rules: restrictImports({ patterns: [CROSS_DOMAIN_WRITES] }),
   },
   {
