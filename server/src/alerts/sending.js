@@ -78,7 +78,7 @@ export function sendAlert(context, staffUser, request) {
   return runTransaction(context.pool, (client) => storeAlert(context, client, staffUser, request));
 }
 
-/** An update keeps its thread's expiry, but lasts long enough to be delivered and read. */
+/** An update expires with `previousAlert`, but no sooner than an hour after `sentAt`. */
 function getDefaultFollowUpExpiry(kind, sentAt, previousAlert) {
   return isClosingKind(kind)
     ? addDuration(sentAt, DEFAULT_ALERT_DURATION_MS)

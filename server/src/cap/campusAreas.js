@@ -4,7 +4,8 @@ import { loadCampuses } from '../directory/campuses/service.js';
 import { listMapPoints } from '../maps/points/queries.js';
 
 const MIN_RADIUS_M = 400;
-// A map point beyond this is an outlying site, which must not widen the whole campus.
+// A map point farther from the campus center is treated as a remote site and does not set the
+// radius.
 const MAX_RADIUS_M = 2000;
 
 async function measureRadiusM(pool, campus) {

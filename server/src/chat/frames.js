@@ -20,7 +20,7 @@ function requireParticipant(connection) {
 export async function handleMessageFrame(context, connection, data) {
   const participant = requireParticipant(connection);
   const { record, isCreated } = await sendMessage(context, participant, sendSchema.parse(data));
-  // A new message is broadcast. A repeat is confirmed to its sender only.
+  // storeMessage has published a new message to both sides, so only a repeated `id` needs a reply.
   return isCreated ? undefined : { type: 'message:new', data: record };
 }
 

@@ -43,7 +43,10 @@ async function enforceRateLimit(client, conversationId, now) {
   }
 }
 
-/** No queue shows a closed request, so a message to it must not be confirmed as sent. */
+/**
+ * Dispatch no longer sees a closed help request, so the member must not be told that a message to
+ * it was sent.
+ */
 function rejectClosedHelpRequest({ helpRequestId, helpRequestClosedAt }) {
   if (helpRequestClosedAt) {
     throw new ApiError(409, 'invalid_state', `Help request ${helpRequestId} is closed`);

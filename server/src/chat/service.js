@@ -20,7 +20,7 @@ export function getSenderType({ staffUser }) {
   return staffUser ? 'staff' : 'user';
 }
 
-/** Resolves to `{id, ownerDeviceId, helpRequestId}`. A device can reach only its own. */
+/** Resolves to `{id, ownerDeviceId, helpRequestId}`. Throws a 404 if `device` is not its owner. */
 export async function requireConversation(database, { device, staffUser }, id) {
   const conversation = await findConversationOwner(database, id);
   const isAllowed = staffUser || conversation?.ownerDeviceId === device.id;

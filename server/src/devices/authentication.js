@@ -8,7 +8,8 @@ import {
 } from '../infrastructure/realtime/topics.js';
 import { hashToken } from '../infrastructure/tokens.js';
 
-// Node accepts one connection per event loop turn, so upgrades can share a query only by waiting.
+// Node accepts one connection per event loop turn, so socket upgrades wait this long to share a
+// token query.
 const UPGRADE_BATCH_WINDOW_MS = 15;
 
 export function createDeviceLoaders(pool) {

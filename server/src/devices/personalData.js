@@ -11,7 +11,7 @@ import { getTipPhoto, getTips } from '../tips/service.js';
 import { listPoints } from '../walks/queries.js';
 import { disconnectWatchers, getDeviceWalks } from '../walks/walkerService.js';
 
-/** Loads photos, points and messages one record at a time, so that they use one connection. */
+/** Loads photos, points and messages one record at a time, so that they do not fill the pool. */
 export async function exportDeviceData(context, device) {
   const { pool, clock } = context;
   const tips = await getTips(pool, { deviceId: device.id });

@@ -28,7 +28,8 @@ export function changeDevice({ pool, clock }, id, { quietForMs, ...changes }) {
       await requireCampuses(client, changes.extraCampusIds, 'extraCampusIds');
     }
     if (changes.pushToken) {
-      // A reinstalled app can keep its push token, which its former device must give up.
+      // A reinstalled app is a new device that can have the same push token, so the old device's
+      // copy is cleared.
       await lockKey(client, `pushToken:${changes.pushToken}`);
       await clearPushTokens(client, [changes.pushToken]);
     }

@@ -1,6 +1,6 @@
 import { queryRow, updateRow } from '../infrastructure/database/rows.js';
 
-/** Returns nothing when the last digest is too recent. */
+/** Locks and returns the digest row, or undefined if a digest was queued after `maxLastDigestAt`. */
 export function lockDigestState(client, maxLastDigestAt) {
   return queryRow(client, 'SELECT id FROM escalation_state WHERE last_digest_at <= $1 FOR UPDATE', [
     maxLastDigestAt,
@@ -11,7 +11,9 @@ export function updateLastDigestTime(client, lastDigestAt) {
   return updateRow(client, 'escalation_state', true, { lastDigestAt });
 }
 
-/** Marks everything that is due as escalated, and returns what it marked. */
+/**
+ * Marks the due help requests, walks, chats and tips as escalated, and returns their ids or counts.
+ */
 export function claimDueItems(client, { now, maxFlaggedAt }) {
   return queryRow(
     client,

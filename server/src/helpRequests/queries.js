@@ -57,7 +57,10 @@ export function listClosedHelpRequests(database, page) {
   return queryPage(database, { sql, timeColumn: 'created_at', page });
 }
 
-/** The fixed order keeps two group messages from deadlocking on their conversations. */
+/**
+ * Returns the requests among `ids` whose device still exists. They are ordered by id so that two
+ * group messages lock their conversations in the same order and cannot deadlock.
+ */
 export function listReachableHelpRequests(database, ids) {
   return queryRows(
     database,

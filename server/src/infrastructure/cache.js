@@ -28,7 +28,8 @@ export function createVersionedCache(pool) {
     }
     const promise = computeValue();
     entries.set(entryKey, { version, promise }, { size: 1 });
-    // Only responses count toward the size: their keys come from URLs, so their number is open.
+    // Any client can create a response entry by varying the URL, so those count by their `body`
+    // size. The other values count as 1 byte, and `max` bounds them.
     promise.then(
       (value) => entries.set(entryKey, { version, promise }, { size: value.body?.length ?? 1 }),
       () => entries.delete(entryKey)

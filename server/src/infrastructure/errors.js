@@ -20,7 +20,10 @@ export function requireRecord(record, recordName) {
   return record;
 }
 
-/** Another device's record is a 404 too, which hides that it exists. */
+/**
+ * Returns `record` if it belongs to `deviceId`. Otherwise throws a 404, since a 403 would reveal
+ * that it exists.
+ */
 export function requireDeviceRecord(record, deviceId, recordName) {
   return requireRecord(record?.deviceId === deviceId && record, recordName);
 }

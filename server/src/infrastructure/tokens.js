@@ -1,6 +1,6 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 
-// Omits both sides of each look-alike group: 0/O/Q/D, 1/I/L, 2/Z, 5/S, 8/B and U/V.
+// Omits every character that can be misread as another: 0/O/Q/D, 1/I/L, 2/Z, 5/S, 8/B and U/V.
 const CODE_ALPHABET = '34679ACEFGHJKMNPRTWXY';
 
 /** Returns 32 URL-safe characters (192 bits). */

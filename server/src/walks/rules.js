@@ -22,7 +22,10 @@ export function createWalkStateError({ state }) {
     : createWalkEndedError({ state });
 }
 
-/** A new flag raises the alarm again, also after a dispatcher has acknowledged or closed one. */
+/**
+ * A flag that `walk.flags` lacks restarts the alarm, even if a dispatcher acknowledged or closed an
+ * earlier one.
+ */
 function applyFlags(walk, flags, now) {
   if (flags.length === 0) {
     return { ...walk, flags, ...NO_ALARM };

@@ -39,8 +39,9 @@ export function findPushBatch(database, id) {
 }
 
 /**
- * Leaves `batch` with its deferred devices, which use up no attempt, or else with its failed ones.
- * Returns false when another run of the same job has already changed `batch`.
+ * Adds the counts of `result` to `batch`, and sets the devices of its next run: the deferred ones,
+ * at the same `attempt_count`, or else the failed ones. Returns false when another run of the same
+ * job has already changed `batch`.
  */
 export async function recordPushResult(database, batch, result) {
   const { acceptedDevices, deferredDevices, failedDevices, unregisteredCount } = result;

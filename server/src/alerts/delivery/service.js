@@ -83,7 +83,8 @@ export async function pushAlertBatch(context, data) {
   await runTransaction(pool, async (client) => {
     const isFirstRun = await recordPushResult(client, batch, result);
     if (isFirstRun && result.failedDevices.length > 0) {
-      // Refused pushes keep their own retry schedule while the rest of the batch waits.
+      // While `batch` is rescheduled for its deferred devices, the failed ones need a second batch
+      // with a separate attempt count.
       const { id } = isWaiting
         ? await insertRetryBatch(client, batch, result.failedDevices)
         : batch;

@@ -21,7 +21,10 @@ function createFollowUpTarget({ alert }) {
   return { parentAlertId: alert.id, campusIds: alert.campusIds };
 }
 
-/** The draft counts too: a severity or campus that a dispatcher took off it is not news. */
+/**
+ * Tests both the sent `alert` and its `draft`, so that a severity or campus which a dispatcher
+ * removed before sending does not produce another draft.
+ */
 function isReviewed({ draft, alert }, predicate) {
   return predicate(draft) || predicate(alert);
 }
@@ -34,7 +37,8 @@ function listDraftTargets({ kind, severity, campusIds }, broadcasts) {
   if (isClosingKind(kind) && broadcasts.length > 0) {
     return broadcasts.map(createFollowUpTarget);
   }
-  // A follow-up keeps its original's severity and campuses, so more of either takes a new alert.
+  // A follow-up inherits its original's severity and campuses, so a higher `severity` or another
+  // campus needs a new alert.
   const parents = broadcasts.filter((broadcast) =>
     isReviewed(broadcast, (record) => compareSeverities(record.severity, severity) >= 0)
   );
@@ -109,7 +113,8 @@ export function sendDraft(context, staffUser, id, request) {
           alertId: draft.parentAlertId,
         })
       : await storeAlert(context, client, staffUser, request);
-    // After a test or a drill, the real warning has still not gone out.
+    // The draft stays pending when it is sent as a test or a drill, because no live alert has been
+    // sent.
     if (isCreated && alert.mode === 'live') {
       await changeDraft(client, staffUser, draft, {
         action: 'capDraft.send',

@@ -20,7 +20,8 @@ function createArea({ id, name, lat, lng, radiusM }) {
   return createElement('area', [
     createElement('areaDesc', name),
     createElement('circle', `${lat.toFixed(5)},${lng.toFixed(5)} ${radiusM / 1000}`),
-    // A campus's own geocodes are not sent: they would widen the area to its county.
+    // `campus.geocodes` is omitted: it names whole counties, so a reader would widen the area to
+    // them.
     createElement('geocode', [
       createElement('valueName', 'QuadlightCampus'),
       createElement('value', id),

@@ -14,7 +14,10 @@ async function loadPublisher(context) {
   return { name: district.name ?? 'Quadlight', url: context.config.publicUrl };
 }
 
-/** An unknown campus is refused: a sign with a mistyped address would otherwise just stay blank. */
+/**
+ * Throws a 400 for an unknown id in `campusIds`, so that a mistyped feed URL fails instead of
+ * omitting that campus's alerts.
+ */
 export async function loadAtomFeed(context, campusIds) {
   const { cache, pool } = context;
   const publisher = await loadPublisher(context);

@@ -24,7 +24,10 @@ function formatTitle(text) {
   return truncateText(text.replace(/\s+/g, ' '), ALERT_TITLE_MAX_LENGTH);
 }
 
-/** Returns the `{title, body}` of `info`. A long description gives way to the instruction. */
+/**
+ * Returns the `{title, body}` of an info. `description` is truncated first, so that `instruction`
+ * fits.
+ */
 function createInfoText({ headline, event, description, instruction }) {
   const heading = headline || event || description || instruction || 'Alert';
   const remainingLength =
@@ -62,7 +65,10 @@ function findLanguage(infos, language) {
   return infos.find((info) => info.language.toLowerCase().split(/[-_]/)[0] === language);
 }
 
-/** Takes the text from the most severe English info that is in effect, or else the nearest to that. */
+/**
+ * Takes the text from the most severe English info, or else a Spanish one, or else any. Infos that
+ * are not in effect count only if none is.
+ */
 function summarizeInfos(allInfos, now) {
   const infosInEffect = allInfos.filter((info) => isInfoInEffect(info, now));
   const infos = (infosInEffect.length > 0 ? infosInEffect : allInfos).toSorted((first, second) =>
@@ -84,7 +90,10 @@ function inheritSummary({ title, body, translations, severity, expiresAt, campus
   return { title, body, translations, kind: 'update', severity, expiresAt, campusIds };
 }
 
-/** A Cancel that has no text, or that repeats the warning's title, must not read as the warning. */
+/**
+ * Replaces the text of a Cancel whose title equals that of `previousMessage`, which would read as a
+ * new warning.
+ */
 function summarizeCancellation(summary, previousMessage) {
   const kind = summary.kind === 'allClear' ? 'allClear' : 'cancel';
   if (summary.title !== previousMessage.title) {
@@ -99,7 +108,10 @@ function summarizeCancellation(summary, previousMessage) {
   };
 }
 
-/** Returns what a dispatcher reviews. `previousMessage` is the latest of the thread, if we hold one. */
+/**
+ * Returns what a dispatcher reviews. `previousMessage` is the thread's latest stored message, if
+ * any.
+ */
 export function createDraftContent(message, previousMessage, now) {
   const summary =
     message.infos.length > 0 ? summarizeInfos(message.infos, now) : inheritSummary(previousMessage);

@@ -19,7 +19,10 @@ export function isInfoInEffect(info, now) {
   return info.campusIds.length > 0 && !isExpired(info, now);
 }
 
-/** Returns the reason that holds whatever `message` references: a test never cancels a real alert. */
+/**
+ * Returns the reason to ignore a message by its header, or null. It is checked before the
+ * references, so that a test cannot cancel a real alert.
+ */
 export function findHeaderIgnoreReason({ status, scope, msgType, infos }) {
   if (status !== 'Actual' || (infos.length > 0 && isTestInfo(infos[0]))) {
     return 'test';
@@ -30,7 +33,7 @@ export function findHeaderIgnoreReason({ status, scope, msgType, infos }) {
   return msgType === 'Ack' || msgType === 'Error' ? 'not_an_alert' : null;
 }
 
-/** Returns the reason to ignore a `message` that references none that we hold, or null. */
+/** Returns the reason to ignore a message that references no stored message, or null. */
 export function findNewMessageIgnoreReason({ msgType, infos }, now) {
   if (msgType === 'Cancel') {
     return 'unknown_reference';

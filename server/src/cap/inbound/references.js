@@ -1,11 +1,14 @@
-// `relatedMessages` are the held messages that share a key with a message or its references,
+// `relatedMessages` are the stored messages that share a key with a message or its references,
 // newest first.
 
 function isSameMessage(first, second) {
   return first.key === second.key && first.sentAt?.getTime() === second.sentAt?.getTime();
 }
 
-/** A panel can reuse one identifier for every alarm, so a duplicate has the same `sent` too. */
+/**
+ * A fire alarm panel can reuse one identifier for every alarm, so a duplicate must have the same
+ * `sentAt` too.
+ */
 export function isDuplicate(message, relatedMessages) {
   return relatedMessages.some((related) => isSameMessage(related, message));
 }
@@ -18,7 +21,7 @@ export function isSuperseded(message, { relatedMessages, previousMessage }) {
   if (isReferenced || !previousMessage) {
     return isReferenced;
   }
-  // A reference proves the order, even if the sender's clock went back in between.
+  // A message that references `previousMessage` follows it, even if its `sentAt` is earlier.
   const isSuccessor = message.references.some(({ key }) => key === previousMessage.key);
   return !isSuccessor && message.sentAt < previousMessage.sentAt;
 }
@@ -27,12 +30,16 @@ function resolveReference(reference, relatedMessages) {
   return (
     relatedMessages.find((related) => isSameMessage(related, reference)) ??
     relatedMessages.find((related) => related.key === reference.key) ??
-    // Two updates of an original that never arrived still belong together.
+    // Two updates that reference the same original share a thread, even if the original never
+    // arrived.
     relatedMessages.find((related) => related.referenceKeys.includes(reference.key))
   );
 }
 
-/** Returns the ids of the threads that `message` continues. An Alert always starts its own. */
+/**
+ * Returns the ids of the threads that a message continues. `msgType` 'Alert' always starts a new
+ * thread.
+ */
 export function listReferencedThreadIds({ msgType, references }, relatedMessages) {
   if (msgType === 'Alert') {
     return [];

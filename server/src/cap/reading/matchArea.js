@@ -20,7 +20,7 @@ function areGeocodesOverlapping(first, second) {
   if (!firstParts || !secondParts) {
     return formatGeocode(first) === formatGeocode(second);
   }
-  // A zero stands for the whole county, country or state.
+  // A part that is 0 matches any value: all of the county, all states or all counties of the state.
   return firstParts.every(
     (part, index) => part === secondParts[index] || part === 0 || secondParts[index] === 0
   );
@@ -48,7 +48,10 @@ function isCampusInPolygon(campus, ring) {
   );
 }
 
-/** Any overlap counts, because a fire panel's area can be a single building. */
+/**
+ * A partial overlap with the campus circle counts, because a fire alarm panel's area can be one
+ * building.
+ */
 function isCampusInArea(campus, { polygons, circles, geocodes }) {
   return (
     polygons.some((ring) => isCampusInPolygon(campus, ring)) ||

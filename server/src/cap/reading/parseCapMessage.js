@@ -45,7 +45,7 @@ function readNamedValues(element, localName) {
     .filter(({ value }) => value !== '');
 }
 
-// Agencies put stray commas between pairs, so commas and spaces separate alike.
+// Splits on both commas and spaces, because some senders also put a comma between coordinate pairs.
 function parseNumbers(text) {
   return text
     .split(/[\s,]+/)

@@ -4,9 +4,9 @@ import { deleteDeliveriesBefore, recordAttemptStart, updateDelivery } from './qu
 import { RetryJobError } from '../../infrastructure/jobs/retryJobError.js';
 import { recordCheckResult } from '../status/service.js';
 
-// Fixed, so that an urgent mail does not outwait a short outage. The mailer has its own backoff.
+// Constant: with exponential backoff, an urgent mail could wait long after the SMTP server is back.
 const RETRY_DELAY_MS = 10 * SECOND_MS;
-// Each unanswered attempt may have delivered a copy to a whole campus.
+// An attempt that got no reply may still have been delivered, so this limits the duplicates.
 const MAX_UNANSWERED_COUNT = 2;
 // Longer than any invitation or duty digest is retried.
 const DELIVERY_RETENTION_MS = 7 * DAY_MS;
@@ -17,7 +17,7 @@ function recordMailCheck(database, operation, result) {
   return recordCheckResult(database, { channel: 'mail', operation }, result);
 }
 
-/** One bad address does not mean that mail is failing, unless it is the duty mailbox. */
+/** An error for one recipient does not mark the channel as failing, unless `isForDutyMailbox`. */
 async function recordMailHealth(database, { isForDutyMailbox }, error) {
   if (!error) {
     await recordMailCheck(database, 'probe', { isFailing: false });
@@ -47,7 +47,10 @@ export async function sendMailNow(context, mail) {
   return error;
 }
 
-/** After an unanswered attempt, a mail may have arrived whatever happens later. */
+/**
+ * Returns 'unconfirmed' instead of `state` if an earlier attempt got no reply, since it may have
+ * arrived.
+ */
 function getFailureState(delivery, state) {
   return delivery.unansweredCount > 0 ? 'unconfirmed' : state;
 }

@@ -10,10 +10,12 @@ function getAudienceParameters({ mode, campusIds }) {
 }
 
 /**
- * Takes the placeholders of the current time and of the pushed alert's id.
+ * `timeParameter` and `alertIdParameter` are the SQL placeholders of the current time and of the
+ * pushed alert's id.
  *
- * Both platforms keep only the last push for an offline phone. So that a push does not replace an
- * active emergency that the phone has not confirmed, it `has_zero_ttl` unless it is one itself.
+ * Apple and Google keep only the last push for an offline phone. `has_zero_ttl` is true while the
+ * phone has not confirmed an active emergency, so that a push which is not an emergency cannot
+ * replace it.
  */
 function selectPushTargets(timeParameter, alertIdParameter = 'NULL') {
   return `

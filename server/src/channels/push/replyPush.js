@@ -8,7 +8,7 @@ import { RetryJobError } from '../../infrastructure/jobs/retryJobError.js';
 
 const READ_TIMEOUT_MS = 2 * SECOND_MS;
 
-// A lock screen shows this text, so it holds nothing of the message.
+// A lock screen shows this text, so it omits the message's body.
 const REPLY_TEXT = {
   title: 'Quadlight',
   body: 'You have a new message.',
@@ -42,7 +42,8 @@ export async function pushReply(context, data) {
     data: helpRequestId ? { helpRequestId } : { conversationId },
     expiresAt: addDuration(now, DAY_MS),
   };
-  // The last message of a silent request can be pushed after the request was resolved.
+  // `device.isQuiet` is false once a silent request has ended, but a late reply to it must be
+  // silent too.
   const isQuiet = device.isQuiet || reply.helpRequestKind === 'silent';
   const result = await pushToDevices(context, content, [{ ...device, isQuiet }]);
   if (result.deferredDevices.length > 0 && getElapsedMs(reply.sentAt, now) < DAY_MS) {

@@ -41,9 +41,10 @@ export async function pushToDevices({ pool, pushGateway, logger }, content, devi
   };
 }
 
-/** Each platform has its own credentials, so one can fail while the other works. */
+/** Records a check for each platform: the relay's Apple credentials can fail while Google's work. */
 export async function recordPushHealth(database, result, { isRetry }) {
-  // A retry holds only tokens that failed before, so its failures say nothing about the relay.
+  // A retry has only tokens that failed before, so another failure does not mean that the relay is
+  // failing.
   const unsentDevices = isRetry ? [] : [...result.failedDevices, ...result.deferredDevices];
   for (const platform of PLATFORMS) {
     const isOnPlatform = (device) => device.platform === platform;

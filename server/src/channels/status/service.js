@@ -2,7 +2,7 @@ import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 
 import { deleteFailingCheck, hasWaitingMail, insertFailingCheck } from './queries.js';
 
-// Longer than the mailer's timeouts together.
+// More than the sum of SMTP_TIMEOUTS_MS, so an attempt that started earlier has ended.
 const MAX_MAIL_ATTEMPT_MS = 11 * MINUTE_MS;
 
 /**
@@ -25,7 +25,10 @@ async function probeChannel({ pool, logger }, channel, adapter) {
   await recordCheckResult(pool, { channel, operation: 'probe' }, { isFailing });
 }
 
-/** A waiting mail's attempts report the health, and may be using every allowed connection. */
+/**
+ * Skips the probe while a mail is being retried: its attempts already record the channel's health,
+ * and a probe could exceed the SMTP server's connection limit.
+ */
 async function probeMail(context) {
   const minAttemptedAt = addDuration(context.clock.getCurrentTime(), -MAX_MAIL_ATTEMPT_MS);
   if (!(await hasWaitingMail(context.pool, minAttemptedAt))) {

@@ -37,7 +37,10 @@ export async function listMailingLists(database, alert) {
   return [...new Set(targets.flatMap((campus) => campus.mailingLists))];
 }
 
-/** A slug is chosen by a person, so the same id with other values is a conflict, not a repeat. */
+/**
+ * An admin types a campus id, so a request with an existing id is a repeat only if its values
+ * match.
+ */
 async function requireIdenticalCampus(client, { policePhone, ...fields }) {
   const campus = await lockCampus(client, fields.id);
   const isIdentical =

@@ -8,7 +8,7 @@ export const SMTP_TIMEOUTS_MS = {
   finalReply: 10 * MINUTE_MS,
 };
 
-// Repeated sign-ins with a wrong password lock the account.
+// The pause after a 'senderRefused' error, since repeated wrong passwords lock the SMTP account.
 const SENDER_BACKOFF_MS = 5 * MINUTE_MS;
 const AUTHENTICATION_REQUIRED_CODE = 530;
 
@@ -42,7 +42,7 @@ class MailError extends Error {
 
 export function createMailer(config, clock, timeoutsMs = SMTP_TIMEOUTS_MS) {
   const { hostname } = new URL(config.publicUrl);
-  // Probes back off apart from sends, so that a failed probe never delays an alert.
+  // 'probe' and 'send' have separate backoffs, so that a failed probe never delays an alert.
   const backoffsByOperation = new Map();
 
   // Each operation has its own connection: an idle one would count against the server's limit.

@@ -7,7 +7,8 @@ import { createRelayNotifications } from './relayNotifications.js';
 const PUSH_TIMEOUT_MS = 2 * MINUTE_MS;
 const HEALTH_TIMEOUT_MS = 10 * SECOND_MS;
 
-// Any other error, such as BadDeviceToken, can come from the relay's own configuration.
+// These errors delete the push token. BadDeviceToken does not, since a misconfigured relay causes
+// it too.
 const UNREGISTERED_ERROR_PATTERN =
   /unregistered|not[- ]?registered|entity was not found|^ExpiredToken$/i;
 
@@ -15,7 +16,7 @@ const UNREGISTERED_ERROR_PATTERN =
 const OUTAGE_ERROR_PATTERNS = [
   // Apple's reasons for 429, 500 and 503.
   /^(TooMany\w+|InternalServerError|ServiceUnavailable|Shutdown)$/,
-  // Firebase's messages for the same.
+  // Firebase's messages for those statuses.
   /quota|rate exceeded|internal error|currently unavailable|status: (429|5\d\d)/i,
   // The relay cannot reach the platform.
   /dial tcp|connection|timeout|timed out|deadline exceeded|http2:|\bEOF\b/i,
@@ -41,15 +42,20 @@ function createFailures(tokens, outcome, cause) {
   return tokens.map((token) => ({ token, outcome, cause }));
 }
 
-/** The relay answers 200 even when every push failed: only `counts` and `logs` tell. */
+/**
+ * Reads the failures from `counts` and `logs`, because the relay answers 200 even when every push
+ * failed.
+ */
 function listFailures(tokens, { counts, logs }) {
   const failures = (logs ?? [])
     .filter((log) => log.type === 'failed-push')
     .map(({ token, error }) => ({ token, outcome: classifyError(error), cause: error ?? '' }));
-  // An empty token means that the whole batch failed, and a masked one cannot be attributed.
+  // A log entry whose `token` is empty or masked matches no device, so it applies to all of
+  // `tokens`.
   const batchFailure = failures.find(({ token }) => !tokens.includes(token));
   if (batchFailure) {
-    // Deferring for a masked token would repeat the accepted pushes without limit.
+    // A masked token is 'failed', which has a retry limit: 'deferred' would resend the accepted
+    // pushes too, without one.
     const isOutage = !batchFailure.token && batchFailure.outcome === 'deferred';
     return createFailures(tokens, isOutage ? 'deferred' : 'failed', batchFailure.cause);
   }

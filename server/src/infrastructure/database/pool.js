@@ -27,7 +27,8 @@ export function createPool(databaseUrl, logger) {
   const pool = new ValidatingPool({
     ...getConnectionOptions(databaseUrl),
     max: 8,
-    // Statements that are awaited together take one round trip, and still run in order.
+    // Statements that one client starts together, as in Promise.all, share a round trip and run in
+    // order.
     pipeline: true,
     idleTimeoutMillis: 0,
     // Releases the row locks of a process that lost its connection in mid-transaction.

@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-// A busy pool reuses its connections sooner than this, and so pays for no validation.
+// A connection that was idle for less time is not validated, so a busy pool runs no extra queries.
 export const VALIDATE_AFTER_IDLE_MS = 100;
 const VALIDATION_TIMEOUT_MS = 1000;
 
@@ -31,7 +31,7 @@ export class ValidatingPool extends pg.Pool {
     this.on('release', (_, client) => this.#releaseTimesMs.set(client, performance.now()));
   }
 
-  /** pg.Pool's own query() passes `callback`. */
+  /** Also supports the `callback` form, which pg.Pool's query() calls. */
   connect(callback) {
     const checkout = this.#acquireValidClient();
     return callback
@@ -64,7 +64,10 @@ export class ValidatingPool extends pg.Pool {
     }
   }
 
-  /** Connections fail together. Validating them in parallel spares a caller one timeout for each. */
+  /**
+   * When one connection was dropped, the other idle ones probably were too. Validating them in
+   * parallel costs one VALIDATION_TIMEOUT_MS instead of one for each.
+   */
   #validateIdleClients() {
     const validations = Array.from({ length: this.idleCount }, async () => {
       const client = await super.connect();

@@ -12,7 +12,7 @@ export function getBearerToken(request) {
 }
 
 export function requireSameOrigin({ publicUrl }, { origin, host }) {
-  // A server that is reached without its proxy answers to other names, such as localhost.
+  // `http://${host}` is the origin of a server that is reached without its proxy, as on localhost.
   if (origin !== undefined && origin !== publicUrl && origin !== `http://${host}`) {
     throw new ApiError(403, 'forbidden', 'The Origin header names another site');
   }

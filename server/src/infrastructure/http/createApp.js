@@ -20,7 +20,8 @@ function createSecurityMiddleware(publicUrl) {
   });
 }
 
-// The other properties of an error can hold row values, addresses or tokens.
+// Logs only these four properties, because others, such as pg's `detail`, can hold row values or
+// tokens.
 function serializeError({ name, code, message, stack }) {
   return { name, code, message, stack };
 }
@@ -40,7 +41,7 @@ export function createApp(config) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
     requestTimeout: 120_000,
-    // A request that arrives during the drain is served.
+    // Serves a request that arrives on an open connection after close() was called.
     return503OnClosing: false,
     frameworkErrors: handleError,
   });

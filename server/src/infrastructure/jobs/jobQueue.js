@@ -13,7 +13,8 @@ const LEASE_DURATION_S = 15;
 // all processes together.
 const QUEUES = [
   {
-    // 8,000 pushes, which a relay with its default settings sends well within the gateway's timeout.
+    // 16 batches of 500 are 8,000 pushes, which a relay with default settings sends well within
+    // PUSH_TIMEOUT_MS.
     name: 'push',
     concurrency: 16,
     options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 20, retryDelay: 1 },
@@ -22,7 +23,8 @@ const QUEUES = [
     // Microsoft 365 allows three connections.
     name: 'mail',
     concurrency: 3,
-    // A fixed delay, for about a day: with backoff, an urgent mail would outwait a short outage.
+    // 8,640 retries 10 s apart last a day. Exponential backoff would delay an urgent mail after an
+    // outage.
     options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 8640, retryDelay: 10 },
   },
 ];

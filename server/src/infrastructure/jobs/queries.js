@@ -8,7 +8,10 @@ export function toBossDatabase(database) {
   return { executeSql: (sql, parameters) => runQuery(database, sql, parameters) };
 }
 
-/** Also takes back a job whose lease expired in a database outage, if it has not rerun yet. */
+/**
+ * Also reactivates a job in state 'retry', whose lease expired during a database outage while it
+ * ran.
+ */
 export function renewLeases(database, queueName, jobIds) {
   return runQuery(
     database,

@@ -1,6 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Runs each of `tasks`, `{runTask, intervalMs}`, now and then at its interval. Every process does. */
+/**
+ * Runs each of `tasks`, `{runTask, intervalMs}`, now and then at its interval, in every server
+ * process.
+ */
 export function startScheduler(context, tasks) {
   const controller = new AbortController();
   const { signal } = controller;

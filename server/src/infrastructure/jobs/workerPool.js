@@ -5,7 +5,8 @@ import { lockKey } from '../database/rows.js';
 
 const POLL_INTERVAL_MS = 1000;
 const LEASE_RENEWAL_INTERVAL_MS = 1000;
-// A killed process's jobs stop counting toward `concurrency` well before they run again.
+// A job with an older lease does not count toward `concurrency`, so a killed process frees its
+// slots before LEASE_DURATION_S has passed.
 const MAX_LEASE_AGE_MS = 5000;
 
 /**

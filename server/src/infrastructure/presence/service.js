@@ -2,10 +2,14 @@
 import { deletePresence, hasRemotePresence, insertPresence, replacePresence } from './queries.js';
 import { STAFF_TOPIC } from '../realtime/topics.js';
 
-/** The topic of the connections that have a `presenceTopic`. */
+/**
+ * Consoles and watchers subscribe to this. Each has a `presenceTopic`, under which it is stored as
+ * present.
+ */
 export const PRESENCE_TOPIC = 'presence';
 
-// The rows of a killed process stop counting after this time.
+// A row that renewPresence has not renewed for this long is ignored, because its process was
+// killed.
 const PRESENCE_TIMEOUT_MS = 15_000;
 
 export async function hasSubscribers({ hub, processId }, database, topic) {

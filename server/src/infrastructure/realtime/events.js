@@ -44,7 +44,8 @@ export function startEventListener({ databaseUrl, logger, status, onEvent, onLis
       query_timeout: PROBE_INTERVAL_MS,
     });
     client.on('error', (error) => failureController.abort(error));
-    // An event whose handler fails is lost too, and is recovered in the same way.
+    // When `onEvent` rejects, the listener reconnects, so that `onListening` recovers the lost
+    // event.
     client.on('notification', ({ payload }) =>
       onEvent(JSON.parse(payload)).catch((error) => failureController.abort(error))
     );
@@ -99,7 +100,8 @@ export function createEventDispatcher(context, handlers) {
 
   return async function dispatchEvent(event) {
     const attemptHandler = async () => handlers[event.type](context, event);
-    // A second failure makes every client refetch, which is costly, so one is retried first.
+    // A rejection restarts the listener and makes every client refetch, so the handler gets one
+    // retry.
     const runHandler = () => attemptHandler().catch(attemptHandler);
     if (!event.id) {
       return runHandler();

@@ -22,7 +22,7 @@ export function parseXml(bytes, { maxTagCount, defaultEncoding = 'utf-8' }) {
   const problems = [];
   const parser = new DOMParser({ onError: (level, message) => problems.push(message) });
   const document = parser.parseFromString(text, 'text/xml');
-  // xmldom neither expands nor fetches entities, so the DOCTYPE is harmless until this check.
+  // Checking after the parse is safe, because xmldom neither expands nor fetches entities.
   if (document.doctype) {
     throw new Error('XML with a DOCTYPE is not accepted');
   }

@@ -1,6 +1,7 @@
 import { runQuery } from '../../infrastructure/database/pool.js';
 
-// $1 is the cutoff time. A record that waits for a dispatcher is kept, but a walk's points are not.
+// $1 is the cutoff time. A flagged walk or an unanswered chat is kept, but walk points are deleted
+// even then.
 const DELETE_STATEMENTS = {
   walkPoints: 'DELETE FROM walk_points USING walks WHERE walks.id = walk_id AND ended_at <= $1',
   walks: 'DELETE FROM walks WHERE ended_at <= $1 AND flagged_at IS NULL',

@@ -8,7 +8,8 @@ const runScrypt = promisify(scrypt);
 
 let lastDerivation = Promise.resolve();
 
-// One at a time: a flood of sign-ins would otherwise occupy the threads that DNS and files need.
+// Derivations run in sequence, so that many sign-ins cannot fill libuv's thread pool, which DNS and
+// file reads use too.
 function deriveKey(password, salt, cost) {
   const startDerivation = () => runScrypt(password.normalize('NFKC'), salt, KEY_SIZE_BYTES, cost);
   lastDerivation = lastDerivation.then(startDerivation, startDerivation);

@@ -11,7 +11,7 @@ export function updateTotpCounter(database, staffUserId, totpLastCounter) {
   return updateRow(database, 'staff_users', staffUserId, { totpLastCounter });
 }
 
-/** Returns nothing when the account was disabled or its password changed since it was read. */
+/** Returns undefined when the account was disabled, or its password changed, since it was read. */
 export function lockCredentials(client, { id, passwordHash }) {
   return queryRow(
     client,

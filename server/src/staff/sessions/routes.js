@@ -16,7 +16,8 @@ export function registerSessionRoutes(app, context) {
   const { pool, config } = context;
   const createLimit = (name, attemptCount) =>
     createSharedRateLimit(pool, { name, attemptCount, windowS: 300 });
-  // One address runs out first, so it cannot lock a dispatcher out by itself.
+  // `clientLimit` is below `accountLimit`, so attempts from a single address cannot lock an
+  // account.
   const clientLimit = createLimit('signInClient', 10);
   const accountLimit = createLimit('signInAccount', 30);
   const cookieOptions = {

@@ -4,7 +4,7 @@ import { MAP_IMPORT_MAX_DISTANCE_M } from '@quadlight/common/limits.js';
 import { ImportProblem } from './ImportProblem.js';
 
 const MAX_DEGREES = 360;
-// The equator is 131 million feet long.
+// No projected coordinate exceeds this, even in feet: the equator is 131 million feet long.
 const MAX_PROJECTED_VALUE = 2e8;
 
 export function formatKilometers(distanceM) {
@@ -39,7 +39,7 @@ function diagnosePosition([lng, lat], campus) {
 }
 
 /** Checks every vertex, because a single mistyped one would stretch a shape across the map. */
-export function assertNearCampus({ points, lines, polygons }, campus) {
+export function requireNearCampus({ points, lines, polygons }, campus) {
   const positions = [...points, ...lines.flat(), ...polygons.flat(2)];
   const distantPosition = positions.find((position) => !isNearCampus(position, campus));
   if (distantPosition) {

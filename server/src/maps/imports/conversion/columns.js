@@ -70,7 +70,7 @@ export function chooseColumns(table, overrides) {
   return table.hasGeometry ? { name: columns.name, notes: columns.notes } : columns;
 }
 
-export function assertUsableColumns(table, columns) {
+export function requireUsableColumns(table, columns) {
   const unknownName = Object.values(columns).find(
     (name) => name !== null && !table.columnNames.includes(name)
   );

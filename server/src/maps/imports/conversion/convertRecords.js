@@ -2,7 +2,7 @@ import { LABEL_MAX_LENGTH, NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { truncateText } from '@quadlight/common/text.js';
 
 import { ImportProblem } from './ImportProblem.js';
-import { assertNearCampus } from './campusDistance.js';
+import { requireNearCampus } from './campusDistance.js';
 import { readGeometryParts } from './geometryParts.js';
 import { findAnchorPosition, selectLayerGeometry } from './layerGeometry.js';
 import { readRowGeometry } from './rowGeometry.js';
@@ -28,7 +28,7 @@ function readNotes({ values }, columns) {
 
 function convertRecord(record, { hasGeometry, columns, layer, campus }) {
   const parts = readGeometryParts(hasGeometry ? record.geometry : readRowGeometry(record, columns));
-  assertNearCampus(parts, campus);
+  requireNearCampus(parts, campus);
   const geometry = selectLayerGeometry(parts, layer);
   const [lng, lat] = findAnchorPosition(geometry);
   const name = readName(record, columns) ?? DEFAULT_FEATURE_NAMES[layer];

@@ -46,7 +46,8 @@ function listPasses(tile) {
   const isDetailed = tile.z >= DETAIL_MIN_ZOOM;
   const detailScale = isDetailed ? 1 : 0.5;
   const edgeWidthPx = EDGE_WIDTH_PX * detailScale;
-  // Edges keep white pavement visible on the phone's own map. They are too fine for an overview.
+  // An outline keeps white pavement visible on the phone's base map. Below DETAIL_MIN_ZOOM it is
+  // too thin to draw.
   const edgePasses = [
     ['plaza', createLineStyle(pavementEdge, 2 * edgeWidthPx)],
     ['path', createLineStyle(pavementEdge, pathWidthPx + 2 * edgeWidthPx)],

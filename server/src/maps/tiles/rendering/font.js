@@ -26,7 +26,8 @@ function measureBoundingWidthEm(text) {
 
 function getAdvanceEm(character) {
   if (!advancesEmByCharacter.has(character)) {
-    // Between two bars, the character's side bearings count too.
+    // Measuring the character between two "|" includes its side bearings, which its bounding box
+    // omits.
     const advanceEm = measureBoundingWidthEm(`|${character}|`) - measureBoundingWidthEm('||');
     advancesEmByCharacter.set(character, advanceEm);
   }

@@ -1,6 +1,7 @@
 import { getWorldUnitsPerMeter } from './mercator.js';
 
-// The ground hides the phone's own map, so it reaches no farther than this from a mapped area.
+// The ground fill covers the phone's base map, so it extends only this far beyond a building or
+// lawn.
 const GROUND_MARGIN_M = 40;
 const DIRECTION_COUNT = 32;
 
@@ -29,7 +30,10 @@ export function isPavement({ layer }) {
   return layer === 'path' || layer === 'road';
 }
 
-/** Sets `hasOpaqueGround`. A campus with no paths or roads lets those of the phone's map show. */
+/**
+ * Sets `hasOpaqueGround`. It is false on a campus without paths or roads, so that the base map's
+ * show through.
+ */
 export function addGroundOpacity(features) {
   const pavedCampusIds = new Set(features.filter(isPavement).map((feature) => feature.campusId));
   return features.map((feature) => ({

@@ -43,7 +43,8 @@ function createCandidate({ campusId, name, lat, lng, geometry, hasOpaqueGround }
     widthEm: Math.max(...lines.map(measureTextEm)),
     anchor: toWorldPoint([lng, lat]),
     hasFootprint: Boolean(geometry),
-    // A halo doubles the time to draw a label, and is needed only over the phone's own map.
+    // A halo doubles the time to draw a label, and is needed only where the base map shows behind
+    // it.
     hasHalo: !geometry || !hasOpaqueGround,
     footprintSize: geometry ? getFootprintSize(geometry) : 0,
   };

@@ -1,7 +1,7 @@
 import { toWorldPoint } from '@quadlight/common/mercator.js';
 import { TILE_MAX_ZOOM, TILE_MIN_ZOOM } from '@quadlight/common/tiles.js';
 
-// Bounds what a phone downloads, however far a campus's features are scattered.
+// Limits the tiles that a phone downloads when a campus's features cover a large area.
 export const MAX_TILES_PER_ZOOM = 600;
 
 function listChildTiles({ z, x, y }) {
