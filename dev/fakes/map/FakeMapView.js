@@ -47,7 +47,7 @@ function FakePath({ points }) {
   return points
     .slice(1)
     .map((point, index) => (
-      <View key={index} style={[pathStyles.segment, getSegmentFrame(points[index], point)]} />
+      <View key={index} style={[styles.segment, getSegmentFrame(points[index], point)]} />
     ));
 }
 
@@ -56,12 +56,10 @@ function FakePositionDot({ position, getViewPoint }) {
   const edgePoint = getViewPoint(offsetPosition(position, { eastM: position.accuracyM ?? 0 }));
   return (
     <>
-      <View
-        style={[positionDotStyles.accuracy, getCenteredFrame(point, 2 * (edgePoint.x - point.x))]}
-      />
+      <View style={[styles.accuracy, getCenteredFrame(point, 2 * (edgePoint.x - point.x))]} />
       <Image
         source={getMarkerImage('position')}
-        style={[positionDotStyles.dot, getCenteredFrame(point, DOT_IMAGE_SIZE)]}
+        style={[styles.dot, getCenteredFrame(point, DOT_IMAGE_SIZE)]}
       />
     </>
   );
@@ -77,7 +75,7 @@ function FakeMarker({ marker, point, isSelected, onPress }) {
       accessibilityState={{ selected: isSelected }}
       style={[getCenteredFrame(point, size), { zIndex }]}
       onPress={onPress}>
-      <Image source={getMarkerImage(marker.kind, isSelected)} style={markerStyles.image} />
+      <Image source={getMarkerImage(marker.kind, isSelected)} style={styles.markerImage} />
     </Pressable>
   );
 }
@@ -162,22 +160,13 @@ export function FakeMapView({
 const styles = StyleSheet.create({
   // `backgroundColor` replaces the platform's base map, which a browser does not have.
   map: { overflow: 'hidden', backgroundColor: '#E4E7E0' },
-});
-
-const pathStyles = StyleSheet.create({
   segment: {
     position: 'absolute',
     height: LINE_WIDTH,
     borderRadius: LINE_WIDTH / 2,
     backgroundColor: BRAND_COLORS.blue,
   },
-});
-
-const positionDotStyles = StyleSheet.create({
   accuracy: { borderRadius: '50%', backgroundColor: BRAND_COLORS.blue, opacity: 0.15 },
   dot: { zIndex: getMarkerZIndex('position'), pointerEvents: 'none' },
-});
-
-const markerStyles = StyleSheet.create({
-  image: { width: '100%', height: '100%' },
+  markerImage: { width: '100%', height: '100%' },
 });

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { QuietControl } from './QuietControl.js';
 import { SendForHelpRow } from './SendForHelp.js';
@@ -104,6 +104,7 @@ function StatusPillBar({ request }) {
 /** Shows the status, details and actions of `request`, most urgent first. */
 function RequestPanel({ request, style, onLayout }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const scrollRef = useRef(null);
   const { shouldOfferEmergencyNumber, ...presentation } = useHelpStatus(request);
   const isOffCampus = useAtomValue(wasLastOffCampusAtom);
@@ -124,7 +125,7 @@ function RequestPanel({ request, style, onLayout }) {
       keyboardShouldPersistTaps="handled"
       onLayout={onLayout}
       style={style}
-      contentContainerStyle={requestPanelStyles.content}>
+      contentContainerStyle={styles.panelContent}>
       {isOffCampus && <EmergencyNumberOffer isOffCampus />}
       <StatusCard kind={kind} {...presentation} />
       {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
@@ -238,8 +239,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  panelContent: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 }));
-
-const requestPanelStyles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
-});

@@ -64,13 +64,13 @@ function Tile({ name, icon, tone, screen, action, badgeCountAtom = emptyBadgeCou
     <Card
       aria-label={count > 0 ? `${label}, ${badgeLabel}` : label}
       onPress={() => (action ? action(store) : navigation.navigate(screen))}
-      style={[tileStyles.tile, style]}>
+      style={[styles.tile, style]}>
       <Disc icon={icon} tone={tone} isTonal />
       <Text variant="labelMedium" isCentered>
         {t(`home.tiles.${name}`)}
       </Text>
       {count > 0 && (
-        <View style={tileStyles.badge}>
+        <View style={styles.badge}>
           <Badge tone="info" isSolid label={count} />
         </View>
       )}
@@ -98,9 +98,6 @@ export function TileGrid() {
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm, maxHeight: 168 },
   wideTile: { paddingHorizontal: SPACING.sm },
-});
-
-const tileStyles = StyleSheet.create({
   tile: {
     flex: 1,
     alignItems: 'center',
