@@ -28,12 +28,13 @@ function releasePlayer(player) {
   player.release();
 }
 
-/** Returns the function that restores the volume. A phone that refuses still plays the sound. */
+/** Returns the function that restores the volume. A VolumeManager error is ignored. */
 async function maximizeVolume() {
-  const previous = await resolveOrNull(VolumeManager.getVolume(), VOLUME_TIMEOUT_MS);
+  const previousSetting = await resolveOrNull(VolumeManager.getVolume(), VOLUME_TIMEOUT_MS);
   await resolveOrNull(VolumeManager.setVolume(1), VOLUME_TIMEOUT_MS);
   return () =>
-    previous && resolveOrNull(VolumeManager.setVolume(previous.volume), VOLUME_TIMEOUT_MS);
+    previousSetting &&
+    resolveOrNull(VolumeManager.setVolume(previousSetting.volume), VOLUME_TIMEOUT_MS);
 }
 
 function resumePlayer(player) {

@@ -35,7 +35,7 @@ import { torch } from './torch.js';
 export function createServices() {
   const { bugsnagApiKey, hasAndroidMapKey, ...config } = readConfig();
   const { serverUrl } = config;
-  // The network comes first: configuring it would drop the crash reporter's listener.
+  // `createNetwork` runs first, because it removes every NetInfo listener, including Bugsnag's.
   const network = createNetwork(serverUrl);
   const crashReporter = createCrashReporter({ apiKey: bugsnagApiKey, network });
 

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
 import { create as createAxios } from 'axios';
 
-// axios has no timeout of its own. Uploads and background requests pass theirs.
+// axios has no default timeout. Uploads and background requests override this one.
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
 
 export function createHttpClient(serverUrl) {

@@ -30,7 +30,7 @@ async function resolveFix(positionPromise, timeoutMs = DEFAULT_TIMEOUT_MS) {
   return position ? toFix(position) : null;
 }
 
-/** Without the permission or a signal there is no fix, and never an error. */
+/** Without the permission or a signal, a request for a fix resolves to null. It never rejects. */
 export const location = {
   /** Reads the phone's Location switch, which is separate from the app's permission. */
   isEnabled: () => Location.hasServicesEnabledAsync(),

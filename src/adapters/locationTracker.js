@@ -19,8 +19,8 @@ function scheduleHeartbeat() {
   heartbeatTimer = setTimeout(sendHeartbeat, POINT_INTERVAL_MS);
 }
 
-// iOS may report nothing at a standstill. The heartbeat takes a new fix, and never gives an old
-// one a new time, which would hide a lost signal.
+// iOS may report nothing at a standstill. The heartbeat requests a new fix, because repeating the
+// last one with a new `recordedAt` would hide a lost signal.
 async function sendHeartbeat() {
   const fix = await location.getCurrentFix({ timeoutMs: 2 * POINT_INTERVAL_MS });
   if (await isTracking()) {

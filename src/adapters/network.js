@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** The state is a hint that triggers retries. It must never keep a request from being tried. */
+/** `isOnline` can be wrong, so use it to trigger retries and never to block a request. */
 export function createNetwork(serverUrl) {
   const listeners = new Set();
   let isOnline = true;

@@ -31,7 +31,7 @@ async function isAlertInTray(alertId) {
 
 /** The data of a push is `{alertId, alertCopy}`, `{conversationId}` or `{helpRequestId}`. */
 export function createPushGateway() {
-  // An alert can arrive by push, socket and fetch. Whichever adds its id first shows it.
+  // An alert can arrive by push, socket and fetch. Only the first arrival of an id is shown.
   const shownAlertIds = new Set();
   let isQuiet = false;
 

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 
 import { requestJson } from './client.js';
 
-// Shorter than the background task's wait, so that the task sees the failure.
+// Shorter than UPLOAD_WAIT_MS, so that a request fails before the background task ends.
 const POINT_UPLOAD_TIMEOUT_MS = 7 * SECOND_MS;
 
 export function postPoints(api, url, { sentAt, points }) {

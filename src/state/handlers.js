@@ -151,7 +151,7 @@ export function handlePush(store, data) {
   Object.entries(data).forEach(([key, value]) => PUSH_HANDLERS[key]?.(store, value));
 }
 
-/** Android repeats the tap that launched the app, with the same `id`, on recreating the activity. */
+/** Ignores a handled `id`: Android repeats the launching tap when it recreates the activity. */
 export function handleTap(store, { id, data }) {
   if (!store.get(handledTapIdsAtom).includes(id)) {
     saveHandledTapId(store, id);

@@ -4,8 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { toCoordinate, toPosition } from './coordinates.js';
 import { getFittingCamera, getWorldSize } from './viewport.js';
 
-// Apple's map has no zoom level, so a camera becomes a region. The region is a flat strip, which
-// makes the map's width alone decide the scale.
+// Apple's map has no zoom level, so a camera becomes a region. Its `latitudeDelta` is small, so
+// that `longitudeDelta` alone sets the scale.
 function toRegion(camera, size) {
   const longitudeDelta = (360 * size.width) / getWorldSize(camera.zoom);
   return { ...toCoordinate(camera), longitudeDelta, latitudeDelta: longitudeDelta / 10 };

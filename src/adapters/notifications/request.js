@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 
 import { CALL_SOUND_FILE, CHANNEL_IDS, ensureChannels } from './channels.js';
 
-// iOS has no channels: each notification carries what its Android channel would decide.
+// iOS has no channels: each notification sets its `sound` and `interruptionLevel` instead.
 const CONTENT_BY_CHANNEL_ID = {
   [CHANNEL_IDS.emergency]: { sound: EMERGENCY_SOUND_FILE, interruptionLevel: 'timeSensitive' },
   [CHANNEL_IDS.standard]: { sound: true, interruptionLevel: 'active' },

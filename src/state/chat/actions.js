@@ -25,7 +25,6 @@ const CONFIRMATION_TIMEOUT_MS = 3 * SECOND_MS;
 
 // Each map is keyed by conversation key.
 const typingExpiryTimersAtom = createScopedAtom(() => new Map());
-
 const typingReportTimesAtom = createScopedAtom(() => new Map());
 
 /** The `{resolve, reject}` of each unanswered `message:send` frame, by message id. */
@@ -100,7 +99,7 @@ export async function linkConversation(store, conversationKey, conversationId) {
   flushOutbox(store);
 }
 
-/** Records that the member has seen a conversation up to the given message, and tells the server. */
+/** Records that the member has seen a conversation up to `sentAt`, and sends the read receipt. */
 export function markConversationSeen(store, { conversationId, sentAt }) {
   updateConversation(store, conversationId, (storedConversation) => ({
     ...storedConversation,
@@ -165,7 +164,7 @@ export function saveMessageDraft(store, conversationKey, text) {
   }));
 }
 
-/** Replaces the draft with an outbox entry of `outboxType`, whose `send` calls `sendMessageEntry`. */
+/** Clears the draft and queues an entry of `outboxType`, whose `send` calls `sendMessageEntry`. */
 export function queueMessage(store, { conversationKey, outboxType, body }) {
   const subject = `messages:${conversationKey}`;
   addToOutbox(store, { type: outboxType, subject, payload: { conversationKey, body } });

@@ -74,7 +74,7 @@ async function loadOrRegister(store, rejectedToken) {
   return { id, token };
 }
 
-// The caller's request was never sent, so the error must be retryable or the outbox would refuse it.
+// Makes `error` retryable, because the request that needed the credentials was never sent.
 function toLookupError(error) {
   return isRetryableError(error) || error.code === 'cancelled'
     ? error

@@ -166,7 +166,7 @@ export function cancelHelpRequest(store) {
   stopHelpTrack(store);
 }
 
-/** Removes the phone's copy of the request and its messages, which ends the request's quiet mode. */
+/** Removes the phone's copy of the request and its messages, which ends its quiet mode. */
 export async function dismissHelpRequest(store) {
   await Promise.all([
     saveStoredValue(store, helpRequestAtom, null),

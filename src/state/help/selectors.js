@@ -41,7 +41,7 @@ export const isHelpContactLostAtom = atom(
 
 export const helpTrackAtom = atom((get) => get(tracksAtom).find((track) => track.type === 'help'));
 
-/** Unlike isOffCampusAtom, it accepts any fix whose distance from campus exceeds its `accuracyM`. */
+/** Unlike isOffCampusAtom, it accepts any fix that is farther from campus than its `accuracyM`. */
 export const wasLastOffCampusAtom = atom((get) => {
   const position = get(knownPositionAtom);
   const proximity = position && get(proximityLookupAtom)(position);

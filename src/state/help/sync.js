@@ -140,7 +140,7 @@ function addReceiptTime(record) {
 
 /**
  * A submission and a cancellation can reach the server out of order, because a submission waits for
- * no other entry. If `record.state` then contradicts `isCancelled`, the member's last one is resent.
+ * no other entry. If `record.state` then contradicts `isCancelled`, the later one is sent again.
  */
 async function storeHelpRecord(store, record) {
   const { kind, isCancelled } = store.get(helpRequestAtom);
@@ -228,7 +228,7 @@ export function openLatestHelpRequest(store) {
   openScreen(store, 'HelpRequest');
 }
 
-/** The outbox's own backoff grows to 30 s, which is too long for a request for help. */
+/** The outbox's backoff grows to 30 s, which is too long for a request for help. */
 export async function retryQueuedSubmission(store) {
   if (store.get(isSubmissionQueuedAtom)) {
     await flushOutbox(store);

@@ -24,7 +24,7 @@ export function createTrack({ id, type }, nowMs) {
   };
 }
 
-/** If the phone's clock was set back, the elapsed time is unknown and counts as POINT_INTERVAL_MS. */
+/** If the phone's clock was set back, the unknown elapsed time counts as POINT_INTERVAL_MS. */
 export function advanceTrackClock(track, nowMs) {
   const shiftedNowMs = nowMs + track.clockOffsetMs;
   const clockMs = shiftedNowMs < track.clockMs ? track.clockMs + POINT_INTERVAL_MS : shiftedNowMs;

@@ -46,7 +46,7 @@ function composeToWatcher(store, textKey) {
   return openComposer(store, { channel, value: watcherValue }, { subject, body });
 }
 
-/** Opens the composer with the walk's `url`. A composer does not report whether it sent anything. */
+/** Opens the composer with the walk's `url`. The app cannot know whether it is sent. */
 export function composeInvitation(store) {
   return composeToWatcher(store, 'walk.invitation');
 }
@@ -69,7 +69,7 @@ async function sendPendingEnd(store) {
   }
 }
 
-/** After a lost response the server answers 'walk_already_open', and the phone fetches that walk. */
+/** After a lost response a retry gets 'walk_already_open', and the phone fetches that walk. */
 async function createOrAdoptWalk(store, invitation) {
   try {
     await receiveWalk(store, await postWalk(getDeviceApi(store), invitation));

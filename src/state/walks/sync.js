@@ -16,7 +16,7 @@ import { findTrack, startTrack, stopTrack } from '../tracking/actions.js';
 import { tracksAtom } from '../tracking/atoms.js';
 
 const NOTIFIED_PHASES = ['accepted', 'declined', 'expired', 'arrived', 'contactLost', 'missing'];
-// 'signalLoss' is scheduled ahead and postponed by each accepted point, so a killed app shows it too.
+// Each accepted point reschedules 'signalLoss', so the system shows it even if the app is killed.
 const REMINDERS = [
   { id: 'walk-check-in', textName: 'checkIn', getDelayMs: getCheckInDelayMs },
   { id: 'walk-signal-loss', textName: 'signalLoss', getDelayMs: getSignalLossDelayMs },
@@ -115,7 +115,7 @@ export const refreshWalk = createSyncAction(async (store) => {
   }
 });
 
-/** Skips the request on a phone with no open walk, because all phones reconnect at the same time. */
+/** Skips the request on a phone with no open walk, because all phones reconnect at once. */
 export function refreshOpenWalk(store) {
   const walk = store.get(walkAtom);
   if (walk && isWalkOpen(walk)) {

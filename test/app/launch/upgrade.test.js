@@ -5,7 +5,7 @@ import { advanceTimers } from '../../support/app/environment.js';
 import { createPhone } from '../../support/app/phone.js';
 import { pressButton, renderApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
-import { launchFeatures } from '../../support/app/walk.js';
+import { launchHeadlessApp } from '../../support/app/walk.js';
 import { capturedAt, requester, walker } from '../../support/releases/1.0.0/phones.json';
 
 /** Returns a phone that holds `storedItems`, with its clock at the time when they were stored. */
@@ -84,7 +84,7 @@ describe('offline, after an update from 1.0.0', () => {
 describe('a walker that reconnects after an update from 1.0.0', () => {
   beforeEach(async () => {
     await server.restoreRelease('1.0.0');
-    await launchFeatures(restorePhone(walker));
+    await launchHeadlessApp(restorePhone(walker));
   });
 
   test('delivers the queued tip with its photo', () =>
@@ -133,7 +133,7 @@ describe('a walker that reconnects after an update from 1.0.0', () => {
 describe('a phone with a queued help request that reconnects after an update from 1.0.0', () => {
   beforeEach(async () => {
     await server.restoreRelease('1.0.0');
-    await launchFeatures(restorePhone(requester));
+    await launchHeadlessApp(restorePhone(requester));
   });
 
   test('delivers the request with its answers', () =>

@@ -7,7 +7,7 @@ import { trackingProblemAtom } from '../../../src/state/tracking/selectors.js';
 import { endWalk } from '../../../src/state/walks/actions.js';
 import {
   createWalker,
-  launchFeatures,
+  launchHeadlessApp,
   launchInBackground,
   listServerPath,
   prepareActiveWalk,
@@ -82,7 +82,7 @@ test('starting a track again moves its end time and keeps its points', async () 
 });
 
 test.each([
-  ['launch', () => launchFeatures(app.services)],
+  ['launch', () => launchHeadlessApp(app.services)],
   ['foreground', () => app.services.appState.setForeground(true)],
 ])('a tracker that the system stopped starts again at the next %s', async (_, resumeApp) => {
   await prepareActiveWalk(app);

@@ -10,7 +10,7 @@ import {
   createWalker,
   DESTINATION_DISTANCE_M,
   inviteFriend,
-  launchFeatures,
+  launchHeadlessApp,
   launchInBackground,
   listServerPath,
   listServerStates,
@@ -49,7 +49,7 @@ describe.each([
 
   test('reaches the server after a restart', async () => {
     await endWalkOffline(endEvent);
-    await launchFeatures(app.services);
+    await launchHeadlessApp(app.services);
 
     app.services.network.setOnline(true);
 
@@ -108,7 +108,7 @@ test('an arrival from hours ago is not shown at the next launch', async () => {
   launchInBackground(app.services);
   shiftPhoneClock(2 * HOUR_MS);
 
-  const store = await launchFeatures(app.services);
+  const store = await launchHeadlessApp(app.services);
 
   expect(store.get(walkPhaseAtom)).toBe('setup');
 });

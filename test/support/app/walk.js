@@ -37,8 +37,8 @@ export function launchInBackground(services) {
   return store;
 }
 
-/** Kills the app, and starts all of its features again with no UI. Returns the store. */
-export async function launchFeatures(services) {
+/** Kills the app, and starts it again with no UI. Returns the store. */
+export async function launchHeadlessApp(services) {
   const store = launchInBackground(services);
   await prepareApp(store);
   stopProcess = startApp(store);
@@ -49,7 +49,7 @@ export async function launchFeatures(services) {
 export async function createWalker() {
   const services = createPhone(server.phoneUrl);
   await completeOnboarding(await loadStore(services), { campusId: 'north', role: 'student' });
-  return { services, store: await launchFeatures(services) };
+  return { services, store: await launchHeadlessApp(services) };
 }
 
 export function inviteFriend({ store }, recipient = RECIPIENT) {
