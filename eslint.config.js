@@ -116,6 +116,8 @@ export default defineConfig([
     }),
   },
   { files: ['index.js', 'App.js', 'src/**'], rules: HERMES_RULES },
+  // In an import cycle, a module-level atom or table entry can be undefined when it is read.
+  { files: ['src/state/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   { files: ['web/src/**'], ignores: ['web/src/console/**'], rules: SAFARI_RULES },
   { files: ['common/**'], rules: HERMES_AND_SAFARI_RULES },
   {

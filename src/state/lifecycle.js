@@ -1,5 +1,5 @@
 // What the app does at launch, on a return to the foreground and on a reconnect. handlers.js routes
-// the events that carry data. The reset is `resetApp`, in deletion/actions.js.
+// frames, pushes and notification taps. The reset is `resetApp`, in deletion/actions.js.
 import { refreshAlerts, refreshAlertsSilently, scheduleReceipts } from './alerts/actions.js';
 import { syncConversations } from './chat/actions.js';
 import { checkConnection, closeSocket } from './connection/actions.js';
