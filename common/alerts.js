@@ -47,11 +47,8 @@ export function selectBannerThreads(threads, now) {
   return [...new Set([...emergencies, ...activeThreads.slice(0, 1)])];
 }
 
-export function getDefaultCleryCategory(severity) {
-  return severity === 'emergency' ? 'emergencyNotification' : 'general';
-}
-
 /** A drill or a test is always 'test'. A live alert without `cleryCategory` follows `severity`. */
 export function getCleryCategory({ mode, severity, cleryCategory }) {
-  return mode === 'live' ? cleryCategory || getDefaultCleryCategory(severity) : 'test';
+  const defaultCategory = severity === 'emergency' ? 'emergencyNotification' : 'general';
+  return mode === 'live' ? cleryCategory || defaultCategory : 'test';
 }

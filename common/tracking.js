@@ -1,5 +1,5 @@
 import { getDistanceM, isAccurateFix } from './geometry.js';
-import { addDuration, getElapsedMs, SECOND_MS, toEpochMs } from './time.js';
+import { getElapsedMs, SECOND_MS } from './time.js';
 
 export const POINT_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -21,15 +21,6 @@ export function getNewestPoint(points) {
     (newest, point) => (getElapsedMs(newest.recordedAt, point.recordedAt) > 0 ? point : newest),
     points[0]
   );
-}
-
-/**
- * Converts `phoneTime` to the server's clock, given the phone's time `sentAt` of a request that
- * arrived at `now`. The result is between the epoch and `now`.
- */
-export function toServerTime(phoneTime, { sentAt, now }) {
-  const ageMs = getElapsedMs(phoneTime, sentAt ?? now);
-  return addDuration(now, -Math.min(Math.max(0, ageMs), toEpochMs(now)));
 }
 
 function findSegmentStart(points, endPoint) {

@@ -1,6 +1,10 @@
 import { formatDuration, formatMinutesAndSeconds } from '@quadlight/common/durationFormat.js';
 import { isOvernightSpan, listOfficeSpans } from '@quadlight/common/officeHours.js';
-import { getClockOffsetMs, getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
+import {
+  correctPhoneTime,
+  getClockOffsetMs,
+  getServerTimeAgeMs,
+} from '@quadlight/common/serverClock.js';
 import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
@@ -24,6 +28,10 @@ test('the age of a server time does not depend on the error of the local clock',
   });
 
   expectProperty(property);
+});
+
+test('a phone time keeps its age on the server clock', () => {
+  assert.deepEqual(correctPhoneTime(900_000, { sentAt: 905_000, now: 60_000 }), new Date(55_000));
 });
 
 for (const [formatText, durationMs, expected] of [

@@ -1,4 +1,4 @@
-import { isAtDrivingSpeed, isPointDue, toServerTime } from '@quadlight/common/tracking.js';
+import { isAtDrivingSpeed, isPointDue } from '@quadlight/common/tracking.js';
 import { getNextWalkState, isArrivalFix, isWalkOpen } from '@quadlight/common/walks.js';
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
@@ -81,7 +81,3 @@ for (const [name, distancesM, expected] of [
     assert.equal(isAtDrivingSpeed(createTrack(distancesM)), expected);
   });
 }
-
-test('a phone time keeps its age on the server clock', () => {
-  assert.deepEqual(toServerTime(900_000, { sentAt: 905_000, now: 60_000 }), new Date(55_000));
-});

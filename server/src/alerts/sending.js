@@ -1,6 +1,6 @@
 import {
   DEFAULT_ALERT_DURATION_MS,
-  getDefaultCleryCategory,
+  getCleryCategory,
   isClosingKind,
 } from '@quadlight/common/alerts.js';
 import { applyModeLabel } from '@quadlight/common/modeLabels.js';
@@ -62,12 +62,11 @@ export async function storeAlert(context, client, staffUser, { allCampuses, ...r
   }
   const campuses = await requireCampuses(client, request.campusIds, 'campusIds');
   const sentAt = context.clock.getCurrentTime();
-  const liveCategory = request.cleryCategory ?? getDefaultCleryCategory(request.severity);
   const alert = await broadcastAlert(context, client, staffUser, {
     ...request,
     kind: 'alert',
     campusNames: allCampuses ? [] : campuses.map((campus) => campus.name),
-    cleryCategory: request.mode === 'live' ? liveCategory : 'test',
+    cleryCategory: getCleryCategory(request),
     sentAt,
     expiresAt: request.expiresAt ?? addDuration(sentAt, DEFAULT_ALERT_DURATION_MS),
   });

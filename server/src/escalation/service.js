@@ -1,4 +1,5 @@
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { addDuration, DAY_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import { randomUUID } from 'node:crypto';
 
@@ -21,7 +22,7 @@ function describeItems({ helpRequestIds, walkCount, chatCount, tipCount }) {
   };
   return Object.entries(countsByLabel)
     .filter(([, count]) => count > 0)
-    .map(([label, count]) => `${count} ${label}${count === 1 ? '' : 's'}`);
+    .map(([label, count]) => formatCount(count, label));
 }
 
 /** Queues at most one digest a minute, of everything that is waiting for a dispatcher. */

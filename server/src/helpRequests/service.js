@@ -3,10 +3,12 @@ import {
   ALARM_MUTE_DURATION_MS,
   HELP_TRACKING_DURATION_MS,
   isHelpRequestOpen,
+  isMutedAt,
 } from '@quadlight/common/helpRequests.js';
 import { helpDetailsSchema, helpProfileSchema } from '@quadlight/common/schemas/helpRequests.js';
+import { correctPhoneTime } from '@quadlight/common/serverClock.js';
 import { addDuration } from '@quadlight/common/time.js';
-import { getNewestPoint, toServerTime } from '@quadlight/common/tracking.js';
+import { getNewestPoint } from '@quadlight/common/tracking.js';
 
 import {
   insertGroupMessageKey,
@@ -43,7 +45,7 @@ function getPositionChanges(helpRequest, point, { sentAt, now }) {
     return {};
   }
   const { lat, lng, accuracyM, recordedAt } = point;
-  const positionAt = recordedAt ? toServerTime(recordedAt, { sentAt, now }) : now;
+  const positionAt = recordedAt ? correctPhoneTime(recordedAt, { sentAt, now }) : now;
   const isOutdated = helpRequest.positionAt !== null && positionAt < helpRequest.positionAt;
   return isOutdated ? {} : { lat, lng, accuracyM, positionAt };
 }
@@ -97,7 +99,7 @@ export function submitHelpRequest({ pool, clock }, device, submission) {
     }
 
     const now = clock.getCurrentTime();
-    const requestedAt = toServerTime(submission.requestedAt ?? sentAt ?? now, { sentAt, now });
+    const requestedAt = correctPhoneTime(submission.requestedAt ?? sentAt ?? now, { sentAt, now });
     const isCreated = !latestRequest || latestRequest.closedAt !== null;
     const helpRequest = isCreated
       ? await createHelpRequest(client, {
@@ -107,7 +109,8 @@ export function submitHelpRequest({ pool, clock }, device, submission) {
           createdAt: now,
           deviceId: device.id,
           campusId: device.campusId,
-          mutedUntil: latestRequest?.mutedUntil > now ? latestRequest.mutedUntil : null,
+          mutedUntil:
+            latestRequest && isMutedAt(latestRequest, now) ? latestRequest.mutedUntil : null,
         })
       : latestRequest;
     const type = isCreated ? 'requested' : 'repeated';

@@ -1,4 +1,6 @@
 // What the member and staff each see of a help request, over HTTP and on their sockets.
+import { isMutedAt } from '@quadlight/common/helpRequests.js';
+
 import {
   findHelpRequest,
   listClosedHelpRequests,
@@ -58,8 +60,8 @@ export async function toMemberView(context, helpRequest) {
 
 export async function toStaffView(context, helpRequest) {
   const now = context.clock.getCurrentTime();
-  const { acknowledgedAt, closedAt, mutedUntil, deviceId } = helpRequest;
-  const isMuted = mutedUntil !== null && mutedUntil > now;
+  const { acknowledgedAt, closedAt, deviceId } = helpRequest;
+  const isMuted = isMutedAt(helpRequest, now);
   return {
     ...pickFields(helpRequest, STAFF_FIELDS),
     isAlarming: !acknowledgedAt && !closedAt && !isMuted,

@@ -1,5 +1,5 @@
+import { correctPhoneTime } from '@quadlight/common/serverClock.js';
 import { addDuration, DAY_MS } from '@quadlight/common/time.js';
-import { toServerTime } from '@quadlight/common/tracking.js';
 
 import { sanitizePhoto } from './photos.js';
 import {
@@ -78,7 +78,7 @@ export async function submitTip(context, { deviceId, photoBytes, writtenAt, sent
       hasPhoto: isPhotoAccepted,
       isPhotoOmitted: photoBytes !== undefined && !isPhotoAccepted,
       needsEscalation: !(await isConsoleConnected(context, client)),
-      writtenAt: writtenAt ? toServerTime(writtenAt, { sentAt, now }) : now,
+      writtenAt: writtenAt ? correctPhoneTime(writtenAt, { sentAt, now }) : now,
       createdAt: now,
     });
     if (jpeg) {

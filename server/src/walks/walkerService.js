@@ -1,5 +1,6 @@
+import { correctPhoneTime } from '@quadlight/common/serverClock.js';
 import { addDuration } from '@quadlight/common/time.js';
-import { getNewestPoint, isAtDrivingSpeed, toServerTime } from '@quadlight/common/tracking.js';
+import { getNewestPoint, isAtDrivingSpeed } from '@quadlight/common/tracking.js';
 import {
   ARRIVAL_RADIUS_M,
   getDestination,
@@ -104,7 +105,7 @@ export async function addWalkPoints(context, device, id, { points, sentAt }) {
 
     let nextWalk = walk;
     if (appendedPoints.length > 0) {
-      const pointTime = toServerTime(newestPoint.recordedAt, { sentAt, now });
+      const pointTime = correctPhoneTime(newestPoint.recordedAt, { sentAt, now });
       const lastPointAt = getLatestTime([pointTime, walk.lastPointAt ?? pointTime]);
       const data = { ...newestPoint, lastPointAt, proximity, serverTime: now };
       await publishFrame(client, topics, { type: 'walk:point', data });
