@@ -19,7 +19,7 @@ export async function administerDatabase(databaseUrl, callback) {
     );
   });
   try {
-    await callback(client, decodeURIComponent(pathname.slice(1)));
+    return await callback(client, decodeURIComponent(pathname.slice(1)));
   } finally {
     await client.end();
   }

@@ -1,13 +1,13 @@
 import { startTestRelay } from './relay.js';
 import { signInStaff } from './seed.js';
-import { createSeededDatabase } from './seededDatabase.js';
+import { acquireSeededDatabase } from './seededDatabase.js';
 import { startServerProcess } from './serverProcess.js';
 import { startSmtpReceiver } from '../../dev/smtpReceiver.js';
 import { createPool } from '../../server/src/infrastructure/database/pool.js';
 
 /** Prepares a seeded database, a relay and an SMTP receiver for production server processes. */
 export async function startTestCluster() {
-  const database = await createSeededDatabase();
+  const database = await acquireSeededDatabase();
   const relay = await startTestRelay();
   const mails = [];
   const smtpReceiver = await startSmtpReceiver((mail) => mails.push(mail));
@@ -29,7 +29,7 @@ export async function startTestCluster() {
   async function stopCluster() {
     await Promise.all(processes.map((serverProcess) => serverProcess.stop('SIGKILL')));
     await Promise.all([pool.end(), relay.stop(), smtpReceiver.stop()]);
-    await database.drop();
+    await database.recycle();
   }
 
   return {

@@ -1,115 +1,80 @@
-// Migrating and seeding cost more than most tests, so each test copies a template database.
-import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+// DROP DATABASE waits for a checkpoint, which takes seconds with fsync on. So a test's database is
+// renamed as idle afterwards, and the next test, in any process, restores its seed and reuses it.
+import pg from 'pg';
 
-import { createTestDatabase } from './database.js';
+import { createDatabaseHandle, createTestDatabase } from './database.js';
+import { createTemplateIfMissing, listDatabaseNames, TEMPLATE_NAME } from './templateDatabase.js';
+import { waitUntil } from './waitUntil.js';
 import { administerDatabase, DEV_DATABASE_URL } from '../../dev/databases.js';
-import { seedDistrict, seedStaffUsers } from '../../dev/demo/district.js';
-import { closeContext, createContext } from '../../server/src/createServer.js';
-import { createServices } from '../../server/src/infrastructure/adapters/createServices.js';
-import { parseConfig } from '../../server/src/infrastructure/config.js';
+import { getConnectionOptions } from '../../server/src/infrastructure/database/pool.js';
 
-const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
-// Everything that the template's content can depend on. A change here gives a new template.
-const INPUT_PATHS = [
-  'common',
-  'dev/demo',
-  'dev/logins.js',
-  'package-lock.json',
-  'server/migrations',
-  'server/src',
-  'test/support/seededDatabase.js',
-];
-const TEMPLATE_PREFIX = 'quadlight_template_';
-// Several checkouts can share one PostgreSQL server, each with its own template.
-const MAX_TEMPLATE_COUNT = 10;
+const IDLE_PREFIX = `${TEMPLATE_NAME}_idle_`;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
+const ASSERT_FAILURE_SQLSTATE = 'P0004';
 
-function listFiles(relativePath) {
-  const absolutePath = path.join(PROJECT_DIRECTORY, relativePath);
-  if (!statSync(absolutePath).isDirectory()) {
-    return [relativePath];
-  }
-  return readdirSync(absolutePath)
-    .filter((name) => name !== 'node_modules')
-    .flatMap((name) => listFiles(path.join(relativePath, name)));
-}
-
-function createTemplateName() {
-  const hash = createHash('sha256')
-    // Seeded rows have timestamps, which retention periods apply to.
-    .update(new Date().toDateString())
-    // Only the role that owns a database can copy it.
-    .update(new URL(DEV_DATABASE_URL).username);
-  for (const filePath of INPUT_PATHS.flatMap(listFiles)) {
-    hash.update(filePath).update(readFileSync(path.join(PROJECT_DIRECTORY, filePath)));
-  }
-  return `${TEMPLATE_PREFIX}${hash.digest('hex').slice(0, 16)}`;
-}
-
-const templateName = createTemplateName();
-
-async function seedDatabase(databaseUrl) {
-  const config = parseConfig({
-    DATABASE_URL: databaseUrl,
-    PUBLIC_URL: 'http://localhost',
-    // A required setting. Seeding sends no mail.
-    SMTP_URL: 'smtp://localhost',
-  });
-  const context = await createContext({
-    config,
-    services: createServices(config),
-    logger: console,
-  });
-  try {
-    const { admin } = await seedStaffUsers(context);
-    await seedDistrict(context, admin);
-  } finally {
-    await closeContext(context);
-  }
-}
-
-async function createTemplateIfMissing(client) {
-  // Test processes start together. The lock ends with the connection.
-  await client.query({
-    text: 'SELECT pg_advisory_lock(hashtext($1))',
-    values: [TEMPLATE_PREFIX],
-    query_timeout: 120_000,
-  });
-  const { rows } = await client.query(
-    `SELECT datname FROM pg_database
-     WHERE starts_with(datname, $1) AND pg_has_role(datdba, 'USAGE') ORDER BY oid DESC`,
-    [TEMPLATE_PREFIX]
-  );
-  const existingNames = rows.map(({ datname }) => datname);
-  if (existingNames.includes(templateName)) {
-    return;
-  }
-  for (const name of existingNames.slice(MAX_TEMPLATE_COUNT - 1)) {
-    await client.query(`DROP DATABASE ${name}`);
-  }
-
-  // The rename comes last, so that no test copies a partly seeded database.
-  const database = await createTestDatabase();
-  try {
-    await seedDatabase(database.url);
-    await client.query(`ALTER DATABASE ${database.name} RENAME TO ${templateName}`);
-  } catch (error) {
-    await database.drop();
+function ignoreUnknownDatabase(error) {
+  if (error.code !== UNKNOWN_DATABASE_SQLSTATE) {
     throw error;
   }
+  return null;
 }
 
-/** Creates a migrated database with the demo district's settings, campuses, contacts and staff. */
-export async function createSeededDatabase() {
+/** Renames an idle database to `name`, and resolves to whether there was one. */
+async function claimIdleDatabase(client, name) {
+  for (const idleName of await listDatabaseNames(client, IDLE_PREFIX)) {
+    // Of processes that rename the same database, only the first finds it.
+    if (
+      await client
+        .query(`ALTER DATABASE ${idleName} RENAME TO ${name}`)
+        .catch(ignoreUnknownDatabase)
+    ) {
+      return true;
+    }
+  }
+  return false;
+}
+
+async function markDatabaseIdle(client, name) {
+  const terminateSql =
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user';
+  await waitUntil(async () => (await client.query(terminateSql, [name])).rowCount === 0);
+  await client.query(`ALTER DATABASE ${name} RENAME TO ${IDLE_PREFIX}${name.split('_').at(-1)}`);
+}
+
+async function restoreSeed(databaseUrl) {
+  const client = new pg.Client(getConnectionOptions(databaseUrl));
+  await client.connect();
+  await client.query('CALL restore_seed()').finally(() => client.end());
+}
+
+/** Resolves to null if no database is idle, or if `restore_seed()` refuses the one that was. */
+async function reuseIdleDatabase() {
+  const database = createDatabaseHandle();
+  if (!(await administerDatabase(database.url, claimIdleDatabase))) {
+    return null;
+  }
   try {
-    return await createTestDatabase(templateName);
+    await restoreSeed(database.url);
+    return database;
   } catch (error) {
-    if (error.code !== UNKNOWN_DATABASE_SQLSTATE) {
+    await database.drop();
+    if (error.code !== ASSERT_FAILURE_SQLSTATE) {
       throw error;
     }
-    await administerDatabase(DEV_DATABASE_URL, createTemplateIfMissing);
-    return createTestDatabase(templateName);
+    return null;
   }
+}
+
+async function copyTemplate() {
+  await administerDatabase(DEV_DATABASE_URL, createTemplateIfMissing);
+  return createTestDatabase(TEMPLATE_NAME);
+}
+
+/**
+ * Resolves to the `{url, recycle}` of a migrated database with the demo district's settings,
+ * campuses, contacts and staff users. The caller has it alone until it calls `recycle()`.
+ */
+export async function acquireSeededDatabase() {
+  const { url } = (await reuseIdleDatabase()) ?? (await copyTemplate());
+  return { url, recycle: () => administerDatabase(url, markDatabaseIdle) };
 }

@@ -1,7 +1,7 @@
 import { createTestDatabase } from './database.js';
 import { restoreReleaseDump } from './releases/index.js';
 import { signInStaff } from './seed.js';
-import { createSeededDatabase } from './seededDatabase.js';
+import { acquireSeededDatabase } from './seededDatabase.js';
 import { waitUntil } from './waitUntil.js';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
@@ -19,12 +19,12 @@ function createFakeClock(startTime) {
 }
 
 /**
- * Starts the real server in this process, on a new database that holds the demo district's
+ * Starts the real server in this process, on a database that holds only the demo district's
  * settings, campuses, contacts and two staff users. `environment` and `services` are overrides.
  * With `releaseVersion`, it starts on that release's dump instead, at the time of the dump.
  */
 export async function startTestServer({ environment, services, releaseVersion } = {}) {
-  const database = await (releaseVersion ? createTestDatabase() : createSeededDatabase());
+  const database = await (releaseVersion ? createTestDatabase() : acquireSeededDatabase());
   const dumpTime = releaseVersion && (await restoreReleaseDump(database.url, releaseVersion));
   const mails = [];
   const smtpReceiver = await startSmtpReceiver((mail) => mails.push(mail));
@@ -93,7 +93,7 @@ export async function startTestServer({ environment, services, releaseVersion } 
 
   async function stopServer() {
     await server.stop();
-    await Promise.all([smtpReceiver.stop(), database.drop()]);
+    await Promise.all([smtpReceiver.stop(), releaseVersion ? database.drop() : database.recycle()]);
   }
 
   return {
