@@ -36,8 +36,19 @@ export function createDatabaseIfMissing(databaseUrl) {
   });
 }
 
-export function dropDatabase(databaseUrl) {
-  return administerDatabase(databaseUrl, (client, name) =>
-    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`)
+/** Ends the role's connections to the database `name`, and resolves to how many there were. */
+export async function terminateConnections(client, name) {
+  const { rowCount } = await client.query(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+    [name]
   );
+  return rowCount;
+}
+
+export function dropDatabase(databaseUrl) {
+  return administerDatabase(databaseUrl, async (client, name) => {
+    // WITH (FORCE) fails during an autovacuum unless the role is a superuser.
+    await terminateConnections(client, name);
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }

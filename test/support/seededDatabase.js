@@ -5,7 +5,7 @@ import pg from 'pg';
 import { createDatabaseHandle, createTestDatabase } from './database.js';
 import { createTemplateIfMissing, listDatabaseNames, TEMPLATE_NAME } from './templateDatabase.js';
 import { waitUntil } from './waitUntil.js';
-import { administerDatabase, DEV_DATABASE_URL } from '../../dev/databases.js';
+import { administerDatabase, DEV_DATABASE_URL, terminateConnections } from '../../dev/databases.js';
 import { getConnectionOptions } from '../../server/src/infrastructure/database/pool.js';
 
 const IDLE_PREFIX = `${TEMPLATE_NAME}_idle_`;
@@ -35,9 +35,7 @@ async function claimIdleDatabase(client, name) {
 }
 
 async function markDatabaseIdle(client, name) {
-  const terminateSql =
-    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user';
-  await waitUntil(async () => (await client.query(terminateSql, [name])).rowCount === 0);
+  await waitUntil(async () => (await terminateConnections(client, name)) === 0);
   await client.query(`ALTER DATABASE ${name} RENAME TO ${IDLE_PREFIX}${name.split('_').at(-1)}`);
 }
 

@@ -1,14 +1,26 @@
 import { execFile, spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { promisify } from 'node:util';
 
 import { waitUntil } from './waitUntil.js';
 
+// The system assigns ports from 32,768 up, so another socket could take one before the server does.
+const MIN_PORT = 15_000;
+const MAX_PORT = 32_767;
+
 export async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
+  const port = randomInt(MIN_PORT, MAX_PORT);
+  const listener = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(listener, 'listening');
+  } catch (error) {
+    if (error.code === 'EADDRINUSE') {
+      return findFreePort();
+    }
+    throw error;
+  }
   await new Promise((resolve) => listener.close(resolve));
   return port;
 }
