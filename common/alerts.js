@@ -2,6 +2,8 @@ import { DAY_MS, getElapsedMs } from './time.js';
 
 export const DEFAULT_ALERT_DURATION_MS = DAY_MS;
 
+const SEVERITY_RANKS = { info: 0, warning: 1, emergency: 2 };
+
 function compareNewestFirst(first, second) {
   return getElapsedMs(first.sentAt, second.sentAt) || second.id.localeCompare(first.id);
 }
@@ -40,11 +42,32 @@ export function getThreadStatus({ current }, now) {
   return getElapsedMs(now, current.expiresAt) > 0 ? 'active' : 'expired';
 }
 
-/** Returns every active emergency, followed by the latest active thread. */
+/** Tells whether `alert` is a real emergency or warning, which no other alert may hide. */
+export function isUrgentAlert({ mode, severity }) {
+  return mode === 'live' && severity !== 'info';
+}
+
+/** Sorts real alerts before drills and tests, then by severity, then newest first. */
+export function compareAlertPriority(first, second) {
+  return (
+    Number(second.mode === 'live') - Number(first.mode === 'live') ||
+    SEVERITY_RANKS[second.severity] - SEVERITY_RANKS[first.severity] ||
+    compareNewestFirst(first, second)
+  );
+}
+
+/** Returns the active ones of `threads`, in the order of `compareAlertPriority`. */
+export function selectActiveThreads(threads, now) {
+  return threads
+    .filter((thread) => getThreadStatus(thread, now) === 'active')
+    .sort((first, second) => compareAlertPriority(first.current, second.current));
+}
+
+/** Returns every active urgent thread and the latest active one, in the same order. */
 export function selectBannerThreads(threads, now) {
-  const activeThreads = threads.filter((thread) => getThreadStatus(thread, now) === 'active');
-  const emergencies = activeThreads.filter((thread) => thread.current.severity === 'emergency');
-  return [...new Set([...emergencies, ...activeThreads.slice(0, 1)])];
+  const activeThreads = selectActiveThreads(threads, now);
+  const [latestAlert] = activeThreads.map((thread) => thread.current).sort(compareNewestFirst);
+  return activeThreads.filter(({ current }) => isUrgentAlert(current) || current === latestAlert);
 }
 
 /** A drill or a test is always 'test'. A live alert without `cleryCategory` follows `severity`. */

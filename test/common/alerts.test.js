@@ -23,6 +23,7 @@ function createAlert(id, sentAt, fields) {
     sentAt,
     parentId: null,
     kind: 'alert',
+    mode: 'live',
     severity: 'info',
     expiresAt: 1000,
     ...fields,
@@ -63,6 +64,28 @@ test('an older active emergency stays above the latest alert', () => {
   ];
 
   assert.deepEqual(listBannerIds(alerts), ['a', 'c']);
+});
+
+test('a newer drill or notice leaves a real warning on the banner', () => {
+  const alerts = [
+    createAlert('warning', 1, { severity: 'warning' }),
+    createAlert('drill', 2, { severity: 'emergency', mode: 'drill' }),
+    createAlert('notice', 3),
+  ];
+
+  assert.deepEqual(listBannerIds(alerts), ['warning', 'notice']);
+});
+
+test("a drill's update ranks below every real alert", () => {
+  const drillFields = { severity: 'emergency', mode: 'drill' };
+  const alerts = [
+    createAlert('drill', 1, drillFields),
+    createAlert('fire', 2, { severity: 'emergency' }),
+    createAlert('warning', 3, { severity: 'warning' }),
+    createAlert('update', 4, { ...drillFields, parentId: 'drill', kind: 'update' }),
+  ];
+
+  assert.deepEqual(listBannerIds(alerts), ['fire', 'warning', 'drill']);
 });
 
 test('an expired alert leaves the banner', () => {

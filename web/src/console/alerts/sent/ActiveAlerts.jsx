@@ -1,4 +1,5 @@
 import { Box, Card, Link, Stack, Typography } from '@mui/material';
+import { compareAlertPriority, isUrgentAlert } from '@quadlight/common/alerts.js';
 import { formatCount } from '@quadlight/common/text.js';
 import { useQuery } from '@tanstack/react-query';
 import { Link as RouterLink } from 'react-router';
@@ -26,13 +27,13 @@ const CARD_STYLE = {
   borderWidth: 2,
 };
 
-function isRealEmergency({ mode, severity }) {
-  return mode === 'live' && severity === 'emergency';
+function getCurrentAlert(alert) {
+  return alert.followUps.at(-1) ?? alert;
 }
 
 function ActiveAlertCard({ alert, onFollowUp }) {
   const { icon, tone } = getAlertAppearance(alert);
-  const currentAlert = alert.followUps.at(-1) ?? alert;
+  const currentAlert = getCurrentAlert(alert);
   return (
     <Card
       component="article"
@@ -64,6 +65,31 @@ function ActiveAlertCard({ alert, onFollowUp }) {
   );
 }
 
+/** Names each urgent one of `alerts`, which have no card, and counts the others. */
+function AlertLinks({ alerts }) {
+  const urgentAlerts = alerts.filter(isUrgentAlert);
+  const otherCount = alerts.length - urgentAlerts.length;
+  return (
+    <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'end', columnGap: 2 }}>
+      {urgentAlerts.map((alert) => (
+        <Link
+          key={alert.id}
+          component={RouterLink}
+          to={`/alerts/${alert.id}`}
+          variant="subtitle2"
+          color={getAlertAppearance(alert).tone}>
+          Also active: {getCurrentAlert(alert).title}
+        </Link>
+      ))}
+      {otherCount > 0 && (
+        <Link component={RouterLink} to="/alerts" variant="body2">
+          {formatCount(otherCount, 'more active alert')}
+        </Link>
+      )}
+    </Box>
+  );
+}
+
 export function ActiveAlerts({ sx }) {
   const { data: activeAlerts = [] } = useQuery({
     queryKey: ['/staff/alerts', { status: 'active' }],
@@ -72,7 +98,7 @@ export function ActiveAlerts({ sx }) {
   const [dialog, openDialog] = useDialog();
   const alerts = activeAlerts
     .filter(({ mode }) => mode !== 'test')
-    .sort((first, second) => isRealEmergency(second) - isRealEmergency(first));
+    .sort((first, second) => compareAlertPriority(getCurrentAlert(first), getCurrentAlert(second)));
 
   return (
     <Stack spacing={1} sx={{ ...sx, '&:empty': { display: 'none' } }}>
@@ -83,11 +109,7 @@ export function ActiveAlerts({ sx }) {
           onFollowUp={(kind) => openDialog(PrefilledFollowUpDialog, { alert, kind })}
         />
       ))}
-      {alerts.length > MAX_CARD_COUNT && (
-        <Link component={RouterLink} to="/alerts" variant="body2" sx={{ alignSelf: 'end' }}>
-          {formatCount(alerts.length - MAX_CARD_COUNT, 'more active alert')}
-        </Link>
-      )}
+      {alerts.length > MAX_CARD_COUNT && <AlertLinks alerts={alerts.slice(MAX_CARD_COUNT)} />}
       {dialog}
     </Stack>
   );
