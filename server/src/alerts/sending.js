@@ -48,6 +48,7 @@ async function broadcastAlert(context, client, staffUser, fields) {
     action: alert.parentId ? `alert.${alert.kind}` : 'alert.send',
     subjectId: alert.id,
     summary: alert.title,
+    campusIds: alert.campusIds,
   });
   await publishAlert(client, alert.id);
   await invalidateResource(client, 'alerts');

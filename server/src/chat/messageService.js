@@ -100,6 +100,7 @@ export async function storeMessage(context, client, participant, request) {
     await recordAuditEntry(client, staffUser, {
       action: 'message.send',
       subjectId: conversationId,
+      campusIds: [conversation.campusId],
     });
     await queueReplyPush(context, client, ownership, id);
   } else {

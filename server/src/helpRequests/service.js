@@ -189,8 +189,8 @@ export function cancelHelpRequest({ pool, clock }, device, id) {
   });
 }
 
-function auditHelpRequest(client, staffUser, action, helpRequest) {
-  return recordAuditEntry(client, staffUser, { action, subjectId: helpRequest.id });
+function auditHelpRequest(client, staffUser, action, { id, campusId }) {
+  return recordAuditEntry(client, staffUser, { action, subjectId: id, campusIds: [campusId] });
 }
 
 /** Only the first acknowledgement is stored. Acknowledging a cancelled request closes it. */

@@ -2,6 +2,7 @@ import { queryPage } from '../infrastructure/database/paging.js';
 import {
   findRow,
   insertRow,
+  lockRow,
   queryRow,
   queryRows,
   updateRow,
@@ -9,6 +10,10 @@ import {
 
 export function findTip(database, id) {
   return findRow(database, 'tips', id);
+}
+
+export function lockTip(client, id) {
+  return lockRow(client, 'tips', id);
 }
 
 export function insertTip(database, tip) {

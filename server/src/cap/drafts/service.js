@@ -88,7 +88,12 @@ export async function replaceThreadDrafts(client, message) {
 
 async function changeDraft(client, staffUser, draft, { action, ...changes }) {
   await updateDraft(client, draft.id, changes);
-  await recordAuditEntry(client, staffUser, { action, subjectId: draft.id, summary: draft.title });
+  await recordAuditEntry(client, staffUser, {
+    action,
+    subjectId: draft.id,
+    summary: draft.title,
+    campusIds: draft.campusIds,
+  });
   await publishDraft(client, draft);
 }
 

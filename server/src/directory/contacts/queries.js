@@ -1,6 +1,7 @@
 import { runQuery } from '../../infrastructure/database/pool.js';
 import {
   deleteRow,
+  findRow,
   insertRow,
   queryRow,
   queryRows,
@@ -15,6 +16,10 @@ export function listContacts(database, campusIds) {
      ORDER BY campus_id, sort_order, id`,
     [campusIds]
   );
+}
+
+export function findContact(database, id) {
+  return findRow(database, 'contacts', id);
 }
 
 export function insertContact(database, contact) {

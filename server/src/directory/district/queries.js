@@ -1,4 +1,4 @@
-import { queryRow, updateRow } from '../../infrastructure/database/rows.js';
+import { lockRow, queryRow, updateRow } from '../../infrastructure/database/rows.js';
 
 export function findDistrict(database) {
   return queryRow(
@@ -6,6 +6,11 @@ export function findDistrict(database) {
     `SELECT name, time_zone, office_hours, closed_dates, public_emergency_number, duty_mailbox
      FROM district`
   );
+}
+
+export async function lockDistrict(client) {
+  await lockRow(client, 'district', true);
+  return findDistrict(client);
 }
 
 export function updateDistrict(database, changes) {

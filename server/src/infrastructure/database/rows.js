@@ -48,6 +48,11 @@ export function findRow(database, table, id) {
   return queryRow(database, `SELECT * FROM ${table} WHERE id = $1`, [id]);
 }
 
+/** Like findRow, and makes other updates of the row wait until this transaction ends. */
+export function lockRow(client, table, id) {
+  return queryRow(client, `SELECT * FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [id]);
+}
+
 /** Returns the inserted row, or undefined when `record` conflicts with an existing row. */
 export function insertRow(database, table, record) {
   const { columns, values } = splitRecord(record);

@@ -47,7 +47,7 @@ function lockLayer(client, { campusId, layer }) {
 
 function createAuditEntry(action, campus, layer, featureCount) {
   const summary = `${campus.name}: ${DEFAULT_FEATURE_NAMES[layer]} (${featureCount})`;
-  return { action, subjectId: campus.id, summary };
+  return { action, subjectId: campus.id, summary, campusIds: [campus.id] };
 }
 
 /** Resolves to the JSON bytes of what `importMapFile` would do. */

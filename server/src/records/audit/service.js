@@ -1,12 +1,73 @@
+import { listChanges } from './changes.js';
 import { insertAuditEntry } from './queries.js';
 
-/** Records a staff action. `staffUser` is null for the command line. */
-export function recordAuditEntry(client, staffUser, { action, subjectId, summary }) {
-  return insertAuditEntry(client, { staffUserId: staffUser?.id, action, subjectId, summary });
+// The fields whose values an entry stores. The log is kept for seven years and every admin reads
+// it, so never list a secret, an address that can hold one, or text that a member wrote.
+const AUDITED_FIELDS = {
+  alertTemplate: [
+    'name',
+    'kind',
+    'severity',
+    'cleryCategory',
+    'title',
+    'body',
+    'translations.es.title',
+    'translations.es.body',
+  ],
+  campus: ['name', 'lat', 'lng', 'zoom', 'mailingLists', 'geocodes'],
+  contact: [
+    'name',
+    'phone',
+    'kind',
+    'description',
+    'translations.es.name',
+    'translations.es.description',
+  ],
+  district: [
+    'name',
+    'timeZone',
+    'officeHours',
+    'closedDates',
+    'publicEmergencyNumber',
+    'dutyMailbox',
+  ],
+  guide: [
+    'title',
+    'isPublished',
+    'bodyMarkdown',
+    'translations.es.title',
+    'translations.es.bodyMarkdown',
+  ],
+  integration: ['name', 'defaultCampusIds'],
+  mapPoint: ['name', 'type', 'lat', 'lng', 'notes'],
+  staffUser: ['name', 'email', 'role', 'isDisabled'],
+  testDevice: ['label'],
+};
+
+/**
+ * Records a staff action. `staffUser` is null for the command line. `entry` is
+ * `{action, subjectId?, summary?, campusIds?, changes?}`, with `changes` from listChanges.
+ */
+export function recordAuditEntry(client, staffUser, entry) {
+  return insertAuditEntry(client, { ...entry, staffUserId: staffUser?.id });
 }
 
-/** Records `action` on a record, with its `name`, `title` or `label` as the summary. */
-export function auditRecordChange(client, staffUser, action, { id, name, title, label }) {
-  const summary = name ?? title ?? label;
-  return recordAuditEntry(client, staffUser, { action, subjectId: id, summary });
+/**
+ * Records an `action` such as "guide.update", with the AUDITED_FIELDS of its subject that changed.
+ * An update needs `previousRecord`.
+ */
+export function auditRecordChange(client, staffUser, action, record, previousRecord = record) {
+  const [subject, operation] = action.split('.');
+  const campusIds = subject === 'campus' ? [record.id] : [record.campusId, previousRecord.campusId];
+  return recordAuditEntry(client, staffUser, {
+    action,
+    subjectId: record.id,
+    summary: record.email ?? record.name ?? record.title ?? record.label,
+    campusIds,
+    changes: listChanges(
+      operation === 'create' ? null : previousRecord,
+      operation === 'delete' ? null : record,
+      AUDITED_FIELDS[subject] ?? []
+    ),
+  });
 }
