@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 /** An expected refusal. `details` are added to the `{code, message}` response body. */
 export class ApiError extends Error {
   constructor(status, code, message, details = {}) {
@@ -26,6 +28,20 @@ export function requireRecord(record, recordName) {
  */
 export function requireDeviceRecord(record, deviceId, recordName) {
   return requireRecord(record?.deviceId === deviceId && record, recordName);
+}
+
+/**
+ * Throws a 409 if a field of `record` no longer has the value in `expected`, which the client edited.
+ * A field that already has its value in `changes` is no conflict, so a repeated request succeeds.
+ */
+export function requireExpectedValues(record, changes, expected = {}) {
+  for (const [field, expectedValue] of Object.entries(expected)) {
+    const storedValue = record[field];
+    if (![expectedValue, changes[field]].some((value) => isDeepStrictEqual(value, storedValue))) {
+      const message = `${field} differs from expected.${field}`;
+      throw new ApiError(409, 'edit_conflict', message, { field, storedValue });
+    }
+  }
 }
 
 export function createUnauthorizedError() {

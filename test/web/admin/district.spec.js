@@ -89,6 +89,28 @@ test('an unsaved duty mailbox cannot be tested', async ({ page }) => {
   await expect(getButton(page, 'Save to send a test')).toBeDisabled();
 });
 
+test('a save keeps and shows a colleague’s change of another field', async ({ page, server }) => {
+  await fillFields(page.getByRole('group', { name: 'Friday' }), { Closes: '15:00' });
+  await server.admin.patch('/staff/district', { dutyMailbox: 'watch@college.example' });
+
+  const district = await saveDistrict(page, server);
+
+  expect(district.officeHours[5].closesAt).toBe('15:00');
+  await expect(getField(page, 'Duty mailbox')).toHaveValue('watch@college.example');
+});
+
+test('a colleague’s change of the same field is replaced only by a second save', async ({
+  page,
+  server,
+}) => {
+  await fillFields(page, { 'Duty mailbox': 'mine@college.example' });
+  await server.admin.patch('/staff/district', { dutyMailbox: 'watch@college.example' });
+
+  await saveForm(page, 'a colleague changed this to “watch@college.example”');
+
+  expect((await saveDistrict(page, server)).dutyMailbox).toBe('mine@college.example');
+});
+
 test('a failed save keeps what was typed', async ({ page }) => {
   await fillFields(page, { 'District name': 'Cedar District' });
   await page.route('**/staff/district', (route) => route.abort());

@@ -6,7 +6,7 @@ import { listCampuses, listCampusesWithDeviceCounts } from './queries.js';
 import { changeCampus, createCampus, removeCampus } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
-import { parsePathId } from '../../infrastructure/http/requests.js';
+import { parseChanges, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
 
 const PUBLIC_FIELDS = ['id', 'name', 'lat', 'lng', 'zoom'];
@@ -29,7 +29,8 @@ export function registerCampusRoutes(app, context) {
 
   app.patch('/staff/campuses/:id', (request) => {
     const id = parsePathId(request, campusIdSchema);
-    return changeCampus(context, request.staffUser, id, campusChangesSchema.parse(request.body));
+    const changes = parseChanges(request, campusChangesSchema);
+    return changeCampus(context, request.staffUser, id, changes);
   });
 
   app.delete('/staff/campuses/:id', async (request, reply) => {

@@ -5,6 +5,7 @@ import { findDistrict, findSetupProgress } from './queries.js';
 import { loadDistrict, saveDistrict, sendTestMail } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
+import { parseChanges } from '../../infrastructure/http/requests.js';
 import { sendWithEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
 
 const PUBLIC_FIELDS = ['name', 'timeZone', 'officeHours', 'closedDates', 'publicEmergencyNumber'];
@@ -25,9 +26,12 @@ export function registerDistrictRoutes(app, context) {
 
   app.get('/staff/district', () => findDistrict(pool));
 
-  app.put('/staff/district', ({ staffUser, body }) =>
-    saveDistrict(context, staffUser, districtSchema.parse(body))
-  );
+  app.route({
+    method: ['PUT', 'PATCH'],
+    url: '/staff/district',
+    handler: (request) =>
+      saveDistrict(context, request.staffUser, parseChanges(request, districtSchema)),
+  });
 
   app.post('/staff/district/test-mail', async ({ staffUser }, reply) => {
     await sendTestMail(context, staffUser);

@@ -21,13 +21,18 @@ export function addIdField(schema) {
   return schema.safeExtend({ id: idSchema.default(randomUUID) });
 }
 
-/** Parses the body of a PUT as all of `schema`, and that of a PATCH as the fields that it has. */
+/**
+ * Parses the body of a PUT as all of `schema`, and that of a PATCH as the fields that it has. The
+ * result also holds `expected`, which the service gives to requireExpectedValues.
+ */
 export function parseChanges({ method, body }, schema) {
+  const expectedSchema = z.partialRecord(schema.keyof(), z.unknown()).optional();
+  const { expected } = z.object({ expected: expectedSchema }).parse(body);
   if (method === 'PUT') {
-    return schema.parse(body);
+    return { ...schema.parse(body), expected };
   }
   const values = schema.partial().parse(body);
   // A partial schema still fills in defaults, which would overwrite the stored values.
   const sentFields = Object.keys(schema.shape).filter((field) => field in body);
-  return pickFields(values, sentFields);
+  return { ...pickFields(values, sentFields), expected };
 }

@@ -10,7 +10,7 @@ import {
   sendAccountLink,
 } from './service.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
-import { addIdField, parsePathId } from '../../infrastructure/http/requests.js';
+import { addIdField, parseChanges, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCreation } from '../../infrastructure/http/responses.js';
 import { createSharedRateLimit } from '../../infrastructure/rateLimits.js';
 
@@ -28,7 +28,7 @@ export function registerStaffUserRoutes(app, context) {
   );
 
   app.patch('/staff/users/:id', (request) => {
-    const changes = staffUserChangesSchema.parse(request.body);
+    const changes = parseChanges(request, staffUserChangesSchema);
     return changeStaffUser(context, request.staffUser, parsePathId(request), changes);
   });
 

@@ -128,6 +128,16 @@ function listZoomOptions(zoom) {
   return isListed ? ZOOM_OPTIONS : [...ZOOM_OPTIONS, { value: zoom, label: 'A custom area' }];
 }
 
+function getFormValues(campus) {
+  return {
+    name: campus.name,
+    position: formatCoordinates(campus),
+    zoom: campus.zoom,
+    mailingLists: campus.mailingLists.join('\n'),
+    geocodes: campus.geocodes,
+  };
+}
+
 export function CampusDetails({ campus, otherCampuses }) {
   const [dialog, openDialog] = useDialog();
   const schema = campusChangesSchema.pick({ zoom: true, geocodes: true }).extend({
@@ -135,25 +145,25 @@ export function CampusDetails({ campus, otherCampuses }) {
     position: coordinatesSchema,
     mailingLists: mailingListsSchema,
   });
-  const form = useSchemaForm(schema, {
-    name: campus.name,
-    position: formatCoordinates(campus),
-    zoom: campus.zoom,
-    mailingLists: campus.mailingLists.join('\n'),
-    geocodes: campus.geocodes,
-  });
+  const form = useSchemaForm(schema, getFormValues(campus));
   const saveCampus = useSaveRecord({
     path: '/staff/campuses',
-    recordId: campus.id,
+    record: campus,
     refreshPaths: ['/staff/campuses'],
     successMessage: 'Campus saved',
   });
+
+  async function submitValues({ position, ...values }) {
+    // The field's text is rounded, so sending an unedited `position` would move the center.
+    const isMoved = formatCoordinates(position) !== form.formState.defaultValues.position;
+    return getFormValues(await saveCampus({ ...values, ...(isMoved && position) }));
+  }
 
   return (
     <>
       <PageForm
         form={form}
-        onSubmit={({ position, ...values }) => saveCampus({ ...values, ...position })}
+        onSubmit={submitValues}
         actions={
           <Button
             color="error"

@@ -9,6 +9,7 @@ import {
   Stack,
   Typography,
 } from '@mui/material';
+import isEqual from 'fast-deep-equal';
 import { useBeforeUnload, useBlocker } from 'react-router';
 
 import { Form, FormError, SubmitButton } from '../../components/forms/Form.jsx';
@@ -48,15 +49,22 @@ function UnsavedChangesPrompt({ hasChanges }) {
   );
 }
 
-/** A page's Form that guards its unsaved changes. A sticky bar holds `warning` and `actions`. */
+/**
+ * A page's Form that guards its unsaved changes. A sticky bar holds `warning` and `actions`.
+ * `onSubmit` resolves to the form's values for the saved record, which may hold a colleague's changes.
+ */
 export function PageForm({ form, onSubmit, actions, warning, children }) {
   const { isDirty } = form.formState;
 
   async function submitValues(parsedValues) {
     const submittedValues = structuredClone(form.getValues());
-    await onSubmit(parsedValues);
-    // `keepValues` preserves the edits that were made while `onSubmit` was pending.
-    form.reset(submittedValues, { keepValues: true });
+    const savedValues = await onSubmit(parsedValues);
+    // The edits that were made while `onSubmit` was pending are preserved.
+    const laterEdits = Object.entries(form.getValues()).filter(
+      ([name, value]) => !isEqual(value, submittedValues[name])
+    );
+    form.reset(savedValues);
+    laterEdits.forEach(([name, value]) => form.setValue(name, value, { shouldDirty: true }));
   }
 
   return (

@@ -52,7 +52,7 @@ function ContactDialog({ contact, onClose }) {
   const { id, campusId, name = '', phone = '', kind = '', description } = contact;
   const saveContact = useSaveRecord({
     path: '/staff/contacts',
-    recordId: id,
+    record: contact,
     refreshPaths: ['/contacts'],
     successMessage: 'Contact saved',
   });

@@ -13,6 +13,7 @@ import { useApiMutation } from '../../api/useApiMutation.js';
 import { AddButton } from '../../components/buttons/AddButton.jsx';
 import { IconAction } from '../../components/buttons/IconAction.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
+import { usePatchRecord } from '../../components/forms/useSaveRecord.js';
 import { useSchemaForm } from '../../components/forms/useSchemaForm.js';
 import { Icon } from '../../components/icons/Icon.jsx';
 import { Columns } from '../../components/layout/Columns.jsx';
@@ -163,25 +164,28 @@ function ClosedDatesSection() {
 }
 
 function getFormValues(district) {
-  if (district.name !== null) {
-    return { ...district, closedDates: district.closedDates.map((date) => ({ date })) };
-  }
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return { ...district, name: '', timeZone, publicEmergencyNumber: '', dutyMailbox: '' };
+  const isSetUp = district.name !== null;
+  return {
+    ...district,
+    name: district.name ?? '',
+    timeZone: isSetUp ? district.timeZone : Intl.DateTimeFormat().resolvedOptions().timeZone,
+    closedDates: district.closedDates.map((date) => ({ date })),
+    publicEmergencyNumber: district.publicEmergencyNumber ?? '',
+    dutyMailbox: district.dutyMailbox ?? '',
+  };
 }
 
 function DistrictForm({ district }) {
   const form = useSchemaForm(formSchema, getFormValues(district));
-  const saveMutation = useApiMutation(
-    (body) => sendRequest('/staff/district', { method: 'PUT', body }),
-    {
-      refreshPaths: ['/staff/district'],
-      successMessage: 'Settings saved',
-    }
-  );
+  const saveMutation = useApiMutation(usePatchRecord('/staff/district', district), {
+    refreshPaths: ['/staff/district'],
+    successMessage: 'Settings saved',
+  });
 
   return (
-    <PageForm form={form} onSubmit={saveMutation.mutateAsync}>
+    <PageForm
+      form={form}
+      onSubmit={(values) => saveMutation.mutateAsync(values).then(getFormValues)}>
       <Columns sx={{ alignItems: 'start' }}>
         <Stack spacing={2}>
           <Section title="District">

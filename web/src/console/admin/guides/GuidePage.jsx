@@ -121,25 +121,36 @@ function PublishSwitch() {
   );
 }
 
-function GuideForm({ guide: { id, title, bodyMarkdown, translations, isPublished } }) {
-  const navigate = useNavigate();
-  const [dialog, openDialog] = useDialog();
-  const form = useSchemaForm(formSchema, {
+function getFormValues({ title, bodyMarkdown, translations, isPublished }) {
+  return {
     title,
     bodyMarkdown,
     isPublished,
     translations: { es: { title: '', bodyMarkdown: '' }, ...translations },
-  });
+  };
+}
+
+function GuideForm({ guide }) {
+  const { id, title, translations } = guide;
+  const navigate = useNavigate();
+  const [dialog, openDialog] = useDialog();
+  const form = useSchemaForm(formSchema, getFormValues(guide));
   const { dirtyFields } = form.formState;
   const isTranslationStale =
     translations.es && (dirtyFields.title || dirtyFields.bodyMarkdown) && !dirtyFields.translations;
   const saveGuide = useSaveRecord({
     path: '/staff/guides',
-    recordId: id,
+    record: guide,
     refreshPaths: ['/staff/guides'],
     successMessage: 'Guide saved',
   });
   const returnToList = () => navigate('/guides', { replace: true });
+
+  async function submitValues(values) {
+    const savedGuide = await saveGuide(values);
+    returnToList();
+    return getFormValues(savedGuide);
+  }
 
   function confirmDeletion() {
     openDialog(DeleteDialog, {
@@ -156,7 +167,7 @@ function GuideForm({ guide: { id, title, bodyMarkdown, translations, isPublished
     <>
       <PageForm
         form={form}
-        onSubmit={(values) => saveGuide(values).then(returnToList)}
+        onSubmit={submitValues}
         actions={<PublishSwitch />}
         warning={
           isTranslationStale && 'You changed the English. Check that the Spanish still matches.'

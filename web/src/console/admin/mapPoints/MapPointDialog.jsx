@@ -26,7 +26,7 @@ export function MapPointDialog({ campus, mapPoint, onSaved, onClose }) {
   const positionText = 'lat' in mapPoint ? formatCoordinates(mapPoint) : '';
   const saveMapPoint = useSaveRecord({
     path: '/staff/mappoints',
-    recordId: id,
+    record: mapPoint,
     refreshPaths: ['/mappoints'],
     successMessage: 'Point saved',
   });

@@ -17,7 +17,7 @@ import { SecretDialog } from '../components/SecretDialog.jsx';
 function useSaveStaffUser(staffUser, successMessage) {
   return useSaveRecord({
     path: '/staff/users',
-    recordId: staffUser.id,
+    record: staffUser,
     // `staffUser` may be the signed-in admin, whose name and role are cached in the session query.
     refreshPaths: ['/staff/users', '/staff/session'],
     successMessage,

@@ -35,8 +35,7 @@ const formSchema = createTextFormSchema({
 function TemplateDialog({ template, onClose }) {
   const saveTemplate = useSaveRecord({
     path: TEMPLATES_PATH,
-    recordId: template?.id,
-    updateMethod: 'PUT',
+    record: template,
     refreshPaths: [TEMPLATES_PATH],
     successMessage: 'Template saved. Nothing was sent.',
   });

@@ -1,3 +1,4 @@
+import { LABEL_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { MINUTE_MS } from '@quadlight/common/time.js';
 
 const NO_RESPONSE_MESSAGE = 'The server did not answer. Check your connection and try again.';
@@ -48,10 +49,30 @@ function describeRateLimit({ retryAfterMs = MINUTE_MS }) {
   return `Too many attempts. Try again in ${minuteCount > 1 ? `${minuteCount} minutes` : 'a minute'}.`;
 }
 
+// The fields whose errors show at the end of a form, where "this" would name nothing.
+const LABELS_BY_FIELD = {
+  closedDates: 'the closed dates',
+  geocodes: 'the geocodes',
+  lat: 'the latitude',
+  lng: 'the longitude',
+  officeHours: 'the office hours',
+  translations: 'the Spanish text',
+};
+
+function describeEditConflict({ field, storedValue }) {
+  const items = [storedValue].flat();
+  const text = items.every((item) => typeof item === 'string') ? items.join(', ') : '';
+  const quotation = text && text.length <= LABEL_MAX_LENGTH ? ` to “${text}”` : '';
+  return `Not saved: a colleague changed ${LABELS_BY_FIELD[field] ?? 'this'}${quotation} while you were editing. Save again to replace their version, or open this page in a new tab to see it.`;
+}
+
 /** Returns the user-facing message for a request's `error`. */
 export function describeError(error) {
   if (error.code === 'rate_limit') {
     return describeRateLimit(error.body);
+  }
+  if (error.code === 'edit_conflict') {
+    return describeEditConflict(error.body);
   }
   const fallbackMessage = error.status ? UNKNOWN_ERROR_MESSAGE : NO_RESPONSE_MESSAGE;
   return MESSAGES_BY_CODE[error.code] ?? fallbackMessage;
