@@ -6,18 +6,16 @@ import {
   mdiOfficeBuilding,
   mdiPhoneOutgoing,
 } from '@mdi/js';
+import { ANSWER_LABELS, HELP_REQUEST_KIND_LABELS } from '@quadlight/common/helpTimeline.js';
 import { describeProximity } from '@quadlight/common/proximity.js';
 import { formatCount } from '@quadlight/common/text.js';
 
 export const HELP_REQUESTS_PATH = '/staff/help-requests';
 
-// The `call` label claims no call, because the app cannot detect whether one was placed.
 export const HELP_REQUEST_KIND_STYLES = {
-  silent: { label: 'Can’t talk', icon: mdiMessageFlash },
-  call: { label: 'Opened the dialer', icon: mdiPhoneOutgoing },
+  silent: { label: HELP_REQUEST_KIND_LABELS.silent, icon: mdiMessageFlash },
+  call: { label: HELP_REQUEST_KIND_LABELS.call, icon: mdiPhoneOutgoing },
 };
-
-export const ANSWER_LABELS = { isHurt: 'Hurt', isHiding: 'Hiding', isFollowed: 'Being followed' };
 
 export function hasPosition({ lat }) {
   return Number.isFinite(lat);

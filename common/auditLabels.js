@@ -1,0 +1,148 @@
+// The wording of audit entries, for the console, the log's search and its export.
+import { formatMonthCount } from './privacyPolicy.js';
+import { formatReference } from './records.js';
+
+const PHRASES_BY_ACTION = {
+  'alert.allClear': 'sent an all-clear',
+  'alert.cancel': 'withdrew an alert as sent in error',
+  'alert.cleryDetails': 'changed an alert’s Clery record',
+  'alert.export': 'exported the alert records',
+  'alert.send': 'sent an alert',
+  'alert.update': 'sent an alert update',
+  'audit.export': 'exported the audit log',
+  'capDraft.acknowledge': 'acknowledged a message from another system',
+  'capDraft.dismiss': 'dismissed a message from another system',
+  'capDraft.send': 'approved a message from another system',
+  'contact.reorder': 'reordered a campus’s contacts',
+  'conversation.status': 'changed a chat’s status',
+  'district.testMail': 'sent a test email',
+  'district.update': 'changed the district settings',
+  'helpRequest.acknowledge': 'acknowledged a help request',
+  'helpRequest.mute': 'muted a phone’s help request alarm for an hour',
+  'helpRequest.resolve': 'resolved a help request',
+  'integration.create': 'created an integration key',
+  'integration.revoke': 'revoked an integration key',
+  'mapLayer.delete': 'cleared a map layer',
+  'mapLayer.import': 'imported a map file',
+  'message.send': 'sent a message to a member',
+  'record.caseNumber': 'changed a record’s case number',
+  'record.export': 'exported records',
+  'record.hold': 'put a record on hold',
+  'record.print': 'opened records for printing',
+  'record.release': 'released a record’s hold',
+  'session.create': 'signed in',
+  'session.delete': 'signed out',
+  'staffUser.invite': 'invited a staff member',
+  'staffUser.link': 'sent a new account link',
+  'staffUser.resetSecondFactor': 'reset an account’s password and authenticator',
+  'staffUser.setPassword': 'set their password',
+  'staffUser.update': 'changed a staff account',
+  'tip.note': 'added a note to a tip',
+  'tip.status': 'changed a tip’s status',
+  'walk.acknowledge': 'acknowledged a flagged walk',
+  'walk.close': 'closed a flagged walk',
+  'walk.note': 'added a note to a flagged walk',
+  'walk.view': 'viewed a flagged walk’s position and contacts',
+};
+
+const RECORD_NOUNS = {
+  alertTemplate: 'an alert template',
+  campus: 'a campus',
+  contact: 'a contact',
+  guide: 'a guide',
+  mapPoint: 'a map point',
+  testDevice: 'a test phone',
+};
+
+const RECORD_VERBS = { create: 'added', update: 'changed', delete: 'deleted' };
+
+const RECORD_TYPES_BY_SUBJECT = { conversation: 'chat', helpRequest: 'helpRequest', walk: 'walk' };
+
+// A field or an enum value that is not listed is labeled with the words of its name.
+const LABELS = {
+  aed: 'AED',
+  admin: 'Administrator',
+  body: 'Message',
+  bodyMarkdown: 'Text',
+  chatRetentionMonths: 'Chats kept for',
+  confirmedAt: 'Threat confirmed',
+  defaultCampusIds: 'Default campuses',
+  helpRequestRetentionMonths: 'Help requests kept for',
+  info: 'Information',
+  isAnnounced: 'Announced',
+  isDisabled: 'Disabled',
+  isPublished: 'Published',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  nonEmergency: 'Non-emergency',
+  received: 'New',
+  reportedAt: 'Threat reported',
+  tipRetentionMonths: 'Tips kept for',
+};
+
+const SPANISH_FIELD_PREFIX = 'translations.es.';
+const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+function getLabel(name) {
+  const words = name.replace(/[A-Z]/g, ' $&').toLowerCase();
+  return LABELS[name] ?? words[0].toUpperCase() + words.slice(1);
+}
+
+const FORMATTERS_BY_FIELD = {
+  chatRetentionMonths: formatMonthCount,
+  cleryCategory: getLabel,
+  geocodes: ({ valueName, value }) => `${valueName} ${value}`,
+  helpRequestRetentionMonths: formatMonthCount,
+  kind: getLabel,
+  officeHours: ({ day, opensAt, closesAt }) => `${DAY_NAMES[day]} ${opensAt}–${closesAt}`,
+  role: getLabel,
+  severity: getLabel,
+  status: getLabel,
+  tipRetentionMonths: formatMonthCount,
+  type: getLabel,
+};
+
+function getFieldLabel(field) {
+  return field.startsWith(SPANISH_FIELD_PREFIX)
+    ? `${getLabel(field.slice(SPANISH_FIELD_PREFIX.length))} in Spanish`
+    : getLabel(field);
+}
+
+function formatValue(field, value, formatTimestamp) {
+  if (value === null) {
+    return null;
+  }
+  if (Array.isArray(value)) {
+    return value.map((item) => formatValue(field, item, formatTimestamp)).join(', ');
+  }
+  if (typeof value === 'boolean') {
+    return value ? 'Yes' : 'No';
+  }
+  const format = field.endsWith('At') ? formatTimestamp : (FORMATTERS_BY_FIELD[field] ?? String);
+  return format(value);
+}
+
+/** Returns the words that follow a staff user's name for `action`, such as "contact.update". */
+export function describeAuditAction(action) {
+  const [subject, operation] = action.split('.');
+  if (subject in RECORD_NOUNS && operation in RECORD_VERBS) {
+    return `${RECORD_VERBS[operation]} ${RECORD_NOUNS[subject]}`;
+  }
+  return PHRASES_BY_ACTION[action] ?? 'made a change';
+}
+
+/** Returns the texts of an audit `entry`. A change's `from` or `to` is null for an empty value. */
+export function describeAuditEntry(entry, formatTimestamp) {
+  const recordType = RECORD_TYPES_BY_SUBJECT[entry.action.split('.')[0]];
+  const reference = recordType && entry.subjectId && formatReference(recordType, entry.subjectId);
+  return {
+    actor: entry.staffName ?? 'The server’s operator',
+    action: describeAuditAction(entry.action),
+    subject: [reference, entry.summary].filter(Boolean).join(': '),
+    changes: entry.changes.map(({ field, from, to }) => ({
+      label: getFieldLabel(field),
+      from: formatValue(field, from, formatTimestamp),
+      to: formatValue(field, to, formatTimestamp),
+    })),
+  };
+}

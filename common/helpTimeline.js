@@ -1,0 +1,52 @@
+// The wording of a help request's timeline, for the console and the records export.
+
+// The `call` label claims no call, because the app cannot detect whether one was placed.
+export const HELP_REQUEST_KIND_LABELS = { silent: 'Can’t talk', call: 'Opened the dialer' };
+
+export const ANSWER_LABELS = { isHurt: 'Hurt', isHiding: 'Hiding', isFollowed: 'Being followed' };
+
+const EVENT_TITLES = {
+  requested: 'Request received',
+  repeated: 'Asked again',
+  updated: 'Details changed',
+  extended: 'Location sharing extended',
+  acknowledged: 'Acknowledged',
+  muted: 'Alarm muted for an hour',
+  escalated: 'Escalated to the duty mailbox',
+  escalationFailed: 'Email to the duty mailbox failed',
+  cancelled: 'Cancelled on the phone',
+  cancellationSeen: 'Cancellation seen',
+  resolved: 'Resolved',
+};
+
+function describeDetails(details, formatTimestamp) {
+  const answers = Object.entries(ANSWER_LABELS)
+    .filter(([name]) => name in details)
+    .map(([name, label]) => `${label}: ${details[name] ? 'yes' : 'no'}`);
+  const phrases = [
+    HELP_REQUEST_KIND_LABELS[details.kind],
+    details.requestedAt && `Made on the phone ${formatTimestamp(details.requestedAt)}`,
+    ...answers,
+    details.room && `Floor or room: ${details.room}`,
+    details.note,
+  ];
+  return phrases.filter(Boolean).join(' · ');
+}
+
+export function toMessageEntry({ id, sender, staffName, body, sentAt }) {
+  const title = `Message from ${sender === 'staff' ? staffName : 'the member'}`;
+  return { id, time: sentAt, title, text: body };
+}
+
+/** Merges a request's events and messages into `{id, time, title, text}`, oldest first. */
+export function listHelpTimelineEntries({ timeline, messages }, formatTimestamp) {
+  const eventEntries = timeline.map(({ id, type, staffName, details, createdAt }) => ({
+    id,
+    time: createdAt,
+    title: staffName ? `${EVENT_TITLES[type]} by ${staffName}` : EVENT_TITLES[type],
+    text: describeDetails(details ?? {}, formatTimestamp),
+  }));
+  return [...eventEntries, ...messages.map(toMessageEntry)].sort((first, second) =>
+    first.time.localeCompare(second.time)
+  );
+}
