@@ -45,6 +45,19 @@ export function listMonitoredWalks(database) {
   );
 }
 
+export function insertWalkEvent(database, event) {
+  return insertRow(database, 'walk_events', event);
+}
+
+export function listWalkEvents(database, walkId) {
+  return queryRows(
+    database,
+    `SELECT id, type, staff_name, details, created_at FROM walk_events WHERE walk_id = $1
+     ORDER BY sequence_number`,
+    [walkId]
+  );
+}
+
 /** Returns the points that were not stored before, oldest first. */
 export function insertPoints(database, walkId, points) {
   return queryRows(

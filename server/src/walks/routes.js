@@ -1,16 +1,19 @@
-import { noteSchema } from '@quadlight/common/schemas/fields.js';
+import { noteSchema, timeSchema } from '@quadlight/common/schemas/fields.js';
 import { pointBatchSchema } from '@quadlight/common/schemas/tracking.js';
 import { walkSchema, walkStartSchema } from '@quadlight/common/schemas/walks.js';
 
 import {
   acknowledgeWalk,
+  addWalkNote,
   closeWalk,
   getMonitoredWalks,
+  getWalkTimeline,
   viewFlaggedWalk,
 } from './monitorService.js';
 import { toFlaggedView, toMonitorView, toWalkerView } from './views.js';
 import {
   addWalkPoints,
+  completeWalkPath,
   createWalk,
   endWalk,
   extendWalk,
@@ -20,8 +23,11 @@ import {
 import { answerInvitation, getWatchedWalk } from './watcherService.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
-import { parsePathId } from '../infrastructure/http/requests.js';
+import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCreation } from '../infrastructure/http/responses.js';
+
+const walkNoteSchema = addIdField(noteSchema);
+const closingSchema = walkNoteSchema.extend({ flaggedAt: timeSchema.optional() });
 
 export function registerWalkerRoutes(app, context) {
   app.post('/walks', DEVICE, async ({ device, body }, reply) => {
@@ -43,6 +49,12 @@ export function registerWalkerRoutes(app, context) {
     const id = parsePathId(request);
     const batch = pointBatchSchema.parse(request.body);
     return toWalkerView(context, await addWalkPoints(context, request.device, id, batch));
+  });
+
+  app.post('/device/walks/:id/path', DEVICE, async (request) => {
+    const id = parsePathId(request);
+    const batch = pointBatchSchema.parse(request.body);
+    return toWalkerView(context, await completeWalkPath(context, request.device, id, batch));
   });
 
   app.post('/device/walks/:id/extend', DEVICE, async (request) =>
@@ -84,7 +96,20 @@ export function registerWalkMonitorRoutes(app, context) {
 
   app.post('/staff/walks/:id/close', STAFF, async (request) => {
     const id = parsePathId(request);
-    const { note } = noteSchema.parse(request.body);
-    return toMonitorView(await closeWalk(context, request.staffUser, id, note));
+    const fields = closingSchema.parse(request.body);
+    return toMonitorView(await closeWalk(context, request.staffUser, id, fields));
   });
+
+  app.get('/staff/walks/:id/timeline', STAFF, (request) =>
+    getWalkTimeline(context, parsePathId(request))
+  );
+
+  app.post('/staff/walks/:id/notes', STAFF, (request) =>
+    addWalkNote(
+      context,
+      request.staffUser,
+      parsePathId(request),
+      walkNoteSchema.parse(request.body)
+    )
+  );
 }

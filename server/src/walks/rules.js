@@ -6,6 +6,7 @@ import {
   isWalkEventApplied,
   isWalkOpen,
 } from '@quadlight/common/walks.js';
+import { isDeepStrictEqual } from 'node:util';
 
 import { ApiError } from '../infrastructure/errors.js';
 
@@ -48,9 +49,38 @@ export function applyEvent(walk, event, now) {
   return event === 'arrive' ? applyFlags(nextWalk, [], now) : nextWalk;
 }
 
+/** Losing contact alarms again if a dispatcher had closed the walk's flags. */
+function expireWalk(walk, now) {
+  const expiredWalk = applyEvent(walk, 'expire', now);
+  const isClosedByDispatch = walk.state === 'active' && !walk.flaggedAt;
+  return isClosedByDispatch ? { ...expiredWalk, ...NO_ALARM, flaggedAt: now } : expiredWalk;
+}
+
 /** Applies the flags and the expiry that are due at `now`. */
 export function applyClock(walk, now) {
   const flaggedWalk =
     walk.state === 'active' ? applyFlags(walk, getWalkFlags(walk, now), now) : walk;
-  return hasWalkTimedOut(walk, now) ? applyEvent(flaggedWalk, 'expire', now) : flaggedWalk;
+  return hasWalkTimedOut(walk, now) ? expireWalk(flaggedWalk, now) : flaggedWalk;
+}
+
+function getClearingReason(storedWalk, walk) {
+  if (walk.state === 'arrived') {
+    return 'arrived';
+  }
+  return storedWalk.flags.includes('overdue') ? 'extended' : 'signalRestored';
+}
+
+/** Returns the timeline events of a change. A walk that is not flagged is private, and has none. */
+export function listChangeEvents(storedWalk, walk) {
+  if (!walk.flaggedAt) {
+    const isCleared = storedWalk.flaggedAt && walk.flags.length === 0;
+    const details = { reason: getClearingReason(storedWalk, walk) };
+    return isCleared ? [{ type: 'cleared', details }] : [];
+  }
+  const isNewlySet = (field) => walk[field] && !isDeepStrictEqual(walk[field], storedWalk[field]);
+  return [
+    isNewlySet('flaggedAt') && { type: 'flagged', details: { flags: walk.flags } },
+    isNewlySet('endedAt') && { type: walk.state },
+    isNewlySet('acknowledgedAt') && { type: 'acknowledged', staffName: walk.acknowledgedBy },
+  ].filter(Boolean);
 }

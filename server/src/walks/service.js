@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { listMonitoredWalks, lockWalk, updateWalk } from './queries.js';
-import { applyClock } from './rules.js';
+import { insertWalkEvent, listMonitoredWalks, lockWalk, updateWalk } from './queries.js';
+import { applyClock, listChangeEvents } from './rules.js';
 import { publishWalk } from './views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { pickFields } from '../infrastructure/database/rows.js';
@@ -21,11 +21,19 @@ export async function lockCurrentWalk(client, clock, id) {
   return { storedWalk, walk: applyClock(storedWalk, now), now };
 }
 
-/** Recomputes the flags of `changedWalk`, then stores and publishes what differs from `storedWalk`. */
+/**
+ * Recomputes the flags of `changedWalk`, then stores and publishes what differs from `storedWalk`,
+ * with its timeline events.
+ */
 export async function saveWalk(client, storedWalk, changedWalk, now) {
-  const walk = applyClock(changedWalk, now);
+  const currentWalk = applyClock(changedWalk, now);
+  const hasLeftQueue = storedWalk.flaggedAt && !currentWalk.flaggedAt;
+  const walk = hasLeftQueue ? { ...currentWalk, flagClosedAt: now } : currentWalk;
   const changedFields = listChangedFields(storedWalk, walk);
   await updateWalk(client, walk.id, pickFields(walk, changedFields));
+  for (const event of listChangeEvents(storedWalk, walk)) {
+    await insertWalkEvent(client, { ...event, walkId: walk.id, createdAt: now });
+  }
   // The watcher already gets `lastPointAt` in the walk:point frame.
   if (changedFields.some((field) => field !== 'lastPointAt')) {
     await publishWalk(client, walk.id);

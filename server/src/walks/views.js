@@ -20,6 +20,7 @@ export async function toWalkerView(context, walk) {
   return {
     ...pickFields(walk, [...RECORD_FIELDS, ...TRIP_FIELDS, ...CONTACT_FIELDS, 'token']),
     url: `${context.config.publicUrl}/w/${walk.token}`,
+    isFlagged: walk.flaggedAt !== null,
     isWatched:
       isWalkOpen(walk) && (await hasSubscribers(context, context.pool, getWatcherTopic(walk.id))),
     serverTime: context.clock.getCurrentTime(),
@@ -44,6 +45,7 @@ export async function toWatcherView(context, walk) {
   ]);
   return {
     ...pickFields(walk, [...PROGRESS_FIELDS, ...TRIP_FIELDS]),
+    isFlagged: walk.flaggedAt !== null,
     campusName: campuses.find((campus) => campus.id === walk.campusId).name,
     policePhone,
     publicEmergencyNumber: district.publicEmergencyNumber,

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 
 import { expectError, expectFields } from '../../support/assertions.js';
@@ -118,4 +119,91 @@ test('arriving clears the flag', async () => {
   await device.post(`/device/walks/${walk.id}/arrive`);
 
   assert.equal(await findMonitorRow(), undefined);
+});
+
+function closeFlag(fields) {
+  return dispatcher.post(`/staff/walks/${walk.id}/close`, { note: 'Reached by phone.', ...fields });
+}
+
+async function listTimeline() {
+  const { body: events } = await dispatcher.get(`/staff/walks/${walk.id}/timeline`);
+  return events.map(({ type, details }) => [type, ...Object.values(details)].join(' '));
+}
+
+test('the walker and the watcher learn that dispatch closed the flag', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+
+  await closeFlag();
+
+  expectFields((await device.get('/device/walks')).body[0], { isFlagged: false });
+  expectFields((await server.visitor.get(`/walks/${walk.token}`)).body, { isFlagged: false });
+});
+
+test('a closed walk that stays silent alarms again when it expires', async () => {
+  await server.advanceClock(30 * MINUTE_MS);
+  await dispatcher.post(`/staff/walks/${walk.id}/acknowledge`);
+  await closeFlag();
+
+  await server.advanceClock(30 * MINUTE_MS);
+
+  expectFields(await findMonitorRow(), { state: 'expired', isAlarming: true });
+});
+
+test('the timeline says that a new point cleared the flag', async () => {
+  await reportAfter(5 * MINUTE_MS);
+
+  assert.deepEqual(await listTimeline(), ['flagged noSignal', 'cleared signalRestored']);
+});
+
+for (const [actionName, reason] of Object.entries({ extend: 'extended', arrive: 'arrived' })) {
+  test(`the timeline says that /${actionName} cleared the flag`, async () => {
+    await reportAfter(20 * MINUTE_MS);
+
+    await device.post(`/device/walks/${walk.id}/${actionName}`);
+
+    assert.equal((await listTimeline()).at(-1), `cleared ${reason}`);
+  });
+}
+
+test('two dispatchers who close one walk both keep their notes', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+
+  await closeFlag({ note: 'First' });
+  await closeFlag({ note: 'Second' });
+
+  assert.deepEqual((await listTimeline()).slice(1), ['closed First', 'note Second']);
+});
+
+test('a flag that was raised while the note was typed stays open', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+  const { flaggedAt } = await findMonitorRow();
+  await server.advanceClock(15 * MINUTE_MS);
+
+  expectFields((await closeFlag({ flaggedAt })).body, { isAlarming: true });
+});
+
+test('a repeated note on a closed walk is stored once', async () => {
+  await reportAfter(5 * MINUTE_MS);
+  const note = { id: randomUUID(), note: 'Her friend called.' };
+
+  await dispatcher.post(`/staff/walks/${walk.id}/notes`, note);
+  await dispatcher.post(`/staff/walks/${walk.id}/notes`, note);
+
+  assert.deepEqual((await listTimeline()).slice(2), ['note Her friend called.']);
+});
+
+test('a walk that was never flagged has no timeline', async () => {
+  expectError(await dispatcher.get(`/staff/walks/${walk.id}/timeline`), 403, 'walk_not_flagged');
+});
+
+test('a path that arrives after the cancellation reaches dispatch and keeps the flag', async () => {
+  await server.advanceClock(5 * MINUTE_MS);
+  await device.post(`/device/walks/${walk.id}/cancel`);
+  const point = createPoint({ northM: 100 });
+
+  await device.post(`/device/walks/${walk.id}/path`, { sentAt: point.recordedAt, points: [point] });
+
+  expectFields((await dispatcher.get(`/staff/walks/${walk.id}`)).body.points.at(-1), {
+    lat: point.lat,
+  });
 });

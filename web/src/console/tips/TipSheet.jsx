@@ -1,55 +1,19 @@
 import { Alert, Box, Button, ButtonGroup, Link, Stack, Typography } from '@mui/material';
-import { NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
-import { noteSchema } from '@quadlight/common/schemas/fields.js';
 
 import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
 import { sendRequest } from '../../ui/request.js';
-import { createId } from '../api/createId.js';
 import { useCampusName } from '../api/directory.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { PrintButton } from '../components/buttons/PrintButton.jsx';
-import { Form, FormError, SubmitButton } from '../components/forms/Form.jsx';
-import { FormTextField } from '../components/forms/FormTextField.jsx';
-import { useDraftForm } from '../components/forms/useDraftForm.js';
 import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
 import { FactList } from '../components/lists/FactList.jsx';
 import { PositionMap } from '../components/maps/PositionMap.jsx';
 import { PositionSummary } from '../components/maps/PositionSummary.jsx';
+import { NoteForm } from '../components/notes/NoteForm.jsx';
 import { UserText } from '../components/text/UserText.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
 
 const PHOTO_STYLE = { display: 'block', maxWidth: '100%', maxHeight: 320, borderRadius: 4 };
-
-function NoteForm({ tipId }) {
-  const path = `${TIPS_PATH}/${tipId}/notes`;
-  const { form, discardDraft } = useDraftForm(path, noteSchema, { note: '' });
-  const mutation = useApiMutation(
-    ({ note }) => sendRequest(path, { method: 'POST', body: { id: form.getValues('id'), note } }),
-    { refreshPaths: [TIPS_PATH] }
-  );
-
-  async function addNote(values) {
-    await mutation.mutateAsync(values);
-    discardDraft();
-  }
-
-  return (
-    <Form form={form} onSubmit={addNote} spacing={0.5} sx={{ displayPrint: 'none' }}>
-      <FormTextField
-        name="note"
-        label="New note"
-        helperText="Only staff see notes."
-        maxLength={NOTE_MAX_LENGTH}
-        multiline
-        // `id` is the idempotency key. An edited note needs a new one, or the server would treat it
-        // as a retry.
-        onEdit={() => form.setValue('id', createId())}
-      />
-      <FormError />
-      <SubmitButton sx={{ alignSelf: 'end' }}>Add note</SubmitButton>
-    </Form>
-  );
-}
 
 function TipNotes({ tip }) {
   const { formatDateTime } = useTimeFormat();
@@ -68,7 +32,7 @@ function TipNotes({ tip }) {
           </Typography>
         </Box>
       ))}
-      <NoteForm tipId={tip.id} />
+      <NoteForm listPath={TIPS_PATH} id={tip.id} />
     </Stack>
   );
 }
