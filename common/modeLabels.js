@@ -4,6 +4,12 @@ const LABELS = {
   test: { en: 'TEST: ', es: 'TEST / PRUEBA: ' },
 };
 
+/** Returns the label of any mode and language that `text` starts with, or ''. */
+export function findModeLabel(text) {
+  const labels = Object.values(LABELS).flatMap(Object.values);
+  return labels.find((label) => label !== '' && text.startsWith(label)) ?? '';
+}
+
 export function removeModeLabel(text, mode, language) {
   const label = LABELS[mode][language];
   return text.startsWith(label) ? text.slice(label.length) : text;
