@@ -1,6 +1,7 @@
 // A length is a number of Unicode code points after trimming: see countCharacters in text.js.
 export const ALERT_TITLE_MAX_LENGTH = 100;
 export const ALERT_BODY_MAX_LENGTH = 2000;
+export const PHOTO_ALT_TEXT_MAX_LENGTH = 500;
 export const TIP_DESCRIPTION_MIN_LENGTH = 10;
 export const TIP_DESCRIPTION_MAX_LENGTH = 2000;
 export const MESSAGE_MAX_LENGTH = 1000;

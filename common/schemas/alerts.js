@@ -9,7 +9,11 @@ import {
   timeSchema,
 } from './fields.js';
 import { ALERT_MODES, ALERT_SEVERITIES, CLERY_CATEGORIES, FOLLOW_UP_KINDS } from '../enums.js';
-import { ALERT_BODY_MAX_LENGTH, ALERT_TITLE_MAX_LENGTH } from '../limits.js';
+import {
+  ALERT_BODY_MAX_LENGTH,
+  ALERT_TITLE_MAX_LENGTH,
+  PHOTO_ALT_TEXT_MAX_LENGTH,
+} from '../limits.js';
 import { hasPlaceholder } from '../placeholders.js';
 
 function rejectPlaceholders(schema) {
@@ -36,6 +40,7 @@ const messageShape = {
     body: rejectPlaceholders(bodySchema),
   }),
   expiresAt: timeSchema.nullish(),
+  buildingId: idSchema.nullish(),
 };
 
 export const audienceSchema = z
@@ -49,11 +54,19 @@ export const audienceSchema = z
     createIssue('invalid_target', 'Give either campusIds or allCampuses: true', 'campusIds')
   );
 
-export const alertSchema = audienceSchema.safeExtend({
-  ...messageShape,
-  severity: z.enum(ALERT_SEVERITIES),
-  cleryCategory: z.enum(CLERY_CATEGORIES).optional(),
-});
+export const alertSchema = audienceSchema
+  .safeExtend({
+    ...messageShape,
+    severity: z.enum(ALERT_SEVERITIES),
+    cleryCategory: z.enum(CLERY_CATEGORIES).optional(),
+    guideId: idSchema.nullish(),
+    photoId: idSchema.nullish(),
+    photoAltText: createTextSchema(0, PHOTO_ALT_TEXT_MAX_LENGTH).nullish(),
+  })
+  .refine(
+    ({ photoId, photoAltText }) => !photoId || Boolean(photoAltText),
+    createIssue('missing_alt_text', 'photoId requires photoAltText', 'photoAltText')
+  );
 
 export const followUpSchema = z.object({ ...messageShape, kind: z.enum(FOLLOW_UP_KINDS) });
 

@@ -20,6 +20,7 @@ export const tipSchema = createLocatedSchema({
   ...tipContentSchema.shape,
   id: idSchema,
   campusId: campusIdSchema,
+  alertId: idSchema.optional(),
   writtenAt: timeSchema.optional(),
   sentAt: timeSchema.optional(),
 });

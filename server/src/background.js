@@ -3,6 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 
 import { pushAlertBatch } from './alerts/delivery/service.js';
 import { mailAlert } from './alerts/mails/service.js';
+import { deleteUnusedAlertPhotos } from './alerts/photos/service.js';
 import { forwardAlert } from './alerts/service.js';
 import { deleteOldCapMessages } from './cap/inbound/service.js';
 import { deleteOldMailDeliveries } from './channels/mail/service.js';
@@ -55,6 +56,7 @@ export const PERIODIC_TASKS = [
   { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },
   { runTask: deleteOldCapMessages, intervalMs: 5 * MINUTE_MS },
   { runTask: deleteOldMailDeliveries, intervalMs: 5 * MINUTE_MS },
+  { runTask: deleteUnusedAlertPhotos, intervalMs: 5 * MINUTE_MS },
 ];
 
 export async function startBackgroundWork(context) {

@@ -1,3 +1,4 @@
+import { registerAlertPhotoRoutes } from './alerts/photos/routes.js';
 import { registerAlertReceiptRoutes, registerAlertRoutes } from './alerts/routes.js';
 import { registerAlertTemplateRoutes } from './alerts/templates/routes.js';
 import { registerTestDeviceRoutes } from './alerts/testDevices/routes.js';
@@ -55,6 +56,7 @@ const PRIORITY_ROUTES = [
 /** An uncached request that every phone sends at launch belongs here, whatever its subject. */
 const STANDARD_ROUTES = [
   registerAccountLinkRoutes,
+  registerAlertPhotoRoutes,
   registerAlertReceiptRoutes,
   registerAuditRoutes,
   registerCampusRoutes,

@@ -18,6 +18,13 @@ export function postAlert(staff, fields) {
   });
 }
 
+/** `photo` is a Buffer. */
+export function postAlertPhoto(staff, photo) {
+  const form = new FormData();
+  form.append('photo', new Blob([photo]), 'photo.jpg');
+  return staff.post('/staff/alert-photos', form);
+}
+
 export function postFollowUp(staff, alertId, fields) {
   return staff.post(`/staff/alerts/${alertId}/updates`, {
     id: randomUUID(),

@@ -1,34 +1,55 @@
 import { queryPage } from '../infrastructure/database/paging.js';
-import { findRow, insertRow, queryRows } from '../infrastructure/database/rows.js';
+import { insertRow, queryRow, queryRows } from '../infrastructure/database/rows.js';
 
 // An empty list means every campus, on the alert and in the filter $1.
 const CAMPUS_CONDITION = `($1::text[] = '{}' OR campus_ids = '{}' OR campus_ids && $1)`;
+
+/** Selects the rows that toPublicAlert takes. `is_photo_withdrawn` is null without a photo. */
+export const SELECT_ALERTS = `
+  SELECT alerts.*, (
+    SELECT withdrawn_at IS NOT NULL FROM alert_photos WHERE alert_photos.id = alerts.photo_id
+  ) AS is_photo_withdrawn
+  FROM alerts`;
 
 export function insertAlert(database, alert) {
   return insertRow(database, 'alerts', alert);
 }
 
 export function findAlert(database, id) {
-  return findRow(database, 'alerts', id);
+  return queryRow(database, `${SELECT_ALERTS} WHERE id = $1`, [id]);
+}
+
+/** Returns the building `buildingId`, if it is on one of `campusIds` or that list is empty. */
+export function findBuilding(database, { buildingId, campusIds }) {
+  return queryRow(
+    database,
+    `SELECT id, name FROM map_points
+     WHERE id = $1 AND type = 'building' AND ($2::text[] = '{}' OR campus_id = ANY($2))`,
+    [buildingId, campusIds]
+  );
+}
+
+export function findPublishedGuide(database, id) {
+  return queryRow(database, 'SELECT id FROM guides WHERE id = $1 AND is_published', [id]);
 }
 
 /** Returns the originals with `threadIds` and their follow-ups, oldest first. */
 export function listThreadAlerts(database, threadIds) {
   return queryRows(
     database,
-    'SELECT * FROM alerts WHERE id = ANY($1) OR parent_id = ANY($1) ORDER BY sent_at',
+    `${SELECT_ALERTS} WHERE id = ANY($1) OR parent_id = ANY($1) ORDER BY sent_at`,
     [threadIds]
   );
 }
 
 export function listPublicAlerts(database, campusIds, page) {
-  const sql = `SELECT * FROM alerts WHERE mode <> 'test' AND ${CAMPUS_CONDITION}`;
+  const sql = `${SELECT_ALERTS} WHERE mode <> 'test' AND ${CAMPUS_CONDITION}`;
   return queryPage(database, { sql, parameters: [campusIds], timeColumn: 'sent_at', page });
 }
 
 export function listTestAlerts(database, deviceId, page) {
   const sql = `
-    SELECT * FROM alerts WHERE mode = 'test'
+    ${SELECT_ALERTS} WHERE mode = 'test'
       AND sent_at >= (SELECT enrolled_at FROM test_devices WHERE device_id = $1)`;
   return queryPage(database, { sql, parameters: [deviceId], timeColumn: 'sent_at', page });
 }

@@ -7,8 +7,10 @@ import { applyModeLabel } from '@quadlight/common/modeLabels.js';
 import { addDuration, HOUR_MS } from '@quadlight/common/time.js';
 import { max as getLatestTime } from 'date-fns/max';
 
+import { requireAttachmentFields, requireBuildingFields } from './attachments.js';
 import { queueAlertPushes } from './delivery/service.js';
 import { queueAlertMails } from './mails/service.js';
+import { storePhotoWithdrawal } from './photos/service.js';
 import { findAlert, insertAlert } from './queries.js';
 import { publishAlert, requireThread } from './service.js';
 import { countAudience } from '../channels/push/queries.js';
@@ -19,7 +21,14 @@ import { lockKey, pickFields } from '../infrastructure/database/rows.js';
 import { ApiError } from '../infrastructure/errors.js';
 import { recordAuditEntry } from '../records/audit/service.js';
 
-const INHERITED_FIELDS = ['severity', 'mode', 'cleryCategory', 'campusIds', 'campusNames'];
+const INHERITED_FIELDS = [
+  'severity',
+  'mode',
+  'cleryCategory',
+  'campusIds',
+  'campusNames',
+  'guideId',
+];
 
 /** Locks `id`, and resolves to the alert that an earlier request stored with it, if any. */
 async function lockAlertId(client, id, kind) {
@@ -65,6 +74,7 @@ export async function storeAlert(context, client, staffUser, { allCampuses, ...r
   const sentAt = context.clock.getCurrentTime();
   const alert = await broadcastAlert(context, client, staffUser, {
     ...request,
+    ...(await requireAttachmentFields(client, request)),
     kind: 'alert',
     campusNames: allCampuses ? [] : campuses.map((campus) => campus.name),
     cleryCategory: getCleryCategory(request),
@@ -85,6 +95,13 @@ function getDefaultFollowUpExpiry(kind, sentAt, previousAlert) {
     : getLatestTime([previousAlert.expiresAt, addDuration(sentAt, HOUR_MS)]);
 }
 
+/** A follow-up keeps the building of `previousAlert`, even a deleted one, unless it names another. */
+function getFollowUpBuildingFields(client, { buildingId }, previousAlert) {
+  return buildingId === undefined || buildingId === previousAlert.buildingId
+    ? pickFields(previousAlert, ['buildingId', 'buildingName'])
+    : requireBuildingFields(client, { buildingId, campusIds: previousAlert.campusIds });
+}
+
 /** Sends `request`, a parsed followUpSchema, to the thread of `alertId`, in `client`'s transaction. */
 export async function storeFollowUp(context, client, staffUser, { alertId, ...request }) {
   const existingAlert = await lockAlertId(client, request.id, request.kind);
@@ -97,11 +114,16 @@ export async function storeFollowUp(context, client, staffUser, { alertId, ...re
   if (isClosingKind(current.kind)) {
     throw new ApiError(409, 'alert_ended', `Alert ${parentId} was ended by ${current.kind}`);
   }
+  if (request.kind === 'cancel') {
+    await storePhotoWithdrawal(context, client, staffUser, current);
+  }
   // `sentAt` orders the thread, so it must increase even when the clocks of two servers differ.
   const sentAt = getLatestTime([context.clock.getCurrentTime(), addDuration(current.sentAt, 1)]);
   const alert = await broadcastAlert(context, client, staffUser, {
     ...request,
     ...pickFields(current, INHERITED_FIELDS),
+    ...(request.kind === 'update' && pickFields(current, ['photoId', 'photoAltText'])),
+    ...(await getFollowUpBuildingFields(client, request, current)),
     parentId,
     sentAt,
     expiresAt: request.expiresAt ?? getDefaultFollowUpExpiry(request.kind, sentAt, current),

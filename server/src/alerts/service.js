@@ -17,12 +17,20 @@ const PUBLIC_FIELDS = [
   'translations',
   'severity',
   'campusIds',
+  'buildingId',
+  'buildingName',
+  'guideId',
   'sentAt',
   'expiresAt',
 ];
 
 export function toPublicAlert(alert) {
-  return pickFields(alert, PUBLIC_FIELDS);
+  const isPhotoShown = alert.isPhotoWithdrawn === false;
+  return {
+    ...pickFields(alert, PUBLIC_FIELDS),
+    photoUrl: isPhotoShown ? `/alert-photos/${alert.photoId}` : null,
+    photoAltText: isPhotoShown ? alert.photoAltText : null,
+  };
 }
 
 /** Resolves to the thread `{id, alerts, current}` of `alertId`, with that alert as `alert`. */

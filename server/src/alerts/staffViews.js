@@ -13,6 +13,7 @@ async function loadStaffThreads(database, threadIds) {
     ...toPublicAlert(alert),
     authorName: alert.authorName,
     cleryCategory: alert.cleryCategory,
+    photoId: alert.photoId,
     delivery: { ...deliveries.get(alert.id), ...mailDeliveries.get(alert.id) },
   }));
   return groupAlertThreads(staffAlerts);

@@ -25,14 +25,15 @@ export function updateTip(database, id, changes) {
 }
 
 /** A filter that is absent matches every tip. */
-export function listTips(database, { deviceId, status, campus, category, search }, page) {
+export function listTips(database, { deviceId, status, campus, category, search, alertId }, page) {
   const sql = `
     SELECT * FROM tips
     WHERE ($1::uuid IS NULL OR device_id = $1) AND ($2::text IS NULL OR status = $2)
       AND ($3::text IS NULL OR campus_id = $3) AND ($4::text IS NULL OR category = $4)
-      AND ($5::text IS NULL OR search_text LIKE lower($5))`;
+      AND ($5::text IS NULL OR search_text LIKE lower($5))
+      AND ($6::uuid IS NULL OR alert_id = $6)`;
   const searchPattern = search ? `%${search.replace(/[\\%_]/g, '\\$&')}%` : null;
-  const parameters = [deviceId, status, campus, category, searchPattern];
+  const parameters = [deviceId, status, campus, category, searchPattern, alertId];
   return queryPage(database, { sql, parameters, timeColumn: 'created_at', page });
 }
 

@@ -1,6 +1,11 @@
 import { TIP_CATEGORIES, TIP_STATUSES } from '@quadlight/common/enums.js';
 import { LABEL_MAX_LENGTH, PHOTO_MAX_SIZE_BYTES } from '@quadlight/common/limits.js';
-import { campusIdSchema, createTextSchema, noteSchema } from '@quadlight/common/schemas/fields.js';
+import {
+  campusIdSchema,
+  createTextSchema,
+  idSchema,
+  noteSchema,
+} from '@quadlight/common/schemas/fields.js';
 import { tipSchema } from '@quadlight/common/schemas/tips.js';
 import * as z from 'zod';
 
@@ -39,6 +44,7 @@ const statusSchema = z.object({ status: z.enum(TIP_STATUSES) });
 const tipNoteSchema = addIdField(noteSchema);
 const filterSchema = statusSchema
   .extend({
+    alertId: idSchema,
     campus: campusIdSchema,
     category: z.enum(TIP_CATEGORIES),
     search: createTextSchema(0, LABEL_MAX_LENGTH),

@@ -14,6 +14,7 @@ import {
   lockTip,
   updateTip,
 } from './queries.js';
+import { findAlert } from '../alerts/queries.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { lockKey, pickFields } from '../infrastructure/database/rows.js';
 import { requireDeviceRecord, requireRecord } from '../infrastructure/errors.js';
@@ -31,6 +32,7 @@ const TIP_FIELDS = [
   'id',
   'refCode',
   'campusId',
+  'alertId',
   'category',
   'description',
   'lat',
@@ -57,6 +59,12 @@ async function insertWithUniqueCode(client, fields) {
   return tip ?? insertWithUniqueCode(client, fields);
 }
 
+/** An unknown `alertId`, as after a restore of the database, gives null and does not refuse the tip. */
+async function findOriginalAlertId(client, alertId) {
+  const alert = alertId && (await findAlert(client, alertId));
+  return alert ? (alert.parentId ?? alert.id) : null;
+}
+
 function toConfirmation({ id, refCode, isPhotoOmitted }) {
   return { id, refCode, isPhotoOmitted };
 }
@@ -77,6 +85,7 @@ export async function submitTip(context, { deviceId, photoBytes, writtenAt, sent
     const tip = await insertWithUniqueCode(client, {
       ...fields,
       deviceId,
+      alertId: await findOriginalAlertId(client, fields.alertId),
       hasPhoto: isPhotoAccepted,
       isPhotoOmitted: photoBytes !== undefined && !isPhotoAccepted,
       needsEscalation: !(await isConsoleConnected(context, client)),

@@ -21,6 +21,7 @@ const ACCESS_RULES = [
     EVERYONE,
   ],
   [/^GET \/(tiles\/|feeds\/|assets\/|console|w\/)/, EVERYONE],
+  [/^GET \/alert-photos\//, EVERYONE],
   [/^POST \/(device|tips|staff\/session|account\/[\w-]+)$/, EVERYONE],
   [/ \/walks\/:token/, EVERYONE],
   [/ \/integrations\//, []],
@@ -28,6 +29,7 @@ const ACCESS_RULES = [
   [/ \/(device|recipients|conversations|shares|tips\/mine|walks|help-requests)/, DEVICES],
   [/ \/staff\/(session|status|alerts|alert-templates|test-devices|tips|conversations)\b/, STAFF],
   [/ \/staff\/(walks|help-requests|cap-drafts)\b/, STAFF],
+  [/ \/staff\/(alert-photos|scheduled-alerts)\b/, STAFF],
   [/./, ['admin']],
 ];
 
