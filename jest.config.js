@@ -10,6 +10,10 @@ const SOURCE_PACKAGE_PREFIXES = [
   '@expo',
   '@bugsnag',
   '@formatjs',
+  'cheap-ruler',
+  'quickselect',
+  'rbush',
+  'robust-predicates',
 ];
 
 function createProject(platform) {

@@ -24,9 +24,9 @@ export function getDistanceM(origin, target) {
 }
 
 /** Returns a copy of `positions`, nearest to `origin` first. */
-export function sortByDistance(positions, origin) {
+export function sortByDistance(positions, origin, measureDistanceM = getDistanceM) {
   return positions
-    .map((position) => ({ position, distanceM: getDistanceM(origin, position) }))
+    .map((position) => ({ position, distanceM: measureDistanceM(origin, position) }))
     .sort((first, second) => first.distanceM - second.distanceM)
     .map(({ position }) => position);
 }
@@ -38,6 +38,18 @@ export function offsetPosition(position, { eastM = 0, northM = 0 }) {
     lat: position.lat + northM / METERS_PER_LATITUDE_DEGREE,
     lng: position.lng + eastM / metersPerLongitudeDegree,
   };
+}
+
+/** Returns the southwest and northeast corners of the square around a circle. */
+export function getBoundingCorners(center, radiusM) {
+  return [-radiusM, radiusM].map((offsetM) =>
+    offsetPosition(center, { eastM: offsetM, northM: offsetM })
+  );
+}
+
+/** Returns the positions that a map must fit to show the whole accuracy circle of `fix`. */
+export function getAccuracyCorners(fix) {
+  return getBoundingCorners(fix, Math.max(0, fix.accuracyM ?? 0));
 }
 
 export function getWalkingDurationMs(distanceM) {
@@ -52,6 +64,11 @@ export function getWalkingMinuteCount(distanceM) {
 /** Phones report an unknown `accuracyM` as null, zero or a negative number. */
 export function isAccurateFix({ accuracyM }) {
   return accuracyM > 0 && accuracyM <= LOW_ACCURACY_THRESHOLD_M;
+}
+
+/** A fix of unknown accuracy is neither accurate nor coarse. */
+export function isCoarseFix({ accuracyM }) {
+  return accuracyM > LOW_ACCURACY_THRESHOLD_M;
 }
 
 export function formatCoordinates({ lat, lng }) {

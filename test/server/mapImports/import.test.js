@@ -1,3 +1,4 @@
+import { getOutlineDistanceM } from '@quadlight/common/footprints.js';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
@@ -7,6 +8,7 @@ import {
   createLineGeometry,
   createPointGeometry,
 } from './mapFiles.js';
+import { createFix } from '../../support/buildings.js';
 import { startTestServer } from '../../support/server.js';
 
 const server = await startTestServer();
@@ -29,6 +31,15 @@ test('an imported footprint becomes a map point at its middle', async () => {
     lng: -121.35,
     notes: null,
   });
+});
+
+test('an imported footprint is served on request', async () => {
+  const map = await createCampusMap(server);
+  await map.importFeatures([LIBRARY]);
+
+  const { body } = await server.visitor.get(`/mappoints?campus=${map.id}&hasFootprints=true`);
+
+  assert.equal(Math.round(getOutlineDistanceM(createFix(25, 0), body[0])), 5);
 });
 
 test("a building's notes are not published unless their column is chosen", async () => {

@@ -51,7 +51,7 @@ test('no request carries the coordinates', async ({ page }) => {
 });
 
 test('the coordinates show when the map points fail to load', async ({ page }) => {
-  await page.route('**/mappoints', (route) => route.abort());
+  await page.route(/mappoints/, (route) => route.abort());
 
   await page.goto(LOCATION_PATH);
 

@@ -22,8 +22,9 @@ const helpRequestsArbitrary = fc.uniqueArray(
     proximity: fc.option(
       fc.record({
         isOnCampus: fc.boolean(),
-        campusName: fc.constantFrom('North', 'South'),
-        buildingName: fc.constantFrom('Library', 'Arts', null),
+        isCampusUncertain: fc.boolean(),
+        campusId: fc.constantFrom('north', 'south'),
+        buildingId: fc.constantFrom('library', 'arts', null),
       })
     ),
   }),
@@ -57,6 +58,16 @@ test('grouping lists every help request once', () => {
     assert.deepEqual(listIds(groupedRequests), listIds(helpRequests));
   });
   expectProperty(property);
+});
+
+test('two buildings with one name are two groups', () => {
+  const helpRequests = ['east', 'west'].map((id) => ({
+    id,
+    requestedAt: new Date(0).toISOString(),
+    proximity: { isOnCampus: true, campusName: 'North', buildingId: id, buildingName: 'Portable' },
+  }));
+
+  assert.equal(groupByBuilding(helpRequests).length, 2);
 });
 
 test('the order of the queue does not depend on the order of arrival', () => {

@@ -25,7 +25,7 @@ function getFragment() {
 function useDirectory() {
   const [directory, setDirectory] = useState({ campuses: [], mapPoints: [] });
   useEffect(() => {
-    Promise.all([sendRequest('/campuses'), sendRequest('/mappoints')])
+    Promise.all([sendRequest('/campuses'), sendRequest('/mappoints?hasFootprints=true')])
       .then(([campuses, mapPoints]) => setDirectory({ campuses, mapPoints }))
       // The error is ignored: the map and the coordinates need no directory, only `proximity` does.
       .catch(() => {});

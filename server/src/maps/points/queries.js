@@ -9,3 +9,13 @@ export function listMapPoints(database, campusIds) {
     [campusIds]
   );
 }
+
+/** `geometry` is a building's GeoJSON MultiPolygon, or null. */
+export function listMapPointsWithGeometry(database) {
+  return queryRows(
+    database,
+    `SELECT id, campus_id, type, name, lat, lng, notes,
+       CASE WHEN type = 'building' THEN footprint END AS geometry
+     FROM map_points ORDER BY campus_id, name, id`
+  );
+}

@@ -1,6 +1,8 @@
 import { mapPointSchema } from '@quadlight/common/schemas/directory.js';
+import * as z from 'zod';
 
 import { listMapPoints } from './queries.js';
+import { loadMapPoints } from './service.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
 import {
   addIdField,
@@ -14,11 +16,23 @@ import { createRecord, deleteRecord, updateRecord } from '../../records/editor.j
 const RECORD_TYPE = { table: 'map_points', subject: 'mapPoint', resource: 'mappoints' };
 
 const newMapPointSchema = addIdField(mapPointSchema);
+const filterSchema = z.object({
+  campus: campusFilterSchema.default([]),
+  hasFootprints: z.stringbool().default(false),
+});
+
+async function getMapPoints(context, { campus: campusIds, hasFootprints }) {
+  if (!hasFootprints) {
+    return listMapPoints(context.pool, campusIds);
+  }
+  const mapPoints = await loadMapPoints(context);
+  return mapPoints.filter(({ campusId }) => campusIds.length === 0 || campusIds.includes(campusId));
+}
 
 export function registerMapPointRoutes(app, context) {
   app.get('/mappoints', PUBLIC, ({ query }, reply) =>
     sendCachedList(context, reply, 'mappoints', () =>
-      listMapPoints(context.pool, campusFilterSchema.parse(query.campus))
+      getMapPoints(context, filterSchema.parse(query))
     )
   );
 

@@ -29,7 +29,7 @@ const AUTOMATIC_GROUPING_COUNT = 10;
  */
 function useBuildingGroups(helpRequests) {
   const [groupingChoice, setIsGrouped] = useStoredState('isGrouped', null);
-  const [expandedName, setExpandedName] = useState(null);
+  const [expandedId, setExpandedId] = useState(null);
   const canGroup = helpRequests.length > 1;
   const isGrouped = canGroup && (groupingChoice ?? helpRequests.length >= AUTOMATIC_GROUPING_COUNT);
   const groups = isGrouped ? groupByBuilding(helpRequests) : [];
@@ -39,8 +39,8 @@ function useBuildingGroups(helpRequests) {
     isGrouped,
     setIsGrouped,
     groups,
-    expandedName: groups.find(({ name }) => name === expandedName)?.name,
-    toggleGroup: (name) => setExpandedName(name === expandedName ? null : name),
+    expandedId: groups.find(({ id }) => id === expandedId)?.id,
+    toggleGroup: (id) => setExpandedId(id === expandedId ? null : id),
   };
 }
 

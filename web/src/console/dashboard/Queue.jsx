@@ -111,11 +111,11 @@ function HelpRequestRows({ helpRequests, grouping, selectedId }) {
       ))}
       {grouping.groups.map((group) => (
         <BuildingGroup
-          key={group.name}
+          key={group.id}
           group={group}
-          isExpanded={group.name === grouping.expandedName}
+          isExpanded={group.id === grouping.expandedId}
           selectedId={selectedId}
-          onToggle={() => grouping.toggleGroup(group.name)}
+          onToggle={() => grouping.toggleGroup(group.id)}
           onMessage={() => setMessagedGroup(group)}
         />
       ))}
@@ -123,7 +123,7 @@ function HelpRequestRows({ helpRequests, grouping, selectedId }) {
         <GroupMessageDialog
           // Uses the current group, so that requests that join it while the dialog is open get the
           // message.
-          group={grouping.groups.find(({ name }) => name === messagedGroup.name) ?? messagedGroup}
+          group={grouping.groups.find(({ id }) => id === messagedGroup.id) ?? messagedGroup}
           onClose={() => setMessagedGroup(null)}
         />
       )}

@@ -1,4 +1,5 @@
 import { Chip, Stack, useTheme } from '@mui/material';
+import { getAccuracyCorners } from '@quadlight/common/geometry.js';
 import { memo } from 'react';
 import { useNavigate } from 'react-router';
 
@@ -62,7 +63,7 @@ function GroupMarker({ group, onClick }) {
 /** One marker for each collapsed building, and one for each other request but `selectedId`. */
 function HelpRequestMarkers({ helpRequests, grouping, selectedId }) {
   const collapsedGroups = grouping.groups.filter(
-    ({ name, isBuilding }) => isBuilding && name !== grouping.expandedName
+    ({ id, isBuilding }) => isBuilding && id !== grouping.expandedId
   );
   const groupedRequests = new Set(collapsedGroups.flatMap((group) => group.helpRequests));
   const singleRequests = helpRequests
@@ -72,11 +73,7 @@ function HelpRequestMarkers({ helpRequests, grouping, selectedId }) {
   return (
     <>
       {collapsedGroups.map((group) => (
-        <GroupMarker
-          key={group.name}
-          group={group}
-          onClick={() => grouping.toggleGroup(group.name)}
-        />
+        <GroupMarker key={group.id} group={group} onClick={() => grouping.toggleGroup(group.id)} />
       ))}
       {singleRequests.map((helpRequest) => (
         <RequestMarker key={helpRequest.id} helpRequest={helpRequest} />
@@ -85,16 +82,20 @@ function HelpRequestMarkers({ helpRequests, grouping, selectedId }) {
   );
 }
 
-function getAreaId({ proximity }) {
-  return proximity?.isOnCampus ? proximity.campusId : OFF_CAMPUS_AREA.id;
+/** A request with no position belongs to its own campus. */
+function getAreaId({ proximity, campusId }) {
+  if (!proximity) {
+    return campusId;
+  }
+  return proximity.isOnCampus ? proximity.campusId : OFF_CAMPUS_AREA.id;
 }
 
 // Campuses are too far apart to show buildings on one map, so the map shows one area at a time.
-function listAreas(campuses, locatedRequests) {
+function listAreas(campuses, helpRequests) {
   return [...campuses, OFF_CAMPUS_AREA]
     .map((area) => ({
       ...area,
-      helpRequests: locatedRequests.filter((helpRequest) => getAreaId(helpRequest) === area.id),
+      helpRequests: helpRequests.filter((helpRequest) => getAreaId(helpRequest) === area.id),
     }))
     .filter((area) => hasPosition(area) || area.helpRequests.length > 0);
 }
@@ -105,9 +106,10 @@ function listAreas(campuses, locatedRequests) {
  */
 function useMapArea(helpRequests) {
   const [choice, setChoice] = useStoredState('mapArea', {});
-  const locatedRequests = helpRequests.filter(hasPosition).sort(compareHelpRequests);
-  const areas = listAreas(useCampuses().data ?? [], locatedRequests);
-  const urgentAreaId = locatedRequests.length > 0 ? getAreaId(locatedRequests[0]) : null;
+  const sortedRequests = helpRequests.toSorted(compareHelpRequests);
+  const areas = listAreas(useCampuses().data ?? [], sortedRequests);
+  const urgentRequest = sortedRequests.find(hasPosition) ?? sortedRequests[0];
+  const urgentAreaId = urgentRequest ? getAreaId(urgentRequest) : null;
   const areaId = choice.urgentAreaId === urgentAreaId ? choice.areaId : urgentAreaId;
   return {
     areas,
@@ -133,25 +135,31 @@ function AreaChips({ areas, area, selectArea }) {
   );
 }
 
-function getViewport({ selectedRequest, grouping, area }) {
-  if (selectedRequest) {
-    return { key: selectedRequest.id, positions: [selectedRequest] };
+/** `campus` is undefined until the campuses have loaded. */
+function getCampusViewport(campus) {
+  return { key: `${campus?.id}:whole`, positions: campus ? [campus] : [], maxZoom: campus?.zoom };
+}
+
+function getViewport(helpRequest, grouping, { areas, area }) {
+  const findCampus = ({ campusId }) => areas.find(({ id }) => id === campusId);
+  if (helpRequest) {
+    return hasPosition(helpRequest)
+      ? { key: helpRequest.id, positions: getAccuracyCorners(helpRequest) }
+      : { ...getCampusViewport(findCampus(helpRequest)), key: helpRequest.id };
   }
-  const group = grouping.groups.find(({ name }) => name === grouping.expandedName);
-  if (group) {
-    return { key: group.name, positions: group.helpRequests.filter(hasPosition), maxZoom: 19 };
+  const group = grouping.groups.find(({ id }) => id === grouping.expandedId);
+  const positions = (group ?? area)?.helpRequests.filter(hasPosition) ?? [];
+  if (positions.length === 0) {
+    return getCampusViewport(group ? findCampus(group.helpRequests[0]) : area);
   }
-  if (area?.helpRequests.length === 0) {
-    return { key: `${area.id}:empty`, positions: [area], maxZoom: area.zoom };
-  }
-  return { key: area?.id, positions: area?.helpRequests ?? [] };
+  return group ? { key: group.id, positions, maxZoom: 19 } : { key: area.id, positions };
 }
 
 export function QueueMap({ helpRequests, grouping, helpRequest }) {
   const mapArea = useMapArea(helpRequests);
   const selectedRequest = helpRequest && hasPosition(helpRequest) ? helpRequest : null;
-  const { key, ...viewport } = getViewport({ selectedRequest, grouping, area: mapArea.area });
-  const hasChips = mapArea.areas.length > 1 && !selectedRequest && !grouping.expandedName;
+  const { key, ...viewport } = getViewport(helpRequest, grouping, mapArea);
+  const hasChips = mapArea.areas.length > 1 && !helpRequest && !grouping.expandedId;
 
   return (
     <SheetMap label="Map of help requests" overlay={hasChips && <AreaChips {...mapArea} />}>

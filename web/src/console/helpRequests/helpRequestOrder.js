@@ -1,3 +1,5 @@
+import { describeProximity } from '@quadlight/common/proximity.js';
+
 const STATE_ORDER = ['open', 'cancelled', 'acknowledged'];
 
 /** Orders hurt people first, then requests that nobody has acknowledged, then the oldest. */
@@ -10,31 +12,32 @@ export function compareHelpRequests(first, second) {
   );
 }
 
-function getGroupName({ proximity }) {
+/** Returns the `{id, name, isBuilding}` of a request's group. Two buildings can have one name. */
+function identifyGroup({ proximity }) {
   if (!proximity) {
-    return 'No location';
+    return { id: 'noLocation', name: 'No location', isBuilding: false };
   }
-  const { isOnCampus, buildingName, campusName } = proximity;
-  if (!isOnCampus) {
-    return 'Off campus';
+  const { isOnCampus, isCampusUncertain, campusId, campusName, buildingId } = proximity;
+  if (buildingId) {
+    return { id: buildingId, name: `${proximity.buildingName}, ${campusName}`, isBuilding: true };
   }
-  return buildingName ? `${buildingName}, ${campusName}` : `Elsewhere on ${campusName}`;
+  if (isCampusUncertain) {
+    return { id: `around:${campusId}`, name: describeProximity(proximity), isBuilding: false };
+  }
+  return isOnCampus
+    ? { id: `campus:${campusId}`, name: `Elsewhere on ${campusName}`, isBuilding: false }
+    : { id: 'offCampus', name: 'Off campus', isBuilding: false };
 }
 
-/** Groups `helpRequests` by nearest building. Each group ranks as its most urgent request. */
+/** Groups `helpRequests` by `proximity.buildingId`. Each group ranks as its most urgent request. */
 export function groupByBuilding(helpRequests) {
-  const groupsByName = new Map();
+  const groupsById = new Map();
   for (const helpRequest of helpRequests.toSorted(compareHelpRequests)) {
-    const name = getGroupName(helpRequest);
-    if (!groupsByName.has(name)) {
-      const { isOnCampus, buildingName } = helpRequest.proximity ?? {};
-      groupsByName.set(name, {
-        name,
-        isBuilding: Boolean(isOnCampus && buildingName),
-        helpRequests: [],
-      });
+    const group = identifyGroup(helpRequest);
+    if (!groupsById.has(group.id)) {
+      groupsById.set(group.id, { ...group, helpRequests: [] });
     }
-    groupsByName.get(name).helpRequests.push(helpRequest);
+    groupsById.get(group.id).helpRequests.push(helpRequest);
   }
-  return [...groupsByName.values()];
+  return [...groupsById.values()];
 }
