@@ -3,11 +3,19 @@ import { expect } from '@playwright/test';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
+// The themes differ only in their colors, so the dark one needs only the rules that read colors.
+const RULE_SELECTIONS_BY_THEME = {
+  dark: { type: 'rule', values: ['color-contrast', 'link-in-text-block'] },
+  light: { type: 'tag', values: WCAG_TAGS },
+};
+
 /** Checks the current state of `page` against WCAG 2.1 AA, in the dark and the light theme. */
 async function expectNoAxeViolations(page) {
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, runOnly] of Object.entries(RULE_SELECTIONS_BY_THEME)) {
     await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+    // Legacy mode opens no second page. It skips cross-origin frames, which no page has.
+    const axe = new AxeBuilder({ page }).setLegacyMode();
+    const { violations } = await axe.options({ runOnly, resultTypes: ['violations'] }).analyze();
     const findings = violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => ({ colorScheme, id, html, failureSummary }))
     );
