@@ -3,6 +3,7 @@ import {
   openAlert,
   receiveAlert,
   receiveAlertCopy,
+  receiveFollowUp,
   refreshAlerts,
   storeAlertCopy,
 } from './alerts/actions.js';
@@ -48,6 +49,7 @@ import { getWalkPointsUrl, receiveWalk, receiveWalkEnd, sendWalkAction } from '.
 
 /** `(store, data)` by the type of a socket frame. */
 const FRAME_HANDLERS = {
+  'alert:followUp': receiveFollowUp,
   'alert:new': receiveAlert,
   'directory:changed': receiveDirectoryChange,
   'helpRequest:state': receiveHelpRecord,

@@ -1,7 +1,13 @@
-import { getThreadStatus, groupAlertThreads, isClosingKind } from '@quadlight/common/alerts.js';
+import {
+  getThreadStatus,
+  groupAlertThreads,
+  isAlertForCampuses,
+  isClosingKind,
+} from '@quadlight/common/alerts.js';
 
 import { findAlert, listThreadAlerts } from './queries.js';
 import { listTestDeviceTopics } from './testDevices/service.js';
+import { loadCampuses } from '../directory/campuses/service.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { publishEvent } from '../infrastructure/realtime/events.js';
@@ -62,8 +68,20 @@ export function publishAlert(client, id) {
   return publishEvent(client, { type: 'alert:new', id });
 }
 
-export async function forwardAlert({ pool, hub }, { id }) {
+/** A phone that has switched campus may hold the thread of `followUp`. Any other ignores it. */
+async function forwardToOtherCampuses(context, followUp) {
+  const otherTopics = (await loadCampuses(context))
+    .filter((campus) => !isAlertForCampuses(followUp, [campus.id]))
+    .map((campus) => getCampusTopic(campus.id));
+  context.hub.sendFrame(otherTopics, { type: 'alert:followUp', data: toPublicAlert(followUp) });
+}
+
+export async function forwardAlert(context, { id }) {
+  const { pool, hub } = context;
   const alert = await findAlert(pool, id);
   const topics = [STAFF_TOPIC, ...(await listAudienceTopics(pool, alert))];
   hub.sendFrame(topics, { type: 'alert:new', data: toPublicAlert(alert) });
+  if (alert.parentId && alert.mode !== 'test') {
+    await forwardToOtherCampuses(context, alert);
+  }
 }

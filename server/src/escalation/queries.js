@@ -1,3 +1,5 @@
+import { ANONYMOUS_TIP_PERIOD_MS } from '@quadlight/common/tips.js';
+
 import { queryRow, updateRow } from '../infrastructure/database/rows.js';
 
 /** Locks and returns the digest row, or undefined if a digest was queued after `maxLastDigestAt`. */
@@ -25,7 +27,11 @@ export function claimDueItems(client, { now, maxFlaggedAt }) {
      ), due_chats AS (
        UPDATE conversations SET needs_escalation = false WHERE needs_escalation RETURNING id
      ), due_tips AS (
-       UPDATE tips SET needs_escalation = false WHERE needs_escalation RETURNING id
+       -- An anonymous tip waits for the end of its period, or the digest's time would give its own.
+       UPDATE tips SET needs_escalation = false
+       WHERE needs_escalation
+         AND (NOT anonymous OR created_at + interval '${ANONYMOUS_TIP_PERIOD_MS} ms' <= $1)
+       RETURNING id
      )
      SELECT ARRAY(SELECT id FROM due_requests) AS help_request_ids,
        (SELECT count(*)::int FROM due_walks) AS walk_count,

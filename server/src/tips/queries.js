@@ -7,6 +7,7 @@ import {
   queryRows,
   updateRow,
 } from '../infrastructure/database/rows.js';
+import { normalizeReadableCode } from '../infrastructure/tokens.js';
 
 export function findTip(database, id) {
   return findRow(database, 'tips', id);
@@ -30,10 +31,11 @@ export function listTips(database, { deviceId, status, campus, category, search,
     SELECT * FROM tips
     WHERE ($1::uuid IS NULL OR device_id = $1) AND ($2::text IS NULL OR status = $2)
       AND ($3::text IS NULL OR campus_id = $3) AND ($4::text IS NULL OR category = $4)
-      AND ($5::text IS NULL OR search_text LIKE lower($5))
+      AND ($5::text IS NULL OR search_text LIKE fold_text($5) OR ref_code = $7)
       AND ($6::uuid IS NULL OR alert_id = $6)`;
   const searchPattern = search ? `%${search.replace(/[\\%_]/g, '\\$&')}%` : null;
-  const parameters = [deviceId, status, campus, category, searchPattern, alertId];
+  const refCode = search && normalizeReadableCode(search);
+  const parameters = [deviceId, status, campus, category, searchPattern, alertId, refCode];
   return queryPage(database, { sql, parameters, timeColumn: 'created_at', page });
 }
 

@@ -3,7 +3,7 @@ import { getElapsedMs } from '@quadlight/common/time.js';
 import { findWalk, insertWalkEvent, listMonitoredWalks, listWalkEvents } from './queries.js';
 import { applyClock } from './rules.js';
 import { lockCurrentWalk, saveWalk } from './service.js';
-import { toMonitorView } from './views.js';
+import { publishWalk, toMonitorView } from './views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { ApiError, requireRecord } from '../infrastructure/errors.js';
 import { recordAuditEntry } from '../records/audit/service.js';
@@ -95,6 +95,7 @@ export function addWalkNote({ pool, clock }, staffUser, walkId, fields) {
     const { walk, now } = await lockCurrentWalk(client, clock, walkId);
     requireWalkTimeline(walk);
     await storeNote(client, staffUser, walk, { ...fields, type: 'note', createdAt: now });
+    await publishWalk(client, walkId);
     return listWalkEvents(client, walkId);
   });
 }

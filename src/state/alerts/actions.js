@@ -131,6 +131,13 @@ export function receiveAlert(store, alert) {
   storeAlerts(store, [alert]).forEach((newAlert) => presentAlert(store, newAlert));
 }
 
+/** Takes the `followUp` of another campus's alert only if the phone has its thread. */
+export function receiveFollowUp(store, followUp) {
+  if (store.get(alertThreadsAtom).some((thread) => thread.id === followUp.parentId)) {
+    receiveAlert(store, followUp);
+  }
+}
+
 export function receiveAlertCopy(store, alertCopy) {
   const copy = storeAlertCopy(store, alertCopy);
   if (copy) {

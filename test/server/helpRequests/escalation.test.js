@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
+import { ANONYMOUS_TIP_PERIOD_MS } from '@quadlight/common/tips.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -75,6 +76,14 @@ test('a tip is mailed when no console is connected', async () => {
   await postTip(await server.registerDevice());
 
   assert.deepEqual(await listSubjectsAfter(0), ['1 new tip']);
+});
+
+test('an anonymous tip is mailed only after its 10 minutes have ended', async () => {
+  await server.advanceClock(ANONYMOUS_TIP_PERIOD_MS - (Date.now() % ANONYMOUS_TIP_PERIOD_MS));
+  await postTip(server.visitor, { anonymous: true });
+
+  assert.deepEqual(await listSubjectsAfter(0), []);
+  assert.deepEqual(await listSubjectsAfter(ANONYMOUS_TIP_PERIOD_MS), ['1 new tip']);
 });
 
 test('a tip is not mailed when a console is connected', async () => {

@@ -1,8 +1,10 @@
 import { HOUR_MS, getElapsedMs } from '@quadlight/common/time.js';
+import { ANONYMOUS_TIP_PERIOD_MS } from '@quadlight/common/tips.js';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { findTip } from '../../../server/src/tips/queries.js';
 import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postTip } from '../../support/records.js';
@@ -90,6 +92,39 @@ test('search finds a reference code in any letter case', async () => {
   const { body: tip } = await postTip(device);
 
   assert.deepEqual(await listQueueIds({ search: tip.refCode.toLowerCase() }), [tip.id]);
+});
+
+test('search finds a reference code that is typed with a space', async () => {
+  const { body: tip } = await postTip(device);
+  const search = `${tip.refCode.slice(0, 3)} ${tip.refCode.slice(3)}`;
+
+  assert.deepEqual(await listQueueIds({ search }), [tip.id]);
+});
+
+test('search ignores accents, curly quotes and line breaks', async () => {
+  const { body: tip } = await postTip(device, { description: 'José’s\nbike is at the cafe.' });
+
+  assert.deepEqual(await listQueueIds({ search: "jose's bike is at the CAFÉ" }), [tip.id]);
+});
+
+test("an anonymous tip's times are stored only to the 10 minutes", async () => {
+  const writtenAt = '2020-03-04T10:19:59.999Z';
+  const { body } = await postTip(server.visitor, { anonymous: true, writtenAt });
+
+  const tip = await findTip(server.pool, body.id);
+
+  assert.deepEqual(tip.writtenAt, new Date('2020-03-04T10:10:00Z'));
+  assert.equal(tip.createdAt % ANONYMOUS_TIP_PERIOD_MS, 0);
+});
+
+test('paging lists each of the anonymous tips that share a time', async () => {
+  const fields = { anonymous: true, category: 'harassment' };
+  await Promise.all([1, 2, 3].map(() => postTip(server.visitor, fields)));
+  const [firstTip] = (await dispatcher.get('/staff/tips?category=harassment&limit=1')).body;
+
+  const cursor = { before: firstTip.createdAt, beforeId: firstTip.id };
+
+  assert.equal((await listQueueIds({ category: 'harassment', ...cursor })).length, 2);
 });
 
 test('search treats a wildcard as text', async () => {

@@ -40,6 +40,8 @@ export function createApp(config) {
     // A request log would record when and from where an anonymous tip was sent.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
+    // Messaging apps and people add a slash to the end of a link.
+    routerOptions: { ignoreTrailingSlash: true },
     requestTimeout: 120_000,
     // Serves a request that arrives on an open connection after close() was called.
     return503OnClosing: false,

@@ -32,11 +32,19 @@ function handleError(error) {
   }
 }
 
+/** Data stays cached when a refetch fails, unless the server says that its record is deleted. */
+function handleQueryError(error, query) {
+  handleError(error);
+  if (error.code === 'not_found') {
+    query.setState({ data: undefined });
+  }
+}
+
 // TanStack Query pauses polling and retries in a hidden tab, where the alarm must still sound.
 focusManager.setFocused(true);
 
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: handleError }),
+  queryCache: new QueryCache({ onError: handleQueryError }),
   mutationCache: new MutationCache({ onError: handleError }),
   defaultOptions: {
     queries: {

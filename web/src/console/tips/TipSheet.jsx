@@ -1,4 +1,6 @@
 import { Alert, Box, Button, ButtonGroup, Link, Stack, Typography } from '@mui/material';
+import { addDuration } from '@quadlight/common/time.js';
+import { ANONYMOUS_TIP_PERIOD_MS } from '@quadlight/common/tips.js';
 
 import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
 import { sendRequest } from '../../ui/request.js';
@@ -59,9 +61,14 @@ function StatusButtons({ tip }) {
 }
 
 export function TipSheet({ tip }) {
-  const { formatDateTime } = useTimeFormat();
+  const { formatDateTime, formatTime } = useTimeFormat();
   const getCampusName = useCampusName();
   const photoUrl = `${TIPS_PATH}/${tip.id}/photo`;
+
+  function formatTipTime(time) {
+    const periodEnd = formatTime(addDuration(time, ANONYMOUS_TIP_PERIOD_MS));
+    return tip.anonymous ? `${formatDateTime(time)} to ${periodEnd}` : formatDateTime(time);
+  }
 
   return (
     <>
@@ -76,8 +83,8 @@ export function TipSheet({ tip }) {
             Category: TIP_CATEGORIES[tip.category].label,
             Campus: getCampusName(tip.campusId),
             Status: TIP_STATUSES[tip.status].label,
-            Written: formatDateTime(tip.writtenAt),
-            Arrived: formatDateTime(tip.createdAt),
+            Written: formatTipTime(tip.writtenAt),
+            Arrived: formatTipTime(tip.createdAt),
             Anonymous: tip.anonymous ? 'Yes' : 'No, sees the status',
           }}
         />

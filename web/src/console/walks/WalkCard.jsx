@@ -1,9 +1,10 @@
-import { mdiCheckCircle, mdiFlagCheckered } from '@mdi/js';
+import { mdiFlagCheckered } from '@mdi/js';
 import { Alert, Box, Button, Typography } from '@mui/material';
 import { getDestination } from '@quadlight/common/walks.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { WalkStatus } from './WalkRow.jsx';
+import { ClosedWalk, useClosingReason, WALKS_PATH, WalkTimeline } from './WalkTimeline.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
 import { PathLine } from '../../ui/map/PathLine.jsx';
@@ -14,13 +15,10 @@ import { ColumnCard, Sheet, SheetActions, SheetContent } from '../components/lay
 import { FactList } from '../components/lists/FactList.jsx';
 import { PositionSummary } from '../components/maps/PositionSummary.jsx';
 import { SheetMap, TrackedPosition } from '../components/maps/SheetMap.jsx';
-import { EmptyState } from '../components/status/EmptyState.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
 import { PhoneLink } from '../components/text/PhoneLink.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
 import { WALKS_QUERY } from '../live/useQueue.js';
-
-const WALKS_PATH = '/staff/walks';
 
 // On a wide screen the map is beside the sheet, at its full height.
 const LAYOUT_STYLE = {
@@ -33,22 +31,34 @@ const LAYOUT_STYLE = {
   '& > section': { gridColumn: 2 },
 };
 
-function CloseDialog({ id, onClose }) {
+function findFlaggedWalk(walks, walkId) {
+  return walks?.find(({ id, isFlagged }) => id === walkId && isFlagged);
+}
+
+/** Closes the flag raised at `flaggedAt`. If that changes meanwhile, it only saves the note. */
+function CloseDialog({ id, flaggedAt, onClose }) {
+  const walk = findFlaggedWalk(useQuery(WALKS_QUERY).data, id);
+  const closingReason = useClosingReason(id);
+  const isSameFlag = walk?.flaggedAt === flaggedAt;
+
   return (
     <NoteDialog
       listPath={WALKS_PATH}
       id={id}
       action="close"
-      title="Close this flagged walk?"
-      submitLabel="Close walk"
+      fields={{ flaggedAt }}
+      title={isSameFlag ? 'Close this flagged walk?' : 'This walk has changed'}
+      submitLabel={isSameFlag ? 'Close walk' : 'Save note'}
       onClose={onClose}>
-      It leaves the queue, and staff can no longer see the walker’s name or position.
+      {isSameFlag &&
+        'It leaves the queue, and staff can no longer see the walker’s name or position.'}
+      {walk && !isSameFlag && 'It was flagged again, so it stays in the queue with your note.'}
+      {!walk && <>It is no longer flagged. {closingReason}</>}
     </NoteDialog>
   );
 }
 
-function WalkActions({ walk: { id, isAlarming } }) {
-  const [dialog, openDialog] = useDialog();
+function WalkActions({ walk: { id, isAlarming }, onCloseWalk }) {
   return (
     <SheetActions>
       <ActionButton
@@ -61,10 +71,9 @@ function WalkActions({ walk: { id, isAlarming } }) {
         sx={{ flexGrow: 1 }}>
         {isAlarming ? 'Acknowledge' : 'Acknowledged'}
       </ActionButton>
-      <Button variant="outlined" onClick={() => openDialog(CloseDialog, { id })}>
+      <Button variant="outlined" onClick={onCloseWalk}>
         Close with a note
       </Button>
-      {dialog}
     </SheetActions>
   );
 }
@@ -122,7 +131,7 @@ function WalkMap({ details }) {
   );
 }
 
-function FlaggedWalk({ walk, closeTo }) {
+function FlaggedWalk({ walk, closeTo, onCloseWalk }) {
   // The server audits each fetch, so this query runs only at mount and on `refetch`.
   const query = useQuery({
     queryKey: [WALKS_PATH, walk.id],
@@ -134,7 +143,7 @@ function FlaggedWalk({ walk, closeTo }) {
   return (
     <Box sx={LAYOUT_STYLE}>
       <Sheet title="Flagged walk" closeTo={closeTo}>
-        <WalkActions walk={walk} />
+        <WalkActions walk={walk} onCloseWalk={onCloseWalk} />
         <SheetContent>
           <WalkStatus walk={walk} />
           <QueryResult query={query}>
@@ -142,6 +151,7 @@ function FlaggedWalk({ walk, closeTo }) {
               <WalkDetails walk={walk} details={details} onRefresh={() => query.refetch()} />
             )}
           </QueryResult>
+          <WalkTimeline walkId={walk.id} />
         </SheetContent>
       </Sheet>
       {query.data && <WalkMap details={query.data} />}
@@ -151,25 +161,24 @@ function FlaggedWalk({ walk, closeTo }) {
 
 export function WalkCard({ walkId, closeTo }) {
   const query = useQuery(WALKS_QUERY);
-  const walk = query.data?.find(({ id, isFlagged }) => id === walkId && isFlagged);
+  const walk = findFlaggedWalk(query.data, walkId);
+  // The dialog belongs to the card, so that its note outlives the flag.
+  const [dialog, openDialog] = useDialog();
 
   return (
     <ColumnCard>
       {walk ? (
-        <FlaggedWalk walk={walk} closeTo={closeTo} />
+        <FlaggedWalk
+          walk={walk}
+          closeTo={closeTo}
+          onCloseWalk={() => openDialog(CloseDialog, walk)}
+        />
       ) : (
         <Sheet title="Walk" closeTo={closeTo}>
-          <QueryResult query={query}>
-            {() => (
-              <EmptyState
-                icon={mdiCheckCircle}
-                title="This walk is no longer flagged"
-                description="The walker is back on track, has arrived or deleted their app data, or a dispatcher closed it."
-              />
-            )}
-          </QueryResult>
+          <QueryResult query={query}>{() => <ClosedWalk walkId={walkId} />}</QueryResult>
         </Sheet>
       )}
+      {dialog}
     </ColumnCard>
   );
 }

@@ -1,5 +1,6 @@
 import { mdiMapMarker, mdiWalk } from '@mdi/js';
 import { Chip, Typography } from '@mui/material';
+import { WALK_FLAG_LABELS } from '@quadlight/common/walkTimeline.js';
 
 import { useCampusName } from '../api/directory.js';
 import { Icon } from '../components/icons/Icon.jsx';
@@ -16,10 +17,8 @@ const STATE_LABELS = {
   expired: 'Contact lost',
 };
 
-const FLAG_LABELS = { noSignal: 'Phone stopped reporting', overdue: 'Overdue' };
-
 function describeFlags({ state, flags }) {
-  const labels = flags.map((flag) => FLAG_LABELS[flag]);
+  const labels = flags.map((flag) => WALK_FLAG_LABELS[flag]);
   return (state === 'active' ? labels : [STATE_LABELS[state], ...labels]).join(' · ');
 }
 

@@ -71,7 +71,7 @@ function usePositionAge({ walk, isOffline, clockOffsetMs, onRefresh }) {
   return { ageMs: knownAgeMs, isStale, hasStoppedReporting };
 }
 
-function WalkNotices({ name, flags, isDriving, isOffline }) {
+function WalkNotices({ name, flags, isFlagged, isDriving, isOffline }) {
   const { text } = useLanguage();
   return (
     <>
@@ -82,7 +82,9 @@ function WalkNotices({ name, flags, isDriving, isOffline }) {
       {isDriving && (
         <Notice icon={mdiCar} title={text.driving.title(name)} body={text.driving.body} />
       )}
-      {flags.length > 0 && <Notice icon={mdiShieldAlert} {...text.flagged} />}
+      {flags.length > 0 && (
+        <Notice icon={mdiShieldAlert} {...(isFlagged ? text.flagged : text.flagClosed)} />
+      )}
     </>
   );
 }
@@ -199,6 +201,7 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
       <WalkNotices
         name={name}
         flags={flags}
+        isFlagged={walk.isFlagged}
         isDriving={isLive && walk.isDriving}
         isOffline={isOffline}
       />

@@ -59,6 +59,10 @@ export const ENGLISH_TEXT = {
     title: 'Flagged for campus dispatch',
     body: 'Dispatch can now see this walk, but may not have looked yet. Call if you are worried.',
   },
+  flagClosed: {
+    title: 'Campus dispatch closed its flag',
+    body: 'Dispatch can no longer see this walk. Call if you are still worried.',
+  },
   driving: {
     title: (name) => `${name} is moving at driving speed`,
     body: 'They may be in a car or on a bus. If you didn’t expect that, call them.',

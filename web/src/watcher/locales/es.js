@@ -59,6 +59,10 @@ export const SPANISH_TEXT = {
     title: 'Señalado para la central del campus',
     body: 'La central ya puede ver este recorrido, pero quizá aún no lo haya revisado. Llama si te preocupa.',
   },
+  flagClosed: {
+    title: 'La central del campus cerró el aviso',
+    body: 'La central ya no puede ver este recorrido. Llama si aún te preocupa.',
+  },
   driving: {
     title: (name) => `${name} se mueve a la velocidad de un vehículo`,
     body: 'Puede que vaya en auto o en autobús. Si no lo esperabas, llama a su teléfono.',

@@ -6,15 +6,18 @@ import { FormDialog } from './FormDialog.jsx';
 import { useRecordAction } from '../../api/useRecordAction.js';
 import { FormTextField } from '../forms/FormTextField.jsx';
 
-/** Posts `action` with a note to the record `id` under `listPath`. `children` explain the effect. */
-export function NoteDialog({ listPath, id, action, children, ...dialogProps }) {
+/**
+ * Posts `action` with a note and `fields` to the record `id` under `listPath`. `children` explain
+ * the effect.
+ */
+export function NoteDialog({ listPath, id, action, fields, children, ...dialogProps }) {
   const mutation = useRecordAction({ listPath, id, action });
   return (
     <FormDialog
       {...dialogProps}
       schema={noteSchema}
       defaultValues={{ note: '' }}
-      onSubmit={mutation.mutateAsync}>
+      onSubmit={(values) => mutation.mutateAsync({ ...fields, ...values })}>
       <Typography sx={{ mb: 1 }}>{children}</Typography>
       <FormTextField
         name="note"
