@@ -5,6 +5,18 @@ export const HELP_TRACKING_DURATION_MS = HOUR_MS;
 export const QUIET_DURATION_MS = HOUR_MS;
 export const ALARM_MUTE_DURATION_MS = HOUR_MS;
 
+/** The answers that alarm dispatch again when the member gives them. */
+export const URGENT_ANSWER_FIELDS = ['isHurt', 'isFollowed'];
+
+/** Each timeline event of these types, and each message of the member, adds 1 to `revision`. */
+export const REVISION_EVENT_TYPES = [
+  'requested',
+  'repeated',
+  'updated',
+  'cancelled',
+  'deviceDeleted',
+];
+
 export function isHelpRequestOpen({ state }) {
   return state === 'open' || state === 'acknowledged';
 }

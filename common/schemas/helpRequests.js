@@ -30,6 +30,7 @@ export const helpRequestSchema = createLocatedSchema({
   ...helpDetailsSchema.shape,
   id: idSchema,
   kind: z.enum(HELP_REQUEST_KINDS),
+  isAfterCancellation: z.boolean().optional(),
   accuracyM: accuracySchema,
   recordedAt: timeSchema.nullish(),
   requestedAt: timeSchema.nullish(),

@@ -26,6 +26,7 @@ import {
   openLatestHelpRequest,
   receiveHelpRecord,
   refreshHelpRequest,
+  restoreRequestOfMessage,
   retryQueuedSubmission,
   sendHelpCancellation,
   sendHelpDetails,
@@ -53,7 +54,10 @@ const FRAME_HANDLERS = {
   'alert:new': receiveAlert,
   'directory:changed': receiveDirectoryChange,
   'helpRequest:state': receiveHelpRecord,
-  'message:new': handleMessageFrame,
+  'message:new': (store, message) => {
+    handleMessageFrame(store, message);
+    restoreRequestOfMessage(store, message);
+  },
   'tip:updated': refreshTips,
   'walk:state': receiveWalk,
   error: handleErrorFrame,

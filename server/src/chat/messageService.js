@@ -13,9 +13,10 @@ import {
 } from './queries.js';
 import { getSenderType, publishConversation, requireConversation } from './service.js';
 import { queueReplyPush } from '../channels/push/replyPush.js';
+import { recordMemberMessage } from '../helpRequests/service.js';
 import { publishHelpRequest } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
-import { ApiError, createRateLimitError, requireRecord } from '../infrastructure/errors.js';
+import { createRateLimitError, requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected } from '../infrastructure/presence/service.js';
 import { publishFrame } from '../infrastructure/realtime/events.js';
 import {
@@ -43,16 +44,6 @@ async function enforceRateLimit(client, conversationId, now) {
   }
 }
 
-/**
- * Dispatch no longer sees a closed help request, so the member must not be told that a message to
- * it was sent.
- */
-function rejectClosedHelpRequest({ helpRequestId, helpRequestClosedAt }) {
-  if (helpRequestClosedAt) {
-    throw new ApiError(409, 'invalid_state', `Help request ${helpRequestId} is closed`);
-  }
-}
-
 async function getWaitingChanges(context, client, { device }, conversation) {
   if (!device) {
     return { waitingSince: null, needsEscalation: false };
@@ -71,9 +62,9 @@ async function publishUnreadCount(client, { helpRequestId }) {
   }
 }
 
-async function publishMessage(client, { ownerDeviceId }, message) {
+async function publishMessage(client, { ownerDeviceId, helpRequestId }, message) {
   await publishFrame(client, [STAFF_TOPIC], { type: 'message:new', data: message });
-  const memberFrame = { type: 'message:new', data: toMemberView(message) };
+  const memberFrame = { type: 'message:new', data: { ...toMemberView(message), helpRequestId } };
   await publishFrame(client, [getDeviceTopic(ownerDeviceId)], memberFrame);
 }
 
@@ -104,9 +95,10 @@ export async function storeMessage(context, client, participant, request) {
     });
     await queueReplyPush(context, client, ownership, id);
   } else {
-    rejectClosedHelpRequest(ownership);
+    if (ownership.helpRequestId) {
+      await recordMemberMessage(client, ownership.helpRequestId);
+    }
     await enforceRateLimit(client, conversationId, now);
-    await publishUnreadCount(client, ownership);
   }
 
   const sentAt = getLatestTime([now, addDuration(conversation.lastMessageAt ?? 0, 1)]);

@@ -14,6 +14,7 @@ import { sendCreation } from '../infrastructure/http/responses.js';
 
 const historySchema = z.object({ since: timeSchema.optional() });
 const statusSchema = z.object({ status: z.enum(CONVERSATION_STATUSES) });
+const statusChangeSchema = statusSchema.extend({ seenUntil: timeSchema.optional() });
 const filterSchema = statusSchema.partial().extend({ isWaiting: z.stringbool().default(false) });
 
 function handleHistoryRequest({ pool }, request) {
@@ -61,7 +62,7 @@ export function registerConversationRoutes(app, context) {
   );
 
   app.patch('/staff/conversations/:id', STAFF, (request) => {
-    const { status } = statusSchema.parse(request.body);
-    return changeConversationStatus(context, request.staffUser, parsePathId(request), status);
+    const change = statusChangeSchema.parse(request.body);
+    return changeConversationStatus(context, request.staffUser, parsePathId(request), change);
   });
 }

@@ -40,6 +40,15 @@ export function updateHelpRequest(database, id, changes) {
   return updateRow(database, 'help_requests', id, changes);
 }
 
+/** Returns undefined, and changes nothing, if the request is closed. */
+export function incrementRevision(database, id) {
+  return queryRow(
+    database,
+    'UPDATE help_requests SET revision = revision + 1 WHERE id = $1 AND closed_at IS NULL RETURNING id',
+    [id]
+  );
+}
+
 export function listDeviceHelpRequests(database, deviceId, page) {
   const sql = 'SELECT * FROM help_requests WHERE device_id = $1';
   return queryPage(database, { sql, parameters: [deviceId], timeColumn: 'created_at', page });
@@ -58,13 +67,14 @@ export function listClosedHelpRequests(database, page) {
 }
 
 /**
- * Returns the requests among `ids` whose device still exists. They are ordered by id so that two
- * group messages lock their conversations in the same order and cannot deadlock.
+ * Returns the queued requests among `ids` whose device still exists. They are ordered by id so that
+ * two group messages lock their conversations in the same order and cannot deadlock.
  */
 export function listReachableHelpRequests(database, ids) {
   return queryRows(
     database,
-    'SELECT * FROM help_requests WHERE id = ANY($1) AND device_id IS NOT NULL ORDER BY id',
+    `SELECT * FROM help_requests
+     WHERE id = ANY($1) AND closed_at IS NULL AND device_id IS NOT NULL ORDER BY id`,
     [ids]
   );
 }
@@ -80,6 +90,16 @@ export function listTimeline(database, helpRequestId) {
      WHERE help_request_id = $1 ORDER BY sequence_number`,
     [helpRequestId]
   );
+}
+
+export async function hasStaffNote(database, helpRequestId, staffName, note) {
+  const event = await queryRow(
+    database,
+    `SELECT id FROM help_request_events
+     WHERE help_request_id = $1 AND staff_name = $2 AND details->>'note' = $3`,
+    [helpRequestId, staffName, note]
+  );
+  return event !== undefined;
 }
 
 export function insertGroupMessageKey(database, id) {

@@ -1,19 +1,22 @@
-import { idSchema } from '@quadlight/common/schemas/fields.js';
+import { idSchema, noteSchema } from '@quadlight/common/schemas/fields.js';
 import { helpDetailsSchema, helpRequestSchema } from '@quadlight/common/schemas/helpRequests.js';
 import { messageSchema } from '@quadlight/common/schemas/messages.js';
 import { pointBatchSchema } from '@quadlight/common/schemas/tracking.js';
 import * as z from 'zod';
 
-import { findHelpRequest } from './queries.js';
 import {
   acknowledgeHelpRequest,
+  addHelpRequestNote,
+  muteHelpRequest,
+  resolveHelpRequest,
+  sendGroupMessage,
+} from './dispatchService.js';
+import { findHelpRequest } from './queries.js';
+import {
   addHelpPoints,
   cancelHelpRequest,
   extendHelpTracking,
-  muteHelpRequest,
-  resolveHelpRequest,
   saveHelpDetails,
-  sendGroupMessage,
   submitHelpRequest,
 } from './service.js';
 import {
@@ -29,7 +32,12 @@ import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCreation } from '../infrastructure/http/responses.js';
 
 const queueSchema = pageSchema.extend({ isClosed: z.stringbool().default(false) });
-const resolutionSchema = helpDetailsSchema.pick({ note: true }).default({});
+const revisionSchema = z.object({ revision: z.int().min(0).optional() });
+const acknowledgementSchema = revisionSchema
+  .extend({ shouldStayQueued: z.boolean().optional() })
+  .default({});
+const resolutionSchema = revisionSchema.extend({ note: helpDetailsSchema.shape.note }).default({});
+const helpNoteSchema = addIdField(noteSchema);
 const groupMessageSchema = addIdField(
   messageSchema.extend({ helpRequestIds: z.array(idSchema).min(1).max(5000) })
 );
@@ -82,14 +90,22 @@ export function registerHelpDispatchRoutes(app, context) {
     getHelpRequestDetail(context, parsePathId(request))
   );
 
-  app.post('/staff/help-requests/:id/acknowledge', STAFF, async (request) =>
-    reloadStaffView(await acknowledgeHelpRequest(context, request.staffUser, parsePathId(request)))
-  );
+  app.post('/staff/help-requests/:id/acknowledge', STAFF, async (request) => {
+    const fields = acknowledgementSchema.parse(request.body);
+    const id = parsePathId(request);
+    return reloadStaffView(await acknowledgeHelpRequest(context, request.staffUser, id, fields));
+  });
 
   app.post('/staff/help-requests/:id/resolve', STAFF, async (request) => {
-    const { note } = resolutionSchema.parse(request.body);
+    const fields = resolutionSchema.parse(request.body);
     const id = parsePathId(request);
-    return reloadStaffView(await resolveHelpRequest(context, request.staffUser, id, note));
+    return reloadStaffView(await resolveHelpRequest(context, request.staffUser, id, fields));
+  });
+
+  app.post('/staff/help-requests/:id/notes', STAFF, async (request) => {
+    const note = helpNoteSchema.parse(request.body);
+    const { id } = await addHelpRequestNote(context, request.staffUser, parsePathId(request), note);
+    return getHelpRequestDetail(context, id);
   });
 
   app.post('/staff/help-requests/:id/mute', STAFF, async (request) =>

@@ -39,20 +39,27 @@ const MEMBER_FIELDS = [
   'alarmedAt',
   'acknowledgedAt',
   'endedAt',
+  'closedAt',
   'trackingEndsAt',
 ];
 const STAFF_FIELDS = [
   ...MEMBER_FIELDS,
+  'revision',
   'requestCount',
   'unreadCount',
   'acknowledgedBy',
   'mutedUntil',
-  'closedAt',
 ];
+
+/** An urgent change clears `acknowledgedAt` and keeps `acknowledgedBy`. A submission clears both. */
+function hasUnseenChange({ acknowledgedBy, acknowledgedAt, closedAt }) {
+  return acknowledgedBy !== null && !acknowledgedAt && !closedAt;
+}
 
 export async function toMemberView(context, helpRequest) {
   return {
     ...pickFields(helpRequest, MEMBER_FIELDS),
+    hasUnseenChange: hasUnseenChange(helpRequest),
     isConsoleConnected: await isConsoleConnected(context, context.pool),
     serverTime: context.clock.getCurrentTime(),
   };
@@ -64,6 +71,7 @@ export async function toStaffView(context, helpRequest) {
   const isMuted = isMutedAt(helpRequest, now);
   return {
     ...pickFields(helpRequest, STAFF_FIELDS),
+    hasUnseenChange: hasUnseenChange(helpRequest),
     isAlarming: !acknowledgedAt && !closedAt && !isMuted,
     isDeviceDeleted: deviceId === null,
     proximity: await loadProximity(context, helpRequest),

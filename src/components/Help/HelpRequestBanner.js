@@ -6,15 +6,18 @@ import { View } from 'react-native';
 import { useHelpStatus } from './HelpRequestScreen.js';
 import { helpRequestAtom } from '../../state/help/atoms.js';
 import { hasRequestEnded } from '../../state/help/rules.js';
-import { unreadHelpCountAtom } from '../../state/help/selectors.js';
+import { undeliveredInputAtom, unreadHelpCountAtom } from '../../state/help/selectors.js';
 import { createStylesHook, SPACING } from '../../styles/theme.js';
 import { Badge } from '../ui/Badge.js';
 import { ListRow } from '../ui/ListRow.js';
 
-function RequestRow({ request, unreadCount }) {
+const UNDELIVERED_APPEARANCE = { icon: 'alert-circle', tone: 'warning' };
+
+function RequestRow({ request, unreadCount, hasUndeliveredInput }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, icon, tone } = useHelpStatus(request);
+  const { status, ...appearance } = useHelpStatus(request);
+  const { icon, tone } = hasUndeliveredInput ? UNDELIVERED_APPEARANCE : appearance;
   const styles = useStyles(tone);
   const unreadLabel = t('messages.unread', { count: unreadCount });
 
@@ -23,7 +26,9 @@ function RequestRow({ request, unreadCount }) {
       icon={icon}
       tone={tone}
       title={t('help.bannerTitle')}
-      description={t(`help.statuses.${status}.title`)}
+      description={
+        hasUndeliveredInput ? t('help.undelivered.title') : t(`help.statuses.${status}.title`)
+      }
       onPress={() => navigation.navigate('HelpRequest')}
       style={styles.row}>
       {unreadCount > 0 && (
@@ -35,15 +40,23 @@ function RequestRow({ request, unreadCount }) {
   );
 }
 
-/** Links Home to the request. An ended 'call' request is hidden unless it has unread messages. */
+/** Links Home to the request. An ended 'call' request is hidden unless it needs attention. */
 export function HelpRequestBanner() {
   const request = useAtomValue(helpRequestAtom);
   const unreadCount = useAtomValue(unreadHelpCountAtom);
+  const hasUndeliveredInput = useAtomValue(undeliveredInputAtom) !== null;
+  const needsAttention = unreadCount > 0 || hasUndeliveredInput;
 
-  if (!request || (request.kind === 'call' && hasRequestEnded(request) && unreadCount === 0)) {
+  if (!request || (request.kind === 'call' && hasRequestEnded(request) && !needsAttention)) {
     return null;
   }
-  return <RequestRow request={request} unreadCount={unreadCount} />;
+  return (
+    <RequestRow
+      request={request}
+      unreadCount={unreadCount}
+      hasUndeliveredInput={hasUndeliveredInput}
+    />
+  );
 }
 
 const useStyles = createStylesHook((theme, tone) => ({

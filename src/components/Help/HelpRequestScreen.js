@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
-import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +8,16 @@ import { QuietControl } from './QuietControl.js';
 import { SendForHelpRow } from './SendForHelp.js';
 import { CancelRequestButton } from './components/CancelRequestButton.js';
 import { EmergencyNumberOffer } from './components/EmergencyNumberOffer.js';
+import { EndedRequestActions, UndeliveredInputNotice } from './components/EndedRequest.js';
 import { LocationSharing } from './components/LocationSharing.js';
 import { QuickAnswers } from './components/QuickAnswers.js';
 import { StatusLine } from './components/StatusLine.js';
 import { isNetworkOnlineAtom } from '../../state/connection/atoms.js';
-import {
-  dismissHelpRequest,
-  startHelpCountdown,
-  submitHelpRequest,
-} from '../../state/help/actions.js';
+import { startHelpCountdown, submitHelpRequest } from '../../state/help/actions.js';
 import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../../state/help/atoms.js';
-import { getHelpStatus, hasRequestEnded, isRequestActive } from '../../state/help/rules.js';
+import { getHelpStatus, isRequestActive } from '../../state/help/rules.js';
 import {
+  canAnswerAfterCancellationAtom,
   hasHelpMessagesAtom,
   isHelpContactLostAtom,
   isSubmissionQueuedAtom,
@@ -31,7 +28,6 @@ import { AlertBanners } from '../Home/components/AlertBanners.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useNow } from '../hooks/useNow.js';
 import { usePositionWatch } from '../hooks/usePositionWatch.js';
-import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { Notice } from '../ui/Notice.js';
 import { PillBar } from '../ui/PillBar.js';
@@ -51,7 +47,11 @@ const STATUS_PRESENTATIONS = {
   noConsole: { icon: 'account-off', tone: 'warning', shouldOfferEmergencyNumber: true },
   unanswered: { icon: 'clock-alert', tone: 'warning', shouldOfferEmergencyNumber: true },
   acknowledged: { icon: 'account-check', tone: 'success' },
+  changeWaiting: { icon: 'timer-sand', tone: 'info' },
+  changeNoConsole: { icon: 'account-off', tone: 'warning', shouldOfferEmergencyNumber: true },
+  changeUnanswered: { icon: 'clock-alert', tone: 'warning', shouldOfferEmergencyNumber: true },
   cancelling: { icon: 'clock-outline', tone: 'neutral' },
+  cancellationUnseen: { icon: 'timer-sand', tone: 'neutral' },
   cancelled: { icon: 'close-circle', tone: 'neutral' },
   resolved: { icon: 'check-circle', tone: 'neutral' },
 };
@@ -102,7 +102,7 @@ function StatusPillBar({ request }) {
 }
 
 /** Shows the status, details and actions of `request`, most urgent first. */
-function RequestPanel({ request, style, onLayout }) {
+function RequestPanel({ request, actions, style, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef(null);
@@ -128,6 +128,8 @@ function RequestPanel({ request, style, onLayout }) {
       contentContainerStyle={styles.panelContent}>
       {isOffCampus && <EmergencyNumberOffer isOffCampus />}
       <StatusCard kind={kind} {...presentation} />
+      <UndeliveredInputNotice />
+      {actions}
       {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
       {isActive && kind === 'silent' && <TrackingNotice />}
       {isActive && <QuickAnswers request={request} />}
@@ -152,37 +154,13 @@ function RequestPanel({ request, style, onLayout }) {
   );
 }
 
-function EndedRequestActions({ request }) {
-  const { t } = useTranslation();
-  const store = useStore();
-  const navigation = useNavigation();
-
-  function closeRequest() {
-    navigation.popToTop();
-    dismissHelpRequest(store);
-  }
-
-  return (
-    <>
-      <Button
-        tone="emergency"
-        icon="message-alert"
-        label={t('help.askAgain')}
-        onPress={() => startHelpCountdown(store)}
-      />
-      {hasRequestEnded(request) && (
-        <Button variant="outlined" label={t('common.done')} onPress={closeRequest} />
-      )}
-    </>
-  );
-}
-
 export function HelpRequestScreen() {
   const { t } = useTranslation();
   const store = useStore();
   const styles = useStyles();
   const request = useAtomValue(helpRequestAtom);
   const hasMessages = useAtomValue(hasHelpMessagesAtom);
+  const canAnswer = useAtomValue(canAnswerAfterCancellationAtom);
   const [isStatusClipped, setIsStatusClipped] = useState(false);
   usePositionWatch();
 
@@ -198,6 +176,7 @@ export function HelpRequestScreen() {
   const titleBar = (
     <PillBar title={t('help.title')} trailing={isActive && <CancelRequestButton />} />
   );
+  const endedActions = <EndedRequestActions request={request} />;
   const messageInput = (
     <MessageInput
       conversationKey={HELP_CONVERSATION_KEY}
@@ -210,9 +189,10 @@ export function HelpRequestScreen() {
     <Screen
       isScrollable={false}
       header={isStatusClipped ? <StatusPillBar request={request} /> : titleBar}
-      footer={isActive ? messageInput : <EndedRequestActions request={request} />}>
+      footer={isActive || canAnswer ? messageInput : endedActions}>
       <RequestPanel
         request={request}
+        actions={canAnswer && endedActions}
         onLayout={({ nativeEvent }) =>
           setIsStatusClipped(nativeEvent.layout.height < STATUS_MIN_HEIGHT)
         }

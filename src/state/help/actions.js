@@ -12,6 +12,7 @@ import {
 import { ANSWER_FIELDS, applySubmission, getRequestId, isRequestActive } from './rules.js';
 import {
   cancellationEntriesAtom,
+  detailEntriesAtom,
   helpMessageEntriesAtom,
   helpTrackAtom,
   pendingExtensionCountAtom,
@@ -23,7 +24,12 @@ import { getConversation, removeConversation, saveMessageDraft } from '../chat/a
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
 import { isForegroundAtom } from '../device/atoms.js';
-import { addToOutbox, discardOutboxEntry, flushOutbox } from '../outbox/actions.js';
+import {
+  addToOutbox,
+  discardOutboxEntry,
+  flushOutbox,
+  retryOutboxEntry,
+} from '../outbox/actions.js';
 import { getPositionMessage, refreshPosition } from '../position/actions.js';
 import { isLocationGrantedAtom, knownPositionAtom } from '../position/selectors.js';
 import { i18nAtom } from '../profile/selectors.js';
@@ -85,24 +91,26 @@ function discardSupersededEntries(store, kind) {
 
 /**
  * Sends a request of `kind`. It awaits nothing, and each submission has a new outbox subject, so
- * no fix, storage write or earlier entry can delay it.
+ * no fix, storage write or earlier entry can delay it. A new request starts with `details`.
  */
-export function submitHelpRequest(store, kind) {
+export function submitHelpRequest(store, kind, details = {}) {
   const previousRequest = store.get(helpRequestAtom);
   const id = getServices(store).createId();
   const submission = { id, kind, requestedAt: new Date().toISOString() };
-  const request = applySubmission(previousRequest, submission);
+  const request = applySubmission(previousRequest, submission, details);
   const payload = {
     ...submission,
     ...request.details,
     ...store.get(helpProfileAtom),
     ...store.get(knownPositionAtom),
+    isAfterCancellation: previousRequest?.isCancelled,
   };
 
   discardSupersededEntries(store, kind);
   addToOutbox(store, { type: 'helpSubmission', id, payload });
   saveStoredValue(store, helpRequestAtom, request);
   if (!isRequestActive(previousRequest)) {
+    store.get(detailEntriesAtom).forEach((entry) => discardOutboxEntry(store, entry.id));
     removeHelpConversation(store);
   }
   flushOutbox(store);
@@ -120,14 +128,21 @@ export function stopHelpCountdown(store) {
   stopCountdownTrack(store);
 }
 
-export function sendSilentRequest(store) {
+export function sendSilentRequest(store, details) {
   const { localNotifications, crashReporter } = getServices(store);
-  submitHelpRequest(store, 'silent');
+  submitHelpRequest(store, 'silent', details);
   restartHelpTrack(store);
   // After the two calls above, so that quiet mode and the tracker stay on without a gap.
   stopHelpCountdown(store);
   localNotifications.cancelAllNotifications().catch(crashReporter.reportError);
   openScreen(store, 'HelpRequest');
+}
+
+/** Sends a new request with the answers and messages that came too late for the closed one. */
+export function resendUndeliveredInput(store, { details, messageEntries }) {
+  stopTools(store);
+  sendSilentRequest(store, details);
+  messageEntries.forEach((entry) => retryOutboxEntry(store, entry.id));
 }
 
 /** Sends at once if the member locks the phone during the countdown, which suspends its timer. */

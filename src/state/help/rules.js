@@ -26,13 +26,13 @@ export function getRequestId({ record, submissionId }) {
 }
 
 /** Returns the request after `submission`. A call never downgrades an active silent request. */
-export function applySubmission(request, { id, kind, requestedAt }) {
+export function applySubmission(request, { id, kind, requestedAt }, details) {
   const isRepeat = isRequestActive(request);
   return {
     kind: isRepeat && request.kind === 'silent' ? 'silent' : kind,
     submissionId: id,
     requestedAt,
-    details: isRepeat ? request.details : EMPTY_DETAILS,
+    details: isRepeat ? request.details : { ...EMPTY_DETAILS, ...details },
     isCancelled: false,
     record: null,
   };
@@ -51,6 +51,13 @@ export function pickDetails({ isHiding, isHurt, isFollowed, room }) {
   return { isHiding, isHurt, isFollowed, room: room ?? '' };
 }
 
+/** Returns the answers and the room that the member gave and the server's `record` lacks. */
+export function pickUndeliveredDetails({ details, record }) {
+  return Object.fromEntries(
+    Object.entries(details).filter(([field, value]) => value && value !== record[field])
+  );
+}
+
 /** Returns the request for a `record` that the phone has no copy of. */
 export function createRequestFromRecord(record) {
   const { id, kind, state, alarmedAt, receivedAt } = record;
@@ -65,26 +72,41 @@ export function createRequestFromRecord(record) {
   };
 }
 
+function isSeen({ acknowledgedAt, closedAt }) {
+  return Boolean(acknowledgedAt || closedAt);
+}
+
 /** Responses and frames arrive in any order. Only a later `alarmedAt` reopens a request. */
 export function isRecordOutdated(record, knownRecord) {
   const order =
     getElapsedMs(knownRecord.alarmedAt, record.alarmedAt) ||
     STATE_RANKS[record.state] - STATE_RANKS[knownRecord.state] ||
+    Boolean(record.closedAt) - Boolean(knownRecord.closedAt) ||
+    isSeen(record) - isSeen(knownRecord) ||
     getElapsedMs(knownRecord.serverTime, record.serverTime);
   return order < 0;
 }
 
+function getChangeStatus(record, now) {
+  if (!record.isConsoleConnected) {
+    return 'changeNoConsole';
+  }
+  const waitMs = getServerAgeMs(record, record.alarmedAt, now);
+  return waitMs < ACKNOWLEDGEMENT_TIMEOUT_MS ? 'changeWaiting' : 'changeUnanswered';
+}
+
 /**
  * Returns what the member is told. Before the server's confirmation it is 'sending', 'unreachable'
- * or 'failed'; then 'waiting', 'noConsole', 'unanswered' or 'acknowledged'; and at the end
- * 'cancelling', 'cancelled' or 'resolved'. `isQueued` tells whether the outbox is still trying.
+ * or 'failed'; then 'waiting', 'noConsole', 'unanswered' or 'acknowledged'; after an urgent answer
+ * one of getChangeStatus; and at the end 'cancelling', 'cancellationUnseen', 'cancelled' or
+ * 'resolved'. `isQueued` tells whether the outbox is still trying.
  */
 export function getHelpStatus(request, { now, isQueued, isOnline }) {
   const { record, requestedAt, isCancelled } = request;
   const waitMs = Math.abs(getElapsedMs(requestedAt, now));
 
   if (hasRequestEnded(request)) {
-    return record.state;
+    return record.state === 'cancelled' && !isSeen(record) ? 'cancellationUnseen' : record.state;
   }
   if (isCancelled) {
     return 'cancelling';
@@ -97,6 +119,9 @@ export function getHelpStatus(request, { now, isQueued, isOnline }) {
   }
   if (record.state === 'acknowledged') {
     return 'acknowledged';
+  }
+  if (record.hasUnseenChange) {
+    return getChangeStatus(record, now);
   }
   if (!record.isConsoleConnected) {
     return 'noConsole';

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import { HELP_CONVERSATION_KEY, helpRequestAtom, helpSyncStatusAtom } from './atoms.js';
-import { hasRequestEnded } from './rules.js';
+import { hasRequestEnded, pickUndeliveredDetails } from './rules.js';
 import { selectMessageRows, selectUnreadCount } from '../chat/selectors.js';
 import { isNetworkOnlineAtom } from '../connection/atoms.js';
 import { isDisconnectedAtom } from '../connection/selectors.js';
@@ -28,9 +28,34 @@ export const isSubmissionQueuedAtom = atom((get) =>
   )
 );
 
+/** A cancelled request is unfinished until dispatch closes it, because they may still write. */
 export const hasUnfinishedRequestAtom = atom((get) => {
   const request = get(helpRequestAtom);
-  return request !== null && !hasRequestEnded(request);
+  return request !== null && !request.record?.closedAt;
+});
+
+/** True while the member can answer a dispatcher who wrote after the cancellation. */
+export const canAnswerAfterCancellationAtom = atom((get) => {
+  const { state, endedAt, closedAt } = get(helpRequestAtom)?.record ?? {};
+  return (
+    state === 'cancelled' &&
+    !closedAt &&
+    get(messageRowsAtom).some(({ sender, time }) => sender === 'staff' && time >= endedAt)
+  );
+});
+
+/** The `{details, messageEntries}` that dispatch lacked when it closed the request, or null. */
+export const undeliveredInputAtom = atom((get) => {
+  const request = get(helpRequestAtom);
+  if (!request || !hasRequestEnded(request)) {
+    return null;
+  }
+  const details = pickUndeliveredDetails(request);
+  const messageEntries = get(helpMessageEntriesAtom).filter(
+    ({ refusal }) => refusal?.code === 'request_closed'
+  );
+  const isEmpty = Object.keys(details).length === 0 && messageEntries.length === 0;
+  return isEmpty ? null : { details, messageEntries };
 });
 
 /** True when the socket is closed and HTTP polling fails too, or the phone is offline. */

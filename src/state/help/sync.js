@@ -29,6 +29,7 @@ import {
   hasUnfinishedRequestAtom,
   isSubmissionQueuedAtom,
   pendingHelpMessageCountAtom,
+  undeliveredInputAtom,
 } from './selectors.js';
 import { ApiError } from '../../api/errors.js';
 import {
@@ -59,7 +60,7 @@ function isOfLatestSubmission(store, entry) {
   return entry.subject === store.get(helpRequestAtom)?.submissionId;
 }
 
-/** A submission can reopen a cancelled request, whose `record` keeps its earlier details. */
+/** A submission can join an open request of which the phone has no copy, and so get its details. */
 function adoptServerDetails(store, record) {
   const unsentChanges = store.get(detailEntriesAtom).map((entry) => entry.payload.changes);
   updateHelpRequest(store, { details: Object.assign(pickDetails(record), ...unsentChanges) });
@@ -203,11 +204,21 @@ const restoreOpenRequest = createSyncAction((store) => restoreRequest(store, isH
 /** Recovers even a dismissed request, since a dispatcher can write after its end. */
 const restoreLatestRequest = createSyncAction((store) => restoreRequest(store, () => true));
 
-/** Dismisses a request ENDED_REQUEST_MAX_AGE_MS after its end, so that its quiet mode ends too. */
+/** Recovers a dismissed request when a dispatcher writes to it. */
+export function restoreRequestOfMessage(store, { sender, helpRequestId }) {
+  if (sender === 'staff' && helpRequestId) {
+    restoreLatestRequest(store);
+  }
+}
+
+/**
+ * Dismisses a request ENDED_REQUEST_MAX_AGE_MS after its end, so that its quiet mode ends too. One
+ * with undelivered input stays, because the member may not have seen that yet.
+ */
 export function dismissOldHelpRequest(store) {
   const record = store.get(helpRequestAtom)?.record;
   const ageMs = record?.endedAt ? getServerAgeMs(record, record.endedAt, Date.now()) : 0;
-  if (ageMs >= ENDED_REQUEST_MAX_AGE_MS) {
+  if (ageMs >= ENDED_REQUEST_MAX_AGE_MS && !store.get(undeliveredInputAtom)) {
     dismissHelpRequest(store);
   }
 }

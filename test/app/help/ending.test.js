@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { closeSocket } from '../../../src/state/connection/actions.js';
 import { replyAsStaff, sendMessage, expectShownMessages } from '../../support/app/chat.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
@@ -71,16 +72,20 @@ test('asking again withdraws a cancellation that was not sent', async () => {
   expect(timeline.map(({ type }) => type)).toEqual(['requested', 'repeated']);
 });
 
-test('a reopened request shows the answers that dispatch still has', async () => {
-  await renderDeliveredRequest();
+test('a request after an unsent cancellation has none of the earlier answers', async () => {
+  const { services, store } = await renderDeliveredRequest();
   await pressControl('checkbox', "I'm hurt");
+  await expectEmptyOutbox(store);
+  services.network.setOnline(false);
+  await pressControl('checkbox', "I'm hiding");
   await cancelRequest();
-  await waitForStatus('cancelled');
-
   await repeatRequest();
-  await waitForStatus('noConsole');
 
-  expect(screen.getByRole('checkbox', { name: "I'm hurt" })).toBeChecked();
+  services.network.setOnline(true);
+
+  await expectEmptyOutbox(store);
+  await expectQueuedRequest({ requestCount: 2, isHurt: false, isHiding: false });
+  expect(screen.getByRole('checkbox', { name: "I'm hurt" })).not.toBeChecked();
 });
 
 test('a delayed cancellation does not end the request made after it', async () => {
@@ -109,16 +114,31 @@ test('a delayed submission does not reopen the request cancelled after it', asyn
   await expectQueuedRequest({ state: 'cancelled', requestCount: 2 });
 });
 
-test('an answer that arrives after the resolution leaves nothing in the outbox', async () => {
-  const { services, store } = await renderDeliveredRequest();
+test('what arrives after the resolution is listed, and can be sent with a new request', async () => {
+  const { services } = await renderDeliveredRequest();
   services.network.setOnline(false);
   await pressControl('checkbox', "I'm hurt");
+  await sendMessage('He came back');
   await runStaffAction('resolve');
-
   services.network.setOnline(true);
+  await screen.findByText("I'm hurt · 1 message");
 
-  await waitForStatus('resolved');
-  await expectEmptyOutbox(store);
+  await pressButton('Ask again and send it');
+
+  await expectQueuedRequest({ isAlarming: true, isHurt: true, unreadCount: 1 });
+});
+
+test('a member who cancelled and left can answer a dispatcher who checks on them', async () => {
+  await renderDeliveredRequest();
+  await cancelRequest();
+  await pressButton('Done');
+  await replyAsStaff('Are you safe?');
+  await pressButton(/Your help request/);
+  await screen.findByText('Are you safe?');
+
+  await sendMessage('No');
+
+  await expectQueuedRequest({ state: 'cancelled', unreadCount: 1 });
 });
 
 test('Done removes an ended request from Home', async () => {
@@ -132,9 +152,10 @@ test('Done removes an ended request from Home', async () => {
 });
 
 test("tapping a push shows a dispatcher's message on a dismissed request", async () => {
-  const { services } = await renderDeliveredRequest();
+  const { services, store } = await renderDeliveredRequest();
   await cancelRequest();
   await pressButton('Done');
+  closeSocket(store);
   await replyAsStaff('Are you safe?');
 
   services.pushGateway.tapNotification({ helpRequestId: (await getQueuedRequest()).id });

@@ -18,6 +18,7 @@ const RECORD_HISTORY = [
   { state: 'open', alarmedAt: 0, serverTime: 3 },
   { state: 'acknowledged', alarmedAt: 0, serverTime: 2 },
   { state: 'cancelled', alarmedAt: 0, serverTime: 11 },
+  { state: 'cancelled', alarmedAt: 0, serverTime: 9, acknowledgedAt: 8 },
   { state: 'open', alarmedAt: 10, serverTime: 10, isConsoleConnected: false },
   { state: 'open', alarmedAt: 10, serverTime: 14, isConsoleConnected: true },
   { state: 'acknowledged', alarmedAt: 10, serverTime: 13 },
@@ -65,4 +66,18 @@ test.each([
   const request = { requestedAt: START_MS, record: null };
 
   expect(getHelpStatus(request, { now: START_MS + elapsedMs, ...conditions })).toBe(expectedStatus);
+});
+
+test.each([
+  ['changeWaiting', { alarmedAt: START_MS }],
+  ['changeUnanswered', { alarmedAt: START_MS - ACKNOWLEDGEMENT_TIMEOUT_MS }],
+  ['changeNoConsole', { isConsoleConnected: false }],
+  ['cancellationUnseen', { state: 'cancelled' }],
+  ['cancelled', { state: 'cancelled', acknowledgedAt: START_MS }],
+])('an hour-old request that changed is %s with %j', (expectedStatus, fields) => {
+  const times = { serverTime: START_MS, receivedAt: START_MS };
+  const record = { ...OPEN_RECORD, ...times, hasUnseenChange: true, ...fields };
+  const request = { requestedAt: START_MS - HOUR_MS, record };
+
+  expect(getHelpStatus(request, { now: START_MS })).toBe(expectedStatus);
 });

@@ -22,7 +22,7 @@ import {
   expectQueuedRequest,
   waitForStatus,
 } from '../../support/app/help.js';
-import { pressButton } from '../../support/app/renderApp.js';
+import { pressButton, pressControl } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
 function queryTextButton() {
@@ -80,6 +80,17 @@ test('an acknowledgement withdraws the offer on campus', async () => {
   await renderAcknowledgedRequest();
 
   expect(queryTextButton()).toBeNull();
+});
+
+test('an urgent answer after the acknowledgement is unseen until the next one', async () => {
+  await renderAcknowledgedRequest();
+
+  await pressControl('checkbox', "I'm hurt");
+  await waitForStatus('changeUnseen');
+  expect(queryTextButton()).toBeOnTheScreen();
+  await runStaffAction('acknowledge');
+
+  expect(await waitForStatus('acknowledged')).toBeOnTheScreen();
 });
 
 test('a stale record does not undo the acknowledgement', async () => {

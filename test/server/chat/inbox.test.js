@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { openChat } from './support.js';
 import { pushReply } from '../../../server/src/channels/push/replyPush.js';
-import { expectFields } from '../../support/assertions.js';
+import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 
 const server = await startFileServer();
@@ -62,6 +62,19 @@ test('a message reopens a closed chat', async () => {
   await chat.postMessage();
 
   expectFields(await chat.getInboxEntry(), { status: 'open' });
+});
+
+test('a chat is not closed over a message that the dispatcher has not seen', async () => {
+  const chat = await openChat(server);
+  const { body: seenMessage } = await chat.postMessage();
+  await chat.postMessage();
+
+  const response = await dispatcher.patch(`/staff/conversations/${chat.conversationId}`, {
+    status: 'closed',
+    seenUntil: seenMessage.sentAt,
+  });
+
+  expectError(response, 409, 'unseen_change');
 });
 
 test('an unread reply is pushed without its text', async () => {

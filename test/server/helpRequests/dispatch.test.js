@@ -158,3 +158,45 @@ test('a message to a closed request is refused, since nobody would see it', asyn
 
   expectError(response, 409, 'invalid_state');
 });
+
+test('a group message skips a request that was resolved meanwhile', async () => {
+  await postAction('resolve');
+
+  const { body } = await server.dispatcher.post('/staff/help-requests/messages', {
+    helpRequestIds: [request.id],
+    body: 'Walk out now.',
+  });
+
+  assert.deepEqual(body, { sentCount: 0 });
+});
+
+const postNote = (staff, action, fields) =>
+  staff.post(`/staff/help-requests/${request.id}/${action}`, fields);
+const listNotes = async () =>
+  (await getDetail()).timeline.flatMap(({ details }) => details.note ?? []).sort();
+
+test('two dispatchers who resolve at once keep both notes', async () => {
+  await Promise.all([
+    postNote(server.dispatcher, 'resolve', { note: 'Escorted home' }),
+    postNote(server.admin, 'resolve', { note: 'Suspect detained' }),
+  ]);
+
+  assert.deepEqual(await listNotes(), ['Escorted home', 'Suspect detained']);
+});
+
+test('a retried resolution stores its note once', async () => {
+  await postNote(server.dispatcher, 'resolve', { note: 'Escorted home' });
+
+  await postNote(server.dispatcher, 'resolve', { note: 'Escorted home' });
+
+  assert.deepEqual(await listNotes(), ['Escorted home']);
+});
+
+test('a closed request stores a retried note once', async () => {
+  const note = { id: randomUUID(), note: 'Case 27-114' };
+  await postAction('resolve');
+
+  await Promise.all([1, 2].map(() => postNote(server.dispatcher, 'notes', note)));
+
+  assert.deepEqual(await listNotes(), ['Case 27-114']);
+});

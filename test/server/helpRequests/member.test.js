@@ -118,3 +118,37 @@ test('a request with impossible phone times is still accepted', async () => {
 
   assert.equal((await postHelpRequest(device, times)).status, 201);
 });
+
+async function cancelAnsweredRequest() {
+  const { body: request } = await postHelpRequest(device, { isHurt: true, room: '204' });
+  await device.post(`/device/help-requests/${request.id}/cancel`);
+  return request;
+}
+
+test('a new request has none of the answers of a cancelled one', async () => {
+  await cancelAnsweredRequest();
+
+  const { body } = await postHelpRequest(device, { isHiding: true });
+
+  expectFields(body, { state: 'open', isHiding: true, isHurt: false, room: null });
+});
+
+test('the timeline keeps the answers of a cancelled request', async () => {
+  const request = await cancelAnsweredRequest();
+
+  await postHelpRequest(device);
+
+  expectFields((await getDetail(request)).timeline[0].details, { isHurt: true, room: '204' });
+});
+
+test('a late submission does not clear the answers of a newer one', async () => {
+  await postHelpRequest(device, { isHurt: true });
+
+  const { body } = await postHelpRequest(device, {
+    isAfterCancellation: true,
+    requestedAt: '2001-01-01T10:00:00Z',
+    sentAt: '2001-01-01T10:01:00Z',
+  });
+
+  expectFields(body, { isHurt: true });
+});

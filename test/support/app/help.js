@@ -19,6 +19,7 @@ export const STATUS_TITLES = {
   noConsole: 'No dispatcher is connected',
   unanswered: 'No dispatcher has answered yet',
   acknowledged: 'A dispatcher has seen this',
+  changeUnseen: "Your update hasn't been seen yet",
   cancelling: 'Cancelling',
   cancelled: 'You cancelled this request',
   resolved: 'Dispatch closed this request',

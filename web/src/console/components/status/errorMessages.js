@@ -24,6 +24,7 @@ const MESSAGES_BY_CODE = {
   not_found: 'This no longer exists. It may have been deleted.',
   already_exists: 'This already exists. Use a different one.',
   invalid_state: 'This has changed since you opened it. A colleague may have handled it already.',
+  unseen_change: 'Something new arrived from this phone. Read it first.',
   alert_ended: 'This alert has already ended. Send a new alert instead.',
   walk_already_open: 'This person already has a walk in progress.',
   last_police_contact: 'Every campus needs a police number. Add another one first.',
