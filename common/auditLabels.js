@@ -20,6 +20,7 @@ const PHRASES_BY_ACTION = {
   'district.update': 'changed the district settings',
   'helpRequest.acknowledge': 'acknowledged a help request',
   'helpRequest.mute': 'muted a phone’s help request alarm for an hour',
+  'helpRequest.note': 'added a note to a help request',
   'helpRequest.resolve': 'resolved a help request',
   'integration.create': 'created an integration key',
   'integration.revoke': 'revoked an integration key',

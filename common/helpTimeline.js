@@ -16,7 +16,9 @@ const EVENT_TITLES = {
   escalationFailed: 'Email to the duty mailbox failed',
   cancelled: 'Cancelled on the phone',
   cancellationSeen: 'Cancellation seen',
+  deviceDeleted: 'App data deleted on the phone',
   resolved: 'Resolved',
+  noted: 'Note added',
 };
 
 function describeDetails(details, formatTimestamp) {

@@ -14,7 +14,7 @@ import { sendCreation } from '../infrastructure/http/responses.js';
 
 const historySchema = z.object({ since: timeSchema.optional() });
 const statusSchema = z.object({ status: z.enum(CONVERSATION_STATUSES) });
-const statusChangeSchema = statusSchema.extend({ seenUntil: timeSchema.optional() });
+const statusChangeSchema = statusSchema.extend({ seenUntil: timeSchema.nullish() });
 const filterSchema = statusSchema.partial().extend({ isWaiting: z.stringbool().default(false) });
 
 function handleHistoryRequest({ pool }, request) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@quadlight/common/time.js';
+import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { randomUUID } from 'node:crypto';
 
 import { expect, test as baseTest } from '../../support/web/fixtures.js';
@@ -100,13 +100,36 @@ test('the member is told when staff start and stop typing', async ({ page, chat 
     .toMatchObject([{ on: true }, { on: false }]);
 });
 
-test('a failed reply can be retried after a reload', async ({ page, context, chat }) => {
-  await context.setOffline(true);
+/** Sends a reply that fails, and moves to another page. Replies fail until `page.unrouteAll()`. */
+async function leaveFailedReply(page) {
+  await page.route('**/messages', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue()
+  );
   await sendReply(page, 'Until ten.');
-  await expect(getMessages(page).last()).toContainText('Not sent');
-  await context.setOffline(false);
-  await page.reload();
+  await page.getByRole('link', { name: 'Tips' }).click();
+  await page.getByText('A reply was not sent.').waitFor();
+}
 
+test('a failed reply is retried from another page, also after a reload', async ({ page, chat }) => {
+  await leaveFailedReply(page);
+  await page.clock.install();
+  await page.reload();
+  await page.getByText('A reply was not sent.').waitFor();
+
+  await page.unrouteAll();
+  await page.clock.fastForward(5 * SECOND_MS);
+
+  await chat.socket.waitForFrame('message:new', ({ body }) => body === 'Until ten.');
+  await expect(page.getByText('A reply was not sent.')).toBeHidden();
+});
+
+test('a reply that has failed for 2 minutes waits for Retry', async ({ page, chat }) => {
+  await page.clock.install();
+  await leaveFailedReply(page);
+  await page.clock.fastForward(2 * MINUTE_MS);
+  await page.unrouteAll();
+
+  await getButton(page, 'Show reply').click();
   await getButton(page, 'Retry').click();
 
   await chat.socket.waitForFrame('message:new', ({ body }) => body === 'Until ten.');

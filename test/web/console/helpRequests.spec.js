@@ -2,7 +2,7 @@ import { formatCoordinates, offsetPosition } from '@quadlight/common/geometry.js
 import { createMapsUrl } from '@quadlight/common/mapLinks.js';
 import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 
-import { createPoint, NORTH_CAMPUS } from '../../support/records.js';
+import { createPoint, NORTH_CAMPUS, postAlert } from '../../support/records.js';
 import { expect, test as baseTest } from '../../support/web/fixtures.js';
 import { sendReply } from '../../support/web/interactions.js';
 import {
@@ -12,7 +12,12 @@ import {
   getQueueRows,
   getRows,
 } from '../../support/web/locators.js';
-import { createBuildings, createHelpRequest, LIBRARY } from '../../support/web/queueRecords.js';
+import {
+  createBuildings,
+  createHelpRequest,
+  LIBRARY,
+  postMemberMessage,
+} from '../../support/web/queueRecords.js';
 
 const test = baseTest.extend({
   /** `openRequest(fields)` creates a help request and opens it from the queue. */
@@ -34,9 +39,13 @@ async function getRequestState(device) {
   return (await device.get('/device/help-requests')).body[0].state;
 }
 
-async function resolveRequest(page) {
+async function typeResolutionNote(page) {
   await getButton(page, 'Resolve').click();
   await getField(page, 'What happened?').fill('Escorted to the car.');
+}
+
+async function resolveRequest(page) {
+  await typeResolutionNote(page);
   await getButton(page.getByRole('dialog'), 'Resolve').click();
   await page.getByText('Nothing needs attention').waitFor();
 }
@@ -128,6 +137,62 @@ test('a cancellation stays in the queue until it is acknowledged', async ({
   await getButton(page, 'Acknowledge the cancellation').click();
 
   await expect(page.getByText('Nothing needs attention')).toBeVisible();
+});
+
+test('a dispatcher can keep a cancellation and text the person', async ({ page, openRequest }) => {
+  const { id, device } = await openRequest();
+  await device.post(`/device/help-requests/${id}/cancel`);
+
+  await getButton(page, 'Check on them').click();
+  await sendReply(page, 'Are you safe?');
+
+  await expect(getMessages(page)).toHaveText([/Are you safe\?.*Sent/]);
+  await expect(getQueueRows(page)).toHaveText([/Dana Ortiz has it.*Cancelled on the phone/]);
+});
+
+test('Resolve stops at a message sent while the note was typed', async ({
+  page,
+  server,
+  openRequest,
+}) => {
+  const { device, conversationId } = await openRequest();
+  await typeResolutionNote(page);
+  await postMemberMessage(device, conversationId, 'He came back');
+
+  await getButton(page, 'Resolve').click();
+
+  await getButton(page, 'Resolve anyway').waitFor();
+  await expect(page.getByRole('dialog')).toContainText('He came back');
+  const { body: queue } = await server.admin.get('/staff/help-requests');
+  expect(queue).toMatchObject([{ state: 'open', unreadCount: 1 }]);
+  await getButton(page, 'Resolve anyway').click();
+  await expect(page.getByText('Nothing needs attention')).toBeVisible();
+});
+
+test('keeping a changed request open keeps the typed note', async ({ page, openRequest }) => {
+  const { id, device } = await openRequest();
+  await typeResolutionNote(page);
+  await device.patch(`/device/help-requests/${id}`, { isHurt: true });
+
+  await getButton(page, 'Keep it open').click();
+  await getButton(page, 'Resolve').click();
+
+  await expect(getField(page, 'What happened?')).toHaveValue('Escorted to the car.');
+});
+
+test('the place, the room and the reply box fit 1366×650 during two alerts', async ({
+  page,
+  server,
+  openRequest,
+}) => {
+  await page.setViewportSize({ width: 1366, height: 650 });
+  await Promise.all([1, 2].map(() => postAlert(server.admin)));
+
+  await openRequest({ ...LIBRARY, accuracyM: 10, isHurt: true, room: 'Room 214' });
+
+  await expect(getSheet(page).getByText('Library, North Campus')).toBeInViewport({ ratio: 1 });
+  await expect(getSheet(page).getByText('Room 214')).toBeInViewport({ ratio: 1 });
+  await expect(getField(page, 'Reply')).toBeInViewport({ ratio: 1 });
 });
 
 test('a request from a deleted device says that it gets no messages', async ({

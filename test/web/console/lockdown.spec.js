@@ -1,3 +1,4 @@
+import { createPoint } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getButton, getField, getQueueRows, getRows } from '../../support/web/locators.js';
 import { dropNextResponse } from '../../support/web/network.js';
@@ -57,6 +58,30 @@ test('a collapsed group still lists a hurt person, ahead of other groups', async
 
   await expect(getQueueRows(page).first()).toContainText('Arts, North Campus3 requests · 1 hurt');
   await expect(getRows(page, 'Arts, North Campus')).toHaveText([/Hurt/]);
+});
+
+test('a collapsed group still lists a cancellation', async ({ page, server }) => {
+  const [{ id, device }] = await createRequests(server, 10, LIBRARY);
+
+  await device.post(`/device/help-requests/${id}/cancel`);
+
+  await expect(getGroup(page, 'Library')).toContainText('1 cancelled');
+  await expect(getRows(page, 'Library, North Campus')).toHaveText([/Cancelled on the phone/]);
+});
+
+test('a group message follows the queue after grouping has ended', async ({ page, server }) => {
+  const [resolvedRequest, movedRequest] = await createRequests(server, 10, LIBRARY);
+  await getButton(page, 'Message everyone: Library, North Campus').click();
+  await getField(page, 'Message').fill('Walk out now.');
+  await server.admin.post(`/staff/help-requests/${resolvedRequest.id}/resolve`);
+  await movedRequest.device.post(`/device/help-requests/${movedRequest.id}/points`, {
+    points: [createPoint(ARTS)],
+  });
+
+  await getButton(page, 'Send to 8 phones').click();
+
+  await page.getByText('Message sent to 8 phones.').waitFor();
+  expect(await listMessageBodies(movedRequest)).toEqual([]);
 });
 
 test('a group message reaches that building only', async ({ page, server }) => {

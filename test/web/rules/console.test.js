@@ -11,6 +11,7 @@ import { createFollowUpText } from '../../../web/src/console/alerts/followUps/fo
 import { createId } from '../../../web/src/console/api/createId.js';
 import { describeError } from '../../../web/src/console/components/status/errorMessages.js';
 import { groupByBuilding } from '../../../web/src/console/helpRequests/helpRequestOrder.js';
+import { selectUnseenChanges } from '../../../web/src/console/helpRequests/helpRequestRules.js';
 import { expectProperty } from '../../support/assertions.js';
 
 const helpRequestsArbitrary = fc.uniqueArray(
@@ -75,6 +76,24 @@ test('the order of the queue does not depend on the order of arrival', () => {
     assert.deepEqual(groupByBuilding(helpRequests.toReversed()), groupByBuilding(helpRequests));
   });
   expectProperty(property);
+});
+
+test('the changes after a revision include a message that a colleague has read', () => {
+  const timeline = [
+    { type: 'requested', createdAt: '10:00' },
+    { type: 'updated', createdAt: '10:02' },
+    { type: 'acknowledged', createdAt: '10:04' },
+  ];
+  const messages = [
+    { sender: 'user', sentAt: '10:01', readAt: '10:01' },
+    { sender: 'user', sentAt: '10:03', readAt: '10:03' },
+    { sender: 'staff', sentAt: '10:05', readAt: null },
+  ];
+
+  assert.deepEqual(selectUnseenChanges({ revision: 4, timeline, messages }, 2), {
+    timeline: [timeline[1]],
+    messages: [messages[1]],
+  });
 });
 
 test('the prefilled follow-up of any alert is valid', () => {

@@ -10,6 +10,7 @@ import { SentAlertsPage } from './alerts/sent/SentAlertsPage.jsx';
 import { TemplatesPage } from './alerts/templates/TemplatesPage.jsx';
 import { TestPhonesPage } from './alerts/testPhones/TestPhonesPage.jsx';
 import { ChatsPage } from './chats/ChatsPage.jsx';
+import { ReplyOutboxProvider } from './chats/thread/ReplyOutbox.jsx';
 import { DashboardPage } from './dashboard/DashboardPage.jsx';
 import { PastRequestsPage } from './helpRequests/PastRequestsPage.jsx';
 import { TimelinePage } from './helpRequests/TimelinePage.jsx';
@@ -65,7 +66,9 @@ function SignedInLayout() {
     <SessionGate>
       <SocketProvider>
         <AlarmProvider>
-          <Shell />
+          <ReplyOutboxProvider>
+            <Shell />
+          </ReplyOutboxProvider>
         </AlarmProvider>
       </SocketProvider>
     </SessionGate>

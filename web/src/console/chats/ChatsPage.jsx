@@ -6,7 +6,7 @@ import { useParams } from 'react-router';
 
 import { ChatRow, ROLE_LABELS, useChatTitle } from './ChatRow.jsx';
 import { ChatThread } from './thread/ChatThread.jsx';
-import { CONVERSATIONS_PATH } from './thread/useMessages.js';
+import { CONVERSATIONS_PATH } from './thread/ReplyOutbox.jsx';
 import { sendRequest } from '../../ui/request.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { Page } from '../components/layout/Page.jsx';
@@ -19,10 +19,10 @@ import { EmptyState } from '../components/status/EmptyState.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
 
 function ChatSheet({ conversation }) {
-  const { id, memberRole } = conversation;
+  const { id, memberRole, lastMessageAt } = conversation;
   const isOpen = conversation.status === 'open';
   const statusMutation = useApiMutation(
-    (status) => sendRequest(`${CONVERSATIONS_PATH}/${id}`, { method: 'PATCH', body: { status } }),
+    (body) => sendRequest(`${CONVERSATIONS_PATH}/${id}`, { method: 'PATCH', body }),
     { refreshPaths: [CONVERSATIONS_PATH], hasErrorToast: true }
   );
 
@@ -35,7 +35,11 @@ function ChatSheet({ conversation }) {
         <Button
           variant="outlined"
           loading={statusMutation.isPending}
-          onClick={() => statusMutation.mutate(isOpen ? 'closed' : 'open')}>
+          onClick={() =>
+            statusMutation.mutate(
+              isOpen ? { status: 'closed', seenUntil: lastMessageAt } : { status: 'open' }
+            )
+          }>
           {isOpen ? 'Close chat' : 'Reopen chat'}
         </Button>
       </SheetActions>

@@ -1,5 +1,4 @@
 import { Typography } from '@mui/material';
-import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
@@ -22,6 +21,12 @@ import { useQueue } from '../live/useQueue.js';
 import { WalkCard } from '../walks/WalkCard.jsx';
 
 const AUTOMATIC_GROUPING_COUNT = 10;
+
+// In a narrow or short window, the alerts would push the selected record off the screen.
+const LARGE_WINDOW_ONLY_STYLE = {
+  display: { xs: 'none', lg: 'flex' },
+  '@media (max-height: 820px)': { display: 'none' },
+};
 
 /**
  * Groups `helpRequests` by building from AUTOMATIC_GROUPING_COUNT requests, unless `setIsGrouped`
@@ -48,7 +53,7 @@ function getReadOnlyReason(helpRequest) {
   if (helpRequest.isDeviceDeleted) {
     return 'The app’s data was deleted on this phone, so it gets no messages.';
   }
-  return isHelpRequestOpen(helpRequest) ? null : 'This request has ended.';
+  return helpRequest.state === 'resolved' ? 'This request has ended.' : null;
 }
 
 function HelpRequestMessages({ helpRequest }) {
@@ -62,6 +67,7 @@ function HelpRequestMessages({ helpRequest }) {
         conversationId={helpRequest.conversationId}
         memberName={helpRequest.name || 'Member'}
         readOnlyReason={getReadOnlyReason(helpRequest)}
+        replyHint={helpRequest.closedAt && 'This request is closed, so they cannot answer.'}
       />
     </ColumnCard>
   );
@@ -98,7 +104,7 @@ export function DashboardPage() {
 
   return (
     <Page title="Dashboard" actions={<NewAlertButton />} isFullHeight>
-      <ActiveAlerts sx={{ display: { xs: selectedId ? 'none' : 'flex', lg: 'flex' } }} />
+      <ActiveAlerts sx={selectedId ? LARGE_WINDOW_ONLY_STYLE : {}} />
       <SplitView
         columns={getColumns({ helpRequest, walkId })}
         hasSelection={Boolean(selectedId)}

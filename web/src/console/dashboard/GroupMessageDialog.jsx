@@ -10,12 +10,14 @@ import { useApiMutation } from '../api/useApiMutation.js';
 import { FormDialog } from '../components/dialogs/FormDialog.jsx';
 import { FormTextField } from '../components/forms/FormTextField.jsx';
 import { useToast } from '../components/status/Toast.jsx';
-import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
+import { groupByBuilding } from '../helpRequests/helpRequestOrder.js';
+import { canReceiveGroupMessage } from '../helpRequests/helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
 
 /**
  * Returns `sendGroupMessage(helpRequestIds, body)`, which resolves to the number of recipients. A
- * retry repeats each earlier batch under its own id, and sends a new batch to whoever joined since.
+ * retry repeats each earlier batch under its own id, without those who have left the group, and
+ * sends a new batch to whoever joined since.
  */
 function useGroupMessage() {
   const [batchesByBody] = useState(() => new Map());
@@ -28,8 +30,15 @@ function useGroupMessage() {
       batches.push({ id: createId(), helpRequestIds: newIds, body });
     }
     batchesByBody.set(body, batches);
+    const currentIds = new Set(helpRequestIds);
+    const currentBatches = batches
+      .map((batch) => ({
+        ...batch,
+        helpRequestIds: batch.helpRequestIds.filter((id) => currentIds.has(id)),
+      }))
+      .filter((batch) => batch.helpRequestIds.length > 0);
     const results = await Promise.all(
-      batches.map((batch) =>
+      currentBatches.map((batch) =>
         sendRequest(`${HELP_REQUESTS_PATH}/messages`, { method: 'POST', body: batch })
       )
     );
@@ -37,8 +46,16 @@ function useGroupMessage() {
   };
 }
 
-export function GroupMessageDialog({ group, onClose }) {
-  const helpRequestIds = group.helpRequests.filter(canReceiveMessages).map(({ id }) => id);
+function listRecipientIds(helpRequests, groupId) {
+  const group = groupByBuilding(helpRequests.filter(canReceiveGroupMessage)).find(
+    ({ id }) => id === groupId
+  );
+  return group?.helpRequests.map(({ id }) => id) ?? [];
+}
+
+/** The recipients follow the live `helpRequests`, since people move while the message is typed. */
+export function GroupMessageDialog({ group, helpRequests, onClose }) {
+  const helpRequestIds = listRecipientIds(helpRequests, group.id);
   const sendGroupMessage = useGroupMessage();
   const showToast = useToast();
   const mutation = useApiMutation(async ({ body }) => {
@@ -50,12 +67,15 @@ export function GroupMessageDialog({ group, onClose }) {
     <FormDialog
       title={`Message everyone: ${group.name}`}
       submitLabel={`Send to ${formatCount(helpRequestIds.length, 'phone')}`}
+      isSubmitDisabled={helpRequestIds.length === 0}
       schema={messageSchema}
       defaultValues={{ body: '' }}
       onSubmit={mutation.mutateAsync}
       onClose={onClose}>
       <Typography sx={{ mb: 1 }}>
-        Each person gets it in their own conversation. It does not acknowledge their requests.
+        {helpRequestIds.length > 0
+          ? 'Each person gets it in their own conversation. It does not acknowledge their requests.'
+          : 'Nobody here has an open request any more.'}
       </Typography>
       <FormTextField
         name="body"

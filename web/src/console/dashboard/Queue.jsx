@@ -19,7 +19,7 @@ import { LoadingState } from '../components/status/LoadingState.jsx';
 import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
 import { HelpRequestChips } from '../helpRequests/HelpRequestChips.jsx';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
-import { canReceiveMessages } from '../helpRequests/helpRequestRules.js';
+import { canReceiveGroupMessage, needsAcknowledgement } from '../helpRequests/helpRequestRules.js';
 import {
   describeLocation,
   describeRequest,
@@ -31,7 +31,7 @@ import { TipRow } from '../tips/TipRow.jsx';
 import { WalkRow } from '../walks/WalkRow.jsx';
 
 const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected }) {
-  const { id, state, name, room, requestedAt, positionAt } = helpRequest;
+  const { id, name, room, requestedAt, positionAt } = helpRequest;
   const location = describeLocation(helpRequest, useCampusName());
 
   return (
@@ -41,7 +41,7 @@ const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected })
       title={name ? `Help request · ${name}` : 'Help request'}
       subtitle={room ? `${location} · ${room}` : location}
       trailing={<ElapsedTime since={requestedAt} />}
-      isUrgent={state === 'open'}
+      isUrgent={needsAcknowledgement(helpRequest)}
       isSelected={isSelected}>
       {positionAt && <PositionQuality position={helpRequest} positionAt={positionAt} />}
       <Typography variant="subtitle2" color="error">
@@ -52,10 +52,14 @@ const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected })
   );
 });
 
-/** A collapsed group still lists its hurt people and the selected request. */
+function isListedWhenCollapsed({ state, isHurt, hasUnseenChange }) {
+  return isHurt || hasUnseenChange || state === 'cancelled';
+}
+
 function BuildingGroup({ group, isExpanded, selectedId, onToggle, onMessage }) {
   const listedRequests = group.helpRequests.filter(
-    ({ id, isHurt }) => isExpanded || isHurt || id === selectedId
+    (helpRequest) =>
+      isExpanded || isListedWhenCollapsed(helpRequest) || helpRequest.id === selectedId
   );
 
   return (
@@ -68,7 +72,7 @@ function BuildingGroup({ group, isExpanded, selectedId, onToggle, onMessage }) {
         aria-expanded={isExpanded}
         onClick={onToggle}
         actions={
-          group.helpRequests.some(canReceiveMessages) && (
+          group.helpRequests.some(canReceiveGroupMessage) && (
             <IconAction
               icon={mdiMessageText}
               label="Message everyone"
@@ -121,9 +125,8 @@ function HelpRequestRows({ helpRequests, grouping, selectedId }) {
       ))}
       {messagedGroup && (
         <GroupMessageDialog
-          // Uses the current group, so that requests that join it while the dialog is open get the
-          // message.
-          group={grouping.groups.find(({ id }) => id === messagedGroup.id) ?? messagedGroup}
+          group={messagedGroup}
+          helpRequests={helpRequests}
           onClose={() => setMessagedGroup(null)}
         />
       )}

@@ -13,12 +13,16 @@ export function useIsMuted(helpRequest) {
 
 export function HelpRequestChips({ helpRequest }) {
   const { state, acknowledgedBy, requestCount, unreadCount, isDeviceDeleted } = helpRequest;
+  const { acknowledgedAt, closedAt, hasUnseenChange } = helpRequest;
   const isMuted = useIsMuted(helpRequest);
   const delayMs = getElapsedMs(helpRequest.requestedAt, helpRequest.createdAt);
 
   return (
     <ChipRow>
-      {state === 'acknowledged' && <OwnerChip staffName={acknowledgedBy} />}
+      {acknowledgedAt && !closedAt && <OwnerChip staffName={acknowledgedBy} />}
+      {hasUnseenChange && (
+        <StatusChip tone="warning" label={`Changed since ${acknowledgedBy} saw it`} />
+      )}
       {state === 'cancelled' && <StatusChip tone="warning" label="Cancelled on the phone" />}
       {state === 'resolved' && <StatusChip tone="success" label="Resolved" />}
       {unreadCount > 0 && (

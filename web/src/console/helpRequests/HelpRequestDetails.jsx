@@ -18,17 +18,19 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
         <Typography variant="subtitle1" color="error">
           {describeRequest(helpRequest)}
         </Typography>
+        {room && <UserText variant="subtitle1">Floor or room: {room}</UserText>}
+        {hasPosition(helpRequest) ? (
+          <PositionSummary position={helpRequest} proximity={proximity} positionAt={positionAt} />
+        ) : (
+          <Typography variant="subtitle1">
+            {describeLocation(helpRequest, getCampusName)}
+          </Typography>
+        )}
         <HelpRequestChips helpRequest={helpRequest} />
       </div>
-      {hasPosition(helpRequest) ? (
-        <PositionSummary position={helpRequest} proximity={proximity} positionAt={positionAt} />
-      ) : (
-        <Typography variant="subtitle1">{describeLocation(helpRequest, getCampusName)}</Typography>
-      )}
       {note && <UserText>“{note}”</UserText>}
       <FactList
         facts={{
-          'Floor or room': room,
           'Access needs': accessNeeds,
           Name: name,
           'Callback number': callbackPhone && <PhoneLink text={callbackPhone} />,

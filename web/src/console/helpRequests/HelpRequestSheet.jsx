@@ -1,39 +1,17 @@
 import { mdiClipboardTextClock, mdiVolumeOff } from '@mdi/js';
 import { Button, Stack } from '@mui/material';
-import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { Link } from 'react-router';
 
 import { useIsMuted } from './HelpRequestChips.jsx';
 import { HelpRequestDetails } from './HelpRequestDetails.jsx';
+import { ResolveDialog } from './ResolveDialog.jsx';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
-import { sendRequest } from '../../ui/request.js';
-import { useApiMutation } from '../api/useApiMutation.js';
 import { useRecordAction } from '../api/useRecordAction.js';
+import { ActionButton } from '../components/buttons/ActionButton.jsx';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog.jsx';
-import { NoteDialog } from '../components/dialogs/NoteDialog.jsx';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
-
-const ACKNOWLEDGE_LABELS = {
-  open: 'Acknowledge',
-  acknowledged: 'Acknowledged',
-  cancelled: 'Acknowledge the cancellation',
-};
-
-function ResolveDialog({ id, onClose }) {
-  return (
-    <NoteDialog
-      listPath={HELP_REQUESTS_PATH}
-      id={id}
-      action="resolve"
-      title="Resolve this request?"
-      submitLabel="Resolve"
-      onClose={onClose}>
-      It leaves the queue, and the phone stops sharing its location. Only staff see your note.
-    </NoteDialog>
-  );
-}
 
 function MuteDialog({ id, onClose }) {
   const mutation = useRecordAction({ listPath: HELP_REQUESTS_PATH, id, action: 'mute' });
@@ -49,40 +27,59 @@ function MuteDialog({ id, onClose }) {
   );
 }
 
-function AcknowledgeButton({ helpRequest: { id, state } }) {
-  const mutation = useApiMutation(
-    () => sendRequest(`/staff/help-requests/${id}/acknowledge`, { method: 'POST', body: {} }),
-    { refreshPaths: [HELP_REQUESTS_PATH], hasErrorToast: true }
-  );
+function AcknowledgeButton({ helpRequest: { id, revision }, shouldStayQueued, ...buttonProps }) {
   return (
-    <Button
+    <ActionButton
+      listPath={HELP_REQUESTS_PATH}
+      id={id}
+      action="acknowledge"
+      body={{ revision, shouldStayQueued }}
       variant="contained"
-      color={state === 'open' ? 'error' : 'primary'}
-      disabled={state === 'acknowledged'}
-      loading={mutation.isPending}
-      onClick={() => mutation.mutate()}
-      sx={{ flexGrow: 1 }}>
-      {ACKNOWLEDGE_LABELS[state]}
-    </Button>
+      sx={{ flexGrow: 1 }}
+      {...buttonProps}
+    />
+  );
+}
+
+function RequestActions({ helpRequest, onResolve }) {
+  const { state, acknowledgedAt } = helpRequest;
+
+  if (state === 'cancelled' && !acknowledgedAt) {
+    return (
+      <SheetActions>
+        <AcknowledgeButton helpRequest={helpRequest} shouldStayQueued variant="outlined">
+          Check on them
+        </AcknowledgeButton>
+        <AcknowledgeButton helpRequest={helpRequest}>
+          Acknowledge the cancellation
+        </AcknowledgeButton>
+      </SheetActions>
+    );
+  }
+  return (
+    <SheetActions>
+      <AcknowledgeButton helpRequest={helpRequest} color="error" disabled={Boolean(acknowledgedAt)}>
+        {acknowledgedAt ? 'Acknowledged' : 'Acknowledge'}
+      </AcknowledgeButton>
+      <Button variant="outlined" onClick={onResolve}>
+        Resolve
+      </Button>
+    </SheetActions>
   );
 }
 
 export function HelpRequestSheet({ helpRequest }) {
-  const { id, closedAt, isDeviceDeleted } = helpRequest;
+  const { id, revision, closedAt, isDeviceDeleted } = helpRequest;
   const [dialog, openDialog] = useDialog();
   const canMute = !useIsMuted(helpRequest) && !closedAt && !isDeviceDeleted;
 
   return (
     <>
       {!closedAt && (
-        <SheetActions>
-          <AcknowledgeButton helpRequest={helpRequest} />
-          {isHelpRequestOpen(helpRequest) && (
-            <Button variant="outlined" onClick={() => openDialog(ResolveDialog, { id })}>
-              Resolve
-            </Button>
-          )}
-        </SheetActions>
+        <RequestActions
+          helpRequest={helpRequest}
+          onResolve={() => openDialog(ResolveDialog, { id, revision })}
+        />
       )}
       <SheetContent>
         <HelpRequestDetails helpRequest={helpRequest} />

@@ -1,4 +1,3 @@
-import { Box, Stack, Typography } from '@mui/material';
 import { listHelpTimelineEntries } from '@quadlight/common/helpTimeline.js';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
@@ -10,13 +9,12 @@ import { PrintButton } from '../components/buttons/PrintButton.jsx';
 import { Columns } from '../components/layout/Columns.jsx';
 import { Page } from '../components/layout/Page.jsx';
 import { Section } from '../components/layout/Section.jsx';
+import { Timeline } from '../components/lists/Timeline.jsx';
 import { PositionMap } from '../components/maps/PositionMap.jsx';
+import { NoteForm } from '../components/notes/NoteForm.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
-import { UserText } from '../components/text/UserText.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
 import { useSocketEvent } from '../live/SocketProvider.jsx';
-
-const ENTRY_STYLE = { pl: 1.5, borderLeft: 3, borderColor: 'divider', breakInside: 'avoid' };
 
 function RequestRecord({ helpRequest }) {
   const { formatTimestamp } = useTimeFormat();
@@ -32,19 +30,8 @@ function RequestRecord({ helpRequest }) {
         {hasPosition(helpRequest) && <PositionMap label="Last position" position={helpRequest} />}
       </Section>
       <Section title="Timeline">
-        <Stack component="ol" spacing={2} sx={{ m: 0, p: 0, listStyle: 'none' }}>
-          {listHelpTimelineEntries(helpRequest, formatTimestamp).map(
-            ({ id, time, title, text }) => (
-              <Box key={id} component="li" sx={ENTRY_STYLE}>
-                <Typography variant="body2" color="textSecondary">
-                  {formatTimestamp(time)}
-                </Typography>
-                <Typography variant="h3">{title}</Typography>
-                <UserText>{text}</UserText>
-              </Box>
-            )
-          )}
-        </Stack>
+        <Timeline entries={listHelpTimelineEntries(helpRequest, formatTimestamp)} />
+        <NoteForm listPath={HELP_REQUESTS_PATH} id={helpRequest.id} />
       </Section>
     </Columns>
   );
@@ -68,7 +55,7 @@ export function TimelinePage() {
       backTo={isQueued ? `/?request=${helpRequestId}` : '/help-requests'}
       actions={<PrintButton />}>
       <QueryResult query={query}>
-        {(helpRequest) => <RequestRecord helpRequest={helpRequest} />}
+        {(helpRequest) => <RequestRecord key={helpRequest.id} helpRequest={helpRequest} />}
       </QueryResult>
     </Page>
   );

@@ -1,5 +1,29 @@
-import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
+import { isHelpRequestOpen, REVISION_EVENT_TYPES } from '@quadlight/common/helpRequests.js';
 
-export function canReceiveMessages(helpRequest) {
+/** A cancelled request is left out, because its phone no longer reports where it is. */
+export function canReceiveGroupMessage(helpRequest) {
   return isHelpRequestOpen(helpRequest) && !helpRequest.isDeviceDeleted;
+}
+
+/** Unlike `isAlarming`, this is also true for a muted request. */
+export function needsAcknowledgement({ acknowledgedAt, closedAt }) {
+  return !acknowledgedAt && !closedAt;
+}
+
+/**
+ * Returns the `{timeline, messages}` that came from the member after `seenRevision`, and their
+ * earlier messages that are still unread.
+ */
+export function selectUnseenChanges({ revision, timeline, messages }, seenRevision) {
+  const memberEvents = timeline.filter(({ type }) => REVISION_EVENT_TYPES.includes(type));
+  const memberMessages = messages.filter(({ sender }) => sender === 'user');
+  const getTime = (change) => change.sentAt ?? change.createdAt;
+  const newChanges = [...memberEvents, ...memberMessages]
+    .sort((first, second) => getTime(second).localeCompare(getTime(first)))
+    .filter((change, index) => index < revision - seenRevision);
+
+  return {
+    timeline: memberEvents.filter((event) => newChanges.includes(event)),
+    messages: memberMessages.filter((message) => newChanges.includes(message) || !message.readAt),
+  };
 }

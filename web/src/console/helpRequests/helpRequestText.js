@@ -10,6 +10,8 @@ import { ANSWER_LABELS, HELP_REQUEST_KIND_LABELS } from '@quadlight/common/helpT
 import { describeProximity } from '@quadlight/common/proximity.js';
 import { formatCount } from '@quadlight/common/text.js';
 
+import { needsAcknowledgement } from './helpRequestRules.js';
+
 export const HELP_REQUESTS_PATH = '/staff/help-requests';
 
 export const HELP_REQUEST_KIND_STYLES = {
@@ -45,7 +47,7 @@ export function getRequestAppearance({ state, kind, isHurt }) {
 }
 
 export function getGroupAppearance({ isBuilding, helpRequests }) {
-  const isUrgent = helpRequests.some(({ state }) => state === 'open');
+  const isUrgent = helpRequests.some(needsAcknowledgement);
   const icon = isBuilding ? mdiOfficeBuilding : mdiMapMarkerMultiple;
   return { icon, tone: isUrgent ? 'error' : 'info', isUrgent };
 }
@@ -54,6 +56,7 @@ export function summarizeGroup({ helpRequests }) {
   const counts = {
     hurt: helpRequests.filter(({ isHurt }) => isHurt).length,
     waiting: helpRequests.filter(({ state }) => state === 'open').length,
+    cancelled: helpRequests.filter(({ state }) => state === 'cancelled').length,
     'with new messages': helpRequests.filter(({ unreadCount }) => unreadCount > 0).length,
   };
   const phrases = Object.entries(counts)

@@ -1,3 +1,4 @@
+import { URGENT_ANSWER_FIELDS } from '@quadlight/common/helpRequests.js';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import { POLLING_OPTIONS, useServerStatus } from './useServerStatus.js';
@@ -5,6 +6,7 @@ import { sendRequest } from '../../ui/request.js';
 import { queryClient } from '../api/queryClient.js';
 
 const POSITION_FLUSH_DELAY_MS = 1000;
+const STATE_FIELDS = ['state', 'isAlarming', 'acknowledgedAt', 'closedAt', ...URGENT_ANSWER_FIELDS];
 
 const HELP_QUEUE_KEY = ['/staff/help-requests', { isClosed: false }];
 
@@ -57,7 +59,7 @@ function flushRecords() {
 
 function isStateChange(record) {
   const cachedRecord = queryClient.getQueryData(HELP_QUEUE_KEY)?.find(({ id }) => id === record.id);
-  return ['state', 'isAlarming', 'closedAt'].some((name) => cachedRecord?.[name] !== record[name]);
+  return STATE_FIELDS.some((name) => cachedRecord?.[name] !== record[name]);
 }
 
 /**

@@ -5,7 +5,7 @@ import { ScrollRestoration } from 'react-router';
 
 import { LazyOutlet } from './LazyOutlet.jsx';
 import { Sidebar } from './Sidebar.jsx';
-import { MessageBanner, StatusBanners } from './StatusBanners.jsx';
+import { FailedReplyBanner, MessageBanner, StatusBanners } from './StatusBanners.jsx';
 import { AlarmBanner } from '../alarm/AlarmBanner.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { Brand } from '../components/layout/Brand.jsx';
@@ -75,6 +75,7 @@ export function Shell() {
           <DrawerBar />
           <AlarmBanner />
           <MessageBanner />
+          <FailedReplyBanner />
           <StatusBanners />
         </Box>
         <Stack component="main" ref={mainRef} tabIndex={-1} sx={{ flexGrow: 1, outline: 0 }}>

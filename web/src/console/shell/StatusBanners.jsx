@@ -1,18 +1,27 @@
 import { Alert, Button } from '@mui/material';
 import { formatCount } from '@quadlight/common/text.js';
-import { useNavigate, useSearchParams } from 'react-router';
+import { createPath, useLocation, useNavigate, useSearchParams } from 'react-router';
 
 import { playTestTone, useSoundState } from '../../ui/sound.js';
+import { hasReplyFailed, useReplyOutbox } from '../chats/thread/ReplyOutbox.jsx';
+import { UserText } from '../components/text/UserText.jsx';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { useSocket } from '../live/SocketProvider.jsx';
 import { useQueue } from '../live/useQueue.js';
 import { useServerStatus } from '../live/useServerStatus.js';
 
-function Banner({ severity = 'warning', title, actionLabel, onAction, children }) {
+function Banner({ severity = 'warning', title, actionLabel, onAction, onDiscard, children }) {
   const action = actionLabel && (
-    <Button size="small" variant="outlined" color="inherit" onClick={onAction}>
-      {actionLabel}
-    </Button>
+    <>
+      {onDiscard && (
+        <Button size="small" color="inherit" onClick={onDiscard}>
+          Discard
+        </Button>
+      )}
+      <Button size="small" variant="outlined" color="inherit" onClick={onAction}>
+        {actionLabel}
+      </Button>
+    </>
   );
   return (
     <Alert severity={severity} action={action} sx={{ borderRadius: 0, px: { sm: 3 } }}>
@@ -40,6 +49,34 @@ export function MessageBanner() {
       actionLabel="Read"
       onAction={() => navigate(`/?request=${unreadRequests[0].id}`)}
     />
+  );
+}
+
+/** Shows the oldest failed reply of the conversations that are not on screen. */
+export function FailedReplyBanner() {
+  const navigate = useNavigate();
+  const path = createPath(useLocation());
+  const { replies, removeReply } = useReplyOutbox();
+  const failedReplies = replies.filter((reply) => hasReplyFailed(reply) && reply.path !== path);
+  const [reply] = failedReplies;
+
+  if (!reply) {
+    return null;
+  }
+  const subject = failedReplies.length > 1 ? `${failedReplies.length} replies were` : 'A reply was';
+  return (
+    <Banner
+      severity="error"
+      title={`${subject} not sent.`}
+      actionLabel="Show reply"
+      onAction={() => navigate(reply.path)}
+      // A deleted conversation has no thread in which to discard its reply.
+      onDiscard={reply.isStopped && (() => removeReply(reply.id))}>
+      {!reply.isStopped && 'The console keeps trying.'}
+      <UserText variant="body2" maxLineCount={1}>
+        {reply.body}
+      </UserText>
+    </Banner>
   );
 }
 

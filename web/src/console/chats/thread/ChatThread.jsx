@@ -3,6 +3,7 @@ import { Box, Button, IconButton, Stack, TextField, Typography } from '@mui/mate
 import { messageBodySchema } from '@quadlight/common/schemas/messages.js';
 import { memo, useRef } from 'react';
 
+import { hasReplyFailed, useReplyOutbox } from './ReplyOutbox.jsx';
 import { useMessages } from './useMessages.js';
 import { useReadReceipt } from './useReadReceipt.js';
 import { useIsMemberTyping, useTypingReporter } from './useTyping.js';
@@ -55,26 +56,30 @@ const MessageBubble = memo(function MessageBubble({ message, memberName }) {
   return <Bubble variant={sender} body={body} caption={phrases.join(' · ')} />;
 });
 
-function OutgoingBubble({ message, onRetry, onDiscard }) {
-  const { body, status } = message;
-  if (status !== 'error') {
-    return (
-      <Bubble variant="staff" body={body} caption={status === 'success' ? 'Sent' : 'Sending…'} />
-    );
+function OutgoingBubble({ reply }) {
+  const { removeReply, retryReply } = useReplyOutbox();
+  const { id, body, isStopped } = reply;
+  if (!hasReplyFailed(reply)) {
+    return <Bubble variant="staff" body={body} caption="Sending…" />;
   }
   return (
-    <Bubble variant="failed" body={body} caption="Not sent ">
-      <Button size="small" onClick={() => onDiscard(message)}>
+    <Bubble
+      variant="failed"
+      body={body}
+      caption={isStopped ? 'Not sent ' : 'Not sent yet. Retrying… '}>
+      <Button size="small" onClick={() => removeReply(id)}>
         Discard
       </Button>
-      <Button size="small" onClick={() => onRetry(message)}>
-        Retry
-      </Button>
+      {isStopped && (
+        <Button size="small" onClick={() => retryReply(id)}>
+          Retry
+        </Button>
+      )}
     </Bubble>
   );
 }
 
-function ReplyForm({ conversationId, onSend }) {
+function ReplyForm({ conversationId, hint, onSend }) {
   const [text, setText] = useStoredState(`reply:${conversationId}`, '');
   const reportTyping = useTypingReporter(conversationId);
   const { data: body, error } = messageBodySchema.safeParse(text);
@@ -112,7 +117,7 @@ function ReplyForm({ conversationId, onSend }) {
         onChange={(event) => changeText(event.target.value)}
         onKeyDown={handleKeyDown}
         error={Boolean(errorMessage)}
-        helperText={errorMessage}
+        helperText={errorMessage || hint}
         multiline
         maxRows={5}
       />
@@ -138,9 +143,8 @@ function Notice({ children }) {
 }
 
 /** The messages of a chat or a help request. Give it a new `key` for another `conversationId`. */
-export function ChatThread({ conversationId, memberName, readOnlyReason }) {
-  const { query, outgoingMessages, sendMessage, retryMessage, discardMessage } =
-    useMessages(conversationId);
+export function ChatThread({ conversationId, memberName, readOnlyReason, replyHint }) {
+  const { query, outgoingMessages, sendMessage } = useMessages(conversationId);
   const isMemberTyping = useIsMemberTyping(conversationId);
   const logRef = useRef(null);
   useReadReceipt(logRef, query.data);
@@ -164,14 +168,7 @@ export function ChatThread({ conversationId, memberName, readOnlyReason }) {
             }
           </QueryResult>
           {!query.isPending &&
-            outgoingMessages.map((message) => (
-              <OutgoingBubble
-                key={message.id}
-                message={message}
-                onRetry={retryMessage}
-                onDiscard={discardMessage}
-              />
-            ))}
+            outgoingMessages.map((reply) => <OutgoingBubble key={reply.id} reply={reply} />)}
           {isMemberTyping && <Notice>{memberName} is typing…</Notice>}
         </Stack>
       </Box>
@@ -179,7 +176,7 @@ export function ChatThread({ conversationId, memberName, readOnlyReason }) {
         {readOnlyReason ? (
           <Notice>{readOnlyReason}</Notice>
         ) : (
-          <ReplyForm conversationId={conversationId} onSend={sendReply} />
+          <ReplyForm conversationId={conversationId} hint={replyHint} onSend={sendReply} />
         )}
       </Box>
     </>

@@ -11,6 +11,7 @@ export function FormDialogFrame({
   title,
   submitLabel = 'Save',
   submitColor,
+  isSubmitDisabled = false,
   cancelLabel = 'Cancel',
   maxWidth = 'sm',
   isRestored = false,
@@ -48,7 +49,9 @@ export function FormDialogFrame({
           <Button disabled={isSubmitting} onClick={requestClose}>
             {cancelLabel}
           </Button>
-          <SubmitButton color={submitColor}>{submitLabel}</SubmitButton>
+          <SubmitButton color={submitColor} disabled={isSubmitDisabled}>
+            {submitLabel}
+          </SubmitButton>
         </DialogActions>
       </Form>
       {isDiscarding && (

@@ -72,7 +72,7 @@ export function Page({ title, actions, backTo, isFullHeight = false, children })
       spacing={{ xs: 1.5, sm: 2 }}
       sx={[
         { px: { xs: 1.5, sm: 3 }, py: { xs: 1.5, sm: 2.5 } },
-        isFullHeight && { flex: { lg: '1 1 0' }, minHeight: { lg: 560 } },
+        isFullHeight && { flex: { lg: '1 1 0' }, minHeight: { lg: 420 } },
       ]}>
       <DocumentTitle pageTitle={title} />
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>

@@ -16,7 +16,7 @@ export function SplitView({ list, hasSelection, columns = '2fr 3fr', children })
         gridTemplate: { xs: 'auto / minmax(0, 1fr)', lg: `minmax(0, 1fr) / ${columns}` },
         gap: 2,
         flex: { lg: '1 1 0' },
-        minHeight: { lg: 400 },
+        minHeight: { lg: 320 },
         '@media print': { display: 'block' },
       }}>
       <Stack

@@ -14,7 +14,7 @@ export function SheetMap({ label, overlay, children }) {
     <Box
       sx={{
         position: 'relative',
-        flex: { xs: '0 0 320px', lg: '1000 0 190px' },
+        flex: { xs: '0 0 320px', lg: '1000 0 min(190px, 30%)' },
         order: { xs: 1, lg: -1 },
       }}>
       <Box sx={{ position: 'absolute', inset: 0 }}>

@@ -1,0 +1,100 @@
+import { Alert, AlertTitle, Button, Stack, Typography } from '@mui/material';
+import { listHelpTimelineEntries } from '@quadlight/common/helpTimeline.js';
+import { NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { noteSchema } from '@quadlight/common/schemas/fields.js';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { selectUnseenChanges } from './helpRequestRules.js';
+import { HELP_REQUESTS_PATH } from './helpRequestText.js';
+import { useRecordAction } from '../api/useRecordAction.js';
+import { FormDialogFrame } from '../components/dialogs/FormDialog.jsx';
+import { FormTextField } from '../components/forms/FormTextField.jsx';
+import { useDraftForm } from '../components/forms/useDraftForm.js';
+import { UserText } from '../components/text/UserText.jsx';
+import { useTimeFormat } from '../components/text/useTimeFormat.js';
+
+function UnseenChanges({ changes, onKeepOpen }) {
+  const entries = listHelpTimelineEntries(changes, useTimeFormat().formatTimestamp);
+  if (entries.length === 0) {
+    return null;
+  }
+  return (
+    <Alert severity="warning">
+      <AlertTitle>New from this phone</AlertTitle>
+      <Stack spacing={1} sx={{ alignItems: 'start' }}>
+        {entries.map(({ id, title, text }) => (
+          <div key={id}>
+            <Typography variant="body2">{title}</Typography>
+            {text && <UserText variant="subtitle1">{text}</UserText>}
+          </div>
+        ))}
+        <Button size="small" variant="contained" onClick={onKeepOpen}>
+          Keep it open
+        </Button>
+      </Stack>
+    </Alert>
+  );
+}
+
+/**
+ * Resolves the revision that was on screen when the dialog opened. If the member has sent anything
+ * since, the server refuses, and the dispatcher must confirm again with the changes in view.
+ */
+export function ResolveDialog({ id, revision, onClose }) {
+  const detailQuery = useQuery({ queryKey: [HELP_REQUESTS_PATH, id], staleTime: 0 });
+  const mutation = useRecordAction({ listPath: HELP_REQUESTS_PATH, id, action: 'resolve' });
+  const { form, isRestored, discardDraft } = useDraftForm(`resolve:${id}`, noteSchema, {
+    note: '',
+  });
+  const [seenRevision, setSeenRevision] = useState(revision);
+  const detail = detailQuery.data;
+
+  function discardAndClose() {
+    discardDraft();
+    onClose();
+  }
+
+  async function resolveRequest({ note }) {
+    try {
+      await mutation.mutateAsync({ note, revision: seenRevision });
+    } catch (error) {
+      if (error.code === 'unseen_change') {
+        const { data } = await detailQuery.refetch({ throwOnError: true });
+        setSeenRevision(data.revision);
+      }
+      throw error;
+    }
+    discardAndClose();
+  }
+
+  return (
+    <FormDialogFrame
+      form={form}
+      title="Resolve this request?"
+      submitLabel={seenRevision === revision ? 'Resolve' : 'Resolve anyway'}
+      isRestored={isRestored}
+      onSubmit={resolveRequest}
+      onClose={discardAndClose}>
+      {detail?.closedAt && !mutation.isPending && (
+        <Alert severity="info">
+          This request was closed meanwhile. Your note will be added to its timeline.
+        </Alert>
+      )}
+      {detail && !detail.closedAt && (
+        <UnseenChanges changes={selectUnseenChanges(detail, revision)} onKeepOpen={onClose} />
+      )}
+      <Typography sx={{ mb: 1 }}>
+        It leaves the queue, and the phone stops sharing its location. Only staff see your note.
+      </Typography>
+      <FormTextField
+        name="note"
+        label="What happened?"
+        maxLength={NOTE_MAX_LENGTH}
+        multiline
+        minRows={3}
+        autoFocus
+      />
+    </FormDialogFrame>
+  );
+}
