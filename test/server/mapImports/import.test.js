@@ -189,3 +189,53 @@ test('an import into a deleted campus is a 404', async () => {
 
   assert.equal((await map.importFeatures([GYM])).status, 404);
 });
+
+const MIXED_POINTS = [
+  { ...GYM, name: 'Lobby', Kind: 'AED' },
+  { ...GYM, name: 'Stairs', Kind: 'Naloxone' },
+  { ...GYM, name: 'Pool', Kind: 'Defibrillator' },
+  { ...GYM, name: 'Lot B', Kind: 'Blue light' },
+  { ...GYM, name: 'Shed' },
+];
+
+for (const [layer, filter, expectedNames] of [
+  ['aed', { column: 'Kind', values: ['AED'] }, ['Lobby']],
+  ['aed', { column: 'Kind', values: [''] }, ['Shed']],
+  ['aed', 'auto', ['Lobby', 'Pool']],
+  ['emergencyPhone', 'auto', ['Lot B']],
+  ['aed', undefined, ['Lobby', 'Lot B', 'Pool', 'Shed', 'Stairs']],
+]) {
+  test(`the filter ${JSON.stringify(filter)} imports ${expectedNames} as ${layer}`, async () => {
+    const map = await createCampusMap(server);
+
+    await map.importFeatures(MIXED_POINTS, { layer, filter });
+
+    assert.deepEqual(
+      (await map.listPoints()).map(({ name }) => name),
+      expectedNames
+    );
+  });
+}
+
+test('a detected filter drops no row for its subtype', async () => {
+  const map = await createCampusMap(server);
+  const phones = ['Blue light', 'Wall'].map((Type) => ({ ...GYM, Type, Category: 'Phone' }));
+
+  const { body } = await map.importFeatures(phones, { layer: 'emergencyPhone', filter: 'auto' });
+
+  assert.equal(body.importedCount, 2);
+});
+
+test('a filter that selects no row is refused with the values to choose from', async () => {
+  const map = await createCampusMap(server);
+
+  const { body } = await map.importFeatures([GYM, GYM, LIBRARY], {
+    filter: { column: 'name', values: [] },
+  });
+
+  assert.equal(body.code, 'no_features');
+  assert.deepEqual(body.filter.available[0].valueCounts, [
+    { value: 'Gym', count: 2 },
+    { value: 'Library', count: 1 },
+  ]);
+});

@@ -1,3 +1,5 @@
+import { MAP_IMPORT_MAX_SIZE_BYTES } from '@quadlight/common/limits.js';
+import { zipSync } from 'fflate';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
@@ -52,3 +54,46 @@ test('the declared encoding is honored', async () => {
 
   assert.equal(features[0].name, 'Café');
 });
+
+test('placemarks can be chosen by their folder', async () => {
+  const createFolder = (name, content) => `<Folder><name>${name}</name>${content}</Folder>`;
+  const aeds = createFolder('AEDs', `<Placemark><name>Lobby</name>${POINT}</Placemark>`);
+  const boxes = createFolder('Naloxone', `<Placemark><name>Stairs</name>${POINT}</Placemark>`);
+
+  const { features } = await map.previewFile(`<kml>${createFolder('Safety', aeds + boxes)}</kml>`, {
+    filter: { column: 'Folder', values: ['Safety / AEDs'] },
+  });
+
+  assert.deepEqual(
+    features.map(({ name }) => name),
+    ['Lobby']
+  );
+});
+
+const GYM_KML = Buffer.from(createKml(`<name>Gym</name>${POINT}`));
+
+test('a KMZ gives the result of its KML', async () => {
+  const otherBytes = Buffer.from('other');
+  const kmz = zipSync({
+    'images/icon.png': otherBytes,
+    '__MACOSX/._doc.kml': otherBytes,
+    'doc.kml': GYM_KML,
+  });
+
+  assert.deepEqual(await map.previewFile(kmz), await map.previewFile(GYM_KML));
+});
+
+const LINK_KML = Buffer.from(
+  '<kml><NetworkLink><Link><href>map.kml</href></Link></NetworkLink></kml>'
+);
+
+for (const [description, entries, expectedCause] of [
+  ['no KML', { 'campus.shp': GYM_KML }, /shapefile/],
+  ['several KML files', { 'a.kml': GYM_KML, 'b.kml': GYM_KML }, /2 KML files/],
+  ['an oversized KML', { 'doc.kml': Buffer.alloc(MAP_IMPORT_MAX_SIZE_BYTES + 1) }, /20 MB/],
+  ['only a network link', { 'doc.kml': LINK_KML }, /Keep data up to date/],
+]) {
+  test(`an archive with ${description} is refused with its cause`, async () => {
+    assert.match((await map.previewFile(zipSync(entries))).message, expectedCause);
+  });
+}

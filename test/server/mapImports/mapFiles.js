@@ -47,12 +47,15 @@ export async function createCampusMap({ admin }) {
   const id = randomUUID();
   await admin.post('/staff/campuses', { ...NORTH_CAMPUS, id });
 
-  function importFile(content, { layer = 'building', dryRun = false, columns = {} } = {}) {
+  function importFile(content, { layer = 'building', dryRun = false, columns = {}, filter } = {}) {
     const form = new FormData();
     form.append('file', new Blob([content]), 'map');
     form.append('layer', layer);
     form.append('dryRun', dryRun);
     form.append('columns', JSON.stringify(columns));
+    if (filter) {
+      form.append('filter', JSON.stringify(filter));
+    }
     return admin.post(`/staff/campuses/${id}/map-imports`, form);
   }
 

@@ -74,7 +74,17 @@ test('an unknown layer is refused', async () => {
   assert.equal((await map.previewFile(HEADER + ROW, { layer: 'tree' })).field, 'layer');
 });
 
-test('a ZIP archive is a 415', async () => {
+for (const [format, content] of Object.entries({
+  XML: '<?xml version="1.0"?>\n<osm version="0.6"><node id="1" lat="38.65" lon="-121.35"/></osm>',
+  JSON: '{"version": 0.6, "elements": [{"type": "node", "id": 1}]}',
+  PBF: '\0\0\0\r\n\tOSMHeader',
+})) {
+  test(`OpenStreetMap ${format} is refused with what to export`, async () => {
+    assert.match((await map.previewFile(content)).message, /OpenStreetMap.*Export it as GeoJSON/);
+  });
+}
+
+test('a truncated ZIP archive is a 415', async () => {
   assert.equal((await map.importFile('PK\x03\x04')).status, 415);
 });
 

@@ -44,6 +44,20 @@ test('skipped rows past the first 25 are on the next page', async ({ page }) => 
   await expect(page.getByRole('cell', { name: 'Kiosk' })).toBeVisible();
 });
 
+test('a mixed file starts with the layer’s rows, and takes another value', async ({ page }) => {
+  const rows = ['Lobby,AED', 'Pool,Cabinet', 'Stairs,Naloxone'].map(
+    (row) => `${row},38.65,-121.35`
+  );
+  await chooseMapFile(page, ['Name,Kind,Lat,Lng', ...rows].join('\n'));
+  await selectOption(page, 'The file contains', 'AEDs');
+  await expect(page.getByText('1 AED to add')).toBeVisible();
+
+  await page.getByRole('checkbox', { name: 'Cabinet (1)' }).check();
+  await getButton(page, 'Import 2 AEDs').click();
+
+  await expect(page.getByText('Imported 2 AEDs')).toBeVisible();
+});
+
 test('a confirmed import appears on the campus map', async ({ page }) => {
   await chooseMapFile(page, BUILDINGS_CSV);
 

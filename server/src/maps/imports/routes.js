@@ -21,11 +21,19 @@ const columnsSchema = z.partialRecord(
   z.string().min(1).nullable()
 );
 
+const filterSchema = z
+  .union([
+    z.literal('auto'),
+    z.object({ column: z.string(), values: z.array(z.string()).max(100) }),
+  ])
+  .nullable();
+
 const layerSchema = z.object({ layer: z.enum(MAP_LAYERS) });
 
 const importSchema = layerSchema.extend({
   dryRun: z.stringbool().default(false),
   columns: z.preprocess(parseJsonField, columnsSchema).optional(),
+  filter: z.preprocess(parseJsonField, filterSchema).optional(),
   file: z.object({ bytes: z.instanceof(Buffer) }),
 });
 

@@ -23,8 +23,8 @@ const threadPool = createThreadPool(new URL('./worker.js', import.meta.url), {
 async function runImportTask(name, task) {
   const { refusal, ...result } = await threadPool.runTask(name, task);
   if (refusal) {
-    const { code, message, columns } = refusal;
-    throw new ApiError(STATUSES_BY_REFUSAL_CODE[code] ?? 400, code, message, { columns });
+    const { code, message, ...details } = refusal;
+    throw new ApiError(STATUSES_BY_REFUSAL_CODE[code] ?? 400, code, message, details);
   }
   return result;
 }
@@ -35,10 +35,10 @@ async function requireCampus(context, campusId) {
   return requireRecord(campus, 'Campus');
 }
 
-async function createTask(context, { campusId, layer, bytes, columns }) {
+async function createTask(context, { campusId, layer, bytes, columns, filter }) {
   const campus = await requireCampus(context, campusId);
   const existingKeys = await listImportKeys(context.pool, { campusId, layer });
-  return { bytes, layer, campus, existingKeys, columnOverrides: columns };
+  return { bytes, layer, campus, existingKeys, columnOverrides: columns, requestedFilter: filter };
 }
 
 function lockLayer(client, { campusId, layer }) {
@@ -58,7 +58,7 @@ export async function previewMapFile(context, request) {
 
 export async function importMapFile(context, staffUser, request) {
   const task = await createTask(context, request);
-  const { batches, skippedFeatures, columns } = await runImportTask('createBatches', task);
+  const { batches, ...summary } = await runImportTask('createBatches', task);
   return runTransaction(context.pool, async (client) => {
     await lockLayer(client, request);
     let importedCount = 0;
@@ -70,7 +70,7 @@ export async function importMapFile(context, staffUser, request) {
     if (importedCount > 0) {
       await publishDirectoryChange(client, 'mappoints');
     }
-    return { importedCount, skippedFeatures, columns };
+    return { importedCount, ...summary };
   });
 }
 

@@ -22,9 +22,9 @@ function addImportKeys(features, layer) {
 }
 
 function findNewFeatures({ bytes, existingKeys, ...options }) {
-  const { refusal, features, skippedFeatures, columns } = convertMapFile(bytes, options);
+  const { refusal, features, skippedFeatures, columns, filter } = convertMapFile(bytes, options);
   if (refusal) {
-    return { refusal: { ...refusal, columns } };
+    return { refusal: { ...refusal, columns, filter } };
   }
   const existingKeySet = new Set(existingKeys);
   const keyedFeatures = addImportKeys(features, options.layer);
@@ -43,6 +43,7 @@ function findNewFeatures({ bytes, existingKeys, ...options }) {
       (first, second) => first.index - second.index
     ),
     columns,
+    filter,
   };
 }
 
@@ -60,7 +61,10 @@ export function createPreview(task) {
   return { previewJson: new TextEncoder().encode(JSON.stringify(preview)) };
 }
 
-/** Returns `{batches, skippedFeatures, columns}`, each batch a JSON array of features, or `{refusal}`. */
+/**
+ * Returns `{batches, skippedFeatures, columns, filter}`, each batch a JSON array of features, or
+ * `{refusal}`.
+ */
 export function createBatches(task) {
   const { refusal, features, ...summary } = findNewFeatures(task);
   if (refusal) {

@@ -24,7 +24,7 @@ const COLUMN_PATTERNS = {
   notes: [/^(notes?|notas?)$/, /^(description|descripcion|details)$/, /^location( desc\w*)?$/],
 };
 
-function normalizeColumnName(columnName) {
+export function normalizeColumnName(columnName) {
   return removeAccents(columnName)
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()

@@ -4,6 +4,7 @@ import { ImportProblem } from './ImportProblem.js';
 import { formatKilometers } from './campusDistance.js';
 import { chooseColumns, requireUsableColumns } from './columns.js';
 import { convertRecords } from './convertRecords.js';
+import { chooseFilter, requireUsableFilter } from './rowFilter.js';
 import { readMapFile } from '../formats/readMapFile.js';
 
 const DEFAULT_REFUSAL = { code: 'no_features', summary: 'Nothing in the file can be imported.' };
@@ -43,27 +44,38 @@ function diagnoseFile(skippedFeatures) {
 }
 
 /**
- * Converts a file to `{features, skippedFeatures, columns}`, or to `{refusal: {code, message},
- * columns}`. A refusal has `columns` only if the file could be read.
+ * Converts a file to `{features, skippedFeatures, columns, filter}`, or to `{refusal: {code, message},
+ * columns, filter}`. A refusal has `columns` and `filter` only if the file could be read.
  */
-export function convertMapFile(bytes, { layer, campus, columnOverrides = {} }) {
+export function convertMapFile(
+  bytes,
+  { layer, campus, columnOverrides = {}, requestedFilter = null }
+) {
   // A building's `notes` column is not detected: it often holds internal data, such as a lease, and
   // a map point's notes are public.
   const overrides = layer === 'building' ? { notes: null, ...columnOverrides } : columnOverrides;
   let columns;
+  let filter;
   try {
     const table = readMapFile(bytes);
     columns = { available: table.columnNames, used: chooseColumns(table, overrides) };
+    filter = chooseFilter(table, layer, requestedFilter);
     requireUsableColumns(table, columns.used);
-    const result = convertRecords(table, { columns: columns.used, layer, campus });
+    requireUsableFilter(table, filter.used);
+    const result = convertRecords(table, {
+      columns: columns.used,
+      filter: filter.used,
+      layer,
+      campus,
+    });
     if (result.features.length === 0) {
       throw diagnoseFile(result.skippedFeatures);
     }
-    return { ...result, columns };
+    return { ...result, columns, filter };
   } catch (error) {
     if (!(error instanceof ImportProblem)) {
       throw error;
     }
-    return { refusal: { code: error.code, message: error.message }, columns };
+    return { refusal: { code: error.code, message: error.message }, columns, filter };
   }
 }

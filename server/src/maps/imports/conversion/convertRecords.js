@@ -5,6 +5,7 @@ import { ImportProblem } from './ImportProblem.js';
 import { requireNearCampus } from './campusDistance.js';
 import { readGeometryParts } from './geometryParts.js';
 import { findAnchorPosition, selectLayerGeometry } from './layerGeometry.js';
+import { isRecordSelected } from './rowFilter.js';
 import { readRowGeometry } from './rowGeometry.js';
 import { DEFAULT_FEATURE_NAMES } from '../defaultNames.js';
 
@@ -35,11 +36,14 @@ function convertRecord(record, { hasGeometry, columns, layer, campus }) {
   return { name, notes: readNotes(record, columns), lat, lng, geometry };
 }
 
-/** Sorts the records of a table into `features` and `skippedFeatures`. */
-export function convertRecords({ records, hasGeometry }, { columns, layer, campus }) {
+/** Sorts the records that `filter` selects into `features` and `skippedFeatures`. */
+export function convertRecords({ records, hasGeometry }, { columns, filter, layer, campus }) {
   const features = [];
   const skippedFeatures = [];
   for (const [index, record] of records.entries()) {
+    if (!isRecordSelected(record, filter)) {
+      continue;
+    }
     const source = { index, rowNumber: record.rowNumber ?? null };
     try {
       features.push({

@@ -1,4 +1,4 @@
-import { kml as convertKml } from '@tmcw/togeojson';
+import { kmlWithFolders } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 
 import { createFeatureTable } from './geoJson.js';
@@ -34,6 +34,16 @@ function removeSpacesInTuples(document) {
   }
 }
 
+/** Returns the features under `folder`, each with the names of its folders as the property `Folder`. */
+function listFeatures(folder, parentNames = []) {
+  const folderNames = [...parentNames, folder.meta?.name?.trim()].filter(Boolean);
+  return folder.children.flatMap((child) =>
+    child.type === 'folder'
+      ? listFeatures(child, folderNames)
+      : { ...child, properties: { Folder: folderNames.join(' / '), ...child.properties } }
+  );
+}
+
 export function readKml(bytes, maxRecordCount) {
   const document = parseXml(bytes, { maxTagCount: MAX_TAG_COUNT });
   const { tagName } = document.documentElement;
@@ -41,9 +51,14 @@ export function readKml(bytes, maxRecordCount) {
     throw new Error(`its root element is <${tagName}> instead of <kml>`);
   }
   removeSpacesInTuples(document);
-  const placemarks = convertKml(document)
-    .features.filter((feature) => feature.properties['@geometry-type'] === undefined)
+  const placemarks = listFeatures(kmlWithFolders(document))
+    .filter((feature) => feature.properties['@geometry-type'] === undefined)
     .slice(0, maxRecordCount)
     .map(({ geometry, properties }) => ({ geometry, properties: cleanProperties(properties) }));
+  if (placemarks.length === 0 && document.getElementsByTagName('NetworkLink').length > 0) {
+    throw new Error(
+      'it only links to an online map. In Google My Maps, export it again without "Keep data up to date"'
+    );
+  }
   return createFeatureTable(placemarks);
 }

@@ -39,7 +39,7 @@ export function FilePicker({ file, onChange }) {
       <Box sx={{ minWidth: 0 }}>
         <Typography variant="subtitle1">{file?.name ?? 'Choose or drop a file'}</Typography>
         <Typography variant="body2" color="textSecondary">
-          {file ? 'Choose or drop another file' : 'GeoJSON, KML or CSV, up to 20 MB'}
+          {file ? 'Choose or drop another file' : 'GeoJSON, KML, KMZ or CSV, up to 20 MB'}
         </Typography>
       </Box>
       <input type="file" aria-label="Choose or drop a file" title="" onChange={handleChange} />

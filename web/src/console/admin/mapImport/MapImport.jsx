@@ -22,6 +22,7 @@ import * as z from 'zod';
 
 import { ColumnSelects } from './ColumnSelects.jsx';
 import { FilePicker } from './FilePicker.jsx';
+import { RowFilter } from './RowFilter.jsx';
 import { useMapImport } from './useMapImport.js';
 import { FitToContent } from '../../../ui/map/FitToContent.jsx';
 import { bindTextTooltip } from '../../../ui/map/bindTextTooltip.js';
@@ -240,7 +241,7 @@ function PreviewLayer({ features }) {
 
 export function MapImport({ campus }) {
   const mapImport = useMapImport(campus.id);
-  const { choices, columns, previewMutation } = mapImport;
+  const { choices, columns, filter, previewMutation } = mapImport;
   const [dialog, openDialog] = useDialog();
 
   return (
@@ -267,6 +268,9 @@ export function MapImport({ campus }) {
             ))}
           </TextField>
           <FilePicker file={choices.file} onChange={mapImport.changeFile} />
+          {filter?.available.length > 0 && (
+            <RowFilter filter={filter} onChange={mapImport.changeFilter} />
+          )}
           {columns && <ColumnSelects columns={columns} onChange={mapImport.changeColumns} />}
           {previewMutation.isPending && <LoadingState />}
           {previewMutation.isError && <ImportError campus={campus} mapImport={mapImport} />}

@@ -8,7 +8,7 @@ import { useApiMutation } from '../../api/useApiMutation.js';
 
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
-async function uploadMapFile(campusId, { file, layer, columns }, dryRun) {
+async function uploadMapFile(campusId, { file, layer, columns, filter }, dryRun) {
   if (file.size > MAP_IMPORT_MAX_SIZE_BYTES) {
     throw new RequestError(413, { code: 'too_large', message: `file has ${file.size} bytes` });
   }
@@ -16,18 +16,20 @@ async function uploadMapFile(campusId, { file, layer, columns }, dryRun) {
   body.set('layer', layer);
   body.set('dryRun', dryRun);
   body.set('columns', JSON.stringify(columns));
+  body.set('filter', JSON.stringify(filter));
   body.set('file', file);
   const path = `/staff/campuses/${campusId}/map-imports`;
   return sendRequest(path, { method: 'POST', body, timeoutMs: UPLOAD_TIMEOUT_MS });
 }
 
 /**
- * Holds the `choices` (`{file, layer, columns}`) of an import, and previews each complete set of
- * them. `columns` is `{available, used}`, and keeps its value while a preview reloads.
+ * Holds the `choices` (`{file, layer, columns, filter}`) of an import, and previews each complete set
+ * of them. `columns` and `filter` are `{available, used}`, and keep their values while a preview reloads.
  */
 export function useMapImport(campusId) {
-  const [choices, setChoices] = useState({ file: null, layer: '', columns: {} });
+  const [choices, setChoices] = useState({ file: null, layer: '', columns: {}, filter: 'auto' });
   const [fileColumns, setFileColumns] = useState(null);
+  const [fileFilter, setFileFilter] = useState(null);
   const previewMutation = useMutation({
     mutationFn: (values) => uploadMapFile(campusId, values, true),
   });
@@ -41,23 +43,33 @@ export function useMapImport(campusId) {
     importMutation.reset();
     if (nextChoices.file && nextChoices.layer) {
       previewMutation.mutate(nextChoices, {
-        onSettled: (result, error) => setFileColumns((result ?? error.body)?.columns),
+        onSettled(result, error) {
+          const responseBody = result ?? error.body;
+          setFileColumns(responseBody?.columns);
+          setFileFilter(responseBody?.filter);
+        },
       });
     }
   }
 
   function changeFile(file) {
     setFileColumns(null);
-    changeChoices({ file, columns: {} });
+    setFileFilter(null);
+    changeChoices({ file, columns: {}, filter: 'auto' });
   }
 
   return {
     choices,
     columns: fileColumns && { ...fileColumns, used: { ...fileColumns.used, ...choices.columns } },
+    filter:
+      fileFilter && choices.filter !== 'auto'
+        ? { ...fileFilter, used: choices.filter }
+        : fileFilter,
     previewMutation,
     importMutation,
     changeFile,
-    changeLayer: (layer) => changeChoices({ layer }),
+    changeLayer: (layer) => changeChoices({ layer, filter: 'auto' }),
+    changeFilter: (filter) => changeChoices({ filter }),
     changeColumns: (changes) => changeChoices({ columns: { ...choices.columns, ...changes } }),
     retryPreview: () => changeChoices({}),
   };
