@@ -1,4 +1,4 @@
-import { parsePhoneNumber } from '@quadlight/common/phoneNumbers.js';
+import { findPhoneNumberProblem } from '@quadlight/common/phoneNumbers.js';
 import { URL } from 'node:url';
 import * as z from 'zod';
 
@@ -24,7 +24,10 @@ const developmentSchema = z.object({
   SERVER_URL: createServerUrlSchema(/^https?$/, 'must be an http or https URL'),
   BUNDLE_ID: z.string('must be a name such as edu.example.quadlight').regex(BUNDLE_ID_PATTERN),
   BUILD_NUMBER: z.coerce.number('must be a positive integer').int().positive().default(1),
-  PUBLIC_EMERGENCY_NUMBER: z.string().refine(parsePhoneNumber, 'must be dialable').default('911'),
+  PUBLIC_EMERGENCY_NUMBER: z
+    .string()
+    .refine((text) => !findPhoneNumberProblem(text), 'must be dialable')
+    .default('911'),
   ANDROID_MAPS_API_KEY: z.string().optional(),
   GOOGLE_SERVICES_FILE: googleServicesFileSchema.optional(),
   BUGSNAG_API_KEY: z.string('must be 32 hexadecimal digits').regex(BUGSNAG_KEY_PATTERN).optional(),

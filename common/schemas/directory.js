@@ -8,10 +8,10 @@ import {
   latitudeSchema,
   longitudeSchema,
   nameSchema,
-  phoneSchema,
 } from './fields.js';
 import { CONTACT_KINDS, MAP_POINT_TYPES } from '../enums.js';
 import { GUIDE_BODY_MAX_LENGTH, LABEL_MAX_LENGTH, NOTE_MAX_LENGTH } from '../limits.js';
+import { findPhoneNumberProblem } from '../phoneNumbers.js';
 
 function isTimeZone(timeZone) {
   try {
@@ -20,6 +20,21 @@ function isTimeZone(timeZone) {
     return false;
   }
 }
+
+const MESSAGES_BY_PHONE_PROBLEM = {
+  format: 'Expected one phone number or short code, with optional extension',
+  outsideLinePrefix: 'Expected a number without an outside line prefix',
+  extraDigits: 'Expected no digits after the number, other than an extension',
+  digitCount: 'Expected a short code, 7 or 10 digits, or a country code after "+"',
+};
+
+const directoryPhoneSchema = createTextSchema(1, 50).superRefine((text, context) => {
+  const phoneProblem = findPhoneNumberProblem(text);
+  if (phoneProblem) {
+    const message = MESSAGES_BY_PHONE_PROBLEM[phoneProblem];
+    context.addIssue({ code: 'custom', message, params: { code: 'invalid_phone', phoneProblem } });
+  }
+});
 
 const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:MM');
 
@@ -38,7 +53,7 @@ export const districtSchema = z.object({
   ),
   officeHours: z.array(officeSpanSchema).max(50),
   closedDates: z.array(z.iso.date()).max(500),
-  publicEmergencyNumber: phoneSchema,
+  publicEmergencyNumber: directoryPhoneSchema,
   dutyMailbox: emailSchema,
 });
 
@@ -55,14 +70,18 @@ export const campusChangesSchema = z
 
 export const campusSchema = campusChangesSchema
   .required({ name: true, lat: true, lng: true, zoom: true })
-  .extend({ id: campusIdSchema, policePhone: phoneSchema });
+  .extend({ id: campusIdSchema, policePhone: directoryPhoneSchema });
 
-export const contactSchema = z.object({
-  campusId: campusIdSchema,
+const contactTextSchema = z.object({
   name: nameSchema,
-  phone: phoneSchema,
-  kind: z.enum(CONTACT_KINDS),
   description: createTextSchema(0, LABEL_MAX_LENGTH).optional(),
+});
+
+export const contactSchema = contactTextSchema.extend({
+  campusId: campusIdSchema,
+  phone: directoryPhoneSchema,
+  kind: z.enum(CONTACT_KINDS),
+  translations: z.object({ es: contactTextSchema.partial().optional() }).optional(),
 });
 
 export const mapPointSchema = z.object({

@@ -6,9 +6,24 @@ import { hashPassword } from '../../server/src/staff/sessions/passwords.js';
 import { ADMIN_LOGIN, DISPATCHER_LOGIN } from '../logins.js';
 
 const CAMPUS_SERVICES = [
-  { name: 'Security desk', description: 'Lockouts', lastDigit: 2 },
-  { name: 'Safety escort', description: 'After dark', lastDigit: 3 },
-  { name: 'Counseling', description: 'Confidential', lastDigit: 4 },
+  {
+    name: 'Security desk',
+    description: 'Lockouts',
+    translations: { es: { name: 'Oficina de seguridad', description: 'Apertura de puertas' } },
+    lastDigit: 2,
+  },
+  {
+    name: 'Safety escort',
+    description: 'After dark',
+    translations: { es: { name: 'Acompañamiento', description: 'De noche' } },
+    lastDigit: 3,
+  },
+  {
+    name: 'Counseling',
+    description: 'Confidential',
+    translations: { es: { name: 'Consejería', description: 'Confidencial' } },
+    lastDigit: 4,
+  },
 ];
 
 // Tests seed a database each, and the hash is slow by design.

@@ -9,6 +9,7 @@ import { listPublicAlerts, listTestAlerts } from './queries.js';
 import { sendAlert, sendFollowUp } from './sending.js';
 import { toPublicAlert } from './service.js';
 import { getStaffAlert, listStaffAlerts } from './staffViews.js';
+import { resolveCampusIds } from '../directory/campuses/service.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
 import { campusFilterSchema, parsePathId } from '../infrastructure/http/requests.js';
@@ -29,7 +30,8 @@ export function registerAlertRoutes(app, context) {
   app.get('/alerts', PUBLIC, ({ query }, reply) =>
     sendCachedList(context, reply, 'alerts', async () => {
       const { campus, ...page } = publicListSchema.parse(query);
-      return (await listPublicAlerts(pool, campus, page)).map(toPublicAlert);
+      const campusIds = [...campus, ...(await resolveCampusIds(pool, campus))];
+      return (await listPublicAlerts(pool, campusIds, page)).map(toPublicAlert);
     })
   );
 

@@ -14,7 +14,7 @@ import { storePhotoWithdrawal } from './photos/service.js';
 import { findAlert, insertAlert } from './queries.js';
 import { publishAlert, requireThread } from './service.js';
 import { countAudience } from '../channels/push/queries.js';
-import { requireCampuses } from '../directory/campuses/service.js';
+import { lockCampuses, requireCampuses } from '../directory/campuses/service.js';
 import { invalidateResource } from '../infrastructure/cache.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { lockKey, pickFields } from '../infrastructure/database/rows.js';
@@ -70,6 +70,7 @@ export async function storeAlert(context, client, staffUser, { allCampuses, ...r
   if (existingAlert) {
     return { record: existingAlert, isCreated: false };
   }
+  await lockCampuses(client, request.campusIds);
   const campuses = await requireCampuses(client, request.campusIds, 'campusIds');
   const sentAt = context.clock.getCurrentTime();
   const alert = await broadcastAlert(context, client, staffUser, {
@@ -116,6 +117,9 @@ export async function storeFollowUp(context, client, staffUser, { alertId, ...re
   }
   if (request.kind === 'cancel') {
     await storePhotoWithdrawal(context, client, staffUser, current);
+  }
+  if (current.mode !== 'test' && !(await lockCampuses(client, current.campusIds))) {
+    throw new ApiError(409, 'alert_ended', `Every campus of alert ${parentId} was deleted`);
   }
   // `sentAt` orders the thread, so it must increase even when the clocks of two servers differ.
   const sentAt = getLatestTime([context.clock.getCurrentTime(), addDuration(current.sentAt, 1)]);

@@ -15,6 +15,7 @@ import {
   updateTip,
 } from './queries.js';
 import { findAlert } from '../alerts/queries.js';
+import { lockCampuses, resolveCampusIds } from '../directory/campuses/service.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { lockKey, pickFields } from '../infrastructure/database/rows.js';
 import { requireDeviceRecord, requireRecord } from '../infrastructure/errors.js';
@@ -82,8 +83,11 @@ export async function submitTip(context, { deviceId, photoBytes, writtenAt, sent
       const record = toConfirmation(requireDeviceRecord(existingTip, deviceId, 'Tip'));
       return { record, isCreated: false };
     }
+    await lockCampuses(client, [fields.campusId]);
+    const [campusId] = await resolveCampusIds(client, [fields.campusId]);
     const tip = await insertWithUniqueCode(client, {
       ...fields,
+      campusId,
       deviceId,
       alertId: await findOriginalAlertId(client, fields.alertId),
       hasPhoto: isPhotoAccepted,

@@ -47,17 +47,24 @@ async function uploadChangedSettings(store, device) {
   }
 }
 
-/** An admin who deletes a campus moves its devices to another. `device` has the new ids. */
-async function replaceDeletedCampuses(store, device) {
+/**
+ * An admin who deletes a campus moves its devices to another. `successorIds` maps a deleted campus
+ * to its successor, and `device` gives the ids where there is none.
+ */
+async function replaceDeletedCampuses(store, device, successorIds = {}) {
   await refreshResource(store, 'campuses');
   const campusIds = store.get(campusesAtom).map((campus) => campus.id);
   const profile = store.get(profileAtom);
-  const keptExtraIds = profile.extraCampusIds.filter((campusId) => campusIds.includes(campusId));
+  const findCurrentId = (id) => (campusIds.includes(id) ? id : successorIds[id]);
+  const keptExtraIds = profile.extraCampusIds.map(findCurrentId).filter(Boolean);
   const movedExtraIds =
     keptExtraIds.length < profile.extraCampusIds.length ? device.extraCampusIds : [];
+  const campusId = findCurrentId(profile.campusId) ?? device.campusId;
   const changes = {
-    campusId: campusIds.includes(profile.campusId) ? profile.campusId : device.campusId,
-    extraCampusIds: [...new Set([...keptExtraIds, ...movedExtraIds])],
+    campusId,
+    extraCampusIds: [...new Set([...keptExtraIds, ...movedExtraIds])].filter(
+      (id) => id !== campusId
+    ),
   };
   // `saveProfile` triggers `syncDevice`, so saving an unchanged profile would loop.
   if (Object.entries(changes).some(([name, value]) => !isSameSetting(value, profile[name]))) {
@@ -77,7 +84,7 @@ export const syncDevice = createSyncAction(async (store) => {
     if (error.code !== 'unknown_campus') {
       throw error;
     }
-    await replaceDeletedCampuses(store, device);
+    await replaceDeletedCampuses(store, device, error.details.successorIds);
   }
 }, deviceSyncStatusAtom);
 

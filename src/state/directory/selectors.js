@@ -10,13 +10,18 @@ function selectResource(name) {
 
 export const districtAtom = selectResource('district');
 export const campusesAtom = selectResource('campuses');
-export const contactsAtom = selectResource('contacts');
+const storedContactsAtom = selectResource('contacts');
 export const mapPointsAtom = selectResource('mappoints');
 const guidesAtom = selectResource('guides');
 
 /** The chosen campus. It is null before onboarding, and if the district has removed the campus. */
 export const campusAtom = atom(
   (get) => get(campusesAtom).find((campus) => campus.id === get(campusIdAtom)) ?? null
+);
+
+/** Every campus's contacts, each in the app's language if it has that translation. */
+export const contactsAtom = atom((get) =>
+  get(storedContactsAtom).map((contact) => applyTranslation(contact, get(languageAtom)))
 );
 
 /** The guides by title, each in the app's language if it has that translation. */

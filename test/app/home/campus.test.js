@@ -51,3 +51,15 @@ test('a campus that an admin merges away is followed to its successor', async ()
 
   await waitFor(() => expect(screen.getByText('Central Campus')).toBeOnTheScreen());
 });
+
+test('a campus that was chosen offline and then deleted is followed to its successor', async () => {
+  const { services } = await renderOnboardedApp();
+  services.network.setOnline(false);
+  await pressButton('North Campus, change campus');
+  await pressControl('radio', 'South Campus');
+  await server.requestAsStaff('DELETE', '/staff/campuses/south?moveTo=central');
+
+  services.network.setOnline(true);
+
+  await waitFor(() => expect(screen.getByText('Central Campus')).toBeOnTheScreen());
+});

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveStoredValue } from '../../../src/state/core/storage.js';
 import { languageOverrideAtom } from '../../../src/state/profile/atoms.js';
-import { renderOnboardedApp } from '../../support/app/renderApp.js';
+import { pressButton, renderOnboardedApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
 function renderAppWithLanguages(languageTags) {
@@ -13,6 +13,14 @@ test("the app uses the first of the phone's languages that it has", async () => 
   await renderAppWithLanguages(['fr-FR', 'es-MX', 'en-US']);
 
   expect(screen.getByRole('button', { name: 'Emergencia' })).toBeOnTheScreen();
+});
+
+test("Emergency Options has a contact's Spanish name and description", async () => {
+  await renderAppWithLanguages(['es-US']);
+
+  await pressButton('Emergencia');
+
+  expect(await screen.findByRole('button', { name: /Consejería.*Confidencial/ })).toBeOnTheScreen();
 });
 
 test('the override changes the open screen and reaches the server', async () => {

@@ -4,7 +4,6 @@ import { test } from 'node:test';
 
 import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
-import { postAlert } from '../../support/records.js';
 
 const server = await startFileServer();
 const { admin, visitor } = server;
@@ -78,6 +77,18 @@ test('an undialable number is refused', async () => {
   expectError(await postContact('north', { phone: 'ask the desk' }), 400, 'invalid_phone');
 });
 
+for (const [label, savePhone] of Object.entries({
+  "a contact's number": (phone) => postContact('north', { phone }),
+  "a new campus's police number": async (policePhone) =>
+    admin.post('/staff/campuses', { ...(await createCampus()), id: randomUUID(), policePhone }),
+  'the public emergency number': (publicEmergencyNumber) =>
+    admin.patch('/staff/district', { publicEmergencyNumber }),
+})) {
+  test(`${label} cannot have an outside line prefix`, async () => {
+    expectError(await savePhone('9-911'), 400, 'invalid_phone');
+  });
+}
+
 test('the last police contact cannot change its kind', async () => {
   const [contact] = await listContacts((await createCampus()).id);
 
@@ -109,22 +120,34 @@ test('contacts follow the saved order', async () => {
   );
 });
 
-test('a campus with devices cannot simply be deleted', async () => {
-  const { id } = await createCampus();
-  await server.registerDevice({ campusId: id });
+test('a center cannot move far from the map points', async () => {
+  const { id, lat, lng } = await createCampus();
+  await admin.post('/staff/mappoints', { campusId: id, type: 'aed', name: 'AED', lat, lng });
 
-  expectError(await admin.delete(`/staff/campuses/${id}`), 409, 'campus_in_use');
+  expectError(await admin.patch(`/staff/campuses/${id}`, { lng: -lng }), 400, 'far_from_map');
 });
 
-test("an open app of a merged campus gets the new campus's alerts", async () => {
-  const { id } = await createCampus();
-  const socket = await (await server.registerDevice({ campusId: id })).openSocket();
+test('a map of paths alone allows a nearby center and no distant one', async () => {
+  const { id, lat, lng } = await createCampus();
+  const line = [
+    [lng, lat],
+    [lng, lat + 0.001],
+  ];
+  await server.pool.query('INSERT INTO map_paths (campus_id, geometry) VALUES ($1, $2)', [
+    id,
+    { type: 'MultiLineString', coordinates: [line] },
+  ]);
 
-  await admin.delete(`/staff/campuses/${id}?moveTo=north`);
-  await socket.waitForFrame('resync');
-  const { body: alert } = await postAlert(admin);
+  const nearby = await admin.patch(`/staff/campuses/${id}`, { lat: lat + 0.01 });
+  const distant = await admin.patch(`/staff/campuses/${id}`, { lat: -lat });
 
-  expectFields(await socket.waitForFrame('alert:new'), { id: alert.id });
+  assert.deepEqual([nearby.status, distant.status], [200, 400]);
+});
+
+test('the center of a campus without a map can move anywhere', async () => {
+  const { id, lng } = await createCampus();
+
+  expectFields((await admin.patch(`/staff/campuses/${id}`, { lng: -lng })).body, { lng: -lng });
 });
 
 test('only a published guide is public', async () => {

@@ -61,7 +61,8 @@ test('an unknown default campus is refused', async () => {
 
 test('a key whose only default campus was deleted does not fall back to every campus', async () => {
   const sender = await createSender(server, { defaultCampusIds: ['south'] });
-  await server.admin.delete('/staff/campuses/south');
+  // Release 1.0.0 left a deleted campus among the defaults.
+  await server.pool.query("DELETE FROM campuses WHERE id = 'south'");
 
   const { reason } = await sender.postMessage(createMessage({ info: { area: undefined } }));
 

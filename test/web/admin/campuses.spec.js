@@ -1,3 +1,4 @@
+import { postAlert } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { fillFields, saveForm, selectOption } from '../../support/web/interactions.js';
 import { getButton, getField } from '../../support/web/locators.js';
@@ -42,6 +43,7 @@ test.describe('adding a campus', () => {
   for (const [label, value, expectedMessage] of [
     ['Campus name', 'north campus', /Another campus already has this name/],
     ['Police phone number', 'ask the desk', /Enter one phone number/],
+    ['Police phone number', '9-911', /no prefix for an outside line/],
     ['Center of the campus', '-121.75, 38.5', /the latitude and then the longitude/],
   ]) {
     test(`"${value}" is refused beside ${label}`, async ({ page }) => {
@@ -103,6 +105,16 @@ test.describe('a campus’s details', () => {
     await getButton(page.getByRole('dialog'), 'Delete campus').click();
 
     await expect(page.getByText('Choose a campus.')).toBeVisible();
+  });
+
+  test('deletion during an alert is refused with the reason', async ({ page, server }) => {
+    await postAlert(server.admin);
+    await getButton(page, 'Delete campus').click();
+    await selectOption(page, 'Move its phones and records to', 'South Campus');
+
+    await getButton(page.getByRole('dialog'), 'Delete campus').click();
+
+    await expect(page.getByRole('dialog')).toContainText('while it has 1 active alert.');
   });
 
   test('deletion moves its phones to the chosen campus', async ({ page, server }) => {

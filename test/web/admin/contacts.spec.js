@@ -54,6 +54,16 @@ test('an edited number replaces the old one', async ({ page }) => {
   await expect(getRows(page, 'Contacts').first()).toContainText('Police · 555-0188');
 });
 
+test('a Spanish name is stored without the blank Spanish description', async ({ page, server }) => {
+  await fillNewContact(page);
+  await fillFields(page, { 'Spanish name (optional)': 'Centro de salud' });
+
+  await saveForm(page, 'Contact saved');
+
+  const { body: contacts } = await server.visitor.get('/contacts?campus=north');
+  expect(contacts.at(-1).translations).toEqual({ es: { name: 'Centro de salud' } });
+});
+
 test('moving a contact changes the order that the app gets', async ({ page, server }) => {
   await getButton(page, 'Move up: Counseling').click();
 

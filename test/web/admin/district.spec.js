@@ -30,6 +30,12 @@ test('a time zone is found by its common name', async ({ page, server }) => {
   expect((await saveDistrict(page, server)).timeZone).toBe('America/New_York');
 });
 
+test('a time zone is found by its IANA name', async ({ page }) => {
+  await page.getByRole('combobox', { name: 'Time zone' }).fill('America/New_York');
+
+  await expect(page.getByRole('option')).toHaveText([/^America\/New York/]);
+});
+
 test('an overnight span says that it ends the next day', async ({ page }) => {
   const friday = page.getByRole('group', { name: 'Friday' });
 

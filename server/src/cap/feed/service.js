@@ -2,7 +2,7 @@ import { createAtomFeed } from './atomFeed.js';
 import { createCapDocument } from './capDocument.js';
 import { listPublicAlerts } from '../../alerts/queries.js';
 import { requireThread } from '../../alerts/service.js';
-import { requireCampuses } from '../../directory/campuses/service.js';
+import { requireCampuses, resolveCampusIds } from '../../directory/campuses/service.js';
 import { loadDistrict } from '../../directory/district/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { loadCampusAreas } from '../campusAreas.js';
@@ -22,8 +22,9 @@ export async function loadAtomFeed(context, campusIds) {
   const { cache, pool } = context;
   const publisher = await loadPublisher(context);
   return cache.loadValue('alerts', `atom ${campusIds} ${publisher.name}`, async () => {
-    await requireCampuses(pool, campusIds, 'campus');
-    const alerts = await listPublicAlerts(pool, campusIds, { limit: FEED_ENTRY_COUNT });
+    const currentIds = await resolveCampusIds(pool, campusIds);
+    await requireCampuses(pool, currentIds, 'campus');
+    const alerts = await listPublicAlerts(pool, currentIds, { limit: FEED_ENTRY_COUNT });
     return createAtomFeed(alerts, { publisher, campusIds });
   });
 }

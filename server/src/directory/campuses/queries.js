@@ -1,4 +1,3 @@
-import { runQuery } from '../../infrastructure/database/pool.js';
 import {
   deleteRow,
   insertRow,
@@ -6,9 +5,6 @@ import {
   queryRows,
   updateRow,
 } from '../../infrastructure/database/rows.js';
-
-// The tables whose rows keep a campus from being deleted.
-const DEPENDENT_TABLES = ['devices', 'tips', 'conversations', 'walks', 'help_requests'];
 
 // pg would send a JavaScript array as a PostgreSQL array, not as JSON.
 function serializeCampus(fields) {
@@ -40,33 +36,42 @@ export function updateCampus(database, id, changes) {
   return updateRow(database, 'campuses', id, serializeCampus(changes));
 }
 
-export async function hasDependentRows(database, id) {
-  const selections = DEPENDENT_TABLES.map((table) => `SELECT FROM ${table} WHERE campus_id = $1`);
-  const { rowCount } = await runQuery(database, `${selections.join(' UNION ALL ')} LIMIT 1`, [id]);
-  return rowCount > 0;
-}
-
-export async function moveDependentRows(client, id, targetId) {
-  for (const table of DEPENDENT_TABLES) {
-    await runQuery(client, `UPDATE ${table} SET campus_id = $2 WHERE campus_id = $1`, [
-      id,
-      targetId,
-    ]);
-  }
-  await runQuery(
-    client,
-    `UPDATE devices SET extra_campus_ids = array_remove(extra_campus_ids, $2) || $2::text
-     WHERE $1 = ANY(extra_campus_ids) AND campus_id <> $2`,
-    [id, targetId]
+export function listCampusNames(database) {
+  return queryRows(
+    database,
+    `SELECT id, name, false AS is_deleted FROM campuses
+     UNION ALL SELECT id, name, true FROM former_campuses ORDER BY is_deleted, name, id`
   );
 }
 
-export async function deleteCampus(client, id) {
-  await runQuery(
-    client,
-    `UPDATE devices SET extra_campus_ids = array_remove(extra_campus_ids, $1)
-     WHERE $1 = ANY(extra_campus_ids)`,
+export function lockCampusIds(client, ids) {
+  return queryRows(client, 'SELECT id FROM campuses WHERE id = ANY($1) FOR KEY SHARE', [ids]);
+}
+
+/** Returns the positions of a campus's map points, and the first vertex of each of its paths. */
+export function listMapPositions(database, id) {
+  return queryRows(
+    database,
+    `SELECT lat, lng FROM map_points WHERE campus_id = $1
+     UNION ALL
+     SELECT (vertex->>1)::float8, (vertex->>0)::float8
+     FROM map_paths,
+       jsonb_path_query_first(geometry, 'strict $.** ? (@[0].type() == "number")') AS vertex
+     WHERE campus_id = $1`,
     [id]
   );
-  await deleteRow(client, 'campuses', id);
+}
+
+export function deleteFormerCampus(client, id) {
+  return deleteRow(client, 'former_campuses', id);
+}
+
+/** Returns a Map from each deleted campus among `ids` that has a successor to that successor. */
+export async function findSuccessorIds(database, ids) {
+  const rows = await queryRows(
+    database,
+    'SELECT * FROM former_campuses WHERE id = ANY($1) AND successor_campus_id IS NOT NULL',
+    [ids]
+  );
+  return new Map(rows.map((row) => [row.id, row.successorCampusId]));
 }

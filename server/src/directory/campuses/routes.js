@@ -2,10 +2,11 @@ import { campusChangesSchema, campusSchema } from '@quadlight/common/schemas/dir
 import { campusIdSchema } from '@quadlight/common/schemas/fields.js';
 import * as z from 'zod';
 
-import { listCampuses, listCampusesWithDeviceCounts } from './queries.js';
-import { changeCampus, createCampus, removeCampus } from './service.js';
+import { removeCampus } from './deletion/service.js';
+import { listCampuses, listCampusesWithDeviceCounts, listCampusNames } from './queries.js';
+import { changeCampus, createCampus } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
-import { PUBLIC } from '../../infrastructure/http/access.js';
+import { PUBLIC, STAFF } from '../../infrastructure/http/access.js';
 import { parseChanges, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
 
@@ -22,6 +23,8 @@ export function registerCampusRoutes(app, context) {
   );
 
   app.get('/staff/campuses', () => listCampusesWithDeviceCounts(context.pool));
+
+  app.get('/staff/campuses/names', STAFF, () => listCampusNames(context.pool));
 
   app.post('/staff/campuses', async ({ staffUser, body }, reply) =>
     sendCreation(reply, await createCampus(context, staffUser, campusSchema.parse(body)))

@@ -20,7 +20,13 @@ export async function getPolicePhone(database, campusId) {
 }
 
 export async function createPoliceContact(client, { campusId, phone }) {
-  await insertContact(client, { campusId, phone, kind: 'police', name: 'College Police' });
+  await insertContact(client, {
+    campusId,
+    phone,
+    kind: 'police',
+    name: 'College Police',
+    translations: { es: { name: 'Policía del campus' } },
+  });
   await publishDirectoryChange(client, 'contacts');
 }
 

@@ -10,13 +10,26 @@ export function useCampuses() {
   return useQuery({ queryKey: ['/campuses'], staleTime: Infinity });
 }
 
+function listCampusOptions(campuses) {
+  return campuses.map(({ id, name, isDeleted }) => ({
+    value: id,
+    label: isDeleted ? `${name} (deleted)` : name,
+  }));
+}
+
+/** Returns the options of every campus, with the deleted ones last, or undefined while they load. */
+export function useAllCampusOptions() {
+  const queryKey = ['/staff/campuses', 'names'];
+  return useQuery({ queryKey, staleTime: Infinity, select: listCampusOptions }).data;
+}
+
 /** Returns `getCampusName(campusId)`. */
 export function useCampusName() {
-  const campuses = useCampuses().data;
+  const options = useAllCampusOptions();
   return (campusId) =>
-    campuses ? (campuses.find(({ id }) => id === campusId)?.name ?? 'Former campus') : '…';
+    options ? (options.find(({ value }) => value === campusId)?.label ?? 'Former campus') : '…';
 }
 
 export function useCampusOptions() {
-  return (useCampuses().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  return listCampusOptions(useCampuses().data ?? []);
 }

@@ -18,6 +18,7 @@ import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
+import { PhoneField } from '../components/PhoneField.jsx';
 
 const DEFAULT_ZOOM = 17;
 
@@ -45,10 +46,9 @@ function NewCampusDialog({ campuses, onClose }) {
       onSubmit={createCampus}
       onClose={onClose}>
       <FormTextField name="name" label="Campus name" autoComplete="off" autoFocus />
-      <FormTextField
+      <PhoneField
         name="policePhone"
         label="Police phone number"
-        type="tel"
         helperText="“Call College Police” dials this from a mobile phone, so include the area code."
       />
       <CoordinatesField label="Center of the campus" />

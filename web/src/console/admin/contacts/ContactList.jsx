@@ -1,84 +1,26 @@
-import {
-  mdiArrowDown,
-  mdiArrowUp,
-  mdiPencil,
-  mdiPhone,
-  mdiPhoneAlert,
-  mdiPoliceBadge,
-} from '@mdi/js';
-import { LABEL_MAX_LENGTH } from '@quadlight/common/limits.js';
-import { parsePhoneNumber } from '@quadlight/common/phoneNumbers.js';
-import { contactSchema } from '@quadlight/common/schemas/directory.js';
+import { mdiArrowDown, mdiArrowUp, mdiPencil } from '@mdi/js';
+import { Typography } from '@mui/material';
+import { findPhoneNumberProblem } from '@quadlight/common/phoneNumbers.js';
 import { useQuery } from '@tanstack/react-query';
-import { useWatch } from 'react-hook-form';
 
+import { ContactDialog } from './ContactDialog.jsx';
+import { CONTACT_KIND_STYLES } from './contactKinds.js';
 import { sendRequest } from '../../../ui/request.js';
 import { queryClient } from '../../api/queryClient.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import { AddButton } from '../../components/buttons/AddButton.jsx';
 import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
 import { IconAction } from '../../components/buttons/IconAction.jsx';
-import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
-import { FormChoices } from '../../components/forms/FormChoices.jsx';
-import { FormTextField } from '../../components/forms/FormTextField.jsx';
-import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
 import { Introduction } from '../../components/layout/Introduction.jsx';
 import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
-
-const CONTACT_KIND_STYLES = {
-  police: { label: 'Police', icon: mdiPoliceBadge, tone: 'error' },
-  emergency: { label: 'Emergency', icon: mdiPhoneAlert, tone: 'error' },
-  nonEmergency: { label: 'Non-emergency', icon: mdiPhone, tone: 'primary' },
-};
-
-function describeDialing(phone) {
-  const number = parsePhoneNumber(phone);
-  if (!number) {
-    return 'A full number or a short code, with an extension if it has one.';
-  }
-  const extensionText = number.extension ? `, then extension ${number.extension}` : '';
-  return `Phones will dial ${number.digits}${extensionText}.`;
-}
-
-function PhoneField() {
-  const helperText = describeDialing(useWatch({ name: 'phone' }));
-  return <FormTextField name="phone" label="Phone number" type="tel" helperText={helperText} />;
-}
-
-/** A `contact` without `id` is a new one. */
-function ContactDialog({ contact, onClose }) {
-  const { id, campusId, name = '', phone = '', kind = '', description } = contact;
-  const saveContact = useSaveRecord({
-    path: '/staff/contacts',
-    record: contact,
-    refreshPaths: ['/contacts'],
-    successMessage: 'Contact saved',
-  });
-
-  return (
-    <FormDialog
-      title={id ? 'Edit contact' : 'Add a contact'}
-      schema={contactSchema}
-      defaultValues={{ campusId, name, phone, kind, description: description ?? '' }}
-      onSubmit={saveContact}
-      onClose={onClose}>
-      <FormTextField name="name" label="Name" autoComplete="off" autoFocus />
-      <PhoneField />
-      <FormChoices name="kind" label="Kind" choices={CONTACT_KIND_STYLES} />
-      <FormTextField
-        name="description"
-        label="Description (optional)"
-        helperText="When to call, such as “Lockouts and lost property”."
-        maxLength={LABEL_MAX_LENGTH}
-      />
-    </FormDialog>
-  );
-}
+import { MESSAGES_BY_PHONE_PROBLEM } from '../../components/status/errorMessages.js';
 
 function ContactRow({ contact, isFirst, isLast, onMove, openDialog }) {
   const { label, icon, tone } = CONTACT_KIND_STYLES[contact.kind];
+  const phoneProblem = findPhoneNumberProblem(contact.phone);
+  const languageText = !contact.translations.es && 'English only';
   const actions = [
     { label: 'Move up', icon: mdiArrowUp, disabled: isFirst, onClick: () => onMove(-1) },
     { label: 'Move down', icon: mdiArrowDown, disabled: isLast, onClick: () => onMove(1) },
@@ -89,7 +31,9 @@ function ContactRow({ contact, isFirst, isLast, onMove, openDialog }) {
       icon={icon}
       tone={tone}
       title={contact.name}
-      subtitle={[label, contact.phone, contact.description].filter(Boolean).join(' · ')}
+      subtitle={[label, contact.phone, contact.description, languageText]
+        .filter(Boolean)
+        .join(' · ')}
       actions={
         <>
           {actions.map((action) => (
@@ -103,8 +47,13 @@ function ContactRow({ contact, isFirst, isLast, onMove, openDialog }) {
             The app will no longer list {contact.phone}.
           </DeleteButton>
         </>
-      }
-    />
+      }>
+      {phoneProblem && (
+        <Typography variant="body2" color="error">
+          Correct this number. {MESSAGES_BY_PHONE_PROBLEM[phoneProblem]}
+        </Typography>
+      )}
+    </ListRow>
   );
 }
 

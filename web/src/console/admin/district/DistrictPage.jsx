@@ -1,5 +1,14 @@
 import { mdiClose, mdiEmailFast } from '@mdi/js';
-import { Alert, Autocomplete, Box, Button, Stack, TextField, Typography } from '@mui/material';
+import {
+  Alert,
+  Autocomplete,
+  Box,
+  Button,
+  createFilterOptions,
+  Stack,
+  TextField,
+  Typography,
+} from '@mui/material';
 import { districtSchema } from '@quadlight/common/schemas/directory.js';
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
@@ -23,6 +32,7 @@ import { ErrorAlert } from '../../components/status/ErrorAlert.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { ListError } from '../components/ListError.jsx';
 import { PageForm } from '../components/PageForm.jsx';
+import { PhoneField } from '../components/PhoneField.jsx';
 
 const DATE_GRID_STYLE = {
   display: 'grid',
@@ -68,6 +78,10 @@ function TimeZoneField() {
       autoHighlight
       options={[...labelsByTimeZone.keys()]}
       getOptionLabel={(timeZone) => labelsByTimeZone.get(timeZone)}
+      filterOptions={createFilterOptions({
+        trim: true,
+        stringify: (timeZone) => `${timeZone} ${labelsByTimeZone.get(timeZone)}`,
+      })}
       value={value}
       onChange={(_, timeZone) => onChange(timeZone)}
       renderInput={(inputProps) => (
@@ -191,10 +205,9 @@ function DistrictForm({ district }) {
           <Section title="District">
             <FormTextField name="name" label="District name" autoComplete="organization" />
             <TimeZoneField />
-            <FormTextField
+            <PhoneField
               name="publicEmergencyNumber"
               label="Public emergency number"
-              type="tel"
               helperText="For fire, ambulance and anyone off campus. In the US this is 911."
             />
           </Section>

@@ -6,7 +6,7 @@ import * as z from 'zod';
 import { AlertSummary } from './AlertSummary.jsx';
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
 import { RequestError } from '../../../ui/request.js';
-import { useCampusOptions } from '../../api/directory.js';
+import { useAllCampusOptions } from '../../api/directory.js';
 import { createUrl } from '../../api/queryClient.js';
 import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
@@ -42,7 +42,7 @@ async function downloadCsv(filters) {
 }
 
 function ExportDialog({ onClose }) {
-  const campusOptions = useCampusOptions();
+  const campusOptions = useAllCampusOptions() ?? [];
 
   return (
     <FormDialog

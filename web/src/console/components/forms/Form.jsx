@@ -3,6 +3,9 @@ import { FormProvider, useFormState } from 'react-hook-form';
 
 import { describeError } from '../status/errorMessages.js';
 
+// One input holds both coordinates.
+const INPUT_NAMES_BY_FIELD = { lat: 'position', lng: 'position' };
+
 /**
  * Calls `onSubmit(parsedValues)` when `form` is valid. A rejection is shown beside the field that
  * the server names, or else in FormError.
@@ -12,8 +15,9 @@ export function Form({ form, onSubmit, children, ...stackProps }) {
     try {
       await onSubmit(values);
     } catch (error) {
-      const hasField = Boolean(error.field && event.target.elements.namedItem(error.field));
-      const fieldName = hasField ? error.field : 'root.server';
+      const inputName = INPUT_NAMES_BY_FIELD[error.field] ?? error.field;
+      const hasField = Boolean(inputName && event.target.elements.namedItem(inputName));
+      const fieldName = hasField ? inputName : 'root.server';
       form.setError(fieldName, { message: describeError(error) }, { shouldFocus: hasField });
     }
   }

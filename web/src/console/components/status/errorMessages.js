@@ -1,4 +1,5 @@
 import { LABEL_MAX_LENGTH } from '@quadlight/common/limits.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { MINUTE_MS } from '@quadlight/common/time.js';
 
 const NO_RESPONSE_MESSAGE = 'The server did not answer. Check your connection and try again.';
@@ -19,6 +20,9 @@ const MESSAGES_BY_CODE = {
   destination_too_close: 'That destination is too close. Choose one further away.',
   unauthorized: 'Your session has ended. Sign in again.',
   invalid_credentials: 'That email and password do not match. Check both and try again.',
+  invalid_password: 'That password is not right.',
+  weak_password:
+    'This password is too easy to guess. Use a few unrelated words, without your name or a common pattern.',
   totp_required: 'Enter the code from your authenticator app.',
   forbidden: 'Your account cannot do this. Ask an administrator.',
   not_found: 'This no longer exists. It may have been deleted.',
@@ -28,7 +32,11 @@ const MESSAGES_BY_CODE = {
   alert_ended: 'This alert has already ended. Send a new alert instead.',
   walk_already_open: 'This person already has a walk in progress.',
   last_police_contact: 'Every campus needs a police number. Add another one first.',
-  campus_in_use: 'People or records still belong to this campus. Move them to another one first.',
+  campus_in_use:
+    'People, records or integrations still belong to this campus. Move them to another one first.',
+  far_from_map:
+    'This center is far from everything on the campus’s map. Check the order and the minus signs. If the campus has moved, clear its map layers first.',
+  account_used: 'This account has been used, so the records need it. Disable it instead.',
   last_admin: 'The district needs an administrator. Make someone else one first.',
   walk_not_flagged: 'This walk is no longer flagged, so its details are private again.',
   walk_ended: 'This walk has ended.',
@@ -38,6 +46,15 @@ const MESSAGES_BY_CODE = {
   unsupported_media_type: 'This kind of file is not supported. Choose another one.',
   unavailable: 'The server is temporarily unavailable. Try again in a moment.',
   mail_failed: 'The mail server did not accept the message. Check the mail settings and try again.',
+};
+
+export const MESSAGES_BY_PHONE_PROBLEM = {
+  format: MESSAGES_BY_CODE.invalid_phone,
+  outsideLinePrefix: 'Remove the first digit. Mobile phones dial no prefix for an outside line.',
+  extraDigits:
+    'Enter one number with nothing after it. Hours go in a description, and a second number in its own contact.',
+  digitCount:
+    'This has too few or too many digits. Enter it as (555) 555-0100, or start with + and the country code.',
 };
 
 const MESSAGES_BY_FORMAT = {
@@ -50,12 +67,19 @@ function describeRateLimit({ retryAfterMs = MINUTE_MS }) {
   return `Too many attempts. Try again in ${minuteCount > 1 ? `${minuteCount} minutes` : 'a minute'}.`;
 }
 
+function describeCampusActivity({ alertCount, helpRequestCount, walkCount }) {
+  const phrases = [
+    alertCount > 0 && formatCount(alertCount, 'active alert'),
+    helpRequestCount > 0 && formatCount(helpRequestCount, 'open help request'),
+    walkCount > 0 && formatCount(walkCount, 'open or flagged walk'),
+  ].filter(Boolean);
+  return `This campus cannot be deleted while it has ${new Intl.ListFormat('en').format(phrases)}.`;
+}
+
 // The fields whose errors show at the end of a form, where "this" would name nothing.
 const LABELS_BY_FIELD = {
   closedDates: 'the closed dates',
   geocodes: 'the geocodes',
-  lat: 'the latitude',
-  lng: 'the longitude',
   officeHours: 'the office hours',
   translations: 'the Spanish text',
 };
@@ -67,13 +91,17 @@ function describeEditConflict({ field, storedValue }) {
   return `Not saved: a colleague changed ${LABELS_BY_FIELD[field] ?? 'this'}${quotation} while you were editing. Save again to replace their version, or open this page in a new tab to see it.`;
 }
 
+// These messages use the details in the response body.
+const FORMATTERS_BY_CODE = {
+  campus_active: describeCampusActivity,
+  edit_conflict: describeEditConflict,
+  rate_limit: describeRateLimit,
+};
+
 /** Returns the user-facing message for a request's `error`. */
 export function describeError(error) {
-  if (error.code === 'rate_limit') {
-    return describeRateLimit(error.body);
-  }
-  if (error.code === 'edit_conflict') {
-    return describeEditConflict(error.body);
+  if (error.code in FORMATTERS_BY_CODE) {
+    return FORMATTERS_BY_CODE[error.code](error.body);
   }
   const fallbackMessage = error.status ? UNKNOWN_ERROR_MESSAGE : NO_RESPONSE_MESSAGE;
   return MESSAGES_BY_CODE[error.code] ?? fallbackMessage;
@@ -99,7 +127,11 @@ export function describeIssue(issue) {
   switch (issue.code) {
     case 'custom':
       // A refinement without an API code belongs to a form, and its message is written for users.
-      return MESSAGES_BY_CODE[issue.params?.code] ?? issue.message;
+      return (
+        MESSAGES_BY_PHONE_PROBLEM[issue.params?.phoneProblem] ??
+        MESSAGES_BY_CODE[issue.params?.code] ??
+        issue.message
+      );
     case 'too_small':
       return describeMinimum(issue);
     case 'too_big':
