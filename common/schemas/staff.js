@@ -13,6 +13,8 @@ export const signInSchema = z.object({
   totpCode: totpCodeSchema,
 });
 
+export const reauthenticationSchema = signInSchema.omit({ email: true });
+
 export const credentialsSchema = z.object({
   password: passwordSchema.min(PASSWORD_MIN_LENGTH),
   totpCode: totpCodeSchema,

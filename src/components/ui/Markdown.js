@@ -1,12 +1,15 @@
 import { useStore } from 'jotai';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import MarkdownDisplay from 'react-native-markdown-display';
+import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 
 import { openLink } from '../../state/ui/actions.js';
 import { createStylesHook, FONT_FAMILIES, SPACING } from '../../styles/theme.js';
 
 const HEADING_TYPES = ['heading1', 'heading2', 'heading3', 'heading4', 'heading5', 'heading6'];
+
+// The library's default parser has `typographer` on, which turns "(c)" into "©".
+const parser = new MarkdownIt();
 
 function Link({ url, ...textProps }) {
   const store = useStore();
@@ -41,7 +44,7 @@ const RENDER_RULES = {
 
 export const Markdown = memo(function Markdown({ source }) {
   return (
-    <MarkdownDisplay rules={RENDER_RULES} style={useStyles()}>
+    <MarkdownDisplay markdownit={parser} rules={RENDER_RULES} style={useStyles()}>
       {source}
     </MarkdownDisplay>
   );
@@ -67,6 +70,7 @@ const useStyles = createStylesHook(({ colors, fonts }) => {
     code_block: blockStyle,
     fence: blockStyle,
     table: blockStyle,
+    th: { fontFamily: FONT_FAMILIES.bold },
     tr: { borderColor: colors.border },
     hr: { marginVertical: SPACING.md, backgroundColor: colors.border },
   };

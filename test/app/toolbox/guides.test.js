@@ -36,6 +36,12 @@ test("Markdown is set in the app's font", async () => {
   expect(screen.getByText('high ground')).toHaveStyle({ fontFamily: FONT_FAMILIES.bold });
 });
 
+test('"(c)" stays as it was typed', async () => {
+  await openGuide({ bodyMarkdown: '(a) run, (b) hide, (c) fight' });
+
+  expect(await screen.findByText('(a) run, (b) hide, (c) fight')).toBeOnTheScreen();
+});
+
 test('a guide can be read after an offline restart', async () => {
   const { services } = await openGuide();
   services.network.setOnline(false);

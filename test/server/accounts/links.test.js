@@ -5,6 +5,8 @@ import { test } from 'node:test';
 import { TOTP } from 'otpauth';
 
 import { createSecondFactor } from '../../../server/src/infrastructure/adapters/secondFactor.js';
+import { resetSecondFactor } from '../../../server/src/staff/users/service.js';
+import { createApiClient } from '../../support/apiClient.js';
 import { expectError } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { runCli } from '../../support/serverProcess.js';
@@ -29,8 +31,7 @@ async function waitForMailedToken(email, subjectPattern) {
   return extractToken(mail.text);
 }
 
-async function inviteUser() {
-  const email = `${randomUUID()}@example.org`;
+async function inviteUser(email = `${randomUUID()}@example.org`) {
   const { body } = await admin.post('/staff/users', { email, name: 'Sam', role: 'dispatcher' });
   const token = extractToken(body.link.url);
   const { totpSecret } = (await visitor.post('/account/link-lookups', { token })).body;
@@ -73,6 +74,71 @@ test('a recovery code works once', async () => {
     responses.map(({ status }) => status),
     [200, 401]
   );
+});
+
+async function requestRecoveryCodes({ email, totpSecret, recoveryCodes }, fields) {
+  const { headers } = await signIn(email, generateCode(totpSecret));
+  const client = createApiClient(server.url, {
+    headers: { cookie: headers.get('set-cookie').split(';')[0] },
+  });
+  return client.post('/staff/session/recovery-codes', {
+    password,
+    totpCode: recoveryCodes[0],
+    ...fields,
+  });
+}
+
+test('new recovery codes replace the old ones', async () => {
+  const user = await enrollUser();
+
+  const { body } = await requestRecoveryCodes(user);
+
+  assert.equal((await signIn(user.email, user.recoveryCodes[1])).status, 401);
+  assert.equal((await signIn(user.email, body.recoveryCodes[0])).status, 200);
+});
+
+for (const [factor, fields, expectedCode] of [
+  ['the password', { password: 'wrong' }, 'invalid_password'],
+  ['the second factor', { totpCode: '' }, 'totp_required'],
+]) {
+  test(`new recovery codes need ${factor}`, async () => {
+    expectError(await requestRecoveryCodes(await enrollUser(), fields), 401, expectedCode);
+  });
+}
+
+for (const weakPassword of [
+  'password1234',
+  'P@ssw0rd2027',
+  'qwertyuiop12',
+  'aaaaaaaaaaaa',
+  'Quadlight123',
+]) {
+  test(`the password "${weakPassword}" is refused`, async () => {
+    const { token } = await inviteUser();
+
+    expectError(await redeemLink({ token, password: weakPassword }), 400, 'weak_password');
+  });
+}
+
+test("the account's email is refused as its password", async () => {
+  const { token, email } = await inviteUser('sam.lee@example.org');
+
+  expectError(await redeemLink({ token, password: email }), 400, 'weak_password');
+});
+
+test('removing an invitation ends its link', async () => {
+  const { id, token } = await inviteUser();
+
+  await admin.delete(`/staff/users/${id}`);
+
+  expectError(await redeemLink({ token }), 410, 'link_expired');
+});
+
+test('an account that was set up cannot be removed, even after a reset', async () => {
+  const { id, email } = await enrollUser();
+  await resetSecondFactor(server.context, email);
+
+  expectError(await admin.delete(`/staff/users/${id}`), 409, 'account_used');
 });
 
 test('an invitation cannot be redeemed without a matching code', async () => {

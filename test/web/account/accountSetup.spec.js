@@ -12,7 +12,7 @@ import { createSecondFactor } from '../../../server/src/infrastructure/adapters/
 import { expectAccessible } from '../../support/web/accessibility.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { fillFields } from '../../support/web/interactions.js';
-import { getButton, getField } from '../../support/web/locators.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
 
 const INVITEE = { email: 'sam@college.example', name: 'Sam Lee', role: 'dispatcher' };
 
@@ -70,10 +70,21 @@ test('two different passwords are refused', async ({ page }) => {
   await expect(getField(page, 'Repeat the password')).toHaveAccessibleDescription(/different/);
 });
 
-test('a used link no longer works', async ({ page }) => {
-  await submitAccountSetup(page);
+test('the recovery codes survive a reload', async ({ page }) => {
+  const { recoveryCodes } = await submitAccountSetup(page);
 
   await page.reload();
+
+  await expect(getRows(page, 'Recovery codes')).toHaveText(recoveryCodes);
+});
+
+test('a used link no longer works once its codes are saved', async ({ page }) => {
+  const url = page.url();
+  await submitAccountSetup(page);
+  await page.getByRole('checkbox', { name: 'I have saved these codes' }).check();
+  await page.getByRole('link', { name: 'Continue to sign in' }).click();
+
+  await page.goto(url);
 
   await expect(page.getByRole('heading')).toHaveText('This link no longer works');
 });

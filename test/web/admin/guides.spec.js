@@ -43,6 +43,14 @@ test('the preview renders Markdown', async ({ page }) => {
   await expect(preview.getByRole('listitem')).toHaveText(['Wait', 'Listen']);
 });
 
+test('the preview renders a table, as the phone does', async ({ page }) => {
+  await openGuide(page, 'New guide');
+
+  await fillFields(page, { 'English text': '| Hall | Exit |\n| - | - |\n| Arts | (c) |' });
+
+  await expect(page.getByRole('cell')).toHaveText(['Arts', '(c)']);
+});
+
 test('the preview keeps HTML as text', async ({ page }) => {
   await openGuide(page, 'New guide');
 

@@ -57,6 +57,15 @@ test('a colleague can be invited by keyboard alone', async ({ page }) => {
   await expect(getStaffRow(page, 'sam@college.example')).toContainText('Invited');
 });
 
+test('a mistyped invitation can be removed', async ({ page }) => {
+  await inviteColleague(page);
+  await getButton(page, 'Done').click();
+
+  await confirmAction(page, 'Remove', { name: 'Sam Lee' });
+
+  await expect(getRows(page, 'Staff')).toHaveCount(2);
+});
+
 test('an email that has an account is refused beside its field', async ({ page }) => {
   await inviteColleague(page, DISPATCHER_LOGIN.email);
 

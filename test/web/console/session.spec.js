@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { TOTP } from 'otpauth';
 
-import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
+import { ADMIN_LOGIN, DISPATCHER_LOGIN } from '../../../dev/logins.js';
 import { createSecondFactor } from '../../../server/src/infrastructure/adapters/secondFactor.js';
+import { endAllSessions } from '../../../server/src/staff/sessions/service.js';
+import { postHelpRequest } from '../../support/records.js';
 import { ALERT_TITLE, fillAlert } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
-import { getButton, getField } from '../../support/web/locators.js';
+import { fillFields, saveForm } from '../../support/web/interactions.js';
+import { getButton, getField, getRows } from '../../support/web/locators.js';
 import { setVisibility } from '../../support/web/visibility.js';
 
 async function submitLogin(page, { email, password }) {
@@ -93,6 +96,87 @@ test('a draft survives an ended session', async ({ page, server, openConsole }) 
   await submitLogin(page, DISPATCHER_LOGIN);
 
   await expect(getField(page, 'Title')).toHaveValue(ALERT_TITLE);
+});
+
+test('a guide that is being written survives an ended session', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await openConsole('/guides/new', server.admin);
+  await fillFields(page, { 'English title': 'Flood', 'English text': 'Go uphill.' });
+
+  await endAllSessions(server.pool, server.admin.id);
+  await submitLogin(page, ADMIN_LOGIN);
+  await saveForm(page, 'Guide saved');
+
+  await expect(page.getByRole('link', { name: 'Flood' })).toBeVisible();
+});
+
+test('an open dialog is hidden while the session is ended, and keeps its text', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await openConsole('/campuses/north/contacts', server.admin);
+  await getButton(page, 'Add contact').click();
+  await fillFields(page, { Name: 'Health center' });
+
+  await endAllSessions(server.pool, server.admin.id);
+  await expect(page.getByText('Add a contact')).toBeHidden();
+  await submitLogin(page, ADMIN_LOGIN);
+
+  await expect(getField(page, 'Name')).toHaveValue('Health center');
+});
+
+test('another account does not get the text of an ended session', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await openConsole('/alerts/new');
+  await fillAlert(page);
+
+  await endDispatcherSessions(server);
+  await submitLogin(page, ADMIN_LOGIN);
+
+  await expect(getField(page, 'Title')).toHaveValue('');
+});
+
+test('a request from while the session was ended alarms after the sign-in', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await openConsole();
+  await endDispatcherSessions(server);
+  await postHelpRequest(await server.registerDevice());
+
+  await submitLogin(page, DISPATCHER_LOGIN);
+
+  await expect(page.getByText('1 help request waiting', { exact: true })).toBeVisible();
+});
+
+test('a demoted admin loses the admin menu at once', async ({ page, server, openConsole }) => {
+  const path = `/staff/users/${server.dispatcher.id}`;
+  await server.admin.patch(path, { role: 'admin' });
+  await openConsole();
+  const menu = page.getByRole('list', { name: 'Administration' });
+  await expect(menu).toBeVisible();
+
+  await server.admin.patch(path, { role: 'dispatcher' });
+
+  await expect(menu).toBeHidden();
+});
+
+test('a dispatcher can make new recovery codes', async ({ page, openConsole }) => {
+  await openConsole();
+  await getButton(page, 'Recovery codes').click();
+  await fillFields(page, { Password: DISPATCHER_LOGIN.password, 'Verification code': '123456' });
+
+  await getButton(page, 'Make new codes').click();
+
+  await expect(getRows(page, 'Recovery codes')).toHaveCount(8);
 });
 
 test('signing out removes the drafts', async ({ page, openConsole }) => {

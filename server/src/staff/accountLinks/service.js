@@ -1,5 +1,6 @@
 import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 
+import { isPasswordGuessable } from './passwordStrength.js';
 import {
   deleteAccountLinks,
   insertAccountLink,
@@ -11,15 +12,10 @@ import {
 import { deliverMail } from '../../channels/mail/service.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { ApiError } from '../../infrastructure/errors.js';
-import {
-  createReadableCode,
-  createToken,
-  hashToken,
-  normalizeReadableCode,
-} from '../../infrastructure/tokens.js';
+import { createToken, hashToken, normalizeReadableCode } from '../../infrastructure/tokens.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
 import { hashPassword } from '../sessions/passwords.js';
-import { endAllSessions } from '../sessions/service.js';
+import { endAllSessions, issueRecoveryCodes } from '../sessions/service.js';
 
 const INVITATION = {
   durationMs: 3 * DAY_MS,
@@ -32,8 +28,6 @@ const PASSWORD_RESET = {
   subject: 'Reset your Quadlight password',
   instruction: 'Open this link within 1 hour to choose a new password, or ignore it to keep yours.',
 };
-
-const RECOVERY_CODE_COUNT = 8;
 
 function createLinkUrl({ publicUrl }, token) {
   return `${publicUrl}/console/account-setup#${token}`;
@@ -82,10 +76,6 @@ async function requireLink({ clock }, database, token) {
   return link;
 }
 
-function createRecoveryCode() {
-  return Array.from({ length: 4 }, () => createReadableCode(4)).join('-');
-}
-
 /** Resolves to the new recovery codes. */
 async function enrollSecondFactor({ secondFactor, clock }, client, link, totpCode) {
   const totpLastCounter = secondFactor.verifyCode({
@@ -97,13 +87,11 @@ async function enrollSecondFactor({ secondFactor, clock }, client, link, totpCod
   if (totpLastCounter === null) {
     throw new ApiError(400, 'invalid_totp', 'totpCode does not match', { field: 'totpCode' });
   }
-  const recoveryCodes = Array.from({ length: RECOVERY_CODE_COUNT }, createRecoveryCode);
   await updateCredentials(client, link.staffUserId, {
     totpSecret: link.totpSecret,
     totpLastCounter,
-    recoveryCodeHashes: recoveryCodes.map((code) => hashToken(normalizeReadableCode(code))),
   });
-  return recoveryCodes;
+  return issueRecoveryCodes(client, link.staffUserId);
 }
 
 export async function describeAccountLink(context, token) {
@@ -116,6 +104,11 @@ export async function describeAccountLink(context, token) {
 export function redeemAccountLink(context, { token, password, totpCode }) {
   return runTransaction(context.pool, async (client) => {
     const link = await requireLink(context, client, token);
+    if (await isPasswordGuessable(password, link)) {
+      throw new ApiError(400, 'weak_password', 'password is too easy to guess', {
+        field: 'password',
+      });
+    }
     const recoveryCodes = link.totpSecret
       ? await enrollSecondFactor(context, client, link, totpCode)
       : [];

@@ -11,6 +11,10 @@ export function updateTotpCounter(database, staffUserId, totpLastCounter) {
   return updateRow(database, 'staff_users', staffUserId, { totpLastCounter });
 }
 
+export function updateRecoveryCodes(database, staffUserId, recoveryCodeHashes) {
+  return updateRow(database, 'staff_users', staffUserId, { recoveryCodeHashes });
+}
+
 /** Returns undefined when the account was disabled, or its password changed, since it was read. */
 export function lockCredentials(client, { id, passwordHash }) {
   return queryRow(

@@ -1,6 +1,6 @@
-import { signInSchema } from '@quadlight/common/schemas/staff.js';
+import { reauthenticationSchema, signInSchema } from '@quadlight/common/schemas/staff.js';
 
-import { signIn, signOut } from './service.js';
+import { replaceRecoveryCodes, signIn, signOut } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import {
   PUBLIC,
@@ -20,6 +20,7 @@ export function registerSessionRoutes(app, context) {
   // account.
   const clientLimit = createLimit('signInClient', 10);
   const accountLimit = createLimit('signInAccount', 30);
+  const reauthenticationLimit = createLimit('reauthentication', 10);
   const cookieOptions = {
     path: '/',
     httpOnly: true,
@@ -41,6 +42,12 @@ export function registerSessionRoutes(app, context) {
   });
 
   app.get('/staff/session', STAFF, ({ staffUser }) => pickFields(staffUser, SESSION_FIELDS));
+
+  app.post('/staff/session/recovery-codes', STAFF, async ({ staffUser, body }) => {
+    const credentials = reauthenticationSchema.parse(body);
+    await reauthenticationLimit.consumeAttempt(staffUser.id);
+    return replaceRecoveryCodes(context, staffUser, credentials);
+  });
 
   app.delete('/staff/session', STAFF, async ({ staffUser }, reply) => {
     await signOut(context, staffUser);

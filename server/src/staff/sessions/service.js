@@ -10,18 +10,25 @@ import {
   insertSession,
   listSessions,
   lockCredentials,
+  updateRecoveryCodes,
   updateTotpCounter,
 } from './queries.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { ApiError, createUnauthorizedError } from '../../infrastructure/errors.js';
 import { requireSameOrigin, SESSION_COOKIE } from '../../infrastructure/http/access.js';
-import { publishDisconnect } from '../../infrastructure/realtime/events.js';
+import { publishDisconnect, publishFrame } from '../../infrastructure/realtime/events.js';
 import { getSessionTopic, STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
-import { createToken, hashToken, normalizeReadableCode } from '../../infrastructure/tokens.js';
+import {
+  createReadableCode,
+  createToken,
+  hashToken,
+  normalizeReadableCode,
+} from '../../infrastructure/tokens.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
 import { findEnabledStaffUser } from '../users/queries.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 12 * HOUR_MS;
+const RECOVERY_CODE_COUNT = 8;
 
 function getSessionExpiry(clock) {
   return addDuration(clock.getCurrentTime(), SESSION_IDLE_TIMEOUT_MS);
@@ -68,6 +75,34 @@ export async function signIn(context, { email, password, totpCode }) {
   });
 }
 
+function createRecoveryCode() {
+  return Array.from({ length: 4 }, () => createReadableCode(4)).join('-');
+}
+
+/** Resolves to new recovery codes, which replace the account's earlier ones. */
+export async function issueRecoveryCodes(client, staffUserId) {
+  const recoveryCodes = Array.from({ length: RECOVERY_CODE_COUNT }, createRecoveryCode);
+  const hashes = recoveryCodes.map((code) => hashToken(normalizeReadableCode(code)));
+  await updateRecoveryCodes(client, staffUserId, hashes);
+  return recoveryCodes;
+}
+
+/** Needs both factors again, so that an unattended console does not yield a lasting second factor. */
+export async function replaceRecoveryCodes(context, { email }, { password, totpCode }) {
+  const credentials = await findEnabledStaffUser(context.pool, email);
+  const isPasswordValid = await verifyPassword(password, credentials?.passwordHash);
+
+  return runTransaction(context.pool, async (client) => {
+    const account = isPasswordValid && (await lockCredentials(client, credentials));
+    if (!account) {
+      throw new ApiError(401, 'invalid_password', 'password is wrong', { field: 'password' });
+    }
+    await verifySecondFactor(context, client, account, totpCode ?? '');
+    await recordAuditEntry(client, account, { action: 'staffUser.recoveryCodes' });
+    return { recoveryCodes: await issueRecoveryCodes(client, account.id) };
+  });
+}
+
 /** Resolves to the staff user whose request or socket upgrade has `headers`. */
 export async function authenticateStaff({ config, pool, clock }, headers) {
   requireSameOrigin(config, headers);
@@ -91,6 +126,13 @@ async function endSession(client, sessionId) {
 export async function endAllSessions(client, staffUserId) {
   for (const { id } of await listSessions(client, staffUserId)) {
     await endSession(client, id);
+  }
+}
+
+/** Makes a staff user's open consoles refetch everything, their own name and role included. */
+export async function resyncAllSessions(client, staffUserId) {
+  for (const { id } of await listSessions(client, staffUserId)) {
+    await publishFrame(client, [getSessionTopic(id)], { type: 'resync' });
   }
 }
 

@@ -1,4 +1,5 @@
 import {
+  deleteRow,
   findRow,
   insertRow,
   queryRow,
@@ -26,4 +27,8 @@ export function insertStaffUser(database, staffUser) {
 
 export function updateStaffUser(database, id, changes) {
   return updateRow(database, 'staff_users', id, changes);
+}
+
+export function deleteStaffUser(database, id) {
+  return deleteRow(database, 'staff_users', id);
 }

@@ -6,6 +6,7 @@ import {
   changeStaffUser,
   inviteStaffUser,
   listStaffUserViews,
+  removeInvitation,
   requestPasswordReset,
   sendAccountLink,
 } from './service.js';
@@ -30,6 +31,11 @@ export function registerStaffUserRoutes(app, context) {
   app.patch('/staff/users/:id', (request) => {
     const changes = parseChanges(request, staffUserChangesSchema);
     return changeStaffUser(context, request.staffUser, parsePathId(request), changes);
+  });
+
+  app.delete('/staff/users/:id', async (request, reply) => {
+    await removeInvitation(context, request.staffUser, parsePathId(request));
+    return reply.code(204).send();
   });
 
   app.post('/staff/users/:id/links', (request) =>

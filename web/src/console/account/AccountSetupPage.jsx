@@ -40,21 +40,33 @@ function PasswordSaved() {
 }
 
 function AccountSetup({ token }) {
-  const [recoveryCodes, setRecoveryCodes] = useState(null);
+  // The codes survive a reload of this tab until the user confirms that they are saved.
+  const storageKey = `recoveryCodes:${token}`;
+  const [recoveryCodes, setRecoveryCodes] = useState(() =>
+    JSON.parse(sessionStorage.getItem(storageKey))
+  );
   const accountQuery = useQuery({
     queryKey: ['/account/link-lookups', token],
     queryFn: () => sendRequest('/account/link-lookups', { method: 'POST', body: { token } }),
     staleTime: Infinity,
+    enabled: !recoveryCodes,
   });
 
   async function redeemLink(credentials) {
     const body = { token, ...credentials };
     const result = await sendRequest('/account/link-redemptions', { method: 'POST', body });
     setRecoveryCodes(result.recoveryCodes);
+    if (result.recoveryCodes.length > 0) {
+      sessionStorage.setItem(storageKey, JSON.stringify(result.recoveryCodes));
+    }
   }
 
   if (recoveryCodes) {
-    return recoveryCodes.length > 0 ? <RecoveryCodes codes={recoveryCodes} /> : <PasswordSaved />;
+    return recoveryCodes.length > 0 ? (
+      <RecoveryCodes codes={recoveryCodes} onSaved={() => sessionStorage.removeItem(storageKey)} />
+    ) : (
+      <PasswordSaved />
+    );
   }
   if (UNUSABLE_LINK_STATUSES.includes(accountQuery.error?.status)) {
     return <UnusableLink />;

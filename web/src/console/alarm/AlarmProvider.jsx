@@ -8,6 +8,7 @@ import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { useSocketEvent } from '../live/SocketProvider.jsx';
 import { getServerNow } from '../live/serverClock.js';
 import { useQueue } from '../live/useQueue.js';
+import { useIsSignedIn } from '../session/SessionGate.jsx';
 
 const AlarmContext = createContext(null);
 
@@ -100,7 +101,7 @@ function useMessageTone(helpRequests) {
 
 export function AlarmProvider({ children }) {
   const queue = useQueue();
-  const alarms = listAlarms(queue);
+  const alarms = useIsSignedIn() ? listAlarms(queue) : [];
   const summary = summarizeAlarms(alarms);
   useAlarmNotification(alarms, summary);
   useMessageTone(queue.helpRequests);

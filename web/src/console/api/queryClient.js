@@ -27,8 +27,9 @@ export function isTransientError(error) {
 }
 
 function handleError(error) {
-  if (error.code === 'unauthorized') {
-    queryClient.setQueryData(SESSION_KEY, null);
+  // Only the server knows the session's state, because the request may predate a sign-in.
+  if (error.code === 'unauthorized' || error.code === 'forbidden') {
+    queryClient.invalidateQueries({ queryKey: SESSION_KEY });
   }
 }
 

@@ -4,6 +4,7 @@ import { createContext, use, useEffect, useEffectEvent, useMemo, useRef, useStat
 import { applyHelpRequest } from './useQueue.js';
 import { getSocketUrl } from '../../ui/socketUrl.js';
 import { refreshQueries } from '../api/refreshQueries.js';
+import { useIsSignedIn } from '../session/SessionGate.jsx';
 
 const SocketContext = createContext(null);
 
@@ -56,8 +57,12 @@ export function SocketProvider({ children }) {
   const [connectionState, setConnectionState] = useState('connecting');
   const [frameListeners] = useState(() => new Set([applyFrame]));
   const clientRef = useRef(null);
+  const isSignedIn = useIsSignedIn();
 
   useEffect(() => {
+    if (!isSignedIn) {
+      return undefined;
+    }
     const client = createSocketClient({
       url: getSocketUrl(),
       WebSocket,
@@ -78,7 +83,7 @@ export function SocketProvider({ children }) {
       controller.abort();
       client.close();
     };
-  }, [frameListeners]);
+  }, [frameListeners, isSignedIn]);
 
   const socket = useMemo(
     () => ({

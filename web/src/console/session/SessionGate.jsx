@@ -1,3 +1,4 @@
+import { Box, GlobalStyles, Modal } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useState } from 'react';
 
@@ -9,7 +10,12 @@ import { LoadingState } from '../components/status/LoadingState.jsx';
 
 const RETRY_DELAY_MS = 3000;
 
+const SIGN_IN_ID = 'sign-in';
+// Also hides the open dialogs and menus, which are children of the body.
+const HIDDEN_CONSOLE_STYLES = { [`body > :not(#${SIGN_IN_ID})`]: { visibility: 'hidden' } };
+
 const StaffUserContext = createContext(null);
+const IsSignedInContext = createContext(false);
 
 async function fetchStaffUser() {
   try {
@@ -22,7 +28,21 @@ async function fetchStaffUser() {
   }
 }
 
-/** Renders `children` for a signed-in staff user, and otherwise the sign-in page at the same URL. */
+function SignInModal({ previousStaffUser }) {
+  return (
+    <Modal open id={SIGN_IN_ID} hideBackdrop>
+      <Box tabIndex={-1} sx={{ height: '100%', overflowY: 'auto', outline: 0 }}>
+        <GlobalStyles styles={HIDDEN_CONSOLE_STYLES} />
+        <SignInPage previousStaffUser={previousStaffUser} />
+      </Box>
+    </Modal>
+  );
+}
+
+/**
+ * Renders `children` for a signed-in staff user, and otherwise the sign-in page at the same URL. When
+ * the session ends they stay mounted but hidden, so that every form keeps its text for that user.
+ */
 export function SessionGate({ children }) {
   const { data: staffUser, failureReason } = useQuery({
     queryKey: SESSION_KEY,
@@ -30,16 +50,21 @@ export function SessionGate({ children }) {
     retry: true,
     retryDelay: RETRY_DELAY_MS,
   });
-  const [wasSignedIn, setWasSignedIn] = useState(false);
-  if (staffUser && !wasSignedIn) {
-    setWasSignedIn(true);
+  const [lastStaffUser, setLastStaffUser] = useState(null);
+  if (staffUser && staffUser !== lastStaffUser) {
+    setLastStaffUser(staffUser);
   }
 
-  if (staffUser) {
-    return <StaffUserContext value={staffUser}>{children}</StaffUserContext>;
+  if (lastStaffUser) {
+    return (
+      <StaffUserContext key={lastStaffUser.id} value={lastStaffUser}>
+        <IsSignedInContext value={Boolean(staffUser)}>{children}</IsSignedInContext>
+        {!staffUser && <SignInModal previousStaffUser={lastStaffUser} />}
+      </StaffUserContext>
+    );
   }
   if (staffUser === null) {
-    return <SignInPage hasSessionEnded={wasSignedIn} />;
+    return <SignInPage />;
   }
   return failureReason ? (
     <AuthLayout title="Trying to connect">
@@ -52,4 +77,9 @@ export function SessionGate({ children }) {
 
 export function useStaffUser() {
   return use(StaffUserContext);
+}
+
+/** Returns false while the sign-in page covers the console of an ended session. */
+export function useIsSignedIn() {
+  return use(IsSignedInContext);
 }

@@ -10,15 +10,19 @@ import { FormTextField } from '../components/forms/FormTextField.jsx';
 import { useSchemaForm } from '../components/forms/useSchemaForm.js';
 import { AuthLayout } from '../components/layout/AuthLayout.jsx';
 
-export function SignInPage({ hasSessionEnded }) {
+/** `previousStaffUser` is the one whose session has ended in this tab, if any. */
+export function SignInPage({ previousStaffUser }) {
   const form = useSchemaForm(signInSchema, { email: '', password: '' });
   const [isCodeRequired, setIsCodeRequired] = useState(false);
 
   async function signIn(credentials) {
     try {
       const staffUser = await sendRequest('/staff/session', { method: 'POST', body: credentials });
-      // The cache may hold the data of another account's ended session.
-      queryClient.removeQueries({ type: 'inactive' });
+      await queryClient.cancelQueries({ queryKey: SESSION_KEY });
+      if (staffUser.id !== previousStaffUser?.id) {
+        // The cache may hold the data of another account's ended session.
+        queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0] });
+      }
       queryClient.setQueryData(SESSION_KEY, staffUser);
     } catch (error) {
       if (error.code !== 'totp_required' || isCodeRequired) {
@@ -30,7 +34,7 @@ export function SignInPage({ hasSessionEnded }) {
 
   return (
     <AuthLayout title="Sign in">
-      {hasSessionEnded && (
+      {previousStaffUser && (
         <Alert severity="warning">
           Your session has ended, and this console gets no alarms until you sign in. Your drafts are
           kept.

@@ -2,6 +2,7 @@ import {
   mdiBullhorn,
   mdiClipboardTextClock,
   mdiForum,
+  mdiKeyVariant,
   mdiLogout,
   mdiMessageAlert,
   mdiMonitorDashboard,
@@ -24,9 +25,11 @@ import { useState } from 'react';
 import { NavLink } from 'react-router';
 
 import { sendRequest } from '../../ui/request.js';
+import { RecoveryCodesDialog } from '../account/RecoveryCodesDialog.jsx';
 import { ADMIN_PAGES } from '../admin/pages.js';
 import { STAFF_ROLE_STYLES } from '../admin/staff/staffRoles.js';
 import { useApiMutation } from '../api/useApiMutation.js';
+import { useDialog } from '../components/dialogs/useDialog.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { Brand } from '../components/layout/Brand.jsx';
 import { CountBadge } from '../components/status/CountBadge.jsx';
@@ -107,6 +110,7 @@ async function signOut() {
 function AccountSummary() {
   const { name, role } = useStaffUser();
   const signOutMutation = useApiMutation(signOut, { hasErrorToast: true });
+  const [dialog, openDialog] = useDialog();
 
   return (
     <Stack direction="row" sx={{ alignItems: 'center', pl: 1.75 }}>
@@ -114,11 +118,17 @@ function AccountSummary() {
         <Typography variant="subtitle2">{name}</Typography>
         <Typography variant="body2">{STAFF_ROLE_STYLES[role].label}</Typography>
       </Box>
+      <Tooltip title="Recovery codes">
+        <IconButton size="large" color="inherit" onClick={() => openDialog(RecoveryCodesDialog)}>
+          <Icon path={mdiKeyVariant} fontSize="small" />
+        </IconButton>
+      </Tooltip>
       <Tooltip title="Sign out">
         <IconButton size="large" color="inherit" onClick={() => signOutMutation.mutate()}>
           <Icon path={mdiLogout} fontSize="small" />
         </IconButton>
       </Tooltip>
+      {dialog}
     </Stack>
   );
 }

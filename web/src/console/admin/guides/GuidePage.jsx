@@ -1,13 +1,13 @@
 import { mdiDelete } from '@mdi/js';
-import { Box, Button, FormControlLabel, Link, Stack, Switch, Typography } from '@mui/material';
+import { Button, FormControlLabel, Stack, Switch, Typography } from '@mui/material';
 import { GUIDE_BODY_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { guideSchema } from '@quadlight/common/schemas/directory.js';
 import { useQuery } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
-import Markdown, { defaultUrlTransform } from 'react-markdown';
 import { useNavigate, useParams } from 'react-router';
 import * as z from 'zod';
 
+import { GuidePreview } from './GuidePreview.jsx';
 import { DeleteDialog } from '../../components/dialogs/DeleteDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
@@ -21,54 +21,12 @@ import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { NotFoundPage } from '../../shell/ErrorPages.jsx';
 import { PageForm } from '../components/PageForm.jsx';
 
-const PREVIEW_STYLE = {
-  p: 2,
-  borderRadius: 3,
-  bgcolor: 'background.default',
-  '& :is(ul, ol)': { my: 1, pl: 3 },
-  '& pre': { whiteSpace: 'pre-wrap' },
-};
-const BODY_STYLE = { '& :is(h1, h2, h3)': { mt: 2, mb: 0.5, typography: 'h3' } };
-
-const MARKDOWN_COMPONENTS = {
-  a: ({ href, children }) => (
-    <Link href={href} target="_blank" rel="noreferrer">
-      {children}
-    </Link>
-  ),
-};
-
 const FIELDS_BY_LANGUAGE = {
   en: { prefix: '', languageName: 'English' },
   es: { prefix: 'translations.es.', languageName: 'Spanish' },
 };
 
 const NEW_GUIDE = { title: '', bodyMarkdown: '', translations: {}, isPublished: false };
-
-function transformUrl(url) {
-  return url.startsWith('tel:') ? url : defaultUrlTransform(url);
-}
-
-function GuidePreview({ label, language, title, bodyMarkdown }) {
-  return (
-    <Box component="section" aria-label={label} sx={PREVIEW_STYLE}>
-      <Typography variant="subtitle2" color="textSecondary" gutterBottom>
-        Preview
-      </Typography>
-      <Typography variant="h2" component="p" lang={language}>
-        {title}
-      </Typography>
-      <Box lang={language} sx={BODY_STYLE}>
-        <Markdown
-          components={MARKDOWN_COMPONENTS}
-          disallowedElements={['img']}
-          urlTransform={transformUrl}>
-          {bodyMarkdown}
-        </Markdown>
-      </Box>
-    </Box>
-  );
-}
 
 function GuideTextFields({ language }) {
   const { prefix, languageName } = FIELDS_BY_LANGUAGE[language];

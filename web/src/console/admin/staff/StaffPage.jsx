@@ -9,6 +9,7 @@ import {
   EnableStaffUserDialog,
   InvitationDialog,
   NewLinkDialog,
+  RemoveInvitationDialog,
 } from './StaffUserDialogs.jsx';
 import { STAFF_ROLE_STYLES } from './staffRoles.js';
 import { AddButton } from '../../components/buttons/AddButton.jsx';
@@ -20,7 +21,7 @@ import { StatusChip } from '../../components/status/StatusChip.jsx';
 import { useStaffUser } from '../../session/SessionGate.jsx';
 
 const COPY_ADVICE = 'Send a new link, copy it and pass it on yourself.';
-const REFUSAL_ADVICE = `${COPY_ADVICE} If the address is wrong, disable this account and invite the right one.`;
+const REFUSAL_ADVICE = `${COPY_ADVICE} If the address is wrong, remove or disable this account and invite the right one.`;
 
 const FAILURES_BY_STATE = {
   waiting: { label: 'delayed', tone: 'warning', advice: 'Quadlight keeps trying.' },
@@ -52,16 +53,17 @@ function AccountLinkStatus({ staffUser: { isInvited, linkMail } }) {
   );
 }
 
-function listActions({ isDisabled, isInvited }) {
+function listActions({ isDisabled, isInvited, isRemovable }) {
+  const removal = { label: 'Remove', Dialog: RemoveInvitationDialog };
   if (isDisabled) {
-    return [{ label: 'Enable', Dialog: EnableStaffUserDialog }];
+    return [{ label: 'Enable', Dialog: EnableStaffUserDialog }, ...(isRemovable ? [removal] : [])];
   }
   return [
     isInvited
       ? { label: 'Invite again', Dialog: NewLinkDialog }
       : { label: 'Reset password', Dialog: NewLinkDialog },
     { label: 'Edit', Dialog: EditStaffUserDialog },
-    { label: 'Disable', Dialog: DisableStaffUserDialog },
+    isRemovable ? removal : { label: 'Disable', Dialog: DisableStaffUserDialog },
   ];
 }
 

@@ -6,6 +6,7 @@ import { sendRequest } from '../../../ui/request.js';
 import { createId } from '../../api/createId.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
+import { DeleteDialog } from '../../components/dialogs/DeleteDialog.jsx';
 import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { listOptions } from '../../components/forms/selectOptions.js';
@@ -121,6 +122,20 @@ export function EnableStaffUserDialog({ staffUser, onClose }) {
       onClose={onClose}>
       This account will be able to sign in and send alerts again.
     </ConfirmDialog>
+  );
+}
+
+export function RemoveInvitationDialog({ staffUser: { id, name, email }, onClose }) {
+  return (
+    <DeleteDialog
+      title={`Remove the invitation for ${name}?`}
+      confirmLabel="Remove"
+      path={`/staff/users/${id}`}
+      refreshPaths={['/staff/users', '/staff/setup']}
+      successMessage="Invitation removed"
+      onClose={onClose}>
+      The link for {email} stops working.
+    </DeleteDialog>
   );
 }
 

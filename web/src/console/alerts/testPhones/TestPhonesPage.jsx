@@ -34,7 +34,7 @@ function describeEnrollment({ enrolledAt, codeExpiresAt, code }, { isExpired, fo
     const subtitle = 'The code expired. Delete this phone and add it again.';
     return { icon: mdiCellphoneOff, tone: 'neutral', subtitle };
   }
-  const subtitle = `In the app’s Settings, choose “Test alerts” and enter this code by ${formatRecentTime(codeExpiresAt)}.`;
+  const subtitle = `In the app’s Settings, choose “Test phone” and enter this code by ${formatRecentTime(codeExpiresAt)}.`;
   return { icon: mdiCellphoneKey, tone: 'info', subtitle, code };
 }
 
