@@ -139,6 +139,13 @@ export function describeAuditAction(action) {
   return PHRASES_BY_ACTION[action] ?? 'made a change';
 }
 
+export function listAuditActions() {
+  const recordActions = Object.keys(RECORD_NOUNS).flatMap((subject) =>
+    Object.keys(RECORD_VERBS).map((operation) => `${subject}.${operation}`)
+  );
+  return [...Object.keys(PHRASES_BY_ACTION), ...recordActions];
+}
+
 /** Returns the texts of an audit `entry`. A change's `from` or `to` is null for an empty value. */
 export function describeAuditEntry(entry, formatTimestamp) {
   const recordType = RECORD_TYPES_BY_SUBJECT[entry.action.split('.')[0]];

@@ -1,4 +1,5 @@
 // The wording of a help request's timeline, for the console and the records export.
+import { toEpochMs } from './time.js';
 
 // The `call` label claims no call, because the app cannot detect whether one was placed.
 export const HELP_REQUEST_KIND_LABELS = { silent: 'Can’t talk', call: 'Opened the dialer' };
@@ -48,7 +49,7 @@ export function listHelpTimelineEntries({ timeline, messages }, formatTimestamp)
     title: staffName ? `${EVENT_TITLES[type]} by ${staffName}` : EVENT_TITLES[type],
     text: describeDetails(details ?? {}, formatTimestamp),
   }));
-  return [...eventEntries, ...messages.map(toMessageEntry)].sort((first, second) =>
-    first.time.localeCompare(second.time)
+  return [...eventEntries, ...messages.map(toMessageEntry)].sort(
+    (first, second) => toEpochMs(first.time) - toEpochMs(second.time)
   );
 }

@@ -8,12 +8,14 @@ export const MESSAGE_MAX_LENGTH = 1000;
 export const NAME_MAX_LENGTH = 100;
 export const LABEL_MAX_LENGTH = 200;
 export const NOTE_MAX_LENGTH = 2000;
+export const CASE_NUMBER_MAX_LENGTH = 40;
 export const GUIDE_BODY_MAX_LENGTH = 20_000;
 export const PASSWORD_MIN_LENGTH = 12;
 
 export const MESSAGES_PER_MINUTE = 10;
 export const POINTS_PER_BATCH = 500;
 export const RECEIPTS_PER_REQUEST = 100;
+export const PRINTOUT_MAX_RECORD_COUNT = 500;
 
 export const PHOTO_MAX_SIZE_BYTES = 10 * 1024 * 1024;
 export const PHOTO_MAX_PIXEL_COUNT = 50_000_000;

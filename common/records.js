@@ -6,6 +6,11 @@ export const RECORD_TYPE_LABELS = {
   walk: 'Flagged walk',
 };
 
+/** A search for tips also finds deleted tips. */
+export const SEARCHABLE_RECORD_TYPES = ['helpRequest', 'tip', 'chat', 'walk'];
+
+export const TIP_STATUS_LABELS = { received: 'New', reviewing: 'Reviewing', closed: 'Closed' };
+
 export const TIP_CATEGORY_LABELS = {
   suspicious: 'Suspicious activity',
   theft: 'Theft',

@@ -45,6 +45,14 @@ const officeSpanSchema = z.object({
   closesAt: clockTimeSchema,
 });
 
+const retentionMonthsSchema = z.int().min(1).max(1200);
+
+export const retentionSchema = z.object({
+  tipRetentionMonths: retentionMonthsSchema,
+  chatRetentionMonths: retentionMonthsSchema,
+  helpRequestRetentionMonths: retentionMonthsSchema,
+});
+
 export const districtSchema = z.object({
   name: nameSchema,
   timeZone: nameSchema.refine(
@@ -55,6 +63,7 @@ export const districtSchema = z.object({
   closedDates: z.array(z.iso.date()).max(500),
   publicEmergencyNumber: directoryPhoneSchema,
   dutyMailbox: emailSchema,
+  ...retentionSchema.partial().shape,
 });
 
 export const campusChangesSchema = z

@@ -11,6 +11,7 @@ import { pushReply } from './channels/push/replyPush.js';
 import { probeChannels } from './channels/status/service.js';
 import { reauthenticateDevices } from './devices/authentication.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
+import { storeClosingPlaces } from './helpRequests/closingPlaces/service.js';
 import { forwardHelpRequest } from './helpRequests/views.js';
 import { startScheduler } from './infrastructure/jobs/scheduler.js';
 import { PRESENCE_TOPIC, renewPresence } from './infrastructure/presence/service.js';
@@ -51,6 +52,7 @@ export const PERIODIC_TASKS = [
   { runTask: reviewWalks, intervalMs: 5 * SECOND_MS },
   { runTask: queueDutyDigest, intervalMs: 2 * SECOND_MS },
   { runTask: renewPresence, intervalMs: 5 * SECOND_MS },
+  { runTask: storeClosingPlaces, intervalMs: 5 * SECOND_MS },
   { runTask: renewConnectedSessions, intervalMs: MINUTE_MS },
   { runTask: probeChannels, intervalMs: MINUTE_MS },
   { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },

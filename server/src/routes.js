@@ -27,6 +27,9 @@ import { registerMapImportRoutes } from './maps/imports/routes.js';
 import { registerMapPointRoutes } from './maps/points/routes.js';
 import { registerTileRoutes } from './maps/tiles/routes.js';
 import { registerAuditRoutes } from './records/audit/routes.js';
+import { registerCleryRoutes } from './records/clery/routes.js';
+import { registerRetentionRoutes } from './records/retention/routes.js';
+import { registerRecordRoutes } from './records/routes.js';
 import { registerAccountLinkRoutes } from './staff/accountLinks/routes.js';
 import { registerSessionRoutes } from './staff/sessions/routes.js';
 import { authenticateStaff } from './staff/sessions/service.js';
@@ -60,6 +63,7 @@ const STANDARD_ROUTES = [
   registerAlertReceiptRoutes,
   registerAuditRoutes,
   registerCampusRoutes,
+  registerCleryRoutes,
   registerContactRoutes,
   registerConversationRoutes,
   registerDeviceRoutes,
@@ -70,6 +74,8 @@ const STANDARD_ROUTES = [
   registerMapImportRoutes,
   registerMapPointRoutes,
   registerPageRoutes,
+  registerRecordRoutes,
+  registerRetentionRoutes,
   registerSharingRoutes,
   registerStaffUserRoutes,
   registerTestDeviceRoutes,

@@ -1,19 +1,18 @@
-import { tz } from '@date-fns/tz';
 import {
   describeUnacceptedMail,
   listUnacceptedMails,
   summarizeMails,
 } from '@quadlight/common/mailResults.js';
-import { stringify } from 'csv-stringify/sync';
-import { addDays } from 'date-fns/addDays';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { formatCount } from '@quadlight/common/text.js';
 
 import { getDeliveriesByAlertId } from './delivery/service.js';
 import { getMailDeliveriesByAlertId } from './mails/service.js';
 import { listAlertsInPeriod } from './queries.js';
 import { findDistrict } from '../directory/district/queries.js';
 import { recordAuditEntry } from '../records/audit/service.js';
+import { listCleryDetails } from '../records/clery/queries.js';
+import { createCsvTimeFormatter } from '../records/csv.js';
+import { getPeriod, listFilterPhrases } from '../records/filters.js';
 
 const COLUMN_HEADERS = {
   sentAt: 'Sent',
@@ -36,6 +35,11 @@ const COLUMN_HEADERS = {
   parentId: 'Original alert ID',
   mailSummary: 'Mailing lists',
   unacceptedMails: 'Lists that did not accept',
+  reportedAt: 'Threat reported',
+  confirmedAt: 'Threat confirmed',
+  description: 'Exercise description',
+  isAnnounced: 'Announced',
+  evaluation: 'Evaluation',
 };
 
 const CLERY_LABELS = {
@@ -52,6 +56,21 @@ const KIND_LABELS = {
   cancel: 'Sent in error',
 };
 
+const BOOLEAN_LABELS = { true: 'Yes', false: 'No' };
+
+function describeAudience({ mode, campusNames }) {
+  return mode === 'test' ? 'Test phones only' : campusNames.join('; ') || 'All campuses';
+}
+
+function formatCleryColumns(details, formatTime) {
+  return {
+    ...details,
+    isAnnounced: BOOLEAN_LABELS[details.isAnnounced],
+    reportedAt: formatTime(details.reportedAt),
+    confirmedAt: formatTime(details.confirmedAt),
+  };
+}
+
 function formatMailColumns({ mails }) {
   return {
     mailSummary: mails.length > 0 ? summarizeMails(mails) : '',
@@ -62,29 +81,30 @@ function formatMailColumns({ mails }) {
 /** `from` and `to` are inclusive dates in the district's time zone. */
 export async function exportAlertsCsv({ pool }, staffUser, { campus, from, to }) {
   const { timeZone } = await findDistrict(pool);
-  const zoneOptions = { in: tz(timeZone) };
-  const alerts = await listAlertsInPeriod(pool, campus, {
-    startTime: from && new Date(parseISO(from, zoneOptions)),
-    endTime: to && new Date(addDays(parseISO(to, zoneOptions), 1)),
-  });
+  const formatTime = createCsvTimeFormatter(timeZone);
+  const alerts = await listAlertsInPeriod(pool, campus, getPeriod({ from, to }, timeZone));
+  const cleryDetails = await listCleryDetails(
+    pool,
+    alerts.map((alert) => alert.id)
+  );
+  const cleryDetailsById = new Map(cleryDetails.map((details) => [details.id, details]));
   const deliveries = await getDeliveriesByAlertId(pool, alerts);
   const mailDeliveries = await getMailDeliveriesByAlertId(pool, alerts);
   const rows = alerts.map((alert) => ({
     ...alert,
     ...deliveries.get(alert.id),
     ...formatMailColumns(mailDeliveries.get(alert.id)),
-    sentAt: formatISO(alert.sentAt, zoneOptions),
-    expiresAt: formatISO(alert.expiresAt, zoneOptions),
+    ...formatCleryColumns(cleryDetailsById.get(alert.id), formatTime),
+    sentAt: formatTime(alert.sentAt),
+    expiresAt: formatTime(alert.expiresAt),
     cleryCategory: CLERY_LABELS[alert.cleryCategory],
     kind: KIND_LABELS[alert.kind],
-    campusNames: alert.campusNames.join('; ') || 'All campuses',
+    campusNames: describeAudience(alert),
   }));
-  await recordAuditEntry(pool, staffUser, { action: 'alert.export' });
-  return stringify(rows, {
-    header: true,
-    columns: COLUMN_HEADERS,
-    bom: true,
-    escape_formulas: true,
-    quoted_string: true,
+  await recordAuditEntry(pool, staffUser, {
+    action: 'alert.export',
+    summary: [formatCount(rows.length, 'alert'), ...listFilterPhrases({ from, to })].join(', '),
+    campusIds: campus,
   });
+  return { columns: COLUMN_HEADERS, rowBatches: [rows] };
 }

@@ -14,6 +14,7 @@ import { pageSchema } from '../infrastructure/database/paging.js';
 import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
 import { campusFilterSchema, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../infrastructure/http/responses.js';
+import { sendCsv } from '../records/csv.js';
 
 const publicListSchema = pageSchema.extend({ campus: campusFilterSchema });
 const staffListSchema = pageSchema.extend({ status: z.literal('active').optional() });
@@ -61,9 +62,8 @@ export function registerAlertRoutes(app, context) {
   app.get('/staff/alerts/:id', STAFF, (request) => getStaffAlert(context, parsePathId(request)));
 
   app.get('/staff/alerts/export.csv', STAFF, async ({ staffUser, query }, reply) => {
-    const csv = await exportAlertsCsv(context, staffUser, exportSchema.parse(query));
-    reply.header('content-disposition', 'attachment; filename="quadlight-alerts.csv"');
-    return reply.type('text/csv; charset=utf-8').send(csv);
+    const table = await exportAlertsCsv(context, staffUser, exportSchema.parse(query));
+    return sendCsv(reply, 'quadlight-alerts.csv', table);
   });
 }
 

@@ -1,8 +1,12 @@
+import { fillPrivacyPolicy } from '@quadlight/common/privacyPolicy.js';
 import { DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { RETENTION_PERIODS_MS } from '../../../server/src/records/retention/periods.js';
+import {
+  RETENTION_PERIODS_MS,
+  RETENTION_SETTINGS,
+} from '../../../server/src/records/retention/periods.js';
 import policiesByLanguage from '../../../src/locales/privacyPolicy.json';
 
 const POLICY_PATHS = { en: 'PRIVACY_POLICY.md', es: 'docs/PRIVACY_POLICY.es.md' };
@@ -17,11 +21,17 @@ const UNITS_MS = {
 };
 const PERIOD_PATTERN = new RegExp(`(\\d+)\\s(${Object.keys(UNITS_MS).join('|')})`, 'g');
 
+const DISTRICT = {
+  tipRetentionMonths: 84,
+  chatRetentionMonths: 36,
+  helpRequestRetentionMonths: 60,
+};
+
 const SECTIONS = [
   { en: 'Alerts you received', es: 'Alertas que recibiste', recordTypes: ['alertReceipts'] },
   { en: 'Share Location', es: 'Compartir ubicación', recordTypes: ['shareEvents'] },
   { en: 'Friend Walk', es: 'Recorrido', recordTypes: ['walkPoints', 'walks'] },
-  { en: 'Tips', es: 'Reportes', recordTypes: ['tips'] },
+  { en: 'Tips', es: 'Reportes', recordTypes: ['tips', 'deletedTips'] },
   { en: 'Chat', es: 'Chat', recordTypes: ['chatMessages'] },
   { en: 'Help requests', es: 'Solicitudes de ayuda', recordTypes: ['helpRequests'] },
   { en: 'Staff activity log', es: 'Registro de actividad', recordTypes: ['auditEntries'] },
@@ -29,6 +39,11 @@ const SECTIONS = [
 
 function readPolicy(language) {
   return readFileSync(path.join(__dirname, '../../..', POLICY_PATHS[language]), 'utf8');
+}
+
+function getPeriodMs(recordType) {
+  const monthCount = DISTRICT[RETENTION_SETTINGS[recordType]];
+  return monthCount ? (monthCount / 12) * YEAR_MS : RETENTION_PERIODS_MS[recordType];
 }
 
 function listStatedPeriodsMs(policy, heading) {
@@ -42,15 +57,23 @@ describe.each(Object.keys(POLICY_PATHS))('the policy in "%s"', (language) => {
   });
 
   test.each(SECTIONS)("states the server's periods under $en", (section) => {
-    expect(listStatedPeriodsMs(readPolicy(language), section[language])).toEqual(
-      section.recordTypes.map((recordType) => RETENTION_PERIODS_MS[recordType])
+    const policy = fillPrivacyPolicy(readPolicy(language), DISTRICT, language);
+
+    expect(listStatedPeriodsMs(policy, section[language])).toEqual(
+      section.recordTypes.map(getPeriodMs)
     );
+  });
+
+  test('states no period of a district that the phone has not loaded', () => {
+    const policy = fillPrivacyPolicy(readPolicy(language), null, language);
+
+    expect(listStatedPeriodsMs(policy, 'Chat')).toEqual([]);
   });
 });
 
 test('every record type that the server keeps for a period has a section', () => {
-  const retainedTypes = Object.keys(RETENTION_PERIODS_MS).filter(
-    (recordType) => RETENTION_PERIODS_MS[recordType] > 0
+  const retainedTypes = Object.keys({ ...RETENTION_PERIODS_MS, ...RETENTION_SETTINGS }).filter(
+    (recordType) => getPeriodMs(recordType) > 0
   );
 
   expect(SECTIONS.flatMap((section) => section.recordTypes).sort()).toEqual(retainedTypes.sort());

@@ -50,7 +50,8 @@ const OTHER_FIELDS =
   'email expected password totpCode token code pushToken extraCampusIds quietForMs alertIds contactIds helpRequestIds translations requestedAt room conversationId messageId'.split(
     ' '
   );
-const QUERY_FIELDS = 'campus limit before beforeId since search status from to moveTo'.split(' ');
+const QUERY_FIELDS =
+  'campus limit before beforeId since search caseNumber isHeld status from to moveTo'.split(' ');
 
 // Routes use these names for different enumerations.
 const enumFields = fc.record({

@@ -71,7 +71,7 @@ const VIEWS = {
   'a chat': ['/chats', /^Student/],
   'a flagged walk': ['/walks', /^Flagged walk/],
   'the close walk dialog': ['/walks', /^Flagged walk/, 'Close with a note'],
-  'the past requests': ['/help-requests'],
+  'the records': ['/records'],
   'a timeline': ['/help-requests', /Resolved/],
   'an unknown address': ['/unknown'],
 };

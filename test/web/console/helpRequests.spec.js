@@ -224,8 +224,8 @@ test('a past request keeps its events and messages in order', async ({ page, ope
   await expect(getMessages(page)).toHaveText([/Dana Ortiz/]);
   await resolveRequest(page);
 
-  await page.getByRole('link', { name: 'Past requests' }).click();
-  await getRows(page, 'Past help requests').click();
+  await page.getByRole('link', { name: 'Records' }).click();
+  await getRows(page, 'Records').click();
 
   await expect(page.getByRole('region', { name: 'Timeline' }).getByRole('listitem')).toHaveText([
     /Request received/,

@@ -1,4 +1,4 @@
-import { createBrowserRouter, Outlet } from 'react-router';
+import { createBrowserRouter, Navigate, Outlet } from 'react-router';
 
 import { ADMIN_PAGES } from './admin/pages.js';
 import { AlarmProvider } from './alarm/AlarmProvider.jsx';
@@ -12,9 +12,11 @@ import { TestPhonesPage } from './alerts/testPhones/TestPhonesPage.jsx';
 import { ChatsPage } from './chats/ChatsPage.jsx';
 import { ReplyOutboxProvider } from './chats/thread/ReplyOutbox.jsx';
 import { DashboardPage } from './dashboard/DashboardPage.jsx';
-import { PastRequestsPage } from './helpRequests/PastRequestsPage.jsx';
 import { TimelinePage } from './helpRequests/TimelinePage.jsx';
 import { SocketProvider } from './live/SocketProvider.jsx';
+import { PrintoutPage } from './records/PrintoutPage.jsx';
+import { RecordPage } from './records/RecordPage.jsx';
+import { RecordsPage } from './records/RecordsPage.jsx';
 import { SessionGate, useStaffUser } from './session/SessionGate.jsx';
 import { NotFoundPage, RenderErrorPage } from './shell/ErrorPages.jsx';
 import { LazyOutlet } from './shell/LazyOutlet.jsx';
@@ -57,8 +59,11 @@ const DISPATCHER_ROUTES = [
   { path: 'tips/:tipId?', Component: TipsPage },
   { path: 'chats/:conversationId?', Component: ChatsPage },
   { path: 'walks/:walkId?', Component: WalksPage },
-  { path: 'help-requests', Component: PastRequestsPage },
+  { path: 'help-requests', element: <Navigate to="/records" replace /> },
   { path: 'help-requests/:helpRequestId', Component: TimelinePage },
+  { path: 'records', Component: RecordsPage },
+  { path: 'records/print', Component: PrintoutPage },
+  { path: 'records/:recordId', Component: RecordPage },
 ];
 
 function SignedInLayout() {

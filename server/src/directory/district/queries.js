@@ -3,7 +3,8 @@ import { lockRow, queryRow, updateRow } from '../../infrastructure/database/rows
 export function findDistrict(database) {
   return queryRow(
     database,
-    `SELECT name, time_zone, office_hours, closed_dates, public_emergency_number, duty_mailbox
+    `SELECT name, time_zone, office_hours, closed_dates, public_emergency_number, duty_mailbox,
+       tip_retention_months, chat_retention_months, help_request_retention_months
      FROM district`
   );
 }

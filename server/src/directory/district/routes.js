@@ -8,7 +8,16 @@ import { PUBLIC } from '../../infrastructure/http/access.js';
 import { parseChanges } from '../../infrastructure/http/requests.js';
 import { sendWithEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
 
-const PUBLIC_FIELDS = ['name', 'timeZone', 'officeHours', 'closedDates', 'publicEmergencyNumber'];
+const PUBLIC_FIELDS = [
+  'name',
+  'timeZone',
+  'officeHours',
+  'closedDates',
+  'publicEmergencyNumber',
+  'tipRetentionMonths',
+  'chatRetentionMonths',
+  'helpRequestRetentionMonths',
+];
 
 export function registerDistrictRoutes(app, context) {
   const { pool, clock } = context;

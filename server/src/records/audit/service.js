@@ -1,3 +1,5 @@
+import { describeAuditEntry } from '@quadlight/common/auditLabels.js';
+
 import { listChanges } from './changes.js';
 import { insertAuditEntry } from './queries.js';
 
@@ -30,6 +32,9 @@ const AUDITED_FIELDS = {
     'closedDates',
     'publicEmergencyNumber',
     'dutyMailbox',
+    'tipRetentionMonths',
+    'chatRetentionMonths',
+    'helpRequestRetentionMonths',
   ],
   guide: [
     'title',
@@ -44,12 +49,18 @@ const AUDITED_FIELDS = {
   testDevice: ['label'],
 };
 
+function getSearchText(entry) {
+  const { subject, changes } = describeAuditEntry(entry, String);
+  return [subject, ...changes.flatMap(Object.values)].join(' ');
+}
+
 /**
- * Records a staff action. `staffUser` is null for the command line. `entry` is
+ * Records a staff action. `staffUser` is null for the command line. `fields` is
  * `{action, subjectId?, summary?, campusIds?, changes?}`, with `changes` from listChanges.
  */
-export function recordAuditEntry(client, staffUser, entry) {
-  return insertAuditEntry(client, { ...entry, staffUserId: staffUser?.id });
+export function recordAuditEntry(client, staffUser, fields) {
+  const entry = { ...fields, staffUserId: staffUser?.id, changes: fields.changes ?? [] };
+  return insertAuditEntry(client, { ...entry, searchText: getSearchText(entry) });
 }
 
 /**

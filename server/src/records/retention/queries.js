@@ -1,10 +1,29 @@
 import { runQuery } from '../../infrastructure/database/pool.js';
+import { queryRow } from '../../infrastructure/database/rows.js';
 
-// $1 is the cutoff time. A flagged walk or an unanswered chat is kept, but walk points are deleted
-// even then.
+function excludeHeld(idColumn) {
+  return `NOT EXISTS (SELECT FROM held_records WHERE held_records.id = ${idColumn})`;
+}
+
+// In this file's statements, $1 is the cutoff time.
+const SELECT_EXPIRED_TIPS = `
+  SELECT id FROM tips WHERE closed_at <= $1 AND ${excludeHeld('tips.id')}`;
+
+const SELECT_EXPIRED_CHAT_MESSAGES = `
+  SELECT messages.id FROM messages JOIN conversations ON conversations.id = conversation_id
+  WHERE device_id IS NOT NULL AND sent_at <= $1 AND waiting_since IS NULL
+    AND ${excludeHeld('conversations.id')}`;
+
+const SELECT_EXPIRED_HELP_CONVERSATIONS = `
+  SELECT conversation_id FROM help_requests
+  WHERE closed_at <= $1 AND ${excludeHeld('help_requests.id')}`;
+
+// A record on hold, a flagged walk and an unanswered chat are kept, but walk points are deleted even
+// then.
 const DELETE_STATEMENTS = {
   walkPoints: 'DELETE FROM walk_points USING walks WHERE walks.id = walk_id AND ended_at <= $1',
-  walks: 'DELETE FROM walks WHERE ended_at <= $1 AND flagged_at IS NULL',
+  walks: `
+    DELETE FROM walks WHERE ended_at <= $1 AND flagged_at IS NULL AND ${excludeHeld('walks.id')}`,
   shareEvents: 'DELETE FROM share_events WHERE created_at <= $1',
   alertReceipts: `
     WITH deleted AS (
@@ -13,15 +32,13 @@ const DELETE_STATEMENTS = {
     )
     INSERT INTO alert_receipt_totals SELECT alert_id, count(*) FROM deleted GROUP BY alert_id
     ON CONFLICT DO NOTHING`,
-  chatMessages: `
-    DELETE FROM messages USING conversations
-    WHERE conversations.id = conversation_id AND device_id IS NOT NULL AND sent_at <= $1
-      AND waiting_since IS NULL`,
-  tips: 'DELETE FROM tips WHERE closed_at <= $1',
+  chatMessages: `DELETE FROM messages WHERE id IN (${SELECT_EXPIRED_CHAT_MESSAGES})`,
+  // FOR UPDATE checks a tip again if a dispatcher is reopening it.
+  tips: `DELETE FROM tips WHERE id IN (${SELECT_EXPIRED_TIPS} FOR UPDATE)`,
+  deletedTips: `
+    DELETE FROM deleted_tips WHERE deleted_at <= $1 AND ${excludeHeld('deleted_tips.id')}`,
   // Deleting the conversation cascades to its request, messages and timeline.
-  helpRequests: `
-    DELETE FROM conversations USING help_requests
-    WHERE conversations.id = conversation_id AND closed_at <= $1`,
+  helpRequests: `DELETE FROM conversations WHERE id IN (${SELECT_EXPIRED_HELP_CONVERSATIONS})`,
   auditEntries: 'DELETE FROM audit_entries WHERE created_at <= $1',
   quietTimes: 'UPDATE devices SET quiet_until = NULL WHERE quiet_until <= $1',
   sessions: 'DELETE FROM staff_sessions WHERE expires_at <= $1',
@@ -31,4 +48,17 @@ const DELETE_STATEMENTS = {
 
 export function deleteRecordsBefore(database, recordType, cutoffTime) {
   return runQuery(database, DELETE_STATEMENTS[recordType], [cutoffTime]);
+}
+
+async function countRows(database, sql, cutoffTime) {
+  const countSql = `SELECT count(*)::int AS row_count FROM (${sql}) AS expired`;
+  return (await queryRow(database, countSql, [cutoffTime])).rowCount;
+}
+
+export async function countRecordsBefore(database, { tips, chatMessages, helpRequests }) {
+  return {
+    tipCount: await countRows(database, SELECT_EXPIRED_TIPS, tips),
+    chatMessageCount: await countRows(database, SELECT_EXPIRED_CHAT_MESSAGES, chatMessages),
+    helpRequestCount: await countRows(database, SELECT_EXPIRED_HELP_CONVERSATIONS, helpRequests),
+  };
 }

@@ -15,6 +15,7 @@ import { NoteForm } from '../components/notes/NoteForm.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
 import { useSocketEvent } from '../live/SocketProvider.jsx';
+import { CaseSection } from '../records/CaseSection.jsx';
 
 function RequestRecord({ helpRequest }) {
   const { formatTimestamp } = useTimeFormat();
@@ -52,11 +53,12 @@ export function TimelinePage() {
   return (
     <Page
       title="Help request record"
-      backTo={isQueued ? `/?request=${helpRequestId}` : '/help-requests'}
+      backTo={isQueued ? `/?request=${helpRequestId}` : '/records'}
       actions={<PrintButton />}>
       <QueryResult query={query}>
         {(helpRequest) => <RequestRecord key={helpRequest.id} helpRequest={helpRequest} />}
       </QueryResult>
+      {query.data && <CaseSection recordId={helpRequestId} />}
     </Page>
   );
 }

@@ -52,7 +52,7 @@ const DISPATCHER_LINKS = [
   { path: 'tips', label: 'Tips', icon: mdiMessageAlert, countName: 'tips' },
   { path: 'chats', label: 'Chats', icon: mdiForum, countName: 'chats' },
   { path: 'walks', label: 'Walks', icon: mdiWalk, countName: 'walks' },
-  { path: 'help-requests', label: 'Past requests', icon: mdiClipboardTextClock },
+  { path: 'records', label: 'Records', icon: mdiClipboardTextClock },
 ];
 
 const SIDEBAR_STYLE = {

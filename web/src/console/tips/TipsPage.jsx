@@ -1,20 +1,22 @@
 import { mdiCamera, mdiMagnify, mdiMessageAlert, mdiMessageAlertOutline } from '@mdi/js';
-import { Box, MenuItem, TextField } from '@mui/material';
+import { Box } from '@mui/material';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useParams, useSearchParams } from 'react-router';
 
 import { TipRow } from './TipRow.jsx';
 import { TipSheet } from './TipSheet.jsx';
 import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
 import { useCampusName, useCampusOptions } from '../api/directory.js';
-import { EMPTY_OPTION_SLOT_PROPS, listOptions } from '../components/forms/selectOptions.js';
+import { listOptions } from '../components/forms/selectOptions.js';
 import { Page } from '../components/layout/Page.jsx';
 import { SelectionPrompt } from '../components/layout/SelectionPrompt.jsx';
 import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
 import { SplitView } from '../components/layout/SplitView.jsx';
 import { RowList } from '../components/lists/ListRow.jsx';
 import { PagedList } from '../components/lists/PagedList.jsx';
+import { FilterField } from '../components/search/SearchFilters.jsx';
+import { useDebouncedValue } from '../components/search/useDebouncedValue.js';
 import { EmptyState } from '../components/status/EmptyState.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
 import { ChipRow, StatusChip } from '../components/status/StatusChip.jsx';
@@ -27,7 +29,6 @@ const FILTER_GRID_STYLE = {
   py: 0.75,
 };
 
-const SEARCH_DELAY_MS = 200;
 const NO_MATCH_STATE = {
   icon: mdiMagnify,
   title: 'No tips match',
@@ -46,54 +47,28 @@ function TipFilters({ filters, onChange }) {
     { name: 'category', label: 'Category', options: listOptions(TIP_CATEGORIES) },
   ];
 
-  function getFieldProps(name) {
-    return {
-      size: 'small',
-      value: filters[name],
-      onChange: (event) => onChange({ ...filters, [name]: event.target.value }),
-    };
-  }
-
   return (
     <Box role="search" sx={FILTER_GRID_STYLE}>
-      <TextField
-        {...getFieldProps('search')}
+      <FilterField
+        name="search"
+        filters={filters}
+        onChange={onChange}
         type="search"
         label="Search by text or code"
         sx={{ gridColumn: '1 / -1' }}
       />
-      {selects.map(({ name, label, options }) => (
-        <TextField
-          key={name}
-          {...getFieldProps(name)}
-          select
-          label={label}
-          slotProps={EMPTY_OPTION_SLOT_PROPS}>
-          {[{ value: '', label: 'All' }, ...options].map((option) => (
-            <MenuItem key={option.value} value={option.value}>
-              {option.label}
-            </MenuItem>
-          ))}
-        </TextField>
+      {selects.map((select) => (
+        <FilterField key={select.name} {...select} filters={filters} onChange={onChange} />
       ))}
     </Box>
   );
-}
-
-function useDebouncedValue(value, delayMs) {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
-    return () => clearTimeout(timer);
-  }, [value, delayMs]);
-  return debouncedValue;
 }
 
 function TipList({ selectedId }) {
   const [searchParams] = useSearchParams();
   const status = searchParams.get('status') ?? '';
   const [filters, setFilters] = useState({ search: '', status, campus: '', category: '' });
-  const search = useDebouncedValue(filters.search.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(filters.search.trim());
   const getCampusName = useCampusName();
   const isFiltered = Object.values(filters).some(Boolean);
 

@@ -17,6 +17,7 @@ import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
 import { OfficeHoursSection } from './OfficeHoursSection.jsx';
+import { RetentionSection } from './RetentionSection.jsx';
 import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
 import { AddButton } from '../../components/buttons/AddButton.jsx';
@@ -212,6 +213,7 @@ function DistrictForm({ district }) {
             />
           </Section>
           <DutyMailboxSection savedMailbox={district.dutyMailbox} />
+          <RetentionSection district={district} />
         </Stack>
         <Stack spacing={2}>
           <OfficeHoursSection />

@@ -3,6 +3,7 @@ import { isClosingKind } from '@quadlight/common/alerts.js';
 import { useQuery } from '@tanstack/react-query';
 import { Navigate, useParams } from 'react-router';
 
+import { ClerySection } from './ClerySection.jsx';
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
 import { MailResults } from './MailResults.jsx';
 import { useCampusName } from '../../api/directory.js';
@@ -74,6 +75,7 @@ function AlertThread({ alert }) {
         “Waiting” pushes go out as soon as the relay takes them, so you do not need to send again.
         Only “received” is confirmed by phones, and a closed app confirms when it is next opened.
       </Typography>
+      <ClerySection alert={alert} />
       {dialog}
     </>
   );

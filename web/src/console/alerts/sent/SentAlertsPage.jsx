@@ -5,9 +5,8 @@ import * as z from 'zod';
 
 import { AlertSummary } from './AlertSummary.jsx';
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
-import { RequestError } from '../../../ui/request.js';
 import { useAllCampusOptions } from '../../api/directory.js';
-import { createUrl } from '../../api/queryClient.js';
+import { downloadCsv } from '../../api/downloadCsv.js';
 import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
@@ -29,16 +28,8 @@ const filtersSchema = z
     message: 'Choose a day on or after the first day.',
   });
 
-// Uses fetch, because an `<a download>` link would save an error response as the CSV file.
-async function downloadCsv(filters) {
-  const response = await fetch(createUrl(['/staff/alerts/export.csv', filters]));
-  if (!response.ok) {
-    throw new RequestError(response.status, await response.json());
-  }
-  const href = URL.createObjectURL(await response.blob());
-  const download = `${['alerts', ...Object.values(filters)].filter(Boolean).join('_')}.csv`;
-  Object.assign(document.createElement('a'), { href, download }).click();
-  URL.revokeObjectURL(href);
+function downloadAlerts(filters) {
+  return downloadCsv(['/staff/alerts/export.csv', filters], ['alerts', ...Object.values(filters)]);
 }
 
 function ExportDialog({ onClose }) {
@@ -50,11 +41,11 @@ function ExportDialog({ onClose }) {
       submitLabel="Download CSV"
       schema={filtersSchema}
       defaultValues={{ campus: '', from: '', to: '' }}
-      onSubmit={downloadCsv}
+      onSubmit={downloadAlerts}
       onClose={onClose}>
       <Typography sx={{ mb: 1 }}>
-        The file has each alert’s text, Clery category, author, times and delivery counts. Leave the
-        days empty to export everything.
+        The file has each alert’s text, author, times, Clery record, delivery counts and mail
+        results. Leave the days empty to export everything.
       </Typography>
       <FormTextField
         name="campus"
