@@ -58,6 +58,7 @@ async function broadcastAlert(context, client, staffUser, fields) {
     subjectId: alert.id,
     summary: alert.title,
     campusIds: alert.campusIds,
+    isForAllCampuses: alert.campusIds.length === 0 && alert.mode !== 'test',
   });
   await publishAlert(client, alert.id);
   await invalidateResource(client, 'alerts');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { saveLanguageOverride } from '../../../src/state/profile/actions.js';
 import { pressButton } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
 import { openSettings } from '../../support/app/settings.js';
 
 test("About shows the version and the district's name", async () => {
@@ -19,6 +20,15 @@ test('a row opens the details that are sent with a help request', async () => {
   await pressButton('My emergency details');
 
   expect(await screen.findByLabelText('Callback number')).toBeOnTheScreen();
+});
+
+test("the privacy policy states the district's retention period", async () => {
+  await server.requestAsStaff('PATCH', '/staff/district', { tipRetentionMonths: 84 });
+  await openSettings();
+
+  await pressButton(/Privacy policy/);
+
+  expect(await screen.findByText(/7 years after staff close the tip/)).toBeOnTheScreen();
 });
 
 test.each([

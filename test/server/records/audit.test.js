@@ -7,6 +7,7 @@ import { DEMO_DISTRICT } from '../../../dev/demo/campuses.js';
 import { expectFields } from '../../support/assertions.js';
 import { listTablesContaining } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';
+import { postAlert } from '../../support/records.js';
 
 const server = await startFileServer();
 const { admin, dispatcher, pool } = server;
@@ -87,6 +88,12 @@ test('the campus filter omits other campuses', async () => {
   const entries = await listAuditEntries(server, { campus: 'central' });
 
   assert.deepEqual([...new Set(entries.flatMap((entry) => entry.campusNames))], ['Central Campus']);
+});
+
+test("an alert to all campuses is in each campus's log", async () => {
+  const { body: alert } = await postAlert(dispatcher, { allCampuses: true });
+
+  expectFields(await getNewestEntry({ campus: 'south' }), { subjectId: alert.id });
 });
 
 test('the date filter omits other days', async () => {

@@ -12,6 +12,7 @@ import {
 import { expectError, expectFields } from '../../support/assertions.js';
 import { listTablesContaining } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';
+import { postTip } from '../../support/records.js';
 
 const server = await startFileServer();
 const { admin, dispatcher, pool } = server;
@@ -118,6 +119,16 @@ test('a deleted tip without a hold expires like a closed tip', async () => {
   await server.advanceClock(THREE_YEARS_MS);
 
   expectError(await getRecord(record.id), 404, 'not_found');
+});
+
+test("deleting a tip that has a help request's id leaves that request's hold", async () => {
+  const { device, id } = await createRecord(server, 'helpRequest');
+  await putHold(server, id);
+  await postTip(device, { id });
+
+  await device.delete('/device');
+
+  assert.equal((await getRecord(id)).body.hold.reason, 'Litigation');
 });
 
 test('a hold needs a reason', async () => {

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { createRecord, listRecordIds, putHold } from './support.js';
 import { DEMO_DISTRICT } from '../../../dev/demo/campuses.js';
+import { DELETION_BATCH_SIZE } from '../../../server/src/records/retention/queries.js';
 import { expectError, expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
 
@@ -37,6 +38,21 @@ test('a PUT without the periods leaves those that phones read', async () => {
     chatRetentionMonths: 12,
     helpRequestRetentionMonths: 24,
   });
+});
+
+test('a shortened period deletes more than one batch in one run', async () => {
+  await server.pool.query(
+    `INSERT INTO tips
+       (id, campus_id, ref_code, category, description, anonymous, written_at, created_at, closed_at)
+     SELECT gen_random_uuid(), 'north', number, 'other', 'Old', true, now(), now(), now()
+     FROM generate_series(0, $1) AS number`,
+    [DELETION_BATCH_SIZE]
+  );
+  await server.admin.patch('/staff/district', { tipRetentionMonths: 1 });
+
+  await server.advanceClock(40 * DAY_MS);
+
+  assert.deepEqual(await listRecordIds(server), []);
 });
 
 test('a period of zero is refused', async () => {

@@ -24,6 +24,8 @@ const EXPECTED_LISTS = [
   ['/staff/conversations', 'lastMessageBody', ['Is the gym still open?', 'Sent message']],
   ['/staff/walks', 'isFlagged', [false, true]],
   ['/staff/help-requests', 'state', ['open']],
+  ['/staff/records?search=officer+look', 'title', ['Theft']],
+  ['/staff/audit-entries?search=water+main', 'action', ['alert.send']],
   ['/staff/cap-drafts', 'title', ['Wind advisory through tomorrow']],
   ['/staff/integrations', 'name', ['County weather office']],
   ['/staff/users', 'name', ['Avery Chen', 'Dana Ortiz']],

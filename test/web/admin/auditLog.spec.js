@@ -17,6 +17,21 @@ test('the newest entry says who did what, in plain words', async ({
   );
 });
 
+test('a search finds a change with its old and new value', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await server.admin.patch('/staff/district', { tipRetentionMonths: 84 });
+  await openConsole('/audit-log', server.admin);
+
+  await page.getByRole('searchbox').fill('tips kept');
+
+  await expect(page.getByRole('main').getByRole('listitem')).toHaveText([
+    /Tips kept for: 2 years → 7 years/,
+  ]);
+});
+
 test('"Show older" loads the entries past the first page', async ({
   page,
   server,

@@ -1,7 +1,7 @@
 import { queryPage } from '../../infrastructure/database/paging.js';
 import { runQuery } from '../../infrastructure/database/pool.js';
 
-/** Stores those of `campusIds` that exist, with their names. */
+/** Stores those of `campusIds` that exist, or with `isForAllCampuses` all, and their names. */
 export function insertAuditEntry(database, entry) {
   const { staffUserId, action, subjectId, summary, campusIds, changes, searchText } = entry;
   return runQuery(
@@ -11,8 +11,17 @@ export function insertAuditEntry(database, entry) {
      SELECT $1, $2, $3, $4, $5, coalesce(array_agg(id ORDER BY name), '{}'),
        coalesce(array_agg(name ORDER BY name), '{}'),
        to_search_vector(concat($7::text, ' ', string_agg(name, ' ')))
-     FROM campuses WHERE id = ANY($6)`,
-    [staffUserId, action, subjectId, summary, JSON.stringify(changes), campusIds, searchText]
+     FROM campuses WHERE id = ANY($6) OR $8`,
+    [
+      staffUserId,
+      action,
+      subjectId,
+      summary,
+      JSON.stringify(changes),
+      campusIds,
+      searchText,
+      entry.isForAllCampuses,
+    ]
   );
 }
 

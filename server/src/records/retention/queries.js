@@ -1,6 +1,10 @@
 import { runQuery } from '../../infrastructure/database/pool.js';
 import { queryRow } from '../../infrastructure/database/rows.js';
 
+// A shortened period can expire more rows than one statement deletes within the query timeout.
+export const DELETION_BATCH_SIZE = 1000;
+const BATCH_CLAUSE = `LIMIT ${DELETION_BATCH_SIZE}`;
+
 function excludeHeld(idColumn) {
   return `NOT EXISTS (SELECT FROM held_records WHERE held_records.id = ${idColumn})`;
 }
@@ -32,13 +36,15 @@ const DELETE_STATEMENTS = {
     )
     INSERT INTO alert_receipt_totals SELECT alert_id, count(*) FROM deleted GROUP BY alert_id
     ON CONFLICT DO NOTHING`,
-  chatMessages: `DELETE FROM messages WHERE id IN (${SELECT_EXPIRED_CHAT_MESSAGES})`,
+  chatMessages: `
+    DELETE FROM messages WHERE id IN (${SELECT_EXPIRED_CHAT_MESSAGES} ${BATCH_CLAUSE})`,
   // FOR UPDATE checks a tip again if a dispatcher is reopening it.
-  tips: `DELETE FROM tips WHERE id IN (${SELECT_EXPIRED_TIPS} FOR UPDATE)`,
+  tips: `DELETE FROM tips WHERE id IN (${SELECT_EXPIRED_TIPS} ${BATCH_CLAUSE} FOR UPDATE)`,
   deletedTips: `
     DELETE FROM deleted_tips WHERE deleted_at <= $1 AND ${excludeHeld('deleted_tips.id')}`,
   // Deleting the conversation cascades to its request, messages and timeline.
-  helpRequests: `DELETE FROM conversations WHERE id IN (${SELECT_EXPIRED_HELP_CONVERSATIONS})`,
+  helpRequests: `
+    DELETE FROM conversations WHERE id IN (${SELECT_EXPIRED_HELP_CONVERSATIONS} ${BATCH_CLAUSE})`,
   auditEntries: 'DELETE FROM audit_entries WHERE created_at <= $1',
   quietTimes: 'UPDATE devices SET quiet_until = NULL WHERE quiet_until <= $1',
   sessions: 'DELETE FROM staff_sessions WHERE expires_at <= $1',

@@ -3,7 +3,7 @@ import { addDuration } from '@quadlight/common/time.js';
 import { subMonths } from 'date-fns/subMonths';
 
 import { RETENTION_PERIODS_MS, RETENTION_SETTINGS } from './periods.js';
-import { countRecordsBefore, deleteRecordsBefore } from './queries.js';
+import { countRecordsBefore, deleteRecordsBefore, DELETION_BATCH_SIZE } from './queries.js';
 import { findDistrict } from '../../directory/district/queries.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { lockHolds } from '../holds/queries.js';
@@ -20,13 +20,20 @@ function getCutoffTimes(settings, now) {
   return cutoffTimes;
 }
 
+async function deleteExpiredRecords(pool, recordType, cutoffTime) {
+  const { rowCount } = await runTransaction(pool, async (client) => {
+    await lockHolds(client);
+    return deleteRecordsBefore(client, recordType, cutoffTime);
+  });
+  if (rowCount === DELETION_BATCH_SIZE) {
+    await deleteExpiredRecords(pool, recordType, cutoffTime);
+  }
+}
+
 export async function enforceRetention({ pool, clock }) {
   const cutoffTimes = getCutoffTimes(await findDistrict(pool), clock.getCurrentTime());
   for (const [recordType, cutoffTime] of Object.entries(cutoffTimes)) {
-    await runTransaction(pool, async (client) => {
-      await lockHolds(client);
-      await deleteRecordsBefore(client, recordType, cutoffTime);
-    });
+    await deleteExpiredRecords(pool, recordType, cutoffTime);
   }
 }
 

@@ -1,3 +1,4 @@
+import { Stack } from '@mui/material';
 import { listHelpTimelineEntries } from '@quadlight/common/helpTimeline.js';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
@@ -30,10 +31,13 @@ function RequestRecord({ helpRequest }) {
         />
         {hasPosition(helpRequest) && <PositionMap label="Last position" position={helpRequest} />}
       </Section>
-      <Section title="Timeline">
-        <Timeline entries={listHelpTimelineEntries(helpRequest, formatTimestamp)} />
-        <NoteForm listPath={HELP_REQUESTS_PATH} id={helpRequest.id} />
-      </Section>
+      <Stack spacing={2}>
+        <Section title="Timeline">
+          <Timeline entries={listHelpTimelineEntries(helpRequest, formatTimestamp)} />
+          <NoteForm listPath={HELP_REQUESTS_PATH} id={helpRequest.id} />
+        </Section>
+        <CaseSection recordId={helpRequest.id} />
+      </Stack>
     </Columns>
   );
 }
@@ -58,7 +62,6 @@ export function TimelinePage() {
       <QueryResult query={query}>
         {(helpRequest) => <RequestRecord key={helpRequest.id} helpRequest={helpRequest} />}
       </QueryResult>
-      {query.data && <CaseSection recordId={helpRequestId} />}
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { Link } from 'react-router';
 
 import { formatRecordTime, RECORD_STYLES, RECORDS_PATH } from './recordLabels.js';
+import { useCampusOptions } from '../api/directory.js';
 import { createUrl } from '../api/queryClient.js';
 import { useStoredState } from '../components/forms/useStoredState.js';
 import { Icon } from '../components/icons/Icon.jsx';
@@ -81,7 +82,10 @@ export function RecordsPage() {
           <ExportButton listPath={RECORDS_PATH} filters={filters} fileName="records" />
         </>
       }>
-      <SearchFilters {...fieldProps} searchLabel="Search by text, name, place or code">
+      <SearchFilters
+        {...fieldProps}
+        searchLabel="Search by text, name, place or code"
+        campusOptions={useCampusOptions()}>
         <FilterField
           {...fieldProps}
           name="caseNumber"

@@ -4,6 +4,7 @@ import { describeAuditEntry } from '@quadlight/common/auditLabels.js';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useAllCampusOptions } from '../../api/directory.js';
 import { Columns } from '../../components/layout/Columns.jsx';
 import { Introduction } from '../../components/layout/Introduction.jsx';
 import { Page } from '../../components/layout/Page.jsx';
@@ -106,6 +107,7 @@ export function AuditLogPage() {
       <Introduction>What staff have done, newest first, in the district’s time zone.</Introduction>
       <SearchFilters
         searchLabel="Search by person, action, value or code"
+        campusOptions={useAllCampusOptions()}
         filters={filters}
         onChange={setFilters}
       />

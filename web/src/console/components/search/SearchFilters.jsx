@@ -2,7 +2,6 @@ import { mdiMagnify } from '@mdi/js';
 import { Box, Button, MenuItem, TextField } from '@mui/material';
 import { LABEL_MAX_LENGTH } from '@quadlight/common/limits.js';
 
-import { useCampusOptions } from '../../api/directory.js';
 import { EMPTY_OPTION_SLOT_PROPS } from '../forms/selectOptions.js';
 import { EmptyState } from '../status/EmptyState.jsx';
 
@@ -42,7 +41,7 @@ export function FilterField({ name, options, filters, onChange, ...textFieldProp
 }
 
 /** The fields of NO_FILTERS. `children` are further FilterFields. */
-export function SearchFilters({ searchLabel, filters, onChange, children }) {
+export function SearchFilters({ searchLabel, campusOptions, filters, onChange, children }) {
   const fieldProps = { filters, onChange };
   const isPeriodReversed = filters.to !== '' && filters.to < filters.from;
   return (
@@ -64,7 +63,7 @@ export function SearchFilters({ searchLabel, filters, onChange, children }) {
         error={isPeriodReversed}
         helperText={isPeriodReversed && 'This is before the first day.'}
       />
-      <FilterField {...fieldProps} name="campus" label="Campus" options={useCampusOptions()} />
+      <FilterField {...fieldProps} name="campus" label="Campus" options={campusOptions} />
       {children}
     </Box>
   );
