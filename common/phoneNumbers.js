@@ -18,6 +18,9 @@ const SHORT_CODE_PATTERN = /^(\d{3,6}|\d\D\d\D\d)$/;
 const NORTH_AMERICAN_PATTERN = /^((\+?1)?[2-9]\d{2})?[2-9]\d{6}$/;
 // Other numbering plans have a country code or the trunk prefix 0, and numbers of many lengths.
 const OTHER_PLAN_PATTERN = /^(\+[2-9]|0)/;
+const COUNTRY_PREFIX_PATTERN = /^(\+\d{0,3}|1)$/;
+// A shorter number lacks its area code, so it could be in any area.
+const NATIONAL_NUMBER_MIN_LENGTH = 8;
 const KEYPAD_LETTERS = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 
 function convertKeypadLetters(text) {
@@ -91,6 +94,25 @@ export function parsePhoneNumber(text) {
 export function findPhoneNumberProblem(text) {
   const number = parsePhoneNumber(text);
   return number ? number.problem : 'format';
+}
+
+/** Tells whether `nationalDigits` are `digits` without the country code, or with a trunk 0. */
+function isNationalForm(nationalDigits, digits) {
+  const significantDigits = nationalDigits.replace(/^0/, '');
+  return (
+    significantDigits.length >= NATIONAL_NUMBER_MIN_LENGTH &&
+    digits.endsWith(significantDigits) &&
+    COUNTRY_PREFIX_PATTERN.test(digits.slice(0, -significantDigits.length))
+  );
+}
+
+/** Tells whether two texts are one valid number, with or without its country code. */
+export function isSamePhoneNumber(firstText, secondText) {
+  const [first, second] = [firstText, secondText].map((text) => parsePhoneNumber(text)?.digits);
+  if (!first || !second) {
+    return false;
+  }
+  return first === second || isNationalForm(first, second) || isNationalForm(second, first);
 }
 
 /** Returns the `tel:` URL of a valid number. A comma makes the dialer pause before the extension. */

@@ -16,6 +16,7 @@ import {
   sendChatEntry,
   syncConversations,
 } from './chat/actions.js';
+import { isServerReachableAtom } from './connection/selectors.js';
 import { saveHandledTapId } from './device/actions.js';
 import { handledTapIdsAtom } from './device/atoms.js';
 import { receiveDirectoryChange } from './directory/actions.js';
@@ -36,17 +37,18 @@ import {
 } from './help/sync.js';
 import { sendQuietPeriod } from './quiet/actions.js';
 import { uploadRecipient, uploadShareEvent } from './sharing/actions.js';
-import {
-  deleteEntryPhoto,
-  getTipDelayMs,
-  recordSentTip,
-  refreshTips,
-  sendTipEntry,
-} from './tips/actions.js';
+import { deleteEntryPhoto, recordSentTip, refreshTips, sendTipEntry } from './tips/actions.js';
+import { getTipDelayMs } from './tips/delay.js';
 import { ringFakeCall } from './toolbox/actions.js';
 import { openScreen } from './ui/actions.js';
 import { handleWalkPoints } from './walks/actions.js';
-import { getWalkPointsUrl, receiveWalk, receiveWalkEnd, sendWalkAction } from './walks/sync.js';
+import {
+  getWalkPointsUrl,
+  handleWalkTrackEnd,
+  receiveWalk,
+  sendWalkAction,
+  sendWalkPath,
+} from './walks/sync.js';
 
 /** `(store, data)` by the type of a socket frame. */
 const FRAME_HANDLERS = {
@@ -83,11 +85,14 @@ const TAP_HANDLERS = {
   walkId: (store) => openScreen(store, 'FriendWalk'),
 };
 
+const HELP_OPTIONS = { isUrgent: true, isForHelp: true };
+
 /**
  * By the `type` of an outbox entry. Entries are stored, so a type is never renamed.
  *
  * - `send(store, entry)`: makes the request, which must be idempotent.
  * - `isUrgent?`: the entry does not wait for entries of other subjects.
+ * - `isForHelp?`: the entry belongs to a help request, so it stops a pending "Delete my data".
  * - `isReady?(store, entry)`: false while the entry waits for a change of state.
  * - `getDelayMs?(store, entry)`: how much longer the entry must wait, or 0.
  * - `onSent?(store, entry, result)`: runs with the result of `send`, before the entry is removed.
@@ -97,28 +102,31 @@ const TAP_HANDLERS = {
 export const OUTBOX_TYPES = {
   // Urgent, so that a live conversation never waits for a photo upload.
   chatMessage: { send: sendChatEntry, isUrgent: true, reviewScreen: 'Chat' },
-  helpCancellation: { send: sendHelpCancellation, isUrgent: true, isReady: isCancellationReady },
-  helpDetails: { send: sendHelpDetails, isUrgent: true },
-  helpExtension: { send: sendHelpExtension, isUrgent: true },
+  helpCancellation: { send: sendHelpCancellation, ...HELP_OPTIONS, isReady: isCancellationReady },
+  helpDetails: { send: sendHelpDetails, ...HELP_OPTIONS },
+  helpExtension: { send: sendHelpExtension, ...HELP_OPTIONS },
   helpMessage: {
     send: sendHelpMessage,
-    isUrgent: true,
+    ...HELP_OPTIONS,
     isReady: isHelpMessageReady,
     reviewScreen: 'HelpRequest',
   },
-  helpSubmission: { send: sendHelpSubmission, isUrgent: true },
+  helpSubmission: { send: sendHelpSubmission, ...HELP_OPTIONS },
   imOk: { send: uploadShareEvent },
   quietPeriod: { send: sendQuietPeriod, isUrgent: true },
   recipient: { send: (store, entry) => uploadRecipient(store, entry.subject) },
   shareMap: { send: uploadShareEvent },
   tip: {
     send: sendTipEntry,
-    getDelayMs: getTipDelayMs,
+    // After an attempt the tip can no longer be withdrawn, so none is made that is bound to fail.
+    isReady: (store) => store.get(isServerReachableAtom),
+    getDelayMs: (store, entry) => getTipDelayMs(entry),
     onSent: recordSentTip,
     onDiscard: deleteEntryPhoto,
     reviewScreen: 'MyTips',
   },
   walkEnd: { send: (store, entry) => sendWalkAction(store, entry.payload) },
+  walkPath: { send: (store, entry) => sendWalkPath(store, entry.payload) },
 };
 
 /**
@@ -144,7 +152,7 @@ export const TRACK_TYPES = {
     getUrl: getWalkPointsUrl,
     onPoints: (store, track, points) => handleWalkPoints(store, points),
     onSent: (store, track, view) => receiveWalk(store, view),
-    onEnded: (store, track, error) => receiveWalkEnd(store, track.id, error.details.state),
+    onEnded: handleWalkTrackEnd,
   },
 };
 

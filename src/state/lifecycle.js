@@ -4,13 +4,19 @@ import { refreshAlerts, refreshAlertsSilently, scheduleReceipts } from './alerts
 import { syncConversations } from './chat/actions.js';
 import { checkConnection, closeSocket } from './connection/actions.js';
 import { isNetworkOnlineAtom, socketClientAtom, socketStatusAtom } from './connection/atoms.js';
+import { isServerReachableAtom } from './connection/selectors.js';
 import { restartAbortScope } from './core/abortScope.js';
 import { getServices } from './core/services.js';
 import { retryFailedWrites } from './core/storage.js';
-import { interruptDeletionIfUrgent, resumeDeletion } from './deletion/actions.js';
-import { newestUrgentEntryIdAtom } from './deletion/selectors.js';
+import { interruptDeletionForHelp, resumeDeletion } from './deletion/actions.js';
+import { newestHelpEntryIdAtom } from './deletion/selectors.js';
 import { registerForPush, syncDevice, syncOnboardedDevice } from './device/actions.js';
-import { credentialsAtom, isForegroundAtom, pushRegistrationAtom } from './device/atoms.js';
+import {
+  credentialsAtom,
+  deviceSyncStatusAtom,
+  isForegroundAtom,
+  pushRegistrationAtom,
+} from './device/atoms.js';
 import { refreshDirectory, syncTiles } from './directory/actions.js';
 import { campusesAtom } from './directory/selectors.js';
 import { handleFrame, handlePush, handleTap } from './handlers.js';
@@ -36,7 +42,8 @@ import { applyQuietMode, scheduleQuietExpiry } from './quiet/actions.js';
 import { isQuietAtom } from './quiet/atoms.js';
 import { restoreRecipients } from './sharing/actions.js';
 import { loadStoredState } from './storedAtoms.js';
-import { refreshTipsIfAny, watchLinkedEntries } from './tips/actions.js';
+import { refreshTipsIfAny } from './tips/actions.js';
+import { delayAnonymousTips } from './tips/delay.js';
 import { recoverDraftPhoto } from './tips/draft.js';
 import {
   checkScheduledFakeCall,
@@ -84,6 +91,9 @@ function handleSocketChange(store, isConnected) {
   store.set(socketStatusAtom, isConnected ? 'connected' : 'disconnected');
   if (hasAttemptFailed) {
     pollServer(store);
+  } else if (!isConnected) {
+    // An earlier request's success no longer shows that the server is reachable.
+    store.set(deviceSyncStatusAtom, 'pending');
   }
 }
 
@@ -137,6 +147,7 @@ function handleAppStateChange(store, isForeground) {
   dismissOldHelpRequest(store);
   scheduleQuietExpiry(store);
   checkScheduledFakeCall(store);
+  delayAnonymousTips(store);
   reconcileTracker(store);
   dismissOldWalk(store);
   reconnectApp(store);
@@ -163,10 +174,10 @@ function addListeners(store) {
 
     store.sub(isForegroundAtom, () => completeBackgroundCountdown(store)),
     startHelpPolling(store),
-    watchLinkedEntries(store),
+    store.sub(isServerReachableAtom, () => delayAnonymousTips(store)),
 
-    store.sub(isHelpCountdownActiveAtom, () => interruptDeletionIfUrgent(store)),
-    store.sub(newestUrgentEntryIdAtom, () => interruptDeletionIfUrgent(store)),
+    store.sub(isHelpCountdownActiveAtom, () => interruptDeletionForHelp(store)),
+    store.sub(newestHelpEntryIdAtom, () => interruptDeletionForHelp(store)),
 
     store.sub(isQuietAtom, () => applyQuietMode(store)),
     store.sub(isQuietAtom, () => stopToolsIfQuiet(store)),

@@ -9,7 +9,12 @@ import { outboxAtom } from './outbox/atoms.js';
 import { languageOverrideAtom, profileAtom } from './profile/atoms.js';
 import { quietUntilMsAtom } from './quiet/atoms.js';
 import { areRecipientsRestoredAtom, recipientsAtom } from './sharing/atoms.js';
-import { anonymousTipsAtom, sentTipsAtom, tipDraftAtom } from './tips/atoms.js';
+import {
+  anonymousTipsAtom,
+  areTipsRestoredAtom,
+  sentTipsAtom,
+  tipDraftAtom,
+} from './tips/atoms.js';
 import { fakeCallSettingsAtom, scheduledFakeCallAtom } from './toolbox/atoms.js';
 import { tracksAtom } from './tracking/atoms.js';
 import {
@@ -25,6 +30,7 @@ export const STORED_ATOMS = [
   alertsAtom,
   anonymousTipsAtom,
   areRecipientsRestoredAtom,
+  areTipsRestoredAtom,
   conversationsAtom,
   deletionStatusAtom,
   fakeCallSettingsAtom,

@@ -1,6 +1,7 @@
 import {
   createDialUrl,
   findPhoneNumberProblem,
+  isSamePhoneNumber,
   parsePhoneNumber,
 } from '@quadlight/common/phoneNumbers.js';
 import * as fc from 'fast-check';
@@ -101,3 +102,16 @@ test('any accepted text dials only digits', () => {
     5000
   );
 });
+
+for (const [first, second, expected] of [
+  ['(916) 555-0142', '+1 916 555 0142', true],
+  ['916.555.0142', '1-916-555-0142', true],
+  ['+19165550142', '1 916 555 0142', true],
+  ['+44 20 7946 0111', '020 7946 0111', true],
+  ['+52 916 555 0142', '+1 916 555 0142', false],
+  ['555-0142', '916-555-0142', false],
+]) {
+  test(`"${first}" and "${second}" are ${expected ? 'one number' : 'two numbers'}`, () => {
+    assert.equal(isSamePhoneNumber(first, second), expected);
+  });
+}

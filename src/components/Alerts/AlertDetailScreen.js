@@ -1,13 +1,15 @@
-import { getThreadStatus } from '@quadlight/common/alerts.js';
+import { getThreadStatus, isUrgentAlert, selectActiveThreads } from '@quadlight/common/alerts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
+import { AlertBanner } from './AlertBanner.js';
 import { AlertCard } from './components/AlertCard.js';
 import { refreshAlerts } from '../../state/alerts/actions.js';
 import { alertSyncStatusAtom } from '../../state/alerts/atoms.js';
 import { alertThreadsAtom } from '../../state/alerts/selectors.js';
 import { startPoliceCountdown } from '../../state/calls/actions.js';
+import { isDisconnectedAtom } from '../../state/connection/selectors.js';
 import { localeAtom } from '../../state/profile/selectors.js';
 import { formatDateTime } from '../../text/timeFormat.js';
 import { QuietControl } from '../Help/QuietControl.js';
@@ -48,6 +50,31 @@ function EmergencyActions() {
   );
 }
 
+/** Marks a drill or a test. It rules out a real emergency only if the phone would know of one. */
+function ModeNotice({ mode }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const isDisconnected = useAtomValue(isDisconnectedAtom);
+  const realAlerts = selectActiveThreads(useAtomValue(alertThreadsAtom), now)
+    .map((thread) => thread.current)
+    .filter(isUrgentAlert);
+  const hasRealAlert = realAlerts.length > 0;
+  const isOnlyDrill = mode === 'drill' && !hasRealAlert && !isDisconnected;
+
+  return (
+    <>
+      {realAlerts.map((alert) => (
+        <AlertBanner key={alert.id} alert={alert} now={now} />
+      ))}
+      <Notice
+        icon="information"
+        title={t(`alerts.modeNotices.${isOnlyDrill ? 'onlyDrill' : mode}`)}
+        message={hasRealAlert && t('alerts.modeNotices.realAlert', { count: realAlerts.length })}
+      />
+    </>
+  );
+}
+
 function ThreadDetail({ thread }) {
   const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
@@ -57,9 +84,7 @@ function ThreadDetail({ thread }) {
 
   return (
     <>
-      {current.mode !== 'live' && (
-        <Notice icon="information" title={t(`alerts.modeNotices.${current.mode}`)} />
-      )}
+      {current.mode !== 'live' && <ModeNotice mode={current.mode} />}
       {status === 'expired' && (
         <Notice
           tone="neutral"

@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { PHASE_APPEARANCES } from './appearances.js';
 import { useIsDue } from './useIsDue.js';
 import { trackingProblemAtom } from '../../state/tracking/selectors.js';
-import { getCheckInDelayMs, getSignalLossDelayMs } from '../../state/walks/rules.js';
+import {
+  getCheckInDelayMs,
+  getInvitationRemainingMs,
+  getSignalLossDelayMs,
+} from '../../state/walks/rules.js';
 import {
   drivingPromptAtom,
   isWalkEndPendingAtom,
@@ -54,6 +58,11 @@ function ActiveBannerRow() {
   );
 }
 
+function InvitedBannerRow() {
+  const phase = useIsDue(getInvitationRemainingMs) ? 'expired' : 'invited';
+  return <BannerRow descriptionKey={`walk.${phase}.title`} {...PHASE_APPEARANCES[phase]} />;
+}
+
 /** Links Home to the walk if its phase is not in `HIDDEN_PHASES` or its ending is still unsent. */
 export function WalkBanner() {
   const phase = useAtomValue(walkPhaseAtom);
@@ -61,6 +70,9 @@ export function WalkBanner() {
 
   if (phase === 'active') {
     return <ActiveBannerRow />;
+  }
+  if (phase === 'invited') {
+    return <InvitedBannerRow />;
   }
   if (isEndPending && phase !== 'setup') {
     return <BannerRow icon="clock-outline" tone="warning" descriptionKey="walk.endPending.title" />;

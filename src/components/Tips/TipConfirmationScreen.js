@@ -44,18 +44,21 @@ function SentOutcome({ refCode, isAnonymous, isPhotoOmitted }) {
   );
 }
 
-function describeOutcome({ refusal }, isDisconnected, t) {
+function describeOutcome({ payload, refusal }, isDisconnected, t) {
   if (refusal) {
     const message = describeTipRefusal(refusal, t);
     return { icon: 'alert-circle', tone: 'warning', title: t('outbox.refused.tip'), message };
   }
-  return isDisconnected
-    ? {
-        icon: 'clock-outline',
-        tone: 'warning',
-        ...t('tips.outcome.pending', { returnObjects: true }),
-      }
-    : { icon: 'send-clock', ...t('tips.outcome.sending', { returnObjects: true }) };
+  if (!isDisconnected && !payload.sendAt) {
+    return { icon: 'send-clock', ...t('tips.outcome.sending', { returnObjects: true }) };
+  }
+  const { title, message } = t('tips.outcome.pending', { returnObjects: true });
+  return {
+    icon: 'clock-outline',
+    tone: 'warning',
+    title,
+    message: payload.anonymous ? t('tips.anonymous.delay') : message,
+  };
 }
 
 function UnsentOutcome({ entry }) {
@@ -66,6 +69,9 @@ function UnsentOutcome({ entry }) {
   return (
     <>
       <EmptyState {...outcome} />
+      {entry.payload.isWithdrawable && !entry.refusal && (
+        <EditTipButton entry={entry} variant="text" />
+      )}
       <EmergencyLine />
     </>
   );

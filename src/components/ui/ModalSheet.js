@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame.js';
 import { Sheet } from './Sheet.js';
 import { SlideIn } from './SlideIn.js';
+import { usePressHandler } from './usePressHandler.js';
 import { openModalCountAtom } from '../../state/ui/atoms.js';
 import { createStylesHook, SPACING } from '../../styles/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
@@ -17,6 +18,7 @@ function SheetPortal({ onClose, isDismissable = true, ...sheetProps }) {
   const styles = useStyles();
   const setOpenModalCount = useSetAtom(openModalCountAtom);
   const onDismiss = isDismissable ? onClose : undefined;
+  const handleBackdropPress = usePressHandler(onDismiss);
 
   useAnnouncement(sheetProps.title);
   useBackHandler(onClose);
@@ -37,7 +39,7 @@ function SheetPortal({ onClose, isDismissable = true, ...sheetProps }) {
           <Pressable
             aria-hidden
             android_disableSound
-            onPress={onDismiss}
+            onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
           <SlideIn>

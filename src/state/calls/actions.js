@@ -2,6 +2,7 @@ import { callPromptAtom } from './atoms.js';
 import { policeContactAtom } from './selectors.js';
 import { getServices } from '../core/services.js';
 import { submitHelpRequest, updateKnownPosition } from '../help/actions.js';
+import { cancelScheduledFakeCall } from '../toolbox/actions.js';
 
 /** Tells whether a call to `contact` also sends a help request. */
 export function isCallReported(contact) {
@@ -35,6 +36,10 @@ export async function dialContact(store, contact) {
   const dialerPromise = getServices(store).dialer.dialNumber(contact.phone);
   if (isCallReported(contact)) {
     submitHelpRequest(store, 'call');
+  }
+  if (contact.kind !== 'nonEmergency') {
+    // Its notification would ring during the real call.
+    cancelScheduledFakeCall(store);
   }
   const isDialerOpen = await dialerPromise;
   if (!isDialerOpen) {

@@ -217,12 +217,5 @@ export const resumeChat = createSyncAction(async (store) => {
 
 export async function sendChatEntry(store, entry) {
   const conversationId = getConversation(store, CHAT_KEY)?.id ?? (await linkChat(store));
-  try {
-    await sendMessageEntry(store, entry, conversationId);
-  } catch (error) {
-    // The outbox retries 'rate_limit' silently. 'message_limit' is a refusal, which the chat shows.
-    throw error.code === 'rate_limit'
-      ? new ApiError({ code: 'message_limit', message: error.message })
-      : error;
-  }
+  await sendMessageEntry(store, entry, conversationId);
 }

@@ -81,8 +81,8 @@ function toStoredRow({ id, sender, body, sentAt, readAt }) {
   };
 }
 
-function toUnsentRow({ id, payload, createdAt, refusal }) {
-  const status = refusal ? 'failed' : 'sending';
+function toUnsentRow({ id, payload, createdAt, refusal }, pendingStatus) {
+  const status = refusal ? 'failed' : pendingStatus;
   return { id, sender: 'user', body: payload.body, time: createdAt, status, refusal };
 }
 
@@ -95,11 +95,15 @@ function getGapMs(row, nextRow) {
  * A row with `isSectionStart` shows the date. One with `isGroupEnd` shows the caption for the
  * consecutive rows of its status.
  */
-export function createMessageRows(messages, entries) {
+export function createMessageRows(messages, entries, isRateLimited = false) {
   // A message whose confirmation was lost can be fetched while its entry is still in the outbox.
   const storedIds = new Set(messages.map((message) => message.id));
   const unsentEntries = entries.filter((entry) => !storedIds.has(entry.id));
-  const rows = [...messages.map(toStoredRow), ...unsentEntries.map(toUnsentRow)];
+  const pendingStatus = isRateLimited ? 'rateLimited' : 'sending';
+  const rows = [
+    ...messages.map(toStoredRow),
+    ...unsentEntries.map((entry) => toUnsentRow(entry, pendingStatus)),
+  ];
 
   return rows.map((row, index) => {
     const nextRow = rows[index + 1];

@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 
 import { conversationsAtom } from './atoms.js';
 import { createConversation, createMessageRows, listUnreadReplies } from './rules.js';
-import { outboxAtom } from '../outbox/atoms.js';
+import { outboxAtom, rateLimitedIdsAtom } from '../outbox/atoms.js';
 
 const UNLINKED_CONVERSATION = createConversation(null);
 
@@ -18,7 +18,10 @@ export function selectMessageRows(conversationKey) {
     const entries = get(outboxAtom).filter(
       (entry) => entry.payload?.conversationKey === conversationKey
     );
-    return createMessageRows(get(conversationAtom).messages, entries).reverse();
+    const isRateLimited = entries.some(
+      (entry) => !entry.refusal && get(rateLimitedIdsAtom).includes(entry.id)
+    );
+    return createMessageRows(get(conversationAtom).messages, entries, isRateLimited).reverse();
   });
 }
 

@@ -10,3 +10,8 @@ export const isDisconnectedAtom = atom((get) => {
   const hasSyncFailed = socketStatus === 'connecting' && get(deviceSyncStatusAtom) === 'failed';
   return socketStatus === 'disconnected' || hasSyncFailed;
 });
+
+/** Whether the server answers, by socket or, on a network that blocks sockets, by HTTP. */
+export const isServerReachableAtom = atom(
+  (get) => get(socketStatusAtom) === 'connected' || get(deviceSyncStatusAtom) === 'succeeded'
+);

@@ -1,5 +1,5 @@
 import { deletionStatusAtom } from './atoms.js';
-import { newestUrgentEntryIdAtom } from './selectors.js';
+import { newestHelpEntryIdAtom } from './selectors.js';
 import { deleteDevice, fetchDevice } from '../../api/devices.js';
 import { staffTypingAtom } from '../chat/atoms.js';
 import { restartAbortScope } from '../core/abortScope.js';
@@ -100,10 +100,10 @@ export async function startDeletion(store) {
   return true;
 }
 
-/** Stops an 'unconfirmed' deletion, which would erase the urgent entry and the device it needs. */
-export function interruptDeletionIfUrgent(store) {
-  const isUrgent = store.get(isHelpCountdownActiveAtom) || store.get(newestUrgentEntryIdAtom);
-  if (hasDeletionStatus(store, 'unconfirmed') && isUrgent) {
+/** Stops an 'unconfirmed' deletion, which would erase a help request and the device it needs. */
+export function interruptDeletionForHelp(store) {
+  const isHelpNeeded = store.get(isHelpCountdownActiveAtom) || store.get(newestHelpEntryIdAtom);
+  if (hasDeletionStatus(store, 'unconfirmed') && isHelpNeeded) {
     saveStoredValue(store, deletionStatusAtom, 'interrupted');
   }
 }

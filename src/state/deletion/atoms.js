@@ -6,6 +6,6 @@ import { createStoredAtom } from '../core/storage.js';
  *
  * - 'unconfirmed': the server may or may not have deleted the device.
  * - 'confirmed': it has, and the phone is being erased.
- * - 'interrupted': an urgent request stopped the deletion, and its notice is not dismissed yet.
+ * - 'interrupted': a help request stopped the deletion, and its notice is not dismissed yet.
  */
 export const deletionStatusAtom = createStoredAtom('deletionStatus', null, { isKeptOnReset: true });

@@ -7,10 +7,10 @@ export const isDeletionPendingAtom = atom((get) =>
   ['unconfirmed', 'confirmed'].includes(get(deletionStatusAtom))
 );
 
-/** The id of the newest urgent entry that is waiting in the outbox, or null. */
-export const newestUrgentEntryIdAtom = atom((get) => {
-  const urgentEntries = get(outboxAtom).filter(
-    (entry) => !entry.refusal && get(outboxTypesAtom)[entry.type]?.isUrgent
+/** The id of the newest entry of a help request that is waiting in the outbox, or null. */
+export const newestHelpEntryIdAtom = atom((get) => {
+  const helpEntries = get(outboxAtom).filter(
+    (entry) => !entry.refusal && get(outboxTypesAtom)[entry.type]?.isForHelp
   );
-  return urgentEntries.at(-1)?.id ?? null;
+  return helpEntries.at(-1)?.id ?? null;
 });

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@quadlight/common/time.js';
 
-import { outboxAtom, outboxTypesAtom } from './atoms.js';
+import { outboxAtom, outboxTypesAtom, rateLimitedIdsAtom } from './atoms.js';
 import { ApiError, getRetryDelayMs, isRetryableError } from '../../api/errors.js';
 import { createScopedAtom, scheduleAction } from '../core/abortScope.js';
 import { getServices } from '../core/services.js';
@@ -32,7 +32,13 @@ function findEntry(store, entryId) {
   return store.get(outboxAtom).find((entry) => entry.id === entryId);
 }
 
+function setRateLimited(store, entryId, isRateLimited) {
+  const otherIds = store.get(rateLimitedIdsAtom).filter((id) => id !== entryId);
+  store.set(rateLimitedIdsAtom, isRateLimited ? [...otherIds, entryId] : otherIds);
+}
+
 function removeEntry(store, entryId) {
+  setRateLimited(store, entryId, false);
   store.get(deliveryAtom).failureCounts.delete(entryId);
   return saveStoredValue(store, outboxAtom, (entries) =>
     entries.filter((entry) => entry.id !== entryId)
@@ -60,6 +66,7 @@ function scheduleRetry(store, entryId, error) {
   const { failureCounts } = store.get(deliveryAtom);
   const failureCount = failureCounts.get(entryId) ?? 0;
   failureCounts.set(entryId, failureCount + 1);
+  setRateLimited(store, entryId, error.code === 'rate_limit');
   deferEntry(store, entryId, getRetryDelayMs(error, failureCount));
 }
 
@@ -166,6 +173,14 @@ export function addToOutbox(store, { type, payload, id = getServices(store).crea
   );
   sendNextEntries(store);
   return writePromise;
+}
+
+export function updateOutboxPayload(store, entryId, changes) {
+  return saveStoredValue(store, outboxAtom, (entries) =>
+    entries.map((entry) =>
+      entry.id === entryId ? { ...entry, payload: { ...entry.payload, ...changes } } : entry
+    )
+  );
 }
 
 export function retryOutboxEntry(store, entryId) {

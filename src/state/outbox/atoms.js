@@ -8,5 +8,8 @@ import { createStoredAtom } from '../core/storage.js';
  */
 export const outboxAtom = createStoredAtom('outbox', []);
 
+/** The ids of the pending entries whose last attempt the server's rate limit refused. */
+export const rateLimitedIdsAtom = atom([]);
+
 /** OUTBOX_TYPES of handlers.js, set by `createAppStore`. Importing the table would form a cycle. */
 export const outboxTypesAtom = atom({});

@@ -1,13 +1,14 @@
-import { parsePhoneNumber } from '@quadlight/common/phoneNumbers.js';
+import { isSamePhoneNumber } from '@quadlight/common/phoneNumbers.js';
 
-function normalizeAddress(value) {
-  return parsePhoneNumber(value)?.digits ?? value.trim().toLowerCase();
+function isSameAddress(channel, first, second) {
+  return channel === 'sms'
+    ? isSamePhoneNumber(first, second)
+    : first.trim().toLowerCase() === second.trim().toLowerCase();
 }
 
-/** Returns the one of `recipients` with this address, whatever its punctuation or letter case. */
+/** Returns the one of `recipients` with this address, however it is spelled. */
 export function findByAddress(recipients, { channel, value }) {
   return recipients.find(
-    (recipient) =>
-      recipient.channel === channel && normalizeAddress(recipient.value) === normalizeAddress(value)
+    (recipient) => recipient.channel === channel && isSameAddress(channel, recipient.value, value)
   );
 }

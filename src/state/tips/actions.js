@@ -1,8 +1,6 @@
-import { SECOND_MS } from '@quadlight/common/time.js';
-import { atom } from 'jotai';
-
 import {
   anonymousTipsAtom,
+  areTipsRestoredAtom,
   EMPTY_TIP_DRAFT,
   sentTipsAtom,
   tipDraftAtom,
@@ -16,29 +14,25 @@ import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { getApi, getDeviceApi } from '../device/credentials.js';
-import { addToOutbox, discardOutboxEntry } from '../outbox/actions.js';
-import { outboxAtom } from '../outbox/atoms.js';
+import { addToOutbox, discardOutboxEntry, updateOutboxPayload } from '../outbox/actions.js';
 import { showToast } from '../ui/actions.js';
 
 const PHOTO_REFUSAL_CODES = ['too_large', 'unsupported_media_type', 'photo_missing'];
-const ANONYMOUS_MIN_DELAY_MS = 15 * SECOND_MS;
-export const ANONYMOUS_MAX_DELAY_MS = 60 * SECOND_MS;
-
-const earliestSendTimeAtom = atom(0);
-
-const isOutboxMixedAtom = atom((get) => {
-  const pendingEntries = get(outboxAtom).filter((entry) => !entry.refusal);
-  const isAnonymous = (entry) => entry.type === 'tip' && entry.payload.anonymous;
-  return pendingEntries.some(isAnonymous) && !pendingEntries.every(isAnonymous);
-});
 
 export const refreshTips = createSyncAction(async (store) => {
-  await saveStoredValue(store, sentTipsAtom, await fetchTips(getDeviceApi(store)));
+  const tips = await fetchTips(getDeviceApi(store));
+  await Promise.all([
+    saveStoredValue(store, sentTipsAtom, tips),
+    saveStoredValue(store, areTipsRestoredAtom, true),
+  ]);
 });
 
-/** Skips the request on a phone with no sent tip, because all phones reconnect at the same time. */
+/**
+ * Skips the request on a phone with no sent tip, because all phones reconnect at the same time. A
+ * new installation asks once: an iPhone keeps its credentials through a reinstall.
+ */
 export function refreshTipsIfAny(store) {
-  if (store.get(sentTipsAtom).length > 0) {
+  if (store.get(sentTipsAtom).length > 0 || !store.get(areTipsRestoredAtom)) {
     refreshTips(store);
   }
 }
@@ -49,11 +43,17 @@ export function submitTip(store, content) {
   const payload = { ...content, location, photoId, campusId: store.get(draftCampusIdAtom) };
   const id = getServices(store).createId();
   store.set(tipSubmissionAtom, { entryId: id, anonymous: content.anonymous, result: null });
-  addToOutbox(store, { id, type: 'tip', payload });
+  addToOutbox(store, { id, type: 'tip', payload: { ...payload, isWithdrawable: true } });
   replaceTipDraft(store, EMPTY_TIP_DRAFT);
 }
 
-function toTipFields({ id, createdAt, payload: { location, photoId, ...fields } }) {
+function getTipContent({ payload: { isWithdrawable, sendAt, ...content } }) {
+  return content;
+}
+
+function toTipFields(entry) {
+  const { id, createdAt } = entry;
+  const { location, photoId, ...fields } = getTipContent(entry);
   return { ...fields, id, lat: location?.lat, lng: location?.lng, writtenAt: createdAt };
 }
 
@@ -64,6 +64,8 @@ export async function sendTipEntry(store, entry) {
     throw new ApiError({ code: 'photo_missing', message: 'The file of photoId does not exist' });
   }
   const api = anonymous ? getApi(store) : getDeviceApi(store);
+  // Stored first, because the app can be killed with the request in flight.
+  await updateOutboxPayload(store, entry.id, { isWithdrawable: false, sendAt: null });
   return postTip(api, { ...toTipFields(entry), sentAt: new Date().toISOString(), photo });
 }
 
@@ -99,15 +101,20 @@ export async function recordSentTip(store, entry, { refCode, isPhotoOmitted }) {
   showResult(store, entry, result);
 }
 
-/** Replaces the draft with the refused tip of `entry`. A photo that was refused is left out. */
-export async function editRefusedTip(store, { id, refusal, payload: { campusId, ...fields } }) {
-  const photoId = PHOTO_REFUSAL_CODES.includes(refusal.code) ? null : fields.photoId;
+/** Replaces the draft with the unsent tip of `entry`. A photo that was refused is left out. */
+export async function editUnsentTip(store, entry) {
+  const { id, refusal } = entry;
+  const { campusId, ...fields } = getTipContent(entry);
+  const photoId = PHOTO_REFUSAL_CODES.includes(refusal?.code) ? null : fields.photoId;
   discardTipDraft(store);
-  await replaceTipDraft(store, { ...fields, photoId, refusal });
-  await discardOutboxEntry(store, id);
+  // Both take effect at once, so that the outbox cannot start sending the entry in between.
+  await Promise.all([
+    replaceTipDraft(store, { ...fields, photoId, refusal }),
+    discardOutboxEntry(store, id),
+  ]);
 }
 
-/** Keeps the file if `editRefusedTip` has moved `photoId` to the draft. */
+/** Keeps the file if `editUnsentTip` has moved `photoId` to the draft. */
 export async function deleteEntryPhoto(store, { payload: { photoId } }) {
   if (photoId !== store.get(tipDraftAtom).photoId) {
     await deleteTipPhoto(store, photoId);
@@ -119,25 +126,4 @@ export function removeAnonymousTip(store, refCode) {
   return saveStoredValue(store, anonymousTipsAtom, (tips) =>
     tips.filter((tip) => tip.refCode !== refCode)
   );
-}
-
-/** Restarts the random delay when `isOutboxMixedAtom` changes. Returns the unsubscribe function. */
-export function watchLinkedEntries(store) {
-  return store.sub(isOutboxMixedAtom, () => {
-    const delayMs =
-      ANONYMOUS_MIN_DELAY_MS + Math.random() * (ANONYMOUS_MAX_DELAY_MS - ANONYMOUS_MIN_DELAY_MS);
-    store.set(earliestSendTimeAtom, Date.now() + delayMs);
-  });
-}
-
-/**
- * Delays an anonymous tip that shares the outbox with linked entries: those sent with the device's
- * token. They would otherwise arrive within milliseconds of it, which identifies the tip's sender.
- */
-export function getTipDelayMs(store, entry) {
-  if (!entry.payload.anonymous) {
-    return 0;
-  }
-  const remainingMs = Math.max(0, store.get(earliestSendTimeAtom) - Date.now());
-  return store.get(isOutboxMixedAtom) ? ANONYMOUS_MIN_DELAY_MS : remainingMs;
 }

@@ -6,7 +6,11 @@ import { selectOutboxEntries } from '../outbox/selectors.js';
 import { proximityLookupAtom } from '../position/selectors.js';
 import { campusIdAtom } from '../profile/selectors.js';
 
-const tipEntriesAtom = selectOutboxEntries('tip');
+/**
+ * Besides the tip, a payload has `isWithdrawable`, which is true until the first attempt to send
+ * it, and the `sendAt` of delay.js.
+ */
+export const tipEntriesAtom = selectOutboxEntries('tip');
 
 export const draftLocationAtom = atom((get) => get(tipDraftAtom).location);
 export const draftPhotoIdAtom = atom((get) => get(tipDraftAtom).photoId);

@@ -1,4 +1,4 @@
-import { addDuration, getElapsedMs, MINUTE_MS } from '@quadlight/common/time.js';
+import { addDuration, getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 
 import {
   activeFakeCallAtom,
@@ -8,10 +8,12 @@ import {
   isSirenPausedAtom,
   scheduledFakeCallAtom,
 } from './atoms.js';
+import { callPromptAtom } from '../calls/atoms.js';
 import { createScopedAtom, scheduleAction } from '../core/abortScope.js';
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
 import { isForegroundAtom } from '../device/atoms.js';
+import { isHelpCountdownActiveAtom } from '../help/atoms.js';
 import { requestPermission } from '../permissions/actions.js';
 import { i18nAtom } from '../profile/selectors.js';
 import { isQuietAtom } from '../quiet/atoms.js';
@@ -60,7 +62,10 @@ export function ringFakeCall(store, callerName) {
   audio.startRingtone().catch(crashReporter.reportError);
 }
 
-/** Waits for the scheduled call, rings it, or drops it if it was missed. */
+/**
+ * Waits for the scheduled call, rings it, or drops it if it was missed. It also waits while the
+ * member is about to make a real call or send for help.
+ */
 export function checkScheduledFakeCall(store) {
   const timers = store.get(fakeCallTimersAtom);
   const call = store.get(scheduledFakeCallAtom);
@@ -72,6 +77,8 @@ export function checkScheduledFakeCall(store) {
   const remainingMs = getElapsedMs(Date.now(), call.ringsAt);
   if (remainingMs > 0) {
     timers.startTimer = scheduleAction(store, checkScheduledFakeCall, remainingMs);
+  } else if (store.get(callPromptAtom) || store.get(isHelpCountdownActiveAtom)) {
+    timers.startTimer = scheduleAction(store, checkScheduledFakeCall, SECOND_MS);
   } else if (remainingMs > -RING_DURATION_MS) {
     ringFakeCall(store, call.callerName);
   } else {

@@ -17,6 +17,7 @@ import {
   notifyWalker,
   receiveWalk,
   refreshWalk,
+  sendPendingEnd,
   sendWalkAction,
   syncWalkTrack,
   updateWalk,
@@ -61,14 +62,6 @@ export async function copyWalkLink(store) {
   showToast(store, 'walk.invitation.copied');
 }
 
-/** The server allows one open walk, so the previous one must end there first. */
-async function sendPendingEnd(store) {
-  const walk = store.get(walkAtom);
-  if (isWalkEndPending(walk)) {
-    await sendWalkAction(store, { walkId: walk.id, actionName: walk.endEvent });
-  }
-}
-
 /** After a lost response a retry gets 'walk_already_open', and the phone fetches that walk. */
 async function createOrAdoptWalk(store, invitation) {
   try {
@@ -87,6 +80,7 @@ export async function inviteWatcher(store, { walkerName, recipient }) {
   const id = getServices(store).createId();
   await saveStoredValue(store, walkerNameAtom, walkerName);
   await saveEnteredRecipient(store, recipient);
+  // The server allows one open walk, so the previous one must end there first.
   await sendPendingEnd(store);
   await createOrAdoptWalk(store, { id, walkerName, watcherName, channel, watcherValue });
 

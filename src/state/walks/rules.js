@@ -3,6 +3,7 @@ import { getElapsedMs, toEpochMs } from '@quadlight/common/time.js';
 import {
   CHECK_IN_LEAD_TIME_MS,
   getNextWalkState,
+  INVITATION_TIMEOUT_MS,
   isWalkOpen,
   WATCHER_PROMPT_DELAY_MS,
 } from '@quadlight/common/walks.js';
@@ -47,6 +48,10 @@ export function getWalkPhase(walk) {
     return getNextWalkState(walk.state, walk.endEvent);
   }
   return walk.state === 'expired' && walk.startedAt ? 'contactLost' : walk.state;
+}
+
+export function getInvitationRemainingMs(walk, nowMs) {
+  return INVITATION_TIMEOUT_MS - getServerTimeAgeMs(walk.createdAt, nowMs, walk.clockOffsetMs);
 }
 
 /** Returns the time until "Still OK?", or Infinity while the walk has no `dueAt`. */

@@ -35,7 +35,14 @@ export const walkPhaseAtom = atom((get) => {
 
 export const isWalkEndPendingAtom = atom((get) => isWalkEndPending(get(walkAtom)));
 
-export const isWalkFlaggedAtom = atom((get) => get(walkAtom)?.flags.length > 0);
+/** 'flagged' while dispatch can see the walk, 'flagClosed' once it has closed the flag, or null. */
+export const walkFlagStatusAtom = atom((get) => {
+  const walk = get(walkAtom);
+  if (!walk?.flags.length) {
+    return null;
+  }
+  return walk.isFlagged === false ? 'flagClosed' : 'flagged';
+});
 
 /** 'watching' or 'away' from `isWatched`; 'offline' or 'checking' while that may be outdated. */
 export const watcherStatusAtom = atom((get) => {

@@ -1,8 +1,15 @@
 // Applies the server's views of a walk to `walkAtom`, and updates its track and reminders to match.
+import { POINTS_PER_BATCH } from '@quadlight/common/limits.js';
 import { isWalkOpen } from '@quadlight/common/walks.js';
 
 import { isWalkCurrentAtom, isWalkStartingAtom, walkAtom, walkPathAtom } from './atoms.js';
-import { getCheckInDelayMs, getSignalLossDelayMs, getWalkPhase, mergeWalk } from './rules.js';
+import {
+  getCheckInDelayMs,
+  getSignalLossDelayMs,
+  getWalkPhase,
+  isWalkEndPending,
+  mergeWalk,
+} from './rules.js';
 import { walkPhaseAtom } from './selectors.js';
 import { fetchNewestWalk, getWalkUrl, postWalkAction } from '../../api/walks.js';
 import { getServices } from '../core/services.js';
@@ -10,6 +17,7 @@ import { saveStoredValue } from '../core/storage.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { getDeviceApi } from '../device/credentials.js';
 import { hasSilentRequestAtom } from '../help/atoms.js';
+import { addToOutbox } from '../outbox/actions.js';
 import { i18nAtom } from '../profile/selectors.js';
 import { isQuietAtom } from '../quiet/atoms.js';
 import { findTrack, startTrack, stopTrack } from '../tracking/actions.js';
@@ -35,13 +43,22 @@ export function getWalkPointsUrl(store, track) {
   return store.get(walkPhaseAtom) === 'active' ? getWalkUrl(track.id, 'points') : null;
 }
 
+/** Unless the walker has arrived, dispatch may be looking for them, and needs the unsent points. */
+async function queueUnsentPath(store, { id: walkId, pendingPoints: points, clockOffsetMs }) {
+  const phase = getWalkPhase(store.get(walkAtom));
+  if (points.length > 0 && ['cancelled', 'contactLost'].includes(phase)) {
+    const payload = { walkId, points, clockOffsetMs };
+    await addToOutbox(store, { type: 'walkPath', id: `path:${walkId}`, payload });
+  }
+}
+
 /** Tracks the walk while it is starting or active, and no other walk. */
 export async function syncWalkTrack(store) {
   const walkId = getTrackedWalkId(store);
   const changes = store
     .get(tracksAtom)
     .filter((track) => track.type === 'walk' && track.id !== walkId)
-    .map((track) => stopTrack(store, track.id));
+    .flatMap((track) => [stopTrack(store, track.id), queueUnsentPath(store, track)]);
 
   if (walkId && !findTrack(store, walkId)) {
     changes.push(startTrack(store, { id: walkId, type: 'walk' }));
@@ -101,6 +118,28 @@ export async function sendWalkAction(store, request) {
       throw error;
     }
     await receiveWalkEnd(store, request.walkId, error.details.state);
+  }
+}
+
+export async function handleWalkTrackEnd(store, track, error) {
+  await receiveWalkEnd(store, track.id, error.details.state);
+  await queueUnsentPath(store, track);
+}
+
+export async function sendPendingEnd(store) {
+  const walk = store.get(walkAtom);
+  if (isWalkEndPending(walk)) {
+    await sendWalkAction(store, { walkId: walk.id, actionName: walk.endEvent });
+  }
+}
+
+/** Sends the walk's end first, because the server takes a path only for an ended walk. */
+export async function sendWalkPath(store, { walkId, points, clockOffsetMs }) {
+  await sendPendingEnd(store);
+  for (let index = 0; index < points.length; index += POINTS_PER_BATCH) {
+    const sentAt = new Date(Date.now() + clockOffsetMs).toISOString();
+    const data = { sentAt, points: points.slice(index, index + POINTS_PER_BATCH) };
+    await sendWalkAction(store, { walkId, actionName: 'path', data });
   }
 }
 

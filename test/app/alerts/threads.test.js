@@ -67,14 +67,14 @@ test('expiry clears the banner offline', async () => {
   await waitFor(() => expect(listTexts(/^Gas leak/)).toEqual([]));
 });
 
-test('the all-clear arrives for a campus that the member has left', async () => {
-  const { alert, services, store } = await renderAppWithBanner();
+test('the all-clear arrives live for a campus that the member has left', async () => {
+  const { alert, store } = await renderAppWithBanner();
   await saveProfile(store, { campusId: 'south' });
+  await waitForSync(store);
+  await pressButton('Notifications');
   await waitForSync(store);
 
   await server.sendFollowUp(alert.id, { kind: 'allClear' });
-  services.appState.setForeground(true);
-  await pressButton('Notifications');
 
   expect(await screen.findByText('All clear')).toBeOnTheScreen();
 });
@@ -85,6 +85,16 @@ test('a drill is marked on the banner and in its detail', async () => {
   await pressButton(/^Drill · Emergency/);
 
   expect(screen.getByText('This is a drill. There is no real emergency.')).toBeOnTheScreen();
+});
+
+test("a drill's page shows a real alert instead of ruling one out", async () => {
+  await renderAppWithBanner({ mode: 'drill', severity: 'warning' });
+  await pressButton(/^Drill · Warning/);
+
+  await server.sendAlert({ title: 'Robbery in Lot B', severity: 'warning' });
+
+  await screen.findByRole('button', { name: /Robbery in Lot B/ });
+  expect(screen.queryByText(/no real emergency/)).toBeNull();
 });
 
 test('an enrolled phone fetches a test alert that it missed', async () => {

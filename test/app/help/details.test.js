@@ -98,6 +98,7 @@ test('what was done offline arrives after the request, with the cancellation las
 test('a rate-limited message is resent automatically', async () => {
   await renderDeliveredRequest();
   await exceedMessageLimit();
+  await screen.findByText(/the limit is 10 messages a minute/);
 
   await advanceClocks(MINUTE_MS);
 

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { queueMessage } from '../../../src/state/chat/actions.js';
+import { CHAT_KEY } from '../../../src/state/chat/atoms.js';
 import { resumeDeletion } from '../../../src/state/deletion/actions.js';
 import { syncDevice } from '../../../src/state/device/actions.js';
 import { startHelpCountdown, submitHelpRequest } from '../../../src/state/help/actions.js';
@@ -144,4 +146,14 @@ test('a deletion that a help request interrupted says so', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText(/Some of your data may remain/)).toBeOnTheScreen();
+});
+
+test('a chat message does not stop a deletion', async () => {
+  const { services, store, restoreNetwork } = await startUnconfirmedDeletion('request');
+
+  queueMessage(store, { conversationKey: CHAT_KEY, outboxType: 'chatMessage', body: 'Hello' });
+  restoreNetwork();
+  await resumeDeletion(store);
+
+  await expectCompleteDeletion(services);
 });

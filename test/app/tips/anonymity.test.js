@@ -3,8 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { credentialsAtom } from '../../../src/state/device/atoms.js';
 import { syncTiles } from '../../../src/state/directory/actions.js';
 import { flushOutbox } from '../../../src/state/outbox/actions.js';
-import { ANONYMOUS_MAX_DELAY_MS, refreshTips } from '../../../src/state/tips/actions.js';
-import { pressButton } from '../../support/app/renderApp.js';
+import { outboxAtom } from '../../../src/state/outbox/atoms.js';
+import { refreshTips } from '../../../src/state/tips/actions.js';
+import { ANONYMOUS_MAX_DELAY_MS } from '../../../src/state/tips/delay.js';
+import { sendMessage } from '../../support/app/chat.js';
+import { pressButton, restartApp, waitForSync } from '../../support/app/renderApp.js';
 import {
   fillTip,
   listStoredTips,
@@ -69,6 +72,38 @@ test('after being offline, an anonymous tip does not arrive together with a link
   jest.setSystemTime(Date.now() + ANONYMOUS_MAX_DELAY_MS);
   await flushOutbox(store);
   expect(await listStoredTips()).toMatchObject([{ anonymous: false }, { anonymous: true }]);
+});
+
+async function reconnectWithAnonymousTip() {
+  const app = await openTipForm();
+  app.services.network.setOnline(false);
+  await sendTip({ isAnonymous: true });
+  app.services.network.setOnline(true);
+  await waitForSync(app.store);
+  return app;
+}
+
+test('a queued anonymous tip waits after the connection returns, and says so', async () => {
+  const { store } = await reconnectWithAnonymousTip();
+
+  await flushOutbox(store);
+
+  expect(await listStoredTips()).toEqual([]);
+  expect(screen.getByText(/waits up to a minute/)).toBeOnTheScreen();
+});
+
+test('neither a restart nor a chat message restarts the delay', async () => {
+  const { services, store } = await reconnectWithAnonymousTip();
+  const [{ payload }] = store.get(outboxAtom);
+
+  const restartedApp = await restartApp(services);
+  await pressButton('Chat');
+  await sendMessage('Hello');
+  await screen.findByText(/· Sent$/);
+  jest.setSystemTime(new Date(payload.sendAt));
+  await flushOutbox(restartedApp.store);
+
+  expect(await listStoredTips()).toHaveLength(1);
 });
 
 test('the phone stores nothing of an anonymous tip but its code', async () => {

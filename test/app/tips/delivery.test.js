@@ -2,7 +2,12 @@ import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
 import { screen } from '@testing-library/react-native';
 
 import { listTexts } from '../../support/app/queries.js';
-import { pressButton, restartApp } from '../../support/app/renderApp.js';
+import {
+  expectEmptyOutbox,
+  fillField,
+  pressButton,
+  restartApp,
+} from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 import {
   listStoredTips,
@@ -92,4 +97,56 @@ test('the code of a sent tip can be copied offline, after a restart', async () =
   await pressButton('Copy code');
 
   expect(services.clipboard.copiedTexts).toEqual([tip.refCode]);
+});
+
+async function openMyTipsWithPendingTip() {
+  const app = await openTipForm();
+  app.services.network.setOnline(false);
+  await sendTip();
+  await pressButton('My Tips');
+  return app;
+}
+
+test('a pending tip can be edited, and only the edited one arrives', async () => {
+  const { services } = await openMyTipsWithPendingTip();
+
+  await pressButton('Edit tip');
+  await fillField('Description', 'It was at the library instead');
+  await pressButton('Send tip');
+  services.network.setOnline(true);
+
+  await waitForStoredTip();
+  expect(await listStoredTips()).toMatchObject([{ description: 'It was at the library instead' }]);
+});
+
+test('a pending tip can be withdrawn', async () => {
+  const { store } = await openMyTipsWithPendingTip();
+
+  await pressButton('Discard');
+  await pressButton('Discard');
+
+  await expectEmptyOutbox(store);
+});
+
+test('a tip that may have reached the server cannot be withdrawn', async () => {
+  const { services } = await openTipForm();
+  services.httpClient.interceptors.response.use(() => Promise.reject(new Error('Network Error')));
+  await sendTip();
+
+  await pressButton('My Tips');
+
+  await screen.findByText(/may already have it/);
+  expect(screen.queryByRole('button', { name: /Discard|Edit tip/ })).toBeNull();
+});
+
+test('My Tips returns after a reinstall that kept the credentials', async () => {
+  const { services } = await openMyTipsWithSentTip();
+  screen.unmount();
+
+  await openTipForm({
+    preparePhone: (newPhone) => Object.assign(newPhone, { secureStorage: services.secureStorage }),
+  });
+  await pressButton('My Tips');
+
+  expect(await screen.findByText(TIP_DESCRIPTION)).toBeOnTheScreen();
 });

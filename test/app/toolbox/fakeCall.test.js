@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@quadlight/common/time.js';
+import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { RING_DURATION_MS } from '../../../src/state/toolbox/actions.js';
@@ -132,4 +132,26 @@ test('a scheduled call survives a restart', async () => {
   await advanceTimers(DELAY_MS);
 
   expect(getSignals(services)).toEqual([true, true]);
+});
+
+test('a fake call waits for the police countdown, and rings if that is cancelled', async () => {
+  const services = await scheduleCall();
+  await pressButton('Call College Police');
+  jest.setSystemTime(Date.now() + DELAY_MS);
+  services.appState.setForeground(true);
+  await advanceTimers(SECOND_MS);
+  expect(screen.queryByText('Incoming call', { includeHiddenElements: true })).toBeNull();
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByText('Incoming call')).toBeOnTheScreen();
+});
+
+test('a call to the police cancels the fake call', async () => {
+  const services = await scheduleCall();
+
+  await pressButton('Call College Police');
+  await pressButton('Call now');
+
+  await waitFor(() => expect(services.localNotifications.scheduledNotifications).toEqual([]));
 });

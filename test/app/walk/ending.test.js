@@ -112,3 +112,21 @@ test('an arrival from hours ago is not shown at the next launch', async () => {
 
   expect(store.get(walkPhaseAtom)).toBe('setup');
 });
+
+test('a walk that is cancelled offline still delivers its path', async () => {
+  await endWalkOffline('cancel');
+
+  await launchHeadlessApp(app.services);
+  app.services.network.setOnline(true);
+
+  await waitFor(async () => expect(await listServerPath()).toEqual([0, 20]));
+});
+
+test('a walk that lost contact still delivers its path', async () => {
+  app.services.network.setOnline(false);
+  await walkTo(app, 20, { durationMs: HOUR_MS });
+
+  app.services.network.setOnline(true);
+
+  await waitFor(async () => expect(await listServerPath()).toEqual([0, 20]));
+});

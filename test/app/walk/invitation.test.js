@@ -1,3 +1,4 @@
+import { INVITATION_TIMEOUT_MS } from '@quadlight/common/walks.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { walkAtom } from '../../../src/state/walks/atoms.js';
@@ -7,6 +8,7 @@ import {
   createWalker,
   inviteFriend,
   listServerStates,
+  shiftPhoneClock,
 } from '../../support/app/walk.js';
 import {
   fillInvitation,
@@ -122,4 +124,14 @@ test('a Spanish phone writes the invitation in Spanish', async () => {
   await inviteFriend(app);
 
   expect(app.services.composers.composedMessages[0].body).toMatch(/^Soy Alex\./);
+});
+
+test('offline, an invitation expires after 30 minutes', async () => {
+  const { services } = await openFriendWalk(inviteFriend);
+  services.network.setOnline(false);
+
+  shiftPhoneClock(INVITATION_TIMEOUT_MS);
+
+  await screen.findByText('The invitation expired');
+  expect(screen.queryByText(/expires in/)).toBeNull();
 });

@@ -38,6 +38,15 @@ test('adding time clears the question and the overdue flag', async () => {
   await expectRemoval('Still OK?');
 });
 
+test('the walker reads that dispatch closed the flag', async () => {
+  await walkTo(app, 20, { durationMs: 21 * MINUTE_MS });
+  const [{ id }] = await server.requestAsStaff('GET', '/staff/walks');
+
+  await server.requestAsStaff('POST', `/staff/walks/${id}/close`, { note: 'Reached by phone.' });
+
+  expect(await screen.findByText(/Dispatch can no longer see this walk/)).toBeVisible();
+});
+
 test('a tap on a reminder opens the walk', async () => {
   await pressButton('Back');
   const [{ data }] = app.services.localNotifications.scheduledNotifications;

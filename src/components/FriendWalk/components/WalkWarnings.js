@@ -8,7 +8,7 @@ import { WalkNotice } from './WalkNotice.js';
 import { trackingProblemAtom } from '../../../state/tracking/selectors.js';
 import { closeDrivingPrompt, endWalk, extendWalk } from '../../../state/walks/actions.js';
 import { getCheckInDelayMs, getSignalLossDelayMs } from '../../../state/walks/rules.js';
-import { drivingPromptAtom, isWalkFlaggedAtom } from '../../../state/walks/selectors.js';
+import { drivingPromptAtom, walkFlagStatusAtom } from '../../../state/walks/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';
@@ -19,10 +19,11 @@ import { useIsDue } from '../useIsDue.js';
 function CheckInPrompt() {
   const { t } = useTranslation();
   const isDue = useIsDue(getCheckInDelayMs);
+  const isFlagClosed = useAtomValue(walkFlagStatusAtom) === 'flagClosed';
   const [runExtendWalk, isLoading] = useAsyncAction(extendWalk);
   return (
     isDue && (
-      <WalkNotice textName="checkIn">
+      <WalkNotice textName={isFlagClosed ? 'checkInWithWatcher' : 'checkIn'}>
         <Button
           tone="warning"
           icon="clock-plus"
@@ -60,13 +61,13 @@ function SignalNotice() {
 
 /** The warnings render inline, because a modal would cover the Call Police button. */
 export function WalkWarnings() {
-  const isFlagged = useAtomValue(isWalkFlaggedAtom);
+  const flagStatus = useAtomValue(walkFlagStatusAtom);
   return (
     <>
       <CheckInPrompt />
       <DrivingPrompt />
       <TrackingNotice />
-      {isFlagged && <WalkNotice icon="flag" textName="flagged" />}
+      {flagStatus && <WalkNotice icon="flag" textName={flagStatus} />}
       <SignalNotice />
     </>
   );

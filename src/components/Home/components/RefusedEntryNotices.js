@@ -9,8 +9,11 @@ import { refusedEntriesAtom } from '../../../state/outbox/selectors.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 import { Notice } from '../../ui/Notice.js';
+import { Text } from '../../ui/Text.js';
 
-function RefusedEntryNotice({ entry }) {
+/** `entries` have the same type. `totalCount` also counts the refused entries of other types. */
+function RefusedEntryNotice({ entries, totalCount }) {
+  const [entry] = entries;
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useNavigation();
@@ -20,7 +23,10 @@ function RefusedEntryNotice({ entry }) {
   const actions = reviewScreen
     ? [{ label: t('outbox.review'), onPress: () => navigation.navigate(reviewScreen) }]
     : [
-        { label: t('common.tryAgain'), onPress: () => retryOutboxEntry(store, entry.id) },
+        {
+          label: t('common.tryAgain'),
+          onPress: () => entries.forEach(({ id }) => retryOutboxEntry(store, id)),
+        },
         { label: t('common.discard'), onPress: () => setIsConfirming(true) },
       ];
 
@@ -31,6 +37,9 @@ function RefusedEntryNotice({ entry }) {
       title={t([`outbox.refused.${entry.type}`, 'outbox.refused.default'])}
       message={describeError(entry.refusal, t)}
       actions={actions}>
+      {totalCount > 1 && (
+        <Text variant="bodyMedium">{t('outbox.moreRefused', { count: totalCount - 1 })}</Text>
+      )}
       {isConfirming && (
         <ConfirmSheet
           title={t('outbox.discardTitle')}
@@ -38,7 +47,7 @@ function RefusedEntryNotice({ entry }) {
           action={{
             label: t('common.discard'),
             tone: 'emergency',
-            onPress: () => discardOutboxEntry(store, entry.id),
+            onPress: () => entries.forEach(({ id }) => discardOutboxEntry(store, id)),
           }}
           onCancel={() => setIsConfirming(false)}
         />
@@ -47,7 +56,15 @@ function RefusedEntryNotice({ entry }) {
   );
 }
 
+/** Shows one type at a time, a help request's first, so that Call Police stays in view. */
 export function RefusedEntryNotices() {
   const entries = useAtomValue(refusedEntriesAtom);
-  return entries.map((entry) => <RefusedEntryNotice key={entry.id} entry={entry} />);
+  const outboxTypes = useAtomValue(outboxTypesAtom);
+
+  if (entries.length === 0) {
+    return null;
+  }
+  const { type } = entries.find((entry) => outboxTypes[entry.type]?.isForHelp) ?? entries[0];
+  const shownEntries = entries.filter((entry) => entry.type === type);
+  return <RefusedEntryNotice key={type} entries={shownEntries} totalCount={entries.length} />;
 }

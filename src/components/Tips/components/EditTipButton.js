@@ -3,12 +3,12 @@ import { useAtomValue, useStore } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { editRefusedTip } from '../../../state/tips/actions.js';
+import { editUnsentTip } from '../../../state/tips/actions.js';
 import { hasTipDraftAtom } from '../../../state/tips/selectors.js';
 import { Button } from '../../ui/Button.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 
-/** Opens the refused tip of `entry` in the form. It asks before replacing another draft. */
+/** Opens the unsent tip of `entry` in the form. It asks before replacing another draft. */
 export function EditTipButton({ entry, variant }) {
   const { t } = useTranslation();
   const store = useStore();
@@ -18,7 +18,7 @@ export function EditTipButton({ entry, variant }) {
 
   function editTip() {
     setIsConfirming(false);
-    editRefusedTip(store, entry);
+    editUnsentTip(store, entry);
     navigation.popTo('ReportTip');
   }
 

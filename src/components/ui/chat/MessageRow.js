@@ -1,3 +1,4 @@
+import { MESSAGES_PER_MINUTE } from '@quadlight/common/limits.js';
 import { useAtomValue, useStore } from 'jotai';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { Text } from '../Text.js';
 const CAPTION_APPEARANCES = {
   received: { color: 'secondaryText' },
   waiting: { icon: 'clock-outline', color: 'warning' },
+  rateLimited: { icon: 'clock-outline', color: 'warning' },
   sending: { icon: 'clock-outline', color: 'secondaryText' },
   sent: { icon: 'check', color: 'secondaryText' },
   read: { icon: 'check-all', color: 'success' },
@@ -27,6 +29,7 @@ const CAPTION_APPEARANCES = {
 const BUBBLE_APPEARANCES = {
   received: { bubble: 'receivedBubble', color: 'text' },
   sending: { bubble: 'sendingBubble', color: 'text' },
+  rateLimited: { bubble: 'sendingBubble', color: 'text' },
   failed: { bubble: 'failedBubble', color: 'text' },
   sent: { bubble: 'sentBubble', color: 'onPrimary' },
   read: { bubble: 'sentBubble', color: 'onPrimary' },
@@ -63,13 +66,17 @@ function MessageCaption({ time, status }) {
   const { colors } = useTheme();
   const locale = useAtomValue(localeAtom);
   const isDisconnected = useAtomValue(isDisconnectedAtom);
-  const shownStatus = status === 'sending' && isDisconnected ? 'waiting' : status;
+  const isPending = status === 'sending' || status === 'rateLimited';
+  const shownStatus = isPending && isDisconnected ? 'waiting' : status;
   const { icon, color } = CAPTION_APPEARANCES[shownStatus];
 
   return (
     <View style={captionStyles.caption}>
       <Text variant="bodySmall" color={color} style={captionStyles.text}>
-        {t(`messages.captions.${shownStatus}`, { time: formatTime(time, locale) })}
+        {t(`messages.captions.${shownStatus}`, {
+          time: formatTime(time, locale),
+          limit: MESSAGES_PER_MINUTE,
+        })}
       </Text>
       {icon && <Icon source={icon} size={14} color={colors[color]} />}
     </View>
