@@ -57,13 +57,13 @@ describe.each([
   });
 });
 
-test('no point is sent after the end, not even a buffered one', async () => {
-  await endWalkOffline('cancel');
+test('no point is sent after an arrival, not even a buffered one', async () => {
+  await endWalkOffline('arrive');
   const uploads = recordUploads(app);
 
   app.services.network.setOnline(true);
   await walkTo(app, 40);
-  await expectServerState('cancelled');
+  await expectServerState('arrived');
 
   expect(uploads).toEqual([]);
   expect(await listServerPath()).toEqual([0]);
@@ -113,8 +113,9 @@ test('an arrival from hours ago is not shown at the next launch', async () => {
   expect(store.get(walkPhaseAtom)).toBe('setup');
 });
 
-test('a walk that is cancelled offline still delivers its path', async () => {
+test('a walk that is cancelled offline delivers its path, and no later point', async () => {
   await endWalkOffline('cancel');
+  await walkTo(app, 40);
 
   await launchHeadlessApp(app.services);
   app.services.network.setOnline(true);
