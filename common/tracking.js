@@ -5,6 +5,8 @@ export const POINT_INTERVAL_MS = 10 * SECOND_MS;
 
 const POINT_DISTANCE_M = 15;
 const DRIVING_SPEED_M_PER_S = 8;
+// A bicycle, or a bus in traffic.
+const RIDING_SPEED_M_PER_S = 4;
 const SPEED_SEGMENT_MS = 10 * SECOND_MS;
 
 export function isPointDue(previousPoint, point) {
@@ -30,24 +32,32 @@ function findSegmentStart(points, endPoint) {
   return earlierPoints[earlierPoints.length - 1];
 }
 
-function isDrivingSegment(startPoint, endPoint) {
+function getSpeedMPerS(startPoint, endPoint) {
   const durationS = getElapsedMs(startPoint.recordedAt, endPoint.recordedAt) / SECOND_MS;
-  return getDistanceM(startPoint, endPoint) / durationS >= DRIVING_SPEED_M_PER_S;
+  return getDistanceM(startPoint, endPoint) / durationS;
 }
 
 /**
- * Tells whether `points` (oldest first) end at DRIVING_SPEED_M_PER_S or more. The last two segments
+ * Tells whether `points` (oldest first) end at `minSpeedMPerS` or more. The last two segments
  * must reach it both separately and end to end, which excludes a single outlier.
  */
-export function isAtDrivingSpeed(points) {
+function isAtSpeed(points, minSpeedMPerS) {
   const accuratePoints = points.filter(isAccurateFix);
   const lastPoint = accuratePoints[accuratePoints.length - 1];
   const middlePoint = lastPoint && findSegmentStart(accuratePoints, lastPoint);
   const firstPoint = middlePoint && findSegmentStart(accuratePoints, middlePoint);
   return (
     firstPoint !== undefined &&
-    isDrivingSegment(firstPoint, middlePoint) &&
-    isDrivingSegment(middlePoint, lastPoint) &&
-    isDrivingSegment(firstPoint, lastPoint)
+    getSpeedMPerS(firstPoint, middlePoint) >= minSpeedMPerS &&
+    getSpeedMPerS(middlePoint, lastPoint) >= minSpeedMPerS &&
+    getSpeedMPerS(firstPoint, lastPoint) >= minSpeedMPerS
   );
+}
+
+export function isAtDrivingSpeed(points) {
+  return isAtSpeed(points, DRIVING_SPEED_M_PER_S);
+}
+
+export function isAtRidingSpeed(points) {
+  return isAtSpeed(points, RIDING_SPEED_M_PER_S);
 }

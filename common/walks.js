@@ -1,5 +1,8 @@
+import { getRemainingDistanceM } from './footprints.js';
 import { getDistanceM, getWalkingDurationMs, isAccurateFix } from './geometry.js';
+import { findBuildingAt, findContainingBuilding } from './proximity.js';
 import { addDuration, getElapsedMs, MINUTE_MS } from './time.js';
+import { isAtRidingSpeed } from './tracking.js';
 
 export const ARRIVAL_RADIUS_M = 30;
 export const INVITATION_TIMEOUT_MS = 30 * MINUTE_MS;
@@ -10,6 +13,7 @@ export const WATCHER_PROMPT_DELAY_MS = 2 * MINUTE_MS;
 export const CHECK_IN_LEAD_TIME_MS = 5 * MINUTE_MS;
 export const WALK_EXTENSION_MS = 15 * MINUTE_MS;
 
+const OUTLINE_ARRIVAL_RADIUS_M = 10;
 const OVERDUE_MARGIN_MS = 10 * MINUTE_MS;
 
 const TRANSITIONS = {
@@ -66,6 +70,26 @@ export function getWalkDueTime(walk, origin) {
   return addDuration(walk.startedAt, 2 * estimateMs + OVERDUE_MARGIN_MS);
 }
 
+/** Returns `destination` with the `building` that it marks or lies in, which may be null. */
+export function addDestinationBuilding(destination, mapPoints) {
+  const building =
+    findBuildingAt(destination, mapPoints) ?? findContainingBuilding(destination, mapPoints);
+  return { ...destination, building };
+}
+
+export function getDestinationDistanceM(position, destination) {
+  return getRemainingDistanceM(position, destination.building ?? destination);
+}
+
 export function isArrivalFix(point, destination) {
-  return isAccurateFix(point) && getDistanceM(point, destination) <= ARRIVAL_RADIUS_M;
+  return (
+    isAccurateFix(point) &&
+    (getDistanceM(point, destination) <= ARRIVAL_RADIUS_M ||
+      getDestinationDistanceM(point, destination) <= OUTLINE_ARRIVAL_RADIUS_M)
+  );
+}
+
+/** Only the last point of `path` counts: a walker who has passed the destination has not arrived. */
+export function hasArrived(path, destination) {
+  return isArrivalFix(path[path.length - 1], destination) && !isAtRidingSpeed(path);
 }

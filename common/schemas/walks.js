@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {
   accuracySchema,
+  campusIdSchema,
   createIssue,
   createLocatedSchema,
   createTextSchema,
@@ -21,6 +22,7 @@ export const walkSchema = z
     channel: z.enum(RECIPIENT_CHANNELS),
     watcherValue: addressSchema,
     walkerName: createTextSchema(0, NAME_MAX_LENGTH).nullish(),
+    campusId: campusIdSchema.nullish(),
   })
   .refine(
     ({ channel, watcherValue }) => isValidAddress(channel, watcherValue),

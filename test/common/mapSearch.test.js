@@ -33,6 +33,35 @@ for (const [query, expectedName] of [
   });
 }
 
+const CAMPUS_INDEX = createSearchIndex([
+  { type: 'building', name: 'Gym' },
+  { type: 'building', name: 'Science', notes: 'Chemistry labs and the planetarium' },
+  { type: 'building', name: 'Theater' },
+  { type: 'aed', name: 'East gym door' },
+  { type: 'emergencyPhone', name: 'Lot B' },
+  { type: 'policeOffice', name: 'Annex' },
+]);
+
+for (const [query, expectedNames] of [
+  ['defibrillator', ['East gym door']],
+  ['AEDs', ['East gym door']],
+  ['desfibriladores', ['East gym door']],
+  ['Where is the nearest AED?', ['East gym door']],
+  ['blue light', ['Lot B']],
+  ['teléfonos de emergencia', ['Lot B']],
+  ['security', ['Annex']],
+  ['the gym', ['Gym', 'East gym door']],
+  ['science building', ['Science']],
+  ['planetarium', ['Science']],
+  ['the', ['Theater', 'Science']],
+]) {
+  test(`"${query}" finds ${expectedNames.join(', then ')}`, () => {
+    const names = searchMapPoints(CAMPUS_INDEX, query).map(({ name }) => name);
+
+    assert.deepEqual(names, expectedNames);
+  });
+}
+
 test('a name prefix ranks above a word prefix, and that above a match inside a word', () => {
   assert.deepEqual(searchNames('art'), ['Art Studios', 'Performing Arts Center', 'Stewart Hall']);
 });

@@ -18,6 +18,10 @@ function createRing([west, south, east, north]) {
   return [...corners, corners[0]].map(({ lat, lng }) => [lng, lat]);
 }
 
+export function createBoxMultiPolygon(box) {
+  return { type: 'MultiPolygon', coordinates: [[createRing(box)]] };
+}
+
 /**
  * Returns a map point at the center of its first box. Each of `polygons` is a list of boxes: the
  * outline, then its holes.
@@ -35,7 +39,7 @@ export function createBuildingImport(boxesByName) {
   const features = Object.entries(boxesByName).map(([name, box]) => ({
     type: 'Feature',
     properties: { name },
-    geometry: { type: 'Polygon', coordinates: [createRing(box)] },
+    geometry: createBoxMultiPolygon(box),
   }));
   const form = new FormData();
   form.append('layer', 'building');

@@ -1,5 +1,10 @@
 // What the walker, the watcher and staff each see of a walk, over HTTP and on their sockets.
-import { isWalkOpen } from '@quadlight/common/walks.js';
+import {
+  addDestinationBuilding,
+  getDestination,
+  getDestinationDistanceM,
+  isWalkOpen,
+} from '@quadlight/common/walks.js';
 
 import { findWalk, listPoints } from './queries.js';
 import { loadCampuses } from '../directory/campuses/service.js';
@@ -9,7 +14,7 @@ import { pickFields } from '../infrastructure/database/rows.js';
 import { hasSubscribers } from '../infrastructure/presence/service.js';
 import { publishEvent } from '../infrastructure/realtime/events.js';
 import { getDeviceTopic, getWatcherTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
-import { loadProximity } from '../maps/points/service.js';
+import { loadMapPoints, loadProximity } from '../maps/points/service.js';
 
 const PROGRESS_FIELDS = ['state', 'startedAt', 'dueAt', 'lastPointAt', 'flags', 'isDriving'];
 const RECORD_FIELDS = ['id', 'campusId', 'createdAt', 'acceptedAt', 'endedAt', ...PROGRESS_FIELDS];
@@ -32,6 +37,11 @@ export async function toEndedView(database, { state, campusId, startedAt }) {
   return { state, policePhone: await getPolicePhone(database, campusId), isContactLost };
 }
 
+async function loadRemainingDistanceM(context, walk, lastPoint) {
+  const destination = addDestinationBuilding(getDestination(walk), await loadMapPoints(context));
+  return Math.round(getDestinationDistanceM(lastPoint, destination));
+}
+
 export async function toWatcherView(context, walk) {
   const { pool, clock } = context;
   if (!isWalkOpen(walk)) {
@@ -50,6 +60,7 @@ export async function toWatcherView(context, walk) {
     policePhone,
     publicEmergencyNumber: district.publicEmergencyNumber,
     proximity: await loadProximity(context, lastPoint),
+    remainingDistanceM: lastPoint ? await loadRemainingDistanceM(context, walk, lastPoint) : null,
     serverTime: clock.getCurrentTime(),
   };
 }

@@ -4,18 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { CampusMap } from './components/CampusMap.js';
 import { campusesAtom } from '../../state/directory/selectors.js';
-import { campusIdAtom } from '../../state/profile/selectors.js';
+import { localCampusAtom } from '../../state/position/selectors.js';
 import { Screen } from '../ui/Screen.js';
 import { MissingMapPoints } from '../ui/map/MissingMapPoints.js';
 
-/** Opens on the chosen campus. Viewing another one does not change the member's profile. */
+/** Opens on the local campus. Viewing another one does not change the member's profile. */
 export function CampusMapScreen() {
   const { t } = useTranslation();
   const campuses = useAtomValue(campusesAtom);
-  const chosenCampusId = useAtomValue(campusIdAtom);
+  const localCampus = useAtomValue(localCampusAtom);
   const [viewedCampusId, setViewedCampusId] = useState(null);
-  const campus =
-    campuses.find(({ id }) => id === (viewedCampusId ?? chosenCampusId)) ?? campuses[0];
+  const campus = campuses.find(({ id }) => id === viewedCampusId) ?? localCampus;
 
   if (!campus) {
     return (
@@ -24,5 +23,5 @@ export function CampusMapScreen() {
       </Screen>
     );
   }
-  return <CampusMap key={campus.id} campus={campus} onSelectCampus={setViewedCampusId} />;
+  return <CampusMap campus={campus} onSelectCampus={setViewedCampusId} />;
 }

@@ -1,4 +1,4 @@
-// A destination is `{lat, lng, label}`. One that was chosen by a tap on the map has no label.
+// A destination is `{lat, lng, label, building}`. The last two are null for a tap on open ground.
 
 export function formatDestinationTitle({ label }, t) {
   return label ? t('walk.destination.toBuilding', { label }) : t('walk.destination.toPin');

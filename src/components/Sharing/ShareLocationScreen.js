@@ -1,3 +1,4 @@
+import { getAccuracyCorners, isCoarseFix } from '@quadlight/common/geometry.js';
 import { useStore } from 'jotai';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,16 +47,22 @@ function MissingPosition({ status }) {
 function PositionPreview({ summary, header }) {
   const { t } = useTranslation();
   const mapRef = useRef(null);
-  const { lat, lng } = summary.position;
+  const { lat, lng, accuracyM } = summary.position;
+  const isCoarse = isCoarseFix(summary.position);
   // The position dot implies a fresh fix, so a stale fix is drawn as a pin.
   const pin = { id: 'lastKnown', kind: 'pin', lat, lng, label: t('shareLocation.lastKnownPin') };
 
   useEffect(() => {
-    mapRef.current?.moveCamera({ lat, lng });
-  }, [lat, lng]);
+    if (isCoarse) {
+      mapRef.current?.fitPositions(getAccuracyCorners({ lat, lng, accuracyM }));
+    } else {
+      mapRef.current?.moveCamera({ lat, lng });
+    }
+  }, [lat, lng, accuracyM, isCoarse]);
 
   return (
     <MapScreen
+      mapKey={isCoarse ? 'coarse' : 'accurate'}
       mapRef={mapRef}
       mapProps={{
         initialCamera: { lat, lng, zoom: PREVIEW_ZOOM },

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationRow } from './components/LocationRow.js';
-import { campusAtom, campusesAtom } from '../../state/directory/selectors.js';
+import { localCampusAtom } from '../../state/position/selectors.js';
 import { updateTipDraft } from '../../state/tips/draft.js';
 import { campusBuildingsAtom } from '../../state/tips/selectors.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';
@@ -32,8 +32,7 @@ export function TipPinScreen() {
   const store = useStore();
   const navigation = useNavigation();
   const mapRef = useRef(null);
-  const [firstCampus] = useAtomValue(campusesAtom);
-  const campus = useAtomValue(campusAtom) ?? firstCampus;
+  const campus = useAtomValue(localCampusAtom);
   const [pin, setPin] = useState(null);
   const [query, setQuery] = useState('');
   const buildings = useMapPointSearch(useAtomValue(campusBuildingsAtom), query);
@@ -57,6 +56,7 @@ export function TipPinScreen() {
   useBackHandler(() => setQuery(''), isSearching);
   return (
     <MapScreen
+      mapKey={campus.id}
       mapRef={mapRef}
       mapProps={{
         initialCamera: campus,

@@ -66,9 +66,9 @@ export const isHelpContactLostAtom = atom(
 
 export const helpTrackAtom = atom((get) => get(tracksAtom).find((track) => track.type === 'help'));
 
-/** Unlike isOffCampusAtom, it accepts any fix that is farther from campus than its `accuracyM`. */
+/** Unlike isOffCampusAtom, it accepts an old fix, and a coarse one whose circle reaches no campus. */
 export const wasLastOffCampusAtom = atom((get) => {
   const position = get(knownPositionAtom);
   const proximity = position && get(proximityLookupAtom)(position);
-  return proximity?.isOnCampus === false && proximity.campusDistanceM > (position.accuracyM ?? 0);
+  return proximity?.isOnCampus === false && !proximity.isCampusUncertain;
 });

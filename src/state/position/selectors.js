@@ -1,16 +1,19 @@
-import { getProximity } from '@quadlight/common/proximity.js';
+import {
+  CAMPUS_CENTER_RADIUS_M,
+  getLocalCampusId,
+  getProximity,
+} from '@quadlight/common/proximity.js';
 import { atom } from 'jotai';
+import { selectAtom } from 'jotai/utils';
 
 import { fixStatusAtom, positionAtom } from './atoms.js';
-import { campusesAtom, mapPointsAtom } from '../directory/selectors.js';
+import { campusAtom, campusesAtom, mapPointsAtom } from '../directory/selectors.js';
 import { permissionsAtom } from '../permissions/atoms.js';
 import { campusIdAtom } from '../profile/selectors.js';
 
 // A coarser fix, such as the system's approximate location, cannot tell on campus from off campus.
-const USABLE_MAX_ACCURACY_M = 400;
-
 function dropCoarseFix(position) {
-  return position?.accuracyM > USABLE_MAX_ACCURACY_M ? null : position;
+  return position?.accuracyM > CAMPUS_CENTER_RADIUS_M ? null : position;
 }
 
 export const isLocationGrantedAtom = atom(
@@ -51,6 +54,17 @@ export const proximityAtom = atom((get) => get(freshPositionAtom) && get(knownPr
 
 /** True only when the phone is known to be away from every campus. */
 export const isOffCampusAtom = atom((get) => get(proximityAtom)?.isOnCampus === false);
+
+// It keeps its value without a usable fix, so that a map does not change campus indoors.
+const localCampusIdAtom = selectAtom(proximityAtom, (proximity, previousId) =>
+  proximity ? getLocalCampusId(proximity) : previousId
+);
+
+/** The campus for maps and walks: the one that the phone is on or beside, or else the chosen one. */
+export const localCampusAtom = atom((get) => {
+  const campuses = get(campusesAtom);
+  return campuses.find(({ id }) => id === get(localCampusIdAtom)) ?? get(campusAtom) ?? campuses[0];
+});
 
 /** The campus that the phone is on, if that is not the chosen one; otherwise null. */
 export const visitedCampusAtom = atom((get) => {

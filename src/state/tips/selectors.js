@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { anonymousTipsAtom, sentTipsAtom, tipDraftAtom, tipSubmissionAtom } from './atoms.js';
 import { mapPointsAtom } from '../directory/selectors.js';
 import { selectOutboxEntries } from '../outbox/selectors.js';
-import { proximityLookupAtom } from '../position/selectors.js';
+import { localCampusAtom, proximityLookupAtom } from '../position/selectors.js';
 import { campusIdAtom } from '../profile/selectors.js';
 
 /**
@@ -48,6 +48,6 @@ export const tipRowsAtom = atom((get) => {
 
 export const campusBuildingsAtom = atom((get) =>
   get(mapPointsAtom).filter(
-    ({ type, campusId }) => type === 'building' && campusId === get(campusIdAtom)
+    ({ type, campusId }) => type === 'building' && campusId === get(localCampusAtom)?.id
   )
 );

@@ -29,7 +29,7 @@ import { getDeviceApi } from '../device/credentials.js';
 import { addToOutbox } from '../outbox/actions.js';
 import { canPromptFor, requestPermission } from '../permissions/actions.js';
 import { permissionsAtom } from '../permissions/atoms.js';
-import { freshPositionAtom } from '../position/selectors.js';
+import { freshPositionAtom, localCampusAtom } from '../position/selectors.js';
 import { i18nAtom } from '../profile/selectors.js';
 import { playHaptic } from '../quiet/actions.js';
 import { openComposer, saveEnteredRecipient } from '../sharing/actions.js';
@@ -78,11 +78,12 @@ async function createOrAdoptWalk(store, invitation) {
 export async function inviteWatcher(store, { walkerName, recipient }) {
   const { name: watcherName, channel, value: watcherValue } = recipient;
   const id = getServices(store).createId();
+  const campusId = store.get(localCampusAtom)?.id;
   await saveStoredValue(store, walkerNameAtom, walkerName);
   await saveEnteredRecipient(store, recipient);
   // The server allows one open walk, so the previous one must end there first.
   await sendPendingEnd(store);
-  await createOrAdoptWalk(store, { id, walkerName, watcherName, channel, watcherValue });
+  await createOrAdoptWalk(store, { id, campusId, walkerName, watcherName, channel, watcherValue });
 
   if (store.get(walkAtom).watcherValue === watcherValue) {
     await composeInvitation(store);

@@ -2,12 +2,14 @@ import { getServerTimeAgeMs, toServerTimeMs } from '@quadlight/common/serverCloc
 import { getElapsedMs, toEpochMs } from '@quadlight/common/time.js';
 import {
   CHECK_IN_LEAD_TIME_MS,
+  getDestinationDistanceM,
   getNextWalkState,
   INVITATION_TIMEOUT_MS,
   isWalkOpen,
   WATCHER_PROMPT_DELAY_MS,
 } from '@quadlight/common/walks.js';
 
+const FAR_FROM_DESTINATION_M = 100;
 const OPEN_STATE_ORDER = ['invited', 'accepted', 'active'];
 
 function getStateRank(walk) {
@@ -52,6 +54,11 @@ export function getWalkPhase(walk) {
 
 export function getInvitationRemainingMs(walk, nowMs) {
   return INVITATION_TIMEOUT_MS - getServerTimeAgeMs(walk.createdAt, nowMs, walk.clockOffsetMs);
+}
+
+/** Tells whether the whole accuracy circle of `fix` is far from `destination`. */
+export function isFarFromDestination(fix, destination) {
+  return getDestinationDistanceM(fix, destination) - (fix.accuracyM ?? 0) > FAR_FROM_DESTINATION_M;
 }
 
 /** Returns the time until "Still OK?", or Infinity while the walk has no `dueAt`. */

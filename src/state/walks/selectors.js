@@ -1,11 +1,11 @@
+import { addDestinationBuilding } from '@quadlight/common/walks.js';
 import { atom } from 'jotai';
 
 import { isWalkCurrentAtom, walkAtom } from './atoms.js';
 import { getWalkPhase, isWalkEndPending } from './rules.js';
 import { socketStatusAtom } from '../connection/atoms.js';
 import { isDisconnectedAtom } from '../connection/selectors.js';
-import { campusAtom, campusesAtom } from '../directory/selectors.js';
-import { visitedCampusAtom } from '../position/selectors.js';
+import { mapPointsAtom } from '../directory/selectors.js';
 import { pointUploadStatusAtom } from '../tracking/atoms.js';
 
 // The response to each point replaces `walkAtom`, so components subscribe to single fields.
@@ -20,11 +20,10 @@ const destLabelAtom = selectWalkField('destLabel');
 export const watcherNameAtom = selectWalkField('watcherName');
 export const drivingPromptAtom = selectWalkField('drivingPrompt');
 
-export const walkDestinationAtom = atom((get) => ({
-  lat: get(destLatAtom),
-  lng: get(destLngAtom),
-  label: get(destLabelAtom),
-}));
+export const walkDestinationAtom = atom((get) => {
+  const destination = { lat: get(destLatAtom), lng: get(destLngAtom), label: get(destLabelAtom) };
+  return addDestinationBuilding(destination, get(mapPointsAtom));
+});
 
 /** The result of `getWalkPhase`, or 'setup' once the walker has dismissed the ending. */
 export const walkPhaseAtom = atom((get) => {
@@ -57,8 +56,3 @@ export const watcherStatusAtom = atom((get) => {
   }
   return get(walkAtom)?.isWatched ? 'watching' : 'away';
 });
-
-/** The campus whose buildings are offered as destinations. */
-export const walkCampusAtom = atom(
-  (get) => get(visitedCampusAtom) ?? get(campusAtom) ?? get(campusesAtom)[0]
-);

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { addMapPoint, openCampusMap } from '../../support/app/campusMap.js';
+import {
+  addMapPoint,
+  NORTH_CAMPUS,
+  openCampusMap,
+  SOUTH_CAMPUS,
+} from '../../support/app/campusMap.js';
 import { listTexts } from '../../support/app/queries.js';
 import { pressButton, pressControl } from '../../support/app/renderApp.js';
 
@@ -53,6 +58,45 @@ test('a search result opens that building', async () => {
   await pressButton(/César Chávez Hall/);
 
   expect(screen.getByRole('heading', { name: 'César Chávez Hall' })).toBeOnTheScreen();
+});
+
+test('a search finds a building that the filter hides, and shows its pin', async () => {
+  const { user, services } = await openCampusMap();
+  await pressControl('checkbox', 'AEDs');
+
+  await user.type(screen.getByRole('searchbox'), 'hall');
+  await pressButton(/César Chávez Hall/);
+
+  expect(listMarkerLabels(services)).toEqual(['AED · Gym', 'AED · Library', 'César Chávez Hall']);
+});
+
+test('a search lists the nearest AED first, also when a building matches', async () => {
+  await addMapPoint({ type: 'building', name: 'Pool', northM: 10, notes: 'Ask for the AED' });
+  const { user } = await openCampusMap();
+
+  await user.type(screen.getByRole('searchbox'), 'aed');
+
+  expect(listTexts(/^(AED ·|Pool)/)).toEqual(['AED · Library', 'AED · Gym', 'Pool']);
+});
+
+test('the map and its search follow the phone to another campus', async () => {
+  await addMapPoint({ type: 'aed', name: 'Foundry', northM: 76, campus: SOUTH_CAMPUS });
+  const { user, services } = await openCampusMap();
+  await user.type(screen.getByRole('searchbox'), 'aed');
+
+  await services.movePhone(SOUTH_CAMPUS);
+
+  expect(await screen.findByText('250 ft away · 1 min walk')).toBeOnTheScreen();
+  expect(listMarkerLabels(services)).toEqual(['AED · Foundry', 'Welding Shop']);
+});
+
+test('an AED list that cannot be sorted by distance says so', async () => {
+  const { user, services } = await openCampusMap();
+  await services.movePhone({ ...NORTH_CAMPUS, accuracyM: 2000 });
+
+  await user.type(screen.getByRole('searchbox'), 'aed');
+
+  expect(await screen.findByText('Not sorted by distance')).toBeOnTheScreen();
 });
 
 test('a search with no result says what to try', async () => {

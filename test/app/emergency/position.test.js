@@ -5,7 +5,9 @@ import { FRESH_FIX_MAX_AGE_MS } from '../../../src/state/position/actions.js';
 import { NORTH_CAMPUS, renderMappedApp } from '../../support/app/campusMap.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listTexts } from '../../support/app/queries.js';
-import { pressButton } from '../../support/app/renderApp.js';
+import { pressButton, restartApp } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
+import { createBoxMultiPolygon, createFix } from '../../support/buildings.js';
 
 const OFF_CAMPUS = offsetPosition(NORTH_CAMPUS, { eastM: 3000 });
 
@@ -25,6 +27,23 @@ test.each([
   await openEmergencyOptionsAt(position);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a fix inside a stored footprint is "In" that building, offline too', async () => {
+  const { lat, lng } = createFix(100, 0);
+  await server.queryRows(
+    `INSERT INTO map_points (campus_id, type, name, lat, lng, footprint)
+     VALUES ('north', 'building', 'Long Hall', $1, $2, $3)`,
+    [lat, lng, createBoxMultiPolygon([-10, -20, 210, 20])]
+  );
+  const { services } = await openEmergencyOptionsAt(NORTH_CAMPUS);
+  await screen.findByText('In Long Hall, North Campus');
+  services.network.setOnline(false);
+
+  await restartApp(services);
+  await pressButton('Emergency');
+
+  expect(await screen.findByText('In Long Hall, North Campus')).toBeOnTheScreen();
 });
 
 test('off campus the public emergency number comes first', async () => {

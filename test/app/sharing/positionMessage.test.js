@@ -19,7 +19,7 @@ test('the message has the time, the words, the coordinates and the link', () => 
     expect.stringMatching(/^My location at 9:05\sPM:$/),
     'Near Library, North Campus',
     '38.65000, -121.35000',
-    'https://safety.example.edu/location#38.65000,-121.35000',
+    'https://safety.example.edu/location#8m,38.65000,-121.35000',
   ]);
 });
 

@@ -25,7 +25,7 @@ test('a text holds the position in words and the map link', async () => {
   expect(await waitForComposedMessage(services)).toEqual({
     channel: 'sms',
     recipient: JORDAN.value,
-    body: expect.stringMatching(/Near Library, North Campus.*\/location#38.65000,-121.35000$/s),
+    body: expect.stringMatching(/Near Library, North Campus.*\/location#8m,38.65000,-121.35000$/s),
   });
 });
 

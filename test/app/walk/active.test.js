@@ -82,8 +82,26 @@ test('Call Police opens the dialer after its countdown', async () => {
   await waitFor(() => expect(app.services.dialer.dialedNumbers).toHaveLength(1));
 });
 
+test(`"I've arrived" far from the destination asks first`, async () => {
+  await pressButton("I've arrived");
+  expect(screen.getByText(/You seem to be 0.2 mi from your destination/)).toBeVisible();
+  await pressButton('Keep it going');
+
+  expect(await listServerStates()).toEqual(['active']);
+});
+
+test(`"I've arrived" near the destination ends the walk at once`, async () => {
+  await walkTo(app, 330, { durationMs: 4 * MINUTE_MS });
+  await screen.findByText('200 ft');
+
+  await pressButton("I've arrived");
+
+  expect(await screen.findByText(/now says you arrived/)).toBeVisible();
+});
+
 test('after a confirmed arrival the next visit starts a new walk', async () => {
   await pressButton("I've arrived");
+  await pressButton("Yes, I've arrived");
   await screen.findByText(/now says you arrived/);
 
   await pressButton('Done');
@@ -97,6 +115,7 @@ test('an offline arrival says that the friend does not know, and offers a text',
   app.services.network.setOnline(false);
 
   await pressButton("I've arrived");
+  await pressButton("Yes, I've arrived");
   await pressButton("Tell Sam you're OK");
 
   expect(screen.getByText("Sam doesn't know your walk ended")).toBeVisible();

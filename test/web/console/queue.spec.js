@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createPoint } from '../../support/records.js';
+import { createPoint, postHelpRequest } from '../../support/records.js';
 import { createCapSender } from '../../support/web/capMessages.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getQueueRows } from '../../support/web/locators.js';
@@ -85,6 +85,21 @@ test('one click shows a flagged walk on the Dashboard’s map', async ({
   await page.getByText('Show on map').click();
 
   await expect(page.locator('.position-dot')).toBeInViewport();
+});
+
+test('a request with no position opens on its own campus’s map', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await createHelpRequest(server, LIBRARY);
+  await createHelpRequest(server, { lat: 38.46, lng: -121.42 });
+  await postHelpRequest(await server.registerDevice({ campusId: 'south' }));
+  await openConsole();
+
+  await getQueueRows(page).filter({ hasText: 'No location' }).click();
+
+  await expect(page.getByRole('button', { name: 'Help request: At South' })).toBeInViewport();
 });
 
 test('a moving request is updated from its event, without a fetch', async ({

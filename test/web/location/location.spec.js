@@ -31,6 +31,26 @@ test('the position is named after the nearest building', async ({ page, server }
   await expect(page.getByText('Near Library, North Campus')).toBeVisible();
 });
 
+test('a fix accurate to 2 km is a whole circle, with no dot or building', async ({
+  page,
+  server,
+}) => {
+  await postMapPoint(server.admin, { type: 'building', name: 'Library' });
+
+  await page.goto('/location#2000m,38.65030,-121.35020');
+
+  await expect(page.getByText('Somewhere around North Campus')).toBeVisible();
+  await expect(page.locator('.accuracy-circle')).toBeInViewport({ ratio: 1 });
+  await expect(page.locator('.position-dot')).toHaveCount(0);
+});
+
+test('a link that was cut short says how far off it may be', async ({ page }) => {
+  await page.goto('/location#38.65030,-121.35');
+
+  await expect(page.getByText('This link was cut short')).toBeVisible();
+  await expect(page.getByText('Low accuracy: it may be off by 0.5 mi.')).toBeVisible();
+});
+
 test('"Open in maps" links to the position', async ({ page }) => {
   await page.goto(LOCATION_PATH);
 

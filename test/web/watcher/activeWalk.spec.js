@@ -74,6 +74,16 @@ test('a coarse position says that its accuracy is low', async ({ page, openActiv
   await expect(page.getByText('Low accuracy: it may be off by 820 ft.')).toBeVisible();
 });
 
+test('a coarse fix stays out of the path', async ({ page, openActiveWalk }) => {
+  await openActiveWalk([
+    createPoint({ ageMs: 20_000 }),
+    createPoint({ ageMs: 10_000, lng: -121.349, accuracyM: 900 }),
+    createPoint({ northM: 26 }),
+  ]);
+
+  await expect(page.locator('.path-line')).toHaveAttribute('d', /^M[^L]+L[^L]+$/);
+});
+
 test('a walk without a point is not called live', async ({ page, openActiveWalk }) => {
   await openActiveWalk([]);
 

@@ -1,6 +1,6 @@
 import { mdiMapMarkerQuestion } from '@mdi/js';
-import { parseCoordinates } from '@quadlight/common/coordinates.js';
-import { formatCoordinates } from '@quadlight/common/geometry.js';
+import { getAccuracyCorners } from '@quadlight/common/geometry.js';
+import { parseLocationFragment } from '@quadlight/common/mapLinks.js';
 import { getProximity } from '@quadlight/common/proximity.js';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
@@ -17,9 +17,8 @@ function subscribeToFragment(onChange) {
   return () => window.removeEventListener('hashchange', onChange);
 }
 
-// Some mail apps percent-encode the comma.
 function getFragment() {
-  return window.location.hash.slice(1).replace(/%2C|%20/gi, ',');
+  return window.location.hash.slice(1);
 }
 
 function useDirectory() {
@@ -35,7 +34,8 @@ function useDirectory() {
 
 export function LocationPage() {
   const { text } = useLanguage();
-  const position = parseCoordinates(useSyncExternalStore(subscribeToFragment, getFragment));
+  const fragment = useSyncExternalStore(subscribeToFragment, getFragment);
+  const position = parseLocationFragment(fragment);
   const directory = useDirectory();
 
   if (!position) {
@@ -50,11 +50,12 @@ export function LocationPage() {
   }
   return (
     <MapLayout
-      key={formatCoordinates(position)}
+      key={fragment}
       title={text.title}
-      positions={[position]}
+      positions={getAccuracyCorners(position)}
       layers={<PositionDot position={position} />}>
       <PositionSummary position={position} proximity={getProximity(position, directory)} />
+      {position.isTruncated && <p>{text.truncated}</p>}
       <p className="caption">{text.note}</p>
       <OpenInMapsLink position={position} variant="primary" />
     </MapLayout>

@@ -102,7 +102,7 @@ export function CampusMap({ campus, onSelectCampus }) {
   const [types, setTypes] = useState([]);
   const [selectedId, setSelectedId] = useState(null);
   const [isListMode, setIsListMode] = useListMode();
-  const { mapPoints, markers, isCampusMapped } = useCampusPoints(campus.id, types);
+  const { campusPoints, mapPoints, markers } = useCampusPoints(campus.id, types, selectedId);
   const selectedPoint = mapPoints.find((mapPoint) => mapPoint.id === selectedId);
   const isSearching = query.trim() !== '';
   const isListShown = !selectedPoint && (isListMode || isSearching);
@@ -130,6 +130,7 @@ export function CampusMap({ campus, onSelectCampus }) {
 
   return (
     <MapScreen
+      mapKey={campus.id}
       mapRef={mapRef}
       mapProps={{
         initialCamera: { lat: campus.lat, lng: campus.lng, zoom: campus.zoom },
@@ -149,9 +150,9 @@ export function CampusMap({ campus, onSelectCampus }) {
       overlay={
         isListShown && (
           <CampusPointList
-            mapPoints={mapPoints}
+            campusPoints={campusPoints}
+            types={types}
             query={query}
-            isCampusMapped={isCampusMapped}
             onSelect={showPoint}
           />
         )

@@ -1,3 +1,4 @@
+import { addDestinationBuilding } from '@quadlight/common/walks.js';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,9 @@ import { CancelWalkButton } from './CancelWalkButton.js';
 import { StartSheet } from './StartSheet.js';
 import { WalkMap } from './WalkMap.js';
 import { WatcherChip } from './WatcherChip.js';
-import { walkCampusAtom, watcherNameAtom } from '../../../state/walks/selectors.js';
+import { mapPointsAtom } from '../../../state/directory/selectors.js';
+import { localCampusAtom } from '../../../state/position/selectors.js';
+import { watcherNameAtom } from '../../../state/walks/selectors.js';
 import { useCampusPoints } from '../../CampusMap/useCampusPoints.js';
 import { useListMode } from '../../CampusMap/useListMode.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
@@ -41,7 +44,8 @@ function DestinationPrompt() {
 export function DestinationPicker() {
   const { t } = useTranslation();
   const hasMap = useServices().map.isAvailable;
-  const campus = useAtomValue(walkCampusAtom);
+  const campus = useAtomValue(localCampusAtom);
+  const districtPoints = useAtomValue(mapPointsAtom);
   const [query, setQuery] = useState('');
   const [destination, setDestination] = useState(null);
   const [isListMode, setIsListMode] = useListMode();
@@ -50,9 +54,14 @@ export function DestinationPicker() {
   const isSearching = query.trim() !== '';
   const isListShown = isSearching || (!destination && (isListMode || !hasMap));
 
-  function selectBuilding({ lat, lng, name }) {
+  function selectBuilding(building) {
     setQuery('');
-    setDestination({ lat, lng, label: name });
+    setDestination({ lat: building.lat, lng: building.lng, label: building.name, building });
+  }
+
+  function selectPosition({ lat, lng }) {
+    const { building } = addDestinationBuilding({ lat, lng }, districtPoints);
+    setDestination({ lat, lng, label: building?.name ?? null, building });
   }
 
   function handleMarkerPress(markerId) {
@@ -83,10 +92,7 @@ export function DestinationPicker() {
     <WalkMap
       destination={destination}
       markers={markers}
-      mapProps={{
-        onPress: ({ lat, lng }) => setDestination({ lat, lng, label: null }),
-        onMarkerPress: handleMarkerPress,
-      }}
+      mapProps={{ onPress: selectPosition, onMarkerPress: handleMarkerPress }}
       header={<SearchBar label={t('map.searchBuildings')} query={query} onChangeQuery={setQuery} />}
       chips={!isSearching && <WatcherChip />}
       overlay={isListShown && list}

@@ -52,7 +52,7 @@ export function StartSheet({ destination, onClose }) {
           disabled={isWithinArrivalRadius || !isLocationGranted}
         />
       }>
-      <WalkingDistance destination={destination} />
+      <WalkingDistance destination={destination.building ?? destination} />
       <LocationAccessNotice />
       {isWithinArrivalRadius ? (
         <WalkNotice

@@ -5,9 +5,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usablePositionAtom } from '../../../state/position/selectors.js';
+import { localCampusAtom, usablePositionAtom } from '../../../state/position/selectors.js';
 import { walkPathAtom } from '../../../state/walks/atoms.js';
-import { walkCampusAtom } from '../../../state/walks/selectors.js';
 import { MapScreen } from '../../ui/map/MapScreen.js';
 import { createDestinationMarker } from '../destinations.js';
 
@@ -29,7 +28,7 @@ function addDestinationMarker(markers, destination, t) {
 export function WalkMap({ destination, markers = [], mapProps, sheet, ...screenProps }) {
   const { t } = useTranslation();
   const mapRef = useRef(null);
-  const { lat, lng, zoom } = useAtomValue(walkCampusAtom);
+  const { lat, lng, zoom } = useAtomValue(localCampusAtom);
   const path = useAtomValue(walkPathAtom);
   const anchor = useAtomValue(cameraAnchorAtom);
   const [sheetHeight, setSheetHeight] = useState(0);

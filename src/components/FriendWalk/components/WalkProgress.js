@@ -1,13 +1,14 @@
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
 import { formatMinutesAndSeconds } from '@quadlight/common/durationFormat.js';
-import { getDistanceM, getWalkingMinuteCount } from '@quadlight/common/geometry.js';
+import { getWalkingMinuteCount } from '@quadlight/common/geometry.js';
 import { getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
+import { getDestinationDistanceM } from '@quadlight/common/walks.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { freshPositionAtom } from '../../../state/position/selectors.js';
+import { usablePositionAtom } from '../../../state/position/selectors.js';
 import { localeAtom } from '../../../state/profile/selectors.js';
 import { walkAtom } from '../../../state/walks/atoms.js';
 import { SPACING } from '../../../styles/theme.js';
@@ -40,8 +41,8 @@ function formatEstimate(distanceM, t) {
 function RemainingStatistics({ destination }) {
   const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
-  const position = useAtomValue(freshPositionAtom);
-  const distanceM = position && getDistanceM(position, destination);
+  const position = useAtomValue(usablePositionAtom);
+  const distanceM = position && getDestinationDistanceM(position, destination);
   return (
     <>
       <Statistic

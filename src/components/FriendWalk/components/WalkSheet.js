@@ -2,11 +2,11 @@ import { useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ArriveButton } from './ArriveButton.js';
 import { CancelWalkButton } from './CancelWalkButton.js';
 import { WalkProgress } from './WalkProgress.js';
 import { WalkWarnings } from './WalkWarnings.js';
 import { startPoliceCountdown } from '../../../state/calls/actions.js';
-import { endWalk } from '../../../state/walks/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { Button } from '../../ui/Button.js';
@@ -25,9 +25,7 @@ export function WalkSheet({ destination }) {
   const isCompact = useIsCompact();
   const isHeightConstrained = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
 
-  const arriveButton = (
-    <Button icon="check" label={t('walk.arrive')} onPress={() => endWalk(store, 'arrive')} />
-  );
+  const arriveButton = <ArriveButton destination={destination} />;
   const cancelButton = (
     <CancelWalkButton
       variant="outlined"

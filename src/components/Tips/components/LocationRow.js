@@ -1,4 +1,4 @@
-import { formatCoordinates, LOW_ACCURACY_THRESHOLD_M } from '@quadlight/common/geometry.js';
+import { formatCoordinates, isCoarseFix } from '@quadlight/common/geometry.js';
 import { describeProximity } from '@quadlight/common/proximity.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ export function LocationRow({ location, trailing }) {
       }
       description={formatCoordinates(location)}
       trailing={trailing}>
-      {location.accuracyM > LOW_ACCURACY_THRESHOLD_M && (
+      {isCoarseFix(location) && (
         <Text variant="labelMedium" color="warning">
           {t('location.lowAccuracy')}
         </Text>

@@ -11,8 +11,19 @@ import { KeyboardAvoidingFrame } from '../KeyboardAvoidingFrame.js';
  * The frame of a full-screen map. From the top: `header` (a PillBar or SearchBar), a row of `chips`,
  * a `status` chip and `controls` beside the location button, and `sheet`. `overlay`, such as search
  * results, covers the map without unmounting it. `mapRef` and `mapProps` go to the MapView.
+ * A new `mapKey` returns the map to its `initialCamera`.
  */
-export function MapScreen({ mapRef, mapProps, header, chips, status, controls, overlay, sheet }) {
+export function MapScreen({
+  mapKey,
+  mapRef,
+  mapProps,
+  header,
+  chips,
+  status,
+  controls,
+  overlay,
+  sheet,
+}) {
   const styles = useStyles();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
@@ -20,7 +31,7 @@ export function MapScreen({ mapRef, mapProps, header, chips, status, controls, o
   return (
     <View style={styles.screen}>
       <View aria-hidden={Boolean(overlay)} collapsable={false} style={StyleSheet.absoluteFill}>
-        <MapCanvas ref={mapRef} padding={{ top, bottom }} {...mapProps} />
+        <MapCanvas key={mapKey} ref={mapRef} padding={{ top, bottom }} {...mapProps} />
       </View>
       <SafeAreaView edges={['top']} style={styles.statusBarScrim} />
       <KeyboardAvoidingFrame style={overlay ? styles.screen : styles.layer}>

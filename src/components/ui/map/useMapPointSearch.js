@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { useMapPointTitle } from './useMapPointTitle.js';
 
-/** Returns those of `mapPoints`, a memoized array, whose title matches `query`. */
+/** Returns those of `mapPoints`, a memoized array, that match `query`. */
 export function useMapPointSearch(mapPoints, query) {
   const getTitle = useMapPointTitle();
   const searchIndex = useMemo(() => createSearchIndex(mapPoints, getTitle), [mapPoints, getTitle]);

@@ -7,7 +7,7 @@ import { WalkStatus } from './WalkRow.jsx';
 import { ClosedWalk, useClosingReason, WALKS_PATH, WalkTimeline } from './WalkTimeline.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
-import { PathLine } from '../../ui/map/PathLine.jsx';
+import { listPathExtent, PathLine } from '../../ui/map/PathLine.jsx';
 import { ActionButton } from '../components/buttons/ActionButton.jsx';
 import { NoteDialog } from '../components/dialogs/NoteDialog.jsx';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
@@ -126,7 +126,7 @@ function WalkMap({ details }) {
       <PathLine points={points} />
       <DiscMarker position={destination} icon={mdiFlagCheckered} label="Destination" />
       {points.length > 0 && <TrackedPosition position={points.at(-1)} positionAt={lastPointAt} />}
-      <FitToContent positions={[...points, destination]} />
+      <FitToContent positions={[...listPathExtent(points), destination]} />
     </SheetMap>
   );
 }

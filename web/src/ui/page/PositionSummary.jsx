@@ -1,12 +1,13 @@
 import { mdiMapMarker } from '@mdi/js';
-import { formatCoordinates } from '@quadlight/common/geometry.js';
+import { formatDistance } from '@quadlight/common/distanceFormat.js';
+import { formatCoordinates, isCoarseFix } from '@quadlight/common/geometry.js';
 import { describeProximity } from '@quadlight/common/proximity.js';
 
 import { useLanguage } from './LanguageProvider.jsx';
 import { Icon } from '../Icon.jsx';
 
 /** A position in words, when `proximity` is known, and as coordinates. */
-export function PositionSummary({ caption, position, proximity, note }) {
+export function PositionSummary({ caption, position, proximity }) {
   const { language, text } = useLanguage();
   return (
     <div className="notice tone-info">
@@ -21,7 +22,11 @@ export function PositionSummary({ caption, position, proximity, note }) {
         <p>
           {text.coordinates}: <span className="coordinates">{formatCoordinates(position)}</span>
         </p>
-        {note && <p className="caption">{note}</p>}
+        {isCoarseFix(position) && (
+          <p className="caption">
+            {text.lowAccuracy(formatDistance(position.accuracyM, navigator.language))}
+          </p>
+        )}
       </div>
     </div>
   );

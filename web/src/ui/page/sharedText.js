@@ -7,6 +7,7 @@ export const SHARED_TEXT = {
     recenter: 'Recenter map',
     openInMaps: 'Open in maps',
     coordinates: 'Coordinates',
+    lowAccuracy: (distance) => `Low accuracy: it may be off by ${distance}.`,
   },
   es: {
     languageName: 'Español',
@@ -16,5 +17,6 @@ export const SHARED_TEXT = {
     recenter: 'Centrar el mapa',
     openInMaps: 'Abrir en mapas',
     coordinates: 'Coordenadas',
+    lowAccuracy: (distance) => `Precisión baja: puede variar hasta ${distance}.`,
   },
 };

@@ -9,12 +9,7 @@ import {
 } from '@mdi/js';
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
 import { formatDuration } from '@quadlight/common/durationFormat.js';
-import {
-  getDistanceM,
-  getWalkingMinuteCount,
-  isAccurateFix,
-  LOW_ACCURACY_THRESHOLD_M,
-} from '@quadlight/common/geometry.js';
+import { getWalkingMinuteCount } from '@quadlight/common/geometry.js';
 import { createDialUrl } from '@quadlight/common/phoneNumbers.js';
 import { getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
 import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
@@ -25,7 +20,7 @@ import { CallPoliceLink } from './CallPoliceLink.jsx';
 import { Notice } from './Notice.jsx';
 import { WalkChips } from './WalkChips.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
-import { PathLine } from '../../ui/map/PathLine.jsx';
+import { listPathExtent, PathLine } from '../../ui/map/PathLine.jsx';
 import { PositionDot } from '../../ui/map/PositionDot.jsx';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
 import { MapLayout } from '../../ui/page/MapLayout.jsx';
@@ -98,9 +93,8 @@ function Statistic({ label, value }) {
   );
 }
 
-function WalkProgress({ position, destination, ageMs }) {
+function WalkProgress({ distanceM, ageMs }) {
   const { text } = useLanguage();
-  const distanceM = getDistanceM(position, destination);
   const minuteCount = getWalkingMinuteCount(distanceM);
   const ageText = ageMs < JUST_NOW_MS ? text.walk.justNow : text.walk.age(formatDuration(ageMs));
   return (
@@ -118,12 +112,7 @@ function WalkerPosition({ walk, caption }) {
   if (!position) {
     return <Notice icon={mdiCrosshairsQuestion} tone="info" title={text.walk.noPosition} />;
   }
-  const note =
-    position.accuracyM > LOW_ACCURACY_THRESHOLD_M &&
-    text.walk.lowAccuracy(formatDistance(position.accuracyM, navigator.language));
-  return (
-    <PositionSummary caption={caption} position={position} proximity={walk.proximity} note={note} />
-  );
+  return <PositionSummary caption={caption} position={position} proximity={walk.proximity} />;
 }
 
 function EmergencyPrompt({ walk, name, ageMs }) {
@@ -181,10 +170,7 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
         hasStoppedReporting ? text.stoppedReporting.heading : text.walk.title(name, walk.destLabel)
       }
       isEmergency={hasStoppedReporting}
-      positions={[
-        destination,
-        ...points.filter((point) => point === position || isAccurateFix(point)),
-      ]}
+      positions={[destination, ...listPathExtent(points)]}
       chips={<WalkChips isLive={isLive} alarmCause={alarmCause} />}
       layers={
         <>
@@ -207,7 +193,7 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
       />
       {!hasStoppedReporting && (
         <>
-          {position && <WalkProgress position={position} destination={destination} ageMs={ageMs} />}
+          {position && <WalkProgress distanceM={walk.remainingDistanceM} ageMs={ageMs} />}
           <WalkerPosition walk={walk} caption={!isLive && text.walk.lastPosition} />
         </>
       )}

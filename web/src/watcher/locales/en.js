@@ -38,7 +38,6 @@ export const ENGLISH_TEXT = {
     noPosition: 'No position has arrived yet',
     lastPosition: 'Last known position',
     readOut: 'Last known position. Read this out:',
-    lowAccuracy: (distance) => `Low accuracy: it may be off by ${distance}.`,
   },
   sound: { enabled: 'Sound on', enable: 'Turn sound on', silence: 'Silence the alarm' },
   offline: {

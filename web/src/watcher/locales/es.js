@@ -38,7 +38,6 @@ export const SPANISH_TEXT = {
     noPosition: 'Aún no ha llegado ninguna ubicación',
     lastPosition: 'Última ubicación conocida',
     readOut: 'Última ubicación conocida. Léela en voz alta:',
-    lowAccuracy: (distance) => `Precisión baja: puede variar hasta ${distance}.`,
   },
   sound: { enabled: 'Con sonido', enable: 'Activar sonido', silence: 'Silenciar' },
   offline: {

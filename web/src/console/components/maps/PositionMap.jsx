@@ -1,4 +1,5 @@
 import { Card } from '@mui/material';
+import { getAccuracyCorners } from '@quadlight/common/geometry.js';
 
 import { CampusMap } from '../../../ui/map/CampusMap.jsx';
 import { FitToContent } from '../../../ui/map/FitToContent.jsx';
@@ -9,7 +10,7 @@ export function PositionMap({ label, position }) {
     <Card sx={{ height: 260, flexShrink: 0, breakInside: 'avoid' }}>
       <CampusMap label={label} center={position}>
         <PositionDot position={position} />
-        <FitToContent positions={[position]} maxZoom={17} />
+        <FitToContent positions={getAccuracyCorners(position)} maxZoom={17} />
       </CampusMap>
     </Card>
   );
