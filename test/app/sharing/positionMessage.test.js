@@ -49,7 +49,7 @@ test('the link ends the message and holds any position to about a meter', () => 
   const createAngle = (max) => double({ min: -max, max, noNaN: true });
   assert(
     property(createAngle(90), createAngle(180), (lat, lng) => {
-      const [linkLat, linkLng] = listLines({ lat, lng }).at(-1).split('#')[1].split(',');
+      const [, linkLat, linkLng] = listLines({ lat, lng }).at(-1).split('#')[1].split(',');
       expect(Number(linkLat)).toBeCloseTo(lat, 4);
       expect(Number(linkLng)).toBeCloseTo(lng, 4);
     }),
