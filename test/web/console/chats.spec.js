@@ -164,3 +164,10 @@ test('a closed chat leaves the inbox until it is reopened', async ({ page, chat 
   await chat.socket.waitForFrame('conversation:updated', ({ status }) => status === 'open');
   await expect(getRows(page, 'Chats')).toHaveCount(1);
 });
+
+test('an open chat disappears when the member deletes their data', async ({ page, chat }) => {
+  await chat.device.delete('/device');
+
+  await expect(page.getByText('This no longer exists.')).toBeVisible();
+  await expect(getMessages(page)).toHaveCount(0);
+});

@@ -134,3 +134,17 @@ test('a printed tip leaves out the other tips and every control', async ({
   await expect(page.getByText('Another person’s tip')).toBeHidden();
   await expect(page.getByRole('button')).toHaveCount(0);
 });
+
+test('an open tip disappears when its sender deletes their data', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const { id, device } = await createTip(server, { description: 'A private matter.' });
+  await openConsole(`/tips/${id}`);
+  await getButton(page, 'Add note').waitFor();
+
+  await device.delete('/device');
+
+  await expect(page.getByText('A private matter.')).toHaveCount(0);
+});

@@ -99,6 +99,21 @@ test('the walker’s details disappear when the flag clears', async ({ page, ser
   await expect(page.getByText('Maya')).toBeHidden();
 });
 
+test('a half-typed note outlives the flag, and is saved', async ({ page, server }) => {
+  const walk = await createFlaggedWalk(server);
+  await openFlaggedWalk(page);
+  await getButton(page, 'Close with a note').click();
+  await getField(page, 'What happened?').fill('Called her friend.');
+
+  await postWalkPoints(walk.device, walk, [createPoint({ northM: 50 })]);
+  await expect(page.getByRole('dialog')).toContainText('The phone started reporting again.');
+  await getButton(page, 'Save note').click();
+
+  await expect(page.getByRole('listitem').filter({ hasText: 'Note by' })).toContainText(
+    'Called her friend.'
+  );
+});
+
 test('an expired walk stays listed until it is closed with a note', async ({ page, server }) => {
   await createFlaggedWalk(server);
   await server.advanceClock(HOUR_MS);

@@ -134,6 +134,27 @@ test('the watcher is told about an overdue walk', async ({
   ]);
 });
 
+test('the watcher is told that dispatch closed the flag', async ({
+  page,
+  server,
+  openActiveWalk,
+}) => {
+  const walk = await openActiveWalk();
+  await server.advanceClock(5 * MINUTE_MS);
+
+  await server.admin.post(`/staff/walks/${walk.id}/close`, { note: 'Reached by phone.' });
+
+  await expect(page.getByText('Dispatch can no longer see this walk.')).toBeVisible();
+});
+
+test('a link with a trailing slash opens the walk', async ({ page, openActiveWalk }) => {
+  const walk = await openActiveWalk();
+
+  await page.goto(`${walk.url}/`);
+
+  await expect(page.getByText('Lot B').first()).toBeVisible();
+});
+
 test('a point at the destination shows "Arrived"', async ({ page, device, openActiveWalk }) => {
   const walk = await openActiveWalk();
 
