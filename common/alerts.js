@@ -1,6 +1,8 @@
-import { DAY_MS, getElapsedMs } from './time.js';
+import { DAY_MS, getElapsedMs, MINUTE_MS } from './time.js';
 
 export const DEFAULT_ALERT_DURATION_MS = DAY_MS;
+// A scheduled alert that is later than this is not sent.
+export const SCHEDULED_ALERT_MAX_DELAY_MS = 15 * MINUTE_MS;
 
 const SEVERITY_RANKS = { info: 0, warning: 1, emergency: 2 };
 
@@ -10,6 +12,10 @@ function compareNewestFirst(first, second) {
 
 export function isClosingKind(kind) {
   return kind === 'allClear' || kind === 'cancel';
+}
+
+export function isRealEmergency({ mode, severity }) {
+  return mode === 'live' && severity === 'emergency';
 }
 
 export function isAlertForCampuses(alert, campusIds) {

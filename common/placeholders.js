@@ -19,6 +19,11 @@ export function fillPlaceholders(text, valuesByName) {
   );
 }
 
+/** Detects a brace that is not part of a named placeholder, as in "{building}" or "{{}}". */
+export function hasMalformedPlaceholder(text) {
+  return listPlaceholders(text).includes('') || /[{}]/.test(text.replace(PLACEHOLDER_PATTERN, ''));
+}
+
 /** Also detects a partly deleted placeholder, such as "{{building". */
 export function hasPlaceholder(text) {
   return text.includes('{{') || text.includes('}}');

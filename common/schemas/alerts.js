@@ -8,18 +8,26 @@ import {
   nameSchema,
   timeSchema,
 } from './fields.js';
+import { isRealEmergency } from '../alerts.js';
 import { ALERT_MODES, ALERT_SEVERITIES, CLERY_CATEGORIES, FOLLOW_UP_KINDS } from '../enums.js';
 import {
   ALERT_BODY_MAX_LENGTH,
   ALERT_TITLE_MAX_LENGTH,
   PHOTO_ALT_TEXT_MAX_LENGTH,
 } from '../limits.js';
-import { hasPlaceholder } from '../placeholders.js';
+import { hasMalformedPlaceholder, hasPlaceholder } from '../placeholders.js';
 
 function rejectPlaceholders(schema) {
   return schema.refine(
     (text) => !hasPlaceholder(text),
     createIssue('unfilled_placeholder', 'Text contains an unfilled {{placeholder}}')
+  );
+}
+
+function rejectMalformedPlaceholders(schema) {
+  return schema.refine(
+    (text) => !hasMalformedPlaceholder(text),
+    createIssue('malformed_placeholder', 'Text contains a brace outside a {{placeholder}}')
   );
 }
 
@@ -68,6 +76,13 @@ export const alertSchema = audienceSchema
     createIssue('missing_alt_text', 'photoId requires photoAltText', 'photoAltText')
   );
 
+export const scheduledAlertSchema = alertSchema
+  .safeExtend({ sendAt: timeSchema })
+  .refine(
+    (alert) => !isRealEmergency(alert),
+    createIssue('emergency_not_schedulable', 'A live emergency cannot be scheduled', 'severity')
+  );
+
 export const followUpSchema = z.object({ ...messageShape, kind: z.enum(FOLLOW_UP_KINDS) });
 
 export const alertTemplateSchema = z.object({
@@ -75,5 +90,9 @@ export const alertTemplateSchema = z.object({
   kind: z.enum(['alert', 'allClear']).default('alert'),
   severity: z.enum(ALERT_SEVERITIES),
   cleryCategory: z.enum(CLERY_CATEGORIES),
-  ...addTranslations({ title: titleSchema, body: bodySchema }),
+  guideId: idSchema.nullish(),
+  ...addTranslations({
+    title: rejectMalformedPlaceholders(titleSchema),
+    body: rejectMalformedPlaceholders(bodySchema),
+  }),
 });

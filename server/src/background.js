@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { pushAlertBatch } from './alerts/delivery/service.js';
 import { mailAlert } from './alerts/mails/service.js';
 import { deleteUnusedAlertPhotos } from './alerts/photos/service.js';
+import { sendDueAlerts } from './alerts/scheduled/service.js';
 import { forwardAlert } from './alerts/service.js';
 import { deleteOldCapMessages } from './cap/inbound/service.js';
 import { deleteOldMailDeliveries } from './channels/mail/service.js';
@@ -49,6 +50,7 @@ const JOB_HANDLERS = {
 };
 
 export const PERIODIC_TASKS = [
+  { runTask: sendDueAlerts, intervalMs: SECOND_MS },
   { runTask: reviewWalks, intervalMs: 5 * SECOND_MS },
   { runTask: queueDutyDigest, intervalMs: 2 * SECOND_MS },
   { runTask: renewPresence, intervalMs: 5 * SECOND_MS },

@@ -1,5 +1,6 @@
 import { registerAlertPhotoRoutes } from './alerts/photos/routes.js';
 import { registerAlertReceiptRoutes, registerAlertRoutes } from './alerts/routes.js';
+import { registerScheduledAlertRoutes } from './alerts/scheduled/routes.js';
 import { registerAlertTemplateRoutes } from './alerts/templates/routes.js';
 import { registerTestDeviceRoutes } from './alerts/testDevices/routes.js';
 import { registerCapDraftRoutes } from './cap/drafts/routes.js';
@@ -51,6 +52,7 @@ const PRIORITY_ROUTES = [
   registerHelpDispatchRoutes,
   registerHelpRequestRoutes,
   registerMessageRoutes,
+  registerScheduledAlertRoutes,
   registerSessionRoutes,
   registerStatusRoutes,
   registerWalkMonitorRoutes,

@@ -25,6 +25,28 @@ export function postAlertPhoto(staff, photo) {
   return staff.post('/staff/alert-photos', form);
 }
 
+export function postScheduledAlert(staff, fields) {
+  return staff.post('/staff/scheduled-alerts', {
+    id: randomUUID(),
+    title: 'Closed for snow',
+    body: 'Classes are cancelled today.',
+    severity: 'warning',
+    campusIds: ['north'],
+    ...fields,
+  });
+}
+
+export function postTemplate(staff, fields) {
+  return staff.post('/staff/alert-templates', {
+    name: 'Outage',
+    severity: 'warning',
+    cleryCategory: 'general',
+    title: 'No power',
+    body: 'Use the stairs.',
+    ...fields,
+  });
+}
+
 export function postFollowUp(staff, alertId, fields) {
   return staff.post(`/staff/alerts/${alertId}/updates`, {
     id: randomUUID(),

@@ -54,11 +54,12 @@ export function listTestAlerts(database, deviceId, page) {
   return queryPage(database, { sql, parameters: [deviceId], timeColumn: 'sent_at', page });
 }
 
-/** Returns the originals whose thread has an alert that expires after `minExpiry`. */
-export function listOriginalAlerts(database, { minExpiry = '-infinity', page }) {
+/** With `minExpiry`, returns only the originals whose thread has an alert that expires after it. */
+export function listOriginalAlerts(database, { minExpiry, page }) {
   const sql = `
-    SELECT * FROM alerts
-    WHERE id IN (SELECT coalesce(parent_id, id) FROM alerts WHERE expires_at > $1)`;
+    SELECT id, sent_at FROM alerts WHERE parent_id IS NULL AND (
+      $1::timestamptz IS NULL OR id IN (SELECT coalesce(parent_id, id) FROM alerts WHERE expires_at > $1)
+    )`;
   return queryPage(database, { sql, parameters: [minExpiry], timeColumn: 'sent_at', page });
 }
 

@@ -12,6 +12,7 @@ import { queueAlertPushes } from './delivery/service.js';
 import { queueAlertMails } from './mails/service.js';
 import { storePhotoWithdrawal } from './photos/service.js';
 import { findAlert, insertAlert } from './queries.js';
+import { updateScheduledAlert } from './scheduled/queries.js';
 import { publishAlert, requireThread } from './service.js';
 import { countAudience } from '../channels/push/queries.js';
 import { lockCampuses, requireCampuses } from '../directory/campuses/service.js';
@@ -31,7 +32,7 @@ const INHERITED_FIELDS = [
 ];
 
 /** Locks `id`, and resolves to the alert that an earlier request stored with it, if any. */
-async function lockAlertId(client, id, kind) {
+export async function lockAlertId(client, id, kind) {
   await lockKey(client, `alert:${id}`);
   const existingAlert = await findAlert(client, id);
   if (existingAlert && existingAlert.kind !== kind) {
@@ -50,6 +51,7 @@ async function broadcastAlert(context, client, staffUser, fields) {
     authorId: staffUser.id,
     authorName: staffUser.name,
     targetCount: audienceSize.targetCount,
+    pushTargetCount: context.pushGateway ? audienceSize.pushTargetCount : 0,
   });
   await queueAlertPushes(context, client, alert, audienceSize);
   await queueAlertMails(context, client, alert);
@@ -83,6 +85,8 @@ export async function storeAlert(context, client, staffUser, { allCampuses, ...r
     sentAt,
     expiresAt: request.expiresAt ?? addDuration(sentAt, DEFAULT_ALERT_DURATION_MS),
   });
+  // Also ends the schedule of an alert that a dispatcher sends ahead of its time.
+  await updateScheduledAlert(client, alert.id, { status: 'sent' });
   return { record: alert, isCreated: true };
 }
 

@@ -33,10 +33,13 @@ export function findDeviceProfile(database, id) {
   );
 }
 
+/** Also marks the devices as uninstalled, so that an alert no longer counts them as targeted. */
 export function clearPushTokens(database, pushTokens) {
-  return runQuery(database, 'UPDATE devices SET push_token = NULL WHERE push_token = ANY($1)', [
-    pushTokens,
-  ]);
+  return runQuery(
+    database,
+    'UPDATE devices SET push_token = NULL, is_uninstalled = true WHERE push_token = ANY($1)',
+    [pushTokens]
+  );
 }
 
 /** The foreign keys delete the device's records, and unlink its help requests. */

@@ -61,7 +61,10 @@ export function changeDevice({ pool, clock }, id, { quietForMs, ...changes }) {
     if (quietForMs !== undefined) {
       changes.quietUntil = quietForMs > 0 ? addDuration(clock.getCurrentTime(), quietForMs) : null;
     }
-    const device = requireRecord(await updateDevice(client, id, changes), 'Device');
+    const device = requireRecord(
+      await updateDevice(client, id, { ...changes, isUninstalled: false }),
+      'Device'
+    );
     await publishEvent(client, {
       type: 'sockets:resubscribe',
       topic: getDeviceTopic(id),

@@ -14,7 +14,8 @@ export function updateLastDigestTime(client, lastDigestAt) {
 }
 
 /**
- * Marks the due help requests, walks, chats and tips as escalated, and returns their ids or counts.
+ * Marks the due help requests, walks, scheduled alerts, chats and tips as escalated, and returns
+ * their ids or counts.
  */
 export function claimDueItems(client, { now, maxFlaggedAt }) {
   return queryRow(
@@ -24,6 +25,9 @@ export function claimDueItems(client, { now, maxFlaggedAt }) {
      ), due_walks AS (
        UPDATE walks SET escalated_at = $1
        WHERE flagged_at <= $2 AND acknowledged_at IS NULL AND escalated_at IS NULL RETURNING id
+     ), missed_alerts AS (
+       UPDATE scheduled_alerts SET needs_escalation = false
+       WHERE status = 'missed' AND needs_escalation RETURNING id
      ), due_chats AS (
        UPDATE conversations SET needs_escalation = false WHERE needs_escalation RETURNING id
      ), due_tips AS (
@@ -35,6 +39,7 @@ export function claimDueItems(client, { now, maxFlaggedAt }) {
      )
      SELECT ARRAY(SELECT id FROM due_requests) AS help_request_ids,
        (SELECT count(*)::int FROM due_walks) AS walk_count,
+       (SELECT count(*)::int FROM missed_alerts) AS missed_alert_count,
        (SELECT count(*)::int FROM due_chats) AS chat_count,
        (SELECT count(*)::int FROM due_tips) AS tip_count`,
     [now, maxFlaggedAt]

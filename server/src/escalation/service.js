@@ -13,10 +13,11 @@ import { runTransaction } from '../infrastructure/database/pool.js';
 const DIGEST_INTERVAL_MS = MINUTE_MS;
 const DIGEST_LIFETIME_MS = DAY_MS;
 
-function describeItems({ helpRequestIds, walkCount, chatCount, tipCount }) {
+function describeItems({ helpRequestIds, walkCount, missedAlertCount, chatCount, tipCount }) {
   const countsByLabel = {
     'unacknowledged help request': helpRequestIds.length,
     'flagged walk': walkCount,
+    'unsent scheduled alert': missedAlertCount,
     'unanswered chat': chatCount,
     'new tip': tipCount,
   };

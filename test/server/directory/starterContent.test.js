@@ -1,3 +1,4 @@
+import { parseAlertBody } from '@quadlight/common/alertBody.js';
 import { listPlaceholders } from '@quadlight/common/placeholders.js';
 import { alertTemplateSchema } from '@quadlight/common/schemas/alerts.js';
 import assert from 'node:assert/strict';
@@ -32,6 +33,14 @@ test('each template has the same placeholders in both languages', () => {
     templates.map(listTextPlaceholders)
   );
 });
+
+for (const template of templates.filter(({ severity }) => severity === 'emergency')) {
+  test(`the ${template.name} template has steps in both languages`, () => {
+    const hasSteps = ({ body }) => parseAlertBody(body).some(({ type }) => type === 'steps');
+
+    assert.ok([template, template.translations.es].every(hasSteps));
+  });
+}
 
 test('the all-clear template has no placeholder', () => {
   const allClear = templates.find(({ kind }) => kind === 'allClear');

@@ -1,9 +1,16 @@
+import { addDuration, HOUR_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { expectError, expectFields } from '../../support/assertions.js';
 import { startTestCluster } from '../../support/cluster.js';
-import { createActiveWalk, createPoint, postAlert, postWalkPoints } from '../../support/records.js';
+import {
+  createActiveWalk,
+  createPoint,
+  postAlert,
+  postScheduledAlert,
+  postWalkPoints,
+} from '../../support/records.js';
 import { openChat } from '../chat/support.js';
 
 const cluster = await startTestCluster();
@@ -27,6 +34,18 @@ test("the other process's cached list has a new alert at once", async () => {
   const { body: alert } = await postAlert(firstProcess.admin);
 
   expectFields((await secondProcess.visitor.get('/alerts')).body[0], { id: alert.id });
+});
+
+test('a scheduled alert is sent although the process that stored it was killed', async () => {
+  const socket = await (await secondProcess.registerDevice()).openSocket();
+  const thirdProcess = await cluster.startProcess();
+  const sendAt = addDuration(Date.now(), HOUR_MS);
+  const { body: scheduledAlert } = await postScheduledAlert(thirdProcess.admin, { sendAt });
+
+  await thirdProcess.stop('SIGKILL');
+  await cluster.pool.query('UPDATE scheduled_alerts SET send_at = now()');
+
+  expectFields(await socket.waitForFrame('alert:new'), { id: scheduledAlert.id });
 });
 
 test("a message reaches the other process's console", async () => {

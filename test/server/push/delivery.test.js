@@ -75,6 +75,30 @@ test('an unregistered token is deleted', async () => {
   expectFields((await device.get('/device')).body, { pushToken: null });
 });
 
+test('a phone that the relay reported as unregistered is no longer targeted', async () => {
+  await Promise.all([
+    server.registerPhone('gone'),
+    server.registerPhone('present'),
+    server.registerDevice(),
+  ]);
+  server.relay.errorsByToken.set('gone', 'Unregistered');
+  await server.deliverAlert();
+
+  const { delivery } = await server.deliverAlert();
+
+  expectFields(delivery, { targetCount: 2, pushTargetCount: 1 });
+});
+
+test('an unregistered phone is targeted again once it sends a new token', async () => {
+  const device = await server.registerPhone('expired');
+  server.relay.errorsByToken.set('expired', 'Unregistered');
+  await server.deliverAlert();
+
+  await device.patch('/device', { pushToken: 'renewed' });
+
+  expectFields((await server.deliverAlert()).delivery, { targetCount: 1 });
+});
+
 test('a reinstalled app with the same token gets one push', async () => {
   await server.registerPhone('same');
   await server.registerPhone('same');

@@ -64,6 +64,12 @@ describe('a database of release 1.0.0', () => {
     assert.ok(bodies.includes('Our own words about {{building}}.'));
   });
 
+  test('an unedited starter template gets numbered steps', async () => {
+    const templates = await getBody('/staff/alert-templates');
+
+    assert.match(templates.find(({ name }) => name === 'Earthquake').body, /^1\. Drop/m);
+  });
+
   test('the audit log keeps its entries', async () => {
     const summaries = await listValues('/staff/audit-entries', 'summary');
 

@@ -86,15 +86,12 @@ export function insertReceipts(database, { deviceId, alertIds, minSentAt }) {
 export function listDeliveries(database, alertIds) {
   return queryRows(
     database,
-    `SELECT alerts.id, target_count,
+    `SELECT alerts.id, target_count, push_target_count,
        coalesce(sum(accepted_count), 0)::int AS push_accepted_count,
        coalesce(sum(waiting_count), 0)::int AS push_waiting_count,
-       coalesce(sum(unregistered_count + cardinality(retry_sequence_numbers) - waiting_count), 0)::int
-         AS push_failed_count,
-       (SELECT count(*)::int FROM alert_receipts WHERE alert_id = alerts.id) + coalesce(
-         (SELECT receipt_count FROM alert_receipt_totals WHERE alert_id = alerts.id), 0
-       ) AS received_count
-     FROM alerts LEFT JOIN push_batches ON push_batches.alert_id = alerts.id
+       coalesce(sum(failed_count), 0)::int AS push_failed_count,
+       coalesce(sum(received_count), 0)::int AS received_count
+     FROM alerts LEFT JOIN alert_delivery_counts ON alert_id = alerts.id AND alert_id = ANY($1)
      WHERE alerts.id = ANY($1) GROUP BY alerts.id`,
     [alertIds]
   );

@@ -22,7 +22,11 @@ export function deleteUnusedPhotosBefore(database, cutoffTime) {
   return runQuery(
     database,
     `DELETE FROM alert_photos WHERE created_at <= $1
-       AND NOT EXISTS (SELECT FROM alerts WHERE photo_id = alert_photos.id)`,
+       AND NOT EXISTS (SELECT FROM alerts WHERE photo_id = alert_photos.id)
+       AND NOT EXISTS (
+         SELECT FROM scheduled_alerts
+         WHERE status IN ('pending', 'missed') AND request ->> 'photoId' = alert_photos.id::text
+       )`,
     [cutoffTime]
   );
 }

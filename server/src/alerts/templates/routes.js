@@ -1,12 +1,11 @@
 import { alertTemplateSchema } from '@quadlight/common/schemas/alerts.js';
 
 import { listAlertTemplates } from './queries.js';
+import { changeTemplate, createTemplate, RECORD_TYPE } from './service.js';
 import { STAFF } from '../../infrastructure/http/access.js';
 import { addIdField, parseChanges, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCreation } from '../../infrastructure/http/responses.js';
-import { createRecord, deleteRecord, updateRecord } from '../../records/editor.js';
-
-const RECORD_TYPE = { table: 'alert_templates', subject: 'alertTemplate' };
+import { deleteRecord } from '../../records/editor.js';
 
 const newAlertTemplateSchema = addIdField(alertTemplateSchema);
 
@@ -15,7 +14,7 @@ export function registerAlertTemplateRoutes(app, context) {
 
   app.post('/staff/alert-templates', STAFF, async ({ staffUser, body }, reply) => {
     const fields = newAlertTemplateSchema.parse(body);
-    return sendCreation(reply, await createRecord(context, staffUser, RECORD_TYPE, fields));
+    return sendCreation(reply, await createTemplate(context, staffUser, fields));
   });
 
   app.route({
@@ -24,7 +23,7 @@ export function registerAlertTemplateRoutes(app, context) {
     url: '/staff/alert-templates/:id',
     handler(request) {
       const changes = parseChanges(request, alertTemplateSchema);
-      return updateRecord(context, request.staffUser, RECORD_TYPE, parsePathId(request), changes);
+      return changeTemplate(context, request.staffUser, parsePathId(request), changes);
     },
   });
 

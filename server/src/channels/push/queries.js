@@ -44,7 +44,7 @@ export function countAudience(database, audience) {
   return queryRow(
     database,
     `SELECT count(*)::int AS target_count, count(push_token)::int AS push_target_count
-     FROM devices WHERE ${AUDIENCE_CONDITION}`,
+     FROM devices WHERE NOT is_uninstalled AND ${AUDIENCE_CONDITION}`,
     getAudienceParameters(audience)
   );
 }

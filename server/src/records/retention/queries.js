@@ -29,13 +29,8 @@ const DELETE_STATEMENTS = {
   walks: `
     DELETE FROM walks WHERE ended_at <= $1 AND flagged_at IS NULL AND ${excludeHeld('walks.id')}`,
   shareEvents: 'DELETE FROM share_events WHERE created_at <= $1',
-  alertReceipts: `
-    WITH deleted AS (
-      DELETE FROM alert_receipts USING alerts WHERE alerts.id = alert_id AND sent_at <= $1
-      RETURNING alert_id
-    )
-    INSERT INTO alert_receipt_totals SELECT alert_id, count(*) FROM deleted GROUP BY alert_id
-    ON CONFLICT DO NOTHING`,
+  alertReceipts:
+    'DELETE FROM alert_receipts USING alerts WHERE alerts.id = alert_id AND sent_at <= $1',
   chatMessages: `
     DELETE FROM messages WHERE id IN (${SELECT_EXPIRED_CHAT_MESSAGES} ${BATCH_CLAUSE})`,
   // FOR UPDATE checks a tip again if a dispatcher is reopening it.

@@ -22,6 +22,7 @@ export const CAMPUS_REFERENCES = {
     'cap_messages.campus_ids',
     'devices.extra_campus_ids',
     'integrations.default_campus_ids',
+    'scheduled_alerts.campus_ids',
   ],
   // Their foreign keys delete these rows.
   deleted: ['contacts.campus_id', 'map_paths.campus_id', 'map_points.campus_id'],
