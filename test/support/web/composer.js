@@ -11,10 +11,18 @@ export async function fillAlert(page) {
   await getField(page, 'Message').fill(ALERT_BODY);
 }
 
+export function getBuildingField(page) {
+  return page.getByRole('combobox', { name: 'Building' });
+}
+
 export async function fillLockdown(page) {
   await getButton(page, 'Lockdown').click();
   await page.getByRole('checkbox', { name: 'North Campus' }).check();
-  await getField(page, 'Building').fill('Science');
+  await getBuildingField(page).fill('Science');
+}
+
+export function openMoreOptions(page) {
+  return getButton(page, 'More options').click();
 }
 
 export function waitForAlertPage(page) {

@@ -56,7 +56,7 @@ const VIEWS = {
   'an incoming alert': ['/', /^Incoming alert/],
   'the dismiss dialog': ['/', /^Incoming alert/, 'Dismiss'],
   'the composer with errors': ['/alerts/new', 'Review alert'],
-  'the composer of a drill': ['/alerts/new', 'Drill', 'Evacuation'],
+  'the composer of a drill': ['/alerts/new', 'Drill', 'Evacuation', 'More options', 'Send later'],
   'the confirmation of a test': ['/', /^Incoming alert/, 'Test', 'Review test'],
   'the sent alerts': ['/alerts'],
   'a sent alert': ['/alerts', /^Gas leak/],

@@ -6,6 +6,7 @@ import {
   fillAlert,
   fillLockdown,
   listAlerts,
+  openMoreOptions,
   sendAlert,
 } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
@@ -36,7 +37,13 @@ test('the confirmation shows the text, severity, campuses and phone count', asyn
 
   await getButton(page, 'Review alert').click();
 
-  for (const text of [ALERT_TITLE, ALERT_BODY, 'Emergency', 'North Campus', '2 phones']) {
+  for (const text of [
+    ALERT_TITLE,
+    ALERT_BODY,
+    'Emergency',
+    'North Campus',
+    '2 phones (0 can be pushed)',
+  ]) {
     await expect(page.getByRole('dialog')).toContainText(text);
   }
   expect(await listAlerts(server)).toEqual([]);
@@ -65,6 +72,7 @@ test('choosing all campuses replaces the chosen campus', async ({ page, server }
 
 test('the chosen Clery category is recorded', async ({ page, server }) => {
   await fillAlert(page);
+  await openMoreOptions(page);
 
   await selectOption(page, 'Clery category', 'Timely warning');
 
@@ -79,6 +87,7 @@ test('the expiry follows the server’s clock and not the browser’s', async ({
   await server.advanceClock(5 * HOUR_MS);
   await openConsole('/alerts/new');
   await fillAlert(page);
+  await openMoreOptions(page);
 
   await selectOption(page, 'Stays active', 'For 2 hours');
 
@@ -117,6 +126,14 @@ test('choosing a template keeps a drill a drill', async ({ page, server }) => {
     mode: 'drill',
     cleryCategory: 'test',
   });
+});
+
+test('Review is in view at phone width, without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+
+  await getButton(page, 'Lockdown').click();
+
+  await expect(getButton(page, 'Review alert')).toBeInViewport({ ratio: 1 });
 });
 
 test('a draft survives a reload', async ({ page, server }) => {

@@ -1,6 +1,6 @@
 import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 
-import { postAlert, postFollowUp } from '../../support/records.js';
+import { postAlert, postFollowUp, postTemplate } from '../../support/records.js';
 import { listAlerts } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getButton, getField, getRows } from '../../support/web/locators.js';
@@ -83,6 +83,18 @@ test('the update of an alert that is about to expire lasts an hour', async ({
   await getButton(page, 'Send update').click();
 
   await expect(page.getByRole('combobox', { name: 'Stays active' })).toHaveText('For 1 hour');
+});
+
+test('a second all-clear template can be chosen', async ({ page, server, openConsole }) => {
+  await postTemplate(server.admin, { kind: 'allClear', name: 'Gas is off', body: 'Go back in.' });
+  await postAlert(server.admin);
+  await openConsole();
+  await getButton(page, 'All clear').click();
+
+  await getButton(page, 'Gas is off').click();
+  await getButton(page, 'Send all clear').click();
+
+  expect(await waitForFollowUps(page, server)).toMatchObject([{ body: 'Go back in.' }]);
 });
 
 test.describe('the all-clear dialog', () => {

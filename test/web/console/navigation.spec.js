@@ -1,4 +1,4 @@
-import { listAlerts, waitForAlertPage } from '../../support/web/composer.js';
+import { getBuildingField, listAlerts, waitForAlertPage } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { pressByKeyboard } from '../../support/web/interactions.js';
 import { getButton, getField, getQueueRows } from '../../support/web/locators.js';
@@ -11,7 +11,7 @@ test('an alert is sent by keyboard alone', async ({ page, server, openConsole })
   await pressByKeyboard(getButton(page, 'Lockdown'));
   await pressByKeyboard(page.getByRole('checkbox', { name: 'North Campus' }), 'Space');
   await pressByKeyboard(page.getByRole('radio', { name: 'Emergency' }), 'ArrowRight');
-  await pressByKeyboard(getField(page, 'Building'), 'B');
+  await pressByKeyboard(getBuildingField(page), 'B');
   await pressByKeyboard(getButton(page, 'Review alert'));
   await pressByKeyboard(getButton(page, 'Send alert'));
 

@@ -17,6 +17,7 @@ test('delivery counts follow receipts without a reload', async ({ page, server, 
 
   await expect(getRows(page, 'Delivery')).toHaveText([
     '2 targeted',
+    '1 can be pushed',
     '1 relay accepted',
     '0 failed',
     '1 received',
@@ -35,6 +36,7 @@ test('pushes show as waiting until the relay returns', async ({ page, server, op
 
   await expect(getRows(page, 'Delivery')).toHaveText([
     '1 targeted',
+    '1 can be pushed',
     '1 relay accepted',
     '0 failed',
     '0 received',

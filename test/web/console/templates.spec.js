@@ -2,6 +2,7 @@ import {
   ALERT_TITLE,
   fillAlert,
   fillLockdown,
+  getBuildingField,
   listAlerts,
   sendAlert,
 } from '../../support/web/composer.js';
@@ -36,12 +37,12 @@ test.describe('in the composer', () => {
 
   test('an unfilled placeholder blocks the alert and takes the focus', async ({ page }) => {
     await fillLockdown(page);
-    await getField(page, 'Building').fill(' ');
+    await getBuildingField(page).fill(' ');
 
     await getButton(page, 'Review alert').click();
 
-    await expect(getField(page, 'Building')).toHaveAccessibleDescription('Fill this in.');
-    await expect(getField(page, 'Building')).toBeFocused();
+    await expect(getBuildingField(page)).toHaveAccessibleDescription('Fill this in.');
+    await expect(getBuildingField(page)).toBeFocused();
   });
 
   test('a partly deleted placeholder blocks the alert', async ({ page }) => {
@@ -51,6 +52,23 @@ test.describe('in the composer', () => {
     await getButton(page, 'Review alert').click();
 
     await expect(getField(page, 'Message')).toHaveAccessibleDescription(/double braces/);
+  });
+
+  test('a template shows no double braces', async ({ page }) => {
+    await getButton(page, 'Lockdown').click();
+
+    await expect(getField(page, 'Title')).toHaveValue('Lockdown: violent threat at [building]');
+    await expect(page.getByRole('main')).not.toContainText('{{');
+  });
+
+  test('raising a template’s severity raises its Clery category', async ({ page, server }) => {
+    await getButton(page, 'Closure').click();
+    await page.getByRole('checkbox', { name: 'All campuses' }).check();
+    await getField(page, 'Reopening time').fill('noon');
+
+    await page.getByRole('radio', { name: 'Emergency' }).check();
+
+    expect((await sendAlert(page, server)).cleryCategory).toBe('emergencyNotification');
   });
 
   test('a template asks before it replaces typed text', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { sendAlert } from '../../support/web/composer.js';
+import { getBuildingField, sendAlert } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getButton, getField, getRows } from '../../support/web/locators.js';
 
@@ -12,7 +12,7 @@ async function addTestPhone(page) {
 async function composeTest(page) {
   await page.getByRole('link', { name: 'Send a test' }).click();
   await getButton(page, 'Lockdown').click();
-  await getField(page, 'Building').fill('Science');
+  await getBuildingField(page).fill('Science');
 }
 
 test.beforeEach(({ openConsole }) => openConsole('/alerts/test-phones'));

@@ -1,4 +1,4 @@
-import { fillLockdown, sendAlert } from '../../support/web/composer.js';
+import { fillLockdown, getBuildingField, sendAlert } from '../../support/web/composer.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { getButton, getField } from '../../support/web/locators.js';
 
@@ -22,12 +22,23 @@ test.describe('in the composer', () => {
     );
   });
 
-  test('a changed placeholder replaces its Spanish value', async ({ page, server }) => {
-    await getField(page, 'Building in Spanish').fill('Ciencias');
+  test.describe('after a correction of the English placeholder value', () => {
+    test.beforeEach(async ({ page }) => {
+      await getField(page, 'Building in Spanish').fill('Ciencias');
+      await getBuildingField(page).fill('Science Hall');
+    });
 
-    await getField(page, 'Building').fill('Library');
+    test('the review stops at the Spanish value', async ({ page }) => {
+      await getButton(page, 'Review alert').click();
 
-    expect((await sendAlert(page, server)).translations.es.title).toMatch(/en Library$/);
+      await expect(getStaleNotice(page)).toBeFocused();
+    });
+
+    test('the confirmed Spanish value is sent', async ({ page, server }) => {
+      await getButton(page, 'The Spanish is still right').click();
+
+      expect((await sendAlert(page, server)).translations.es.title).toMatch(/en Ciencias$/);
+    });
   });
 
   test.describe('after an edit of the English message', () => {

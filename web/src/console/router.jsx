@@ -5,6 +5,8 @@ import { AlarmProvider } from './alarm/AlarmProvider.jsx';
 import { AlertsLayout } from './alerts/AlertsLayout.jsx';
 import { CapDraftPage } from './alerts/capDrafts/CapDraftPage.jsx';
 import { NewAlertPage } from './alerts/composer/NewAlertPage.jsx';
+import { ScheduledAlertPage } from './alerts/scheduled/ScheduledAlertPage.jsx';
+import { ScheduledAlertsPage } from './alerts/scheduled/ScheduledAlertsPage.jsx';
 import { AlertPage } from './alerts/sent/AlertPage.jsx';
 import { SentAlertsPage } from './alerts/sent/SentAlertsPage.jsx';
 import { TemplatesPage } from './alerts/templates/TemplatesPage.jsx';
@@ -49,12 +51,14 @@ const DISPATCHER_ROUTES = [
     Component: AlertsLayout,
     children: [
       { index: true, Component: SentAlertsPage },
+      { path: 'scheduled', Component: ScheduledAlertsPage },
       { path: 'templates', Component: TemplatesPage },
       { path: 'test-phones', Component: TestPhonesPage },
     ],
   },
   { path: 'alerts/new', Component: NewAlertPage },
   { path: 'alerts/drafts/:draftId', Component: CapDraftPage },
+  { path: 'alerts/scheduled/:alertId', Component: ScheduledAlertPage },
   { path: 'alerts/:alertId', Component: AlertPage },
   { path: 'tips/:tipId?', Component: TipsPage },
   { path: 'chats/:conversationId?', Component: ChatsPage },

@@ -17,7 +17,7 @@ function isAlarming(record) {
 }
 
 /** Returns the alarms of `queue`, most urgent first. `key` changes when a record alarms again. */
-function listAlarms({ helpRequests, walks, capDrafts }) {
+function listAlarms({ helpRequests, walks, capDrafts, missedAlerts }) {
   return [
     ...helpRequests
       .filter(isAlarming)
@@ -36,6 +36,11 @@ function listAlarms({ helpRequests, walks, capDrafts }) {
       key: `${id}:${receivedAt}`,
       noun: 'incoming alert',
       path: `/alerts/drafts/${id}`,
+    })),
+    ...missedAlerts.filter(isAlarming).map(({ id, sendAt }) => ({
+      key: `${id}:${sendAt}`,
+      noun: 'unsent scheduled alert',
+      path: `/alerts/scheduled/${id}`,
     })),
   ];
 }

@@ -6,6 +6,7 @@ import { Link } from 'react-router';
 
 import { GroupMessageDialog } from './GroupMessageDialog.jsx';
 import { CapDraftRow } from '../alerts/capDrafts/CapDraftRow.jsx';
+import { ScheduledAlertRow } from '../alerts/scheduled/ScheduledAlertRow.jsx';
 import { useCampusName } from '../api/directory.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 import { ChatRow } from '../chats/ChatRow.jsx';
@@ -163,8 +164,11 @@ function QueueHeader({ grouping: { canGroup, isGrouped, setIsGrouped } }) {
 }
 
 export function Queue({ queue, grouping, selectedId }) {
-  const { helpRequests, walks, capDrafts, chats, tips, counts, isPending, error } = queue;
-  const isEmpty = [helpRequests, walks, capDrafts, chats, tips].every(({ length }) => length === 0);
+  const { helpRequests, walks, capDrafts, missedAlerts, chats, tips, counts, isPending, error } =
+    queue;
+  const isEmpty = [helpRequests, walks, capDrafts, missedAlerts, chats, tips].every(
+    ({ length }) => length === 0
+  );
 
   return (
     <>
@@ -183,6 +187,9 @@ export function Queue({ queue, grouping, selectedId }) {
         {/* The server lists emergencies first. */}
         {capDrafts.map((draft) => (
           <CapDraftRow key={draft.id} draft={draft} />
+        ))}
+        {missedAlerts.map((missedAlert) => (
+          <ScheduledAlertRow key={missedAlert.id} scheduledAlert={missedAlert} />
         ))}
         {sortOldestFirst(chats, 'waitingSince').map((conversation) => (
           <ChatRow key={conversation.id} conversation={conversation} titlePrefix="Chat · " />

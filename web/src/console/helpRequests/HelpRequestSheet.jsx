@@ -6,6 +6,7 @@ import { useIsMuted } from './HelpRequestChips.jsx';
 import { HelpRequestDetails } from './HelpRequestDetails.jsx';
 import { ResolveDialog } from './ResolveDialog.jsx';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
+import { StartAlertButton } from '../alerts/StartAlertButton.jsx';
 import { useRecordAction } from '../api/useRecordAction.js';
 import { ActionButton } from '../components/buttons/ActionButton.jsx';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog.jsx';
@@ -64,6 +65,7 @@ function RequestActions({ helpRequest, onResolve }) {
       <Button variant="outlined" onClick={onResolve}>
         Resolve
       </Button>
+      <StartAlertButton record={helpRequest} />
     </SheetActions>
   );
 }

@@ -22,7 +22,11 @@ function listStaleKeys({ type, data }) {
     case 'directory:changed':
       return [[`/${data.resource}`], [`/staff/${data.resource}`], ['/staff/setup']];
     case 'alert:new':
-      return [['/staff/alerts'], ['/staff/setup']];
+      return [['/staff/alerts'], ['/staff/scheduled-alerts'], ['/staff/setup']];
+    case 'alert:photoWithdrawn':
+      return [['/staff/alerts']];
+    case 'scheduledAlert:updated':
+      return [['/staff/scheduled-alerts']];
     case 'message:new':
     case 'read':
       return listRecordKeys('/staff/conversations', data.conversationId);

@@ -20,6 +20,7 @@ const LISTED_TIP_COUNT = 20;
 
 export const WALKS_QUERY = { queryKey: ['/staff/walks'], ...POLLING_OPTIONS };
 export const CAP_DRAFTS_QUERY = { queryKey: ['/staff/cap-drafts'], ...POLLING_OPTIONS };
+export const SCHEDULED_ALERTS_QUERY = { queryKey: ['/staff/scheduled-alerts'], ...POLLING_OPTIONS };
 
 const CHATS_QUERY = { queryKey: ['/staff/conversations', { isWaiting: true }], ...POLLING_OPTIONS };
 const TIPS_QUERY = {
@@ -82,21 +83,32 @@ export function useQueue() {
     useQuery(HELP_QUEUE_QUERY),
     useQuery(WALKS_QUERY),
     useQuery(CAP_DRAFTS_QUERY),
+    useQuery(SCHEDULED_ALERTS_QUERY),
     useQuery(CHATS_QUERY),
     useQuery(TIPS_QUERY),
   ];
-  const [helpRequests, allWalks, capDrafts, chats, tips] = queries.map(({ data }) => data ?? []);
+  const [helpRequests, allWalks, capDrafts, scheduledAlerts, chats, tips] = queries.map(
+    ({ data }) => data ?? []
+  );
   const walks = allWalks.filter(({ isFlagged }) => isFlagged);
+  const missedAlerts = scheduledAlerts.filter(({ status }) => status === 'missed');
   const tipCount = useServerStatus().data?.newTipCount ?? 0;
 
   return {
     helpRequests,
     walks,
     capDrafts,
+    missedAlerts,
     chats,
     tips,
     counts: {
-      total: helpRequests.length + walks.length + capDrafts.length + chats.length + tipCount,
+      total:
+        helpRequests.length +
+        walks.length +
+        capDrafts.length +
+        missedAlerts.length +
+        chats.length +
+        tipCount,
       walks: walks.length,
       chats: chats.length,
       tips: tipCount,

@@ -4,6 +4,8 @@ import { ANONYMOUS_TIP_PERIOD_MS } from '@quadlight/common/tips.js';
 
 import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
 import { sendRequest } from '../../ui/request.js';
+import { StartAlertButton } from '../alerts/StartAlertButton.jsx';
+import { AlertLink } from '../alerts/sent/AlertLink.jsx';
 import { useCampusName } from '../api/directory.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { PrintButton } from '../components/buttons/PrintButton.jsx';
@@ -74,6 +76,7 @@ export function TipSheet({ tip }) {
     <>
       <SheetActions>
         <StatusButtons tip={tip} />
+        <StartAlertButton record={tip} />
         <PrintButton />
       </SheetActions>
       <SheetContent>
@@ -86,6 +89,7 @@ export function TipSheet({ tip }) {
             Written: formatTipTime(tip.writtenAt),
             Arrived: formatTipTime(tip.createdAt),
             Anonymous: tip.anonymous ? 'Yes' : 'No, sees the status',
+            'About the alert': tip.alertId && <AlertLink alertId={tip.alertId} />,
           }}
         />
         {tip.isPhotoOmitted && (

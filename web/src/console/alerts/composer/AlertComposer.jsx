@@ -1,66 +1,50 @@
-import { Box, Stack, Typography } from '@mui/material';
-import { applyModeLabel } from '@quadlight/common/modeLabels.js';
+import { Box, Stack } from '@mui/material';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { useNavigate } from 'react-router';
 
-import { AttemptNotice } from './AttemptNotice.jsx';
-import { AudienceSummary } from './AudienceSummary.jsx';
 import { ComposerFields } from './ComposerFields.jsx';
-import { ModeBanner } from './ModeBanner.jsx';
 import { PhonePreview } from './PhonePreview.jsx';
-import { SeverityCard } from './SeverityCard.jsx';
+import { PHOTO_UPLOAD_KEY } from './PhotoFields.jsx';
+import { SendConfirmation } from './SendConfirmation.jsx';
 import { composerSchema, EMPTY_COMPOSER_VALUES } from './composerValues.js';
-import { useSendAlert } from './useSendAlert.js';
-import { FormDialogFrame } from '../../components/dialogs/FormDialog.jsx';
 import { Form, SubmitButton } from '../../components/forms/Form.jsx';
 import { useDraftForm } from '../../components/forms/useDraftForm.js';
 import { useToast } from '../../components/status/Toast.jsx';
-import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { RestoredDraftNotice } from '../RestoredDraftNotice.jsx';
-import { MODES, SEVERITIES } from '../alertLabels.js';
-import { AlertText } from '../text/AlertText.jsx';
+import { MODES } from '../alertLabels.js';
+import { useAlertSchema } from '../text/useAlertValues.js';
 
 const COLUMNS_STYLE = {
-  display: 'grid',
-  gridTemplateColumns: { xs: 'minmax(0, 1fr)', lg: 'minmax(0, 1fr) 300px' },
-  alignItems: 'start',
+  display: { xs: 'flex', lg: 'grid' },
+  flexDirection: 'column',
+  gridTemplateColumns: 'minmax(0, 1fr) 300px',
+  alignItems: { lg: 'start' },
   gap: { xs: 2, lg: 3 },
+  // Keeps a focused control clear of the review bar.
+  '& :is(input, textarea, button)': { scrollMarginBottom: 96 },
+};
+// Below `lg`, `display: contents` lets the review bar stick over the whole form's height.
+const SIDE_COLUMN_STYLE = {
+  display: { xs: 'contents', lg: 'flex' },
+  flexDirection: 'column',
+  gap: 1,
+  position: 'sticky',
+  top: 64,
+};
+const REVIEW_BAR_STYLE = {
+  position: 'sticky',
+  bottom: 0,
+  zIndex: 1,
+  py: 1,
+  bgcolor: 'background.default',
 };
 
-function SendConfirmation({ request, path, composerForm, onSent, onClose }) {
-  const form = useForm();
-  const attempt = useSendAlert({ path, form: composerForm, onSent });
-  const { formatRecentTime } = useTimeFormat();
-  const { label, noun, tone } = MODES[request.mode];
-
-  return (
-    <FormDialogFrame
-      form={form}
-      title={`Send this ${label.toLowerCase()}?`}
-      submitLabel={`Send ${noun}`}
-      submitColor={tone}
-      cancelLabel="Keep editing"
-      onSubmit={() => attempt.sendAlert(request)}
-      onClose={onClose}>
-      <ModeBanner mode={request.mode} />
-      <AudienceSummary
-        alert={request}
-        extraFacts={{ 'Active until': formatRecentTime(request.expiresAt) }}
-      />
-      <SeverityCard appearance={SEVERITIES[request.severity]}>
-        <AlertText alert={applyModeLabel(request)} />
-      </SeverityCard>
-      {!request.translations.es && (
-        <Typography variant="body2" color="textSecondary">
-          There is no Spanish text, so every phone gets the English.
-        </Typography>
-      )}
-      <AttemptNotice attempt={attempt} />
-    </FormDialogFrame>
-  );
-}
-
-/** Composes an alert and sends it to `path`. `expiresAt` is an end time to offer. */
+/**
+ * Composes an alert and sends it to `path`. `expiresAt` is an end time to offer. With
+ * `scheduledAlertId` it changes that scheduled alert, or sends it at once.
+ */
 export function AlertComposer({
   path,
   draftName,
@@ -68,16 +52,23 @@ export function AlertComposer({
   expiresAt,
   hasTemplates,
   isModeFixed,
+  canSchedule,
+  scheduledAlertId,
   onSent,
+  children,
 }) {
-  const { form, isRestored, discardDraft } = useDraftForm(draftName, composerSchema, {
+  const schema = useAlertSchema(composerSchema);
+  const { form, isRestored, discardDraft } = useDraftForm(draftName, schema, {
     ...EMPTY_COMPOSER_VALUES,
     ...initialValues,
     ...(expiresAt && { expiry: expiresAt }),
   });
   const { noun, tone } = MODES[useWatch({ control: form.control, name: 'mode' })];
-  const [request, setRequest] = useState(null);
+  const isUploading = useIsMutating({ mutationKey: PHOTO_UPLOAD_KEY }) > 0;
+  // A confirmation closes when `path` changes, so that a replaced draft is reviewed again.
+  const [review, setReview] = useState(null);
   const showToast = useToast();
+  const navigate = useNavigate();
 
   function handleSent(alert) {
     discardDraft();
@@ -85,32 +76,43 @@ export function AlertComposer({
     onSent(alert);
   }
 
+  function handleScheduled() {
+    discardDraft();
+    showToast(`The ${noun} is scheduled. Nothing has been sent yet.`);
+    navigate('/alerts/scheduled', { replace: true });
+  }
+
   return (
     <>
       {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
-      <Form form={form} onSubmit={setRequest}>
+      <Form form={form} onSubmit={(request) => setReview({ request, path })}>
         <Box sx={COLUMNS_STYLE}>
           <ComposerFields
             expiresAt={expiresAt}
             hasTemplates={hasTemplates}
             isModeFixed={isModeFixed}
+            canSchedule={canSchedule}
           />
-          <Stack
-            spacing={2}
-            direction={{ xs: 'column', lg: 'column-reverse' }}
-            sx={{ position: { lg: 'sticky' }, top: 64, width: '100%', maxWidth: 400, mx: 'auto' }}>
-            <SubmitButton color={tone}>Review {noun}</SubmitButton>
+          <Box sx={SIDE_COLUMN_STYLE}>
             <PhonePreview />
-          </Stack>
+            <Stack sx={REVIEW_BAR_STYLE}>
+              <SubmitButton color={tone} disabled={isUploading}>
+                Review {noun}
+              </SubmitButton>
+            </Stack>
+          </Box>
         </Box>
+        {children}
       </Form>
-      {request && (
+      {review?.path === path && (
         <SendConfirmation
-          request={request}
+          request={review.request}
           path={path}
           composerForm={form}
+          scheduledAlertId={scheduledAlertId}
           onSent={handleSent}
-          onClose={() => setRequest(null)}
+          onScheduled={handleScheduled}
+          onClose={() => setReview(null)}
         />
       )}
     </>

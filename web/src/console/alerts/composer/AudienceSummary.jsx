@@ -14,11 +14,10 @@ function describeReach({ data: audience, isError }) {
   if (!audience) {
     return isError ? 'Could not count the phones' : 'Counting phones…';
   }
-  const { targetCount, mailingListCount } = audience;
-  const phoneText = formatCount(targetCount, 'phone');
-  return mailingListCount > 0
-    ? `${phoneText}, ${formatCount(mailingListCount, 'mailing list')}`
-    : phoneText;
+  const { targetCount, pushTargetCount, mailingListCount, isPushConfigured } = audience;
+  const pushText = isPushConfigured ? ` (${pushTargetCount.toLocaleString()} can be pushed)` : '';
+  const mailText = mailingListCount > 0 ? `, ${formatCount(mailingListCount, 'mailing list')}` : '';
+  return `${formatCount(targetCount, 'phone')}${pushText}${mailText}`;
 }
 
 export function AudienceSummary({ alert: { campusIds, mode }, extraFacts }) {

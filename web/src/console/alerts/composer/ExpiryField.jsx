@@ -1,5 +1,5 @@
 import { formatCount } from '@quadlight/common/text.js';
-import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
+import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS } from '@quadlight/common/time.js';
 import { useWatch } from 'react-hook-form';
 
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
@@ -18,24 +18,27 @@ const DURATION_OPTIONS = [
   ...listDurationOptions([2, 3, 7], 'day', DAY_MS),
 ];
 
-/** `expiry` is the value of ExpiryField: a duration in milliseconds or an ISO 8601 time. */
-export function getExpiryTime(expiry) {
-  return typeof expiry === 'number' ? addDuration(getServerNow(), expiry).toISOString() : expiry;
+/** `expiry` is the value of ExpiryField: the milliseconds after `startTime`, or an ISO 8601 time. */
+export function getExpiryTime(expiry, startTime = getServerNow()) {
+  return typeof expiry === 'number' ? addDuration(startTime, expiry).toISOString() : expiry;
 }
 
 /** Offers durations, and also `expiresAt` when given. */
 export function ExpiryField({ expiresAt }) {
   const { formatRecentTime } = useTimeFormat();
-  // The `expiry` of a restored draft may differ from `expiresAt`, and also needs an option.
-  const times = new Set([expiresAt, useWatch({ name: 'expiry' })]);
-  const timeOptions = [...times]
-    .filter((value) => typeof value === 'string')
-    .map((value) => ({ value, label: `Until ${formatRecentTime(value)}` }));
+  const describeExpiry = (value) =>
+    typeof value === 'string'
+      ? `Until ${formatRecentTime(value)}`
+      : `For ${formatCount(Math.round(value / MINUTE_MS), 'minute')}`;
+  // The `expiry` of a restored draft or a scheduled alert can be any value, and also needs an option.
+  const otherOptions = [...new Set([expiresAt, useWatch({ name: 'expiry' })])]
+    .filter((value) => value && !DURATION_OPTIONS.some((option) => option.value === value))
+    .map((value) => ({ value, label: describeExpiry(value) }));
   return (
     <FormTextField
       name="expiry"
       label="Stays active"
-      options={[...timeOptions, ...DURATION_OPTIONS]}
+      options={[...otherOptions, ...DURATION_OPTIONS]}
     />
   );
 }

@@ -7,15 +7,23 @@ export function NewAlertPage() {
   const [searchParams] = useSearchParams();
   const navigate = useNavigate();
   const mode = searchParams.get('mode') === 'test' ? 'test' : 'live';
+  // An alert that starts from a help request or a tip has its own draft, so that an earlier draft
+  // cannot replace its campus.
+  const draftName = `alert:${searchParams.get('from') ?? mode}`;
 
   return (
     <Page title={mode === 'test' ? 'New test' : 'New alert'} backTo="/alerts">
       <AlertComposer
-        key={mode}
+        key={draftName}
         path="/staff/alerts"
-        draftName={`alert:${mode}`}
-        initialValues={{ mode }}
+        draftName={draftName}
+        initialValues={{
+          mode,
+          campusIds: searchParams.getAll('campus'),
+          senderBuildingId: searchParams.get('senderBuilding'),
+        }}
         hasTemplates
+        canSchedule
         // If the mode could change, "Send a test" could restore a stored draft whose `mode` is
         // 'live'.
         isModeFixed={mode === 'test'}

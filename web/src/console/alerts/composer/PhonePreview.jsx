@@ -3,17 +3,21 @@ import { Avatar, Box, Stack, Tab, Tabs, Typography } from '@mui/material';
 import { applyModeLabel } from '@quadlight/common/modeLabels.js';
 import { applyTranslation } from '@quadlight/common/text.js';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { SeverityCard } from './SeverityCard.jsx';
 import iconUrl from '../../../../../assets/icon.svg';
 import { UserText } from '../../components/text/UserText.jsx';
+import { AlertPhoto } from '../AlertPhoto.jsx';
 import { SEVERITIES } from '../alertLabels.js';
-import { fillText } from '../text/textValues.js';
+import { AlertBody } from '../text/AlertBody.jsx';
+import { fillText, formatPlaceholders, mapText } from '../text/textValues.js';
+import { useAlertValues } from '../text/useAlertValues.js';
 
 const NO_SEVERITY = { label: 'No severity yet', icon: mdiBullhorn, tone: 'neutral' };
 const PHONE_STYLE = {
-  minHeight: 440,
+  height: { lg: 440 },
+  overflowY: 'auto',
+  scrollbarWidth: 'thin',
   p: 1.5,
   border: 8,
   borderColor: 'neutral.fill',
@@ -22,6 +26,7 @@ const PHONE_STYLE = {
 };
 const CAMERA_STYLE = {
   alignSelf: 'center',
+  flexShrink: 0,
   width: 80,
   height: 20,
   borderRadius: 3,
@@ -48,9 +53,9 @@ function NotificationPreview({ title, body }) {
 }
 
 export function PhonePreview() {
-  const values = useWatch();
+  const values = useAlertValues();
   const [language, setLanguage] = useState('en');
-  const filledText = fillText(values);
+  const filledText = mapText(fillText(values), (text) => formatPlaceholders(text));
   const labeledText = applyModeLabel({
     mode: values.mode,
     title: filledText.title || 'Your title',
@@ -60,7 +65,11 @@ export function PhonePreview() {
   const { title, body } = applyTranslation(labeledText, language);
 
   return (
-    <Stack component="section" aria-label="Phone preview" spacing={1}>
+    <Stack
+      component="section"
+      aria-label="Phone preview"
+      spacing={1}
+      sx={{ width: '100%', maxWidth: 400, mx: 'auto' }}>
       <Tabs
         value={language}
         onChange={(event, value) => setLanguage(value)}
@@ -69,7 +78,7 @@ export function PhonePreview() {
         <Tab value="en" label="English" />
         <Tab value="es" label="Spanish" />
       </Tabs>
-      <Stack spacing={1.5} sx={PHONE_STYLE}>
+      <Stack spacing={1.5} tabIndex={0} sx={PHONE_STYLE}>
         <Box sx={CAMERA_STYLE} />
         <NotificationPreview title={title} body={body} />
         <Typography variant="subtitle2" color="textSecondary" sx={{ mt: 1, mb: -0.5 }}>
@@ -77,9 +86,8 @@ export function PhonePreview() {
         </Typography>
         <SeverityCard appearance={SEVERITIES[values.severity] ?? NO_SEVERITY}>
           <UserText variant="subtitle1">{title}</UserText>
-          <UserText variant="body2" maxLineCount={9}>
-            {body}
-          </UserText>
+          <AlertBody body={body} variant="body2" />
+          <AlertPhoto alert={values} />
         </SeverityCard>
       </Stack>
     </Stack>

@@ -19,16 +19,20 @@ import { AudienceSummary } from '../composer/AudienceSummary.jsx';
 import { ExpiryField, getExpiryTime } from '../composer/ExpiryField.jsx';
 import { ModeBanner } from '../composer/ModeBanner.jsx';
 import { useSendAlert } from '../composer/useSendAlert.js';
-import { AlertTextFields } from '../text/AlertTextFields.jsx';
-import { PlaceholderFields } from '../text/PlaceholderFields.jsx';
+import { TemplatePicker } from '../templates/TemplatePicker.jsx';
+import { FIELD_COLUMNS_STYLE } from '../text/AlertTextFields.jsx';
+import { BuildingField } from '../text/BuildingField.jsx';
+import { MessageFields } from '../text/MessageFields.jsx';
 import { createTextFormSchema, listPlaceholderIssues } from '../text/textFormSchema.js';
-import { createTextValues, fillText } from '../text/textValues.js';
+import { createBuildingValues, createTextValues, fillText } from '../text/textValues.js';
+import { useAlertSchema } from '../text/useAlertValues.js';
 
 const formSchema = createTextFormSchema({
   requestSchema: followUpSchema,
   createRequest: (values) => ({
     ...values,
     ...fillText(values),
+    buildingId: values.building?.id ?? values.buildingId,
     expiresAt: values.kind === 'update' ? getExpiryTime(values.expiry) : null,
   }),
   listIssues: listPlaceholderIssues,
@@ -63,19 +67,28 @@ function OpenHelpRequests() {
   );
 }
 
-/** Sends a follow-up of `kind` to the original `alert` at `path`, starting from `text`. */
+/**
+ * Sends a follow-up of `kind` to the original `alert` at `path`, starting from `text`. `templates`
+ * are the texts to choose from, of which `text` is the first.
+ */
 export function FollowUpDialog({
   alert,
   kind,
   text,
+  templates = [],
   expiresAt,
   initialExpiry = expiresAt ?? DEFAULT_ALERT_DURATION_MS,
   path,
   onSent,
   onClose,
 }) {
-  const { form, isRestored, discardDraft } = useDraftForm(`${path}:${kind}`, formSchema, {
+  const schema = useAlertSchema(formSchema);
+  const { form, isRestored, discardDraft } = useDraftForm(`${path}:${kind}`, schema, {
     ...createTextValues(text),
+    ...createBuildingValues(alert.followUps.at(-1) ?? alert),
+    campusIds: alert.campusIds,
+    allCampuses: alert.campusIds.length === 0,
+    templateId: templates[0]?.id,
     kind,
     expiry: initialExpiry,
   });
@@ -106,9 +119,14 @@ export function FollowUpDialog({
       <ModeBanner mode={alert.mode} />
       <AudienceSummary alert={alert} extraFacts={{ About: alert.title }} />
       {kind === 'allClear' && <OpenHelpRequests />}
-      <PlaceholderFields />
-      <AlertTextFields />
-      {kind === 'update' && <ExpiryField expiresAt={expiresAt} />}
+      {templates.length > 1 && <TemplatePicker templates={templates} />}
+      <MessageFields />
+      {kind === 'update' && (
+        <Box sx={FIELD_COLUMNS_STYLE}>
+          <BuildingField />
+          <ExpiryField expiresAt={expiresAt} />
+        </Box>
+      )}
       <AttemptNotice attempt={attempt} />
     </FormDialogFrame>
   );

@@ -1,7 +1,7 @@
 import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
 
 import { FollowUpDialog } from './FollowUpDialog.jsx';
-import { createFollowUpText } from './followUpText.js';
+import { createFollowUpText, listAllClearTemplates } from './followUpText.js';
 import { getServerNow } from '../../live/serverClock.js';
 import { useTemplates } from '../templates/useTemplates.js';
 
@@ -15,11 +15,13 @@ export function PrefilledFollowUpDialog({ alert, kind, onClose }) {
   if (kind === 'allClear' && !templatesQuery.isFetched) {
     return null;
   }
+  const templates = kind === 'allClear' ? listAllClearTemplates(alert, templatesQuery.data) : [];
   return (
     <FollowUpDialog
       alert={alert}
       kind={kind}
-      text={createFollowUpText(alert, kind, templatesQuery.data)}
+      text={templates[0] ?? createFollowUpText(alert, kind)}
+      templates={templates}
       expiresAt={alert.status === 'active' ? expiresAt : null}
       initialExpiry={isEndingSoon ? HOUR_MS : expiresAt}
       path={`/staff/alerts/${alert.id}/updates`}

@@ -4,8 +4,10 @@ import { applyTranslation, truncateText } from '@quadlight/common/text.js';
 
 import { mapText } from '../text/textValues.js';
 
-// Used when the district has deleted its all-clear template.
-const ALL_CLEAR_TEXT = {
+// Speaks of no danger, so that it also suits a closure.
+const NEUTRAL_ALL_CLEAR = {
+  id: 'neutral',
+  name: 'Back to normal',
   title: 'All clear',
   body: 'The situation is over. You can return to your normal activities.',
   translations: {
@@ -38,14 +40,8 @@ function createUpdateText(alert) {
   return { title: 'Update', body, translations: { es } };
 }
 
-/** Returns the prefilled text of a follow-up, whose title names the original `alert`. */
-export function createFollowUpText(alert, kind, templates = []) {
-  const { translations, ...englishText } = {
-    update: createUpdateText(alert),
-    allClear: templates.find((template) => template.kind === 'allClear') ?? ALL_CLEAR_TEXT,
-    cancel: CANCEL_TEXT,
-  }[kind];
-
+/** Returns the text of a follow-up with a title that also names the original `alert`. */
+function addSubject({ translations, ...englishText }, alert) {
   function appendSubject({ title, body }, language) {
     const subject = applyTranslation(getUnlabeledText(alert), language).title;
     return { title: truncateText(`${title}: ${subject}`, ALERT_TITLE_MAX_LENGTH), body };
@@ -55,4 +51,24 @@ export function createFollowUpText(alert, kind, templates = []) {
     ...appendSubject(englishText, 'en'),
     translations: { es: translations.es && appendSubject(translations.es, 'es') },
   };
+}
+
+/** Returns the prefilled text of an update or a cancellation. */
+export function createFollowUpText(alert, kind) {
+  return addSubject(kind === 'update' ? createUpdateText(alert) : CANCEL_TEXT, alert);
+}
+
+/**
+ * Returns the all-clear templates as worded for `alert`. The first is the default: one of the alert's
+ * Clery category, or else the neutral one.
+ */
+export function listAllClearTemplates(alert, templates = []) {
+  const allClears = templates.filter(({ kind }) => kind === 'allClear');
+  // An emergency drill has the category 'test', and practices the emergency's all-clear.
+  const category = alert.severity === 'emergency' ? 'emergencyNotification' : alert.cleryCategory;
+  const matches = allClears.filter(({ cleryCategory }) => cleryCategory === category);
+  return Array.from(new Set([...matches, NEUTRAL_ALL_CLEAR, ...allClears]), (template) => ({
+    ...template,
+    ...addSubject(template, alert),
+  }));
 }

@@ -6,6 +6,8 @@ import { Navigate, useParams } from 'react-router';
 import { ClerySection } from './ClerySection.jsx';
 import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
 import { MailResults } from './MailResults.jsx';
+import { PhotoSection } from './PhotoSection.jsx';
+import { TipsSection } from './TipsSection.jsx';
 import { useCampusName } from '../../api/directory.js';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { Page } from '../../components/layout/Page.jsx';
@@ -25,10 +27,12 @@ import {
 import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
 import { PrefilledFollowUpDialog } from '../followUps/PrefilledFollowUpDialog.jsx';
 import { AlertText } from '../text/AlertText.jsx';
+import { usePublishedGuides } from '../text/useAlertValues.js';
 
 function AlertRecord({ alert }) {
   const { formatDateTime } = useTimeFormat();
   const getCampusName = useCampusName();
+  const guide = usePublishedGuides().find(({ id }) => id === alert.guideId);
   return (
     <Section
       title={FOLLOW_UPS[alert.kind]?.label ?? 'Original alert'}
@@ -39,6 +43,8 @@ function AlertRecord({ alert }) {
           To: describeAudience(alert, getCampusName),
           Sent: formatDateTime(alert.sentAt),
           By: alert.authorName,
+          Building: alert.buildingName,
+          Guide: guide?.title,
           'Active until': !isClosingKind(alert.kind) && formatDateTime(alert.expiresAt),
           'Clery category': CLERY_CATEGORIES[alert.cleryCategory].label,
         }}
@@ -70,6 +76,8 @@ function AlertThread({ alert }) {
       {[alert, ...alert.followUps].reverse().map((threadAlert) => (
         <AlertRecord key={threadAlert.id} alert={threadAlert} />
       ))}
+      {alert.photoId && <PhotoSection alert={alert} />}
+      <TipsSection alertId={alert.id} />
       <Typography variant="body2" color="textSecondary">
         “Relay accepted” counts the pushes that the push relay took, which may not have arrived.
         “Waiting” pushes go out as soon as the relay takes them, so you do not need to send again.

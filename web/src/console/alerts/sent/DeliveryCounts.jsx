@@ -18,8 +18,14 @@ function Count({ count, label, color }) {
 }
 
 export function DeliveryCounts({ delivery }) {
-  const { targetCount, pushAcceptedCount, pushWaitingCount, pushFailedCount, receivedCount } =
-    delivery;
+  const {
+    targetCount,
+    pushTargetCount,
+    pushAcceptedCount,
+    pushWaitingCount,
+    pushFailedCount,
+    receivedCount,
+  } = delivery;
   return (
     <Stack
       component="ul"
@@ -34,6 +40,7 @@ export function DeliveryCounts({ delivery }) {
         listStyle: 'none',
       }}>
       <Count count={targetCount} label="targeted" />
+      {pushTargetCount !== null && <Count count={pushTargetCount} label="can be pushed" />}
       <Count count={pushAcceptedCount} label="relay accepted" />
       {pushWaitingCount > 0 && (
         <Count count={pushWaitingCount} label="waiting" color="warning.main" />

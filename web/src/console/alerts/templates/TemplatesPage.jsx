@@ -1,13 +1,14 @@
 import { mdiFileDocumentEditOutline } from '@mdi/js';
 import { Box, Typography } from '@mui/material';
+import { listPlaceholders } from '@quadlight/common/placeholders.js';
 import { alertTemplateSchema } from '@quadlight/common/schemas/alerts.js';
+import { useWatch } from 'react-hook-form';
 
 import { TEMPLATES_PATH, useTemplates } from './useTemplates.js';
 import { AddButton } from '../../components/buttons/AddButton.jsx';
 import { DeleteButton } from '../../components/buttons/DeleteButton.jsx';
 import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
-import { FormChoices } from '../../components/forms/FormChoices.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { listOptions } from '../../components/forms/selectOptions.js';
 import { useSaveRecord } from '../../components/forms/useSaveRecord.js';
@@ -15,10 +16,12 @@ import { Introduction } from '../../components/layout/Introduction.jsx';
 import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
+import { GuideField } from '../GuideField.jsx';
+import { SeverityChoices } from '../SeverityChoices.jsx';
 import { CLERY_CATEGORIES, FOLLOW_UPS, SEVERITIES } from '../alertLabels.js';
 import { AlertTextFields, FIELD_COLUMNS_STYLE } from '../text/AlertTextFields.jsx';
-import { createTextFormSchema } from '../text/textFormSchema.js';
-import { createTextValues, mapText } from '../text/textValues.js';
+import { createFieldIssue, createTextFormSchema, listTextEntries } from '../text/textFormSchema.js';
+import { createTextValues, formatPlaceholders, mapText } from '../text/textValues.js';
 
 const EMPTY_SETTINGS = { name: '', kind: 'alert', severity: '', cleryCategory: '' };
 const KIND_OPTIONS = [
@@ -26,10 +29,36 @@ const KIND_OPTIONS = [
   { value: 'allClear', label: 'An all clear' },
 ];
 
+/** A placeholder that only the Spanish has, such as {{edificio}}, would be a second field to fill. */
+function listUnmatchedPlaceholderIssues(values) {
+  const englishNames = listPlaceholders(`${values.title} ${values.body}`);
+  return listTextEntries(values)
+    .filter(([, text]) => listPlaceholders(text).some((name) => !englishNames.includes(name)))
+    .map(([field]) =>
+      createFieldIssue(field, 'Give each blank the name that it has in the English.')
+    );
+}
+
 const formSchema = createTextFormSchema({
   requestSchema: alertTemplateSchema,
-  createRequest: (values) => ({ ...values, ...mapText(values) }),
+  createRequest: (values) => ({ ...values, ...mapText(values), guideId: values.guideId || null }),
+  listIssues: listUnmatchedPlaceholderIssues,
 });
+
+function TemplateContentFields() {
+  const values = useWatch();
+  return (
+    <>
+      <Typography variant="body2" color="textSecondary">
+        Put what changes each time in double braces, with the same name in both languages.{' '}
+        {'{{building}}'} offers the campus’s buildings, and {'{{campus}}'} fills itself in. Numbered
+        lines show as steps.
+      </Typography>
+      <AlertTextFields values={values} isTemplate />
+      {values.kind === 'alert' && <GuideField />}
+    </>
+  );
+}
 
 /** Edits `template`, or creates one when it is absent. */
 function TemplateDialog({ template, onClose }) {
@@ -58,12 +87,8 @@ function TemplateDialog({ template, onClose }) {
           options={listOptions(CLERY_CATEGORIES)}
         />
       </Box>
-      <FormChoices name="severity" label="Severity" choices={SEVERITIES} />
-      <Typography variant="body2" color="textSecondary">
-        Put what changes each time in double braces, such as {'{{building}}'}, with the same name in
-        both languages. The sender must fill it in.
-      </Typography>
-      <AlertTextFields />
+      <SeverityChoices />
+      <TemplateContentFields />
     </FormDialog>
   );
 }
@@ -76,7 +101,7 @@ function TemplateRow({ template, onEdit }) {
       icon={icon}
       tone={tone}
       title={name}
-      subtitle={`${label} · ${title} · ${translations.es ? 'English and Spanish' : 'English only'}`}
+      subtitle={`${label} · ${formatPlaceholders(title)} · ${translations.es ? 'English and Spanish' : 'English only'}`}
       onClick={onEdit}
       actions={
         <DeleteButton name={name} listPath={TEMPLATES_PATH} id={id}>

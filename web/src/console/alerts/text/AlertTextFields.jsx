@@ -1,8 +1,16 @@
-import { Alert, Box, Button, Stack } from '@mui/material';
+import { Box, Stack } from '@mui/material';
 import { ALERT_BODY_MAX_LENGTH, ALERT_TITLE_MAX_LENGTH } from '@quadlight/common/limits.js';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 
-import { EMPTY_TEXT, fillText, isTranslationStale } from './textValues.js';
+import { StaleNotice } from './StaleNotice.jsx';
+import {
+  EMPTY_TEXT,
+  fillText,
+  formatPlaceholders,
+  isTranslationStale,
+  listTextPlaceholders,
+  parsePlaceholders,
+} from './textValues.js';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
 
 export const FIELD_COLUMNS_STYLE = {
@@ -17,11 +25,10 @@ const TITLE_PROPS = {
   multiline: true,
   onKeyDown: (event) => event.key === 'Enter' && event.preventDefault(),
 };
-const BODY_PROPS = { maxLength: ALERT_BODY_MAX_LENGTH, multiline: true, minRows: 3, maxRows: 12 };
+const BODY_PROPS = { maxLength: ALERT_BODY_MAX_LENGTH, multiline: true, minRows: 3, maxRows: 14 };
 
-function StaleTranslationNotice() {
+function StaleTranslationNotice({ values }) {
   const { setValue, clearErrors } = useFormContext();
-  const values = useWatch();
   const { field, fieldState } = useController({ name: 'translatedFrom' });
   const { ref, onChange } = field;
 
@@ -39,32 +46,55 @@ function StaleTranslationNotice() {
     return null;
   }
   return (
-    <Alert ref={ref} tabIndex={-1} severity={fieldState.invalid ? 'error' : 'warning'}>
-      <strong>The English changed after the Spanish was written.</strong> Update the Spanish, or
-      choose one of these to continue.
-      <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, mt: 0.5, p: 0.75 }}>
-        <Button size="small" variant="outlined" onClick={removeSpanish}>
-          Use English only
-        </Button>
-        <Button size="small" variant="outlined" onClick={confirmSpanish}>
-          The Spanish is still right
-        </Button>
-      </Stack>
-    </Alert>
+    <StaleNotice
+      ref={ref}
+      isInvalid={fieldState.invalid}
+      removeLabel="Use English only"
+      onRemove={removeSpanish}
+      onConfirm={confirmSpanish}
+    />
   );
 }
 
-export function AlertTextFields() {
+/** Shows each of `placeholderNames` as "[name]", and stores it as a placeholder. */
+function PlaceholderTextField({ name, placeholderNames, onEdit, ...fieldProps }) {
+  const { field } = useController({ name });
+
+  function handleChange(event) {
+    field.onChange(parsePlaceholders(event.target.value, placeholderNames));
+    onEdit?.();
+  }
+
+  return (
+    <FormTextField
+      {...fieldProps}
+      name={name}
+      value={formatPlaceholders(field.value, placeholderNames)}
+      onChange={handleChange}
+    />
+  );
+}
+
+/** `values` are those of the surrounding form. With `isTemplate`, placeholders keep their braces. */
+export function AlertTextFields({ values, isTemplate = false }) {
   const { getValues, setValue } = useFormContext();
-  const filledText = fillText(useWatch());
+  const filledText = fillText(values);
+  const placeholderNames = isTemplate
+    ? []
+    : [...values.placeholderNames, ...listTextPlaceholders(values)];
 
   function markTranslated(name) {
     setValue('translatedFrom', { ...getValues('translatedFrom'), [name]: getValues(name) });
   }
 
+  function getEnglishProps(name) {
+    return { name, placeholderNames, countedText: filledText[name] };
+  }
+
   function getSpanishProps(name) {
     return {
       name: `translations.es.${name}`,
+      placeholderNames,
       countedText: filledText.translations.es?.[name],
       onEdit: () => markTranslated(name),
       slotProps: { htmlInput: { lang: 'es' } },
@@ -75,22 +105,16 @@ export function AlertTextFields() {
     <>
       <Box sx={FIELD_COLUMNS_STYLE}>
         <Stack spacing={1.5}>
-          <FormTextField
-            name="title"
-            label="Title"
-            {...TITLE_PROPS}
-            countedText={filledText.title}
-          />
-          <FormTextField
-            name="body"
-            label="Message"
-            countedText={filledText.body}
-            {...BODY_PROPS}
-          />
+          <PlaceholderTextField label="Title" {...TITLE_PROPS} {...getEnglishProps('title')} />
+          <PlaceholderTextField label="Message" {...BODY_PROPS} {...getEnglishProps('body')} />
         </Stack>
         <Stack spacing={1.5}>
-          <FormTextField label="Spanish title" {...TITLE_PROPS} {...getSpanishProps('title')} />
-          <FormTextField
+          <PlaceholderTextField
+            label="Spanish title"
+            {...TITLE_PROPS}
+            {...getSpanishProps('title')}
+          />
+          <PlaceholderTextField
             label="Spanish message"
             helperText="If empty, everyone gets the English."
             {...BODY_PROPS}
@@ -98,7 +122,7 @@ export function AlertTextFields() {
           />
         </Stack>
       </Box>
-      <StaleTranslationNotice />
+      <StaleTranslationNotice values={values} />
     </>
   );
 }

@@ -1,14 +1,44 @@
+import { hasMalformedPlaceholder } from '@quadlight/common/placeholders.js';
 import * as z from 'zod';
 
-import { isTranslationStale, listUnfilledPlaceholders } from './textValues.js';
+import {
+  hasPartialPlaceholder,
+  isTranslationStale,
+  listStalePlaceholders,
+  listUnfilledPlaceholders,
+} from './textValues.js';
 
-function createFieldIssue(field, message) {
-  return { code: 'custom', path: [field], message };
+export function createFieldIssue(field, message) {
+  return { code: 'custom', path: field.split('.'), message };
+}
+
+/** Returns `[field, text]` for each of the form's four texts. */
+export function listTextEntries({ title, body, translations: { es } }) {
+  return Object.entries({
+    title,
+    body,
+    'translations.es.title': es.title,
+    'translations.es.body': es.body,
+  });
 }
 
 export function listPlaceholderIssues(values) {
-  const isFilled = listUnfilledPlaceholders(values).length === 0;
-  return isFilled ? [] : [createFieldIssue('placeholderValues', 'Fill this in.')];
+  // A template that release 1.0.0 stored can have a malformed placeholder, such as "{building}".
+  const isBroken = (text) =>
+    hasPartialPlaceholder(text, values.placeholderNames) ||
+    (Boolean(values.templateId) && hasMalformedPlaceholder(text));
+  const issues = listTextEntries(values)
+    .filter(([, text]) => isBroken(text))
+    .map(([field]) =>
+      createFieldIssue(field, 'Part of a blank is left here. Replace it with your words.')
+    );
+  if (listUnfilledPlaceholders(values).length > 0) {
+    issues.push(createFieldIssue('placeholderValues', 'Fill this in.'));
+  }
+  if (listStalePlaceholders(values).length > 0) {
+    issues.push(createFieldIssue('placeholderSources', 'Check the Spanish first.'));
+  }
+  return issues;
 }
 
 /**

@@ -2,18 +2,27 @@ import { fillPlaceholders, listPlaceholders } from '@quadlight/common/placeholde
 
 export const EMPTY_TEXT = { title: '', body: '' };
 
+const NO_PLACEHOLDER_VALUES = { en: {}, es: {} };
+
 /**
  * Returns the form values for the text of an alert, a template or a draft. `translatedFrom` is the
- * English that the Spanish was last written for or checked against.
+ * English that the Spanish was last written for or checked against, and `placeholderSources` is the
+ * same for each placeholder's value. `placeholderNames` are those of the unedited text.
  */
 export function createTextValues({ title, body, translations } = EMPTY_TEXT) {
+  const text = { title, body, translations: { es: { ...EMPTY_TEXT, ...translations?.es } } };
   return {
-    title,
-    body,
-    translations: { es: { ...EMPTY_TEXT, ...translations?.es } },
+    ...text,
     translatedFrom: { title, body },
-    placeholderValues: { en: {}, es: {} },
+    placeholderNames: listTextPlaceholders(text),
+    placeholderValues: NO_PLACEHOLDER_VALUES,
+    placeholderSources: {},
   };
+}
+
+/** Returns the form values for the building of a sent or scheduled alert. */
+export function createBuildingValues({ buildingId, buildingName }) {
+  return { buildingId, placeholderValues: { en: { building: buildingName ?? '' }, es: {} } };
 }
 
 export function hasSpanishText({ translations: { es } }) {
@@ -49,17 +58,49 @@ export function getPlaceholderValue(valuesByName, name) {
 }
 
 export function listUnfilledPlaceholders(values) {
-  return listTextPlaceholders(values).filter(
-    (name) => !getPlaceholderValue(values.placeholderValues.en, name).trim()
+  const sources = [values.placeholderValues.en, values.placeholderDefaults.en];
+  return listTextPlaceholders(values).filter((name) =>
+    sources.every((valuesByName) => !getPlaceholderValue(valuesByName, name).trim())
   );
 }
 
-/** A placeholder without a Spanish value gets its English one. */
+/** Returns the placeholders whose English value changed after their Spanish one was written. */
+export function listStalePlaceholders(values) {
+  const { placeholderValues, placeholderSources } = values;
+  return listTextPlaceholders(values).filter((name) => {
+    const getText = (valuesByName) => getPlaceholderValue(valuesByName, name).trim();
+    const sourceText = getText(placeholderSources);
+    const isChanged = sourceText !== '' && sourceText !== getText(placeholderValues.en);
+    return isChanged && hasSpanishText(values) && getText(placeholderValues.es) !== '';
+  });
+}
+
+/** A placeholder gets its value in the text's language, or else its English one, or its default. */
 export function fillText(values) {
-  const { placeholderValues } = values;
-  return mapText(values, (text, language) =>
-    fillPlaceholders(fillPlaceholders(text, placeholderValues[language]), placeholderValues.en)
-  );
+  const { placeholderValues, placeholderDefaults = NO_PLACEHOLDER_VALUES } = values;
+  return mapText(values, (text, language) => {
+    const sources = [
+      placeholderValues[language],
+      placeholderValues.en,
+      placeholderDefaults[language],
+    ];
+    return sources.reduce((filledText, source) => fillPlaceholders(filledText, source), text);
+  });
+}
+
+/** Returns `text` as a sender sees it, with each of the placeholders `names` as "[name]". */
+export function formatPlaceholders(text, names = listPlaceholders(text)) {
+  return fillPlaceholders(text, Object.fromEntries(names.map((name) => [name, `[${name}]`])));
+}
+
+/** The inverse of formatPlaceholders. */
+export function parsePlaceholders(text, names) {
+  return names.reduce((result, name) => result.split(`[${name}]`).join(`{{${name}}}`), text);
+}
+
+/** Detects what an edit left of a formatted placeholder, such as "[building". */
+export function hasPartialPlaceholder(text, names) {
+  return names.some((name) => text.includes(`[${name}`) || text.includes(`${name}]`));
 }
 
 export function isSameText(first, second) {

@@ -43,9 +43,17 @@ export function ChoicePill({ label, icon, tone = 'primary', ...controlProps }) {
   );
 }
 
-/** Radio buttons for the field `name`. `choices` maps each value to `{label, icon, tone}`. */
-export function FormChoices({ name, label, choices }) {
+/**
+ * Radio buttons for the field `name`. `choices` maps each value to `{label, icon, tone}`.
+ * `onBeforeChange(value)` runs while the form still has the previous value.
+ */
+export function FormChoices({ name, label, choices, onBeforeChange }) {
   const { field, fieldState } = useController({ name });
+
+  function selectValue(value) {
+    onBeforeChange?.(value);
+    field.onChange(value);
+  }
 
   return (
     <ChoiceGroup label={label} error={fieldState.error}>
@@ -57,7 +65,7 @@ export function FormChoices({ name, label, choices }) {
           icon={choice.icon}
           tone={choice.tone}
           checked={field.value === value}
-          onChange={() => field.onChange(value)}
+          onChange={() => selectValue(value)}
           control={<Radio slotProps={{ input: { ref: index === 0 ? field.ref : undefined } }} />}
         />
       ))}

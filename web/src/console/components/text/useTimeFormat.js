@@ -17,6 +17,16 @@ function createTimeFormat(timeZone) {
     formatDateTime,
     /** Includes the seconds and the time zone's name. */
     formatTimestamp: createFormatter({ dateStyle: 'medium', timeStyle: 'long' }),
+    /** Includes the weekday and the time zone's name, so that a wrong day or hour stands out. */
+    formatSendTime: createFormatter({
+      weekday: 'long',
+      year: 'numeric',
+      month: 'short',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZoneName: 'short',
+    }),
     /** Omits the date when `time` is today. */
     formatRecentTime: (time) =>
       formatDate(time) === formatDate(getServerNow()) ? formatTime(time) : formatDateTime(time),
