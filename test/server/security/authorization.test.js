@@ -74,7 +74,8 @@ for (const { method, url, name } of listRoutes(server)) {
     const callers = await listAdmittedCallers(owner, async (client, callerName) => {
       const body = method === 'GET' ? undefined : createValidBody();
       const { code } = (await client.sendRequest(method, owner.fillPath(url), body)).body;
-      const isHidden = code === 'not_found' && DEVICES.includes(callerName) && url.includes(':id');
+      const isOwnedRecord = url.includes(':id') && expectedCallers !== EVERYONE;
+      const isHidden = code === 'not_found' && DEVICES.includes(callerName) && isOwnedRecord;
       return code !== 'unauthorized' && code !== 'forbidden' && !isHidden;
     });
 

@@ -13,6 +13,7 @@ async function composeTest(page) {
   await page.getByRole('link', { name: 'Send a test' }).click();
   await getButton(page, 'Lockdown').click();
   await getBuildingField(page).fill('Science');
+  await getField(page, 'Campus').fill('North Campus');
 }
 
 test.beforeEach(({ openConsole }) => openConsole('/alerts/test-phones'));

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
@@ -7,6 +8,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export function startScheduler(context, tasks) {
   const controller = new AbortController();
   const { signal } = controller;
+  // Each sleeping task listens to `signal`, and Node warns above 10 listeners.
+  setMaxListeners(tasks.length, signal);
 
   async function repeatTask({ runTask, intervalMs }) {
     while (!signal.aborted) {
