@@ -20,7 +20,8 @@ test("Emergency Options has a contact's Spanish name and description", async () 
 
   await pressButton('Emergencia');
 
-  expect(await screen.findByRole('button', { name: /Consejería.*Confidencial/ })).toBeOnTheScreen();
+  const contact = await screen.findByRole('button', { name: /Consejería/ });
+  expect(contact).toHaveTextContent(/Confidencial/);
 });
 
 test('the override changes the open screen and reaches the server', async () => {

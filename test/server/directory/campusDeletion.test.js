@@ -200,6 +200,12 @@ test('a phone that chooses a deleted campus is told its successor', async () => 
   expectFields(body, { code: 'unknown_campus', successorIds: { [campusId]: 'south' } });
 });
 
+test("/contacts lists the successor's contacts for a deleted campus", async () => {
+  const { body } = await visitor.get(`/contacts?campus=${await createDeletedCampus('south')}`);
+
+  expectFields(body[0], { campusId: 'south', kind: 'police' });
+});
+
 test('a new campus can take the id of a deleted one', async () => {
   const id = await createCampus({ id: await createDeletedCampus() });
 

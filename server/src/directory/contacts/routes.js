@@ -13,6 +13,7 @@ import {
 } from '../../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
 import { createRecord } from '../../records/editor.js';
+import { resolveCampusIds } from '../campuses/service.js';
 
 const RECORD_TYPE = { table: 'contacts', subject: 'contact', resource: 'contacts' };
 
@@ -21,9 +22,10 @@ const orderSchema = z.object({ contactIds: z.array(idSchema).max(500) });
 
 export function registerContactRoutes(app, context) {
   app.get('/contacts', PUBLIC, ({ query }, reply) =>
-    sendCachedList(context, reply, 'contacts', () =>
-      listContacts(context.pool, campusFilterSchema.parse(query.campus))
-    )
+    sendCachedList(context, reply, 'contacts', async () => {
+      const campusIds = campusFilterSchema.parse(query.campus);
+      return listContacts(context.pool, await resolveCampusIds(context.pool, campusIds));
+    })
   );
 
   app.post('/staff/contacts', async ({ staffUser, body }, reply) => {

@@ -44,7 +44,7 @@ function detectFilter({ columnNames, records }, layer) {
     .filter((column) => valuePattern && KIND_COLUMN_PATTERN.test(normalizeColumnName(column)))
     .map((column) => {
       const valueCounts = countValues(records, column) ?? [];
-      const matches = valueCounts.filter(({ value }) => valuePattern.test(value));
+      const matches = valueCounts.filter(({ value }) => valuePattern.test(value.normalize('NFKC')));
       const rowCount = matches.reduce((total, { count }) => total + count, 0);
       return { filter: { column, values: matches.map(({ value }) => value) }, rowCount };
     });
