@@ -70,6 +70,7 @@ const RECORD_TYPES_BY_SUBJECT = { conversation: 'chat', helpRequest: 'helpReques
 const LABELS = {
   aed: 'AED',
   admin: 'Administrator',
+  appStoreUrl: 'App Store link',
   body: 'Message',
   bodyMarkdown: 'Text',
   chatRetentionMonths: 'Chats kept for',
@@ -85,6 +86,7 @@ const LABELS = {
   nonEmergency: 'Non-emergency',
   received: 'New',
   reportedAt: 'Threat reported',
+  playStoreUrl: 'Google Play link',
   tipRetentionMonths: 'Tips kept for',
 };
 

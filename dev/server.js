@@ -1,4 +1,5 @@
 import fastifyCors from '@fastify/cors';
+import { STALE_SINCE_HEADER } from '@quadlight/common/staleResponses.js';
 
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
 import { seedCampusMaps } from './demo/campusMaps.js';
@@ -49,7 +50,7 @@ async function allowPreviewOrigin(app) {
   await app.register(fastifyCors, {
     origin: ['localhost', '127.0.0.1'].map((host) => `http://${host}:${PREVIEW_PORT}`),
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag'],
+    exposedHeaders: ['etag', STALE_SINCE_HEADER],
   });
   app.addHook('onSend', async (request, reply) => {
     reply.header('cross-origin-resource-policy', 'cross-origin');

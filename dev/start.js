@@ -55,6 +55,8 @@ Quadlight is running. Press Ctrl-C to stop.
 
   App preview     http://localhost:${PREVIEW_PORT}
   Staff console   ${serverUrl}/console
+  Status page     ${serverUrl}/
+  Display         ${serverUrl}/display?campus=north
   Metro (phone)   http://localhost:${METRO_PORT}
 
   Admin           ${ADMIN_LOGIN.email}

@@ -7,6 +7,11 @@ const pagePaths = readdirSync(import.meta.dirname)
   .filter((fileName) => fileName.endsWith('.html'))
   .map((fileName) => path.join(import.meta.dirname, fileName));
 
+// The server renders these pages, and finds their scripts and styles in the manifest.
+const scriptPaths = ['status', 'display'].map((name) =>
+  path.join(import.meta.dirname, 'src', name, 'main.js')
+);
+
 export default defineConfig({
   plugins: [react()],
   build: {
@@ -16,6 +21,7 @@ export default defineConfig({
     assetsInlineLimit: 0,
     // The dispatcher pages are one chunk, so that an open console needs no file after a deployment.
     chunkSizeWarningLimit: 1000,
-    rolldownOptions: { input: pagePaths },
+    manifest: true,
+    rolldownOptions: { input: [...pagePaths, ...scriptPaths] },
   },
 });

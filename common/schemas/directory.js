@@ -53,6 +53,12 @@ export const retentionSchema = z.object({
   helpRequestRetentionMonths: retentionMonthsSchema,
 });
 
+// Empty text removes the link.
+const storeUrlSchema = createTextSchema(0, 500)
+  .transform((text) => text || null)
+  .pipe(z.url({ protocol: /^https$/, hostname: z.regexes.domain, normalize: true }).nullable())
+  .nullish();
+
 export const districtSchema = z.object({
   name: nameSchema,
   timeZone: nameSchema.refine(
@@ -63,6 +69,8 @@ export const districtSchema = z.object({
   closedDates: z.array(z.iso.date()).max(500),
   publicEmergencyNumber: directoryPhoneSchema,
   dutyMailbox: emailSchema,
+  appStoreUrl: storeUrlSchema,
+  playStoreUrl: storeUrlSchema,
   ...retentionSchema.partial().shape,
 });
 

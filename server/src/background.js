@@ -4,13 +4,16 @@ import { MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { pushAlertBatch } from './alerts/delivery/service.js';
 import { mailAlert } from './alerts/mails/service.js';
 import { deleteUnusedAlertPhotos } from './alerts/photos/service.js';
+import { loadPublicSnapshot } from './alerts/publicPages/service.js';
 import { sendDueAlerts } from './alerts/scheduled/service.js';
 import { forwardAlert } from './alerts/service.js';
+import { loadCampusAreas } from './cap/campusAreas.js';
 import { deleteOldCapMessages } from './cap/inbound/service.js';
 import { deleteOldMailDeliveries } from './channels/mail/service.js';
 import { pushReply } from './channels/push/replyPush.js';
 import { probeChannels } from './channels/status/service.js';
 import { reauthenticateDevices } from './devices/authentication.js';
+import { loadDistrict } from './directory/district/service.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
 import { storeClosingPlaces } from './helpRequests/closingPlaces/service.js';
 import { forwardHelpRequest } from './helpRequests/views.js';
@@ -30,8 +33,23 @@ async function resyncConnections(context) {
   context.hub.sendFrame([PRESENCE_TOPIC, DEVICES_TOPIC], { type: 'resync' });
 }
 
+/** Caches what the public pages and feeds need if the database goes down before anyone asks. */
+function warmPublicCache(context) {
+  return Promise.all([
+    loadPublicSnapshot(context),
+    loadDistrict(context),
+    loadCampusAreas(context),
+  ]);
+}
+
+async function handleNewAlert(context, event) {
+  await forwardAlert(context, event);
+  // A rejection would send the frame again. warmPublicCache retries, and logs the failure.
+  await loadPublicSnapshot(context).catch(() => {});
+}
+
 const EVENT_HANDLERS = {
-  'alert:new': forwardAlert,
+  'alert:new': handleNewAlert,
   'helpRequest:changed': forwardHelpRequest,
   'walk:changed': forwardWalk,
   'jobs:queued': ({ jobs }, { queueName }) => jobs.wakeWorker(queueName),
@@ -55,6 +73,7 @@ export const PERIODIC_TASKS = [
   { runTask: queueDutyDigest, intervalMs: 2 * SECOND_MS },
   { runTask: renewPresence, intervalMs: 5 * SECOND_MS },
   { runTask: storeClosingPlaces, intervalMs: 5 * SECOND_MS },
+  { runTask: warmPublicCache, intervalMs: 5 * SECOND_MS },
   { runTask: renewConnectedSessions, intervalMs: MINUTE_MS },
   { runTask: probeChannels, intervalMs: MINUTE_MS },
   { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },

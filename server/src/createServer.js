@@ -32,7 +32,7 @@ export async function createContext({ config, services, logger }) {
     listenerStatus: { isListening: false },
     processId: randomUUID(),
     hub: createHub(),
-    cache: createVersionedCache(priorityPool),
+    cache: createVersionedCache(priorityPool, services.clock),
     deviceLoaders: createDeviceLoaders(priorityPool),
     jobs: await createJobQueue({ pool: priorityPool, logger }),
   };

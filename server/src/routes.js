@@ -1,4 +1,5 @@
 import { registerAlertPhotoRoutes } from './alerts/photos/routes.js';
+import { registerPublicPageRoutes } from './alerts/publicPages/routes.js';
 import { registerAlertReceiptRoutes, registerAlertRoutes } from './alerts/routes.js';
 import { registerScheduledAlertRoutes } from './alerts/scheduled/routes.js';
 import { registerAlertTemplateRoutes } from './alerts/templates/routes.js';
@@ -53,6 +54,7 @@ const PRIORITY_ROUTES = [
   registerHelpRequestRoutes,
   registerMessageRoutes,
   registerScheduledAlertRoutes,
+  registerPublicPageRoutes,
   registerSessionRoutes,
   registerStatusRoutes,
   registerWalkMonitorRoutes,

@@ -1,4 +1,5 @@
 import { createSocketClient } from '@quadlight/common/socketClient.js';
+import { STALE_SINCE_HEADER } from '@quadlight/common/staleResponses.js';
 
 import { ApiError, toApiError } from './errors.js';
 
@@ -21,6 +22,11 @@ export function createApiClient({ httpClient, signal, token }) {
 
       if (typeof response.data === 'string' && response.data !== '') {
         throw new ApiError({ code: 'unavailable', message: 'Expected a JSON response body' });
+      }
+      // A stale response is a failure, so that it is retried and never proves that a record is gone.
+      if (response.headers[STALE_SINCE_HEADER]) {
+        const message = 'The server answered from memory, because its database did not answer';
+        throw new ApiError({ code: 'unavailable', message, staleData: response.data });
       }
       return response;
     },

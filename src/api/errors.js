@@ -28,6 +28,11 @@ export function isRetryableError(error) {
   return error instanceof ApiError && RETRYABLE_CODES.includes(error.code);
 }
 
+/** Returns the body of a response that failed only because it may be out of date, or undefined. */
+export function getStaleData(error) {
+  return error.details?.staleData;
+}
+
 export function getRetryDelayMs(error, failureCount) {
   return error.details.retryAfterMs ?? getBackoffDelayMs(failureCount);
 }

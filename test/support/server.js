@@ -2,6 +2,7 @@ import { createTestDatabase } from './database.js';
 import { restoreReleaseDump } from './releases/index.js';
 import { signInStaff } from './seed.js';
 import { acquireSeededDatabase } from './seededDatabase.js';
+import { startTcpProxy } from './tcpProxy.js';
 import { waitUntil } from './waitUntil.js';
 import { createFakePush } from '../../dev/fakePush.js';
 import { createFakeSecondFactor } from '../../dev/fakeSecondFactor.js';
@@ -22,14 +23,21 @@ function createFakeClock(startTime) {
  * Starts the real server in this process, on a database that holds only the demo district's
  * settings, campuses, contacts and two staff users. `environment` and `services` are overrides.
  * With `releaseVersion`, it starts on that release's dump instead, at the time of the dump.
+ * With `hasDatabaseProxy`, it reaches the database through `databaseProxy`, which a test can cut.
  */
-export async function startTestServer({ environment, services, releaseVersion } = {}) {
+export async function startTestServer({
+  environment,
+  services,
+  releaseVersion,
+  hasDatabaseProxy,
+} = {}) {
   const database = await (releaseVersion ? createTestDatabase() : acquireSeededDatabase());
   const dumpTime = releaseVersion && (await restoreReleaseDump(database.url, releaseVersion));
+  const databaseProxy = hasDatabaseProxy ? await startTcpProxy(database.url) : null;
   const mails = [];
   const smtpReceiver = await startSmtpReceiver((mail) => mails.push(mail));
   const settings = {
-    DATABASE_URL: database.url,
+    DATABASE_URL: (databaseProxy ?? database).url,
     PUBLIC_URL: 'http://localhost',
     SMTP_URL: smtpReceiver.url,
     ...environment,
@@ -92,7 +100,9 @@ export async function startTestServer({ environment, services, releaseVersion } 
   }
 
   async function stopServer() {
+    databaseProxy?.restoreConnections();
     await server.stop();
+    await databaseProxy?.stop();
     await Promise.all([smtpReceiver.stop(), releaseVersion ? database.drop() : database.recycle()]);
   }
 
@@ -101,6 +111,7 @@ export async function startTestServer({ environment, services, releaseVersion } 
     environment: settings,
     context,
     pool: context.pool,
+    databaseProxy,
     clock: context.clock,
     push: context.pushGateway,
     mails,

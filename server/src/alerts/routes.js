@@ -5,12 +5,14 @@ import * as z from 'zod';
 
 import { exportAlertsCsv } from './csvExport.js';
 import { describeAudience, recordReceipts } from './delivery/service.js';
+import { listStaleAlerts } from './publicPages/service.js';
 import { listPublicAlerts, listTestAlerts } from './queries.js';
 import { sendAlert, sendFollowUp } from './sending.js';
 import { toPublicAlert } from './service.js';
 import { getStaffAlert, listStaffAlerts } from './staffViews.js';
 import { resolveCampusIds } from '../directory/campuses/service.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
+import { createUnavailableError } from '../infrastructure/errors.js';
 import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
 import { campusFilterSchema, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../infrastructure/http/responses.js';
@@ -25,15 +27,32 @@ const exportSchema = z.object({
   to: z.iso.date().optional(),
 });
 
+/** Only the first page is in memory. */
+async function listStalePage(staleContext, query) {
+  const { campus, limit, before } = publicListSchema.parse(query);
+  if (before) {
+    throw createUnavailableError();
+  }
+  return (await listStaleAlerts(staleContext, campus, limit)).map(toPublicAlert);
+}
+
 export function registerAlertRoutes(app, context) {
   const { pool } = context;
 
+  async function listCurrentPage(query) {
+    const { campus, ...page } = publicListSchema.parse(query);
+    const campusIds = [...campus, ...(await resolveCampusIds(pool, campus))];
+    return (await listPublicAlerts(pool, campusIds, page)).map(toPublicAlert);
+  }
+
   app.get('/alerts', PUBLIC, ({ query }, reply) =>
-    sendCachedList(context, reply, 'alerts', async () => {
-      const { campus, ...page } = publicListSchema.parse(query);
-      const campusIds = [...campus, ...(await resolveCampusIds(pool, campus))];
-      return (await listPublicAlerts(pool, campusIds, page)).map(toPublicAlert);
-    })
+    sendCachedList(
+      context,
+      reply,
+      'alerts',
+      () => listCurrentPage(query),
+      (staleContext) => listStalePage(staleContext, query)
+    )
   );
 
   app.get('/device/test-alerts', DEVICE, async ({ device, query }) =>

@@ -3,25 +3,41 @@ import { LRUCache } from 'lru-cache';
 import { createBatchLoader } from './database/batchLoader.js';
 import { runQuery } from './database/pool.js';
 import { queryRows } from './database/rows.js';
+import { createUnavailableError } from './errors.js';
 import { publishFrame } from './realtime/events.js';
 import { DEVICES_TOPIC, STAFF_TOPIC } from './realtime/topics.js';
 
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
-/**
- * Creates a cache that is never stale: each read first loads the resource's version, in a query
- * that concurrent reads share. It does not depend on the event listener.
- */
-export function createVersionedCache(pool) {
-  const loadVersionRow = createBatchLoader('resource', () =>
-    queryRows(pool, 'SELECT resource, version FROM resource_versions')
-  );
-  const entries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
+function joinVersions(versions, resources) {
+  return Array.isArray(resources)
+    ? resources.map((resource) => versions[resource]).join()
+    : versions[resources];
+}
 
-  /** Resolves to `computeValue()`, which runs once for each `key` and version of `resource`. */
-  async function loadValue(resource, key, computeValue) {
-    const { version } = await loadVersionRow(resource);
-    const entryKey = `${resource} ${key}`;
+/**
+ * Creates a cache whose `loadValue` is never stale: each read first loads the resources' versions,
+ * in a query that concurrent reads share. It does not depend on the event listener.
+ */
+export function createVersionedCache(pool, clock) {
+  const entries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
+  let lastRead = { versions: {}, time: null };
+
+  const loadVersions = createBatchLoader('key', async ([key]) => {
+    const rows = await queryRows(pool, 'SELECT resource, version FROM resource_versions');
+    const versions = Object.fromEntries(rows.map(({ resource, version }) => [resource, version]));
+    lastRead = { versions, time: clock.getCurrentTime() };
+    return [{ key, versions }];
+  });
+
+  /**
+   * Resolves to `computeValue()`, which runs once for each `key` and version of `resources`, which
+   * is one name or a list of names.
+   */
+  async function loadValue(resources, key, computeValue) {
+    const { versions } = await loadVersions('all');
+    const version = joinVersions(versions, resources);
+    const entryKey = `${resources} ${key}`;
     const entry = entries.get(entryKey);
     if (entry?.version === version) {
       return entry.promise;
@@ -31,13 +47,34 @@ export function createVersionedCache(pool) {
     // Any client can create a response entry by varying the URL, so those count by their `body`
     // size. The other values count as 1 byte, and `max` bounds them.
     promise.then(
-      (value) => entries.set(entryKey, { version, promise }, { size: value.body?.length ?? 1 }),
+      (value) => {
+        const size = value.body?.length ?? 1;
+        entries.set(entryKey, { version, promise, isResolved: true }, { size });
+      },
       () => entries.delete(entryKey)
     );
     return promise;
   }
 
-  return { loadValue };
+  /**
+   * Returns a cache that sends no query. Its values were current at `staleSince`, when the database
+   * last answered. Any other value is a 503, also one that is known to be outdated.
+   */
+  function createStaleView() {
+    const { versions, time } = lastRead;
+    return {
+      staleSince: time,
+      async loadValue(resources, key) {
+        const entry = entries.get(`${resources} ${key}`);
+        if (!entry?.isResolved || entry.version !== joinVersions(versions, resources)) {
+          throw createUnavailableError();
+        }
+        return entry.promise;
+      },
+    };
+  }
+
+  return { loadValue, createStaleView };
 }
 
 export function invalidateResource(client, resource) {

@@ -48,6 +48,10 @@ export function createUnauthorizedError() {
   return new ApiError(401, 'unauthorized', 'Credentials are missing or invalid');
 }
 
+export function createUnavailableError() {
+  return new ApiError(503, 'unavailable', 'The database is unavailable; retry the request');
+}
+
 export function createUnknownCampusError(field) {
   return new ApiError(400, 'unknown_campus', `${field} names an unknown campus`, { field });
 }

@@ -18,6 +18,7 @@ import {
   fetchTestAlerts,
   postAlertReceipts,
 } from '../../api/alerts.js';
+import { getStaleData } from '../../api/errors.js';
 import { createScopedAtom, scheduleAction } from '../core/abortScope.js';
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
@@ -197,7 +198,15 @@ export const refreshAlerts = createSyncAction(async (store) => {
   const isSilent = store.get(isNextRefreshSilentAtom);
   store.set(isNextRefreshSilentAtom, false);
 
-  addFetchedAlerts(store, await fetchRecentAlerts(store), isSilent);
+  try {
+    addFetchedAlerts(store, await fetchRecentAlerts(store), isSilent);
+  } catch (error) {
+    // A stale list can add an alert, but must not change a stored one.
+    const storedIds = new Set(store.get(alertsAtom).map((alert) => alert.id));
+    const newAlerts = (getStaleData(error) ?? []).filter((alert) => !storedIds.has(alert.id));
+    addFetchedAlerts(store, newAlerts, isSilent);
+    throw error;
+  }
   if (store.get(isTestDeviceAtom)) {
     addFetchedAlerts(store, await fetchTestAlerts(getDeviceApi(store)), isSilent);
   }

@@ -5,7 +5,7 @@ import {
   tileSyncStatusAtom,
 } from './atoms.js';
 import { fetchChangedResource, fetchTileManifest } from '../../api/directory.js';
-import { ApiError } from '../../api/errors.js';
+import { ApiError, getStaleData } from '../../api/errors.js';
 import { abortScopeAtom } from '../core/abortScope.js';
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
@@ -16,9 +16,18 @@ import { campusIdAtom } from '../profile/selectors.js';
 function createRefreshAction(name) {
   const { cacheAtom, statusAtom } = DIRECTORY_RESOURCES[name];
   return createSyncAction(async (store) => {
-    const resource = await fetchChangedResource(getApi(store), name, store.get(cacheAtom).etag);
-    if (resource) {
-      await saveStoredValue(store, cacheAtom, resource);
+    const { etag } = store.get(cacheAtom);
+    try {
+      const resource = await fetchChangedResource(getApi(store), name, etag);
+      if (resource) {
+        await saveStoredValue(store, cacheAtom, resource);
+      }
+    } catch (error) {
+      // Stale numbers are better than none, but may be older than a stored copy.
+      if (!etag && getStaleData(error)) {
+        await saveStoredValue(store, cacheAtom, { etag: null, data: getStaleData(error) });
+      }
+      throw error;
     }
   }, statusAtom);
 }

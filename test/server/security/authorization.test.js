@@ -22,6 +22,7 @@ const ACCESS_RULES = [
   ],
   [/^GET \/(tiles\/|feeds\/|assets\/|console|w\/)/, EVERYONE],
   [/^GET \/alert-photos\//, EVERYONE],
+  [/^GET \/(a\/:alertId|display|privacy)$/, EVERYONE],
   [/^POST \/(device|tips|staff\/session|account\/[\w-]+)$/, EVERYONE],
   [/ \/walks\/:token/, EVERYONE],
   [/ \/integrations\//, []],

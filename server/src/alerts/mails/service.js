@@ -20,7 +20,7 @@ export async function queueAlertMails({ jobs }, client, alert) {
   await jobs.enqueueJobs(client, 'mail', mailJobs);
 }
 
-function formatAlertMail(alert, district) {
+function formatAlertMail(alert, district, { publicUrl }) {
   const sections = [alert, ...Object.values(alert.translations)].map(
     ({ title, body }) => `${title}\n\n${body}`
   );
@@ -29,14 +29,16 @@ function formatAlertMail(alert, district) {
     alert.campusNames.join(', ') || 'All campuses',
     format(alert.sentAt, 'PPp', { in: tz(district.timeZone) }),
   ].join(' · ');
-  return { subject: alert.title, text: [...sections, footer].join('\n\n---\n\n') };
+  const link = `Latest updates / Últimas noticias:\n${publicUrl}/a/${alert.parentId ?? alert.id}`;
+  return { subject: alert.title, text: [...sections, link, footer].join('\n\n---\n\n') };
 }
 
 export function mailAlert(context, { mailId }) {
   return deliverMail(context, mailId, async () => {
     const { alertId, address } = await findAlertMail(context.pool, mailId);
     const alert = await findDeliverableAlert(context, alertId);
-    return alert && { to: address, ...formatAlertMail(alert, await findDistrict(context.pool)) };
+    const district = await findDistrict(context.pool);
+    return alert && { to: address, ...formatAlertMail(alert, district, context.config) };
   });
 }
 

@@ -4,7 +4,8 @@ export function findDistrict(database) {
   return queryRow(
     database,
     `SELECT name, time_zone, office_hours, closed_dates, public_emergency_number, duty_mailbox,
-       tip_retention_months, chat_retention_months, help_request_retention_months
+       tip_retention_months, chat_retention_months, help_request_retention_months,
+       app_store_url, play_store_url
      FROM district`
   );
 }

@@ -6,7 +6,8 @@ import { loadDistrict, saveDistrict, sendTestMail } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
 import { parseChanges } from '../../infrastructure/http/requests.js';
-import { sendWithEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
+import { sendPossiblyStale, serializeWithEtag } from '../../infrastructure/http/responses.js';
+import { loadWithStaleFallback } from '../../infrastructure/staleFallback.js';
 
 const PUBLIC_FIELDS = [
   'name',
@@ -17,18 +18,21 @@ const PUBLIC_FIELDS = [
   'tipRetentionMonths',
   'chatRetentionMonths',
   'helpRequestRetentionMonths',
+  'appStoreUrl',
+  'playStoreUrl',
 ];
 
 export function registerDistrictRoutes(app, context) {
-  const { pool, clock } = context;
+  const { pool, clock, config } = context;
 
   app.get('/district', PUBLIC, async (request, reply) => {
-    const district = await loadDistrict(context);
+    const { value: district, staleSince } = await loadWithStaleFallback(context, loadDistrict);
     const publicDistrict = {
       ...pickFields(district, PUBLIC_FIELDS),
       isOfficeOpen: isOfficeOpen(district, clock.getCurrentTime()),
+      publicUrl: config.publicUrl,
     };
-    return sendWithEtag(reply, serializeWithEtag(publicDistrict));
+    return sendPossiblyStale(reply, { value: serializeWithEtag(publicDistrict), staleSince });
   });
 
   app.get('/staff/setup', () => findSetupProgress(pool));

@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 import { ValidatingPool } from './validatingPool.js';
-import { ApiError } from '../errors.js';
+import { createUnavailableError } from '../errors.js';
 
 // SQLSTATE classes: connection, transaction rollback, insufficient resources, operator intervention;
 // and the codes for a read-only standby and an idle transaction's timeout.
@@ -45,12 +45,7 @@ export function throwDatabaseError(error) {
   if (error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE_PATTERN.test(error.code)) {
     throw error;
   }
-  const apiError = new ApiError(
-    503,
-    'unavailable',
-    'The database is unavailable; retry the request'
-  );
-  throw Object.assign(apiError, { cause: error });
+  throw Object.assign(createUnavailableError(), { cause: error });
 }
 
 /** Runs one statement on `database`, which is a pool or a transaction's client. */

@@ -1,4 +1,7 @@
+import { STALE_SINCE_HEADER } from '@quadlight/common/staleResponses.js';
 import { hash } from 'node:crypto';
+
+import { loadWithStaleFallback } from '../staleFallback.js';
 
 /** Answers an idempotent create request: 201 the first time and 200 on a repeat. */
 export function sendCreation(reply, { record, isCreated }) {
@@ -25,10 +28,24 @@ export function sendWithEtag(reply, { body, type, etag }) {
   return reply.type(type).send(body);
 }
 
-/** Sends `listRecords()`, which runs once for each URL and version of `resource`. */
-export async function sendCachedList({ cache }, reply, resource, listRecords) {
-  const response = await cache.loadValue(resource, reply.request.url, async () =>
-    serializeWithEtag(await listRecords())
-  );
-  return sendWithEtag(reply, response);
+/** Sends a result of loadWithStaleFallback whose `value` comes from addEtag. */
+export function sendPossiblyStale(reply, { value, staleSince }) {
+  // A stale response has no ETag, because a 304 would add its header to the client's stored copy.
+  return staleSince
+    ? reply.header(STALE_SINCE_HEADER, staleSince.toISOString()).type(value.type).send(value.body)
+    : sendWithEtag(reply, value);
+}
+
+/**
+ * Sends `listRecords()`, which runs once for each URL and version of `resource`. Without the
+ * database it sends `listStaleRecords(staleContext)`, or by default the URL's last response.
+ */
+export async function sendCachedList(context, reply, resource, listRecords, listStaleRecords) {
+  const loadResponse = ({ cache }) =>
+    cache.loadValue(resource, reply.request.url, () => listRecords().then(serializeWithEtag));
+  const loadStaleResponse = listStaleRecords
+    ? (staleContext) => listStaleRecords(staleContext).then(serializeWithEtag)
+    : loadResponse;
+  const result = await loadWithStaleFallback(context, loadResponse, loadStaleResponse);
+  return sendPossiblyStale(reply, result);
 }

@@ -32,6 +32,8 @@ const AUDITED_FIELDS = {
     'closedDates',
     'publicEmergencyNumber',
     'dutyMailbox',
+    'appStoreUrl',
+    'playStoreUrl',
     'tipRetentionMonths',
     'chatRetentionMonths',
     'helpRequestRetentionMonths',

@@ -5,6 +5,7 @@ import {
   mdiConnection,
   mdiHistory,
   mdiMap,
+  mdiWeb,
 } from '@mdi/js';
 
 import { createLazyComponent } from '../../ui/createLazyComponent.js';
@@ -35,6 +36,15 @@ export const ADMIN_PAGES = [
     Component: createLazyComponent(
       () => import('./integrations/IntegrationsPage.jsx'),
       'IntegrationsPage'
+    ),
+  },
+  {
+    path: 'public-pages',
+    label: 'Public pages',
+    icon: mdiWeb,
+    Component: createLazyComponent(
+      () => import('./publicPages/PublicPagesPage.jsx'),
+      'PublicPagesPage'
     ),
   },
   {

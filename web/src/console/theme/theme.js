@@ -15,11 +15,14 @@ function createGlobalStyles({ vars }) {
       outlineOffset: 2,
     },
     '@media (prefers-reduced-motion: reduce)': { '*': { transition: 'none !important' } },
-    // Browsers print no backgrounds, so the dark theme's light text would be invisible.
+    // Browsers print no backgrounds, so the dark theme's light text would be invisible. The
+    // content of a `.print-colors` element sets its own colors, and forces its backgrounds.
     '@media print': {
       ':root': { colorScheme: 'light !important' },
-      'body, .MuiPaper-root, .MuiBox-root, .MuiChip-root': { background: 'none !important' },
-      '*': { color: 'black !important' },
+      'body, .MuiPaper-root, .MuiBox-root:not(.print-colors *), .MuiChip-root': {
+        background: 'none !important',
+      },
+      ':not(.print-colors *)': { color: 'black !important' },
     },
   };
 }

@@ -2,6 +2,7 @@ import '@fontsource/public-sans/400.css';
 import '@fontsource/public-sans/600.css';
 import '@fontsource/public-sans/700.css';
 import './controls.css';
+import './base.css';
 import './layout.css';
 
 import { StrictMode } from 'react';

@@ -72,6 +72,7 @@ export const MESSAGES_BY_PHONE_PROBLEM = {
 const MESSAGES_BY_FORMAT = {
   email: 'Enter an email address, such as name@college.edu.',
   date: 'Enter a date.',
+  url: 'Paste the whole link, which starts with https://.',
 };
 
 function describeRateLimit({ retryAfterMs = MINUTE_MS }) {

@@ -1,0 +1,5 @@
+import './status.css';
+
+import { startPageRefresh } from '../ui/alerts/refreshPage.js';
+
+startPageRefresh();
