@@ -27,7 +27,12 @@ function ActiveThread({ view, thread, earlierAlertLimit }) {
   const isComplete = earlierAlerts.length === thread.alerts.length - 1;
 
   return html`
-    <${ThreadCard} view=${view} thread=${thread} headingTag="h2" earlierAlerts=${earlierAlerts}>
+    <${ThreadCard}
+      view=${view}
+      thread=${thread}
+      headingTag="h2"
+      earlierAlerts=${earlierAlerts}
+      isCompact=${earlierAlertLimit === 0}>
       <div class="actions">
         ${
           guide &&

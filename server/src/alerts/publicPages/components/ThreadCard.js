@@ -48,12 +48,16 @@ export function listEarlierAlerts({ alerts, current }) {
   return alerts.filter((alert) => alert !== current);
 }
 
-/** Shows the current alert of `thread` under a `headingTag`, and then `earlierAlerts`. */
-export function ThreadCard({ view, thread, headingTag, earlierAlerts, children }) {
+/**
+ * Shows the current alert of `thread` under a `headingTag`, and then `earlierAlerts`. `isCompact`
+ * omits the text in the other language.
+ */
+export function ThreadCard({ view, thread, headingTag, earlierAlerts, isCompact, children }) {
   const { current } = thread;
   const { appearance, label, location, originalTitle } = describeThread(view, thread);
   const translation = translateRecord(current, view.language);
   const { photoUrl, photoAltText } = toPublicAlert(current);
+  const hasOtherLanguage = !isCompact && Boolean(current.translations.es);
 
   return html`
     <article id="alert-${thread.id}" class="card thread ${appearance}">
@@ -79,7 +83,7 @@ export function ThreadCard({ view, thread, headingTag, earlierAlerts, children }
             </figure>
           `
         }
-        ${current.translations.es && html`<${OtherLanguageText} view=${view} alert=${current} />`}
+        ${hasOtherLanguage && html`<${OtherLanguageText} view=${view} alert=${current} />`}
       </div>
       ${earlierAlerts.length > 0 && html`<${EarlierAlerts} view=${view} alerts=${earlierAlerts} />`}
       ${children}
