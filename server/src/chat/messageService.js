@@ -64,7 +64,10 @@ async function publishUnreadCount(client, { helpRequestId }) {
 
 async function publishMessage(client, { ownerDeviceId, helpRequestId }, message) {
   await publishFrame(client, [STAFF_TOPIC], { type: 'message:new', data: message });
-  const memberFrame = { type: 'message:new', data: { ...toMemberView(message), helpRequestId } };
+  const memberFrame = {
+    type: 'message:new',
+    data: { ...toMemberView(message), ...(helpRequestId && { helpRequestId }) },
+  };
   await publishFrame(client, [getDeviceTopic(ownerDeviceId)], memberFrame);
 }
 

@@ -127,8 +127,8 @@ function RequestPanel({ request, actions, style, onLayout }) {
       style={style}
       contentContainerStyle={styles.panelContent}>
       {isOffCampus && <EmergencyNumberOffer isOffCampus />}
-      <StatusCard kind={kind} {...presentation} />
       <UndeliveredInputNotice />
+      <StatusCard kind={kind} {...presentation} />
       {actions}
       {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
       {isActive && kind === 'silent' && <TrackingNotice />}

@@ -31,6 +31,7 @@ import {
   pendingHelpMessageCountAtom,
   undeliveredInputAtom,
 } from './selectors.js';
+import { fetchMessages } from '../../api/conversations.js';
 import { ApiError } from '../../api/errors.js';
 import {
   fetchLatestHelpRequest,
@@ -74,7 +75,7 @@ export async function sendHelpSubmission(store, entry) {
     adoptServerDetails(store, record);
     await storeHelpRecord(store, record);
   }
-  restoreOpenRequest(store);
+  restoreUnfinishedRequest(store);
   // While the request had no `record`, frames were ignored and no message or point was sent.
   refreshHelpRequest(store);
   flushOutbox(store);
@@ -192,14 +193,27 @@ async function restoreRequest(store, isRestorable) {
     return;
   }
   const record = await fetchLatestHelpRequest(getDeviceApi(store));
-  if (record && isRestorable(record) && !store.get(helpRequestAtom)) {
+  if (record && (await isRestorable(record)) && !store.get(helpRequestAtom)) {
     updateHelpRequest(store, createRequestFromRecord(addReceiptTime(record)));
     await storeHelpRecord(store, record);
   }
 }
 
-/** Recovers an open request that the phone sent but could not store. */
-const restoreOpenRequest = createSyncAction((store) => restoreRequest(store, isHelpRequestOpen));
+async function hasUnreadReply(store, { conversationId }) {
+  const messages = await fetchMessages(getDeviceApi(store), conversationId);
+  return messages.some(({ sender, readAt }) => sender === 'staff' && !readAt);
+}
+
+/**
+ * Recovers an open request that the phone sent but could not store, or a cancelled one to which a
+ * dispatcher wrote while the app was closed.
+ */
+const restoreUnfinishedRequest = createSyncAction((store) =>
+  restoreRequest(
+    store,
+    (record) => isHelpRequestOpen(record) || (!record.closedAt && hasUnreadReply(store, record))
+  )
+);
 
 /** Recovers even a dismissed request, since a dispatcher can write after its end. */
 const restoreLatestRequest = createSyncAction((store) => restoreRequest(store, () => true));
@@ -230,7 +244,7 @@ export function resumeHelpRequest(store) {
     openScreen(store, 'HelpRequest');
   }
   if (store.get(isOnboardedAtom)) {
-    restoreOpenRequest(store);
+    restoreUnfinishedRequest(store);
   }
 }
 

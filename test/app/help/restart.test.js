@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { closeSocket } from '../../../src/state/connection/actions.js';
 import { ENDED_REQUEST_MAX_AGE_MS } from '../../../src/state/help/rules.js';
 import { isQuietAtom } from '../../../src/state/quiet/atoms.js';
+import { replyAsStaff } from '../../support/app/chat.js';
 import {
+  cancelRequest,
   renderDeliveredRequest,
   renderLocatedApp,
   renderOfflineRequest,
@@ -46,6 +49,18 @@ test('a request that the phone could not store is recovered from the server', as
   services.storage.writeError = new Error('Disk full');
   await sendRequestFromHome();
   await waitForStatus('noConsole');
+
+  await restartApp(services);
+
+  expect(await screen.findByText('Your help request')).toBeOnTheScreen();
+});
+
+test("a dismissed cancellation returns at launch with a dispatcher's unread message", async () => {
+  const { services, store } = await renderDeliveredRequest();
+  await cancelRequest();
+  await pressButton('Done');
+  closeSocket(store);
+  await replyAsStaff('Are you safe?');
 
   await restartApp(services);
 

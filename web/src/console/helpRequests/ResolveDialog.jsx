@@ -1,6 +1,5 @@
 import { Alert, AlertTitle, Button, Stack, Typography } from '@mui/material';
 import { listHelpTimelineEntries } from '@quadlight/common/helpTimeline.js';
-import { NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { noteSchema } from '@quadlight/common/schemas/fields.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -9,7 +8,7 @@ import { selectUnseenChanges } from './helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
 import { useRecordAction } from '../api/useRecordAction.js';
 import { FormDialogFrame } from '../components/dialogs/FormDialog.jsx';
-import { FormTextField } from '../components/forms/FormTextField.jsx';
+import { ClosingNoteField } from '../components/dialogs/NoteDialog.jsx';
 import { useDraftForm } from '../components/forms/useDraftForm.js';
 import { UserText } from '../components/text/UserText.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
@@ -87,14 +86,7 @@ export function ResolveDialog({ id, revision, onClose }) {
       <Typography sx={{ mb: 1 }}>
         It leaves the queue, and the phone stops sharing its location. Only staff see your note.
       </Typography>
-      <FormTextField
-        name="note"
-        label="What happened?"
-        maxLength={NOTE_MAX_LENGTH}
-        multiline
-        minRows={3}
-        autoFocus
-      />
+      <ClosingNoteField />
     </FormDialogFrame>
   );
 }

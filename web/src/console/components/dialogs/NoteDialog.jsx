@@ -6,6 +6,19 @@ import { FormDialog } from './FormDialog.jsx';
 import { useRecordAction } from '../../api/useRecordAction.js';
 import { FormTextField } from '../forms/FormTextField.jsx';
 
+export function ClosingNoteField() {
+  return (
+    <FormTextField
+      name="note"
+      label="What happened?"
+      maxLength={NOTE_MAX_LENGTH}
+      multiline
+      minRows={3}
+      autoFocus
+    />
+  );
+}
+
 /**
  * Posts `action` with a note and `fields` to the record `id` under `listPath`. `children` explain
  * the effect.
@@ -19,14 +32,7 @@ export function NoteDialog({ listPath, id, action, fields, children, ...dialogPr
       defaultValues={{ note: '' }}
       onSubmit={(values) => mutation.mutateAsync({ ...fields, ...values })}>
       <Typography sx={{ mb: 1 }}>{children}</Typography>
-      <FormTextField
-        name="note"
-        label="What happened?"
-        maxLength={NOTE_MAX_LENGTH}
-        multiline
-        minRows={3}
-        autoFocus
-      />
+      <ClosingNoteField />
     </FormDialog>
   );
 }
