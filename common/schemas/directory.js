@@ -119,8 +119,3 @@ export const guideSchema = guideTextSchema.extend({
   translations: z.object({ es: guideTextSchema.optional() }).optional(),
   isPublished: z.boolean().optional(),
 });
-
-export const integrationSchema = z.object({
-  name: nameSchema,
-  defaultCampusIds: z.array(campusIdSchema).max(200).default([]),
-});

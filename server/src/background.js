@@ -9,6 +9,8 @@ import { sendDueAlerts } from './alerts/scheduled/service.js';
 import { forwardAlert } from './alerts/service.js';
 import { loadCampusAreas } from './cap/campusAreas.js';
 import { deleteOldCapMessages } from './cap/inbound/service.js';
+import { pollFeed, scheduleFeedPolls } from './cap/polling/service.js';
+import { postAlertWebhook } from './cap/webhooks/service.js';
 import { deleteOldMailDeliveries } from './channels/mail/service.js';
 import { pushReply } from './channels/push/replyPush.js';
 import { probeChannels } from './channels/status/service.js';
@@ -63,7 +65,9 @@ const JOB_HANDLERS = {
   accountLinkMail: mailAccountLink,
   alertMail: mailAlert,
   alertPush: pushAlertBatch,
+  alertWebhook: postAlertWebhook,
   dutyDigest: mailDutyDigest,
+  feedPoll: pollFeed,
   replyPush: pushReply,
 };
 
@@ -74,6 +78,7 @@ export const PERIODIC_TASKS = [
   { runTask: renewPresence, intervalMs: 5 * SECOND_MS },
   { runTask: storeClosingPlaces, intervalMs: 5 * SECOND_MS },
   { runTask: warmPublicCache, intervalMs: 5 * SECOND_MS },
+  { runTask: scheduleFeedPolls, intervalMs: SECOND_MS },
   { runTask: renewConnectedSessions, intervalMs: MINUTE_MS },
   { runTask: probeChannels, intervalMs: MINUTE_MS },
   { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },

@@ -47,6 +47,17 @@ export function listPublicAlerts(database, campusIds, page) {
   return queryPage(database, { sql, parameters: [campusIds], timeColumn: 'sent_at', page });
 }
 
+/** Returns the public alerts of the threads that have an alert that expires after `now`. */
+export function listUnexpiredThreadAlerts(database, campusIds, now) {
+  return queryRows(
+    database,
+    `WITH threads AS (SELECT coalesce(parent_id, id) FROM alerts WHERE expires_at > $2)
+     ${SELECT_ALERTS} WHERE mode <> 'test' AND ${CAMPUS_CONDITION}
+       AND (id = ANY(array(TABLE threads)) OR parent_id = ANY(array(TABLE threads)))`,
+    [campusIds, now]
+  );
+}
+
 export function listTestAlerts(database, deviceId, page) {
   const sql = `
     ${SELECT_ALERTS} WHERE mode = 'test'

@@ -14,6 +14,7 @@ import { storePhotoWithdrawal } from './photos/service.js';
 import { findAlert, insertAlert } from './queries.js';
 import { updateScheduledAlert } from './scheduled/queries.js';
 import { publishAlert, requireThread } from './service.js';
+import { queueAlertWebhooks } from '../cap/webhooks/service.js';
 import { countAudience } from '../channels/push/queries.js';
 import { lockCampuses, requireCampuses } from '../directory/campuses/service.js';
 import { invalidateResource } from '../infrastructure/cache.js';
@@ -55,6 +56,7 @@ async function broadcastAlert(context, client, staffUser, fields) {
   });
   await queueAlertPushes(context, client, alert, audienceSize);
   await queueAlertMails(context, client, alert);
+  await queueAlertWebhooks(context, client, alert);
   await recordAuditEntry(client, staffUser, {
     action: alert.parentId ? `alert.${alert.kind}` : 'alert.send',
     subjectId: alert.id,

@@ -4,17 +4,20 @@ import { getDeliveriesByAlertId } from './delivery/service.js';
 import { getMailDeliveriesByAlertId } from './mails/service.js';
 import { listOriginalAlerts, listThreadAlerts } from './queries.js';
 import { requireThread, toPublicAlert } from './service.js';
+import { listThreadDeliveries } from '../cap/webhooks/queries.js';
 
 async function loadStaffThreads(database, threadIds) {
   const alerts = await listThreadAlerts(database, threadIds);
   const deliveries = await getDeliveriesByAlertId(database, alerts);
   const mailDeliveries = await getMailDeliveriesByAlertId(database, alerts);
+  const webhookDeliveries = await listThreadDeliveries(database, threadIds);
   const staffAlerts = alerts.map((alert) => ({
     ...toPublicAlert(alert),
     authorName: alert.authorName,
     cleryCategory: alert.cleryCategory,
     photoId: alert.photoId,
     delivery: { ...deliveries.get(alert.id), ...mailDeliveries.get(alert.id) },
+    webhookDeliveries: webhookDeliveries.filter(({ alertId }) => alertId === alert.id),
   }));
   return groupAlertThreads(staffAlerts);
 }

@@ -12,12 +12,19 @@ const DEFAULT_INFO = {
   area: NORTH_CIRCLE,
 };
 
-/** Values are XML, and an undefined one is left out. */
+/** Values are XML. An array repeats its element, and an undefined value is left out. */
 function serializeFields(fields) {
   return Object.entries(fields)
     .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => `<${name}>${value}</${name}>`)
+    .flatMap(([name, values]) => [values].flat().map((value) => `<${name}>${value}</${name}>`))
     .join('');
+}
+
+/** Returns the contents of `<parameter>` or `<geocode>` elements. */
+export function createNamedValues(valuesByName) {
+  return Object.entries(valuesByName).map(([valueName, value]) =>
+    serializeFields({ valueName, value })
+  );
 }
 
 /** `info` overrides the fields of the only info; `infos` gives any number of them. */

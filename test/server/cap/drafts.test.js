@@ -2,7 +2,13 @@ import { addDuration, DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { createCancel, createMessage, createSender, sendDraft } from './capMessages.js';
+import {
+  createCancel,
+  createMessage,
+  createSender,
+  createUpdate,
+  sendDraft,
+} from './capMessages.js';
 import { startTestServer } from '../../support/server.js';
 
 const server = await startTestServer();
@@ -75,6 +81,16 @@ test('a draft that its sender cancelled during the review cannot be sent', async
   const { status, body } = await sendDraft(dispatcher, draft);
 
   assert.deepEqual([status, body.status], [409, 'superseded']);
+});
+
+test('a draft names the drafts that it replaced, oldest first', async () => {
+  const { sender, message, draft } = await receiveDraft();
+  const update = createUpdate(message);
+  const [secondDraft] = await sender.createDrafts(update);
+
+  const [thirdDraft] = await sender.createDrafts(createUpdate(update));
+
+  assert.deepEqual(thirdDraft.replacedDraftIds, [draft.id, secondDraft.id]);
 });
 
 test('a dismissed draft leaves the queue', async () => {

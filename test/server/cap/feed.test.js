@@ -1,3 +1,4 @@
+import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 import { DOMParser } from '@xmldom/xmldom';
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
@@ -30,6 +31,23 @@ async function isInFeed({ id }, query = '') {
   return links.some((link) => link.getAttribute('href') === `${server.url}/feeds/cap/${id}.xml`);
 }
 
+/** Resolves to the XML of the Atom entries or RSS items at `path` that name `alert`, newest first. */
+async function listEntries(path, { id }) {
+  const { body } = await visitor.get(path);
+  return [...listElements(body, 'entry'), ...listElements(body, 'item')]
+    .map(String)
+    .filter((xml) => xml.includes(id));
+}
+
+async function createExpiredAlert(path) {
+  const expiresAt = addDuration(server.clock.getCurrentTime(), MINUTE_MS);
+  const { body: alert } = await postAlert(dispatcher, { expiresAt });
+  // Fills the cache while the alert is active.
+  await visitor.get(path);
+  await server.advanceClock(2 * MINUTE_MS);
+  return alert;
+}
+
 test("a campus's feed links to its own alerts and not to another campus's", async () => {
   const { body: alert } = await postAlert(dispatcher);
 
@@ -44,8 +62,89 @@ test('a test alert has no entry and no document', async () => {
   assert.equal((await visitor.get(`/feeds/cap/${alert.id}.xml`)).status, 404);
 });
 
-test('the feed of an unknown campus is refused', async () => {
-  assert.equal((await visitor.get('/feeds/cap.atom?campus=west')).body.code, 'unknown_campus');
+for (const path of ['/feeds/cap.atom', '/feeds/active.rss', '/feeds/cap/latest.xml']) {
+  test(`${path} refuses an unknown campus`, async () => {
+    assert.equal((await visitor.get(`${path}?campus=west`)).body.code, 'unknown_campus');
+  });
+
+  test(`${path} is readable from other origins`, async () => {
+    assert.equal((await visitor.get(path)).headers.get('access-control-allow-origin'), '*');
+  });
+}
+
+test('the Atom entry of an alert says that an all-clear has ended it', async () => {
+  const { body: alert } = await postAlert(dispatcher);
+  await postFollowUp(dispatcher, alert.id, { kind: 'allClear', title: 'All clear' });
+
+  const entries = await listEntries('/feeds/cap.atom', alert);
+
+  assert.deepEqual(
+    entries.flatMap((xml) => listTexts(xml, 'title')),
+    ['All clear', `Ended: ${alert.title}`]
+  );
+});
+
+test('the Atom entry of an alert says that it has expired', async () => {
+  const alert = await createExpiredAlert('/feeds/cap.atom');
+
+  const [entry] = await listEntries('/feeds/cap.atom', alert);
+
+  assert.match(listTexts(entry, 'summary')[0], /^This alert has expired/);
+});
+
+test("an active alert has one RSS item, with its latest title and its page's address", async () => {
+  const { body: alert } = await postAlert(dispatcher);
+  await postFollowUp(dispatcher, alert.id, { title: 'Stay out' });
+
+  const items = await listEntries('/feeds/active.rss?campus=north', alert);
+
+  assert.deepEqual(
+    items.flatMap((xml) => listTexts(xml, 'title', 'link')),
+    ['Stay out', `${server.url}/a/${alert.id}`]
+  );
+});
+
+test('markup in an alert stays text in its RSS description', async () => {
+  const { body: alert } = await postAlert(dispatcher, { body: '<b>Go</b>' });
+
+  const [item] = await listEntries('/feeds/active.rss', alert);
+
+  assert.deepEqual(listTexts(item, 'description'), ['&lt;b&gt;Go&lt;/b&gt;']);
+});
+
+const UNLISTED_ALERTS = [
+  ['a test', { mode: 'test' }],
+  ["another campus's alert", { campusIds: ['south'] }],
+];
+
+for (const [description, fields] of UNLISTED_ALERTS) {
+  test(`${description} has no RSS item`, async () => {
+    const { body: alert } = await postAlert(dispatcher, fields);
+
+    assert.deepEqual(await listEntries('/feeds/active.rss?campus=north', alert), []);
+  });
+
+  test(`${description} does not replace the newest document`, async () => {
+    const { xml } = await fetchDocument(postAlert(dispatcher));
+
+    await postAlert(dispatcher, fields);
+
+    assert.equal((await visitor.get('/feeds/cap/latest.xml?campus=north')).body, xml);
+  });
+}
+
+test('an all-clear removes the RSS item', async () => {
+  const { body: alert } = await postAlert(dispatcher);
+
+  await postFollowUp(dispatcher, alert.id, { kind: 'allClear' });
+
+  assert.deepEqual(await listEntries('/feeds/active.rss', alert), []);
+});
+
+test('an expired alert has no RSS item', async () => {
+  const alert = await createExpiredAlert('/feeds/active.rss');
+
+  assert.deepEqual(await listEntries('/feeds/active.rss', alert), []);
 });
 
 test('an unchanged feed answers its ETag with 304', async () => {
@@ -97,8 +196,8 @@ test('elements are in the order of the CAP 1.2 schema', async () => {
   const { xml } = await fetchDocument(postFollowUp(dispatcher, original.id, { kind: 'allClear' }));
 
   const expectedNames = `alert identifier sender sent status msgType scope references info language
-    category event responseType urgency severity certainty expires senderName headline description
-    area areaDesc circle geocode valueName value`;
+    category event responseType urgency severity certainty effective expires senderName headline
+    description web area areaDesc circle geocode valueName value`;
   assert.deepEqual(
     listElements(xml, '*').map((element) => element.tagName),
     expectedNames.split(/\s+/)

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import {
   createCancel,
   createMessage,
+  createNamedValues,
   createSender,
   createUpdate,
   NORTH_CIRCLE,
@@ -11,6 +12,7 @@ import {
   sendDraft,
   SOUTH_CIRCLE,
 } from './capMessages.js';
+import { expectFields } from '../../support/assertions.js';
 import { postFollowUp } from '../../support/records.js';
 import { startTestServer } from '../../support/server.js';
 
@@ -29,17 +31,27 @@ function listTargets(drafts) {
   return drafts.map(({ parentAlertId, campusIds }) => [parentAlertId, ...campusIds]);
 }
 
+function createVtecInfo(action) {
+  const VTEC = `/O.${action}.KXYZ.FA.W.0007.000000T0000Z-260301T2300Z/`;
+  return { parameter: createNamedValues({ VTEC }) };
+}
+
 const FOLLOW_UPS = [
   ['an Update', createUpdate, {}, 'update'],
   ['an Update without info', createUpdate, { infos: [] }, 'update'],
   ['an expired Update', createUpdate, { info: { expires: PAST_TIME } }, 'update'],
+  ['an all-clear', createUpdate, { info: { responseType: 'AllClear' } }, 'allClear'],
+  ['a warning that is running out', createUpdate, { info: createVtecInfo('EXP') }, 'allClear'],
+  ['a weather cancellation', createUpdate, { info: createVtecInfo('CAN') }, 'allClear'],
+  ['an Update with the urgency Past', createUpdate, { info: { urgency: 'Past' } }, 'allClear'],
+  ['a Cancel with the urgency Past', createCancel, { infos: [{ urgency: 'Past' }] }, 'allClear'],
+  ['the Cancel of an upgraded watch', createCancel, { infos: [createVtecInfo('UPG')] }, 'update'],
   [
-    'an Update for another area',
+    'a revised earthquake report',
     createUpdate,
-    { info: { area: '<circle>34,-118 0</circle>' } },
+    { info: { event: 'Earthquake', urgency: 'Past' } },
     'update',
   ],
-  ['an all-clear', createUpdate, { info: { responseType: 'AllClear' } }, 'allClear'],
   ['a Cancel without info', createCancel, {}, 'cancel'],
 ];
 
@@ -54,6 +66,46 @@ for (const [description, createFollowUp, fields, expectedKind] of FOLLOW_UPS) {
     assert.deepEqual([alert.parentId, alert.kind], [original.alertId, expectedKind]);
   });
 }
+
+test('an Update for another area is ignored', async () => {
+  const sender = await createSender(server);
+  const original = await broadcastMessage(sender);
+  const update = createUpdate(original, { info: { area: '<circle>34,-118 0</circle>' } });
+
+  assert.equal((await sender.postMessage(update)).reason, 'out_of_area');
+});
+
+test('a warning that is running out does not alarm without its original', async () => {
+  const sender = await createSender(server);
+  const update = createUpdate(createMessage(), { info: createVtecInfo('EXP') });
+
+  const [draft] = await sender.createDrafts(update);
+
+  expectFields(draft, { kind: 'allClear', isAlarming: false });
+});
+
+test("a closing draft drops the warning's repeated title and instruction", async () => {
+  const sender = await createSender(server);
+  const instruction = 'Move uphill now.';
+  const original = await broadcastMessage(sender, { info: { instruction } });
+  const info = { ...createVtecInfo('EXP'), description: 'The water has receded.', instruction };
+
+  const [draft] = await sender.createDrafts(createUpdate(original, { info }));
+
+  expectFields(draft, { title: 'Ended: Flooding on Alder Creek', body: 'The water has receded.' });
+});
+
+test('a reference in the parameter expiredReferences finds the alert', async () => {
+  const sender = await createSender(server);
+  const original = await broadcastMessage(sender);
+  const parameter = createNamedValues({ expiredReferences: original.reference });
+
+  const drafts = await sender.createDrafts(
+    createMessage({ msgType: 'Update', info: { parameter } })
+  );
+
+  assert.deepEqual(listTargets(drafts), [[original.alertId, 'north']]);
+});
 
 test('a Cancel that references only an unsent Update still finds the alert', async () => {
   const sender = await createSender(server);

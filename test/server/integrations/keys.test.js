@@ -13,11 +13,45 @@ async function findListedIntegration({ id }) {
 }
 
 test('the list shows an integration without its key', async () => {
-  const { id, name, createdAt } = await createSender(server, { defaultCampusIds: ['north'] });
+  const fields = { name: 'Fire panel', defaultCampusIds: ['north'] };
+  const { apiKey, ...expected } = (await server.admin.post('/staff/integrations', fields)).body;
 
-  const expected = { id, name, createdAt, defaultCampusIds: ['north'], revokedAt: null };
-  assert.deepEqual(await findListedIntegration({ id }), expected);
+  const integration = await findListedIntegration(expected);
+
+  assert.deepEqual(integration, { ...expected, ...fields });
+  assert.doesNotMatch(Object.keys(integration).join(), /key|secret/i);
 });
+
+test('recent messages are listed with their outcomes, newest first', async () => {
+  const sender = await createSender(server);
+  await sender.createDrafts(createMessage(), createMessage({ status: 'Test' }), { xml: '<html/>' });
+
+  const { body: messages } = await server.admin.get(`/staff/integrations/${sender.id}/messages`);
+
+  assert.deepEqual(
+    messages.map(({ title, outcome, reason }) => [title, outcome, reason]),
+    [
+      [null, 'refused', 'invalid_cap'],
+      ['Flooding on Alder Creek', 'ignored', 'test'],
+      ['Flooding on Alder Creek', 'draft', null],
+    ]
+  );
+});
+
+for (const field of ['feedUrl', 'webhookUrl']) {
+  test(`${field} must be an HTTP address without credentials`, async () => {
+    const { host } = new URL(server.url);
+
+    for (const url of [host, `ftp://${host}`, `http://user:password@${host}`, 'http://']) {
+      const { body } = await server.admin.post('/staff/integrations', {
+        name: 'Sign',
+        [field]: url,
+      });
+
+      assert.deepEqual([body.code, body.field], ['invalid_url', field]);
+    }
+  });
+}
 
 test('the database does not hold the key', async () => {
   const { id, apiKey } = await createSender(server);

@@ -4,7 +4,7 @@ const SENDER = 'weather@example.org';
 const SENT_TIME = formatCapTime(new Date());
 
 /** A message of another `msgType` than Alert refers to the one whose `identifier` is "Alert". */
-export function postCapMessage(server, apiKey, fields = {}) {
+export function createCapXml(fields = {}) {
   const {
     msgType = 'Alert',
     identifier = msgType,
@@ -13,7 +13,7 @@ export function postCapMessage(server, apiKey, fields = {}) {
     description = 'Take cover.',
   } = fields;
   const references = `<references>${SENDER},Alert,${SENT_TIME}</references>`;
-  const xml = `<alert xmlns="urn:oasis:names:tc:emergency:cap:1.2">
+  return `<alert xmlns="urn:oasis:names:tc:emergency:cap:1.2">
     <identifier>${identifier}</identifier><sender>${SENDER}</sender><sent>${SENT_TIME}</sent>
     <status>Actual</status><msgType>${msgType}</msgType><scope>Public</scope>
     ${msgType === 'Alert' ? '' : references}
@@ -23,8 +23,11 @@ export function postCapMessage(server, apiKey, fields = {}) {
       <headline>${headline}</headline><description>${description}</description>
     </info>
   </alert>`;
+}
+
+export function postCapMessage(server, apiKey, fields) {
   const headers = { authorization: `Bearer ${apiKey}`, 'content-type': 'application/cap+xml' };
-  return server.visitor.post('/integrations/cap', xml, headers);
+  return server.visitor.post('/integrations/cap', createCapXml(fields), headers);
 }
 
 /**

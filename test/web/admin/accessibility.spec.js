@@ -29,7 +29,7 @@ const STATES = [
   ['/staff', ['Reset password: Dana Ortiz'], 'you can also copy it'],
   ['/staff', ['Reset password: Dana Ortiz', 'Send link'], 'Works once'],
   ['/integrations', [], 'Default campuses: none'],
-  ['/integrations', ['New key'], 'South Campus'],
+  ['/integrations', ['New integration'], 'South Campus'],
   ['/integrations', ['Revoke: Siren'], 'cannot be undone'],
   ['/audit-log', [], 'added a map point'],
 ];
@@ -82,10 +82,10 @@ test('the question about unsaved changes is accessible', async ({ page, server, 
 
 test('a new integration key is accessible', async ({ page, server, openConsole }) => {
   await openConsole('/integrations', server.admin);
-  await getButton(page, 'New key').click();
+  await getButton(page, 'New integration').click();
   await fillFields(page, { 'Name of the system': 'Fire panel' });
 
-  await getButton(page, 'Create key').click();
+  await getButton(page, 'Create').click();
 
   await expectAccessible(page.getByText('Copy the key now'));
 });

@@ -57,30 +57,101 @@ test('a dismissed message alerts nobody', async ({ page, server, openConsole }) 
   expect(await listAlerts(server)).toEqual([]);
 });
 
-test('a replaced message says that it is no longer waiting', async ({
+const UPDATE = { msgType: 'Update', description: 'It is on the ground.' };
+
+test('a cancelled message says that it is no longer waiting', async ({
   page,
   server,
   openConsole,
 }) => {
   const sendCapMessage = await openDraft({ page, server, openConsole });
+  await getField(page, 'Message').fill('Go to the basement.');
 
-  await sendCapMessage({ msgType: 'Update' });
+  await sendCapMessage({ msgType: 'Cancel' });
 
-  await expect(page.getByText('This message is no longer waiting')).toBeVisible();
+  await expect(page.getByText('This message is no longer waiting')).toBeInViewport();
 });
 
-test('an update of a sent message follows up our alert', async ({ page, server, openConsole }) => {
+test('an Update during editing is shown, and the edits can be sent', async ({
+  page,
+  server,
+  openConsole,
+}) => {
   const sendCapMessage = await openDraft({ page, server, openConsole });
-  await sendAlert(page, server);
-  const draft = await sendCapMessage({ msgType: 'Update', headline: 'The tornado has passed' });
-  await openConsole(`/alerts/drafts/${draft.id}`);
+  await getField(page, 'Message').fill('Go to the basement.');
 
-  await getButton(page, 'All clear').click();
-  await getButton(page, 'Send all clear').click();
+  await sendCapMessage(UPDATE);
+
+  await expect(
+    page.getByRole('region', { name: 'New text' }).getByText(UPDATE.description)
+  ).toBeInViewport();
+  expect(await sendAlert(page, server)).toMatchObject({ body: 'Go to the basement.' });
+});
+
+test('an Update closes the confirmation, and replaces unedited text', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const sendCapMessage = await openDraft({ page, server, openConsole });
+  await getButton(page, 'Review alert').click();
+  await page.getByRole('dialog').waitFor();
+
+  await sendCapMessage(UPDATE);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getField(page, 'Message')).toHaveValue(UPDATE.description);
+});
+
+/** Sends a warning, and opens the draft of the message with `fields` that follows it. */
+async function openFollowUpDraft({ server, openConsole }, fields) {
+  const sendCapMessage = await createCapSender(server);
+  const warning = await sendCapMessage();
+  await server.dispatcher.post(`/staff/cap-drafts/${warning.id}/send`, warning);
+  await openConsole(`/alerts/drafts/${(await sendCapMessage(fields)).id}`);
+  return sendCapMessage;
+}
+
+const CLOSING_TEXTS = [
+  ['All clear', 'Send all clear', { kind: 'allClear', title: 'All clear: Tornado warning' }],
+  ['Sent in error', 'Send correction', { kind: 'cancel', title: 'Sent in error: Tornado warning' }],
+];
+
+for (const [label, submitLabel, expected] of CLOSING_TEXTS) {
+  test(`"${label}" on an incoming update has its own wording`, async ({
+    page,
+    server,
+    openConsole,
+  }) => {
+    await openFollowUpDraft({ server, openConsole }, UPDATE);
+
+    await getButton(page, label).click();
+    await getButton(page, submitLabel).click();
+
+    await waitForAlertPage(page);
+    const body = expect.not.stringContaining(UPDATE.description);
+    expect(await listAlerts(server)).toMatchObject([{ followUps: [{ ...expected, body }] }]);
+  });
+}
+
+test('an incoming cancellation suggests All clear', async ({ page, server, openConsole }) => {
+  await openFollowUpDraft({ server, openConsole }, { msgType: 'Cancel' });
+
+  await expect(getButton(page, 'All clear')).toHaveClass(/MuiButton-contained/);
+});
+
+test('a second Update keeps the edits to a follow-up', async ({ page, server, openConsole }) => {
+  const sendCapMessage = await openFollowUpDraft({ server, openConsole }, UPDATE);
+  await getButton(page, 'Send update').click();
+  await getField(page, 'Message').fill('Stay in the basement.');
+
+  await sendCapMessage({ msgType: 'Update', identifier: 'Second', description: 'It is close.' });
+  await expect(page.getByText('Your edits are kept')).toBeInViewport();
+  await getButton(page.getByRole('dialog'), 'Send update').click();
 
   await waitForAlertPage(page);
   expect(await listAlerts(server)).toMatchObject([
-    { followUps: [{ kind: 'allClear', title: 'The tornado has passed' }] },
+    { followUps: [{ body: 'Stay in the basement.' }] },
   ]);
 });
 

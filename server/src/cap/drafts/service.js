@@ -1,57 +1,17 @@
-import { isAlertForCampuses, isClosingKind } from '@quadlight/common/alerts.js';
+import { isClosingKind } from '@quadlight/common/alerts.js';
 
-import {
-  findDraft,
-  insertDraft,
-  listSentOriginalDrafts,
-  supersedePendingDrafts,
-  updateDraft,
-} from './queries.js';
+import { planDraftChanges } from './draftChanges.js';
+import { getLatestMessagesByCampusId } from './latestMessages.js';
+import { findDraft, insertDraft, updateDraft } from './queries.js';
 import { storeAlert, storeFollowUp } from '../../alerts/sending.js';
 import { requireThread } from '../../alerts/service.js';
+import { listCampuses } from '../../directory/campuses/queries.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { lockKey } from '../../infrastructure/database/rows.js';
 import { ApiError, requireRecord } from '../../infrastructure/errors.js';
 import { publishFrame } from '../../infrastructure/realtime/events.js';
 import { STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
-import { compareSeverities } from '../severities.js';
-
-function createFollowUpTarget({ alert }) {
-  return { parentAlertId: alert.id, campusIds: alert.campusIds };
-}
-
-/**
- * Tests both the sent `alert` and its `draft`, so that a severity or campus which a dispatcher
- * removed before sending does not produce another draft.
- */
-function isReviewed({ draft, alert }, predicate) {
-  return predicate(draft) || predicate(alert);
-}
-
-/**
- * Returns the `{parentAlertId, campusIds}` of each draft that a message needs. `broadcasts` are the
- * `{draft, alert}` pairs that were sent from its thread and have not been ended.
- */
-function listDraftTargets({ kind, severity, campusIds }, broadcasts) {
-  if (isClosingKind(kind) && broadcasts.length > 0) {
-    return broadcasts.map(createFollowUpTarget);
-  }
-  // A follow-up inherits its original's severity and campuses, so a higher `severity` or another
-  // campus needs a new alert.
-  const parents = broadcasts.filter((broadcast) =>
-    isReviewed(broadcast, (record) => compareSeverities(record.severity, severity) >= 0)
-  );
-  const isCovered = (campusId) =>
-    parents.some((parent) =>
-      isReviewed(parent, (record) => isAlertForCampuses(record, [campusId]))
-    );
-  const uncoveredIds = campusIds.filter((campusId) => !isCovered(campusId));
-  const targets = parents.map(createFollowUpTarget);
-  return uncoveredIds.length === 0
-    ? targets
-    : [...targets, { parentAlertId: null, campusIds: uncoveredIds }];
-}
 
 /** Orders all changes to drafts, so that a Cancel sees an alert that is sent at the same moment. */
 export function lockDrafts(client) {
@@ -66,9 +26,10 @@ function publishDraft(client, { id }) {
   return publishFrame(client, [STAFF_TOPIC], { type: 'capDraft:updated', data: { id } });
 }
 
-async function listOpenBroadcasts(client, threadId) {
+/** Returns `{draft, alert}` for each of `drafts` that was sent as an alert that has not been ended. */
+async function listOpenBroadcasts(client, drafts) {
   const broadcasts = [];
-  for (const draft of await listSentOriginalDrafts(client, threadId)) {
+  for (const draft of drafts.filter(({ alertId, parentAlertId }) => alertId && !parentAlertId)) {
     const { alert, current } = await requireThread(client, draft.alertId);
     if (!isClosingKind(current.kind)) {
       broadcasts.push({ draft, alert });
@@ -77,13 +38,24 @@ async function listOpenBroadcasts(client, threadId) {
   return broadcasts;
 }
 
-/** Replaces the pending drafts of a thread with those of its new `message`. */
-export async function replaceThreadDrafts(client, message) {
-  await supersedePendingDrafts(client, message.threadId);
-  const broadcasts = await listOpenBroadcasts(client, message.threadId);
-  for (const target of listDraftTargets(message, broadcasts)) {
-    await publishDraft(client, await insertDraft(client, { ...target, messageId: message.id }));
+/**
+ * Brings the `drafts` of a thread up to date with its `messages`. Resolves to whether any changed.
+ */
+export async function reviseDrafts(client, { messages, drafts, now }) {
+  const { newDrafts, supersededDrafts } = planDraftChanges({
+    messagesByCampusId: getLatestMessagesByCampusId(messages),
+    drafts,
+    broadcasts: await listOpenBroadcasts(client, drafts),
+    campuses: await listCampuses(client),
+    now,
+  });
+  for (const { id } of supersededDrafts) {
+    await publishDraft(client, await updateDraft(client, id, { status: 'superseded' }));
   }
+  for (const draft of newDrafts) {
+    await publishDraft(client, await insertDraft(client, draft));
+  }
+  return newDrafts.length + supersededDrafts.length > 0;
 }
 
 async function changeDraft(client, staffUser, draft, { action, ...changes }) {

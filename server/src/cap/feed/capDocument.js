@@ -1,9 +1,13 @@
 import { isAlertForCampuses, isClosingKind } from '@quadlight/common/alerts.js';
+import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
+import { randomUUID } from 'node:crypto';
 
+import { getAlertPageUrl } from './urls.js';
 import { createDocument, createElement } from '../../infrastructure/xml/createElement.js';
 import { toCapSeverity } from '../severities.js';
 
 const CAP_NAMESPACE = 'urn:oasis:names:tc:emergency:cap:1.2';
+const STATUSES = { live: 'Actual', drill: 'Exercise', test: 'Test' };
 const MESSAGE_TYPES = { alert: 'Alert', update: 'Update', allClear: 'Update', cancel: 'Cancel' };
 const URGENCIES = { emergency: 'Immediate', warning: 'Expected', info: 'Unknown' };
 const LOCALES = {
@@ -38,10 +42,12 @@ function createInfo(alert, [language, { title, body }], { publisher, campuses })
     createElement('urgency', isClosingKind(alert.kind) ? 'Past' : URGENCIES[alert.severity]),
     createElement('severity', toCapSeverity(alert.severity)),
     createElement('certainty', alert.kind === 'cancel' ? 'Unlikely' : 'Likely'),
+    createElement('effective', formatCapTime(alert.sentAt)),
     createElement('expires', formatCapTime(alert.expiresAt)),
     createElement('senderName', publisher.name),
     createElement('headline', title),
     createElement('description', body),
+    alert.mode !== 'test' && createElement('web', getAlertPageUrl(publisher, alert)),
     ...campuses.filter((campus) => isAlertForCampuses(alert, [campus.id])).map(createArea),
   ]);
 }
@@ -57,11 +63,28 @@ export function createCapDocument(alert, { earlierAlerts, publisher, campuses })
     createElement('identifier', alert.id),
     createElement('sender', sender),
     createElement('sent', formatCapTime(alert.sentAt)),
-    createElement('status', alert.mode === 'live' ? 'Actual' : 'Exercise'),
+    createElement('status', STATUSES[alert.mode]),
     createElement('msgType', MESSAGE_TYPES[alert.kind]),
     createElement('scope', 'Public'),
     references.length > 0 && createElement('references', references.join(' ')),
     ...texts.map((text) => createInfo(alert, text, { publisher, campuses })),
   ];
-  return createDocument('alert', children, CAP_NAMESPACE);
+  return createDocument('alert', children, { xmlns: CAP_NAMESPACE });
+}
+
+/** Returns a document with the status Test, which belongs to no stored alert. */
+export function createTestDocument({ publisher, campuses, now }) {
+  const alert = {
+    id: randomUUID(),
+    kind: 'alert',
+    mode: 'test',
+    severity: 'info',
+    title: 'TEST: Connection test',
+    body: 'This is only a test of the connection. No action is needed.',
+    translations: {},
+    campusIds: [],
+    sentAt: now,
+    expiresAt: addDuration(now, MINUTE_MS),
+  };
+  return createCapDocument(alert, { earlierAlerts: [], publisher, campuses });
 }

@@ -1,6 +1,9 @@
+import { groupAlertThreads, selectActiveThreads } from '@quadlight/common/alerts.js';
+
 import { createAtomFeed } from './atomFeed.js';
-import { createCapDocument } from './capDocument.js';
-import { listPublicAlerts } from '../../alerts/queries.js';
+import { createCapDocument, createTestDocument } from './capDocument.js';
+import { createRssFeed } from './rssFeed.js';
+import { listPublicAlerts, listUnexpiredThreadAlerts } from '../../alerts/queries.js';
 import { requireThread } from '../../alerts/service.js';
 import { requireCampuses, resolveCampusIds } from '../../directory/campuses/service.js';
 import { loadDistrict } from '../../directory/district/service.js';
@@ -9,32 +12,65 @@ import { loadCampusAreas } from '../campusAreas.js';
 
 const FEED_ENTRY_COUNT = 100;
 
-async function loadPublisher(context) {
+export async function loadPublisher(context) {
   const district = await loadDistrict(context);
   return { name: district.name ?? 'Quadlight', url: context.config.publicUrl };
 }
 
 /**
- * Throws a 400 for an unknown id in `campusIds`, so that a mistyped feed URL fails instead of
- * omitting that campus's alerts.
+ * Resolves to the cached `{latestAlerts, unexpiredThreads}`. Throws a 400 for an unknown id in
+ * `campusIds`, so that a mistyped feed URL fails instead of omitting that campus's alerts.
  */
-export async function loadAtomFeed(context, campusIds) {
-  const { cache, pool } = context;
-  const publisher = await loadPublisher(context);
-  return cache.loadValue('alerts', `atom ${campusIds} ${publisher.name}`, async () => {
+function loadFeedAlerts({ cache, pool, clock }, campusIds) {
+  return cache.loadValue('alerts', `feed ${campusIds}`, async () => {
     const currentIds = await resolveCampusIds(pool, campusIds);
     await requireCampuses(pool, currentIds, 'campus');
-    const alerts = await listPublicAlerts(pool, currentIds, { limit: FEED_ENTRY_COUNT });
-    return createAtomFeed(alerts, { publisher, campusIds });
+    const alerts = await listUnexpiredThreadAlerts(pool, currentIds, clock.getCurrentTime());
+    return {
+      latestAlerts: await listPublicAlerts(pool, currentIds, { limit: FEED_ENTRY_COUNT }),
+      unexpiredThreads: groupAlertThreads(alerts),
+    };
   });
 }
 
+export async function loadAtomFeed(context, campusIds) {
+  const { latestAlerts } = await loadFeedAlerts(context, campusIds);
+  const publisher = await loadPublisher(context);
+  return createAtomFeed(latestAlerts, {
+    publisher,
+    campusIds,
+    now: context.clock.getCurrentTime(),
+  });
+}
+
+export async function loadRssFeed(context, campusIds) {
+  const { unexpiredThreads } = await loadFeedAlerts(context, campusIds);
+  const threads = selectActiveThreads(unexpiredThreads, context.clock.getCurrentTime());
+  return createRssFeed(threads, { publisher: await loadPublisher(context), campusIds });
+}
+
 export async function loadCapDocument(context, alertId) {
-  const thread = await requireThread(context.pool, alertId);
+  const { cache, pool } = context;
+  const thread = await cache.loadValue('alerts', `capThread ${alertId}`, () =>
+    requireThread(pool, alertId)
+  );
   const alert = requireRecord(thread.alert.mode === 'test' ? null : thread.alert, 'Alert');
   return createCapDocument(alert, {
     earlierAlerts: thread.alerts.filter(({ sentAt }) => sentAt < alert.sentAt).reverse(),
     publisher: await loadPublisher(context),
     campuses: await loadCampusAreas(context),
+  });
+}
+
+export async function loadLatestCapDocument(context, campusIds) {
+  const { latestAlerts } = await loadFeedAlerts(context, campusIds);
+  return loadCapDocument(context, requireRecord(latestAlerts[0], 'Alert').id);
+}
+
+export async function loadTestDocument(context) {
+  return createTestDocument({
+    publisher: await loadPublisher(context),
+    campuses: await loadCampusAreas(context),
+    now: context.clock.getCurrentTime(),
   });
 }

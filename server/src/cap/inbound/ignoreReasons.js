@@ -33,7 +33,7 @@ export function findHeaderIgnoreReason({ status, scope, msgType, infos }) {
   return msgType === 'Ack' || msgType === 'Error' ? 'not_an_alert' : null;
 }
 
-/** Returns the reason to ignore a message that references no stored message, or null. */
+/** Returns the reason to ignore a message whose thread has had no draft, or null. */
 export function findNewMessageIgnoreReason({ msgType, infos }, now) {
   if (msgType === 'Cancel') {
     return 'unknown_reference';

@@ -1,5 +1,5 @@
 import { runQuery } from '../../infrastructure/database/pool.js';
-import { insertRow, queryRow, queryRows } from '../../infrastructure/database/rows.js';
+import { insertRow, queryRows, updateRow } from '../../infrastructure/database/rows.js';
 
 export function listRelatedMessages(client, integrationId, keys) {
   return queryRows(
@@ -11,12 +11,26 @@ export function listRelatedMessages(client, integrationId, keys) {
   );
 }
 
-export function findLatestMessage(client, threadIds) {
-  return queryRow(
+export function listThreadMessages(client, threadIds) {
+  return queryRows(
     client,
-    `SELECT * FROM cap_messages WHERE thread_id = ANY($1)
-     ORDER BY sent_at DESC, sequence_number DESC LIMIT 1`,
+    'SELECT * FROM cap_messages WHERE thread_id = ANY($1) ORDER BY sequence_number',
     [threadIds]
+  );
+}
+
+export function markMessageIgnored(client, id) {
+  return updateRow(client, 'cap_messages', id, { isIgnored: true });
+}
+
+/** Deletes an ignored copy of a message, so that a repeat is matched to today's campuses. */
+export function deleteIgnoredMessage(client, integrationId, { key, sentAt }) {
+  return runQuery(
+    client,
+    `DELETE FROM cap_messages
+     WHERE integration_id = $1 AND key = $2 AND sent_at = $3 AND is_ignored
+       AND NOT EXISTS (SELECT FROM cap_drafts WHERE message_id = cap_messages.id)`,
+    [integrationId, key, sentAt]
   );
 }
 

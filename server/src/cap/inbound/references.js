@@ -13,19 +13,6 @@ export function isDuplicate(message, relatedMessages) {
   return relatedMessages.some((related) => isSameMessage(related, message));
 }
 
-/** Detects a `message` that arrives after a later one of its thread. */
-export function isSuperseded(message, { relatedMessages, previousMessage }) {
-  const isReferenced = relatedMessages.some(
-    (related) => related.referenceKeys.includes(message.key) && related.sentAt >= message.sentAt
-  );
-  if (isReferenced || !previousMessage) {
-    return isReferenced;
-  }
-  // A message that references `previousMessage` follows it, even if its `sentAt` is earlier.
-  const isSuccessor = message.references.some(({ key }) => key === previousMessage.key);
-  return !isSuccessor && message.sentAt < previousMessage.sentAt;
-}
-
 function resolveReference(reference, relatedMessages) {
   return (
     relatedMessages.find((related) => isSameMessage(related, reference)) ??
@@ -36,16 +23,13 @@ function resolveReference(reference, relatedMessages) {
   );
 }
 
-/**
- * Returns the ids of the threads that a message continues. `msgType` 'Alert' always starts a new
- * thread.
- */
-export function listReferencedThreadIds({ msgType, references }, relatedMessages) {
-  if (msgType === 'Alert') {
-    return [];
-  }
-  const threadIds = references.flatMap(
-    (reference) => resolveReference(reference, relatedMessages)?.threadId ?? []
+/** Returns the ids of the threads that `message` references, or that already reference it. */
+export function listThreadIds(message, relatedMessages) {
+  const predecessors = message.references.flatMap(
+    (reference) => resolveReference(reference, relatedMessages) ?? []
   );
-  return [...new Set(threadIds)];
+  const successors = relatedMessages.filter(
+    (related) => related.referenceKeys.includes(message.key) && related.sentAt >= message.sentAt
+  );
+  return [...new Set([...predecessors, ...successors].map(({ threadId }) => threadId))];
 }

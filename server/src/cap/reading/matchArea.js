@@ -1,3 +1,4 @@
+import { isClosingKind } from '@quadlight/common/alerts.js';
 import { getDistanceM } from '@quadlight/common/geometry.js';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
@@ -9,6 +10,10 @@ function parseSameCode({ valueName, value }) {
   // A five-digit FIPS code is the SAME code without its leading zero.
   const match = SAME_VALUE_PATTERN.exec(value.padStart(6, '0'));
   return SAME_VALUE_NAME_PATTERN.test(valueName) ? match?.slice(1).map(Number) : undefined;
+}
+
+function isCountyCode({ valueName }) {
+  return SAME_VALUE_NAME_PATTERN.test(valueName) || valueName.toUpperCase() === 'UGC';
 }
 
 function formatGeocode({ valueName, value }) {
@@ -48,6 +53,12 @@ function isCampusInPolygon(campus, ring) {
   );
 }
 
+function isCampusInGeocodes(campus, geocodes) {
+  return geocodes.some((geocode) =>
+    campus.geocodes.some((campusGeocode) => areGeocodesOverlapping(campusGeocode, geocode))
+  );
+}
+
 /**
  * A partial overlap with the campus circle counts, because a fire alarm panel's area can be one
  * building.
@@ -56,18 +67,27 @@ function isCampusInArea(campus, { polygons, circles, geocodes }) {
   return (
     polygons.some((ring) => isCampusInPolygon(campus, ring)) ||
     circles.some((circle) => getDistanceM(circle, campus) <= circle.radiusM + campus.radiusM) ||
-    geocodes.some((geocode) =>
-      campus.geocodes.some((campusGeocode) => areGeocodesOverlapping(campusGeocode, geocode))
-    )
+    isCampusInGeocodes(campus, geocodes)
   );
 }
 
-/** Replaces the shapes and geocodes of `area` with the ids of the `campuses` that they cover. */
-export function matchArea(area, campuses) {
+/**
+ * County codes decide if both sides have them. When the National Weather Service cancels a warning
+ * for some counties, the polygon of the cancellation is the area that is still under the warning.
+ */
+function isCampusInClearedArea(campus, area) {
+  return campus.geocodes.some(isCountyCode) && area.geocodes.some(isCountyCode)
+    ? isCampusInGeocodes(campus, area.geocodes)
+    : isCampusInArea(campus, area);
+}
+
+/** Returns the `area` of an info with the ids of the `campuses` in it, instead of its shapes. */
+export function matchArea({ area, kind }, campuses) {
   const { polygons, circles, geocodes, ...otherFields } = area;
+  const isCovered = isClosingKind(kind) ? isCampusInClearedArea : isCampusInArea;
   return {
     ...otherFields,
     isLocated: polygons.length + circles.length + geocodes.length > 0,
-    campusIds: campuses.filter((campus) => isCampusInArea(campus, area)).map(({ id }) => id),
+    campusIds: campuses.filter((campus) => isCovered(campus, area)).map(({ id }) => id),
   };
 }

@@ -1,13 +1,18 @@
+import { DEFAULT_ALERT_DURATION_MS } from '@quadlight/common/alerts.js';
 import { isValidPosition } from '@quadlight/common/geometry.js';
 import { timeSchema } from '@quadlight/common/schemas/fields.js';
 import { truncateText } from '@quadlight/common/text.js';
+import { addDuration } from '@quadlight/common/time.js';
 
+import { listChildren, readText, readTexts } from './elements.js';
+import { getInfoKind } from './infoKind.js';
+import { toPlainText } from './plainText.js';
 import { ApiError } from '../../infrastructure/errors.js';
 import { hashToken } from '../../infrastructure/tokens.js';
 import { parseXml } from '../../infrastructure/xml/parseXml.js';
+import { DOCUMENT_MAX_TAG_COUNT, FULL_TEXT_MAX_LENGTH } from '../limits.js';
 
 const NAMESPACE_PATTERN = /^urn:oasis:names:tc:emergency:cap:1\.[12]$/;
-const MAX_TAG_COUNT = 100_000;
 const MAX_INFO_COUNT = 1000;
 const MAX_REFERENCE_COUNT = 500;
 const ERROR_MAX_LENGTH = 300;
@@ -15,29 +20,6 @@ const ERROR_MAX_LENGTH = 300;
 const STATUSES = ['Actual', 'Exercise', 'System', 'Test', 'Draft'];
 const MESSAGE_TYPES = ['Alert', 'Update', 'Cancel', 'Ack', 'Error'];
 const SCOPES = ['Public', 'Restricted', 'Private'];
-
-function listChildren(element, localName) {
-  return Array.from(element.childNodes).filter((child) => child.localName === localName);
-}
-
-/** Returns trimmed text that PostgreSQL can store: a character reference can produce NUL. */
-function readElementText(element) {
-  return element.textContent
-    .toWellFormed()
-    .split('\n')
-    .map((line) => line.replace(/\p{Control}/gu, ' ').trim())
-    .join('\n')
-    .trim();
-}
-
-/** Returns the texts of the children named `localName`, without the empty ones. */
-function readTexts(element, localName) {
-  return listChildren(element, localName).map(readElementText).filter(Boolean);
-}
-
-function readText(element, localName) {
-  return readTexts(element, localName)[0] ?? '';
-}
 
 function readNamedValues(element, localName) {
   return listChildren(element, localName)
@@ -111,31 +93,91 @@ function createMessageKey(sender, identifier) {
 /** Parses space-separated "sender,identifier,sent" triples. In practice a sender can hold spaces. */
 function parseReferences(text) {
   const triples = Array.from(text.matchAll(/([^,]+),([^,]+)(?:,\s*(\S*)|$)/gy));
-  return triples.slice(-MAX_REFERENCE_COUNT).map(([, sender, identifier, sent]) => ({
+  return triples.map(([, sender, identifier, sent]) => ({
     key: createMessageKey(sender.trim(), identifier.trim()),
     sentAt: parseTime(sent),
   }));
 }
 
-function parseInfo(element) {
+/** Returns the values of the `<parameter>` elements named `name`, separated by spaces. */
+function readParameter(infoElement, name) {
+  return readNamedValues(infoElement, 'parameter')
+    .filter(({ valueName }) => valueName.toLowerCase() === name.toLowerCase())
+    .map(({ value }) => value)
+    .join(' ');
+}
+
+function parseProse(text) {
+  const isPlaceholder = /^(none|n\/a)\.?$/i.test(text);
+  return isPlaceholder ? '' : toPlainText(truncateText(text, FULL_TEXT_MAX_LENGTH));
+}
+
+/** Omits the product code, such as "TORSTO", that the National Weather Service puts first. */
+function readDescription(infoElement) {
+  const lines = readText(infoElement, 'description').split('\n');
+  const hasProductCode = lines[0] === readParameter(infoElement, 'AWIPSidentifier');
+  return parseProse(lines.slice(hasProductCode ? 1 : 0).join('\n'));
+}
+
+/** Returns when the hazard ends. `<expires>` is only the message's lifetime, and can precede it. */
+function readEndTime(infoElement, onsetAt) {
+  const endTime = parseTime(readParameter(infoElement, 'eventEndingTime'));
+  const expiresAt = parseTime(readText(infoElement, 'expires'));
+  const isExpiredAtOnset = expiresAt !== null && onsetAt !== null && expiresAt < onsetAt;
+  return (
+    endTime ?? (isExpiredAtOnset ? addDuration(onsetAt, DEFAULT_ALERT_DURATION_MS) : expiresAt)
+  );
+}
+
+function parseInfo(element, msgType) {
+  const event = parseProse(readText(element, 'event'));
+  const urgency = readText(element, 'urgency');
+  const onsetAt = parseTime(readText(element, 'onset'));
   return {
+    kind: getInfoKind({
+      msgType,
+      event,
+      urgency,
+      responseTypes: readTexts(element, 'responseType'),
+      certainty: readText(element, 'certainty'),
+      vtec: readParameter(element, 'VTEC'),
+    }),
     language: readText(element, 'language') || 'en-US',
-    event: readText(element, 'event'),
+    event,
     eventCodes: readNamedValues(element, 'eventCode'),
-    isAllClear: readTexts(element, 'responseType').includes('AllClear'),
+    urgency,
     severity: readText(element, 'severity'),
-    expiresAt: parseTime(readText(element, 'expires')),
+    onsetAt,
+    expiresAt: readEndTime(element, onsetAt),
     senderName: readText(element, 'senderName'),
-    headline: readText(element, 'headline'),
-    description: readText(element, 'description'),
-    instruction: readText(element, 'instruction'),
+    headline: parseProse(readText(element, 'headline')).replace(/\s+/g, ' '),
+    // The text of a Wireless Emergency Alert, in up to 360 or 90 characters.
+    phoneText: parseProse(
+      readParameter(element, 'CMAMlongtext') || readParameter(element, 'CMAMtext')
+    ),
+    description: readDescription(element),
+    instruction: parseProse(readText(element, 'instruction')),
     area: parseArea(listChildren(element, 'area')),
   };
 }
 
+/**
+ * An Alert starts a new thread, whatever its `<references>`. But the National Weather Service moves
+ * expired references to a parameter, and sends a follow-up that has no others as an Alert.
+ */
+function readReferences(root, infoElements, msgType) {
+  return [
+    ...infoElements.map((element) => readParameter(element, 'expiredReferences')),
+    msgType === 'Alert' ? '' : readText(root, 'references'),
+  ]
+    .flatMap(parseReferences)
+    .slice(-MAX_REFERENCE_COUNT);
+}
+
 function parseRootElement(bytes, defaultEncoding) {
   try {
-    return parseXml(bytes, { maxTagCount: MAX_TAG_COUNT, defaultEncoding }).documentElement;
+    return parseXml(bytes, { maxTagCount: DOCUMENT_MAX_TAG_COUNT, defaultEncoding })
+      .documentElement;
   } catch (error) {
     throw createCapError(`Unreadable XML: ${error.message}`);
   }
@@ -156,15 +198,16 @@ export function parseCapMessage(bytes, defaultEncoding) {
   }
   const identifier = requireValue(readText(root, 'identifier'), 'identifier', 'present');
   const sender = requireValue(readText(root, 'sender'), 'sender', 'present');
+  const msgType = readEnum(root, 'msgType', MESSAGE_TYPES);
   return {
     key: createMessageKey(sender, identifier),
     sender,
     sentAt: requireValue(parseTime(readText(root, 'sent')), 'sent', 'a time with a UTC offset'),
     status: readEnum(root, 'status', STATUSES),
-    msgType: readEnum(root, 'msgType', MESSAGE_TYPES),
+    msgType,
     scope: readEnum(root, 'scope', SCOPES),
     note: readText(root, 'note'),
-    references: parseReferences(readText(root, 'references')),
-    infos: infoElements.map(parseInfo),
+    references: readReferences(root, infoElements, msgType),
+    infos: infoElements.map((element) => parseInfo(element, msgType)),
   };
 }

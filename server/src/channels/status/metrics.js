@@ -28,6 +28,7 @@ function listGauges({ hub, jobs, pool }) {
       readValues: async () => ({
         push: await jobs.countQueuedJobs('push'),
         mail: await jobs.countQueuedJobs('mail'),
+        webhook: await jobs.countQueuedJobs('webhook'),
       }),
     },
     {

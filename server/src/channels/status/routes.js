@@ -1,4 +1,5 @@
 import { findStatus } from './queries.js';
+import { listFailingFeedNames } from '../../cap/polling/service.js';
 import { throwDatabaseError } from '../../infrastructure/database/pool.js';
 import { requireWritable } from '../../infrastructure/database/validatingPool.js';
 import { ApiError } from '../../infrastructure/errors.js';
@@ -24,6 +25,7 @@ export function registerStatusRoutes(app, context) {
 
   app.get('/staff/status', STAFF, async () => ({
     ...(await findStatus(pool)),
+    failingFeedNames: await listFailingFeedNames(context),
     isPushConfigured: pushGateway !== null,
     serverTime: clock.getCurrentTime(),
   }));

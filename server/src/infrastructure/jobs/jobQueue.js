@@ -27,6 +27,18 @@ const QUEUES = [
     // outage.
     options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 8640, retryDelay: 10 },
   },
+  {
+    // A webhook that hangs occupies one slot.
+    name: 'webhook',
+    concurrency: 50,
+    options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 8640, retryDelay: 3 },
+  },
+  {
+    // The next poll takes the place of a retry.
+    name: 'feed',
+    concurrency: 8,
+    options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 0 },
+  },
 ];
 
 /** Finished jobs are kept for days, so a job's `data` holds only its `type`, record ids and counts. */

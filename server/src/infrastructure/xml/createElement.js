@@ -20,7 +20,7 @@ export function createElement(name, content, attributes = {}) {
   return `<${name}${attributeText}>${innerXml}</${name}>`;
 }
 
-export function createDocument(rootName, children, namespace) {
-  const root = createElement(rootName, children, { xmlns: namespace });
+export function createDocument(rootName, children, attributes) {
+  const root = createElement(rootName, children, attributes);
   return `<?xml version="1.0" encoding="UTF-8"?>\n${root}\n`;
 }

@@ -45,7 +45,7 @@ const AUDITED_FIELDS = {
     'translations.es.title',
     'translations.es.bodyMarkdown',
   ],
-  integration: ['name', 'defaultCampusIds'],
+  integration: ['name', 'defaultCampusIds', 'feedHost', 'webhookHost', 'includesDrills'],
   mapPoint: ['name', 'type', 'lat', 'lng', 'notes'],
   staffUser: ['name', 'email', 'role', 'isDisabled'],
   testDevice: ['label'],

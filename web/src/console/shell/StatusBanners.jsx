@@ -115,6 +115,11 @@ export function StatusBanners() {
           Alerts may reach only open apps and mailing lists. Tell your administrator.
         </Banner>
       )}
+      {status?.failingFeedNames.length > 0 && (
+        <Banner title={`Warnings from ${status.failingFeedNames.join(', ')} may not be arriving.`}>
+          The feed has failed for over 5 minutes. Tell your administrator.
+        </Banner>
+      )}
       {status?.isMailFailing && (
         <Banner title="Email is failing.">
           Mailing lists and the duty mailbox may get nothing. Tell your administrator.

@@ -27,7 +27,7 @@ export const CAMPUS_REFERENCES = {
   // Their foreign keys delete these rows.
   deleted: ['contacts.campus_id', 'map_paths.campus_id', 'map_points.campus_id'],
   // These record what happened, and go on naming the deleted campus.
-  kept: ['alerts.campus_ids', 'audit_entries.campus_ids'],
+  kept: ['alerts.campus_ids', 'audit_entries.campus_ids', 'cap_messages.cleared_campus_ids'],
 };
 
 /** Unlike lockCampus, lets other transactions add help requests and other rows to the campus. */

@@ -1,153 +1,88 @@
 import { mdiKey } from '@mdi/js';
-import { Alert, Button, FormHelperText, Typography } from '@mui/material';
-import { integrationSchema } from '@quadlight/common/schemas/directory.js';
+import { Alert, Typography } from '@mui/material';
+import { SECOND_MS } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
-import { useController } from 'react-hook-form';
 
-import { sendRequest } from '../../../ui/request.js';
-import { useCampusName } from '../../api/directory.js';
-import { useApiMutation } from '../../api/useApiMutation.js';
+import { IntegrationDialog, INTEGRATIONS_PATH, SecretsDialog } from './IntegrationDialogs.jsx';
+import { IntegrationRow } from './IntegrationRow.jsx';
 import { AddButton } from '../../components/buttons/AddButton.jsx';
-import { DeleteDialog } from '../../components/dialogs/DeleteDialog.jsx';
-import { FormDialog } from '../../components/dialogs/FormDialog.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
-import { CampusCheckboxes } from '../../components/forms/CampusCheckboxes.jsx';
-import { ChoiceGroup } from '../../components/forms/FormChoices.jsx';
-import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { Introduction } from '../../components/layout/Introduction.jsx';
 import { Page } from '../../components/layout/Page.jsx';
 import { Section } from '../../components/layout/Section.jsx';
-import { ListRow, RowList } from '../../components/lists/ListRow.jsx';
+import { RowList } from '../../components/lists/ListRow.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
-import { StatusChip } from '../../components/status/StatusChip.jsx';
-import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { CopyField } from '../components/CopyField.jsx';
-import { SecretDialog } from '../components/SecretDialog.jsx';
 
-function DefaultCampusesField() {
-  const { value, onChange } = useController({ name: 'defaultCampusIds' }).field;
+const STATUS_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
+const PUBLIC_FEEDS = [
+  { label: 'CAP feed', path: '/feeds/cap.atom' },
+  { label: 'Newest CAP message', path: '/feeds/cap/latest.xml' },
+  { label: 'RSS feed of active alerts', path: '/feeds/active.rss' },
+];
+
+function MissingGeocodesNotice() {
+  const { data: campuses = [] } = useQuery({ queryKey: ['/staff/campuses'] });
+  const names = campuses.filter(({ geocodes }) => geocodes.length === 0).map(({ name }) => name);
+  if (names.length === 0) {
+    return null;
+  }
   return (
-    <ChoiceGroup label="Default campuses">
-      <CampusCheckboxes selectedIds={value} onChange={onChange} />
-      <FormHelperText sx={{ width: '100%' }}>
-        For messages that name no area, such as a fire panel’s.
-      </FormHelperText>
-    </ChoiceGroup>
-  );
-}
-
-function NewIntegrationDialog({ onCreated, onClose }) {
-  const createMutation = useApiMutation(
-    (body) => sendRequest('/staff/integrations', { method: 'POST', body }).then(onCreated),
-    { refreshPaths: ['/staff/integrations'] }
-  );
-  return (
-    <FormDialog
-      title="New key"
-      schema={integrationSchema}
-      defaultValues={{ name: '', defaultCampusIds: [] }}
-      submitLabel="Create key"
-      onSubmit={createMutation.mutateAsync}
-      onClose={onClose}>
-      <FormTextField
-        name="name"
-        label="Name of the system"
-        helperText="Dispatchers see this on each of its messages."
-        autoComplete="off"
-        autoFocus
-      />
-      <DefaultCampusesField />
-    </FormDialog>
-  );
-}
-
-function ApiKeyDialog({ integration: { name, apiKey }, onClose }) {
-  return (
-    <SecretDialog title={`Key for ${name}`} onClose={onClose}>
-      <Alert severity="warning">Copy the key now. It cannot be shown again.</Alert>
-      <CopyField label="Key" value={apiKey} />
-      <CopyField
-        label="Address"
-        value={`${window.location.origin}/integrations/cap`}
-        helperText="The other system posts CAP 1.1 or 1.2 here as application/cap+xml, with the key as a Bearer token."
-      />
-    </SecretDialog>
-  );
-}
-
-function RevokeDialog({ integration: { id, name }, onClose }) {
-  return (
-    <DeleteDialog
-      title={`Revoke the key of ${name}?`}
-      confirmLabel="Revoke"
-      path={`/staff/integrations/${id}`}
-      refreshPaths={['/staff/integrations']}
-      successMessage="Key revoked"
-      onClose={onClose}>
-      Its messages stop reaching dispatch at once. This cannot be undone.
-    </DeleteDialog>
-  );
-}
-
-function IntegrationRow({ integration, openDialog }) {
-  const { name, defaultCampusIds, createdAt, revokedAt } = integration;
-  const { formatDate } = useTimeFormat();
-  const campusText = defaultCampusIds.map(useCampusName()).join(', ') || 'none';
-
-  const revokeButton = (
-    <Button
-      color="error"
-      aria-label={`Revoke: ${name}`}
-      onClick={() => openDialog(RevokeDialog, { integration })}>
-      Revoke
-    </Button>
-  );
-  return (
-    <ListRow
-      icon={mdiKey}
-      tone={revokedAt ? 'neutral' : 'primary'}
-      title={name}
-      subtitle={`Created ${formatDate(createdAt)} · Default campuses: ${campusText}`}
-      actions={!revokedAt && revokeButton}>
-      {revokedAt && <StatusChip label={`Revoked ${formatDate(revokedAt)}`} />}
-    </ListRow>
+    <Alert severity="info">
+      Under Campuses, add the county’s SAME geocode to {names.join(', ')}. Weather services name
+      only the counties in a watch, and cancel a warning county by county.
+    </Alert>
   );
 }
 
 export function IntegrationsPage() {
-  const integrationsQuery = useQuery({ queryKey: ['/staff/integrations'] });
+  const integrationsQuery = useQuery({
+    queryKey: [INTEGRATIONS_PATH],
+    refetchInterval: STATUS_POLL_INTERVAL_MS,
+  });
   const [dialog, openDialog] = useDialog();
+  const hasFeed = integrationsQuery.data?.some(({ feedUrl, revokedAt }) => feedUrl && !revokedAt);
 
-  function addIntegration() {
-    openDialog(NewIntegrationDialog, {
-      onCreated: (integration) => openDialog(ApiKeyDialog, { integration }),
-    });
+  function showSecrets(integration) {
+    if (integration.apiKey || integration.webhookSecret) {
+      openDialog(SecretsDialog, { integration });
+    }
+  }
+
+  function openForm(integration) {
+    openDialog(IntegrationDialog, { integration, onSaved: showSecrets });
   }
 
   return (
-    <Page title="Integrations" actions={<AddButton onClick={addIntegration}>New key</AddButton>}>
+    <Page
+      title="Integrations"
+      actions={<AddButton onClick={() => openForm()}>New integration</AddButton>}>
       <Introduction>
-        Fire panels, weather services and public agencies can send Common Alerting Protocol (CAP)
-        messages with a key. Each becomes a draft for a dispatcher: nothing goes out unreviewed.
+        Weather services, public agencies and fire panels reach dispatch through a feed or a key, in
+        the Common Alerting Protocol (CAP). Each message becomes a draft: nothing goes out
+        unreviewed. Signs and sirens get your alerts through a webhook.
       </Introduction>
+      {hasFeed && <MissingGeocodesNotice />}
       <QueryResult
         query={integrationsQuery}
         empty={
           <EmptyState
             icon={mdiKey}
-            title="No keys yet"
-            description="Create one for each system, so that you can revoke them separately."
+            title="No integrations yet"
+            description="Create one for each feed, sign or panel, so that you can revoke them separately."
           />
         }>
         {(integrations) => (
-          <RowList label="Keys">
+          <RowList label="Integrations">
             {integrations.map((integration) => (
               <IntegrationRow
-                key={integration.id}
+                // A new `webhookUrl` discards the result of the last test.
+                key={`${integration.id} ${integration.webhookUrl}`}
                 integration={integration}
                 openDialog={openDialog}
+                onEdit={() => openForm(integration)}
               />
             ))}
           </RowList>
@@ -155,10 +90,12 @@ export function IntegrationsPage() {
       </QueryResult>
       <Section title="Your alerts on other systems">
         <Typography variant="body2" color="textSecondary">
-          Sirens, signs and websites can read the district’s alerts from this public feed. It needs
-          no key.
+          Signs and websites can also read the district’s alerts from these public feeds, which need
+          no key. For one campus, add “?campus=” and its ID.
         </Typography>
-        <CopyField label="CAP feed" value={`${window.location.origin}/feeds/cap.atom`} />
+        {PUBLIC_FEEDS.map(({ label, path }) => (
+          <CopyField key={path} label={label} value={`${window.location.origin}${path}`} />
+        ))}
       </Section>
       {dialog}
     </Page>

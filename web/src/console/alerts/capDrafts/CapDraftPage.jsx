@@ -1,11 +1,13 @@
-import { Alert, Box, Button, Link, Typography } from '@mui/material';
-import { isClosingKind } from '@quadlight/common/alerts.js';
+import { Alert, Box, Button, Link } from '@mui/material';
+import { DEFAULT_ALERT_DURATION_MS, isClosingKind } from '@quadlight/common/alerts.js';
 import { getElapsedMs } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link as RouterLink, useNavigate, useParams } from 'react-router';
 
 import { CapDraftChips, DRAFT_TITLES } from './CapDraftRow.jsx';
+import { DraftRevision } from './DraftRevision.jsx';
+import { ParentAlert } from './ParentAlert.jsx';
 import { useRecordAction } from '../../api/useRecordAction.js';
 import { ActionButton } from '../../components/buttons/ActionButton.jsx';
 import { ConfirmDialog } from '../../components/dialogs/ConfirmDialog.jsx';
@@ -20,9 +22,6 @@ import { useTimeFormat } from '../../components/text/useTimeFormat.js';
 import { useClockValue } from '../../live/serverClock.js';
 import { CAP_DRAFTS_QUERY } from '../../live/useQueue.js';
 import { AlertComposer } from '../composer/AlertComposer.jsx';
-import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
-import { FollowUpDialog } from '../followUps/FollowUpDialog.jsx';
-import { AlertText } from '../text/AlertText.jsx';
 import { createTextValues } from '../text/textValues.js';
 
 const CAP_DRAFTS_PATH = '/staff/cap-drafts';
@@ -95,39 +94,31 @@ function DraftSource({ draft, isPending }) {
   );
 }
 
-function ParentAlert({ draft, ...dialogProps }) {
-  const query = useQuery({ queryKey: ['/staff/alerts', draft.parentAlertId] });
-  const [dialog, openDialog] = useDialog();
+/** A draft and those that replace it share one form. */
+function getFormId({ id, replacedDraftIds }) {
+  return replacedDraftIds[0] ?? id;
+}
 
-  return (
-    <QueryResult query={query}>
-      {(alert) => (
-        <Section title="The alert that it changes">
-          <AlertText alert={alert} />
-          {isClosingKind(alert.status) ? (
-            <Typography color="textSecondary">
-              This alert has ended, so it cannot be followed up.
-            </Typography>
-          ) : (
-            <FollowUpButtons
-              primaryKind={draft.kind}
-              onSelect={(kind) =>
-                openDialog(FollowUpDialog, { ...dialogProps, alert, kind, text: draft })
-              }
-            />
-          )}
-          {dialog}
-        </Section>
-      )}
-    </QueryResult>
-  );
+function isDraftOrReplacement({ id, replacedDraftIds }, draftId) {
+  return id === draftId || replacedDraftIds.includes(draftId);
 }
 
 function DraftEditor({ draft, isPending, onSent }) {
   const { id, severity, campusIds } = draft;
   const isExpired = useClockValue((now) => getElapsedMs(draft.expiresAt ?? now, now) > 0);
-  const path = `${CAP_DRAFTS_PATH}/${id}/send`;
-  const sendProps = { path, onSent, expiresAt: isExpired ? null : draft.expiresAt };
+  const expiresAt = isExpired ? null : draft.expiresAt;
+  const sendProps = {
+    path: `${CAP_DRAFTS_PATH}/${id}/send`,
+    draftName: `capDraft:${getFormId(draft)}`,
+    expiresAt,
+    onSent,
+  };
+  const initialValues = {
+    ...createTextValues(draft),
+    severity,
+    campusIds,
+    expiry: expiresAt ?? DEFAULT_ALERT_DURATION_MS,
+  };
 
   return (
     <>
@@ -144,11 +135,9 @@ function DraftEditor({ draft, isPending, onSent }) {
       {draft.parentAlertId ? (
         <ParentAlert draft={draft} {...sendProps} />
       ) : (
-        <AlertComposer
-          {...sendProps}
-          draftName={path}
-          initialValues={{ ...createTextValues(draft), severity, campusIds }}
-        />
+        <AlertComposer {...sendProps} initialValues={initialValues}>
+          <DraftRevision draft={draft} initialValues={initialValues} />
+        </AlertComposer>
       )}
     </>
   );
@@ -156,9 +145,9 @@ function DraftEditor({ draft, isPending, onSent }) {
 
 function RemovalNotice() {
   return (
-    <Alert severity="warning">
+    <Alert severity="warning" sx={{ position: 'sticky', top: 64, zIndex: 2 }}>
       <strong>This message is no longer waiting.</strong> It was sent or dismissed, or its sender
-      replaced it. Any newer one is on the{' '}
+      ended or replaced it. Any newer one is on the{' '}
       <Link component={RouterLink} to="/">
         Dashboard
       </Link>
@@ -171,20 +160,20 @@ export function CapDraftPage() {
   const { draftId } = useParams();
   const navigate = useNavigate();
   const query = useQuery(CAP_DRAFTS_QUERY);
-  const pendingDraft = query.data?.find(({ id }) => id === draftId);
+  const pendingDraft = query.data?.find((candidate) => isDraftOrReplacement(candidate, draftId));
   // `lastDraft` keeps the editor mounted if the draft leaves the queue during typing or sending.
   const [lastDraft, setLastDraft] = useState(null);
   if (pendingDraft && pendingDraft !== lastDraft) {
     setLastDraft(pendingDraft);
   }
-  const draft = lastDraft?.id === draftId ? lastDraft : null;
+  const draft = lastDraft && isDraftOrReplacement(lastDraft, draftId) ? lastDraft : null;
 
   return (
     <Page title={DRAFT_TITLES[draft?.kind ?? 'alert']} backTo="/">
       <QueryResult query={query}>{() => !pendingDraft && <RemovalNotice />}</QueryResult>
       {draft && (
         <DraftEditor
-          key={draftId}
+          key={getFormId(draft)}
           draft={draft}
           isPending={Boolean(pendingDraft)}
           onSent={({ id }) => navigate(`/alerts/${id}`, { replace: true })}

@@ -79,11 +79,13 @@ export function FollowUpDialog({
   expiresAt,
   initialExpiry = expiresAt ?? DEFAULT_ALERT_DURATION_MS,
   path,
+  draftName = path,
   onSent,
   onClose,
+  children,
 }) {
   const schema = useAlertSchema(formSchema);
-  const { form, isRestored, discardDraft } = useDraftForm(`${path}:${kind}`, schema, {
+  const { form, isRestored, discardDraft } = useDraftForm(`${draftName}:${kind}`, schema, {
     ...createTextValues(text),
     ...createBuildingValues(alert.followUps.at(-1) ?? alert),
     campusIds: alert.campusIds,
@@ -128,6 +130,7 @@ export function FollowUpDialog({
         </Box>
       )}
       <AttemptNotice attempt={attempt} />
+      {children}
     </FormDialogFrame>
   );
 }

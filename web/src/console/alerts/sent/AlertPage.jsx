@@ -8,6 +8,7 @@ import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx'
 import { MailResults } from './MailResults.jsx';
 import { PhotoSection } from './PhotoSection.jsx';
 import { TipsSection } from './TipsSection.jsx';
+import { WebhookResults } from './WebhookResults.jsx';
 import { useCampusName } from '../../api/directory.js';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { Page } from '../../components/layout/Page.jsx';
@@ -50,6 +51,7 @@ function AlertRecord({ alert }) {
         }}
       />
       <MailResults delivery={alert.delivery} />
+      <WebhookResults deliveries={alert.webhookDeliveries} />
     </Section>
   );
 }

@@ -10,6 +10,8 @@ const MESSAGES_BY_CODE = {
   invalid_character: 'This text has a character that cannot be stored. Type it again.',
   invalid_phone: 'Enter one phone number, such as (555) 555-0100 ext. 12.',
   invalid_address: 'Enter a valid phone number or email address.',
+  invalid_url:
+    'Enter an address that starts with https:// or http://, without a user name or password.',
   invalid_time_zone: 'Choose a time zone from the list.',
   invalid_target: 'Choose at least one campus, or all campuses.',
   invalid_expiry: 'The end time has already passed. Choose a later one.',
@@ -115,6 +117,9 @@ const FORMATTERS_BY_CODE = {
 export function describeError(error) {
   if (error.code in FORMATTERS_BY_CODE) {
     return FORMATTERS_BY_CODE[error.code](error.body);
+  }
+  if (error.body?.status === 'superseded') {
+    return 'Its sender has just changed or ended this message. Check the page before you go on.';
   }
   const fallbackMessage = error.status ? UNKNOWN_ERROR_MESSAGE : NO_RESPONSE_MESSAGE;
   return MESSAGES_BY_CODE[error.code] ?? fallbackMessage;
