@@ -87,5 +87,5 @@ test('a new integration key is accessible', async ({ page, server, openConsole }
 
   await getButton(page, 'Create').click();
 
-  await expectAccessible(page.getByText('Copy the key now'));
+  await expectAccessible(page.getByText('cannot be shown again'));
 });

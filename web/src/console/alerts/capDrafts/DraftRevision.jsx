@@ -5,11 +5,18 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { DRAFT_TITLES } from './CapDraftRow.jsx';
 import { useCampusName } from '../../api/directory.js';
+import { setFormValues } from '../../components/forms/setFormValues.js';
 import { UserText } from '../../components/text/UserText.jsx';
 import { describeAudience } from '../alertLabels.js';
-import { createTextValues, isSameText } from '../text/textValues.js';
+import { isSameText } from '../text/textValues.js';
 
 const NOTICE_STYLE = { position: 'sticky', bottom: 8, zIndex: 2, boxShadow: 4 };
+const SETTING_NAMES = ['severity', 'campusIds', 'expiry'];
+
+/** Leaves the placeholder values, which hold the building that the dispatcher chose. */
+function setText(form, { title, body, translations, translatedFrom }) {
+  setFormValues(form, { title, body, translations, translatedFrom });
+}
 
 /**
  * Goes inside the form of a `draft`, whose prefilled fields are `initialValues`. When a newer draft
@@ -17,17 +24,24 @@ const NOTICE_STYLE = { position: 'sticky', bottom: 8, zIndex: 2, boxShadow: 4 };
  * stay, and a notice shows the new text.
  */
 export function DraftRevision({ draft, initialValues }) {
-  const { getValues, setValue } = useFormContext();
+  const form = useFormContext();
   const [title, body, translations] = useWatch({ name: ['title', 'body', 'translations'] });
   const getCampusName = useCampusName();
   const [reviewedDraftId, setReviewedDraftId] = useState(draft.id);
   const previousValuesRef = useRef(initialValues);
 
   const updateUneditedFields = useEffectEvent(() => {
-    for (const [name, value] of Object.entries(initialValues)) {
-      const previousValue = previousValuesRef.current[name];
-      if (!isEqual(value, previousValue) && isEqual(getValues(name), previousValue)) {
-        setValue(name, value);
+    const previousValues = previousValuesRef.current;
+    // The text changes as a whole, so that a new title never heads an edited message.
+    if (
+      isSameText(form.getValues(), previousValues) &&
+      !isSameText(initialValues, previousValues)
+    ) {
+      setText(form, initialValues);
+    }
+    for (const name of SETTING_NAMES.filter((settingName) => settingName in initialValues)) {
+      if (isEqual(form.getValues(name), previousValues[name])) {
+        form.setValue(name, initialValues[name]);
       }
     }
     previousValuesRef.current = initialValues;
@@ -39,9 +53,7 @@ export function DraftRevision({ draft, initialValues }) {
   }
 
   function replaceText() {
-    Object.entries(createTextValues(initialValues)).forEach(([name, value]) =>
-      setValue(name, value)
-    );
+    setText(form, initialValues);
     closeNotice();
   }
 
