@@ -95,14 +95,12 @@ test("a closing draft drops the warning's repeated title and instruction", async
   expectFields(draft, { title: 'Ended: Flooding on Alder Creek', body: 'The water has receded.' });
 });
 
-test('a reference in the parameter expiredReferences finds the alert', async () => {
+test('an Alert with the parameter expiredReferences follows up the alert', async () => {
   const sender = await createSender(server);
   const original = await broadcastMessage(sender);
   const parameter = createNamedValues({ expiredReferences: original.reference });
 
-  const drafts = await sender.createDrafts(
-    createMessage({ msgType: 'Update', info: { parameter } })
-  );
+  const drafts = await sender.createDrafts(createMessage({ info: { parameter } }));
 
   assert.deepEqual(listTargets(drafts), [[original.alertId, 'north']]);
 });

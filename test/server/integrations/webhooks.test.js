@@ -70,6 +70,16 @@ test('a post is signed with the HMAC of its body', async () => {
   assert.equal(headers['x-quadlight-signature'], `sha256=${digest}`);
 });
 
+test("a webhook whose only campus was deleted gets no other campus's alert", async () => {
+  const sign = await connectSign({ defaultCampusIds: ['central'] });
+  assert.equal((await admin.delete('/staff/campuses/central')).status, 204);
+
+  await sendLockdown();
+  await server.drainJobs();
+
+  assert.deepEqual(sign.requests, []);
+});
+
 const AUDIENCES = [
   ["another campus's alert", {}, { campusIds: ['south'] }, 0],
   ['a district-wide alert', {}, { allCampuses: true }, 1],

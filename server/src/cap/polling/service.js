@@ -76,6 +76,10 @@ function markDocumentReceived({ pool, clock }, { id }, key) {
 }
 
 async function receiveEntry(context, integration, { key, url, title }) {
+  // An admin can revoke the integration during a long poll.
+  if (!(await findUnrevokedIntegration(context.pool, integration.id))) {
+    return;
+  }
   const reason = await receiveLinkedDocument(context, integration, url);
   if (reason) {
     await recordRefusal(context, integration, { title, reason });
