@@ -1,12 +1,14 @@
+import { getLocalCampusId } from '@quadlight/common/proximity.js';
 import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { atom } from 'jotai';
 
-import { fixStatusAtom, positionAtom } from './atoms.js';
+import { fixStatusAtom, localCampusIdAtom, positionAtom } from './atoms.js';
 import {
   freshPositionAtom,
   isLocationGrantedAtom,
   knownPositionAtom,
   knownProximityAtom,
+  proximityAtom,
 } from './selectors.js';
 import { formatPositionMessage } from '../../text/positionMessage.js';
 import { getServices } from '../core/services.js';
@@ -30,6 +32,10 @@ function recordFix(store, fix, fallbackStatus = store.get(fixStatusAtom)) {
   }
   const isFresh = getFixAgeMs(store.get(positionAtom)) <= FRESH_FIX_MAX_AGE_MS;
   store.set(fixStatusAtom, isFresh ? 'fresh' : fallbackStatus);
+  const proximity = store.get(proximityAtom);
+  if (proximity) {
+    store.set(localCampusIdAtom, getLocalCampusId(proximity));
+  }
 }
 
 /** Asks for one fix, for at most FIX_TIMEOUT_MS. Resolves with the newest known fix, or null. */

@@ -1,12 +1,7 @@
-import {
-  CAMPUS_CENTER_RADIUS_M,
-  getLocalCampusId,
-  getProximity,
-} from '@quadlight/common/proximity.js';
+import { CAMPUS_CENTER_RADIUS_M, getProximity } from '@quadlight/common/proximity.js';
 import { atom } from 'jotai';
-import { selectAtom } from 'jotai/utils';
 
-import { fixStatusAtom, positionAtom } from './atoms.js';
+import { fixStatusAtom, localCampusIdAtom, positionAtom } from './atoms.js';
 import { campusAtom, campusesAtom, mapPointsAtom } from '../directory/selectors.js';
 import { permissionsAtom } from '../permissions/atoms.js';
 import { campusIdAtom } from '../profile/selectors.js';
@@ -54,11 +49,6 @@ export const proximityAtom = atom((get) => get(freshPositionAtom) && get(knownPr
 
 /** True only when the phone is known to be away from every campus. */
 export const isOffCampusAtom = atom((get) => get(proximityAtom)?.isOnCampus === false);
-
-// It keeps its value without a usable fix, so that a map does not change campus indoors.
-const localCampusIdAtom = selectAtom(proximityAtom, (proximity, previousId) =>
-  proximity ? getLocalCampusId(proximity) : previousId
-);
 
 /** The campus for maps and walks: the one that the phone is on or beside, or else the chosen one. */
 export const localCampusAtom = atom((get) => {

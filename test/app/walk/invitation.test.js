@@ -2,7 +2,9 @@ import { INVITATION_TIMEOUT_MS } from '@quadlight/common/walks.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { walkAtom } from '../../../src/state/walks/atoms.js';
+import { renderMappedApp, SOUTH_CAMPUS } from '../../support/app/campusMap.js';
 import { pressButton } from '../../support/app/renderApp.js';
+import { server } from '../../support/app/server.js';
 import {
   answerInvitation,
   createWalker,
@@ -13,6 +15,7 @@ import {
 import {
   fillInvitation,
   openFriendWalk,
+  pressWalkTile,
   sendInvitation,
   setLocationPermission,
 } from '../../support/app/walkScreens.js';
@@ -134,4 +137,16 @@ test('offline, an invitation expires after 30 minutes', async () => {
 
   await screen.findByText('The invitation expired');
   expect(screen.queryByText(/expires in/)).toBeNull();
+});
+
+test('an invitation belongs to the campus that the phone is on', async () => {
+  const { services } = await renderMappedApp();
+  await services.movePhone(SOUTH_CAMPUS);
+  await pressWalkTile();
+
+  await sendInvitation();
+
+  await waitFor(async () =>
+    expect(await server.queryRows('SELECT campus_id FROM walks')).toEqual([{ campusId: 'south' }])
+  );
 });

@@ -41,6 +41,7 @@ test('a fix accurate to 2 km is a whole circle, with no dot or building', async 
 
   await expect(page.getByText('Somewhere around North Campus')).toBeVisible();
   await expect(page.locator('.accuracy-circle')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('img', { name: 'North Campus' })).toBeInViewport();
   await expect(page.locator('.position-dot')).toHaveCount(0);
 });
 

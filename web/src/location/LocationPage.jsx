@@ -1,9 +1,10 @@
-import { mdiMapMarkerQuestion } from '@mdi/js';
+import { mdiMapMarkerQuestion, mdiSchool } from '@mdi/js';
 import { getAccuracyCorners } from '@quadlight/common/geometry.js';
 import { parseLocationFragment } from '@quadlight/common/mapLinks.js';
 import { getProximity } from '@quadlight/common/proximity.js';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
+import { DiscMarker } from '../ui/map/DiscMarker.jsx';
 import { PositionDot } from '../ui/map/PositionDot.jsx';
 import { useLanguage } from '../ui/page/LanguageProvider.jsx';
 import { MapLayout } from '../ui/page/MapLayout.jsx';
@@ -32,6 +33,18 @@ function useDirectory() {
   return directory;
 }
 
+/** No tiles exist at the zoom that fits a circle larger than the campus, so a disc marks that. */
+function PositionLayers({ position, proximity, campuses }) {
+  const campus =
+    proximity?.isCampusUncertain && campuses.find(({ id }) => id === proximity.campusId);
+  return (
+    <>
+      <PositionDot position={position} />
+      {campus && <DiscMarker position={campus} icon={mdiSchool} label={campus.name} />}
+    </>
+  );
+}
+
 export function LocationPage() {
   const { text } = useLanguage();
   const fragment = useSyncExternalStore(subscribeToFragment, getFragment);
@@ -48,13 +61,16 @@ export function LocationPage() {
       />
     );
   }
+  const proximity = getProximity(position, directory);
   return (
     <MapLayout
       key={fragment}
       title={text.title}
       positions={getAccuracyCorners(position)}
-      layers={<PositionDot position={position} />}>
-      <PositionSummary position={position} proximity={getProximity(position, directory)} />
+      layers={
+        <PositionLayers position={position} proximity={proximity} campuses={directory.campuses} />
+      }>
+      <PositionSummary position={position} proximity={proximity} />
       {position.isTruncated && <p>{text.truncated}</p>}
       <p className="caption">{text.note}</p>
       <OpenInMapsLink position={position} variant="primary" />
