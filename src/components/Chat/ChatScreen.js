@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'jotai';
+import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ChatAvailability } from './components/ChatAvailability.js';
 import { resumeChat } from '../../state/chat/actions.js';
 import { CHAT_KEY } from '../../state/chat/atoms.js';
+import { isDeletionPendingAtom } from '../../state/deletion/selectors.js';
+import { SPACING } from '../../styles/theme.js';
+import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { IconButton } from '../ui/IconButton.js';
 import { PillBar } from '../ui/PillBar.js';
@@ -17,6 +21,7 @@ export function ChatScreen() {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useNavigation();
+  const isDeletionPending = useAtomValue(isDeletionPendingAtom);
 
   useEffect(() => {
     resumeChat(store);
@@ -36,6 +41,11 @@ export function ChatScreen() {
       header={<PillBar title={t('chat.title')} trailing={emergencyButton} />}
       footer={<MessageInput conversationKey={CHAT_KEY} outboxType="chatMessage" />}>
       <ChatAvailability />
+      {isDeletionPending && (
+        <View style={styles.notice}>
+          <DeletionNotice />
+        </View>
+      )}
       <MessageThread
         conversationKey={CHAT_KEY}
         intro={
@@ -45,3 +55,7 @@ export function ChatScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -69,10 +69,10 @@ function UnsentOutcome({ entry }) {
   return (
     <>
       <EmptyState {...outcome} />
+      <EmergencyLine />
       {entry.payload.isWithdrawable && !entry.refusal && (
         <EditTipButton entry={entry} variant="text" />
       )}
-      <EmergencyLine />
     </>
   );
 }

@@ -20,7 +20,7 @@ const ACCESS_RULES = [
     /^GET \/(district|campuses|contacts|mappoints|guides|alerts|healthz|readyz|location)?$/,
     EVERYONE,
   ],
-  [/^GET \/(tiles\/|feeds\/|assets\/|console|w\/)/, EVERYONE],
+  [/^GET \/(tiles\/|feeds\/|assets\/|console|w\b)/, EVERYONE],
   [/^GET \/alert-photos\//, EVERYONE],
   [/^GET \/(a\/:alertId|display|privacy)$/, EVERYONE],
   [/^POST \/(device|tips|staff\/session|account\/[\w-]+)$/, EVERYONE],

@@ -51,6 +51,12 @@ describe('a database of release 1.0.0', () => {
     expectFields(notes[0], { note: 'Officer sent to look.', staffName: 'Avery Chen' });
   });
 
+  test("an anonymous tip's times are rounded to the 10 minutes", async () => {
+    const { writtenAt, createdAt } = (await getBody('/staff/tips')).find((tip) => tip.anonymous);
+
+    [writtenAt, createdAt].forEach((time) => assert.match(time, /0:00\.000Z$/));
+  });
+
   test('a tip keeps its photo', async () => {
     const [{ id }] = await getBody('/staff/tips?category=theft');
     const response = await server.admin.get(`/staff/tips/${id}/photo`);

@@ -10,7 +10,9 @@ const MANIFEST_PATH = `${WEB_DIRECTORY}/.vite/manifest.json`;
 const FILES_BY_ROUTE = {
   '/console': 'console.html',
   '/console/*': 'console.html',
-  '/w/:token': 'watcher.html',
+  // The page, not a JSON error, explains a link whose token is missing or damaged.
+  '/w': 'watcher.html',
+  '/w/*': 'watcher.html',
   '/location': 'location.html',
 };
 

@@ -1,12 +1,10 @@
-import { mdiCheckCircle } from '@mdi/js';
-import { Typography } from '@mui/material';
+import { Alert, AlertTitle, Typography } from '@mui/material';
 import { listWalkTimelineEntries } from '@quadlight/common/walkTimeline.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { SheetContent } from '../components/layout/Sheet.jsx';
 import { Timeline } from '../components/lists/Timeline.jsx';
 import { NoteForm } from '../components/notes/NoteForm.jsx';
-import { EmptyState } from '../components/status/EmptyState.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
 
 export const WALKS_PATH = '/staff/walks';
@@ -47,11 +45,10 @@ export function ClosedWalk({ walkId }) {
   const isDeleted = useTimelineQuery(walkId).error?.code === 'not_found';
   return (
     <SheetContent>
-      <EmptyState
-        icon={mdiCheckCircle}
-        title="This walk is no longer flagged"
-        description={useClosingReason(walkId)}
-      />
+      <Alert severity="info" role="status">
+        <AlertTitle>This walk is no longer flagged</AlertTitle>
+        {useClosingReason(walkId)}
+      </Alert>
       {!isDeleted && <WalkTimeline walkId={walkId} />}
     </SheetContent>
   );
