@@ -40,6 +40,9 @@ const COLUMN_HEADERS = {
   description: 'Exercise description',
   isAnnounced: 'Announced',
   evaluation: 'Evaluation',
+  pushTargetCount: 'Phones that could be pushed',
+  buildingName: 'Building',
+  photoAltText: 'Photo description',
 };
 
 const CLERY_LABELS = {

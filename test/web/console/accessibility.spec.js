@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { postAlert } from '../../support/records.js';
+import { postAlert, postScheduledAlert } from '../../support/records.js';
 import { expectAccessible } from '../../support/web/accessibility.js';
 import { createCapSender } from '../../support/web/capMessages.js';
 import { expect, test } from '../../support/web/fixtures.js';
@@ -17,6 +17,7 @@ import {
 } from '../../support/web/queueRecords.js';
 
 async function seedConsole(server) {
+  await postScheduledAlert(server.admin, { sendAt: '2099-01-01T13:00:00Z' });
   const sendCapMessage = await createCapSender(server);
   await createFlaggedWalk(server);
   const profile = { name: 'Ana', callbackPhone: '555-555-0188', isHurt: true };
@@ -60,6 +61,7 @@ const VIEWS = {
   'the confirmation of a test': ['/', /^Incoming alert/, 'Test', 'Review test'],
   'the sent alerts': ['/alerts'],
   'a sent alert': ['/alerts', /^Gas leak/],
+  'a scheduled alert': ['/alerts/scheduled', /^Closed for snow/],
   'the export dialog': ['/alerts', 'Export'],
   'the templates': ['/alerts/templates'],
   'the template editor': ['/alerts/templates', /^Lockdown/],
