@@ -5,6 +5,9 @@ export const HELP_TRACKING_DURATION_MS = HOUR_MS;
 export const QUIET_DURATION_MS = HOUR_MS;
 export const ALARM_MUTE_DURATION_MS = HOUR_MS;
 
+/** The kinds that neither alarm nor page. Every other kind does. */
+export const NON_URGENT_HELP_KINDS = ['escort'];
+
 /** The answers that alarm dispatch again when the member gives them. */
 export const URGENT_ANSWER_FIELDS = ['isHurt', 'isFollowed'];
 

@@ -6,6 +6,14 @@ export const HELP_REQUEST_KIND_LABELS = { silent: 'Can’t talk', call: 'Opened 
 
 export const ANSWER_LABELS = { isHurt: 'Hurt', isHiding: 'Hiding', isFollowed: 'Being followed' };
 
+/** A flagged walk has these events too. */
+export const PAGE_EVENT_TITLES = {
+  escalated: 'Escalated to the duty mailbox',
+  escalationFailed: 'Email to the duty mailbox failed',
+  paged: 'Page sent',
+  pageFailed: 'Page failed',
+};
+
 const EVENT_TITLES = {
   requested: 'Request received',
   repeated: 'Asked again',
@@ -13,8 +21,7 @@ const EVENT_TITLES = {
   extended: 'Location sharing extended',
   acknowledged: 'Acknowledged',
   muted: 'Alarm muted for an hour',
-  escalated: 'Escalated to the duty mailbox',
-  escalationFailed: 'Email to the duty mailbox failed',
+  ...PAGE_EVENT_TITLES,
   cancelled: 'Cancelled on the phone',
   cancellationSeen: 'Cancellation seen',
   deviceDeleted: 'App data deleted on the phone',
@@ -31,6 +38,7 @@ function describeDetails(details, formatTimestamp) {
     details.requestedAt && `Made on the phone ${formatTimestamp(details.requestedAt)}`,
     ...answers,
     details.room && `Floor or room: ${details.room}`,
+    details.recipient && `To ${details.recipient}`,
     details.note,
   ];
   return phrases.filter(Boolean).join(' · ');

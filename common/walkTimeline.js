@@ -1,8 +1,11 @@
 // The wording of a flagged walk's timeline, for the console and the records export.
+import { PAGE_EVENT_TITLES } from './helpTimeline.js';
+
 export const WALK_FLAG_LABELS = { noSignal: 'Phone stopped reporting', overdue: 'Overdue' };
 
 const EVENT_TITLES = {
   flagged: 'Flagged',
+  ...PAGE_EVENT_TITLES,
   acknowledged: 'Acknowledged',
   cancelled: 'Cancelled on the phone',
   expired: 'Contact lost',
@@ -17,10 +20,14 @@ const CLEARING_REASONS = {
   signalRestored: 'The phone started reporting again.',
 };
 
-function describeDetails({ flags = [], reason, note }) {
-  return (
-    note ?? CLEARING_REASONS[reason] ?? flags.map((flag) => WALK_FLAG_LABELS[flag]).join(' · ')
-  );
+function describeDetails({ flags = [], reason, recipient, note }) {
+  const phrases = [
+    ...flags.map((flag) => WALK_FLAG_LABELS[flag]),
+    CLEARING_REASONS[reason],
+    recipient && `To ${recipient}`,
+    note,
+  ];
+  return phrases.filter(Boolean).join(' · ');
 }
 
 /** Converts a walk's `events` to `{id, time, title, text}`. */

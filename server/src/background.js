@@ -16,7 +16,8 @@ import { pushReply } from './channels/push/replyPush.js';
 import { probeChannels } from './channels/status/service.js';
 import { reauthenticateDevices } from './devices/authentication.js';
 import { loadDistrict } from './directory/district/service.js';
-import { mailDutyDigest, queueDutyDigest } from './escalation/service.js';
+import { mailDutyDigest, queueDutyDigest } from './escalation/digest/service.js';
+import { mailPage, pushPage, queueDuePages } from './escalation/pages/service.js';
 import { storeClosingPlaces } from './helpRequests/closingPlaces/service.js';
 import { forwardHelpRequest } from './helpRequests/views.js';
 import { startScheduler } from './infrastructure/jobs/scheduler.js';
@@ -68,12 +69,15 @@ const JOB_HANDLERS = {
   alertWebhook: postAlertWebhook,
   dutyDigest: mailDutyDigest,
   feedPoll: pollFeed,
+  pageMail: mailPage,
+  pagePush: pushPage,
   replyPush: pushReply,
 };
 
 export const PERIODIC_TASKS = [
   { runTask: sendDueAlerts, intervalMs: SECOND_MS },
   { runTask: reviewWalks, intervalMs: 5 * SECOND_MS },
+  { runTask: queueDuePages, intervalMs: SECOND_MS },
   { runTask: queueDutyDigest, intervalMs: 2 * SECOND_MS },
   { runTask: renewPresence, intervalMs: 5 * SECOND_MS },
   { runTask: storeClosingPlaces, intervalMs: 5 * SECOND_MS },

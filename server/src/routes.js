@@ -3,7 +3,6 @@ import { registerPublicPageRoutes } from './alerts/publicPages/routes.js';
 import { registerAlertReceiptRoutes, registerAlertRoutes } from './alerts/routes.js';
 import { registerScheduledAlertRoutes } from './alerts/scheduled/routes.js';
 import { registerAlertTemplateRoutes } from './alerts/templates/routes.js';
-import { registerTestDeviceRoutes } from './alerts/testDevices/routes.js';
 import { registerCapDraftRoutes } from './cap/drafts/routes.js';
 import { registerCapFeedRoutes } from './cap/feed/routes.js';
 import { registerCapInboundRoutes } from './cap/inbound/routes.js';
@@ -11,12 +10,14 @@ import { registerIntegrationRoutes } from './cap/integrations/routes.js';
 import { registerStatusRoutes } from './channels/status/routes.js';
 import { registerConversationRoutes, registerMessageRoutes } from './chat/routes.js';
 import { authenticateDevice } from './devices/authentication.js';
+import { registerEnrollmentRoutes } from './devices/enrollments/routes.js';
 import { registerDeviceRoutes } from './devices/routes.js';
 import { registerSharingRoutes } from './devices/sharing/routes.js';
 import { registerCampusRoutes } from './directory/campuses/routes.js';
 import { registerContactRoutes } from './directory/contacts/routes.js';
 import { registerDistrictRoutes } from './directory/district/routes.js';
 import { registerGuideRoutes } from './directory/guides/routes.js';
+import { registerEscalationRoutes } from './escalation/routes.js';
 import {
   registerHelpDispatchRoutes,
   registerHelpHistoryRoutes,
@@ -72,6 +73,8 @@ const STANDARD_ROUTES = [
   registerConversationRoutes,
   registerDeviceRoutes,
   registerDistrictRoutes,
+  registerEnrollmentRoutes,
+  registerEscalationRoutes,
   registerGuideRoutes,
   registerHelpHistoryRoutes,
   registerIntegrationRoutes,
@@ -82,7 +85,6 @@ const STANDARD_ROUTES = [
   registerRetentionRoutes,
   registerSharingRoutes,
   registerStaffUserRoutes,
-  registerTestDeviceRoutes,
   registerTileRoutes,
   registerTipRoutes,
   registerWalkerRoutes,

@@ -79,7 +79,7 @@ export async function startTestServer({
 
   /** Wakes the workers, and tells whether every job that was due by `dueTime` has ended. */
   async function pollJobs(dueTime) {
-    ['push', 'mail', 'webhook', 'feed'].forEach(context.jobs.wakeWorker);
+    ['push', 'dutyPush', 'mail', 'webhook', 'feed'].forEach(context.jobs.wakeWorker);
     const { rowCount } = await context.pool.query(
       "SELECT FROM pgboss.job WHERE state <= 'active' AND start_after <= $1",
       [dueTime]

@@ -6,7 +6,7 @@ import {
 } from '@quadlight/common/alerts.js';
 
 import { findAlert, listThreadAlerts } from './queries.js';
-import { listTestDeviceTopics } from './testDevices/service.js';
+import { listTestDeviceTopics } from '../devices/enrollments/service.js';
 import { loadCampuses } from '../directory/campuses/service.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { requireRecord } from '../infrastructure/errors.js';

@@ -27,7 +27,8 @@ export function findDeviceProfile(database, id) {
   return queryRow(
     database,
     `SELECT id, campus_id, extra_campus_ids, role, language, platform, push_token, quiet_until,
-       EXISTS (SELECT FROM test_devices WHERE device_id = $1) AS is_test_device, created_at
+       EXISTS (SELECT FROM test_devices WHERE device_id = $1) AS is_test_device,
+       EXISTS (SELECT FROM duty_devices WHERE device_id = $1) AS is_duty_device, created_at
      FROM devices WHERE id = $1`,
     [id]
   );

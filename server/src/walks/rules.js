@@ -10,7 +10,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { ApiError } from '../infrastructure/errors.js';
 
-const NO_ALARM = { flaggedAt: null, acknowledgedAt: null, acknowledgedBy: null, escalatedAt: null };
+const NO_ALARM = { flaggedAt: null, acknowledgedAt: null, acknowledgedBy: null };
 const TIME_FIELDS_BY_EVENT = { accept: 'acceptedAt', start: 'startedAt' };
 
 export function createWalkEndedError(details) {

@@ -52,6 +52,7 @@ export function createValidBody() {
     zoom: 16,
     sentAt: new Date().toISOString(),
     points: [createPoint()],
+    steps: [{ delayS: 60, addresses: ['chief@example.edu'] }],
     on: true,
   };
 }

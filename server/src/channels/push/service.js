@@ -56,11 +56,12 @@ export async function recordPushHealth(database, result, { isRetry }) {
   }
 }
 
-/** Queues `job` again with backoff, unless `job.data.attemptIndex` was its last attempt. */
-export async function queuePushRetry({ jobs }, database, { data, priority }) {
+/** Queues a job again with backoff. Resolves to false if `data.attemptIndex` was its last attempt. */
+export async function queuePushRetry({ jobs }, database, { data, priority, queueName = 'push' }) {
   const delayMs = RETRY_DELAYS_MS[data.attemptIndex];
   if (delayMs) {
     const retryData = { ...data, attemptIndex: data.attemptIndex + 1 };
-    await jobs.enqueueJobs(database, 'push', [{ data: retryData, priority, delayMs }]);
+    await jobs.enqueueJobs(database, queueName, [{ data: retryData, priority, delayMs }]);
   }
+  return Boolean(delayMs);
 }

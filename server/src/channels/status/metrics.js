@@ -27,6 +27,7 @@ function listGauges({ hub, jobs, pool }) {
       label: 'queue',
       readValues: async () => ({
         push: await jobs.countQueuedJobs('push'),
+        dutyPush: await jobs.countQueuedJobs('dutyPush'),
         mail: await jobs.countQueuedJobs('mail'),
         webhook: await jobs.countQueuedJobs('webhook'),
       }),

@@ -26,6 +26,8 @@ export function findStatus(database) {
     database,
     `SELECT EXISTS (SELECT FROM failing_checks WHERE channel = 'push') AS is_push_failing,
        EXISTS (SELECT FROM failing_checks WHERE channel = 'mail') AS is_mail_failing,
+       ARRAY(SELECT label FROM duty_device_states WHERE problem IS NOT NULL ORDER BY label)
+         AS unreachable_duty_device_labels,
        (SELECT count(*)::int FROM tips WHERE status = 'received') AS new_tip_count`
   );
 }

@@ -25,6 +25,7 @@ export function findSetupProgress(database) {
     database,
     `SELECT name IS NOT NULL AS has_district_settings,
        coalesce(tested_mailbox = duty_mailbox, false) AS has_test_mail,
+       (SELECT has_test_page FROM escalation_state),
        EXISTS (SELECT FROM campuses) AS has_campus,
        EXISTS (SELECT FROM map_points) AS has_map_points,
        EXISTS (SELECT FROM guides WHERE is_published) AS has_published_guide,

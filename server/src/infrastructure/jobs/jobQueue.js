@@ -20,6 +20,12 @@ const QUEUES = [
     options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 20, retryDelay: 1 },
   },
   {
+    // Pushes to duty devices, which must not wait for the batches of an alert.
+    name: 'dutyPush',
+    concurrency: 8,
+    options: { expireInSeconds: LEASE_DURATION_S, retryLimit: 20, retryDelay: 1 },
+  },
+  {
     // Microsoft 365 allows three connections.
     name: 'mail',
     concurrency: 3,

@@ -38,6 +38,7 @@ const AUDITED_FIELDS = {
     'chatRetentionMonths',
     'helpRequestRetentionMonths',
   ],
+  dutyDevice: ['label'],
   guide: [
     'title',
     'isPublished',

@@ -21,4 +21,5 @@ export const RETENTION_PERIODS_MS = {
   sessions: 0,
   accountLinks: 0,
   enrollmentCodes: 0,
+  dutyCodes: 0,
 };

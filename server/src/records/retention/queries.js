@@ -45,6 +45,7 @@ const DELETE_STATEMENTS = {
   sessions: 'DELETE FROM staff_sessions WHERE expires_at <= $1',
   accountLinks: 'DELETE FROM account_links WHERE expires_at <= $1',
   enrollmentCodes: 'DELETE FROM test_devices WHERE device_id IS NULL AND code_expires_at <= $1',
+  dutyCodes: 'DELETE FROM duty_devices WHERE enrolled_at IS NULL AND code_expires_at <= $1',
 };
 
 export function deleteRecordsBefore(database, recordType, cutoffTime) {

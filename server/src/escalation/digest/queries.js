@@ -1,6 +1,6 @@
 import { ANONYMOUS_TIP_PERIOD_MS } from '@quadlight/common/tips.js';
 
-import { queryRow, updateRow } from '../infrastructure/database/rows.js';
+import { queryRow, updateRow } from '../../infrastructure/database/rows.js';
 
 /** Locks and returns the digest row, or undefined if a digest was queued after `maxLastDigestAt`. */
 export function lockDigestState(client, maxLastDigestAt) {
@@ -13,19 +13,11 @@ export function updateLastDigestTime(client, lastDigestAt) {
   return updateRow(client, 'escalation_state', true, { lastDigestAt });
 }
 
-/**
- * Marks the due help requests, walks, scheduled alerts, chats and tips as escalated, and returns
- * their ids or counts.
- */
-export function claimDueItems(client, { now, maxFlaggedAt }) {
+/** Marks the due scheduled alerts, chats and tips as escalated, and returns their counts. */
+export function claimDueItems(client, now) {
   return queryRow(
     client,
-    `WITH due_requests AS (
-       UPDATE help_requests SET escalation_due_at = NULL WHERE escalation_due_at <= $1 RETURNING id
-     ), due_walks AS (
-       UPDATE walks SET escalated_at = $1
-       WHERE flagged_at <= $2 AND acknowledged_at IS NULL AND escalated_at IS NULL RETURNING id
-     ), missed_alerts AS (
+    `WITH missed_alerts AS (
        UPDATE scheduled_alerts SET needs_escalation = false
        WHERE status = 'missed' AND needs_escalation RETURNING id
      ), due_chats AS (
@@ -37,11 +29,9 @@ export function claimDueItems(client, { now, maxFlaggedAt }) {
          AND (NOT anonymous OR created_at + interval '${ANONYMOUS_TIP_PERIOD_MS} ms' <= $1)
        RETURNING id
      )
-     SELECT ARRAY(SELECT id FROM due_requests) AS help_request_ids,
-       (SELECT count(*)::int FROM due_walks) AS walk_count,
-       (SELECT count(*)::int FROM missed_alerts) AS missed_alert_count,
+     SELECT (SELECT count(*)::int FROM missed_alerts) AS missed_alert_count,
        (SELECT count(*)::int FROM due_chats) AS chat_count,
        (SELECT count(*)::int FROM due_tips) AS tip_count`,
-    [now, maxFlaggedAt]
+    [now]
   );
 }

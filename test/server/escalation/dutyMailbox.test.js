@@ -22,7 +22,16 @@ async function listSubjectsAfter(durationMs) {
 test('a request that is unacknowledged after 30 s is mailed', async () => {
   await requestHelp();
 
-  assert.deepEqual(await listSubjectsAfter(30 * SECOND_MS), ['1 unacknowledged help request']);
+  assert.deepEqual(await listSubjectsAfter(30 * SECOND_MS), [
+    '1 unacknowledged help request, North Campus',
+  ]);
+});
+
+test('with no steps the mail repeats after 2 minutes', async () => {
+  await requestHelp();
+  await listSubjectsAfter(30 * SECOND_MS);
+
+  assert.equal((await listSubjectsAfter(2 * MINUTE_MS)).length, 2);
 });
 
 test('an acknowledged request is not mailed', async () => {
@@ -41,27 +50,27 @@ test('repeating a request does not postpone its mail', async () => {
   assert.equal((await listSubjectsAfter(10 * SECOND_MS)).length, 1);
 });
 
-test('requests within a minute of a digest share the next one', async () => {
+test('requests within a minute of a mail share the next one', async () => {
   await requestHelp();
-  await server.advanceClock(30 * SECOND_MS);
+  await listSubjectsAfter(30 * SECOND_MS);
   await requestHelp();
   await server.advanceClock(30 * SECOND_MS);
   await requestHelp();
 
   assert.deepEqual((await listSubjectsAfter(30 * SECOND_MS)).sort(), [
-    '1 unacknowledged help request',
-    '2 unacknowledged help requests',
+    '1 unacknowledged help request, North Campus',
+    '3 unacknowledged help requests',
   ]);
 });
 
-test('a digest holds only counts and a link', async () => {
-  await requestHelp({ name: 'Maya', room: '204', ...createPoint() });
+test('a mail holds only what, where and a link', async () => {
+  const { id } = await requestHelp({ name: 'Maya', room: '204', ...createPoint() });
 
   await listSubjectsAfter(30 * SECOND_MS);
 
   expectFields(server.mails[0], {
     to: 'duty@example.edu',
-    text: `Waiting for a dispatcher:\n\n1 unacknowledged help request\n\n${server.url}/console\n`,
+    text: `Help request, North Campus\n\n${server.url}/console/?request=${id}\n`,
   });
 });
 
@@ -69,7 +78,7 @@ test('a walk that is flagged for 30 s is mailed', async () => {
   await createActiveWalk(await server.registerDevice());
   await server.advanceClock(5 * MINUTE_MS);
 
-  assert.deepEqual(await listSubjectsAfter(30 * SECOND_MS), ['1 flagged walk']);
+  assert.deepEqual(await listSubjectsAfter(30 * SECOND_MS), ['1 flagged walk, North Campus']);
 });
 
 test('a tip is mailed when no console is connected', async () => {

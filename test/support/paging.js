@@ -1,0 +1,11 @@
+/** Resolves to `{id, device}`. The phone's push token is its `label`. */
+export async function enrollDutyDevice(server, label = 'Patrol 1') {
+  const device = await server.registerDevice({ pushToken: label, platform: 'android' });
+  const { id, code } = (await server.admin.post('/staff/duty-devices', { label })).body;
+  await device.post('/device/test-enrollment', { code });
+  return { id, device };
+}
+
+export function putEscalationSteps(server, ...steps) {
+  return server.admin.put('/staff/escalation-steps', { steps });
+}
