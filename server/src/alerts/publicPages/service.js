@@ -1,4 +1,5 @@
 import {
+  getThreadStatus,
   groupAlertThreads,
   isAlertForCampuses,
   selectActiveThreads,
@@ -92,4 +93,13 @@ export async function listStaleAlerts(staleContext, campusIds, limit = Infinity)
     throw createUnavailableError();
   }
   return alerts;
+}
+
+/** Resolves to the snapshot's thread as requireThread does. Rejects with a 503 unless it is active. */
+export async function requireStaleThread(staleContext, alertId) {
+  const thread = findThread(await loadPublicSnapshot(staleContext), alertId);
+  if (!thread || getThreadStatus(thread, staleContext.clock.getCurrentTime()) !== 'active') {
+    throw createUnavailableError();
+  }
+  return { ...thread, alert: thread.alerts.find((alert) => alert.id === alertId) };
 }

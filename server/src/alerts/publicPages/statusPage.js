@@ -12,7 +12,7 @@ import { findCampuses, selectCampusThreads } from './service.js';
 
 // The page must load on a congested mobile network.
 const MAX_PAGE_SIZE_BYTES = 30_000;
-const EARLIER_ALERT_LIMITS = [20, 5, 1, 0];
+const EARLIER_ALERT_LIMITS = [10, 4, 1, 0];
 const RECENT_PERIOD_MS = 30 * DAY_MS;
 const RECENT_THREAD_COUNT = 8;
 

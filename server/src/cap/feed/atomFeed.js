@@ -50,7 +50,7 @@ export function createAtomFeed(alerts, { publisher, campusIds, now }) {
   const updatedAt = getLatestTime([0, ...entries.map((entry) => entry.updatedAt)]);
   const children = [
     createElement('id', url),
-    createElement('title', `${publisher.name} alerts`),
+    createElement('title', `${publisher.name} alerts${publisher.titleSuffix}`),
     createElement('updated', updatedAt.toISOString()),
     createElement('author', [createElement('name', publisher.name)]),
     createElement('link', [], { rel: 'self', href: url }),

@@ -19,7 +19,7 @@ function createItem(alert, publisher) {
 /** Returns an RSS 2.0 feed with one item, the latest alert, for each of `threads`. */
 export function createRssFeed(threads, { publisher, campusIds }) {
   const channel = createElement('channel', [
-    createElement('title', `${publisher.name} active alerts`),
+    createElement('title', `${publisher.name} active alerts${publisher.titleSuffix}`),
     createElement('link', getFeedUrl(publisher, '/', campusIds)),
     createElement('description', `The alerts of ${publisher.name} that are in effect now.`),
     createElement('language', 'en-US'),

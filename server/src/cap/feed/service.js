@@ -3,6 +3,7 @@ import { groupAlertThreads, selectActiveThreads } from '@quadlight/common/alerts
 import { createAtomFeed } from './atomFeed.js';
 import { createCapDocument, createTestDocument } from './capDocument.js';
 import { createRssFeed } from './rssFeed.js';
+import { listStaleAlerts, requireStaleThread } from '../../alerts/publicPages/service.js';
 import { listPublicAlerts, listUnexpiredThreadAlerts } from '../../alerts/queries.js';
 import { requireThread } from '../../alerts/service.js';
 import { requireCampuses, resolveCampusIds } from '../../directory/campuses/service.js';
@@ -14,14 +15,21 @@ const FEED_ENTRY_COUNT = 100;
 
 export async function loadPublisher(context) {
   const district = await loadDistrict(context);
-  return { name: district.name ?? 'Quadlight', url: context.config.publicUrl };
+  // A feed reader shows no HTTP header, so a stale feed also says so in its title.
+  const titleSuffix = context.cache.staleSince ? ' (may be out of date)' : '';
+  return { name: district.name ?? 'Quadlight', url: context.config.publicUrl, titleSuffix };
 }
 
 /**
  * Resolves to the cached `{latestAlerts, unexpiredThreads}`. Throws a 400 for an unknown id in
  * `campusIds`, so that a mistyped feed URL fails instead of omitting that campus's alerts.
  */
-function loadFeedAlerts({ cache, pool, clock }, campusIds) {
+async function loadFeedAlerts(context, campusIds) {
+  const { cache, pool, clock } = context;
+  if (cache.staleSince) {
+    const alerts = await listStaleAlerts(context, campusIds);
+    return { latestAlerts: alerts, unexpiredThreads: groupAlertThreads(alerts) };
+  }
   return cache.loadValue('alerts', `feed ${campusIds}`, async () => {
     const currentIds = await resolveCampusIds(pool, campusIds);
     await requireCampuses(pool, currentIds, 'campus');
@@ -51,9 +59,9 @@ export async function loadRssFeed(context, campusIds) {
 
 export async function loadCapDocument(context, alertId) {
   const { cache, pool } = context;
-  const thread = await cache.loadValue('alerts', `capThread ${alertId}`, () =>
-    requireThread(pool, alertId)
-  );
+  const thread = cache.staleSince
+    ? await requireStaleThread(context, alertId)
+    : await cache.loadValue('alerts', `capThread ${alertId}`, () => requireThread(pool, alertId));
   const alert = requireRecord(thread.alert.mode === 'test' ? null : thread.alert, 'Alert');
   return createCapDocument(alert, {
     earlierAlerts: thread.alerts.filter(({ sentAt }) => sentAt < alert.sentAt).reverse(),
