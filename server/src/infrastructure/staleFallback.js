@@ -10,13 +10,13 @@ function isUnavailableError(error) {
 function isAnsweredInTime(load) {
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, DATABASE_TIMEOUT_MS, false);
-    const settle = (isAnswered) => {
+    const reportOutcome = (isAnswered) => {
       clearTimeout(timer);
       resolve(isAnswered);
     };
     load.then(
-      () => settle(true),
-      (error) => settle(!isUnavailableError(error))
+      () => reportOutcome(true),
+      (error) => reportOutcome(!isUnavailableError(error))
     );
   });
 }
