@@ -1,10 +1,7 @@
 -- Up Migration
 
--- `has_all_campuses` records that the admin chose no campus, so that a webhook does not get every
--- campus's alerts when its only campus is deleted. `feed_failing_since` is the time of the first of
--- the consecutive failed polls.
+-- `feed_failing_since` is the time of the first of the consecutive failed polls.
 ALTER TABLE integrations
-  ADD COLUMN has_all_campuses boolean NOT NULL DEFAULT false,
   ADD COLUMN feed_url text,
   ADD COLUMN feed_etag text,
   ADD COLUMN feed_last_modified text,
@@ -16,7 +13,6 @@ ALTER TABLE integrations
   ADD COLUMN webhook_url text,
   ADD COLUMN webhook_secret text,
   ADD COLUMN includes_drills boolean NOT NULL DEFAULT false;
-UPDATE integrations SET has_all_campuses = default_campus_ids = '{}';
 
 -- The documents of a feed that need no further request. `listed_at` is when the feed last had one.
 CREATE TABLE feed_documents (

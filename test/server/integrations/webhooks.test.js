@@ -72,7 +72,8 @@ test('a post is signed with the HMAC of its body', async () => {
 
 test("a webhook whose only campus was deleted gets no other campus's alert", async () => {
   const sign = await connectSign({ defaultCampusIds: ['central'] });
-  assert.equal((await admin.delete('/staff/campuses/central')).status, 204);
+  // Release 1.0.0 left a deleted campus among the defaults.
+  await server.pool.query("DELETE FROM campuses WHERE id = 'central'");
 
   await sendLockdown();
   await server.drainJobs();

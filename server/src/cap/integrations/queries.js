@@ -11,8 +11,9 @@ const MAX_OUTCOME_COUNT = 50;
 
 // The last column replaces the stored one, and leaves out campuses that have since been deleted.
 const SELECT_INTEGRATIONS = `
-  SELECT *, array(SELECT id FROM campuses WHERE id = ANY(default_campus_ids) ORDER BY name)
-    AS default_campus_ids
+  SELECT *, default_campus_ids = '{}' AS has_all_campuses,
+    array(SELECT id FROM campuses WHERE id = ANY(default_campus_ids) ORDER BY name)
+      AS default_campus_ids
   FROM integrations`;
 
 export function listIntegrations(database) {

@@ -63,13 +63,13 @@ export function createIntegration(context, staffUser, fields) {
     await requireCampuses(client, fields.defaultCampusIds, 'defaultCampusIds');
     const apiKey = createToken();
     const webhookSecret = fields.webhookUrl ? createToken() : undefined;
-    const integration = await insertIntegration(client, {
+    const { id } = await insertIntegration(client, {
       ...fields,
-      hasAllCampuses: fields.defaultCampusIds.length === 0,
       keyHash: hashToken(apiKey),
       webhookSecret,
       createdAt: context.clock.getCurrentTime(),
     });
+    const integration = await findUnrevokedIntegration(client, id);
     await auditRecordChange(client, staffUser, 'integration.create', toAuditedRecord(integration));
     await queueDueFeedPolls(context, client);
     return { ...toAdminIntegration(integration), apiKey, webhookSecret };
@@ -87,7 +87,6 @@ export function changeIntegration(context, staffUser, id, { expected, ...changes
     const webhookSecret = webhookUrl && !previous.webhookUrl ? createToken() : undefined;
     await updateIntegration(client, id, {
       ...changes,
-      ...(defaultCampusIds && { hasAllCampuses: defaultCampusIds.length === 0 }),
       ...(feedUrl !== previous.feedUrl && INITIAL_FEED_STATE),
       webhookSecret,
     });

@@ -13,7 +13,7 @@ export function insertDeliveries(client, { id, parentId, mode, campusIds }) {
      WHERE webhook_url IS NOT NULL AND revoked_at IS NULL AND (
        id IN (SELECT integration_id FROM webhook_deliveries WHERE thread_id = $2)
        OR (($3 = 'live' OR ($3 = 'drill' AND includes_drills))
-         AND (has_all_campuses OR $4::text[] = '{}' OR default_campus_ids && $4))
+         AND (default_campus_ids = '{}' OR $4::text[] = '{}' OR default_campus_ids && $4))
      )
      RETURNING id`,
     [id, parentId ?? id, mode, campusIds]

@@ -13,6 +13,13 @@ import { isSameText } from '../text/textValues.js';
 const NOTICE_STYLE = { position: 'sticky', bottom: 8, zIndex: 2, boxShadow: 4 };
 const SETTING_NAMES = ['severity', 'campusIds', 'expiry'];
 
+/** The notice appears over the bottom of the form, where it could cover the field being typed in. */
+function revealFocusedField(noticeElement) {
+  if (noticeElement && document.activeElement.matches('input, textarea')) {
+    document.activeElement.scrollIntoView({ block: 'center' });
+  }
+}
+
 /** Leaves the placeholder values, which hold the building that the dispatcher chose. */
 function setText(form, { title, body, translations, translatedFrom }) {
   setFormValues(form, { title, body, translations, translatedFrom });
@@ -63,7 +70,11 @@ export function DraftRevision({ draft, initialValues }) {
   const isEdited = !isSameText({ title, body, translations }, initialValues);
   const canReplaceText = isEdited && isSameText(initialValues, draft);
   return (
-    <Alert severity="warning" sx={NOTICE_STYLE} slotProps={{ message: { sx: { flexGrow: 1 } } }}>
+    <Alert
+      ref={revealFocusedField}
+      severity="warning"
+      sx={NOTICE_STYLE}
+      slotProps={{ message: { sx: { flexGrow: 1 } } }}>
       <AlertTitle>
         The sender has changed this message.{isEdited && ' Your edits are kept.'}
       </AlertTitle>
