@@ -69,6 +69,7 @@ export const districtSchema = z.object({
   closedDates: z.array(z.iso.date()).max(500),
   publicEmergencyNumber: directoryPhoneSchema,
   dutyMailbox: emailSchema,
+  alarmWords: z.array(nameSchema).max(500).optional(),
   appStoreUrl: storeUrlSchema,
   playStoreUrl: storeUrlSchema,
   ...retentionSchema.partial().shape,

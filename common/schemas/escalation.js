@@ -13,7 +13,7 @@ function createSetSchema(itemSchema) {
     .default([]);
 }
 
-const stepSchema = z
+export const stepSchema = z
   .object({
     delayS: z.int().min(0).max(MAX_STEP_DELAY_S),
     addresses: createSetSchema(emailSchema),

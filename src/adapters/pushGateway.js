@@ -29,7 +29,7 @@ async function isAlertInTray(alertId) {
   return notifications.some(({ request }) => request.identifier.includes(alertId));
 }
 
-/** The data of a push is `{alertId, alertCopy}`, `{conversationId}` or `{helpRequestId}`. */
+/** A push's data is `{alertId, alertCopy}`, `{conversationId}`, `{helpRequestId}` or `{dutyUrl}`. */
 export function createPushGateway() {
   // An alert can arrive by push, socket and fetch. Only the first arrival of an id is shown.
   const shownAlertIds = new Set();

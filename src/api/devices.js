@@ -17,12 +17,14 @@ export function patchDevice(api, changes) {
   return requestJson(api, { method: 'PATCH', url: '/device', data: changes });
 }
 
-export function postTestEnrollment(api, code) {
+/** The route takes the code of a duty device too. */
+export function postEnrollment(api, code) {
   return requestJson(api, { method: 'POST', url: '/device/test-enrollment', data: { code } });
 }
 
-export function deleteTestEnrollment(api) {
-  return requestJson(api, { method: 'DELETE', url: '/device/test-enrollment' });
+/** `type` is 'test' or 'duty'. */
+export function deleteEnrollment(api, type) {
+  return requestJson(api, { method: 'DELETE', url: `/device/${type}-enrollment` });
 }
 
 export function fetchDeviceExport(api) {

@@ -17,7 +17,7 @@ import {
   syncConversations,
 } from './chat/actions.js';
 import { isServerReachableAtom } from './connection/selectors.js';
-import { saveHandledTapId } from './device/actions.js';
+import { openDutyUrl, saveHandledTapId } from './device/actions.js';
 import { handledTapIdsAtom } from './device/atoms.js';
 import { receiveDirectoryChange } from './directory/actions.js';
 import { getHelpPointsUrl } from './help/actions.js';
@@ -80,6 +80,7 @@ const TAP_HANDLERS = {
   alertCopy: storeAlertCopy,
   alertId: openAlert,
   conversationId: (store) => openScreen(store, 'Chat'),
+  dutyUrl: openDutyUrl,
   fakeCallerName: ringFakeCall,
   helpRequestId: openLatestHelpRequest,
   walkId: (store) => openScreen(store, 'FriendWalk'),

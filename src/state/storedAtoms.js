@@ -2,7 +2,12 @@ import { alertCopiesAtom, alertsAtom, pendingReceiptIdsAtom } from './alerts/ato
 import { conversationsAtom, messageDraftsAtom } from './chat/atoms.js';
 import { clearStoredAtoms, loadStoredAtoms } from './core/storage.js';
 import { deletionStatusAtom } from './deletion/atoms.js';
-import { handledTapIdsAtom, isPushConfiguredAtom, isTestDeviceAtom } from './device/atoms.js';
+import {
+  handledTapIdsAtom,
+  isDutyDeviceAtom,
+  isPushConfiguredAtom,
+  isTestDeviceAtom,
+} from './device/atoms.js';
 import { DIRECTORY_RESOURCES, storedTilesAtom } from './directory/atoms.js';
 import { helpProfileAtom, helpRequestAtom } from './help/atoms.js';
 import { outboxAtom } from './outbox/atoms.js';
@@ -38,6 +43,7 @@ export const STORED_ATOMS = [
   helpProfileAtom,
   helpRequestAtom,
   isBackgroundLocationExplainedAtom,
+  isDutyDeviceAtom,
   isPushConfiguredAtom,
   isTestDeviceAtom,
   languageOverrideAtom,

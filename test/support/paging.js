@@ -1,5 +1,5 @@
-/** Resolves to `{id, device}`. The phone's push token is its `label`. */
-export async function enrollDutyDevice(server, label = 'Patrol 1') {
+/** Resolves to `{id, device}`. `label` is also the push token, so it has no spaces. */
+export async function enrollDutyDevice(server, label = 'Patrol') {
   const device = await server.registerDevice({ pushToken: label, platform: 'android' });
   const { id, code } = (await server.admin.post('/staff/duty-devices', { label })).body;
   await device.post('/device/test-enrollment', { code });

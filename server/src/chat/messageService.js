@@ -13,6 +13,7 @@ import {
 } from './queries.js';
 import { getSenderType, publishConversation, requireConversation } from './service.js';
 import { queueReplyPush } from '../channels/push/replyPush.js';
+import { isAlarmingText } from '../escalation/alarmWords.js';
 import { recordMemberMessage } from '../helpRequests/service.js';
 import { publishHelpRequest } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
@@ -44,13 +45,17 @@ async function enforceRateLimit(client, conversationId, now) {
   }
 }
 
-async function getWaitingChanges(context, client, { device }, conversation) {
+async function getWaitingChanges(context, client, { device }, { conversation, body }) {
   if (!device) {
-    return { waitingSince: null, needsEscalation: false };
+    return { waitingSince: null, needsEscalation: false, alarmedAt: null };
   }
+  const now = context.clock.getCurrentTime();
+  // The conversation of a help request has no `deviceId`, and the request has its own alarm.
+  const isAlarming = conversation.deviceId !== null && (await isAlarmingText(client, body));
   return {
     campusId: device.campusId,
-    waitingSince: conversation.waitingSince ?? context.clock.getCurrentTime(),
+    waitingSince: conversation.waitingSince ?? now,
+    alarmedAt: conversation.alarmedAt ?? (isAlarming ? now : null),
     needsEscalation: conversation.needsEscalation || !(await isConsoleConnected(context, client)),
   };
 }
@@ -108,7 +113,7 @@ export async function storeMessage(context, client, participant, request) {
   const fields = { id, conversationId, sender, body, sentAt, readAt: null };
   requireRecord(await insertMessage(client, { ...fields, staffUserId: staffUser?.id }), 'Message');
   const openConversation = await updateConversation(client, conversationId, {
-    ...(await getWaitingChanges(context, client, participant, conversation)),
+    ...(await getWaitingChanges(context, client, participant, { conversation, body })),
     status: 'open',
     lastMessageAt: sentAt,
   });

@@ -5,7 +5,7 @@ import * as z from 'zod';
 
 import { getMessages, sendMessage } from './messageService.js';
 import { findInboxEntry, listInbox, upsertDeviceConversation } from './queries.js';
-import { changeConversationStatus } from './service.js';
+import { acknowledgeChat, changeConversationStatus } from './service.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { DEVICE, STAFF } from '../infrastructure/http/access.js';
@@ -59,6 +59,10 @@ export function registerConversationRoutes(app, context) {
 
   app.get('/staff/conversations/:id', STAFF, async (request) =>
     requireRecord(await findInboxEntry(pool, parsePathId(request)), 'Conversation')
+  );
+
+  app.post('/staff/conversations/:id/acknowledge', STAFF, (request) =>
+    acknowledgeChat(context, request.staffUser, parsePathId(request))
   );
 
   app.patch('/staff/conversations/:id', STAFF, (request) => {

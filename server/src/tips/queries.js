@@ -26,16 +26,27 @@ export function updateTip(database, id, changes) {
 }
 
 /** A filter that is absent matches every tip. */
-export function listTips(database, { deviceId, status, campus, category, search, alertId }, page) {
+export function listTips(database, filters, page) {
+  const { deviceId, status, campus, category, search, alertId, isAlarming } = filters;
   const sql = `
     SELECT * FROM tips
     WHERE ($1::uuid IS NULL OR device_id = $1) AND ($2::text IS NULL OR status = $2)
       AND ($3::text IS NULL OR campus_id = $3) AND ($4::text IS NULL OR category = $4)
       AND ($5::text IS NULL OR search_text LIKE fold_text($5) OR ref_code = $7)
-      AND ($6::uuid IS NULL OR alert_id = $6)`;
+      AND ($6::uuid IS NULL OR alert_id = $6)
+      AND ($8::boolean IS NULL OR (alarmed_at IS NOT NULL) = $8)`;
   const searchPattern = search ? `%${search.replace(/[\\%_]/g, '\\$&')}%` : null;
   const refCode = search && normalizeReadableCode(search);
-  const parameters = [deviceId, status, campus, category, searchPattern, alertId, refCode];
+  const parameters = [
+    deviceId,
+    status,
+    campus,
+    category,
+    searchPattern,
+    alertId,
+    refCode,
+    isAlarming,
+  ];
   return queryPage(database, { sql, parameters, timeColumn: 'created_at', page });
 }
 

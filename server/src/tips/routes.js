@@ -10,11 +10,14 @@ import { tipSchema } from '@quadlight/common/schemas/tips.js';
 import * as z from 'zod';
 
 import {
+  acknowledgeTip,
   addTipNote,
   changeTipStatus,
+  getStaffTips,
   getTipDetail,
   getTipPhoto,
   getTips,
+  openSenderChat,
   submitTip,
 } from './service.js';
 import { authenticateDevice } from '../devices/authentication.js';
@@ -47,6 +50,7 @@ const filterSchema = statusSchema
     alertId: idSchema,
     campus: campusIdSchema,
     category: z.enum(TIP_CATEGORIES),
+    isAlarming: z.stringbool(),
     search: createTextSchema(0, LABEL_MAX_LENGTH),
   })
   .partial();
@@ -82,7 +86,7 @@ export function registerTipRoutes(app, context) {
   );
 
   app.get('/staff/tips', STAFF, ({ query }) =>
-    getTips(pool, filterSchema.parse(query), pageSchema.parse(query))
+    getStaffTips(pool, filterSchema.parse(query), pageSchema.parse(query))
   );
 
   app.get('/staff/tips/:id', STAFF, (request) => getTipDetail(context, parsePathId(request)));
@@ -97,6 +101,16 @@ export function registerTipRoutes(app, context) {
     await changeTipStatus(context, request.staffUser, id, statusSchema.parse(request.body).status);
     return getTipDetail(context, id);
   });
+
+  app.post('/staff/tips/:id/acknowledge', STAFF, async (request) => {
+    const id = parsePathId(request);
+    await acknowledgeTip(context, request.staffUser, id);
+    return getTipDetail(context, id);
+  });
+
+  app.post('/staff/tips/:id/conversation', STAFF, (request) =>
+    openSenderChat(context, request.staffUser, parsePathId(request))
+  );
 
   app.post('/staff/tips/:id/notes', STAFF, async (request) => {
     const id = parsePathId(request);

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeletionNotice } from './DeletionNotice.js';
+import { EnrollmentRow } from './components/EnrollmentRow.js';
 import { PermissionsSection } from './components/PermissionsSection.js';
 import { ProfileSection } from './components/ProfileSection.js';
 import { ScreenRow } from './components/ScreenRow.js';
 import { SettingsRow } from './components/SettingsRow.js';
 import { SettingsSection } from './components/SettingsSection.js';
-import { TestAlertsRow } from './components/TestAlertsRow.js';
 import { shareDataExport } from '../../state/device/actions.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';
@@ -38,7 +38,7 @@ export function SettingsScreen() {
         <ScreenRow screen="DeleteData" textKey="deletion" icon="delete" color="emergency" />
       </SettingsSection>
       <SettingsSection title={t('settings.sections.more')}>
-        <TestAlertsRow />
+        <EnrollmentRow />
         <ScreenRow screen="About" textKey="about" icon="information" />
       </SettingsSection>
     </Screen>

@@ -3,17 +3,18 @@ import {
   deviceSyncStatusAtom,
   handledTapIdsAtom,
   hasPushRegistrationFailedAtom,
+  isDutyDeviceAtom,
   isPushConfiguredAtom,
   isTestDeviceAtom,
   pushRegistrationAtom,
 } from './atoms.js';
 import { getDeviceApi, saveNewCredentials } from './credentials.js';
 import {
-  deleteTestEnrollment,
+  deleteEnrollment,
   fetchDevice,
   fetchDeviceExport,
   patchDevice,
-  postTestEnrollment,
+  postEnrollment,
 } from '../../api/devices.js';
 import { refreshAlerts } from '../alerts/actions.js';
 import { isNetworkOnlineAtom } from '../connection/atoms.js';
@@ -77,6 +78,7 @@ export const syncDevice = createSyncAction(async (store) => {
   const device = await fetchDevice(getDeviceApi(store));
   await saveNewCredentials(store);
   await saveStoredValue(store, isTestDeviceAtom, device.isTestDevice);
+  await saveStoredValue(store, isDutyDeviceAtom, device.isDutyDevice === true);
   await saveStoredValue(store, isPushConfiguredAtom, device.isPushConfigured !== false);
   try {
     await uploadChangedSettings(store, device);
@@ -112,15 +114,22 @@ export function saveHandledTapId(store, tapId) {
   );
 }
 
-/** Makes this phone receive test alerts. Rejects with an ApiError, such as 'invalid_code'. */
-export async function enrollTestDevice(store, code) {
-  await postTestEnrollment(getDeviceApi(store), code);
+/** `code` makes this phone get test alerts or pages. Rejects with an ApiError, such as 'invalid_code'. */
+export async function enrollDevice(store, code) {
+  await postEnrollment(getDeviceApi(store), code);
   await syncDevice(store);
 }
 
-export async function unenrollTestDevice(store) {
-  await deleteTestEnrollment(getDeviceApi(store));
+export async function unenrollDevice(store, type) {
+  await deleteEnrollment(getDeviceApi(store), type);
   await syncDevice(store);
+}
+
+/** Opens the console or a responder's page, from a push to a duty device, in the browser. */
+export async function openDutyUrl(store, url) {
+  if (!(await getServices(store).links.openUrl(url))) {
+    showToast(store, 'enrollment.duty.openFailed');
+  }
 }
 
 /** Opens the share sheet with a JSON file of the server's records and the outbox entries. */

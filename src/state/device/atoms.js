@@ -19,6 +19,8 @@ export const handledTapIdsAtom = createStoredAtom('handledTapIds', []);
 
 export const isTestDeviceAtom = createStoredAtom('isTestDevice', false);
 
+export const isDutyDeviceAtom = createStoredAtom('isDutyDevice', false);
+
 export const deviceSyncStatusAtom = atom('pending');
 
 export const isForegroundAtom = atom(true);

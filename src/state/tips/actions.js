@@ -10,6 +10,8 @@ import { deleteTipPhoto, discardTipDraft, replaceTipDraft } from './draft.js';
 import { draftCampusIdAtom } from './selectors.js';
 import { ApiError } from '../../api/errors.js';
 import { fetchTips, postTip } from '../../api/tips.js';
+import { getConversation, resumeChat } from '../chat/actions.js';
+import { CHAT_KEY } from '../chat/atoms.js';
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
 import { createSyncAction } from '../core/syncAction.js';
@@ -25,6 +27,10 @@ export const refreshTips = createSyncAction(async (store) => {
     saveStoredValue(store, sentTipsAtom, tips),
     saveStoredValue(store, areTipsRestoredAtom, true),
   ]);
+  // Staff can start a chat from a tip, on a phone that has never opened Chat.
+  if (tips.some((tip) => tip.hasChat) && !getConversation(store, CHAT_KEY)) {
+    resumeChat(store);
+  }
 });
 
 /**

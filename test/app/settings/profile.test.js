@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl, restartApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
@@ -86,4 +86,24 @@ test('an enrolled phone can stop its test alerts', async () => {
 
   await screen.findByRole('button', { name: /For safety staff/ });
   expect(await server.requestAsStaff('GET', '/staff/test-devices')).toEqual([]);
+});
+
+test("a duty phone's code adds pages to a test phone", async () => {
+  await openSettings();
+  await enrollPhone();
+  const { code } = await server.requestAsStaff('POST', '/staff/duty-devices', { label: 'Patrol' });
+
+  await submitCode(code);
+
+  const name = /gets duty pages\s+This phone gets test alerts/;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('a tap on a page opens its link in the browser', async () => {
+  const { services } = await openSettings();
+  const dutyUrl = 'https://safety.example.edu/console/tips';
+
+  await act(async () => services.pushGateway.tapNotification({ dutyUrl }));
+
+  expect(services.links.openedUrls).toEqual([dutyUrl]);
 });

@@ -150,3 +150,19 @@ test('My Tips returns after a reinstall that kept the credentials', async () => 
 
   expect(await screen.findByText(TIP_DESCRIPTION)).toBeOnTheScreen();
 });
+
+test('a message about a tip reaches a phone that has never opened Chat', async () => {
+  const { services, tip } = await openMyTipsWithSentTip();
+  services.network.setOnline(false);
+  const { conversationId } = await server.requestAsStaff(
+    'POST',
+    `/staff/tips/${tip.id}/conversation`
+  );
+  const messagesPath = `/staff/conversations/${conversationId}/messages`;
+  await server.requestAsStaff('POST', messagesPath, { body: 'Which lot?' });
+
+  await restartApp(services);
+  services.network.setOnline(true);
+
+  expect(await screen.findByLabelText('Chat, 1 unread message')).toBeOnTheScreen();
+});

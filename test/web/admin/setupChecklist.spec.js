@@ -27,11 +27,12 @@ test('the checklist disappears after its last step, the test alert', async ({
   const [guide] = (await admin.get('/staff/guides')).body;
   await admin.patch(`/staff/guides/${guide.id}`, { isPublished: true });
   await admin.post('/staff/district/test-mail');
+  await admin.post('/staff/test-pages');
   await postMapPoint(admin);
   const { code } = (await admin.post('/staff/test-devices', { label: 'Desk phone' })).body;
   await (await server.registerDevice()).post('/device/test-enrollment', { code });
   await openConsole('/', admin);
-  await expect(getChecklist(page)).toContainText('6 of 7 done');
+  await expect(getChecklist(page)).toContainText('7 of 8 done');
 
   await postAlert(admin, { mode: 'test' });
 

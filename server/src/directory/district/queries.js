@@ -5,7 +5,7 @@ export function findDistrict(database) {
     database,
     `SELECT name, time_zone, office_hours, closed_dates, public_emergency_number, duty_mailbox,
        tip_retention_months, chat_retention_months, help_request_retention_months,
-       app_store_url, play_store_url
+       app_store_url, play_store_url, alarm_words
      FROM district`
   );
 }

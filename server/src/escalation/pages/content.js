@@ -13,7 +13,7 @@ const ALARM_TYPES = {
     getPath: (id) => `/?request=${id}`,
   },
   walk: {
-    labels: { en: 'Flagged walk', es: 'Trayecto con aviso' },
+    labels: { en: 'Flagged walk', es: 'Recorrido marcado' },
     noun: 'flagged walk',
     getPath: (id) => `/?walk=${id}`,
   },
@@ -21,6 +21,16 @@ const ALARM_TYPES = {
     labels: { en: 'Incoming emergency', es: 'Emergencia entrante' },
     noun: 'incoming emergency alert',
     getPath: (id) => `/alerts/drafts/${id}`,
+  },
+  chat: {
+    labels: { en: 'Urgent chat', es: 'Chat urgente' },
+    noun: 'urgent chat',
+    getPath: (id) => `/chats/${id}`,
+  },
+  tip: {
+    labels: { en: 'Urgent tip', es: 'Reporte urgente' },
+    noun: 'urgent tip',
+    getPath: () => '/tips',
   },
 };
 

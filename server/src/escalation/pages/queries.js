@@ -11,7 +11,10 @@ const TIMELINES = [
   { table: 'walks', eventTable: 'walk_events', foreignKey: 'walk_id' },
 ];
 
-/** The alarm of a muted help request starts when the mute ends. */
+/**
+ * The alarm of a muted help request starts when the mute ends. That of a tip has neither its id nor
+ * its campus, so that no page can be linked to an anonymous tip.
+ */
 export function listMemberAlarms(database, now) {
   return queryRows(
     database,
@@ -22,7 +25,12 @@ export function listMemberAlarms(database, now) {
        AND kind <> ALL($3) AND coalesce(muted_until <= $1, true)
      UNION ALL
      SELECT 'walk', id, ARRAY[campus_id], NULL, NULL, NULL, flagged_at
-     FROM walks WHERE flagged_at IS NOT NULL AND acknowledged_at IS NULL`,
+     FROM walks WHERE flagged_at IS NOT NULL AND acknowledged_at IS NULL
+     UNION ALL
+     SELECT 'chat', id, ARRAY[campus_id], NULL, NULL, NULL, alarmed_at
+     FROM conversations WHERE alarmed_at IS NOT NULL
+     UNION ALL
+     SELECT 'tip', NULL, '{}', NULL, NULL, NULL, alarmed_at FROM tips WHERE alarmed_at IS NOT NULL`,
     [now, ACKNOWLEDGEMENT_TIMEOUT_MS, NON_URGENT_HELP_KINDS]
   );
 }

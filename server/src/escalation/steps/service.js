@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { listSteps, replaceSteps, updateTestPageState } from './queries.js';
 import { findDistrict } from '../../directory/district/queries.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { lockKey } from '../../infrastructure/database/rows.js';
-import { ApiError, requireExpectedValues } from '../../infrastructure/errors.js';
+import { ApiError } from '../../infrastructure/errors.js';
 import { listChanges } from '../../records/audit/changes.js';
 import { recordAuditEntry } from '../../records/audit/service.js';
 import { listEnrolledDutyDevices } from '../dutyDevices/queries.js';
@@ -35,7 +37,11 @@ export function saveSteps({ pool }, staffUser, { steps, expected }) {
       throw new ApiError(400, 'unknown_duty_device', message, { field: 'steps' });
     }
     const previousSteps = await listSteps(client);
-    requireExpectedValues({ steps: previousSteps }, { steps }, expected);
+    // The result is compared too, so that a repeated request succeeds.
+    const isCurrent = (list) => isDeepStrictEqual(list, previousSteps);
+    if (expected?.steps && !isCurrent(expected.steps) && !isCurrent(steps)) {
+      throw new ApiError(409, 'invalid_state', 'The stored steps differ from expected.steps');
+    }
 
     await replaceSteps(client, steps);
     const toAuditRecord = (list) => ({ steps: list.map((step) => describeStep(step, labelsById)) });

@@ -32,6 +32,7 @@ const AUDITED_FIELDS = {
     'closedDates',
     'publicEmergencyNumber',
     'dutyMailbox',
+    'alarmWords',
     'appStoreUrl',
     'playStoreUrl',
     'tipRetentionMonths',

@@ -53,6 +53,12 @@ const SETUP_STEPS = [
     path: '/staff',
   },
   {
+    key: 'hasTestPage',
+    title: 'Send a test page',
+    description: 'Choose who is paged when nobody answers an alarm',
+    path: '/paging',
+  },
+  {
     key: 'hasTestAlert',
     title: 'Send a test alert',
     description: 'Enroll a phone first: only test phones get it',

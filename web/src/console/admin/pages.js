@@ -1,5 +1,6 @@
 import {
   mdiAccountMultiple,
+  mdiBellRing,
   mdiBookOpenVariant,
   mdiCog,
   mdiConnection,
@@ -28,6 +29,12 @@ export const ADMIN_PAGES = [
     label: 'Staff',
     icon: mdiAccountMultiple,
     Component: createLazyComponent(() => import('./staff/StaffPage.jsx'), 'StaffPage'),
+  },
+  {
+    path: 'paging',
+    label: 'Paging',
+    icon: mdiBellRing,
+    Component: createLazyComponent(() => import('./paging/PagingPage.jsx'), 'PagingPage'),
   },
   {
     path: 'integrations',

@@ -17,7 +17,7 @@ function isAlarming(record) {
 }
 
 /** Returns the alarms of `queue`, most urgent first. `key` changes when a record alarms again. */
-function listAlarms({ helpRequests, walks, capDrafts, missedAlerts }) {
+function listAlarms({ helpRequests, walks, capDrafts, missedAlerts, chats, tips }) {
   return [
     ...helpRequests
       .filter(isAlarming)
@@ -37,6 +37,12 @@ function listAlarms({ helpRequests, walks, capDrafts, missedAlerts }) {
       noun: 'incoming alert',
       path: `/alerts/drafts/${id}`,
     })),
+    ...chats
+      .filter(isAlarming)
+      .map(({ id }) => ({ key: id, noun: 'urgent chat', path: `/chats/${id}` })),
+    ...tips
+      .filter(isAlarming)
+      .map(({ id }) => ({ key: id, noun: 'urgent tip', path: `/tips/${id}` })),
     ...missedAlerts.filter(isAlarming).map(({ id, sendAt }) => ({
       key: `${id}:${sendAt}`,
       noun: 'unsent scheduled alert',

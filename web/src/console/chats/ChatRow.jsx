@@ -23,6 +23,8 @@ export function ChatRow({ conversation, titlePrefix = '', isSelected }) {
       icon={mdiForum}
       tone={waitingSince ? 'primary' : 'neutral'}
       title={`${titlePrefix}${useChatTitle(conversation)}`}
+      subtitle={conversation.isAlarming && 'Has an alarm word'}
+      isUrgent={conversation.isAlarming}
       isSelected={isSelected}
       trailing={
         <>

@@ -8,6 +8,7 @@ import { ChatRow, ROLE_LABELS, useChatTitle } from './ChatRow.jsx';
 import { ChatThread } from './thread/ChatThread.jsx';
 import { CONVERSATIONS_PATH } from './thread/ReplyOutbox.jsx';
 import { sendRequest } from '../../ui/request.js';
+import { AlarmWordNotice } from '../alarm/AlarmWordNotice.jsx';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { Page } from '../components/layout/Page.jsx';
 import { SelectionPrompt } from '../components/layout/SelectionPrompt.jsx';
@@ -43,6 +44,7 @@ function ChatSheet({ conversation }) {
           {isOpen ? 'Close chat' : 'Reopen chat'}
         </Button>
       </SheetActions>
+      <AlarmWordNotice listPath={CONVERSATIONS_PATH} record={conversation} />
       <ChatThread
         conversationId={id}
         memberName={ROLE_LABELS[memberRole]}

@@ -191,10 +191,10 @@ export function Queue({ queue, grouping, selectedId }) {
         {missedAlerts.map((missedAlert) => (
           <ScheduledAlertRow key={missedAlert.id} scheduledAlert={missedAlert} />
         ))}
-        {sortOldestFirst(chats, 'waitingSince').map((conversation) => (
+        {sortAlarmingFirst(sortOldestFirst(chats, 'waitingSince')).map((conversation) => (
           <ChatRow key={conversation.id} conversation={conversation} titlePrefix="Chat · " />
         ))}
-        {sortOldestFirst(tips, 'createdAt').map((tip) => (
+        {sortAlarmingFirst(sortOldestFirst(tips, 'createdAt')).map((tip) => (
           <TipRow key={tip.id} tip={tip} titlePrefix="Tip · " />
         ))}
       </RowList>

@@ -38,6 +38,10 @@ function listStaleKeys({ type, data }) {
       return [['/staff/walks']];
     case 'capDraft:updated':
       return [['/staff/cap-drafts']];
+    case 'page:recorded':
+      return [['/staff/help-requests'], ['/staff/walks']];
+    case 'dutyDevice:updated':
+      return [['/staff/duty-devices'], ['/staff/status']];
     case 'testDevice:updated':
       return [['/staff/test-devices']];
     case 'helpRequest:state':

@@ -27,6 +27,8 @@ const TIPS_QUERY = {
   queryKey: ['/staff/tips', { status: 'received', limit: LISTED_TIP_COUNT }],
   ...POLLING_OPTIONS,
 };
+// A separate list, so that newer tips cannot push an alarming one out of the queue.
+const ALARMING_TIPS_QUERY = { queryKey: ['/staff/tips', { isAlarming: true }], ...POLLING_OPTIONS };
 
 function mergeRecords(helpRequests, recordsById) {
   const entries = helpRequests.map((helpRequest) => [helpRequest.id, helpRequest]);
@@ -86,10 +88,11 @@ export function useQueue() {
     useQuery(SCHEDULED_ALERTS_QUERY),
     useQuery(CHATS_QUERY),
     useQuery(TIPS_QUERY),
+    useQuery(ALARMING_TIPS_QUERY),
   ];
-  const [helpRequests, allWalks, capDrafts, scheduledAlerts, chats, tips] = queries.map(
-    ({ data }) => data ?? []
-  );
+  const [helpRequests, allWalks, capDrafts, scheduledAlerts, chats, newTips, alarmingTips] =
+    queries.map(({ data }) => data ?? []);
+  const tips = [...new Map([...newTips, ...alarmingTips].map((tip) => [tip.id, tip])).values()];
   const walks = allWalks.filter(({ isFlagged }) => isFlagged);
   const missedAlerts = scheduledAlerts.filter(({ status }) => status === 'missed');
   const tipCount = useServerStatus().data?.newTipCount ?? 0;
@@ -116,7 +119,7 @@ export function useQueue() {
         (sum, { unreadCount }) => sum + unreadCount,
         0
       ),
-      unlistedTips: Math.max(0, tipCount - LISTED_TIP_COUNT),
+      unlistedTips: Math.max(0, tipCount - Math.max(LISTED_TIP_COUNT, tips.length)),
     },
     isPending: queries.some(({ isPending }) => isPending),
     error: queries.map(({ error }) => error).find(Boolean),

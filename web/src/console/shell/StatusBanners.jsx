@@ -120,6 +120,13 @@ export function StatusBanners() {
           The feed has failed for over 5 minutes. Tell your administrator.
         </Banner>
       )}
+      {status?.unreachableDutyDeviceLabels.length > 0 && (
+        <Banner
+          title={`${formatCount(status.unreachableDutyDeviceLabels.length, 'duty phone')} cannot be reached.`}>
+          No page gets to {status.unreachableDutyDeviceLabels.join(', ')}. An administrator can see
+          why under Paging.
+        </Banner>
+      )}
       {status?.isMailFailing && (
         <Banner title="Email is failing.">
           Mailing lists and the duty mailbox may get nothing. Tell your administrator.

@@ -27,6 +27,8 @@ export function TipRow({ tip, titlePrefix = '', isSelected, children }) {
       icon={icon}
       title={`${titlePrefix}${label}`}
       trailing={<Age since={tip.createdAt} />}
+      subtitle={tip.isAlarming && 'Has an alarm word'}
+      isUrgent={tip.isAlarming}
       isSelected={isSelected}>
       <UserText variant="body2" color="textSecondary" maxLineCount={2}>
         {tip.description}

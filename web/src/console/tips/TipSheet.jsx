@@ -2,8 +2,10 @@ import { Alert, Box, Button, ButtonGroup, Link, Stack, Typography } from '@mui/m
 import { addDuration } from '@quadlight/common/time.js';
 import { ANONYMOUS_TIP_PERIOD_MS } from '@quadlight/common/tips.js';
 
+import { MessageSenderButton } from './MessageSenderButton.jsx';
 import { TIP_CATEGORIES, TIP_STATUSES, TIPS_PATH } from './tipLabels.js';
 import { sendRequest } from '../../ui/request.js';
+import { AlarmWordNotice } from '../alarm/AlarmWordNotice.jsx';
 import { StartAlertButton } from '../alerts/StartAlertButton.jsx';
 import { AlertLink } from '../alerts/sent/AlertLink.jsx';
 import { useCampusName } from '../api/directory.js';
@@ -79,8 +81,10 @@ export function TipSheet({ tip }) {
         <StartAlertButton record={tip} />
         <PrintButton />
       </SheetActions>
+      <AlarmWordNotice listPath={TIPS_PATH} record={tip} />
       <SheetContent>
         <UserText>{tip.description}</UserText>
+        {!tip.anonymous && <MessageSenderButton tip={tip} />}
         <FactList
           facts={{
             Category: TIP_CATEGORIES[tip.category].label,

@@ -10,6 +10,7 @@ import {
   Typography,
 } from '@mui/material';
 import { districtSchema } from '@quadlight/common/schemas/directory.js';
+import { nameSchema } from '@quadlight/common/schemas/fields.js';
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -44,6 +45,15 @@ const DATE_GRID_STYLE = {
 
 // useFieldArray needs objects, so the form holds `closedDates` as `[{date}]`.
 const formSchema = districtSchema.extend({
+  alarmWords: z
+    .string()
+    .transform((text) => [...new Set(text.split(/[,;\n]/).map((word) => word.trim()))])
+    .transform((words) => words.filter(Boolean))
+    .refine(
+      (words) => words.every((word) => nameSchema.safeParse(word).success),
+      'Put a comma after each word or short phrase.'
+    )
+    .pipe(districtSchema.shape.alarmWords),
   closedDates: z
     .array(z.object({ date: z.iso.date() }))
     .transform((rows) => [...new Set(rows.map(({ date }) => date))].sort())
@@ -115,7 +125,7 @@ function DutyMailboxSection({ savedMailbox }) {
         name="dutyMailbox"
         label="Duty mailbox"
         type="email"
-        helperText="Gets an email when a help request or flagged walk waits 30 seconds, or a tip or chat arrives with no console open."
+        helperText="Gets an email when an alarm waits 30 seconds, or a tip or chat arrives with no console open. Add more people under Paging."
       />
       <Button
         variant="outlined"
@@ -187,6 +197,7 @@ function getFormValues(district) {
     closedDates: district.closedDates.map((date) => ({ date })),
     publicEmergencyNumber: district.publicEmergencyNumber ?? '',
     dutyMailbox: district.dutyMailbox ?? '',
+    alarmWords: district.alarmWords.join(', '),
   };
 }
 
@@ -218,6 +229,15 @@ function DistrictForm({ district }) {
         <Stack spacing={2}>
           <OfficeHoursSection />
           <ClosedDatesSection />
+          <Section title="Alarm words">
+            <FormTextField
+              name="alarmWords"
+              label="Words and phrases"
+              helperText="A tip or chat with one of these sounds the alarm and pages. Separate them with commas. Capitals, accents and regular plurals do not matter."
+              multiline
+              minRows={3}
+            />
+          </Section>
         </Stack>
       </Columns>
     </PageForm>

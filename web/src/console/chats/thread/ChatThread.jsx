@@ -3,7 +3,7 @@ import { Box, Button, IconButton, Stack, TextField, Typography } from '@mui/mate
 import { messageBodySchema } from '@quadlight/common/schemas/messages.js';
 import { memo, useRef } from 'react';
 
-import { hasReplyFailed, useReplyOutbox } from './ReplyOutbox.jsx';
+import { getReplyDraftName, hasReplyFailed, useReplyOutbox } from './ReplyOutbox.jsx';
 import { useMessages } from './useMessages.js';
 import { useReadReceipt } from './useReadReceipt.js';
 import { useIsMemberTyping, useTypingReporter } from './useTyping.js';
@@ -80,7 +80,7 @@ function OutgoingBubble({ reply }) {
 }
 
 function ReplyForm({ conversationId, hint, onSend }) {
-  const [text, setText] = useStoredState(`reply:${conversationId}`, '');
+  const [text, setText] = useStoredState(getReplyDraftName(conversationId), '');
   const reportTyping = useTypingReporter(conversationId);
   const { data: body, error } = messageBodySchema.safeParse(text);
   const errorMessage = error && text.trim() && describeIssue(error.issues[0]);

@@ -110,3 +110,8 @@ export function useReplyOutbox() {
 export function hasReplyFailed({ failureCount, isStopped }) {
   return failureCount > 0 || isStopped;
 }
+
+/** Returns the name of the stored state that holds a reply while it is typed. */
+export function getReplyDraftName(conversationId) {
+  return `reply:${conversationId}`;
+}

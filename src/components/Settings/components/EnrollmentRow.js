@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { SheetRow } from './SheetRow.js';
-import { enrollTestDevice, unenrollTestDevice } from '../../../state/device/actions.js';
-import { isTestDeviceAtom } from '../../../state/device/atoms.js';
+import { enrollDevice, unenrollDevice } from '../../../state/device/actions.js';
+import { isDutyDeviceAtom, isTestDeviceAtom } from '../../../state/device/atoms.js';
 import { showToast } from '../../../state/ui/actions.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';
+import { Text } from '../../ui/Text.js';
 import { FieldError } from '../../ui/form/FieldError.js';
 import { TextField } from '../../ui/form/TextField.js';
 import { useSchemaForm } from '../../ui/form/useSchemaForm.js';
@@ -24,8 +25,8 @@ function EnrollmentForm({ onEnrolled }) {
 
   const submitCode = form.handleSubmit(async ({ code }) => {
     try {
-      await enrollTestDevice(store, code);
-      showToast(store, 'testAlerts.enrolled.summary');
+      await enrollDevice(store, code);
+      showToast(store, 'enrollment.enrolled');
       onEnrolled();
     } catch (error) {
       form.setError('code', { message: describeError(error, t) });
@@ -37,7 +38,7 @@ function EnrollmentForm({ onEnrolled }) {
       <TextField
         control={form.control}
         name="code"
-        label={t('testAlerts.code')}
+        label={t('enrollment.code')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -45,7 +46,7 @@ function EnrollmentForm({ onEnrolled }) {
         onSubmitEditing={submitCode}
       />
       <Button
-        label={t('testAlerts.enroll')}
+        label={t('enrollment.enroll')}
         isLoading={form.formState.isSubmitting}
         onPress={submitCode}
       />
@@ -53,40 +54,45 @@ function EnrollmentForm({ onEnrolled }) {
   );
 }
 
-function UnenrollButton({ onUnenrolled }) {
+function EnrollmentStatus({ type, onUnenrolled }) {
   const { t } = useTranslation();
-  const [unenrollDevice, isUnenrolling] = useAsyncAction(unenrollTestDevice);
+  const [endEnrollment, isUnenrolling] = useAsyncAction(unenrollDevice);
   const [error, setError] = useState(null);
   return (
     <>
+      <Text>{t(`enrollment.${type}.message`)}</Text>
       <FieldError message={error && describeError(error, t)} />
       <Button
         variant="outlined"
-        label={t('testAlerts.unenroll')}
+        label={t(`enrollment.${type}.stop`)}
         isLoading={isUnenrolling}
-        onPress={() => unenrollDevice().then(onUnenrolled, setError)}
+        onPress={() => endEnrollment(type).then(onUnenrolled, setError)}
       />
     </>
   );
 }
 
-export function TestAlertsRow() {
+/** A phone can be a test phone, a duty phone or both, so the form stays after an enrollment. */
+export function EnrollmentRow() {
   const { t } = useTranslation();
-  const isEnrolled = useAtomValue(isTestDeviceAtom);
-  const status = isEnrolled ? 'enrolled' : 'unenrolled';
+  const isTestDevice = useAtomValue(isTestDeviceAtom);
+  const isDutyDevice = useAtomValue(isDutyDeviceAtom);
+  const types = [isDutyDevice && 'duty', isTestDevice && 'test'].filter(Boolean);
+  const summary = types.map((type) => t(`enrollment.${type}.summary`)).join('\n');
   return (
     <SheetRow
       icon="cellphone-check"
-      title={t('testAlerts.title')}
-      description={t(`testAlerts.${status}.summary`)}
-      message={t(`testAlerts.${status}.message`)}
-      renderContent={(closeSheet) =>
-        isEnrolled ? (
-          <UnenrollButton onUnenrolled={closeSheet} />
-        ) : (
+      title={t('enrollment.title')}
+      description={summary || t('enrollment.summary')}
+      message={t('enrollment.message')}
+      renderContent={(closeSheet) => (
+        <>
           <EnrollmentForm onEnrolled={closeSheet} />
-        )
-      }
+          {types.map((type) => (
+            <EnrollmentStatus key={type} type={type} onUnenrolled={closeSheet} />
+          ))}
+        </>
+      )}
     />
   );
 }
