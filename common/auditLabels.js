@@ -25,6 +25,10 @@ const PHRASES_BY_ACTION = {
   'helpRequest.mute': 'muted a phone’s help request alarm for an hour',
   'helpRequest.note': 'added a note to a help request',
   'helpRequest.resolve': 'resolved a help request',
+  'helpRequest.responderCreate': 'created an officer’s link to a help request',
+  'helpRequest.responderOpen': 'opened their link to a help request',
+  'helpRequest.responderRevoke': 'withdrew an officer from a help request',
+  'helpRequest.responderStatus': 'set an officer’s status',
   'integration.create': 'created an integration',
   'integration.revoke': 'revoked an integration',
   'integration.test': 'sent a test to a webhook',
@@ -57,8 +61,11 @@ const PHRASES_BY_ACTION = {
   'walk.acknowledge': 'acknowledged a flagged walk',
   'walk.close': 'closed a flagged walk',
   'walk.note': 'added a note to a flagged walk',
-  'walk.view': 'viewed a flagged walk’s position and contacts',
+  'walk.view': 'viewed a walk’s position and contacts',
 };
+
+// Who acted, for an entry without a staff user.
+const ACTORS_BY_ACTION = { 'helpRequest.responderOpen': 'An officer' };
 
 const RECORD_NOUNS = {
   alertTemplate: 'an alert template',
@@ -67,6 +74,7 @@ const RECORD_NOUNS = {
   dutyDevice: 'a duty phone',
   guide: 'a guide',
   mapPoint: 'a map point',
+  presetReply: 'a preset reply',
   testDevice: 'a test phone',
 };
 
@@ -161,7 +169,7 @@ export function describeAuditEntry(entry, formatTimestamp) {
   const recordType = RECORD_TYPES_BY_SUBJECT[entry.action.split('.')[0]];
   const reference = recordType && entry.subjectId && formatReference(recordType, entry.subjectId);
   return {
-    actor: entry.staffName ?? 'The server’s operator',
+    actor: entry.staffName ?? ACTORS_BY_ACTION[entry.action] ?? 'The server’s operator',
     action: describeAuditAction(entry.action),
     subject: [reference, entry.summary].filter(Boolean).join(': '),
     changes: entry.changes.map(({ field, from, to }) => ({

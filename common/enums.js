@@ -12,6 +12,9 @@ export const TIP_CATEGORIES = ['suspicious', 'theft', 'harassment', 'hazard', 'o
 export const TIP_STATUSES = ['received', 'reviewing', 'closed'];
 export const CONVERSATION_STATUSES = ['open', 'closed'];
 export const HELP_REQUEST_KINDS = ['silent', 'call'];
+export const HELP_OUTCOMES = ['helped', 'noHelpNeeded', 'accidental', 'duplicate', 'falseReport'];
+// In order of progress.
+export const RESPONSE_STATUSES = ['enRoute', 'onScene'];
 export const ALERT_SEVERITIES = ['info', 'warning', 'emergency'];
 export const ALERT_MODES = ['live', 'drill', 'test'];
 export const FOLLOW_UP_KINDS = ['update', 'allClear', 'cancel'];

@@ -2,6 +2,7 @@ import { getElapsedMs, HOUR_MS, SECOND_MS } from './time.js';
 
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 30 * SECOND_MS;
 export const HELP_TRACKING_DURATION_MS = HOUR_MS;
+export const RESPONDER_LINK_DURATION_MS = 12 * HOUR_MS;
 export const QUIET_DURATION_MS = HOUR_MS;
 export const ALARM_MUTE_DURATION_MS = HOUR_MS;
 
@@ -27,4 +28,9 @@ export function isHelpRequestOpen({ state }) {
 /** Tells whether a dispatcher's mute of the request's alarm is in effect at `now`. */
 export function isMutedAt({ mutedUntil }, now) {
   return Boolean(mutedUntil) && getElapsedMs(now, mutedUntil) > 0;
+}
+
+/** Tells whether dispatch may open the running Friend Walk of the request's phone. */
+export function grantsWalkAccess({ kind, closedAt }) {
+  return !closedAt && !NON_URGENT_HELP_KINDS.includes(kind);
 }

@@ -4,6 +4,16 @@ import { toEpochMs } from './time.js';
 // The `call` label claims no call, because the app cannot detect whether one was placed.
 export const HELP_REQUEST_KIND_LABELS = { silent: 'Can’t talk', call: 'Opened the dialer' };
 
+export const OUTCOME_LABELS = {
+  helped: 'Helped',
+  noHelpNeeded: 'No help needed',
+  accidental: 'Accidental',
+  duplicate: 'Duplicate',
+  falseReport: 'False report',
+};
+
+export const RESPONSE_STATUS_LABELS = { enRoute: 'On the way', onScene: 'On scene' };
+
 export const ANSWER_LABELS = { isHurt: 'Hurt', isHiding: 'Hiding', isFollowed: 'Being followed' };
 
 /** A flagged walk has these events too. */
@@ -27,6 +37,14 @@ const EVENT_TITLES = {
   deviceDeleted: 'App data deleted on the phone',
   resolved: 'Resolved',
   noted: 'Note added',
+  located: 'First located',
+  moved: 'Moved',
+  responderAssigned: 'Officer assigned',
+  responderPushFailed: 'Link not delivered to the officer’s phone',
+  enRoute: 'Officer reported on the way',
+  onScene: 'Officer reported on scene',
+  responderRevoked: 'Officer withdrawn',
+  responderExpired: 'Officer’s link expired',
 };
 
 function describeDetails(details, formatTimestamp) {
@@ -35,6 +53,9 @@ function describeDetails(details, formatTimestamp) {
     .map(([name, label]) => `${label}: ${details[name] ? 'yes' : 'no'}`);
   const phrases = [
     HELP_REQUEST_KIND_LABELS[details.kind],
+    OUTCOME_LABELS[details.outcome],
+    details.responderLabel,
+    details.positionAt && `Position from ${formatTimestamp(details.positionAt)}`,
     details.requestedAt && `Made on the phone ${formatTimestamp(details.requestedAt)}`,
     ...answers,
     details.room && `Floor or room: ${details.room}`,

@@ -19,7 +19,9 @@ import { loadDistrict } from './directory/district/service.js';
 import { mailDutyDigest, queueDutyDigest } from './escalation/digest/service.js';
 import { mailPage, pushPage, queueDuePages } from './escalation/pages/service.js';
 import { storeClosingPlaces } from './helpRequests/closingPlaces/service.js';
-import { forwardHelpRequest } from './helpRequests/views.js';
+import { pushResponderLink } from './helpRequests/responders/linkPush.js';
+import { expireResponders } from './helpRequests/responders/service.js';
+import { forwardHelpPosition, forwardHelpRequest } from './helpRequests/views.js';
 import { startScheduler } from './infrastructure/jobs/scheduler.js';
 import { PRESENCE_TOPIC, renewPresence } from './infrastructure/presence/service.js';
 import { createEventDispatcher, startEventListener } from './infrastructure/realtime/events.js';
@@ -54,6 +56,7 @@ async function handleNewAlert(context, event) {
 const EVENT_HANDLERS = {
   'alert:new': handleNewAlert,
   'helpRequest:changed': forwardHelpRequest,
+  'helpRequest:moved': forwardHelpPosition,
   'walk:changed': forwardWalk,
   'jobs:queued': ({ jobs }, { queueName }) => jobs.wakeWorker(queueName),
   'sockets:send': ({ hub }, { topics, frame }) => hub.sendFrame(topics, frame),
@@ -72,6 +75,7 @@ const JOB_HANDLERS = {
   pageMail: mailPage,
   pagePush: pushPage,
   replyPush: pushReply,
+  responderPush: pushResponderLink,
 };
 
 export const PERIODIC_TASKS = [
@@ -84,6 +88,7 @@ export const PERIODIC_TASKS = [
   { runTask: warmPublicCache, intervalMs: 5 * SECOND_MS },
   { runTask: scheduleFeedPolls, intervalMs: SECOND_MS },
   { runTask: renewConnectedSessions, intervalMs: MINUTE_MS },
+  { runTask: expireResponders, intervalMs: 5 * SECOND_MS },
   { runTask: probeChannels, intervalMs: MINUTE_MS },
   { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },
   { runTask: deleteOldCapMessages, intervalMs: 5 * MINUTE_MS },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { startBackgroundWork } from './background.js';
 import { createMetricsApp } from './channels/status/metrics.js';
 import { createDeviceLoaders } from './devices/authentication.js';
+import { createHelpRequestLoaders } from './helpRequests/views.js';
 import { createVersionedCache } from './infrastructure/cache.js';
 import { ConfigError } from './infrastructure/config.js';
 import { migrateDatabase } from './infrastructure/database/migrations.js';
@@ -34,6 +35,7 @@ export async function createContext({ config, services, logger }) {
     hub: createHub(),
     cache: createVersionedCache(priorityPool, services.clock),
     deviceLoaders: createDeviceLoaders(priorityPool),
+    helpRequestLoaders: createHelpRequestLoaders(priorityPool),
     jobs: await createJobQueue({ pool: priorityPool, logger }),
   };
 }

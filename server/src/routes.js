@@ -8,6 +8,7 @@ import { registerCapFeedRoutes } from './cap/feed/routes.js';
 import { registerCapInboundRoutes } from './cap/inbound/routes.js';
 import { registerIntegrationRoutes } from './cap/integrations/routes.js';
 import { registerStatusRoutes } from './channels/status/routes.js';
+import { registerPresetReplyRoutes } from './chat/presets/routes.js';
 import { registerConversationRoutes, registerMessageRoutes } from './chat/routes.js';
 import { authenticateDevice } from './devices/authentication.js';
 import { registerEnrollmentRoutes } from './devices/enrollments/routes.js';
@@ -19,8 +20,13 @@ import { registerDistrictRoutes } from './directory/district/routes.js';
 import { registerGuideRoutes } from './directory/guides/routes.js';
 import { registerEscalationRoutes } from './escalation/routes.js';
 import {
+  registerAssignmentRoutes,
+  registerResponderRoutes,
+} from './helpRequests/responders/routes.js';
+import {
   registerHelpDispatchRoutes,
   registerHelpHistoryRoutes,
+  registerHelpPointRoutes,
   registerHelpRequestRoutes,
 } from './helpRequests/routes.js';
 import { ApiError } from './infrastructure/errors.js';
@@ -48,12 +54,14 @@ import {
 const PRIORITY_ROUTES = [
   registerAlertRoutes,
   registerAlertTemplateRoutes,
+  registerAssignmentRoutes,
   registerCapDraftRoutes,
   registerCapFeedRoutes,
   registerCapInboundRoutes,
   registerHelpDispatchRoutes,
   registerHelpRequestRoutes,
   registerMessageRoutes,
+  registerPresetReplyRoutes,
   registerScheduledAlertRoutes,
   registerPublicPageRoutes,
   registerSessionRoutes,
@@ -61,7 +69,7 @@ const PRIORITY_ROUTES = [
   registerWalkMonitorRoutes,
 ];
 
-/** An uncached request that every phone sends at launch belongs here, whatever its subject. */
+/** Location points, and any uncached request that every phone sends at launch, belong here. */
 const STANDARD_ROUTES = [
   registerAccountLinkRoutes,
   registerAlertPhotoRoutes,
@@ -77,11 +85,13 @@ const STANDARD_ROUTES = [
   registerEscalationRoutes,
   registerGuideRoutes,
   registerHelpHistoryRoutes,
+  registerHelpPointRoutes,
   registerIntegrationRoutes,
   registerMapImportRoutes,
   registerMapPointRoutes,
   registerPageRoutes,
   registerRecordRoutes,
+  registerResponderRoutes,
   registerRetentionRoutes,
   registerSharingRoutes,
   registerStaffUserRoutes,

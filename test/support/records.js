@@ -79,6 +79,11 @@ export function postHelpRequest(device, fields) {
   return device.post('/help-requests', { id: randomUUID(), kind: 'silent', ...fields });
 }
 
+export function postResponder(staff, helpRequestId, fields) {
+  const body = { id: randomUUID(), label: 'Unit 12', ...fields };
+  return staff.post(`/staff/help-requests/${helpRequestId}/responders`, body);
+}
+
 export function postWalk(device, fields) {
   return device.post('/walks', {
     id: randomUUID(),

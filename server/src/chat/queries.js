@@ -5,6 +5,7 @@ import { insertRow, queryRow, queryRows, updateRow } from '../infrastructure/dat
 const SELECT_INBOX = `
   SELECT conversation.id, conversation.campus_id, status, conversation.created_at, last_message_at,
     waiting_since, (SELECT role FROM devices WHERE id = device_id) AS member_role,
+    (SELECT language FROM devices WHERE id = device_id) AS member_language,
     alarmed_at IS NOT NULL AS is_alarming,
     last_message.body AS last_message_body, last_message.sender AS last_sender,
     (SELECT count(*)::int FROM messages

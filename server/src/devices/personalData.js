@@ -3,7 +3,9 @@ import { listRecipients, listShareEvents } from './sharing/queries.js';
 import { listReceivedAlertIds } from '../alerts/delivery/queries.js';
 import { getMessages } from '../chat/messageService.js';
 import { findChatId } from '../chat/queries.js';
+import { listPlaces } from '../helpRequests/queries.js';
 import { reportDeviceDeletion } from '../helpRequests/service.js';
+import { listTrailPoints } from '../helpRequests/trail/queries.js';
 import { getDeviceHelpRequests } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { publishDisconnect, publishFrame } from '../infrastructure/realtime/events.js';
@@ -28,6 +30,8 @@ export async function exportDeviceData(context, device) {
   const helpRequests = await getDeviceHelpRequests(context, device.id);
   for (const helpRequest of helpRequests) {
     helpRequest.messages = await getMessages(pool, { device }, helpRequest.conversationId);
+    helpRequest.points = await listTrailPoints(pool, helpRequest.id);
+    helpRequest.places = await listPlaces(pool, helpRequest.id);
   }
   const chatId = await findChatId(pool, device.id);
   return {

@@ -1,15 +1,38 @@
 import { queryPage } from '../infrastructure/database/paging.js';
 import { insertRow, queryRow, queryRows, updateRow } from '../infrastructure/database/rows.js';
 
-const SELECT_WITH_UNREAD_COUNT = `
-  SELECT *, (
-    SELECT count(*)::int FROM messages
-    WHERE conversation_id = help_requests.conversation_id AND sender = 'user' AND read_at IS NULL
-  ) AS unread_count
-  FROM help_requests`;
+const MESSAGE_PREVIEW_LENGTH = 200;
+
+// The preview is the member's message, so that a reply to a whole group hides nobody's report.
+const SELECT_QUEUE_ROWS = `
+  SELECT *,
+    (SELECT count(*)::int FROM messages
+     WHERE conversation_id = help_requests.conversation_id AND sender = 'user' AND read_at IS NULL
+    ) AS unread_count,
+    (SELECT left(body, ${MESSAGE_PREVIEW_LENGTH}) FROM messages
+     WHERE conversation_id = help_requests.conversation_id AND sender = 'user'
+     ORDER BY sent_at DESC LIMIT 1
+    ) AS last_message_body,
+    (SELECT count(*)::int FROM responders
+     WHERE help_request_id = help_requests.id AND responders.ended_at IS NULL AND closed_at IS NULL
+    ) AS responder_count
+  FROM help_requests LEFT JOIN LATERAL (
+    SELECT language AS member_language, created_at AS device_created_at
+    FROM devices WHERE devices.id = device_id
+  ) AS device ON true`;
 
 export function findHelpRequest(database, id) {
-  return queryRow(database, `${SELECT_WITH_UNREAD_COUNT} WHERE id = $1`, [id]);
+  return queryRow(database, `${SELECT_QUEUE_ROWS} WHERE id = $1`, [id]);
+}
+
+export function listHelpRequests(database, ids) {
+  return queryRows(database, `${SELECT_QUEUE_ROWS} WHERE id = ANY($1)`, [ids]);
+}
+
+/** Returns the device's request that dispatch has not closed. */
+export function findQueuedHelpRequest(database, deviceId) {
+  const sql = 'SELECT * FROM help_requests WHERE device_id = $1 AND closed_at IS NULL';
+  return queryRow(database, sql, [deviceId]);
 }
 
 /** `submissionId` is the id of the request, or of a repeat that was merged into it. */
@@ -57,12 +80,12 @@ export function listDeviceHelpRequests(database, deviceId, page) {
 export function listQueuedHelpRequests(database) {
   return queryRows(
     database,
-    `${SELECT_WITH_UNREAD_COUNT} WHERE closed_at IS NULL ORDER BY is_hurt DESC, requested_at`
+    `${SELECT_QUEUE_ROWS} WHERE closed_at IS NULL ORDER BY is_hurt DESC, requested_at`
   );
 }
 
 export function listClosedHelpRequests(database, page) {
-  const sql = `${SELECT_WITH_UNREAD_COUNT} WHERE closed_at IS NOT NULL`;
+  const sql = `${SELECT_QUEUE_ROWS} WHERE closed_at IS NOT NULL`;
   return queryPage(database, { sql, timeColumn: 'created_at', page });
 }
 
@@ -73,9 +96,21 @@ export function listClosedHelpRequests(database, page) {
 export function listReachableHelpRequests(database, ids) {
   return queryRows(
     database,
-    `SELECT * FROM help_requests
+    `SELECT *, (SELECT language FROM devices WHERE devices.id = device_id) AS member_language
+     FROM help_requests
      WHERE id = ANY($1) AND closed_at IS NULL AND device_id IS NOT NULL ORDER BY id`,
     [ids]
+  );
+}
+
+/** Counts the outcomes of the device's earlier requests. The most recent outcome comes first. */
+export function listEarlierOutcomes(database, { deviceId, createdAt }) {
+  return queryRows(
+    database,
+    `SELECT outcome, count(*)::int, max(closed_at) AS last_closed_at FROM help_requests
+     WHERE device_id = $1 AND created_at < $2 AND outcome IS NOT NULL
+     GROUP BY outcome ORDER BY last_closed_at DESC`,
+    [deviceId, createdAt]
   );
 }
 
@@ -92,12 +127,21 @@ export function listTimeline(database, helpRequestId) {
   );
 }
 
-export async function hasStaffNote(database, helpRequestId, staffName, note) {
+export function listPlaces(database, helpRequestId) {
+  return queryRows(
+    database,
+    `SELECT details->>'note' AS place, created_at FROM help_request_events
+     WHERE help_request_id = $1 AND type IN ('located', 'moved') ORDER BY sequence_number`,
+    [helpRequestId]
+  );
+}
+
+export async function hasStaffEvent(database, helpRequestId, staffName, details) {
   const event = await queryRow(
     database,
     `SELECT id FROM help_request_events
-     WHERE help_request_id = $1 AND staff_name = $2 AND details->>'note' = $3`,
-    [helpRequestId, staffName, note]
+     WHERE help_request_id = $1 AND staff_name = $2 AND details @> $3`,
+    [helpRequestId, staffName, details]
   );
   return event !== undefined;
 }

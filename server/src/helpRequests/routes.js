@@ -1,6 +1,7 @@
+import { HELP_OUTCOMES } from '@quadlight/common/enums.js';
 import { idSchema, noteSchema } from '@quadlight/common/schemas/fields.js';
 import { helpDetailsSchema, helpRequestSchema } from '@quadlight/common/schemas/helpRequests.js';
-import { messageSchema } from '@quadlight/common/schemas/messages.js';
+import { messageSchema, messageTranslationsSchema } from '@quadlight/common/schemas/messages.js';
 import { pointBatchSchema } from '@quadlight/common/schemas/tracking.js';
 import * as z from 'zod';
 
@@ -36,10 +37,15 @@ const revisionSchema = z.object({ revision: z.int().min(0).optional() });
 const acknowledgementSchema = revisionSchema
   .extend({ shouldStayQueued: z.boolean().optional() })
   .default({});
-const resolutionSchema = revisionSchema.extend({ note: helpDetailsSchema.shape.note }).default({});
+const resolutionSchema = revisionSchema
+  .extend({ outcome: z.enum(HELP_OUTCOMES).optional(), note: helpDetailsSchema.shape.note })
+  .default({});
 const helpNoteSchema = addIdField(noteSchema);
 const groupMessageSchema = addIdField(
-  messageSchema.extend({ helpRequestIds: z.array(idSchema).min(1).max(5000) })
+  messageSchema.extend({
+    helpRequestIds: z.array(idSchema).min(1).max(5000),
+    translations: messageTranslationsSchema.optional(),
+  })
 );
 
 export function registerHelpRequestRoutes(app, context) {
@@ -55,12 +61,6 @@ export function registerHelpRequestRoutes(app, context) {
     return toMemberView(context, await saveHelpDetails(context, request.device, id, details));
   });
 
-  app.post('/device/help-requests/:id/points', DEVICE, async (request) => {
-    const batch = pointBatchSchema.parse(request.body);
-    const id = parsePathId(request);
-    return toMemberView(context, await addHelpPoints(context, request.device, id, batch));
-  });
-
   app.post('/device/help-requests/:id/extend', DEVICE, async (request) =>
     toMemberView(context, await extendHelpTracking(context, request.device, parsePathId(request)))
   );
@@ -68,6 +68,14 @@ export function registerHelpRequestRoutes(app, context) {
   app.post('/device/help-requests/:id/cancel', DEVICE, async (request) =>
     toMemberView(context, await cancelHelpRequest(context, request.device, parsePathId(request)))
   );
+}
+
+export function registerHelpPointRoutes(app, context) {
+  app.post('/device/help-requests/:id/points', DEVICE, async (request) => {
+    const batch = pointBatchSchema.parse(request.body);
+    const id = parsePathId(request);
+    return toMemberView(context, await addHelpPoints(context, request.device, id, batch));
+  });
 }
 
 export function registerHelpHistoryRoutes(app, context) {

@@ -1,20 +1,30 @@
 // What the member and staff each see of a help request, over HTTP and on their sockets.
-import { isMutedAt } from '@quadlight/common/helpRequests.js';
+import { grantsWalkAccess, isMutedAt } from '@quadlight/common/helpRequests.js';
+import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
 
 import {
   findHelpRequest,
   listClosedHelpRequests,
   listDeviceHelpRequests,
+  listEarlierOutcomes,
+  listHelpRequests,
   listQueuedHelpRequests,
   listTimeline,
 } from './queries.js';
+import { getStaffResponders } from './responders/views.js';
+import { listTrailPoints } from './trail/queries.js';
 import { listMessages } from '../chat/queries.js';
+import { createBatchLoader } from '../infrastructure/database/batchLoader.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected, storePresence } from '../infrastructure/presence/service.js';
 import { publishEvent } from '../infrastructure/realtime/events.js';
 import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 import { loadProximity } from '../maps/points/service.js';
+import { findActiveWalk } from '../walks/queries.js';
+
+const NEW_DEVICE_MAX_AGE_MS = HOUR_MS;
+const POSITION_BATCH_WINDOW_MS = 100;
 
 const MEMBER_FIELDS = [
   'id',
@@ -41,6 +51,7 @@ const MEMBER_FIELDS = [
   'endedAt',
   'closedAt',
   'trackingEndsAt',
+  'responseRevision',
 ];
 const STAFF_FIELDS = [
   ...MEMBER_FIELDS,
@@ -49,6 +60,10 @@ const STAFF_FIELDS = [
   'unreadCount',
   'acknowledgedBy',
   'mutedUntil',
+  'lastMessageBody',
+  'memberLanguage',
+  'responderCount',
+  'outcome',
 ];
 
 /** An urgent change clears `acknowledgedAt` and keeps `acknowledgedBy`. A submission clears both. */
@@ -56,10 +71,21 @@ function hasUnseenChange({ acknowledgedBy, acknowledgedAt, closedAt }) {
   return acknowledgedBy !== null && !acknowledgedAt && !closedAt;
 }
 
+function getResponseStatus({ closedAt, responseStatus }) {
+  return closedAt ? null : responseStatus;
+}
+
+function isFromNewDevice({ deviceCreatedAt, createdAt }) {
+  return (
+    deviceCreatedAt !== null && getElapsedMs(deviceCreatedAt, createdAt) < NEW_DEVICE_MAX_AGE_MS
+  );
+}
+
 export async function toMemberView(context, helpRequest) {
   return {
     ...pickFields(helpRequest, MEMBER_FIELDS),
     hasUnseenChange: hasUnseenChange(helpRequest),
+    responseStatus: getResponseStatus(helpRequest),
     isConsoleConnected: await isConsoleConnected(context, context.pool),
     serverTime: context.clock.getCurrentTime(),
   };
@@ -74,6 +100,8 @@ export async function toStaffView(context, helpRequest) {
     hasUnseenChange: hasUnseenChange(helpRequest),
     isAlarming: !acknowledgedAt && !closedAt && !isMuted,
     isDeviceDeleted: deviceId === null,
+    isNewDevice: isFromNewDevice(helpRequest),
+    responseStatus: getResponseStatus(helpRequest),
     proximity: await loadProximity(context, helpRequest),
     serverTime: now,
   };
@@ -94,10 +122,17 @@ export async function getStaffHelpRequests(context, { isClosed, ...page }) {
 export async function getHelpRequestDetail(context, id) {
   const { pool } = context;
   const helpRequest = requireRecord(await findHelpRequest(pool, id), 'Help request');
+  const walk = grantsWalkAccess(helpRequest)
+    ? await findActiveWalk(pool, helpRequest.deviceId)
+    : null;
   return {
     ...(await toStaffView(context, helpRequest)),
     timeline: await listTimeline(pool, id),
     messages: await listMessages(pool, helpRequest.conversationId),
+    points: await listTrailPoints(pool, id),
+    responders: await getStaffResponders(context, helpRequest),
+    earlierOutcomes: await listEarlierOutcomes(pool, helpRequest),
+    walkId: walk?.id ?? null,
   };
 }
 
@@ -106,8 +141,28 @@ export function publishHelpRequest(database, id) {
   return publishEvent(database, { type: 'helpRequest:changed', id });
 }
 
+/** Like publishHelpRequest, for consoles only: the phone has the response to its upload. */
+export function publishHelpPosition(database, id) {
+  return publishEvent(database, { type: 'helpRequest:moved', id });
+}
+
+/** However many phones report, their positions cost one query for each POSITION_BATCH_WINDOW_MS. */
+export function createHelpRequestLoaders(pool) {
+  const listRows = (ids) => listHelpRequests(pool, ids);
+  return {
+    change: createBatchLoader('id', listRows),
+    position: createBatchLoader('id', listRows, { windowMs: POSITION_BATCH_WINDOW_MS }),
+  };
+}
+
+export function forwardHelpPosition(context, { id }) {
+  return context.hub.sendViews('helpRequest:state', {
+    [STAFF_TOPIC]: async () => toStaffView(context, await context.helpRequestLoaders.position(id)),
+  });
+}
+
 export async function forwardHelpRequest(context, { id }) {
-  const helpRequest = await findHelpRequest(context.pool, id);
+  const helpRequest = await context.helpRequestLoaders.change(id);
   await context.hub.sendViews('helpRequest:state', {
     [STAFF_TOPIC]: () => toStaffView(context, helpRequest),
     [getDeviceTopic(helpRequest.deviceId)]: () => toMemberView(context, helpRequest),

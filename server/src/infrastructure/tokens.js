@@ -8,6 +8,11 @@ export function createToken() {
   return randomBytes(24).toString('base64url');
 }
 
+/** Tells whether `text` has the format of createToken's result. */
+export function isToken(text) {
+  return /^[\w-]{32}$/.test(text);
+}
+
 export function hashToken(token) {
   return hash('sha256', token, 'base64url');
 }

@@ -3,6 +3,7 @@ import {
   ANSWER_LABELS,
   HELP_REQUEST_KIND_LABELS,
   listHelpTimelineEntries,
+  OUTCOME_LABELS,
   toMessageEntry,
 } from '@quadlight/common/helpTimeline.js';
 import {
@@ -47,6 +48,7 @@ async function describeHelpRequest(helpRequest, { context, formatTimestamp }) {
       'Access needs': helpRequest.accessNeeds,
       Answers: answers.map((name) => ANSWER_LABELS[name]).join(', '),
       Request: HELP_REQUEST_KIND_LABELS[helpRequest.kind],
+      Outcome: OUTCOME_LABELS[helpRequest.outcome],
       Coordinates: formatPosition(helpRequest),
     },
     entries: listHelpTimelineEntries(helpRequest, formatTimestamp),

@@ -15,6 +15,11 @@ export function findWalkByToken(database, token) {
   return queryRow(database, 'SELECT * FROM walks WHERE token = $1', [token]);
 }
 
+export function findActiveWalk(database, deviceId) {
+  const sql = "SELECT * FROM walks WHERE device_id = $1 AND ended_at IS NULL AND state = 'active'";
+  return queryRow(database, sql, [deviceId]);
+}
+
 export function lockWalk(client, id) {
   return queryRow(client, 'SELECT * FROM walks WHERE id = $1 FOR NO KEY UPDATE', [id]);
 }

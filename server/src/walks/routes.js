@@ -8,7 +8,7 @@ import {
   closeWalk,
   getMonitoredWalks,
   getWalkTimeline,
-  viewFlaggedWalk,
+  viewWalk,
 } from './monitorService.js';
 import { toFlaggedView, toMonitorView, toWalkerView } from './views.js';
 import {
@@ -87,7 +87,7 @@ export function registerWalkMonitorRoutes(app, context) {
   app.get('/staff/walks', STAFF, () => getMonitoredWalks(context));
 
   app.get('/staff/walks/:id', STAFF, async (request) =>
-    toFlaggedView(context, await viewFlaggedWalk(context, request.staffUser, parsePathId(request)))
+    toFlaggedView(context, await viewWalk(context, request.staffUser, parsePathId(request)))
   );
 
   app.post('/staff/walks/:id/acknowledge', STAFF, async (request) =>

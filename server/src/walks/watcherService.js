@@ -8,8 +8,7 @@ import { runTransaction } from '../infrastructure/database/pool.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { storePresence } from '../infrastructure/presence/service.js';
 import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
-
-const TOKEN_PATTERN = /^[\w-]{32}$/;
+import { isToken } from '../infrastructure/tokens.js';
 
 async function rejectEndedWalk(database, walk) {
   if (!isWalkOpen(walk)) {
@@ -18,7 +17,7 @@ async function rejectEndedWalk(database, walk) {
 }
 
 export async function requireOpenWalk({ pool, clock }, token) {
-  const storedWalk = TOKEN_PATTERN.test(token) && (await findWalkByToken(pool, token));
+  const storedWalk = isToken(token) && (await findWalkByToken(pool, token));
   const walk = applyClock(requireRecord(storedWalk, 'Walk'), clock.getCurrentTime());
   await rejectEndedWalk(pool, walk);
   return walk;

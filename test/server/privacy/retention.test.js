@@ -10,6 +10,7 @@ const server = startForEachTest();
 
 const RETENTION_DAYS_BY_TABLE = {
   walk_points: 1,
+  help_request_points: 1,
   walks: 30,
   share_events: 30,
   alert_receipts: 30,

@@ -35,7 +35,7 @@ export async function createDeviceWithRecords({ registerDevice, dispatcher, drai
   const walk = await createActiveWalk(device);
   await postWalkPoints(device, walk, [createPoint()]);
 
-  const { body: helpRequest } = await postHelpRequest(device);
+  const { body: helpRequest } = await postHelpRequest(device, createPoint());
   await dispatcher.post(`/staff/help-requests/${helpRequest.id}/mute`);
   await drainJobs();
   return { device, marker, alert, tip, walk, helpRequest };

@@ -25,6 +25,7 @@ const ACCESS_RULES = [
   [/^GET \/(a\/:alertId|display|privacy)$/, EVERYONE],
   [/^POST \/(device|tips|staff\/session|account\/[\w-]+)$/, EVERYONE],
   [/ \/walks\/:token/, EVERYONE],
+  [/ \/(r|responders)\b/, EVERYONE],
   [/ \/integrations\//, []],
   [/ \/(device|recipients|conversations)\/.*:id/, ['device']],
   [/ \/(device|recipients|conversations|shares|tips\/mine|walks|help-requests)/, DEVICES],
@@ -33,6 +34,7 @@ const ACCESS_RULES = [
   [/ \/staff\/(alert-photos|scheduled-alerts)\b/, STAFF],
   [/^GET \/staff\/duty-devices$/, STAFF],
   [/^GET \/staff\/campuses\/names$/, STAFF],
+  [/^GET \/staff\/preset-replies$/, STAFF],
   [/^(GET|PATCH) \/staff\/records\b/, STAFF],
   [/./, ['admin']],
 ];

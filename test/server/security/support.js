@@ -6,6 +6,7 @@ import {
   createPoint,
   postAlert,
   postHelpRequest,
+  postResponder,
   postTip,
 } from '../../support/records.js';
 
@@ -34,6 +35,7 @@ export function createValidBody() {
     bodyMarkdown: 'Body',
     note: 'Note',
     reason: 'Reason',
+    outcome: 'helped',
     caseNumber: 'CP-1',
     reportedAt: '2020-01-01T00:00:00Z',
     tipRetentionMonths: 24,
@@ -71,6 +73,8 @@ export async function createOwner(server) {
     { body: 'Hello' }
   );
   const { body: alert } = await postAlert(server.dispatcher);
+  const { body: helpRequest } = await postHelpRequest(device);
+  const { body: responder } = await postResponder(server.dispatcher, helpRequest.id);
   const idsByCollection = {
     walks: walk.id,
     conversations: conversation.id,
@@ -79,7 +83,7 @@ export async function createOwner(server) {
     tips: (await postTip(device)).body.id,
     records: conversation.id,
     recipients: (await device.post('/recipients', RECIPIENT)).body.id,
-    'help-requests': (await postHelpRequest(device)).body.id,
+    'help-requests': helpRequest.id,
   };
   const fillPath = (url) =>
     url
@@ -87,7 +91,8 @@ export async function createOwner(server) {
         /([\w-]+)\/:id/,
         (_, collection) => `${collection}/${idsByCollection[collection] ?? randomUUID()}`
       )
-      .replace(':token', walk.token);
+      .replace(':responderId', responder.id)
+      .replace(':token', url.startsWith('/responders') ? responder.token : walk.token);
   return {
     device,
     walk,

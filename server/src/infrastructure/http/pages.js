@@ -13,6 +13,8 @@ const FILES_BY_ROUTE = {
   // The page, not a JSON error, explains a link whose token is missing or damaged.
   '/w': 'watcher.html',
   '/w/*': 'watcher.html',
+  '/r': 'responder.html',
+  '/r/*': 'responder.html',
   '/location': 'location.html',
 };
 

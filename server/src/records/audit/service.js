@@ -49,6 +49,7 @@ const AUDITED_FIELDS = {
   ],
   integration: ['name', 'defaultCampusIds', 'feedHost', 'webhookHost', 'includesDrills'],
   mapPoint: ['name', 'type', 'lat', 'lng', 'notes'],
+  presetReply: ['body', 'translations.es.body'],
   staffUser: ['name', 'email', 'role', 'isDisabled'],
   testDevice: ['label'],
 };

@@ -13,6 +13,7 @@ export const RETENTION_SETTINGS = {
 // PRIVACY_POLICY.md states these periods.
 export const RETENTION_PERIODS_MS = {
   walkPoints: DAY_MS,
+  helpRequestPoints: DAY_MS,
   walks: 30 * DAY_MS,
   shareEvents: 30 * DAY_MS,
   alertReceipts: 30 * DAY_MS,

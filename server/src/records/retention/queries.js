@@ -37,6 +37,10 @@ const DELETE_STATEMENTS = {
   tips: `DELETE FROM tips WHERE id IN (${SELECT_EXPIRED_TIPS} ${BATCH_CLAUSE} FOR UPDATE)`,
   deletedTips: `
     DELETE FROM deleted_tips WHERE deleted_at <= $1 AND ${excludeHeld('deleted_tips.id')}`,
+  helpRequestPoints: `
+    DELETE FROM help_request_points USING help_requests
+    WHERE help_requests.id = help_request_id AND closed_at <= $1
+      AND ${excludeHeld('help_requests.id')}`,
   // Deleting the conversation cascades to its request, messages and timeline.
   helpRequests: `
     DELETE FROM conversations WHERE id IN (${SELECT_EXPIRED_HELP_CONVERSATIONS} ${BATCH_CLAUSE})`,
