@@ -1,7 +1,9 @@
 import { createSocketClient } from '@quadlight/common/socketClient.js';
+import { hashKey } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
-import { applyHelpRequest } from './useQueue.js';
+import { createFrameBatcher } from './frameBatcher.js';
+import { applyHelpRequests } from './useQueue.js';
 import { getSocketUrl } from '../../ui/socketUrl.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 import { useIsSignedIn } from '../session/SessionGate.jsx';
@@ -53,17 +55,20 @@ function listStaleKeys({ type, data }) {
   }
 }
 
-/** Brings the query cache up to date with a socket frame. */
-function applyFrame(frame) {
-  if (frame.type === 'helpRequest:state') {
-    applyHelpRequest(frame.data);
-  }
-  listStaleKeys(frame).forEach((queryKey) => refreshQueries(queryKey));
+function selectFrameData(frames, type) {
+  return frames.filter((frame) => frame.type === type).map(({ data }) => data);
+}
+
+/** Brings the query cache up to date with a batch of socket `frames`. */
+function applyFrames(frames) {
+  applyHelpRequests(selectFrameData(frames, 'helpRequest:state'));
+  const staleKeys = new Map(frames.flatMap(listStaleKeys).map((key) => [hashKey(key), key]));
+  staleKeys.forEach((queryKey) => refreshQueries(queryKey));
 }
 
 export function SocketProvider({ children }) {
   const [connectionState, setConnectionState] = useState('connecting');
-  const [frameListeners] = useState(() => new Set([applyFrame]));
+  const [frameListeners] = useState(() => new Set([applyFrames]));
   const clientRef = useRef(null);
   const isSignedIn = useIsSignedIn();
 
@@ -74,7 +79,9 @@ export function SocketProvider({ children }) {
     const client = createSocketClient({
       url: getSocketUrl(),
       WebSocket,
-      onFrame: (frame) => frameListeners.forEach((listener) => listener(frame)),
+      onFrame: createFrameBatcher((frames) =>
+        frameListeners.forEach((listener) => listener(frames))
+      ),
       onResync: () => refreshQueries(),
       onConnectionChange: (isConnected) => {
         setConnectionState(isConnected ? 'connected' : 'disconnected');
@@ -115,8 +122,9 @@ export function useSocketEvent(type, onEvent) {
   const handleEvent = useEffectEvent(onEvent);
 
   useEffect(() => {
-    const handleFrame = (frame) => frame.type === type && handleEvent(frame.data);
-    frameListeners.add(handleFrame);
-    return () => frameListeners.delete(handleFrame);
+    const handleFrames = (frames) =>
+      selectFrameData(frames, type).forEach((data) => handleEvent(data));
+    frameListeners.add(handleFrames);
+    return () => frameListeners.delete(handleFrames);
   }, [frameListeners, type]);
 }

@@ -31,10 +31,16 @@ const TIPS_QUERY = {
 const ALARMING_TIPS_QUERY = { queryKey: ['/staff/tips', { isAlarming: true }], ...POLLING_OPTIONS };
 
 function mergeRecords(helpRequests, recordsById) {
-  const entries = helpRequests.map((helpRequest) => [helpRequest.id, helpRequest]);
-  const records = [...new Map([...entries, ...recordsById]).values()];
-  // Without `serverTime` an unchanged record keeps its identity, and its row does not render again.
-  return records.filter(({ closedAt }) => !closedAt).map(({ serverTime, ...record }) => record);
+  const mergedRecords = new Map([...indexRecords(helpRequests), ...recordsById]);
+  return [...mergedRecords.values()].filter(({ closedAt }) => !closedAt);
+}
+
+function indexRecords(records = []) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+function hasDifference(fields, firstRecord, secondRecord) {
+  return fields.some((field) => firstRecord?.[field] !== secondRecord?.[field]);
 }
 
 async function fetchHelpQueue() {
@@ -50,6 +56,8 @@ async function fetchHelpQueue() {
 export const HELP_QUEUE_QUERY = queryOptions({
   queryKey: HELP_QUEUE_KEY,
   queryFn: fetchHelpQueue,
+  // mergeRecords already keeps the identity of unchanged records, without a deep comparison.
+  structuralSharing: false,
   ...POLLING_OPTIONS,
 });
 
@@ -60,21 +68,25 @@ function flushRecords() {
   pendingRecords.clear();
 }
 
-function isStateChange(record) {
-  const cachedRecord = queryClient.getQueryData(HELP_QUEUE_KEY)?.find(({ id }) => id === record.id);
-  return STATE_FIELDS.some((name) => cachedRecord?.[name] !== record[name]);
+function hasStateChange(records) {
+  const cachedRecords = indexRecords(queryClient.getQueryData(HELP_QUEUE_KEY));
+  return records.some((record) =>
+    hasDifference(STATE_FIELDS, record, cachedRecords.get(record.id))
+  );
 }
 
 /**
- * Writes a `helpRequest:state` `record` to the cached queue: at once if its state changed, and
- * otherwise within POSITION_FLUSH_DELAY_MS.
+ * Writes the `records` of `helpRequest:state` frames to the cached queue: at once if a state
+ * changed, and otherwise within POSITION_FLUSH_DELAY_MS.
  */
-export function applyHelpRequest(record) {
-  inFlightUpdateMaps.forEach((updatesById) => updatesById.set(record.id, record));
-  pendingRecords.set(record.id, record);
-  if (isStateChange(record)) {
+export function applyHelpRequests(records) {
+  for (const record of records) {
+    inFlightUpdateMaps.forEach((updatesById) => updatesById.set(record.id, record));
+    pendingRecords.set(record.id, record);
+  }
+  if (hasStateChange(records)) {
     flushRecords();
-  } else {
+  } else if (records.length > 0) {
     flushTimer ??= setTimeout(flushRecords, POSITION_FLUSH_DELAY_MS);
   }
 }

@@ -1,4 +1,5 @@
 import { Box, ButtonBase, Card, Stack, Typography } from '@mui/material';
+import { createContext, use } from 'react';
 import { Link } from 'react-router';
 
 import { IconDisc } from '../icons/IconDisc.jsx';
@@ -17,6 +18,9 @@ const CONTENT_STYLE = {
   textAlign: 'left',
   '&.Mui-focusVisible': { outlineOffset: -3 },
 };
+
+/** The element of a ListRow. A list that renders its own `li` elements provides 'div'. */
+export const RowElementContext = createContext('li');
 
 export function RowList({ label, children }) {
   return (
@@ -45,7 +49,9 @@ function RowContent({ to, children, ...buttonProps }) {
 export function ListRow({ icon, tone, title, subtitle, trailing, actions, children, ...props }) {
   const { isUrgent, isSelected, ...contentProps } = props;
   return (
-    <Card component="li" sx={[CARD_STYLE, isUrgent && URGENT_STYLE, isSelected && SELECTED_STYLE]}>
+    <Card
+      component={use(RowElementContext)}
+      sx={[CARD_STYLE, isUrgent && URGENT_STYLE, isSelected && SELECTED_STYLE]}>
       <RowContent {...contentProps} aria-current={isSelected}>
         <IconDisc path={icon} tone={tone} />
         <Box sx={{ flex: 1, minWidth: 0 }}>
