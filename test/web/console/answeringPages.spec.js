@@ -19,6 +19,14 @@ test("a page's link leads through sign-in to Acknowledge, with no scrolling", as
   await expect(getButton(page, 'Acknowledge')).toBeInViewport({ ratio: 1 });
 });
 
+test('"Reply" brings a request\'s reply field on screen', async ({ page, server, openConsole }) => {
+  await openConsole(`/?request=${(await createHelpRequest(server, LIBRARY)).id}`);
+
+  await getButton(page, 'Reply').click();
+
+  await expect(getField(page, 'Reply')).toBeInViewport();
+});
+
 test('a tip with an alarm word alarms until it is acknowledged', async ({
   page,
   server,

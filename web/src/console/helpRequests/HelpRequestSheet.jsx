@@ -8,6 +8,7 @@ import { ResolveDialog } from './ResolveDialog.jsx';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
 import { StartAlertButton } from '../alerts/StartAlertButton.jsx';
 import { useRecordAction } from '../api/useRecordAction.js';
+import { ReplyShortcut } from '../chats/thread/ReplyShortcut.jsx';
 import { ActionButton } from '../components/buttons/ActionButton.jsx';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog.jsx';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
@@ -22,7 +23,7 @@ function MuteDialog({ id, onClose }) {
       confirmLabel="Mute"
       onConfirm={mutation.mutateAsync}
       onClose={onClose}>
-      Its requests still appear in the queue, but sound no alarm on any console. The audit log
+      Its requests still appear in the queue, but sound no alarm and page nobody. The audit log
       records that you muted it.
     </ConfirmDialog>
   );
@@ -65,6 +66,9 @@ function RequestActions({ helpRequest, onResolve }) {
       <Button variant="outlined" onClick={onResolve}>
         Resolve
       </Button>
+      {!helpRequest.isDeviceDeleted && (
+        <ReplyShortcut conversationId={helpRequest.conversationId} />
+      )}
       <StartAlertButton record={helpRequest} />
     </SheetActions>
   );

@@ -4,6 +4,7 @@ import { messageBodySchema } from '@quadlight/common/schemas/messages.js';
 import { memo, useRef } from 'react';
 
 import { getReplyDraftName, hasReplyFailed, useReplyOutbox } from './ReplyOutbox.jsx';
+import { getReplyInputId } from './ReplyShortcut.jsx';
 import { useMessages } from './useMessages.js';
 import { useReadReceipt } from './useReadReceipt.js';
 import { useIsMemberTyping, useTypingReporter } from './useTyping.js';
@@ -24,7 +25,8 @@ const BUBBLE_COLORS = {
 const LOG_STYLE = {
   display: 'flex',
   flexDirection: 'column-reverse',
-  flex: { xs: '0 0 45dvh', lg: '1 1 0' },
+  flex: { xs: 'none', lg: '1 1 0' },
+  maxHeight: { xs: '45dvh', lg: 'none' },
   p: 2,
   overflowY: 'auto',
   '&:focus-visible': { outlineOffset: -3 },
@@ -112,6 +114,7 @@ function ReplyForm({ conversationId, hint, onSend }) {
       onSubmit={submitReply}
       sx={{ alignItems: 'start' }}>
       <TextField
+        id={getReplyInputId(conversationId)}
         label="Reply"
         value={text}
         onChange={(event) => changeText(event.target.value)}
