@@ -21,6 +21,7 @@ const PHRASES_BY_ACTION = {
   'district.update': 'changed the district settings',
   'escalation.test': 'sent a test page',
   'escalation.update': 'changed the escalation steps',
+  'groupMessage.send': 'sent a message to a group',
   'helpRequest.acknowledge': 'acknowledged a help request',
   'helpRequest.mute': 'muted a phone’s help request alarm for an hour',
   'helpRequest.note': 'added a note to a help request',

@@ -12,14 +12,14 @@ import {
   updateReadTimes,
 } from './queries.js';
 import { getSenderType, publishConversation, requireConversation } from './service.js';
-import { queueReplyPush } from '../channels/push/replyPush.js';
+import { queueReplyPushes } from '../channels/push/replyPush.js';
 import { isAlarmingText } from '../escalation/alarmWords.js';
 import { recordMemberMessage } from '../helpRequests/service.js';
 import { publishHelpRequest } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { createRateLimitError, requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected } from '../infrastructure/presence/service.js';
-import { publishFrame } from '../infrastructure/realtime/events.js';
+import { publishFrame, publishFrames } from '../infrastructure/realtime/events.js';
 import {
   getDeviceTopic,
   listRecordTopics,
@@ -67,13 +67,18 @@ async function publishUnreadCount(client, { helpRequestId }) {
   }
 }
 
-async function publishMessage(client, { ownerDeviceId, helpRequestId }, message) {
-  await publishFrame(client, [STAFF_TOPIC], { type: 'message:new', data: message });
-  const memberFrame = {
-    type: 'message:new',
-    data: { ...toMemberView(message), ...(helpRequestId && { helpRequestId }) },
-  };
-  await publishFrame(client, [getDeviceTopic(ownerDeviceId)], memberFrame);
+/** Returns the `{topics, frame}` that announce `message` to staff and to the member. */
+export function listMessageFrames({ ownerDeviceId, helpRequestId }, message) {
+  const memberView = { ...toMemberView(message), ...(helpRequestId && { helpRequestId }) };
+  return [
+    { topics: [STAFF_TOPIC], frame: { type: 'message:new', data: message } },
+    { topics: [getDeviceTopic(ownerDeviceId)], frame: { type: 'message:new', data: memberView } },
+  ];
+}
+
+/** No two messages of a conversation have the same `sentAt`. */
+export function getNextMessageTime({ lastMessageAt }, now) {
+  return getLatestTime([now, addDuration(lastMessageAt ?? 0, 1)]);
 }
 
 /** Stores a message in the transaction of `client`, unless its `id` was stored before. */
@@ -101,7 +106,7 @@ export async function storeMessage(context, client, participant, request) {
       subjectId: conversationId,
       campusIds: [conversation.campusId],
     });
-    await queueReplyPush(context, client, ownership, id);
+    await queueReplyPushes(context, client, [{ conversation: ownership, message: { id } }]);
   } else {
     if (ownership.helpRequestId) {
       await recordMemberMessage(client, ownership.helpRequestId);
@@ -109,7 +114,7 @@ export async function storeMessage(context, client, participant, request) {
     await enforceRateLimit(client, conversationId, now);
   }
 
-  const sentAt = getLatestTime([now, addDuration(conversation.lastMessageAt ?? 0, 1)]);
+  const sentAt = getNextMessageTime(conversation, now);
   const fields = { id, conversationId, sender, body, sentAt, readAt: null };
   requireRecord(await insertMessage(client, { ...fields, staffUserId: staffUser?.id }), 'Message');
   const openConversation = await updateConversation(client, conversationId, {
@@ -121,7 +126,7 @@ export async function storeMessage(context, client, participant, request) {
     await publishConversation(client, openConversation);
   }
   const message = { ...fields, staffName: staffUser?.name ?? null };
-  await publishMessage(client, ownership, message);
+  await publishFrames(client, listMessageFrames(ownership, message));
   return { record: toParticipantView(participant, message), isCreated: true };
 }
 

@@ -12,7 +12,7 @@ import {
 } from './queries.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { ApiError, requireRecord } from '../infrastructure/errors.js';
-import { publishFrame } from '../infrastructure/realtime/events.js';
+import { publishFrame, publishFrames } from '../infrastructure/realtime/events.js';
 import {
   getDeviceTopic,
   listRecordTopics,
@@ -36,9 +36,16 @@ export function createHelpConversation(client, { campusId, createdAt }) {
   return insertConversation(client, { campusId, createdAt });
 }
 
-export function publishConversation(client, { id, status, deviceId }) {
-  const frame = { type: 'conversation:updated', data: { id, status } };
-  return publishFrame(client, listRecordTopics(deviceId), frame);
+export function publishConversations(client, conversations) {
+  const addressedFrames = conversations.map(({ id, status, deviceId }) => ({
+    topics: listRecordTopics(deviceId),
+    frame: { type: 'conversation:updated', data: { id, status } },
+  }));
+  return publishFrames(client, addressedFrames);
+}
+
+export function publishConversation(client, conversation) {
+  return publishConversations(client, [conversation]);
 }
 
 /** Creates or reopens the chat of `device`, and resolves to its id. */

@@ -1,19 +1,18 @@
 // What staff do to a help request. `revision` is that of the request on the dispatcher's screen. A
 // client that sends none acts on the request as it is now.
 import { ALARM_MUTE_DURATION_MS } from '@quadlight/common/helpRequests.js';
-import { applyTranslation } from '@quadlight/common/text.js';
+import { formatCount } from '@quadlight/common/text.js';
 import { addDuration } from '@quadlight/common/time.js';
 
 import {
   hasStaffEvent,
-  insertGroupMessageKey,
   insertTimelineEvent,
   listReachableHelpRequests,
   lockHelpRequest,
 } from './queries.js';
 import { saveHelpRequest } from './service.js';
 import { publishHelpRequest } from './views.js';
-import { storeMessage } from '../chat/messageService.js';
+import { storeGroupMessage } from '../chat/groupMessages/service.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { ApiError, requireRecord } from '../infrastructure/errors.js';
 import { recordAuditEntry } from '../records/audit/service.js';
@@ -132,11 +131,14 @@ export function muteHelpRequest({ pool, clock }, staffUser, id) {
 export function sendGroupMessage(context, staffUser, { id, helpRequestIds, ...message }) {
   return runTransaction(context.pool, async (client) => {
     const helpRequests = await listReachableHelpRequests(client, helpRequestIds);
-    if (await insertGroupMessageKey(client, id)) {
-      for (const { conversationId, memberLanguage } of helpRequests) {
-        const { body } = applyTranslation(message, memberLanguage);
-        await storeMessage(context, client, { staffUser }, { conversationId, body });
-      }
+    const conversationIds = helpRequests.map(({ conversationId }) => conversationId);
+    if (await storeGroupMessage(context, client, staffUser, { id, conversationIds, ...message })) {
+      await recordAuditEntry(client, staffUser, {
+        action: 'groupMessage.send',
+        subjectId: id,
+        summary: formatCount(helpRequests.length, 'phone'),
+        campusIds: [...new Set(helpRequests.map(({ campusId }) => campusId))],
+      });
     }
     return { sentCount: helpRequests.length };
   });

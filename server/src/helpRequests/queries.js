@@ -89,16 +89,12 @@ export function listClosedHelpRequests(database, page) {
   return queryPage(database, { sql, timeColumn: 'created_at', page });
 }
 
-/**
- * Returns the queued requests among `ids` whose device still exists. They are ordered by id so that
- * two group messages lock their conversations in the same order and cannot deadlock.
- */
+/** Returns the queued requests among `ids` whose device still exists. */
 export function listReachableHelpRequests(database, ids) {
   return queryRows(
     database,
-    `SELECT *, (SELECT language FROM devices WHERE devices.id = device_id) AS member_language
-     FROM help_requests
-     WHERE id = ANY($1) AND closed_at IS NULL AND device_id IS NOT NULL ORDER BY id`,
+    `SELECT conversation_id, campus_id FROM help_requests
+     WHERE id = ANY($1) AND closed_at IS NULL AND device_id IS NOT NULL`,
     [ids]
   );
 }
@@ -144,8 +140,4 @@ export async function hasStaffEvent(database, helpRequestId, staffName, details)
     [helpRequestId, staffName, details]
   );
   return event !== undefined;
-}
-
-export function insertGroupMessageKey(database, id) {
-  return insertRow(database, 'group_messages', { id });
 }

@@ -18,7 +18,7 @@ import { createBatchLoader } from '../infrastructure/database/batchLoader.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected, storePresence } from '../infrastructure/presence/service.js';
-import { publishEvent } from '../infrastructure/realtime/events.js';
+import { publishEvent, publishEvents } from '../infrastructure/realtime/events.js';
 import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
 import { loadProximity } from '../maps/points/service.js';
 import { findActiveWalk } from '../walks/queries.js';
@@ -139,6 +139,13 @@ export async function getHelpRequestDetail(context, id) {
 /** Makes every server process run forwardHelpRequest once the transaction commits. */
 export function publishHelpRequest(database, id) {
   return publishEvent(database, { type: 'helpRequest:changed', id });
+}
+
+export function publishHelpRequests(database, ids) {
+  return publishEvents(
+    database,
+    ids.map((id) => ({ type: 'helpRequest:changed', id }))
+  );
 }
 
 /** Like publishHelpRequest, for consoles only: the phone has the response to its upload. */

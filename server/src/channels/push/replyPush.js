@@ -19,11 +19,15 @@ function getPriority({ helpRequestId }) {
   return helpRequestId ? JOB_PRIORITIES.helpRequest : JOB_PRIORITIES.message;
 }
 
-export async function queueReplyPush({ pushGateway, jobs }, client, conversation, messageId) {
+/** Each of `replies` is `{conversation, message}`. */
+export async function queueReplyPushes({ pushGateway, jobs }, client, replies) {
   if (pushGateway) {
-    const data = { type: 'replyPush', messageId, attemptIndex: 0 };
-    const priority = getPriority(conversation);
-    await jobs.enqueueJobs(client, 'push', [{ data, priority, delayMs: READ_TIMEOUT_MS }]);
+    const pushJobs = replies.map(({ conversation, message }) => ({
+      data: { type: 'replyPush', messageId: message.id, attemptIndex: 0 },
+      priority: getPriority(conversation),
+      delayMs: READ_TIMEOUT_MS,
+    }));
+    await jobs.enqueueJobs(client, 'push', pushJobs);
   }
 }
 

@@ -21,6 +21,20 @@ export function publishFrame(database, topics, frame) {
   return publishEvent(database, { type: 'sockets:send', topics, frame });
 }
 
+/** Like publishEvent for each of `events`, in one statement. */
+export function publishEvents(database, events) {
+  const sql = 'SELECT count(pg_notify($1, event::text)) FROM json_array_elements($2) AS event';
+  return runQuery(database, sql, [EVENT_CHANNEL, JSON.stringify(events)]);
+}
+
+/** Like publishFrame for each `{topics, frame}` of `addressedFrames`, in one statement. */
+export function publishFrames(database, addressedFrames) {
+  return publishEvents(
+    database,
+    addressedFrames.map((fields) => ({ type: 'sockets:send', ...fields }))
+  );
+}
+
 export function publishDisconnect(database, topic) {
   return publishEvent(database, { type: 'sockets:close', topic });
 }
