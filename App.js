@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootNavigator } from './src/RootNavigator.js';
+import { OtherCampusWatch } from './src/components/Alerts/OtherCampusWatch.js';
 import { ErrorBoundary } from './src/components/Root/ErrorBoundary.js';
 import { LaunchGate } from './src/components/Root/LaunchGate.js';
 import { OverlayHost } from './src/components/Root/OverlayHost.js';
@@ -26,6 +27,7 @@ export function App({ store }) {
                   <OverlayHost>
                     <RootNavigator />
                   </OverlayHost>
+                  <OtherCampusWatch />
                 </LaunchGate>
               </ErrorBoundary>
             </ThemeProvider>

@@ -1,4 +1,5 @@
 import { AlertDetailScreen } from './components/Alerts/AlertDetailScreen.js';
+import { AlertMapScreen } from './components/Alerts/AlertMap.js';
 import { NotificationHistoryScreen } from './components/Alerts/NotificationHistoryScreen.js';
 import { CampusMapScreen } from './components/CampusMap/CampusMapScreen.js';
 import { ChatScreen } from './components/Chat/ChatScreen.js';
@@ -33,6 +34,7 @@ export const SCREENS = [
   { name: 'About', component: AboutScreen },
   { name: 'Alarm', component: AlarmScreen, options: { gestureEnabled: false } },
   { name: 'AlertDetail', component: AlertDetailScreen },
+  { name: 'AlertMap', component: AlertMapScreen },
   { name: 'CampusMap', component: CampusMapScreen },
   { name: 'Chat', component: ChatScreen },
   { name: 'DeleteData', component: DeleteDataScreen },

@@ -3,7 +3,8 @@ import {
   openAlert,
   receiveAlert,
   receiveAlertCopy,
-  receiveFollowUp,
+  receiveOtherCampusAlert,
+  receivePhotoWithdrawal,
   refreshAlerts,
   storeAlertCopy,
 } from './alerts/actions.js';
@@ -52,8 +53,10 @@ import {
 
 /** `(store, data)` by the type of a socket frame. */
 const FRAME_HANDLERS = {
-  'alert:followUp': receiveFollowUp,
+  'alert:followUp': receiveOtherCampusAlert,
   'alert:new': receiveAlert,
+  'alert:otherCampus': receiveOtherCampusAlert,
+  'alert:photoWithdrawn': receivePhotoWithdrawal,
   'directory:changed': receiveDirectoryChange,
   'helpRequest:state': receiveHelpRecord,
   'message:new': (store, message) => {

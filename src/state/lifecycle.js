@@ -1,6 +1,11 @@
 // What the app does at launch, on a return to the foreground and on a reconnect. handlers.js routes
 // frames, pushes and notification taps. The reset is `resetApp`, in deletion/actions.js.
-import { refreshAlerts, refreshAlertsSilently, scheduleReceipts } from './alerts/actions.js';
+import {
+  refreshAlerts,
+  refreshAlertsSilently,
+  scheduleReceipts,
+  showLocalAlerts,
+} from './alerts/actions.js';
 import { syncConversations } from './chat/actions.js';
 import { checkConnection, closeSocket } from './connection/actions.js';
 import { isNetworkOnlineAtom, socketClientAtom, socketStatusAtom } from './connection/atoms.js';
@@ -30,6 +35,7 @@ import {
 } from './help/sync.js';
 import { flushOutbox } from './outbox/actions.js';
 import { refreshPermissions } from './permissions/actions.js';
+import { localCampusIdAtom } from './position/atoms.js';
 import { isLocationGrantedAtom } from './position/selectors.js';
 import { deviceLanguageTagsAtom } from './profile/atoms.js';
 import {
@@ -163,6 +169,7 @@ function addListeners(store) {
     store.sub(credentialsAtom, () => reopenSocket(store)),
 
     store.sub(followedCampusIdsAtom, () => refreshAlertsSilently(store)),
+    store.sub(localCampusIdAtom, () => showLocalAlerts(store)),
     store.sub(deviceSettingsAtom, () => syncOnboardedDevice(store)),
     store.sub(campusesAtom, () => syncOnboardedDevice(store)),
     store.sub(campusIdAtom, () => syncTiles(store)),

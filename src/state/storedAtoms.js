@@ -1,4 +1,11 @@
-import { alertCopiesAtom, alertsAtom, pendingReceiptIdsAtom } from './alerts/atoms.js';
+import {
+  alertCopiesAtom,
+  alertsAtom,
+  otherCampusAlertsAtom,
+  pendingReceiptIdsAtom,
+  seenAlertIdsAtom,
+  undismissedClosingIdsAtom,
+} from './alerts/atoms.js';
 import { conversationsAtom, messageDraftsAtom } from './chat/atoms.js';
 import { clearStoredAtoms, loadStoredAtoms } from './core/storage.js';
 import { deletionStatusAtom } from './deletion/atoms.js';
@@ -48,16 +55,19 @@ export const STORED_ATOMS = [
   isTestDeviceAtom,
   languageOverrideAtom,
   messageDraftsAtom,
+  otherCampusAlertsAtom,
   outboxAtom,
   pendingReceiptIdsAtom,
   profileAtom,
   quietUntilMsAtom,
   recipientsAtom,
   scheduledFakeCallAtom,
+  seenAlertIdsAtom,
   sentTipsAtom,
   storedTilesAtom,
   tipDraftAtom,
   tracksAtom,
+  undismissedClosingIdsAtom,
   walkAtom,
   walkerNameAtom,
   walkPathAtom,

@@ -44,10 +44,12 @@ const fonts = configureFonts({
 
 /**
  * A tone has a solid `fill` with `onFill` content, and a tonal `container` with `accent` content.
+ * `areaFill` is for a large area with white content, which must not light up a room in quiet mode.
  */
-function createTones(palette, isDark) {
-  function createTone(fill, accent, container) {
-    return { fill, onFill: BRAND_COLORS.white, accent, container };
+function createTones(palette, { isDark, isQuiet }) {
+  function createTone(fill, accent, container, brightAreaFill = fill) {
+    const areaFill = isQuiet ? container : brightAreaFill;
+    return { fill, onFill: BRAND_COLORS.white, accent, container, areaFill };
   }
   const neutralContainer = isDark ? palette.border : '#E6EAF0';
   return {
@@ -58,8 +60,18 @@ function createTones(palette, isDark) {
     info: createTone(BRAND_COLORS.blue, palette.info, palette.infoContainer),
     success: createTone(BRAND_COLORS.green, palette.success, palette.successContainer),
     warning: createTone(LIGHT_COLORS.warning, palette.warning, palette.warningContainer),
-    emergency: createTone(BRAND_COLORS.red, palette.emergency, palette.emergencyContainer),
+    emergency: createTone(
+      BRAND_COLORS.red,
+      palette.emergency,
+      palette.emergencyContainer,
+      '#A50F28'
+    ),
     neutral: createTone(LIGHT_COLORS.secondaryText, palette.secondaryText, neutralContainer),
+    // For controls on an `areaFill`.
+    inverse: {
+      ...createTone(BRAND_COLORS.white, BRAND_COLORS.white, 'transparent'),
+      onFill: BRAND_COLORS.red,
+    },
   };
 }
 
@@ -69,7 +81,7 @@ function createTheme(name, paperTheme, navigationTheme, palette) {
     ...paperTheme,
     name,
     fonts,
-    tones: createTones(palette, paperTheme.dark),
+    tones: createTones(palette, { isDark: paperTheme.dark, isQuiet: name === 'quiet' }),
     colors: {
       ...paperTheme.colors,
       ...BRAND_COLORS,

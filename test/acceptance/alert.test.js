@@ -2,7 +2,7 @@ import { NOTIFICATION_CHANNELS } from '@quadlight/common/push.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openConsole } from '../support/app/browser.js';
-import { pressButton, renderOnboardedApp } from '../support/app/renderApp.js';
+import { closeEmergencyScreen, pressButton, renderOnboardedApp } from '../support/app/renderApp.js';
 
 const TITLE = 'Gas leak in Science';
 const DATE_AND_TIME_PATTERN = /[A-Z][a-z]{2} \d{1,2}, \d{4}, \d{1,2}:\d{2}\s[AP]M/;
@@ -28,6 +28,7 @@ test('check 9: an emergency from the console is notified, and listed with date a
       { title: TITLE, channelId: NOTIFICATION_CHANNELS.emergency },
     ])
   );
+  await closeEmergencyScreen();
   await pressButton('Notifications');
   expect(screen.getByRole('button', { name: TITLE })).toHaveTextContent(DATE_AND_TIME_PATTERN);
 });

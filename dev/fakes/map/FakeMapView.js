@@ -43,11 +43,11 @@ function getSegmentFrame(start, end) {
   };
 }
 
-function FakePath({ points }) {
+function FakePath({ points, style }) {
   return points
     .slice(1)
     .map((point, index) => (
-      <View key={index} style={[styles.segment, getSegmentFrame(points[index], point)]} />
+      <View key={index} style={[styles.segment, style, getSegmentFrame(points[index], point)]} />
     ));
 }
 
@@ -87,6 +87,7 @@ export function FakeMapView({
   initialCamera,
   markers = [],
   selectedMarkerId,
+  initialHighlight = [],
   path = [],
   position,
   padding: partialPadding,
@@ -97,6 +98,7 @@ export function FakeMapView({
   getTileUrl,
 }) {
   const [camera, setCamera] = useState(initialCamera);
+  const [highlight] = useState(initialHighlight);
   const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
   const padding = { ...NO_PADDING, ...partialPadding };
 
@@ -141,6 +143,11 @@ export function FakeMapView({
       style={[styles.map, style]}
       onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <FakeTiles {...{ origin, size, tileVersion, getTileUrl }} zoom={camera.zoom} />
+      {highlight.map((outline, index) => (
+        <View key={index} testID="mapHighlight" style={StyleSheet.absoluteFill}>
+          <FakePath points={outline.map(getViewPoint)} style={styles.highlight} />
+        </View>
+      ))}
       <FakePath points={path.map(getViewPoint)} />
       {position && <FakePositionDot position={position} getViewPoint={getViewPoint} />}
       <GestureLayer onTap={handleTap} onPan={handlePan} onZoom={handleZoom} />
@@ -166,6 +173,7 @@ const styles = StyleSheet.create({
     borderRadius: LINE_WIDTH / 2,
     backgroundColor: BRAND_COLORS.blue,
   },
+  highlight: { backgroundColor: BRAND_COLORS.red },
   accuracy: { borderRadius: '50%', backgroundColor: BRAND_COLORS.blue, opacity: 0.15 },
   dot: { zIndex: getMarkerZIndex('position'), pointerEvents: 'none' },
   markerImage: { width: '100%', height: '100%' },

@@ -68,12 +68,13 @@ export function publishAlert(client, id) {
   return publishEvent(client, { type: 'alert:new', id });
 }
 
-/** A phone that has switched campus may hold the thread of `followUp`. Any other ignores it. */
-async function forwardToOtherCampuses(context, followUp) {
+/** Only a phone knows whether it is on a campus of `alert` or holds its thread, so all get it. */
+async function forwardToOtherCampuses(context, alert) {
   const otherTopics = (await loadCampuses(context))
-    .filter((campus) => !isAlertForCampuses(followUp, [campus.id]))
+    .filter((campus) => !isAlertForCampuses(alert, [campus.id]))
     .map((campus) => getCampusTopic(campus.id));
-  context.hub.sendFrame(otherTopics, { type: 'alert:followUp', data: toPublicAlert(followUp) });
+  const type = alert.parentId ? 'alert:followUp' : 'alert:otherCampus';
+  context.hub.sendFrame(otherTopics, { type, data: toPublicAlert(alert) });
 }
 
 export async function forwardAlert(context, { id }) {
@@ -81,7 +82,7 @@ export async function forwardAlert(context, { id }) {
   const alert = await findAlert(pool, id);
   const topics = [STAFF_TOPIC, ...(await listAudienceTopics(pool, alert))];
   hub.sendFrame(topics, { type: 'alert:new', data: toPublicAlert(alert) });
-  if (alert.parentId && alert.mode !== 'test') {
+  if (alert.mode !== 'test' && (alert.parentId || alert.severity !== 'info')) {
     await forwardToOtherCampuses(context, alert);
   }
 }

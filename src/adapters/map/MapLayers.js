@@ -1,6 +1,7 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
 import { createTileUrl, TILE_MAX_ZOOM, TILE_SIZE_PX } from '@quadlight/common/tiles.js';
-import { Circle, Polyline, UrlTile } from 'react-native-maps';
+import { useState } from 'react';
+import { Circle, Polygon, Polyline, UrlTile } from 'react-native-maps';
 
 import { MarkerPool } from './MarkerPool.js';
 import { toCoordinate } from './coordinates.js';
@@ -8,6 +9,8 @@ import { getTileDirectory } from '../support/directories.js';
 
 const PATH_WIDTH = 5;
 const ACCURACY_COLOR = `${BRAND_COLORS.blue}26`;
+const HIGHLIGHT_WIDTH = 3;
+const HIGHLIGHT_COLOR = `${BRAND_COLORS.red}40`;
 const EMPTY_CIRCLE = { lat: 0, lng: 0, accuracyM: 0 };
 // No tiles are ever stored under this version.
 const EMPTY_VERSION = 'none';
@@ -54,6 +57,20 @@ function AccuracyCircle({ position }) {
   );
 }
 
+/** Keeps its first `outlines`, because Google's map throws on a polygon without points. */
+function Highlight({ outlines }) {
+  const [mountedOutlines] = useState(outlines);
+  return mountedOutlines.map((outline, index) => (
+    <Polygon
+      key={index}
+      coordinates={outline.map(toCoordinate)}
+      fillColor={HIGHLIGHT_COLOR}
+      strokeColor={BRAND_COLORS.red}
+      strokeWidth={HIGHLIGHT_WIDTH}
+    />
+  ));
+}
+
 /**
  * No child is ever removed, or inserted before another: both native maps keep a list of their
  * children that such a change can corrupt, which crashes the app. An unused layer is empty instead.
@@ -64,6 +81,7 @@ export function MapLayers({
   isOffline = false,
   markers,
   selectedMarkerId,
+  initialHighlight = [],
   path = [],
   position,
 }) {
@@ -76,6 +94,7 @@ export function MapLayers({
   return (
     <>
       <CampusTiles serverUrl={serverUrl} tileVersion={tileVersion} isOffline={isOffline} />
+      <Highlight outlines={initialHighlight} />
       <Polyline
         coordinates={path.map(toCoordinate)}
         strokeColor={BRAND_COLORS.blue}

@@ -15,6 +15,7 @@ const DUPLICATE_PRESS_WINDOW_MS = 500;
  *
  * - `markers` are `{id, kind, lat, lng, label}`; `kind` is a map point type, 'destination' or 'pin'.
  * - `path` is drawn as a line, and `position` as the phone's dot.
+ * - `initialHighlight` lists outlines, each an array of positions, to fill in red. It is read once.
  * - `padding` is the space that the screen's bars and sheets cover.
  * - `tileVersion` is that of the last manifest that `tileCache` stored, or null. With `isOffline`,
  *   only its tiles are drawn.

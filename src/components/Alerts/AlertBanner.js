@@ -1,3 +1,4 @@
+import { isRealEmergency } from '@quadlight/common/alerts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,28 +19,38 @@ export function AlertBanner({ alert, now, hasBody }) {
   const { title, body, label, icon, tone, otherCampusNames } = useAlertPresentation(alert);
   const styles = useStyles(tone);
   const heading = [label, otherCampusNames, formatAge(alert.sentAt, now, t)].filter(Boolean);
+  const isSolid = isRealEmergency(alert);
+  const accentStyle = isSolid ? styles.solidText : styles.accent;
+  const textStyle = isSolid ? styles.solidText : styles.text;
   useAnnouncement(`${label}. ${title}`);
 
   return (
     <Touchable
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
-      style={styles.banner}>
-      {!isCompact && <Icon source={icon} size={26} color={styles.accent.color} />}
+      style={[styles.banner, isSolid && styles.solidBanner]}>
+      {!isCompact && <Icon source={icon} size={26} color={accentStyle.color} />}
       <View style={styles.content}>
-        <Text variant="titleSmall" style={styles.accent}>
+        <Text variant="titleSmall" style={accentStyle}>
           {heading.join(' · ')}
         </Text>
-        <Text variant="titleLarge" numberOfLines={3}>
+        <Text
+          variant={isSolid && !isCompact ? 'headlineSmall' : 'titleLarge'}
+          numberOfLines={3}
+          style={textStyle}>
           {title}
         </Text>
-        {hasBody && !isCompact && <Text numberOfLines={2}>{body}</Text>}
+        {hasBody && !isCompact && (
+          <Text numberOfLines={2} style={textStyle}>
+            {body}
+          </Text>
+        )}
       </View>
-      <Icon source="chevron-right" size={24} />
+      <Icon source="chevron-right" size={24} color={textStyle.color} />
     </Touchable>
   );
 }
 
-const useStyles = createStylesHook((theme, tone) => ({
+const useStyles = createStylesHook(({ colors }, tone) => ({
   banner: {
     flexDirection: 'row',
     gap: SPACING.md,
@@ -49,6 +60,9 @@ const useStyles = createStylesHook((theme, tone) => ({
     borderColor: tone.accent,
     backgroundColor: tone.container,
   },
+  solidBanner: { borderColor: tone.fill, backgroundColor: tone.areaFill },
   content: { flex: 1 },
+  text: { color: colors.text },
+  solidText: { color: tone.onFill },
   accent: { color: tone.accent },
 }));

@@ -1,17 +1,28 @@
-import { getThreadStatus, isUrgentAlert, selectActiveThreads } from '@quadlight/common/alerts.js';
+import {
+  getThreadStatus,
+  isClosingKind,
+  isUrgentAlert,
+  selectActiveThreads,
+} from '@quadlight/common/alerts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { AlertBanner } from './AlertBanner.js';
+import { AlertMapCard } from './AlertMap.js';
 import { AlertCard } from './components/AlertCard.js';
 import { refreshAlerts } from '../../state/alerts/actions.js';
 import { alertSyncStatusAtom } from '../../state/alerts/atoms.js';
+import { findThread } from '../../state/alerts/rules.js';
 import { alertThreadsAtom } from '../../state/alerts/selectors.js';
-import { startPoliceCountdown } from '../../state/calls/actions.js';
+import { confirmCall, startPoliceCountdown } from '../../state/calls/actions.js';
+import { localPoliceContactAtom } from '../../state/calls/selectors.js';
 import { isDisconnectedAtom } from '../../state/connection/selectors.js';
+import { translatedGuidesAtom } from '../../state/directory/selectors.js';
 import { localeAtom } from '../../state/profile/selectors.js';
+import { openTipForAlert } from '../../state/tips/draft.js';
 import { formatDateTime } from '../../text/timeFormat.js';
+import { ContactRow } from '../Emergency/ContactRow.js';
 import { QuietControl } from '../Help/QuietControl.js';
 import { SendForHelpRow } from '../Help/SendForHelp.js';
 import { useNow } from '../hooks/useNow.js';
@@ -28,6 +39,7 @@ function EmergencyActions() {
   const { t } = useTranslation();
   const store = useStore();
   const navigation = useNavigation();
+  const localPolice = useAtomValue(localPoliceContactAtom);
 
   return (
     <>
@@ -38,6 +50,9 @@ function EmergencyActions() {
         title={t('call.callPolice')}
         onPress={() => startPoliceCountdown(store)}
       />
+      {localPolice && (
+        <ContactRow contact={localPolice} onPress={() => confirmCall(store, localPolice)} />
+      )}
       <QuietControl note={t('quiet.summary')} />
       <ListRow
         icon="check-circle"
@@ -47,6 +62,36 @@ function EmergencyActions() {
         onPress={() => navigation.navigate('ImOk')}
       />
     </>
+  );
+}
+
+function TipRow({ alertId }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  return (
+    <ListRow
+      icon="message-alert"
+      title={t('alerts.tip.start')}
+      description={t('alerts.tip.summary')}
+      onPress={() => openTipForAlert(store, alertId)}
+    />
+  );
+}
+
+function GuideRow({ guideId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const guide = useAtomValue(translatedGuidesAtom).find(({ id }) => id === guideId);
+  return (
+    guide && (
+      <ListRow
+        icon="book-open-variant"
+        isTonal
+        title={guide.title}
+        description={t('alerts.readGuide')}
+        onPress={() => navigation.navigate('Guide', { guideId })}
+      />
+    )
   );
 }
 
@@ -81,6 +126,8 @@ function ThreadDetail({ thread }) {
   const status = getThreadStatus(thread, useNow());
   const { current } = thread;
   const earlierAlerts = thread.alerts.filter((alert) => alert !== current);
+  // Information about a crime is still of use after its warning has expired.
+  const isWarning = current.severity === 'warning' && !isClosingKind(current.kind);
 
   return (
     <>
@@ -94,6 +141,9 @@ function ThreadDetail({ thread }) {
       )}
       <AlertCard alert={current} isCurrent isMuted={status === 'expired'} />
       {status === 'active' && current.severity === 'emergency' && <EmergencyActions />}
+      {isWarning && <TipRow alertId={current.id} />}
+      {status === 'active' && <AlertMapCard alert={current} />}
+      {status === 'active' && <GuideRow guideId={current.guideId} />}
       {status === 'active' && <ConnectionNotice message={t('alerts.offline')} />}
       {earlierAlerts.length > 0 && <SectionHeader title={t('alerts.earlier')} />}
       {earlierAlerts.map((alert) => (
@@ -106,10 +156,7 @@ function ThreadDetail({ thread }) {
 /** Shows the whole thread of `alertId`, so that an old notification opens the latest update. */
 export function AlertDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { alertId } = route.params;
-  const thread = useAtomValue(alertThreadsAtom).find(
-    ({ id, alerts }) => id === alertId || alerts.some((alert) => alert.id === alertId)
-  );
+  const thread = findThread(useAtomValue(alertThreadsAtom), route.params.alertId);
 
   return (
     <Screen title={t('alerts.detailTitle')} refreshControl={useRefreshControl(refreshAlerts)}>

@@ -24,6 +24,7 @@ import {
   wasLastOffCampusAtom,
 } from '../../state/help/selectors.js';
 import { createStylesHook, SPACING } from '../../styles/theme.js';
+import { ClosingNotices } from '../Alerts/ClosingNotices.js';
 import { AlertBanners } from '../Home/components/AlertBanners.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useNow } from '../hooks/useNow.js';
@@ -131,6 +132,7 @@ function RequestPanel({ request, actions, style, onLayout }) {
       <StatusCard kind={kind} {...presentation} />
       {actions}
       {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
+      <ClosingNotices />
       {isActive && kind === 'silent' && <TrackingNotice />}
       {isActive && <QuickAnswers request={request} />}
       {isActive && kind === 'silent' && (

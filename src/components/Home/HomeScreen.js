@@ -9,9 +9,12 @@ import { RefusedEntryNotices } from './components/RefusedEntryNotices.js';
 import { TileGrid } from './components/TileGrid.js';
 import { refreshAlerts } from '../../state/alerts/actions.js';
 import { isPushUnavailableAtom } from '../../state/alerts/selectors.js';
+import { confirmCall } from '../../state/calls/actions.js';
+import { localPoliceContactAtom } from '../../state/calls/selectors.js';
 import { permissionsAtom } from '../../state/permissions/atoms.js';
 import { visitedCampusAtom } from '../../state/position/selectors.js';
 import { saveProfile } from '../../state/profile/actions.js';
+import { ClosingNotices } from '../Alerts/ClosingNotices.js';
 import { WalkBanner } from '../FriendWalk/WalkBanner.js';
 import { HelpRequestBanner } from '../Help/HelpRequestBanner.js';
 import { QuietNotice } from '../Help/QuietNotice.js';
@@ -28,6 +31,7 @@ function CampusSwitchOffer() {
   const { t } = useTranslation();
   const store = useStore();
   const campus = useAtomValue(visitedCampusAtom);
+  const localPolice = useAtomValue(localPoliceContactAtom);
   const [declinedCampusId, setDeclinedCampusId] = useState(null);
   usePositionWatch();
 
@@ -45,7 +49,12 @@ function CampusSwitchOffer() {
           onPress: () => saveProfile(store, { campusId: campus.id }),
         },
         { label: t('common.notNow'), onPress: () => setDeclinedCampusId(campus.id) },
-      ]}
+        localPolice && {
+          label: t('call.callName', { name: localPolice.name }),
+          icon: 'phone',
+          onPress: () => confirmCall(store, localPolice),
+        },
+      ].filter(Boolean)}
     />
   );
 }
@@ -100,6 +109,7 @@ export function HomeScreen() {
       <AlertBanners />
       {!isCompact && <EmergencyButton />}
       <HelpRequestBanner />
+      <ClosingNotices />
       <QuietNotice />
       <ConnectionNotice message={t('home.offline')} />
       <DeletionNotice />

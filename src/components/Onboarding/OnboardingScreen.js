@@ -1,7 +1,7 @@
 import { deviceSchema } from '@quadlight/common/schemas/devices.js';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OnboardingBar } from './components/OnboardingBar.js';
@@ -15,15 +15,17 @@ import { useBackHandler } from '../hooks/useBackHandler.js';
 import { Button } from '../ui/Button.js';
 import { MissingContent } from '../ui/MissingContent.js';
 import { Screen } from '../ui/Screen.js';
+import { SectionHeader } from '../ui/SectionHeader.js';
 import { FieldError } from '../ui/form/FieldError.js';
 import { useSchemaForm } from '../ui/form/useSchemaForm.js';
+import { CampusCheckboxList } from '../ui/profile/CampusCheckboxList.js';
 import { CampusRadioList } from '../ui/profile/CampusRadioList.js';
 import { RoleRadioList } from '../ui/profile/RoleRadioList.js';
 
 const STEPS = [WelcomeStep, CampusStep, RoleStep, PermissionsStep];
 
 /** Asks for the form field `name`, with the radio list `Choices`. */
-function ChoiceStep({ name, Choices, form, header, onNext }) {
+function ChoiceStep({ name, Choices, form, header, onNext, children }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
 
@@ -51,7 +53,25 @@ function ChoiceStep({ name, Choices, form, header, onNext }) {
         message={t(`onboarding.${name}.message`)}
       />
       <Choices value={field.value} onChange={handleChange} />
+      {children}
     </Screen>
+  );
+}
+
+function ExtraCampusesField({ control }) {
+  const { t } = useTranslation();
+  const campusId = useWatch({ control, name: 'campusId' });
+  const { field } = useController({ control, name: 'extraCampusIds' });
+  const otherCampuses = useAtomValue(campusesAtom).filter(({ id }) => id !== campusId);
+
+  if (!campusId || otherCampuses.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={t('onboarding.extraCampuses')} />
+      <CampusCheckboxList campuses={otherCampuses} value={field.value} onChange={field.onChange} />
+    </>
   );
 }
 
@@ -59,7 +79,11 @@ function CampusStep(stepProps) {
   const hasCampuses = useAtomValue(campusesAtom).length > 0;
 
   if (hasCampuses) {
-    return <ChoiceStep name="campusId" Choices={CampusRadioList} {...stepProps} />;
+    return (
+      <ChoiceStep name="campusId" Choices={CampusRadioList} {...stepProps}>
+        <ExtraCampusesField control={stepProps.form.control} />
+      </ChoiceStep>
+    );
   }
   return (
     <Screen header={stepProps.header}>
@@ -78,7 +102,7 @@ function RoleStep(stepProps) {
 }
 
 export function OnboardingScreen() {
-  const form = useSchemaForm(deviceSchema);
+  const form = useSchemaForm(deviceSchema, { defaultValues: { extraCampusIds: [] } });
   const [stepIndex, setStepIndex] = useState(0);
   const Step = STEPS[stepIndex];
   const showPreviousStep = () => setStepIndex(stepIndex - 1);

@@ -2,23 +2,26 @@ import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { PromptHost } from './PromptHost.js';
 import { Toast } from './Toast.js';
 import { openModalCountAtom } from '../../state/ui/atoms.js';
 import { CallPrompt } from '../Emergency/CallPrompt.js';
 import { HelpCountdown } from '../Help/SendForHelp.js';
 
-/** Shows sheets and toasts over `children`. Its portal host puts them inside the error boundary. */
+/** Shows sheets, prompts and toasts over `children`, and inside the error boundary. */
 export function OverlayHost({ children }) {
   const isModalOpen = useAtomValue(openModalCountAtom) > 0;
   return (
     <>
-      <Portal.Host>
-        <View aria-hidden={isModalOpen} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-        <CallPrompt />
-        <HelpCountdown />
-      </Portal.Host>
+      <PromptHost>
+        <Portal.Host>
+          <View aria-hidden={isModalOpen} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+          <CallPrompt />
+          <HelpCountdown />
+        </Portal.Host>
+      </PromptHost>
       <Toast />
     </>
   );

@@ -5,6 +5,7 @@ import {
 import { tipContentSchema } from '@quadlight/common/schemas/tips.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
+import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,9 +25,10 @@ import {
   tipDraftAtom,
   tipDraftRevisionAtom,
 } from '../../state/tips/atoms.js';
-import { updateTipDraft } from '../../state/tips/draft.js';
-import { draftRefusalAtom, hasTipDraftAtom } from '../../state/tips/selectors.js';
+import { unlinkEmptyDraft, updateTipDraft } from '../../state/tips/draft.js';
+import { draftAlertAtom, draftRefusalAtom, hasTipDraftAtom } from '../../state/tips/selectors.js';
 import { SPACING } from '../../styles/theme.js';
+import { useAlertPresentation } from '../Alerts/useAlertPresentation.js';
 import { ContactRow } from '../Emergency/ContactRow.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { Button } from '../ui/Button.js';
@@ -86,6 +88,21 @@ function RefusalNotice() {
   );
 }
 
+function AlertNotice({ alert }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { title } = useAlertPresentation(alert);
+  const unlinkAction = {
+    label: t('alerts.tip.unlink'),
+    onPress: () => updateTipDraft(store, { alertId: null }),
+  };
+  useEffect(() => () => unlinkEmptyDraft(store), [store]);
+
+  return (
+    <Notice icon="bell" title={t('alerts.tip.about')} message={title} actions={[unlinkAction]} />
+  );
+}
+
 function AlternateRoutes() {
   const { t } = useTranslation();
   const store = useStore();
@@ -135,6 +152,7 @@ function TipForm() {
   const store = useStore();
   const navigation = useNavigation();
   const { control, handleSubmit } = useTipForm();
+  const alert = useAtomValue(draftAlertAtom);
 
   function sendTip(content) {
     // `submitTip` clears the draft, so this check ignores the second press of a double tap.
@@ -150,6 +168,7 @@ function TipForm() {
       footer={<SendTipButton control={control} onPress={handleSubmit(sendTip)} />}>
       <RefusalNotice />
       <EmergencyLine />
+      {alert && <AlertNotice alert={alert} />}
       <CategoryField control={control} />
       <TextField
         control={control}

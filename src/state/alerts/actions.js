@@ -1,4 +1,8 @@
-import { getThreadStatus } from '@quadlight/common/alerts.js';
+import {
+  isAlertForCampuses,
+  isClosingKind,
+  selectActiveThreads,
+} from '@quadlight/common/alerts.js';
 import { RECEIPTS_PER_REQUEST } from '@quadlight/common/limits.js';
 import { applyTranslation } from '@quadlight/common/text.js';
 import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
@@ -8,10 +12,26 @@ import {
   alertCopiesAtom,
   alertsAtom,
   alertSyncStatusAtom,
+  otherCampusAlertsAtom,
   pendingReceiptIdsAtom,
+  seenAlertIdsAtom,
+  undismissedClosingIdsAtom,
 } from './atoms.js';
-import { MAX_HISTORY_THREAD_COUNT, mergeAlerts, selectHistoryAlerts } from './rules.js';
-import { alertThreadsAtom, knownAlertsAtom } from './selectors.js';
+import {
+  findThread,
+  findUnseenEmergency,
+  hasAlertExpired,
+  MAX_HISTORY_THREAD_COUNT,
+  mergeAlerts,
+  selectHistoryAlerts,
+  selectUnexpiredThreadAlerts,
+} from './rules.js';
+import {
+  alertThreadsAtom,
+  knownAlertsAtom,
+  otherCampusThreadsAtom,
+  relevantThreadsAtom,
+} from './selectors.js';
 import {
   ALERT_PAGE_SIZE,
   fetchAlerts,
@@ -26,14 +46,17 @@ import { createSyncAction } from '../core/syncAction.js';
 import { isTestDeviceAtom } from '../device/atoms.js';
 import { getApi, getDeviceApi } from '../device/credentials.js';
 import { permissionsAtom } from '../permissions/atoms.js';
+import { localCampusIdAtom } from '../position/atoms.js';
 import { profileAtom } from '../profile/atoms.js';
 import { followedCampusIdsAtom, isOnboardedAtom, languageAtom } from '../profile/selectors.js';
 import { playHaptic } from '../quiet/actions.js';
 import { isQuietAtom } from '../quiet/atoms.js';
 import { openScreen, showToast } from '../ui/actions.js';
+import { canShowPromptAtom } from '../ui/selectors.js';
 
 export const RECEIPT_SPREAD_MS = 30 * SECOND_MS;
 const MAX_ALERT_COPY_COUNT = 50;
+const MAX_STORED_ID_COUNT = 200;
 
 const receiptScheduleAtom = createScopedAtom(() => ({ timer: null }));
 
@@ -58,9 +81,33 @@ export function scheduleReceipts(store) {
   }
 }
 
-async function queueReceipts(store, alertIds) {
+function isFollowedAlert(store, alert) {
+  return alert.mode === 'test' || isAlertForCampuses(alert, store.get(followedCampusIdsAtom));
+}
+
+/** Omits the alerts of unfollowed campuses, whose receipts would reveal where the phone is. */
+async function queueReceipts(store, alerts) {
+  const alertIds = alerts.filter((alert) => isFollowedAlert(store, alert)).map(({ id }) => id);
   await saveStoredValue(store, pendingReceiptIdsAtom, (pendingIds) => [...pendingIds, ...alertIds]);
   scheduleReceipts(store);
+}
+
+function appendStoredId(store, idsAtom, alertId) {
+  saveStoredValue(store, idsAtom, (ids) => [...ids, alertId].slice(-MAX_STORED_ID_COUNT));
+}
+
+export function markAlertSeen(store, alertId) {
+  appendStoredId(store, seenAlertIdsAtom, alertId);
+}
+
+function addClosingNotices(store, alerts) {
+  alerts
+    .filter((alert) => isClosingKind(alert.kind) && !hasAlertExpired(alert, Date.now()))
+    .forEach((alert) => appendStoredId(store, undismissedClosingIdsAtom, alert.id));
+}
+
+export function dismissClosingNotice(store, alertId) {
+  saveStoredValue(store, undismissedClosingIdsAtom, (ids) => ids.filter((id) => id !== alertId));
 }
 
 /**
@@ -76,6 +123,7 @@ export function storeAlertCopy(store, alertCopy) {
   saveStoredValue(store, alertCopiesAtom, (copies) =>
     [...copies, copy].slice(-MAX_ALERT_COPY_COUNT)
   );
+  addClosingNotices(store, [copy]);
   return copy;
 }
 
@@ -99,11 +147,25 @@ function storeAlerts(store, alerts) {
     .map((alert) => ({ ...alert, receivedAt }));
 
   if (newAlerts.length > 0) {
-    const newIds = newAlerts.map((alert) => alert.id);
     saveStoredValue(store, alertsAtom, mergeAlerts(storedAlerts, newAlerts));
-    queueReceipts(store, newIds);
+    queueReceipts(store, newAlerts);
   }
-  return removeAlertCopies(store, newAlerts);
+  const unannouncedAlerts = removeAlertCopies(store, newAlerts);
+  addClosingNotices(store, unannouncedAlerts);
+  return unannouncedAlerts;
+}
+
+/** Shows a toast for `alert`, unless the emergency screen shows it. */
+function announceInApp(store, alert) {
+  const emergency = findUnseenEmergency(store.get(relevantThreadsAtom), {
+    seenIds: store.get(seenAlertIdsAtom),
+    now: Date.now(),
+  });
+  if (emergency?.id !== alert.id || !store.get(canShowPromptAtom)) {
+    const { title } = applyTranslation(alert, store.get(languageAtom));
+    showToast(store, 'alerts.newAlert', { title });
+  }
+  playHaptic(store, 'warning');
 }
 
 /** Tells the member about a stored alert, unless a follow-up has already superseded it. */
@@ -123,8 +185,7 @@ function presentAlert(store, alert) {
   }
   // A quiet notification has no banner, so the member would not see it arrive.
   if (!canNotify || store.get(isQuietAtom)) {
-    showToast(store, 'alerts.newAlert', { title });
-    playHaptic(store, 'warning');
+    announceInApp(store, alert);
   }
 }
 
@@ -132,11 +193,53 @@ export function receiveAlert(store, alert) {
   storeAlerts(store, [alert]).forEach((newAlert) => presentAlert(store, newAlert));
 }
 
-/** Takes the `followUp` of another campus's alert only if the phone has its thread. */
-export function receiveFollowUp(store, followUp) {
-  if (store.get(alertThreadsAtom).some((thread) => thread.id === followUp.parentId)) {
-    receiveAlert(store, followUp);
+/** Adds the local campus's active emergencies and warnings to the history, and returns them. */
+function storeLocalAlerts(store) {
+  const threads = selectActiveThreads(store.get(otherCampusThreadsAtom), Date.now()).filter(
+    (thread) => thread.current.campusIds.includes(store.get(localCampusIdAtom))
+  );
+  threads.forEach((thread) => storeAlerts(store, thread.alerts));
+  return threads.map((thread) => thread.current);
+}
+
+/** Plays no sound: a member who opens the app during an emergency may already be hiding. */
+export function showLocalAlerts(store) {
+  storeLocalAlerts(store).forEach((alert) => announceInApp(store, alert));
+}
+
+function storeOtherCampusAlerts(store, alerts) {
+  const storedAlerts = store.get(otherCampusAlertsAtom);
+  const newAlerts = alerts.filter((alert) => !storedAlerts.some(({ id }) => id === alert.id));
+  const keptAlerts = selectUnexpiredThreadAlerts([...storedAlerts, ...newAlerts], Date.now());
+  if (keptAlerts.some((alert) => newAlerts.includes(alert))) {
+    saveStoredValue(store, otherCampusAlertsAtom, keptAlerts);
   }
+}
+
+/** Presents another campus's `alert` only if the phone has its thread or is on that campus. */
+export function receiveOtherCampusAlert(store, alert) {
+  if (findThread(store.get(alertThreadsAtom), alert.parentId ?? alert.id)) {
+    receiveAlert(store, alert);
+  } else {
+    storeOtherCampusAlerts(store, [alert]);
+    storeLocalAlerts(store).forEach((localAlert) => presentAlert(store, localAlert));
+  }
+}
+
+function removePhotos(store, isWithdrawn) {
+  const hasWithdrawnPhoto = (alert) => Boolean(alert.photoUrl) && isWithdrawn(alert);
+  const removePhoto = (alert) =>
+    hasWithdrawnPhoto(alert) ? { ...alert, photoUrl: null, photoAltText: null } : alert;
+
+  for (const storedAtom of [alertsAtom, otherCampusAlertsAtom]) {
+    if (store.get(storedAtom).some(hasWithdrawnPhoto)) {
+      saveStoredValue(store, storedAtom, (alerts) => alerts.map(removePhoto));
+    }
+  }
+}
+
+export function receivePhotoWithdrawal(store, { photoUrl }) {
+  removePhotos(store, (alert) => alert.photoUrl === photoUrl);
 }
 
 export function receiveAlertCopy(store, alertCopy) {
@@ -146,36 +249,25 @@ export function receiveAlertCopy(store, alertCopy) {
   }
 }
 
-function hasExpired(alert) {
-  return getElapsedMs(alert.expiresAt, Date.now()) >= 0;
-}
-
-/** Includes the campuses of active threads, so that an unfollowed one's all-clear still arrives. */
-function listCampusIdsToFetch(store) {
-  const activeCampusIds = store
-    .get(alertThreadsAtom)
-    .filter((thread) => getThreadStatus(thread, Date.now()) === 'active')
-    .flatMap((thread) => thread.current.campusIds);
-  return [...new Set([...store.get(followedCampusIdsAtom), ...activeCampusIds])].sort();
-}
-
-function isLastAlertToFetch(store, alert) {
-  const isStored = store.get(alertsAtom).some(({ id }) => id === alert.id);
-  const isBeforeOnboarding = getElapsedMs(alert.sentAt, store.get(profileAtom).onboardedAt) > 0;
-  return isStored || (isBeforeOnboarding && hasExpired(alert));
+function isLastPageToFetch(store, page) {
+  const oldestAlert = page.at(-1);
+  const oldestFollowedAlert = page.findLast((alert) => isFollowedAlert(store, alert));
+  const isStored = store.get(alertsAtom).some(({ id }) => id === oldestFollowedAlert?.id);
+  const isBeforeOnboarding =
+    getElapsedMs(oldestAlert.sentAt, store.get(profileAtom).onboardedAt) > 0;
+  return isStored || (isBeforeOnboarding && hasAlertExpired(oldestAlert, Date.now()));
 }
 
 async function fetchRecentAlerts(store) {
-  const campusIds = listCampusIdsToFetch(store);
   const alerts = [];
   let page;
   do {
-    page = await fetchAlerts(getApi(store), { campusIds, lastAlert: alerts.at(-1) });
+    page = await fetchAlerts(getApi(store), { lastAlert: alerts.at(-1) });
     alerts.push(...page);
   } while (
     page.length === ALERT_PAGE_SIZE &&
     alerts.length < MAX_HISTORY_THREAD_COUNT &&
-    !isLastAlertToFetch(store, alerts.at(-1))
+    !isLastPageToFetch(store, page)
   );
   return alerts;
 }
@@ -187,8 +279,15 @@ function addFetchedAlerts(store, fetchedAlerts, isSilent) {
     now: Date.now(),
   });
   storeAlerts(store, historyAlerts)
-    .filter((alert) => !isSilent && !hasExpired(alert))
+    .filter((alert) => !isSilent && !hasAlertExpired(alert, Date.now()))
     .forEach((alert) => presentAlert(store, alert));
+
+  const otherAlerts = fetchedAlerts.filter((alert) => !isFollowedAlert(store, alert));
+  storeOtherCampusAlerts(store, otherAlerts);
+  showLocalAlerts(store);
+  removePhotos(store, ({ id }) =>
+    fetchedAlerts.some((alert) => alert.id === id && !alert.photoUrl)
+  );
 }
 
 export const refreshAlerts = createSyncAction(async (store) => {

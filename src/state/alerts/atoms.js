@@ -8,6 +8,15 @@ export const alertsAtom = createStoredAtom('alerts', [], { isLarge: true });
 /** The `alertCopy` of each push whose alert is not in `alertsAtom` yet. */
 export const alertCopiesAtom = createStoredAtom('alertCopies', []);
 
+/** The unexpired threads of unfollowed campuses, kept in case the phone finds itself on one. */
+export const otherCampusAlertsAtom = createStoredAtom('otherCampusAlerts', [], { isLarge: true });
+
+/** The ids of the alerts whose emergency screen the member has closed. */
+export const seenAlertIdsAtom = createStoredAtom('seenAlertIds', []);
+
+/** The ids of the all-clears and cancellations that the member has not dismissed. */
+export const undismissedClosingIdsAtom = createStoredAtom('undismissedClosingIds', []);
+
 export const pendingReceiptIdsAtom = createStoredAtom('pendingReceiptIds', []);
 
 export const alertSyncStatusAtom = atom('pending');

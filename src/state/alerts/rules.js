@@ -1,4 +1,9 @@
-import { getThreadStatus, groupAlertThreads } from '@quadlight/common/alerts.js';
+import {
+  getThreadStatus,
+  groupAlertThreads,
+  isRealEmergency,
+  selectActiveThreads,
+} from '@quadlight/common/alerts.js';
 import { toEpochMs } from '@quadlight/common/time.js';
 
 export const MAX_HISTORY_THREAD_COUNT = 1000;
@@ -37,4 +42,50 @@ export function mergeAlerts(storedAlerts, newAlerts) {
   return groupAlertThreads([...storedAlerts, ...newAlerts])
     .slice(0, MAX_HISTORY_THREAD_COUNT)
     .flatMap((thread) => thread.alerts);
+}
+
+export function hasAlertExpired(alert, now) {
+  return toEpochMs(alert.expiresAt) <= now;
+}
+
+/** Keeps ended threads too, so that an original that arrives late does not count as active. */
+export function selectUnexpiredThreadAlerts(alerts, now) {
+  return groupAlertThreads(alerts)
+    .filter((thread) => thread.alerts.some((alert) => !hasAlertExpired(alert, now)))
+    .flatMap((thread) => thread.alerts);
+}
+
+/** Returns the thread of `alertId`, which is the id of an original or of a follow-up. */
+export function findThread(threads, alertId) {
+  return threads.find(
+    ({ id, alerts }) => id === alertId || alerts.some((alert) => alert.id === alertId)
+  );
+}
+
+export function hasRealEmergency(threads, now) {
+  return selectActiveThreads(threads, now).some((thread) => isRealEmergency(thread.current));
+}
+
+/** Returns the alert that should fill the screen, if any. A drill never does in a real emergency. */
+export function findUnseenEmergency(threads, { seenIds, now }) {
+  const isRealOnly = hasRealEmergency(threads, now);
+  return selectActiveThreads(threads, now)
+    .map((thread) => thread.current)
+    .filter((alert) => (isRealOnly ? isRealEmergency(alert) : alert.severity === 'emergency'))
+    .find((alert) => !seenIds.includes(alert.id));
+}
+
+/**
+ * Returns the threads whose all-clear is shown, or whose cancellation withdraws an emergency or a
+ * warning. There are none during a real emergency, which they could appear to end.
+ */
+export function selectClosingThreads(threads, { undismissedIds, now }) {
+  if (hasRealEmergency(threads, now)) {
+    return [];
+  }
+  return threads.filter(
+    ({ current, alerts }) =>
+      undismissedIds.includes(current.id) &&
+      (current.kind === 'allClear' || alerts.some((alert) => alert.severity !== 'info'))
+  );
 }

@@ -2,14 +2,19 @@ import { parsePhoneNumber } from '@quadlight/common/phoneNumbers.js';
 import { atom } from 'jotai';
 
 import { servicesAtom } from '../core/services.js';
-import { contactsAtom, districtAtom } from '../directory/selectors.js';
+import { campusesAtom, contactsAtom, districtAtom } from '../directory/selectors.js';
+import { localCampusIdAtom } from '../position/atoms.js';
 import { isOffCampusAtom } from '../position/selectors.js';
 import { campusIdAtom, i18nAtom } from '../profile/selectors.js';
+
+function compareSortOrder(first, second) {
+  return first.sortOrder - second.sortOrder;
+}
 
 const campusContactsAtom = atom((get) =>
   get(contactsAtom)
     .filter((contact) => contact.campusId === get(campusIdAtom))
-    .sort((first, second) => first.sortOrder - second.sortOrder)
+    .sort(compareSortOrder)
 );
 
 /** Never null: the build has a public emergency number for a phone that has not been online yet. */
@@ -40,12 +45,27 @@ export const policeContactAtom = atom(
     get(publicEmergencyContactAtom)
 );
 
+/** The local campus's police, named after it, if their number is not the chosen campus's; or null. */
+export const localPoliceContactAtom = atom((get) => {
+  const campus = get(campusesAtom).find(({ id }) => id === get(localCampusIdAtom));
+  const contact = get(contactsAtom)
+    .filter(({ campusId, kind }) => campusId === campus?.id && kind === 'police')
+    .sort(compareSortOrder)[0];
+  if (!contact || contact.phone === get(policeContactAtom).phone) {
+    return null;
+  }
+  const name = get(i18nAtom).t('emergency.localPolice', { campusName: campus.name });
+  return { ...contact, name };
+});
+
 /** Always includes the public emergency contact, which comes first off campus. */
 export const emergencyContactsAtom = atom((get) => {
   const publicContact = get(publicEmergencyContactAtom);
   const contacts = get(campusContactsAtom).filter((contact) => contact.kind !== 'nonEmergency');
   const leadingContacts = get(isOffCampusAtom) ? [publicContact] : [];
-  return [...new Set([...leadingContacts, ...contacts, publicContact])];
+  const localPolice = get(localPoliceContactAtom);
+  const policeContacts = localPolice ? [get(policeContactAtom), localPolice] : [];
+  return [...new Set([...leadingContacts, ...policeContacts, ...contacts, publicContact])];
 });
 
 export const nonEmergencyContactsAtom = atom((get) =>

@@ -15,10 +15,15 @@ export function saveProfile(store, changes) {
   return saveStoredValue(store, profileAtom, { ...profile, extraCampusIds, followedSince });
 }
 
-export async function completeOnboarding(store, { campusId, role }) {
+export async function completeOnboarding(store, { campusId, role, extraCampusIds = [] }) {
   await requestPermission(store, 'notifications');
   await requestPermission(store, 'location');
-  await saveProfile(store, { campusId, role, onboardedAt: new Date().toISOString() });
+  await saveProfile(store, {
+    campusId,
+    role,
+    extraCampusIds,
+    onboardedAt: new Date().toISOString(),
+  });
 }
 
 /** `language` is one of LANGUAGES, or null to follow the phone. */

@@ -45,8 +45,9 @@ export function refreshTipsIfAny(store) {
 
 /** Moves the draft, with its validated `content`, to the outbox. */
 export function submitTip(store, content) {
-  const { location, photoId } = store.get(tipDraftAtom);
-  const payload = { ...content, location, photoId, campusId: store.get(draftCampusIdAtom) };
+  const { location, photoId, alertId } = store.get(tipDraftAtom);
+  const campusId = store.get(draftCampusIdAtom);
+  const payload = { ...content, location, photoId, alertId, campusId };
   const id = getServices(store).createId();
   store.set(tipSubmissionAtom, { entryId: id, anonymous: content.anonymous, result: null });
   addToOutbox(store, { id, type: 'tip', payload: { ...payload, isWithdrawable: true } });

@@ -9,6 +9,8 @@ export const EMPTY_TIP_DRAFT = {
   /** `{lat, lng, source, accuracyM?}` with a source of 'position' or 'pin'. */
   location: null,
   photoId: null,
+  /** The alert that the tip answers. */
+  alertId: null,
   /** Why the server refused the tip that this draft was restored from. */
   refusal: null,
 };

@@ -4,6 +4,7 @@ import {
   tipDraftAtom,
   tipDraftRevisionAtom,
 } from './atoms.js';
+import { hasTipDraftAtom } from './selectors.js';
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
 import { requestPermission } from '../permissions/actions.js';
@@ -13,6 +14,18 @@ import { openScreen, showToast } from '../ui/actions.js';
 
 export function updateTipDraft(store, changes) {
   return saveStoredValue(store, tipDraftAtom, (draft) => ({ ...draft, ...changes }));
+}
+
+export function openTipForAlert(store, alertId) {
+  updateTipDraft(store, { alertId });
+  openScreen(store, 'ReportTip');
+}
+
+/** Keeps a later, unrelated tip from answering the alert of a form that was left empty. */
+export function unlinkEmptyDraft(store) {
+  if (store.get(tipDraftAtom).alertId && !store.get(hasTipDraftAtom)) {
+    updateTipDraft(store, { alertId: null });
+  }
 }
 
 /** Does not delete the replaced draft's photo file, which an outbox entry may need. */

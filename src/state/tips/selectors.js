@@ -1,6 +1,8 @@
+import { isAlertForCampuses } from '@quadlight/common/alerts.js';
 import { atom } from 'jotai';
 
 import { anonymousTipsAtom, sentTipsAtom, tipDraftAtom, tipSubmissionAtom } from './atoms.js';
+import { knownAlertsAtom } from '../alerts/selectors.js';
 import { mapPointsAtom } from '../directory/selectors.js';
 import { selectOutboxEntries } from '../outbox/selectors.js';
 import { localCampusAtom, proximityLookupAtom } from '../position/selectors.js';
@@ -16,6 +18,10 @@ export const draftLocationAtom = atom((get) => get(tipDraftAtom).location);
 export const draftPhotoIdAtom = atom((get) => get(tipDraftAtom).photoId);
 export const draftRefusalAtom = atom((get) => get(tipDraftAtom).refusal);
 
+export const draftAlertAtom = atom((get) =>
+  get(knownAlertsAtom).find((alert) => alert.id === get(tipDraftAtom).alertId)
+);
+
 export const hasTipDraftAtom = atom((get) => {
   const { category, description, location, photoId } = get(tipDraftAtom);
   return [category, description.trim(), location, photoId].some(Boolean);
@@ -25,7 +31,12 @@ export const hasTipDraftAtom = atom((get) => {
 export const draftCampusIdAtom = atom((get) => {
   const location = get(draftLocationAtom);
   const proximity = location && get(proximityLookupAtom)(location);
-  return proximity?.isOnCampus ? proximity.campusId : get(campusIdAtom);
+  if (proximity?.isOnCampus) {
+    return proximity.campusId;
+  }
+  const alert = get(draftAlertAtom);
+  const campusId = get(campusIdAtom);
+  return alert && !isAlertForCampuses(alert, [campusId]) ? alert.campusIds[0] : campusId;
 });
 
 export const submittedEntryAtom = atom((get) =>

@@ -161,6 +161,7 @@ test.each([
   ['the markers', { markers: [{ ...BUILDING, id: 'm0' }, BUILDING, AED] }],
   ['the selection', { selectedMarkerId: BUILDING.id }],
   ['the path', { path: [BUILDING, AED] }],
+  ['the highlight', { initialHighlight: [[BUILDING, AED, CAMERA]] }],
   ['the position', { position: { ...CAMERA, accuracyM: 10 } }],
 ])('changing %s and back removes and moves no native child', (_, changedProps) => {
   const props = { markers: [BUILDING, AED] };
@@ -173,6 +174,14 @@ test.each([
     const indexes = children.map((child) => listNativeChildren().indexOf(child));
     expect(indexes).toEqual([...children.keys()]);
   }
+});
+
+test('each outline of the highlight is a polygon', () => {
+  renderMap({ initialHighlight: [[BUILDING, AED, CAMERA]] });
+
+  const polygons = listNativeChildren().filter((child) => child.type === 'Polygon');
+
+  expect(polygons.map((polygon) => polygon.props.coordinates.length)).toEqual([3]);
 });
 
 test('a camera move waits until the map is ready', () => {

@@ -7,6 +7,7 @@ import { createAlert } from '../../support/app/alerts.js';
 import { listTexts } from '../../support/app/queries.js';
 import {
   advanceClocks,
+  closeEmergencyScreen,
   pressButton,
   renderOnboardedApp,
   restartApp,
@@ -25,6 +26,7 @@ test('history starts at onboarding, plus the alerts that are still active', asyn
   await sendEndedAndActiveAlerts();
 
   await renderOnboardedApp();
+  await closeEmergencyScreen();
   await pressButton('Notifications');
 
   expect(listTexts(/^Alert /)).toEqual(['Alert still active']);
@@ -35,6 +37,7 @@ test("switching campus adds that campus's active alerts but not its past", async
   await sendEndedAndActiveAlerts();
 
   await saveProfile(store, { campusId: 'north' });
+  await closeEmergencyScreen();
   await pressButton('Notifications');
 
   await waitFor(() => expect(listTexts(/^Alert /)).toEqual(['Alert still active']));
@@ -42,8 +45,8 @@ test("switching campus adds that campus's active alerts but not its past", async
 
 test('history reads from the phone when offline, newest first', async () => {
   const { services } = await renderOnboardedApp();
-  await server.sendAlert({ title: 'Alert one' });
-  await server.sendAlert({ title: 'Alert two' });
+  await server.sendAlert({ title: 'Alert one', severity: 'info' });
+  await server.sendAlert({ title: 'Alert two', severity: 'info' });
   await screen.findByText('Alert two');
 
   services.network.setOnline(false);

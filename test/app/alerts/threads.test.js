@@ -6,6 +6,7 @@ import { saveProfile } from '../../../src/state/profile/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listTexts } from '../../support/app/queries.js';
 import {
+  closeEmergencyScreen,
   pressButton,
   renderApp,
   renderOnboardedApp,
@@ -17,6 +18,9 @@ import { server } from '../../support/app/server.js';
 async function renderAppWithBanner(fields) {
   const app = await renderOnboardedApp();
   const alert = await server.sendAlert(fields);
+  if (alert.severity === 'emergency') {
+    await closeEmergencyScreen();
+  }
   await screen.findByText(alert.title);
   return { ...app, alert };
 }
@@ -25,6 +29,7 @@ test('an update replaces its original on the banner', async () => {
   const { alert } = await renderAppWithBanner();
 
   await server.sendFollowUp(alert.id);
+  await closeEmergencyScreen();
 
   await waitFor(() => expect(listTexts(/^Gas leak/)).toEqual(['Gas leak update']));
 });

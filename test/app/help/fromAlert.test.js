@@ -5,16 +5,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { advanceTimers } from '../../support/app/environment.js';
 import { CAMPUS_CENTER, COUNTDOWN_MS, expectQueuedRequest } from '../../support/app/help.js';
 import {
+  closeEmergencyScreen,
+  expectEmptyOutbox,
   pressButton,
   renderOnboardedApp,
   restartApp,
-  expectEmptyOutbox,
 } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
 async function openAlert(fields) {
   const app = await renderOnboardedApp();
-  await server.sendAlert(fields);
+  const { severity } = await server.sendAlert(fields);
+  if (severity === 'emergency') {
+    await closeEmergencyScreen();
+  }
   await pressButton(/Gas leak in Science/);
   return app;
 }

@@ -20,7 +20,7 @@ test('with notifications denied, an alert is announced inside the app and kept',
   await renderOnboardedApp({ preparePhone: denyNotifications });
   await pressButton('Notifications');
 
-  await server.sendAlert();
+  await server.sendAlert({ severity: 'warning' });
 
   expect(await screen.findByText('New alert: Gas leak in Science')).toBeOnTheScreen();
   expect(screen.getByText('Gas leak in Science')).toBeOnTheScreen();

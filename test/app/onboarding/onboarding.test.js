@@ -28,6 +28,23 @@ test('it asks for notifications and then for the location', async () => {
   expect(services.permissions.requestedNames).toEqual(['notifications', 'location']);
 });
 
+test('"I also go to" follows a second campus from the campus step', async () => {
+  const { store } = await renderApp();
+  await pressButton('Get started');
+  await pressControl('radio', 'South Campus');
+
+  await pressControl('checkbox', 'North Campus');
+  await pressButton('Continue');
+  await pressControl('radio', 'Faculty');
+  await pressButton('Continue');
+  await pressButton('Finish setup');
+  await waitForSync(store);
+
+  expect(await server.queryRows('SELECT campus_id, extra_campus_ids FROM devices')).toEqual([
+    { campusId: 'south', extraCampusIds: ['north'] },
+  ]);
+});
+
 test('it names the choice that is missing', async () => {
   await renderApp();
 

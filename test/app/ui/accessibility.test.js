@@ -4,7 +4,11 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { renderMappedApp } from '../../support/app/campusMap.js';
 import { setWindow } from '../../support/app/phone.js';
 import { listUnnamedControls } from '../../support/app/queries.js';
-import { pressButton, renderOnboardedApp } from '../../support/app/renderApp.js';
+import {
+  closeEmergencyScreen,
+  pressButton,
+  renderOnboardedApp,
+} from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
 const TOUR_BUTTON_NAMES = [
@@ -23,6 +27,7 @@ test.each([
     setWindow(window);
     await server.sendAlert();
     await renderMappedApp();
+    await closeEmergencyScreen();
 
     for (const name of TOUR_BUTTON_NAMES) {
       await pressButton(name);
@@ -35,6 +40,7 @@ test('a new banner is announced with its severity in words', async () => {
   await renderOnboardedApp();
 
   await server.sendAlert({ title: 'Smoke in Arts' });
+  await closeEmergencyScreen();
 
   await pressButton(/Smoke in Arts/);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(

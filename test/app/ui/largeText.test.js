@@ -8,6 +8,7 @@ import { renderDeliveredRequest } from '../../support/app/help.js';
 import { setWindow } from '../../support/app/phone.js';
 import { listUnnamedControls } from '../../support/app/queries.js';
 import {
+  closeEmergencyScreen,
   pressButton,
   pressControl,
   renderApp,
@@ -43,6 +44,7 @@ describe('at 200% text, every control has a role and a name', () => {
     await server.sendAlert();
 
     await renderOnboardedApp();
+    await closeEmergencyScreen();
 
     expect(listUnnamedControls()).toEqual([]);
   });
@@ -50,6 +52,7 @@ describe('at 200% text, every control has a role and a name', () => {
   test('on each screen above Home', async () => {
     const { id: alertId } = await server.sendAlert();
     const { services, store } = await renderMappedApp();
+    await closeEmergencyScreen();
     await services.movePhone(NORTH_CAMPUS);
 
     for (const name of PUSHED_SCREEN_NAMES) {

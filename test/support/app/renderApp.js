@@ -74,6 +74,11 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Waits for the screen that an emergency fills, and closes it. */
+export function closeEmergencyScreen() {
+  return pressButton('Close alert');
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -24,6 +24,8 @@ export const server = {
   sendAlert: createCommand('sendAlert'),
   /** `(alertId, fields?)` */
   sendFollowUp: createCommand('sendFollowUp'),
+  /** Resolves with the `{id}` of a new photo for an alert. */
+  uploadAlertPhoto: createCommand('uploadAlertPhoto'),
   /** `(sql, values?)` resolves with rows whose properties are in camelCase. */
   queryRows: createCommand('queryRows'),
   listPushes: createCommand('listPushes'),

@@ -1,9 +1,13 @@
 // Runs the real server outside Jest's sandbox. server.js sends it `{id, name, parameters}` messages.
+import { readFile } from 'node:fs/promises';
+
 import { queryRows } from '../../../server/src/infrastructure/database/rows.js';
 import { serveCommands } from '../commands.js';
-import { postAlert, postFollowUp } from '../records.js';
+import { postAlert, postAlertPhoto, postFollowUp } from '../records.js';
 import { startTestServer } from '../server.js';
 import { startTcpProxy } from '../tcpProxy.js';
+
+const PHOTO_URL = new URL('../../../assets/icon.png', import.meta.url);
 
 let server;
 // The phone connects through this proxy, so that the server can go down and return on one port.
@@ -37,6 +41,8 @@ const COMMANDS = {
   requestAsStaff: (...parameters) => readSuccessBody(server.admin.sendRequest(...parameters)),
   sendAlert: (fields) => readSuccessBody(postAlert(server.dispatcher, fields)),
   sendFollowUp: (...parameters) => readSuccessBody(postFollowUp(server.dispatcher, ...parameters)),
+  uploadAlertPhoto: async () =>
+    readSuccessBody(postAlertPhoto(server.dispatcher, await readFile(PHOTO_URL))),
   queryRows: (sql, values) => queryRows(server.pool, sql, values),
   listPushes: () => server.push.sentAlerts,
   listMails: () => server.mails,

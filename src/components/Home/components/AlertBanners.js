@@ -1,12 +1,12 @@
 import { selectBannerThreads } from '@quadlight/common/alerts.js';
 import { useAtomValue } from 'jotai';
 
-import { followedThreadsAtom } from '../../../state/alerts/selectors.js';
+import { relevantThreadsAtom } from '../../../state/alerts/selectors.js';
 import { AlertBanner } from '../../Alerts/AlertBanner.js';
 import { useNow } from '../../hooks/useNow.js';
 
 export function AlertBanners() {
-  const threads = useAtomValue(followedThreadsAtom);
+  const threads = useAtomValue(relevantThreadsAtom);
   const now = useNow();
 
   // Only the first banner shows its body, so that the Emergency button stays in view.

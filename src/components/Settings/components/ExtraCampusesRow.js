@@ -5,7 +5,7 @@ import { SheetRow } from './SheetRow.js';
 import { campusesAtom } from '../../../state/directory/selectors.js';
 import { saveProfile } from '../../../state/profile/actions.js';
 import { profileAtom } from '../../../state/profile/atoms.js';
-import { CheckboxRow } from '../../ui/CheckboxRow.js';
+import { CampusCheckboxList } from '../../ui/profile/CampusCheckboxList.js';
 
 export function ExtraCampusesRow() {
   const { t } = useTranslation();
@@ -13,11 +13,6 @@ export function ExtraCampusesRow() {
   const { campusId, extraCampusIds } = useAtomValue(profileAtom);
   const otherCampuses = useAtomValue(campusesAtom).filter(({ id }) => id !== campusId);
   const extraCampuses = otherCampuses.filter(({ id }) => extraCampusIds.includes(id));
-
-  function setCampusSubscription(id, isSubscribed) {
-    const otherIds = extraCampusIds.filter((extraId) => extraId !== id);
-    saveProfile(store, { extraCampusIds: isSubscribed ? [...otherIds, id] : otherIds });
-  }
 
   if (otherCampuses.length === 0) {
     return null;
@@ -30,17 +25,13 @@ export function ExtraCampusesRow() {
         extraCampuses.map(({ name }) => name).join(', ') || t('settings.extraCampuses.none')
       }
       message={t('settings.extraCampuses.message')}
-      renderContent={() =>
-        otherCampuses.map(({ id, name }) => (
-          <CheckboxRow
-            key={id}
-            icon="town-hall"
-            title={name}
-            isChecked={extraCampusIds.includes(id)}
-            onChange={(isSubscribed) => setCampusSubscription(id, isSubscribed)}
-          />
-        ))
-      }
+      renderContent={() => (
+        <CampusCheckboxList
+          campuses={otherCampuses}
+          value={extraCampusIds}
+          onChange={(campusIds) => saveProfile(store, { extraCampusIds: campusIds })}
+        />
+      )}
     />
   );
 }

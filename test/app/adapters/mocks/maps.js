@@ -7,6 +7,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 350;
 export default 'MapView';
 export const Circle = 'Circle';
 export const Marker = 'Marker';
+export const Polygon = 'Polygon';
 export const Polyline = 'Polyline';
 export const UrlTile = 'UrlTile';
 
@@ -17,7 +18,7 @@ export function emitMapEvent(eventName, nativeEvent) {
 /** Returns the map's children in their native order, which follows `zIndex`. */
 export function listNativeChildren() {
   return screen.root
-    .findAll((element) => [Circle, Marker, Polyline, UrlTile].includes(element.type))
+    .findAll((element) => [Circle, Marker, Polygon, Polyline, UrlTile].includes(element.type))
     .sort((first, second) => (first.props.zIndex ?? 0) - (second.props.zIndex ?? 0));
 }
 

@@ -1,0 +1,15 @@
+import { atom } from 'jotai';
+
+import { callPromptAtom } from '../calls/atoms.js';
+import { helpRequestAtom, isHelpCountdownActiveAtom } from '../help/atoms.js';
+import { isRequestActive } from '../help/rules.js';
+import { isOnboardedAtom } from '../profile/selectors.js';
+
+/** False while a full-screen prompt would cover a call, a help countdown or an open help request. */
+export const canShowPromptAtom = atom(
+  (get) =>
+    get(isOnboardedAtom) &&
+    get(callPromptAtom) === null &&
+    !get(isHelpCountdownActiveAtom) &&
+    !isRequestActive(get(helpRequestAtom))
+);
