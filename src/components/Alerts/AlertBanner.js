@@ -12,7 +12,8 @@ import { useIsCompact } from '../hooks/useIsCompact.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-export function AlertBanner({ alert, now, hasBody }) {
+/** With `isExpanded` it has a larger title and the start of the body. */
+export function AlertBanner({ alert, now, isExpanded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompact();
@@ -34,12 +35,12 @@ export function AlertBanner({ alert, now, hasBody }) {
           {heading.join(' · ')}
         </Text>
         <Text
-          variant={isSolid && !isCompact ? 'headlineSmall' : 'titleLarge'}
+          variant={isExpanded ? 'headlineSmall' : 'titleMedium'}
           numberOfLines={3}
           style={textStyle}>
           {title}
         </Text>
-        {hasBody && !isCompact && (
+        {isExpanded && (
           <Text numberOfLines={2} style={textStyle}>
             {body}
           </Text>

@@ -27,7 +27,12 @@ test('offline, the building is highlighted on the map with its distance', async 
 });
 
 test('the guide opens from its alert', async () => {
-  const [guide] = await server.requestAsStaff('GET', '/guides');
+  const guide = await server.requestAsStaff('POST', '/staff/guides', {
+    id: crypto.randomUUID(),
+    title: 'Walking at night',
+    bodyMarkdown: 'Stay on lit paths.',
+    isPublished: true,
+  });
   await openWarning({ guideId: guide.id });
 
   await pressButton(/Read the guide/);

@@ -1,7 +1,7 @@
 import { addDuration, MINUTE_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enrollTestDevice } from '../../../src/state/device/actions.js';
+import { enrollDevice } from '../../../src/state/device/actions.js';
 import { saveProfile } from '../../../src/state/profile/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listTexts } from '../../support/app/queries.js';
@@ -105,7 +105,7 @@ test("a drill's page shows a real alert instead of ruling one out", async () => 
 test('an enrolled phone fetches a test alert that it missed', async () => {
   const { services, store } = await renderOnboardedApp();
   const { code } = await server.requestAsStaff('POST', '/staff/test-devices', { label: 'Desk' });
-  await enrollTestDevice(store, code);
+  await enrollDevice(store, code);
   terminateApp(services);
 
   await server.sendAlert({ mode: 'test' });

@@ -1,16 +1,22 @@
 import { selectBannerThreads } from '@quadlight/common/alerts.js';
 import { useAtomValue } from 'jotai';
+import { useWindowDimensions } from 'react-native';
 
 import { relevantThreadsAtom } from '../../../state/alerts/selectors.js';
 import { AlertBanner } from '../../Alerts/AlertBanner.js';
 import { useNow } from '../../hooks/useNow.js';
 
-export function AlertBanners() {
-  const threads = useAtomValue(relevantThreadsAtom);
-  const now = useNow();
+const EXPANDED_BANNER_MIN_WINDOW_HEIGHT = 640;
 
-  // Only the first banner shows its body, so that the Emergency button stays in view.
-  return selectBannerThreads(threads, now).map((thread, index) => (
-    <AlertBanner key={thread.id} alert={thread.current} now={now} hasBody={index === 0} />
+export function AlertBanners() {
+  const { height, fontScale } = useWindowDimensions();
+  const now = useNow();
+  const threads = selectBannerThreads(useAtomValue(relevantThreadsAtom), now);
+  // Otherwise the banners would push the Emergency button and Call Police out of view.
+  const isExpanded =
+    threads.length === 1 && height / fontScale >= EXPANDED_BANNER_MIN_WINDOW_HEIGHT;
+
+  return threads.map((thread) => (
+    <AlertBanner key={thread.id} alert={thread.current} now={now} isExpanded={isExpanded} />
   ));
 }
