@@ -72,6 +72,13 @@ export function incrementRevision(database, id) {
   );
 }
 
+export function listQueueSummaries(database) {
+  return queryRows(
+    database,
+    'SELECT id, revision, state, acknowledged_at, muted_until FROM help_requests WHERE closed_at IS NULL'
+  );
+}
+
 export function listDeviceHelpRequests(database, deviceId, page) {
   const sql = 'SELECT * FROM help_requests WHERE device_id = $1';
   return queryPage(database, { sql, parameters: [deviceId], timeColumn: 'created_at', page });

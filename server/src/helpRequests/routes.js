@@ -23,6 +23,7 @@ import {
 import {
   getDeviceHelpRequests,
   getHelpRequestDetail,
+  getQueueSummaries,
   getStaffHelpRequests,
   toMemberView,
   toStaffView,
@@ -93,6 +94,8 @@ export function registerHelpDispatchRoutes(app, context) {
   app.get('/staff/help-requests', STAFF, ({ query }) =>
     getStaffHelpRequests(context, queueSchema.parse(query))
   );
+
+  app.get('/staff/help-requests/summary', STAFF, () => getQueueSummaries(context));
 
   app.get('/staff/help-requests/:id', STAFF, (request) =>
     getHelpRequestDetail(context, parsePathId(request))

@@ -9,6 +9,7 @@ import {
   listEarlierOutcomes,
   listHelpRequests,
   listQueuedHelpRequests,
+  listQueueSummaries,
   listTimeline,
 } from './queries.js';
 import { getStaffResponders } from './responders/views.js';
@@ -71,6 +72,10 @@ function hasUnseenChange({ acknowledgedBy, acknowledgedAt, closedAt }) {
   return acknowledgedBy !== null && !acknowledgedAt && !closedAt;
 }
 
+function isAlarmingAt(helpRequest, now) {
+  return !helpRequest.acknowledgedAt && !helpRequest.closedAt && !isMutedAt(helpRequest, now);
+}
+
 function getResponseStatus({ closedAt, responseStatus }) {
   return closedAt ? null : responseStatus;
 }
@@ -93,13 +98,11 @@ export async function toMemberView(context, helpRequest) {
 
 export async function toStaffView(context, helpRequest) {
   const now = context.clock.getCurrentTime();
-  const { acknowledgedAt, closedAt, deviceId } = helpRequest;
-  const isMuted = isMutedAt(helpRequest, now);
   return {
     ...pickFields(helpRequest, STAFF_FIELDS),
     hasUnseenChange: hasUnseenChange(helpRequest),
-    isAlarming: !acknowledgedAt && !closedAt && !isMuted,
-    isDeviceDeleted: deviceId === null,
+    isAlarming: isAlarmingAt(helpRequest, now),
+    isDeviceDeleted: helpRequest.deviceId === null,
     isNewDevice: isFromNewDevice(helpRequest),
     responseStatus: getResponseStatus(helpRequest),
     proximity: await loadProximity(context, helpRequest),
@@ -117,6 +120,16 @@ export async function getStaffHelpRequests(context, { isClosed, ...page }) {
     ? await listClosedHelpRequests(context.pool, page)
     : await listQueuedHelpRequests(context.pool);
   return Promise.all(helpRequests.map((helpRequest) => toStaffView(context, helpRequest)));
+}
+
+/** Returns what a console needs to verify its copy of the queue. */
+export async function getQueueSummaries({ pool, clock }) {
+  const helpRequests = await listQueueSummaries(pool);
+  const now = clock.getCurrentTime();
+  return helpRequests.map((helpRequest) => ({
+    ...pickFields(helpRequest, ['id', 'revision', 'state']),
+    isAlarming: isAlarmingAt(helpRequest, now),
+  }));
 }
 
 export async function getHelpRequestDetail(context, id) {

@@ -6,7 +6,7 @@ import { BUILDINGS_CSV, chooseMapFile, postMapPoint } from '../../support/web/ma
 
 // Each row is a path, the buttons to press on it, and text of the resulting state.
 const STATES = [
-  ['/', [], 'Set up your district'],
+  ['/setup', [], 'Set up your district'],
   ['/campuses', [], 'North Campus'],
   ['/campuses', ['Add campus', 'Add campus'], 'Enter the latitude'],
   ['/campuses/north', ['AED: Lobby'], '1 point'],

@@ -26,7 +26,7 @@ const test = baseTest.extend({
 });
 
 async function openSetupStep(page, title) {
-  await page.getByRole('link', { name: 'Dashboard' }).click();
+  await page.getByRole('link', { name: 'Set-up' }).click();
   await page.getByRole('link', { name: `To do ${title}` }).click();
 }
 
@@ -52,6 +52,8 @@ test.beforeEach(async ({ page, server }) => {
 test('the CLI’s first admin of an empty production server sees every setup step open', async ({
   page,
 }) => {
+  await page.getByRole('link', { name: 'Finish setting up' }).click();
+
   await expect(page.getByText('0 of 7 done')).toBeVisible();
 });
 

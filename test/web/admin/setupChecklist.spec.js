@@ -8,17 +8,17 @@ function getChecklist(page) {
 }
 
 test('a finished step is marked as done', async ({ page, server, openConsole }) => {
-  await openConsole('/', server.admin);
+  await openConsole('/setup', server.admin);
 
   await page.getByRole('link', { name: 'To do Send a test email' }).click();
   await getButton(page, 'Send a test email').click();
   await expect(page.getByText('The mail server accepted it')).toBeVisible();
-  await page.getByRole('link', { name: 'Dashboard' }).click();
+  await page.getByRole('link', { name: 'Set-up' }).click();
 
   await expect(page.getByRole('link', { name: 'Done Send a test email' })).toBeVisible();
 });
 
-test('the checklist disappears after its last step, the test alert', async ({
+test('the checklist leaves the sidebar after its last step, the test alert', async ({
   page,
   server,
   openConsole,
@@ -31,17 +31,17 @@ test('the checklist disappears after its last step, the test alert', async ({
   await postMapPoint(admin);
   const { code } = (await admin.post('/staff/test-devices', { label: 'Desk phone' })).body;
   await (await server.registerDevice()).post('/device/test-enrollment', { code });
-  await openConsole('/', admin);
+  await openConsole('/setup', admin);
   await expect(getChecklist(page)).toContainText('7 of 8 done');
 
   await postAlert(admin, { mode: 'test' });
 
-  await expect(getChecklist(page)).toBeHidden();
+  await expect(page.getByRole('link', { name: 'Set-up' })).toBeHidden();
 });
 
 test('a dispatcher sees no checklist', async ({ page, openConsole }) => {
   await openConsole('/');
 
   await expect(page.getByText('Needs attention').first()).toBeVisible();
-  await expect(getChecklist(page)).toBeHidden();
+  await expect(page.getByRole('link', { name: /Set-up|setting up/ })).toHaveCount(0);
 });

@@ -180,7 +180,7 @@ test('keeping a changed request open keeps the typed note', async ({ page, openR
   await expect(getField(page, 'What happened?')).toHaveValue('Escorted to the car.');
 });
 
-test('the place, the room and the reply box fit 1366×650 during two alerts', async ({
+test('two alerts, the place, the room and the reply box fit 1366×650', async ({
   page,
   server,
   openRequest,
@@ -193,6 +193,7 @@ test('the place, the room and the reply box fit 1366×650 during two alerts', as
   await expect(getSheet(page).getByText('Library, North Campus')).toBeInViewport({ ratio: 1 });
   await expect(getSheet(page).getByText('Room 214')).toBeInViewport({ ratio: 1 });
   await expect(getField(page, 'Reply')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('article', { name: 'Gas leak' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a request from a deleted device says that it gets no messages', async ({

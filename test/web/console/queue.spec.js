@@ -118,6 +118,23 @@ test('a moving request is updated from its event, without a fetch', async ({
   await expect(getQueueRows(page)).toHaveText([/Near Library/]);
 });
 
+test('a request whose frame was lost is found by the next poll', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await page.clock.install();
+  // This socket opens but delivers no frame.
+  await page.routeWebSocket(/\/ws/, () => {});
+  await openConsole();
+  await page.waitForLoadState('networkidle');
+  await createHelpRequest(server);
+
+  await page.clock.runFor(20_000);
+
+  await expect(page).toHaveTitle(/^ALARM: 1 help request/);
+});
+
 test('a slow fetch does not overwrite a newer event', async ({ page, server, openConsole }) => {
   // Without its timeout, the first fetch stays in flight for as long as the test holds it.
   await page.addInitScript(() => (AbortSignal.timeout = () => new AbortController().signal));

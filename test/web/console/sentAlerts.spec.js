@@ -69,8 +69,8 @@ test('newer alerts do not push an active emergency off the Dashboard', async ({
 
   await openConsole();
 
-  await expect(page.getByRole('article')).toHaveText([/Gas leak/, /Lot B is full/]);
-  await expect(page.getByRole('link', { name: '1 more active alert' })).toBeVisible();
+  await expect(page.getByRole('article')).toHaveText([/Gas leak/]);
+  await expect(page.getByRole('link', { name: '2 more active alerts' })).toBeVisible();
 });
 
 test.describe('in a browser of another time zone', () => {

@@ -82,6 +82,22 @@ test('a failing mail server is reported', async ({ page, server, openConsole }) 
   await expect(page.getByText('Email is failing.')).toBeVisible();
 });
 
+test('a notice that does not fit beside the alarm is one click away', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  server.push.checkHealth = failHealthCheck;
+  server.context.mailer.checkHealth = failHealthCheck;
+  await server.advanceClock(0);
+  await createHelpRequest(server);
+  await openConsole();
+
+  await getButton(page, '1 more').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Email is failing.');
+});
+
 test('failing requests are reported while the socket is open', async ({ page, openConsole }) => {
   await page.route('**/staff/status', (route) => route.fulfill({ status: 502 }));
 

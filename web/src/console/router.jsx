@@ -1,6 +1,6 @@
 import { createBrowserRouter, Navigate, Outlet } from 'react-router';
 
-import { ADMIN_PAGES } from './admin/pages.js';
+import { ADMIN_PAGES, SETUP_PAGE } from './admin/pages.js';
 import { AlarmProvider } from './alarm/AlarmProvider.jsx';
 import { AlertsLayout } from './alerts/AlertsLayout.jsx';
 import { CapDraftPage } from './alerts/capDrafts/CapDraftPage.jsx';
@@ -97,7 +97,7 @@ const signedInPagesRoute = {
   ErrorBoundary: RenderErrorPage,
   children: [
     ...DISPATCHER_ROUTES,
-    { Component: AdminLayout, children: createRoutes(ADMIN_PAGES) },
+    { Component: AdminLayout, children: createRoutes([SETUP_PAGE, ...ADMIN_PAGES]) },
     { path: '*', Component: NotFoundPage },
   ],
 };

@@ -4,12 +4,21 @@ import {
   mdiBookOpenVariant,
   mdiCog,
   mdiConnection,
+  mdiFormatListChecks,
   mdiHistory,
   mdiMap,
   mdiWeb,
 } from '@mdi/js';
 
 import { createLazyComponent } from '../../ui/createLazyComponent.js';
+
+/** The sidebar lists this page only while a step is open. */
+export const SETUP_PAGE = {
+  path: 'setup',
+  label: 'Set-up',
+  icon: mdiFormatListChecks,
+  Component: createLazyComponent(() => import('./setup/SetupPage.jsx'), 'SetupPage'),
+};
 
 export const ADMIN_PAGES = [
   {

@@ -13,13 +13,14 @@ const BANNER_STYLE = {
   position: 'sticky',
   top: 0,
   zIndex: 'appBar',
-  flexWrap: 'wrap',
+  flexWrap: { xs: 'wrap', md: 'nowrap' },
   alignItems: 'center',
   gap: 1,
   px: { xs: 1.5, sm: 3 },
   py: 1,
   bgcolor: 'error.fill',
   color: 'common.white',
+  '& .MuiButton-root': { flexShrink: 0 },
   '& .Mui-focusVisible': { outlineColor: 'white' },
 };
 
@@ -46,7 +47,10 @@ export function AlarmBanner() {
   return (
     <Stack direction="row" sx={BANNER_STYLE}>
       <Icon path={mdiAlarmLight} />
-      <Typography role="alert" variant="subtitle1" sx={{ flex: '1 1 220px' }}>
+      <Typography
+        role="alert"
+        variant="subtitle1"
+        sx={{ flex: { xs: '1 1 220px', md: '1 1 auto' } }}>
         {summary} waiting
       </Typography>
       <Button

@@ -5,7 +5,6 @@ import { useSearchParams } from 'react-router';
 
 import { Queue } from './Queue.jsx';
 import { QueueMap } from './QueueMap.jsx';
-import { SetupChecklist } from '../admin/SetupChecklist.jsx';
 import { NewAlertButton } from '../alerts/NewAlertButton.jsx';
 import { ActiveAlerts } from '../alerts/sent/ActiveAlerts.jsx';
 import { ChatThread } from '../chats/thread/ChatThread.jsx';
@@ -20,23 +19,39 @@ import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
 import { useQueue } from '../live/useQueue.js';
 import { WalkCard } from '../walks/WalkCard.jsx';
 
-const AUTOMATIC_GROUPING_COUNT = 10;
-
-// In a narrow or short window, the alerts would push the selected record off the screen.
-const LARGE_WINDOW_ONLY_STYLE = {
-  display: { xs: 'none', lg: 'flex' },
-  '@media (max-height: 820px)': { display: 'none' },
-};
+const SURGE_REQUEST_COUNT = 10;
 
 /**
- * Groups `helpRequests` by building from AUTOMATIC_GROUPING_COUNT requests, unless `setIsGrouped`
+ * Leaves the requests of new devices out of `visibleRequests` while `isActive`. It turns itself off
+ * below SURGE_REQUEST_COUNT requests, so that a forgotten filter hides nothing later.
+ */
+function useNewDeviceFilter(helpRequests) {
+  const [isActive, setIsActive] = useState(false);
+  const otherRequests = helpRequests.filter(({ isNewDevice }) => !isNewDevice);
+  const newDeviceCount = helpRequests.length - otherRequests.length;
+  const isAvailable = newDeviceCount > 0 && helpRequests.length >= SURGE_REQUEST_COUNT;
+
+  if (isActive && !isAvailable) {
+    setIsActive(false);
+  }
+  return {
+    isAvailable,
+    isActive,
+    setIsActive,
+    newDeviceCount,
+    visibleRequests: isActive ? otherRequests : helpRequests,
+  };
+}
+
+/**
+ * Groups `helpRequests` by building from SURGE_REQUEST_COUNT requests, unless `setIsGrouped`
  * overrides that. At most one group is expanded.
  */
 function useBuildingGroups(helpRequests) {
   const [groupingChoice, setIsGrouped] = useStoredState('isGrouped', null);
   const [expandedId, setExpandedId] = useState(null);
   const canGroup = helpRequests.length > 1;
-  const isGrouped = canGroup && (groupingChoice ?? helpRequests.length >= AUTOMATIC_GROUPING_COUNT);
+  const isGrouped = canGroup && (groupingChoice ?? helpRequests.length >= SURGE_REQUEST_COUNT);
   const groups = isGrouped ? groupByBuilding(helpRequests) : [];
 
   return {
@@ -92,48 +107,50 @@ function getColumns({ helpRequest, walkId }) {
   return walkId ? '1fr 2fr' : '21fr 20fr';
 }
 
-export function DashboardPage() {
+function QueueColumns() {
   const [searchParams] = useSearchParams();
   const walkId = searchParams.get('walk');
   const requestId = searchParams.get('request') ?? '';
   const selectedId = requestId || walkId;
   const queue = useQueue();
-  const grouping = useBuildingGroups(queue.helpRequests);
+  const filter = useNewDeviceFilter(queue.helpRequests);
+  const grouping = useBuildingGroups(filter.visibleRequests);
   const requestQuery = useSelectedRequest(queue.helpRequests, requestId);
   const helpRequest = requestQuery.data;
 
   return (
+    <SplitView
+      columns={getColumns({ helpRequest, walkId })}
+      hasSelection={Boolean(selectedId)}
+      list={<Queue queue={queue} filter={filter} grouping={grouping} selectedId={selectedId} />}>
+      {walkId ? (
+        <WalkCard key={walkId} walkId={walkId} closeTo="/" />
+      ) : (
+        <ColumnCard>
+          {requestId && (
+            <Sheet key={requestId} title="Help request" closeTo="/">
+              <QueryResult query={requestQuery}>
+                {() => <HelpRequestSheet helpRequest={helpRequest} />}
+              </QueryResult>
+            </Sheet>
+          )}
+          <QueueMap
+            helpRequests={filter.visibleRequests}
+            grouping={grouping}
+            helpRequest={helpRequest}
+          />
+        </ColumnCard>
+      )}
+      {helpRequest && <HelpRequestMessages helpRequest={helpRequest} />}
+    </SplitView>
+  );
+}
+
+export function DashboardPage() {
+  return (
     <Page title="Dashboard" actions={<NewAlertButton />} isFullHeight>
-      <ActiveAlerts sx={selectedId ? LARGE_WINDOW_ONLY_STYLE : {}} />
-      <SplitView
-        columns={getColumns({ helpRequest, walkId })}
-        hasSelection={Boolean(selectedId)}
-        list={
-          <>
-            <Queue queue={queue} grouping={grouping} selectedId={selectedId} />
-            <SetupChecklist />
-          </>
-        }>
-        {walkId ? (
-          <WalkCard key={walkId} walkId={walkId} closeTo="/" />
-        ) : (
-          <ColumnCard>
-            {requestId && (
-              <Sheet key={requestId} title="Help request" closeTo="/">
-                <QueryResult query={requestQuery}>
-                  {() => <HelpRequestSheet helpRequest={helpRequest} />}
-                </QueryResult>
-              </Sheet>
-            )}
-            <QueueMap
-              helpRequests={queue.helpRequests}
-              grouping={grouping}
-              helpRequest={helpRequest}
-            />
-          </ColumnCard>
-        )}
-        {helpRequest && <HelpRequestMessages helpRequest={helpRequest} />}
-      </SplitView>
+      <ActiveAlerts />
+      <QueueColumns />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import { memo, useState } from 'react';
 import { Link } from 'react-router';
 
 import { GroupMessageDialog } from './GroupMessageDialog.jsx';
+import { useOpenStepCount } from '../admin/setup/useSetupSteps.js';
 import { CapDraftRow } from '../alerts/capDrafts/CapDraftRow.jsx';
 import { ScheduledAlertRow } from '../alerts/scheduled/ScheduledAlertRow.jsx';
 import { useCampusName } from '../api/directory.js';
@@ -12,7 +13,8 @@ import { refreshQueries } from '../api/refreshQueries.js';
 import { ChatRow } from '../chats/ChatRow.jsx';
 import { IconAction } from '../components/buttons/IconAction.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
-import { ListRow, RowList } from '../components/lists/ListRow.jsx';
+import { ListRow } from '../components/lists/ListRow.jsx';
+import { VirtualList } from '../components/lists/VirtualList.jsx';
 import { PositionQuality } from '../components/maps/PositionSummary.jsx';
 import { EmptyState } from '../components/status/EmptyState.jsx';
 import { ErrorAlert } from '../components/status/ErrorAlert.jsx';
@@ -45,7 +47,9 @@ const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected })
       isUrgent={needsAcknowledgement(helpRequest)}
       isSelected={isSelected}>
       {positionAt && <PositionQuality position={helpRequest} positionAt={positionAt} />}
-      <Typography variant="subtitle2" color="error">
+      <Typography
+        variant="subtitle2"
+        color={needsAcknowledgement(helpRequest) ? 'error' : 'textPrimary'}>
         {describeRequest(helpRequest)}
       </Typography>
       <HelpRequestChips helpRequest={helpRequest} />
@@ -53,86 +57,68 @@ const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected })
   );
 });
 
+const GROUP_MEMBER_STYLE = { ml: 1, pl: 1, borderLeft: 2, borderColor: 'divider' };
+
 function isListedWhenCollapsed({ state, isHurt, hasUnseenChange }) {
   return isHurt || hasUnseenChange || state === 'cancelled';
 }
 
-function BuildingGroup({ group, isExpanded, selectedId, onToggle, onMessage }) {
-  const listedRequests = group.helpRequests.filter(
-    (helpRequest) =>
-      isExpanded || isListedWhenCollapsed(helpRequest) || helpRequest.id === selectedId
-  );
-
+function GroupRow({ group, isExpanded, onToggle, onMessage }) {
   return (
-    <>
-      <ListRow
-        {...getGroupAppearance(group)}
-        title={group.name}
-        subtitle={summarizeGroup(group)}
-        trailing={<Icon path={isExpanded ? mdiChevronUp : mdiChevronDown} />}
-        aria-expanded={isExpanded}
-        onClick={onToggle}
-        actions={
-          group.helpRequests.some(canReceiveGroupMessage) && (
-            <IconAction
-              icon={mdiMessageText}
-              label="Message everyone"
-              subject={group.name}
-              color="primary"
-              onClick={onMessage}
-            />
-          )
-        }
-      />
-      {listedRequests.length > 0 && (
-        <Box component="li" sx={{ ml: 1, pl: 1, borderLeft: 2, borderColor: 'divider' }}>
-          <RowList label={group.name}>
-            {listedRequests.map((helpRequest) => (
-              <HelpRequestRow
-                key={helpRequest.id}
-                helpRequest={helpRequest}
-                isSelected={helpRequest.id === selectedId}
-              />
-            ))}
-          </RowList>
-        </Box>
-      )}
-    </>
+    <ListRow
+      {...getGroupAppearance(group)}
+      title={group.name}
+      subtitle={summarizeGroup(group)}
+      trailing={<Icon path={isExpanded ? mdiChevronUp : mdiChevronDown} />}
+      aria-expanded={isExpanded}
+      onClick={onToggle}
+      actions={
+        group.helpRequests.some(canReceiveGroupMessage) && (
+          <IconAction
+            icon={mdiMessageText}
+            label="Message everyone"
+            subject={group.name}
+            color="primary"
+            onClick={onMessage}
+          />
+        )
+      }
+    />
   );
 }
 
-function HelpRequestRows({ helpRequests, grouping, selectedId }) {
-  const [messagedGroup, setMessagedGroup] = useState(null);
-  const ungroupedRequests = grouping.isGrouped ? [] : helpRequests.toSorted(compareHelpRequests);
+/** Returns a `{id, renderRow}` for each of `records`, so that one list can hold every kind. */
+function createItems(records, renderRow) {
+  return records.map((record) => ({ id: record.id, renderRow: () => renderRow(record) }));
+}
 
-  return (
-    <>
-      {ungroupedRequests.map((helpRequest) => (
-        <HelpRequestRow
-          key={helpRequest.id}
-          helpRequest={helpRequest}
-          isSelected={helpRequest.id === selectedId}
-        />
-      ))}
-      {grouping.groups.map((group) => (
-        <BuildingGroup
-          key={group.id}
-          group={group}
-          isExpanded={group.id === grouping.expandedId}
-          selectedId={selectedId}
-          onToggle={() => grouping.toggleGroup(group.id)}
-          onMessage={() => setMessagedGroup(group)}
-        />
-      ))}
-      {messagedGroup && (
-        <GroupMessageDialog
-          group={messagedGroup}
-          helpRequests={helpRequests}
-          onClose={() => setMessagedGroup(null)}
-        />
-      )}
-    </>
+function listHelpRequestItems(helpRequests, { grouping, selectedId, onMessage }) {
+  const renderRequest = (helpRequest) => (
+    <HelpRequestRow helpRequest={helpRequest} isSelected={helpRequest.id === selectedId} />
   );
+  if (!grouping.isGrouped) {
+    return createItems(helpRequests.toSorted(compareHelpRequests), renderRequest);
+  }
+  return grouping.groups.flatMap((group) => {
+    const isExpanded = group.id === grouping.expandedId;
+    const listedRequests = group.helpRequests.filter(
+      (helpRequest) =>
+        isExpanded || isListedWhenCollapsed(helpRequest) || helpRequest.id === selectedId
+    );
+    return [
+      ...createItems([group], () => (
+        <GroupRow
+          group={group}
+          isExpanded={isExpanded}
+          onToggle={() => grouping.toggleGroup(group.id)}
+          onMessage={() => onMessage(group)}
+        />
+      )),
+      ...createItems(listedRequests, (helpRequest) => (
+        <Box sx={GROUP_MEMBER_STYLE}>{renderRequest(helpRequest)}</Box>
+      )),
+    ];
+  });
 }
 
 function sortOldestFirst(records, timeField) {
@@ -143,61 +129,111 @@ function sortAlarmingFirst(walks) {
   return walks.toSorted((first, second) => second.isAlarming - first.isAlarming);
 }
 
-function QueueHeader({ grouping: { canGroup, isGrouped, setIsGrouped } }) {
+function listOtherItems({ walks, capDrafts, missedAlerts, chats, tips }, selectedId) {
+  return [
+    ...createItems(sortAlarmingFirst(sortOldestFirst(walks, 'flaggedAt')), (walk) => (
+      <WalkRow walk={walk} to={`/?walk=${walk.id}`} isSelected={walk.id === selectedId} />
+    )),
+    // The server lists emergencies first.
+    ...createItems(capDrafts, (draft) => <CapDraftRow draft={draft} />),
+    ...createItems(missedAlerts, (alert) => <ScheduledAlertRow scheduledAlert={alert} />),
+    ...createItems(sortAlarmingFirst(sortOldestFirst(chats, 'waitingSince')), (conversation) => (
+      <ChatRow conversation={conversation} titlePrefix="Chat · " />
+    )),
+    ...createItems(sortAlarmingFirst(sortOldestFirst(tips, 'createdAt')), (tip) => (
+      <TipRow tip={tip} titlePrefix="Tip · " />
+    )),
+  ];
+}
+
+function QueueSwitch({ label, isChecked, onChange }) {
   return (
-    <Stack direction="row" sx={{ alignItems: 'center', minHeight: 28, px: 0.5, flexShrink: 0 }}>
+    <FormControlLabel
+      label={label}
+      checked={isChecked}
+      onChange={({ target }) => onChange(target.checked)}
+      control={<Switch size="small" />}
+      slotProps={{ typography: { variant: 'body2' } }}
+      sx={{ m: 0 }}
+    />
+  );
+}
+
+function QueueHeader({ filter, grouping }) {
+  return (
+    <Stack
+      direction="row"
+      sx={{
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 1.5,
+        minHeight: 28,
+        px: 0.5,
+        flexShrink: 0,
+      }}>
       <Typography component="h2" variant="subtitle2" color="textSecondary" sx={{ flexGrow: 1 }}>
         Needs attention
       </Typography>
-      {canGroup && (
-        <FormControlLabel
+      {grouping.canGroup && (
+        <QueueSwitch
           label="Group by building"
-          checked={isGrouped}
-          onChange={(event, isChecked) => setIsGrouped(isChecked)}
-          control={<Switch size="small" />}
-          slotProps={{ typography: { variant: 'body2' } }}
-          sx={{ m: 0 }}
+          isChecked={grouping.isGrouped}
+          onChange={grouping.setIsGrouped}
+        />
+      )}
+      {filter.isAvailable && (
+        <QueueSwitch
+          label={`Hide ${filter.newDeviceCount.toLocaleString()} from newly set up phones`}
+          isChecked={filter.isActive}
+          onChange={filter.setIsActive}
         />
       )}
     </Stack>
   );
 }
 
-export function Queue({ queue, grouping, selectedId }) {
-  const { helpRequests, walks, capDrafts, missedAlerts, chats, tips, counts, isPending, error } =
-    queue;
-  const isEmpty = [helpRequests, walks, capDrafts, missedAlerts, chats, tips].every(
-    ({ length }) => length === 0
+function SetupButton() {
+  const openStepCount = useOpenStepCount();
+  return (
+    openStepCount > 0 && (
+      <Button component={Link} to="/setup" variant="outlined">
+        Finish setting up: {formatCount(openStepCount, 'step')} left
+      </Button>
+    )
   );
+}
+
+export function Queue({ queue, filter, grouping, selectedId }) {
+  const { helpRequests, counts, isPending, error } = queue;
+  const [messagedGroup, setMessagedGroup] = useState(null);
+  const items = [
+    ...listHelpRequestItems(filter.visibleRequests, {
+      grouping,
+      selectedId,
+      onMessage: setMessagedGroup,
+    }),
+    ...listOtherItems(queue, selectedId),
+  ];
+  const isEmpty = items.length === 0 && helpRequests.length === 0;
 
   return (
     <>
-      <QueueHeader grouping={grouping} />
+      <QueueHeader filter={filter} grouping={grouping} />
       <ErrorAlert error={error} title="This queue may be incomplete." onRetry={refreshQueries} />
-      <RowList label="Needs attention">
-        <HelpRequestRows helpRequests={helpRequests} grouping={grouping} selectedId={selectedId} />
-        {sortAlarmingFirst(sortOldestFirst(walks, 'flaggedAt')).map((walk) => (
-          <WalkRow
-            key={walk.id}
-            walk={walk}
-            to={`/?walk=${walk.id}`}
-            isSelected={walk.id === selectedId}
-          />
-        ))}
-        {/* The server lists emergencies first. */}
-        {capDrafts.map((draft) => (
-          <CapDraftRow key={draft.id} draft={draft} />
-        ))}
-        {missedAlerts.map((missedAlert) => (
-          <ScheduledAlertRow key={missedAlert.id} scheduledAlert={missedAlert} />
-        ))}
-        {sortAlarmingFirst(sortOldestFirst(chats, 'waitingSince')).map((conversation) => (
-          <ChatRow key={conversation.id} conversation={conversation} titlePrefix="Chat · " />
-        ))}
-        {sortAlarmingFirst(sortOldestFirst(tips, 'createdAt')).map((tip) => (
-          <TipRow key={tip.id} tip={tip} titlePrefix="Tip · " />
-        ))}
-      </RowList>
+      {!isEmpty && (
+        <VirtualList
+          label="Needs attention"
+          items={items}
+          renderItem={({ renderRow }) => renderRow()}
+        />
+      )}
+      {messagedGroup && (
+        <GroupMessageDialog
+          group={messagedGroup}
+          helpRequests={helpRequests}
+          onClose={() => setMessagedGroup(null)}
+        />
+      )}
       {counts.unlistedTips > 0 && (
         <Button component={Link} to="/tips?status=received">
           See {formatCount(counts.unlistedTips, 'earlier new tip')}
@@ -209,6 +245,7 @@ export function Queue({ queue, grouping, selectedId }) {
           icon={mdiShieldCheck}
           title="Nothing needs attention"
           description="Help requests, flagged walks, chats and tips appear here as they arrive. Keep this console open."
+          action={<SetupButton />}
         />
       )}
     </>

@@ -3,6 +3,7 @@ import { getAccuracyCorners } from '@quadlight/common/geometry.js';
 import { memo } from 'react';
 import { useNavigate } from 'react-router';
 
+import { ClusteredMarkers } from '../../ui/map/ClusteredMarkers.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
 import { useCampuses, useCampusName } from '../api/directory.js';
@@ -60,7 +61,20 @@ function GroupMarker({ group, onClick }) {
   );
 }
 
-/** One marker for each collapsed building, and one for each other request but `selectedId`. */
+/** Without `onZoomIn`, a click opens the most urgent of `helpRequests`. */
+function ClusterMarker({ helpRequests, onZoomIn }) {
+  const navigate = useNavigate();
+  const openFirstRequest = () =>
+    navigate(`/?request=${helpRequests.toSorted(compareHelpRequests)[0].id}`);
+  return (
+    <GroupMarker
+      group={{ name: 'Close together', helpRequests }}
+      onClick={onZoomIn ?? openFirstRequest}
+    />
+  );
+}
+
+/** One marker for each collapsed building, and markers for the other requests but `selectedId`. */
 function HelpRequestMarkers({ helpRequests, grouping, selectedId }) {
   const collapsedGroups = grouping.groups.filter(
     ({ id, isBuilding }) => isBuilding && id !== grouping.expandedId
@@ -75,9 +89,13 @@ function HelpRequestMarkers({ helpRequests, grouping, selectedId }) {
       {collapsedGroups.map((group) => (
         <GroupMarker key={group.id} group={group} onClick={() => grouping.toggleGroup(group.id)} />
       ))}
-      {singleRequests.map((helpRequest) => (
-        <RequestMarker key={helpRequest.id} helpRequest={helpRequest} />
-      ))}
+      <ClusteredMarkers
+        records={singleRequests}
+        renderMarker={(helpRequest) => <RequestMarker helpRequest={helpRequest} />}
+        renderCluster={(cluster, zoomIn) => (
+          <ClusterMarker helpRequests={cluster} onZoomIn={zoomIn} />
+        )}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { hashKey } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { createFrameBatcher } from './frameBatcher.js';
-import { applyHelpRequests } from './useQueue.js';
+import { applyHelpRequests, useHelpQueuePolling } from './useQueue.js';
 import { getSocketUrl } from '../../ui/socketUrl.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 import { useIsSignedIn } from '../session/SessionGate.jsx';
@@ -71,6 +71,7 @@ export function SocketProvider({ children }) {
   const [frameListeners] = useState(() => new Set([applyFrames]));
   const clientRef = useRef(null);
   const isSignedIn = useIsSignedIn();
+  useHelpQueuePolling(connectionState === 'connected');
 
   useEffect(() => {
     if (!isSignedIn) {

@@ -4,13 +4,18 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { POLLING_OPTIONS, useServerStatus } from './useServerStatus.js';
 import { sendRequest } from '../../ui/request.js';
 import { queryClient } from '../api/queryClient.js';
+import { refreshQueries } from '../api/refreshQueries.js';
 
 const POSITION_FLUSH_DELAY_MS = 1000;
 const STATE_FIELDS = ['state', 'isAlarming', 'acknowledgedAt', 'closedAt', ...URGENT_ANSWER_FIELDS];
 
-const HELP_QUEUE_KEY = ['/staff/help-requests', { isClosed: false }];
+const SUMMARY_FIELDS = ['revision', 'state', 'isAlarming'];
+const FRAME_GRACE_PERIOD_MS = 1000;
 
-// Each queue fetch in flight has a Map of the records that the socket has delivered since it
+// This key is not a path, so that an action on one request does not refetch all of them.
+const HELP_QUEUE_KEY = ['helpQueue'];
+
+// Each fetch in flight has a Map of the records that the socket has delivered since it
 // started. They override its response, which may be older.
 const inFlightUpdateMaps = new Set();
 const pendingRecords = new Map();
@@ -43,23 +48,59 @@ function hasDifference(fields, firstRecord, secondRecord) {
   return fields.some((field) => firstRecord?.[field] !== secondRecord?.[field]);
 }
 
-async function fetchHelpQueue() {
+async function trackUpdates(runFetch) {
   const updatesById = new Map();
   inFlightUpdateMaps.add(updatesById);
   try {
-    return mergeRecords(await sendRequest('/staff/help-requests'), updatesById);
+    return await runFetch(updatesById);
   } finally {
     inFlightUpdateMaps.delete(updatesById);
   }
 }
 
+async function fetchHelpQueue(updatesById) {
+  return mergeRecords(await sendRequest('/staff/help-requests'), updatesById);
+}
+
+/**
+ * Refetches the queue if it differs from the server's summary, as after a lost frame or the end of
+ * a mute, or if its last fetch failed. Resolves to whether it did.
+ */
+async function verifyHelpQueue(updatesById) {
+  const summaries = indexRecords(await sendRequest('/staff/help-requests/summary'));
+  // The response can overtake the frame of a change that it includes.
+  await new Promise((resolve) => setTimeout(resolve, FRAME_GRACE_PERIOD_MS));
+  const { data, error } = queryClient.getQueryState(HELP_QUEUE_KEY);
+  const cachedRecords = indexRecords(data);
+  const isStale =
+    Boolean(error) ||
+    [...summaries.keys(), ...cachedRecords.keys()]
+      .filter((id) => !updatesById.has(id))
+      .some((id) => hasDifference(SUMMARY_FIELDS, summaries.get(id), cachedRecords.get(id)));
+  if (isStale) {
+    refreshQueries(HELP_QUEUE_KEY);
+  }
+  return isStale;
+}
+
 export const HELP_QUEUE_QUERY = queryOptions({
   queryKey: HELP_QUEUE_KEY,
-  queryFn: fetchHelpQueue,
+  queryFn: () => trackUpdates(fetchHelpQueue),
   // mergeRecords already keeps the identity of unchanged records, without a deep comparison.
   structuralSharing: false,
-  ...POLLING_OPTIONS,
+  staleTime: Infinity,
 });
+
+/** Polls the queue's summary, and the whole queue only while the socket delivers no frames. */
+export function useHelpQueuePolling(isConnected) {
+  useQuery({ ...HELP_QUEUE_QUERY, ...(!isConnected && POLLING_OPTIONS), notifyOnChangeProps: [] });
+  useQuery({
+    queryKey: ['/staff/help-requests', 'summary'],
+    queryFn: () => trackUpdates(verifyHelpQueue),
+    ...POLLING_OPTIONS,
+    notifyOnChangeProps: [],
+  });
+}
 
 function flushRecords() {
   clearTimeout(flushTimer);

@@ -3,10 +3,9 @@ import { Box, Button, Drawer, IconButton, Stack } from '@mui/material';
 import { useRef, useState } from 'react';
 import { ScrollRestoration } from 'react-router';
 
+import { Banners } from './Banners.jsx';
 import { LazyOutlet } from './LazyOutlet.jsx';
 import { Sidebar } from './Sidebar.jsx';
-import { FailedReplyBanner, MessageBanner, StatusBanners } from './StatusBanners.jsx';
-import { AlarmBanner } from '../alarm/AlarmBanner.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { Brand } from '../components/layout/Brand.jsx';
 
@@ -73,10 +72,7 @@ export function Shell() {
       <Stack sx={{ flex: 1, minWidth: 0 }}>
         <Box component="header" sx={HEADER_STYLE}>
           <DrawerBar />
-          <AlarmBanner />
-          <MessageBanner />
-          <FailedReplyBanner />
-          <StatusBanners />
+          <Banners />
         </Box>
         <Stack component="main" ref={mainRef} tabIndex={-1} sx={{ flexGrow: 1, outline: 0 }}>
           <LazyOutlet />

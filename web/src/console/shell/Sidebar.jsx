@@ -21,12 +21,13 @@ import {
   Tooltip,
   Typography,
 } from '@mui/material';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { NavLink } from 'react-router';
 
 import { sendRequest } from '../../ui/request.js';
 import { RecoveryCodesDialog } from '../account/RecoveryCodesDialog.jsx';
-import { ADMIN_PAGES } from '../admin/pages.js';
+import { ADMIN_PAGES, SETUP_PAGE } from '../admin/pages.js';
+import { useOpenStepCount } from '../admin/setup/useSetupSteps.js';
 import { STAFF_ROLE_STYLES } from '../admin/staff/staffRoles.js';
 import { useApiMutation } from '../api/useApiMutation.js';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
@@ -65,7 +66,7 @@ const SIDEBAR_STYLE = {
   '& .Mui-focusVisible': { outlineColor: (theme) => theme.vars.palette.secondary.main },
 };
 
-function NavigationLink({ path, label, icon, count, onClick }) {
+const NavigationLink = memo(function NavigationLink({ path, label, icon, count, onClick }) {
   return (
     <ListItem disablePadding sx={{ mb: 0.25 }}>
       <ListItemButton component={NavLink} to={`/${path}`} onClick={onClick} sx={LINK_STYLE}>
@@ -75,7 +76,7 @@ function NavigationLink({ path, label, icon, count, onClick }) {
       </ListItemButton>
     </ListItem>
   );
-}
+});
 
 function NotificationPermission() {
   const [permission, setPermission] = useState(() => window.Notification?.permission);
@@ -136,6 +137,7 @@ function AccountSummary() {
 export function Sidebar({ onNavigate }) {
   const { counts } = useQueue();
   const isAdmin = useStaffUser().role === 'admin';
+  const openStepCount = useOpenStepCount();
 
   return (
     <Stack spacing={1} sx={SIDEBAR_STYLE}>
@@ -157,6 +159,9 @@ export function Sidebar({ onNavigate }) {
           <>
             <Divider sx={{ mx: 1.75, borderColor: 'rgb(255 255 255 / 16%)' }} />
             <List aria-label="Administration">
+              {openStepCount > 0 && (
+                <NavigationLink {...SETUP_PAGE} count={openStepCount} onClick={onNavigate} />
+              )}
               {ADMIN_PAGES.map((page) => (
                 <NavigationLink key={page.path} {...page} onClick={onNavigate} />
               ))}

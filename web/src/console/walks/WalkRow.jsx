@@ -25,7 +25,7 @@ function describeFlags({ state, flags }) {
 export function WalkStatus({ walk, children }) {
   return (
     <div>
-      <Typography variant="subtitle2" color="error">
+      <Typography variant="subtitle2" color={walk.isAlarming ? 'error' : 'textPrimary'}>
         {describeFlags(walk)}
       </Typography>
       <ChipRow>

@@ -13,12 +13,13 @@ const ROW_STYLE = {
   '& > *': { flexGrow: { xs: 1, sm: 0 } },
 };
 
-export function FollowUpButtons({ primaryKind = 'update', onSelect }) {
+export function FollowUpButtons({ primaryKind = 'update', size, onSelect }) {
   return (
     <Stack direction="row" sx={ROW_STYLE}>
       {BUTTONS.map(({ kind, label, variant, sx }) => (
         <Button
           key={kind}
+          size={size}
           variant={kind === primaryKind ? 'contained' : variant}
           onClick={() => onSelect(kind)}
           sx={sx}>

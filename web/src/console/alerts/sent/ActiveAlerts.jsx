@@ -1,66 +1,69 @@
-import { Box, Card, Link, Stack, Typography } from '@mui/material';
+import { Card, Link, Stack, Typography } from '@mui/material';
 import { compareAlertPriority, isUrgentAlert } from '@quadlight/common/alerts.js';
 import { formatCount } from '@quadlight/common/text.js';
 import { useQuery } from '@tanstack/react-query';
 import { Link as RouterLink } from 'react-router';
 
 import { AlertSummary } from './AlertSummary.jsx';
-import { DELIVERY_POLL_INTERVAL_MS, DeliveryCounts } from './DeliveryCounts.jsx';
+import { DELIVERY_POLL_INTERVAL_MS } from './DeliveryCounts.jsx';
 import { MailFailureChip } from './MailResults.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { Icon } from '../../components/icons/Icon.jsx';
+import { StatusChip } from '../../components/status/StatusChip.jsx';
 import { getAlertAppearance } from '../alertLabels.js';
 import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
 import { PrefilledFollowUpDialog } from '../followUps/PrefilledFollowUpDialog.jsx';
 
-// More cards would push the help requests off the screen.
-const MAX_CARD_COUNT = 2;
 const CARD_STYLE = {
   display: 'flex',
   flexShrink: 0,
   flexWrap: 'wrap',
   alignItems: 'center',
   columnGap: 2,
-  rowGap: 1.5,
-  px: 2,
-  py: 1.5,
-  borderWidth: 2,
+  rowGap: 0.5,
+  px: 1.5,
+  py: { xs: 1, lg: 0.25 },
 };
 
 function getCurrentAlert(alert) {
   return alert.followUps.at(-1) ?? alert;
 }
 
-function ActiveAlertCard({ alert, onFollowUp }) {
-  const { icon, tone } = getAlertAppearance(alert);
+function ActiveAlertCard({ alert, otherAlerts, onFollowUp }) {
   const currentAlert = getCurrentAlert(alert);
+  const { icon, tone } = getAlertAppearance(alert);
+  const { receivedCount, targetCount, pushWaitingCount, pushFailedCount } = currentAlert.delivery;
   return (
-    <Card
-      component="article"
-      aria-label={alert.title}
-      sx={{ ...CARD_STYLE, borderColor: `${tone}.main` }}>
+    <Card component="article" aria-label={alert.title} sx={CARD_STYLE}>
       <Stack
         direction="row"
-        spacing={2}
+        spacing={1.5}
         sx={{ flex: '1 1 260px', minWidth: 0, alignItems: 'center' }}>
         <Icon path={icon} color={tone} />
-        <Box sx={{ minWidth: 0 }}>
+        <Stack sx={{ minWidth: 0 }}>
           <Link
             component={RouterLink}
             to={`/alerts/${alert.id}`}
-            variant="subtitle1"
+            variant="subtitle2"
             color="inherit"
             underline="hover">
             {currentAlert.title}
           </Link>
-          <Typography variant="body2" color="textSecondary">
-            <AlertSummary alert={currentAlert} />
+          <Typography variant="caption" color="textSecondary">
+            <AlertSummary alert={currentAlert} /> · {receivedCount.toLocaleString()} of{' '}
+            {targetCount.toLocaleString()} received
           </Typography>
-          <MailFailureChip delivery={currentAlert.delivery} />
-        </Box>
+        </Stack>
       </Stack>
-      <DeliveryCounts delivery={currentAlert.delivery} />
-      <FollowUpButtons onSelect={onFollowUp} />
+      {pushWaitingCount > 0 && (
+        <StatusChip tone="warning" label={`${pushWaitingCount.toLocaleString()} not pushed yet`} />
+      )}
+      {pushFailedCount > 0 && (
+        <StatusChip tone="warning" label={`${pushFailedCount.toLocaleString()} failed`} />
+      )}
+      <MailFailureChip delivery={currentAlert.delivery} />
+      {otherAlerts.length > 0 && <AlertLinks alerts={otherAlerts} />}
+      <FollowUpButtons size="small" onSelect={onFollowUp} />
     </Card>
   );
 }
@@ -70,7 +73,7 @@ function AlertLinks({ alerts }) {
   const urgentAlerts = alerts.filter(isUrgentAlert);
   const otherCount = alerts.length - urgentAlerts.length;
   return (
-    <Box sx={{ display: 'flex', flexWrap: 'wrap', justifyContent: 'end', columnGap: 2 }}>
+    <Stack sx={{ '& a': { lineHeight: '24px' } }}>
       {urgentAlerts.map((alert) => (
         <Link
           key={alert.id}
@@ -86,31 +89,32 @@ function AlertLinks({ alerts }) {
           {formatCount(otherCount, 'more active alert')}
         </Link>
       )}
-    </Box>
+    </Stack>
   );
 }
 
-export function ActiveAlerts({ sx }) {
+/** One line with the most urgent active alert, and links to the others. */
+export function ActiveAlerts() {
   const { data: activeAlerts = [] } = useQuery({
     queryKey: ['/staff/alerts', { status: 'active' }],
     refetchInterval: DELIVERY_POLL_INTERVAL_MS,
   });
   const [dialog, openDialog] = useDialog();
-  const alerts = activeAlerts
+  const [alert, ...otherAlerts] = activeAlerts
     .filter(({ mode }) => mode !== 'test')
     .sort((first, second) => compareAlertPriority(getCurrentAlert(first), getCurrentAlert(second)));
 
   return (
-    <Stack spacing={1} sx={{ ...sx, '&:empty': { display: 'none' } }}>
-      {alerts.slice(0, MAX_CARD_COUNT).map((alert) => (
+    <>
+      {alert && (
         <ActiveAlertCard
           key={alert.id}
           alert={alert}
+          otherAlerts={otherAlerts}
           onFollowUp={(kind) => openDialog(PrefilledFollowUpDialog, { alert, kind })}
         />
-      ))}
-      {alerts.length > MAX_CARD_COUNT && <AlertLinks alerts={alerts.slice(MAX_CARD_COUNT)} />}
+      )}
       {dialog}
-    </Stack>
+    </>
   );
 }

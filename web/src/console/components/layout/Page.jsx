@@ -69,10 +69,10 @@ function StatusIndicators() {
 export function Page({ title, actions, backTo, isFullHeight = false, children }) {
   return (
     <Stack
-      spacing={{ xs: 1.5, sm: 2 }}
+      spacing={isFullHeight ? 1.5 : { xs: 1.5, sm: 2 }}
       sx={[
         { px: { xs: 1.5, sm: 3 }, py: { xs: 1.5, sm: 2.5 } },
-        isFullHeight && { flex: { lg: '1 1 0' }, minHeight: { lg: 420 } },
+        isFullHeight && { flex: { lg: '1 1 0' }, minHeight: { lg: 420 }, py: { sm: 1.5 } },
       ]}>
       <DocumentTitle pageTitle={title} />
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
