@@ -1,29 +1,30 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
 import { randomUUID } from 'node:crypto';
 
 import { startBackgroundWork } from './background.js';
-import { createMetricsApp } from './channels/status/metrics.js';
+import { createMetricsRegistry } from './channels/status/metrics.js';
 import { createDeviceLoaders } from './devices/authentication.js';
 import { createHelpRequestLoaders } from './helpRequests/views.js';
 import { createVersionedCache } from './infrastructure/cache.js';
-import { ConfigError } from './infrastructure/config.js';
 import { migrateDatabase } from './infrastructure/database/migrations.js';
 import { createPool } from './infrastructure/database/pool.js';
+import { listenOnPort } from './infrastructure/http/connections.js';
 import { createApp } from './infrastructure/http/createApp.js';
+import { exposeMetrics } from './infrastructure/http/metricsServer.js';
 import { createJobQueue } from './infrastructure/jobs/jobQueue.js';
 import { createHub } from './infrastructure/realtime/hub.js';
 import { registerRoutes } from './routes.js';
 import { startSockets } from './sockets.js';
 
-// Every phone reconnects at once after an outage. The kernel caps this at net.core.somaxconn.
-const LISTEN_BACKLOG = 65_535;
+const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 100;
 
 /** Migrates the database, and creates the object that every service takes as its first argument. */
 export async function createContext({ config, services, logger }) {
-  const { databaseUrl } = config;
+  const { databaseUrl, poolSize } = config;
   await migrateDatabase(databaseUrl);
-  const pool = createPool(databaseUrl, logger);
-  const priorityPool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, poolSize);
+  const priorityPool = createPool(databaseUrl, logger, poolSize);
   return {
     ...services,
     config,
@@ -45,14 +46,6 @@ export async function closeContext({ jobs, pool, priorityPool }) {
   await Promise.all([pool.end(), priorityPool.end()]);
 }
 
-function listenOnPort(app, host, port, settingName) {
-  return app.listen({ host, port, backlog: LISTEN_BACKLOG }).catch((error) => {
-    throw error.code === 'EADDRINUSE'
-      ? new ConfigError(`Port ${port} is in use: set ${settingName} to a free port.`)
-      : error;
-  });
-}
-
 /** Creates the server on `services`: `{clock, mailer, pushGateway, secondFactor}`. */
 export async function createServer({ config, services }) {
   const app = createApp(config);
@@ -60,25 +53,29 @@ export async function createServer({ config, services }) {
   // When every phone opens at once, their queries queue on `context.pool`. Urgent work avoids that
   // queue through `priorityContext`, which only the wiring files hand out.
   const priorityContext = { ...context, pool: context.priorityPool };
-  const metricsApp = config.metricsPort === undefined ? null : createMetricsApp(app, context);
+  const metrics = config.metricsPort === undefined ? null : createMetricsRegistry(app, context);
   const socketServer = startSockets(app.server, { context, priorityContext });
   const backgroundWork = await startBackgroundWork(priorityContext);
+  let metricsServer = null;
 
   /** Resolves to the server's address. A plugin added to `app` before this applies to every route. */
   async function startListening() {
     registerRoutes(app, { context, priorityContext });
-    if (metricsApp) {
-      await listenOnPort(metricsApp, config.metricsHost, config.metricsPort, 'METRICS_PORT');
-    }
+    metricsServer = metrics && (await exposeMetrics(config, metrics));
     return listenOnPort(app, config.host, config.port, 'PORT');
   }
 
-  /** Finishes the requests and jobs in progress, and then releases everything. */
-  async function stopServer() {
+  /**
+   * Finishes the requests and jobs in progress, and then releases everything. A request that is
+   * unanswered after `drainTimeoutMs` loses its connection, and its client retries.
+   */
+  async function stopServer({ drainTimeoutMs = DRAIN_TIMEOUT_MS } = {}) {
+    const timeoutTimer = setTimeout(() => app.server.closeAllConnections(), drainTimeoutMs);
     // A connection whose request ends after close() would stay open for its keep-alive timeout.
     const timer = setInterval(() => app.server.closeIdleConnections(), DRAIN_INTERVAL_MS);
-    await Promise.all([socketServer.stop(), app.close(), metricsApp?.close()]);
+    await Promise.all([socketServer.stop(), app.close(), metricsServer?.close()]);
     clearInterval(timer);
+    clearTimeout(timeoutTimer);
     await backgroundWork.stop();
     await closeContext(context);
   }

@@ -32,6 +32,8 @@ import {
 import { ApiError } from './infrastructure/errors.js';
 import { getBearerToken } from './infrastructure/http/access.js';
 import { registerPageRoutes } from './infrastructure/http/pages.js';
+import { limitClientRoutes } from './infrastructure/limits/clientLimit.js';
+import { limitUnfinishedUploads } from './infrastructure/limits/uploadLimit.js';
 import { registerMapImportRoutes } from './maps/imports/routes.js';
 import { registerMapPointRoutes } from './maps/points/routes.js';
 import { registerTileRoutes } from './maps/tiles/routes.js';
@@ -124,6 +126,8 @@ function enforceAccess(app, context) {
 
 export function registerRoutes(app, { context, priorityContext }) {
   enforceAccess(app, priorityContext);
+  limitClientRoutes(app);
+  limitUnfinishedUploads(app);
   for (const registerGroup of PRIORITY_ROUTES) {
     app.register(async (scope) => registerGroup(scope, priorityContext));
   }

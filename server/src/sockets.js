@@ -5,6 +5,7 @@ import { ApiError, createUnauthorizedError } from './infrastructure/errors.js';
 import { PRESENCE_TOPIC } from './infrastructure/presence/service.js';
 import { startSocketServer } from './infrastructure/realtime/socketServer.js';
 import {
+  getDeviceTopic,
   getSessionTopic,
   getWatcherTopic,
   listDeviceTopics,
@@ -26,12 +27,13 @@ async function connectDevice(context, query) {
   if (device.id !== query.get('deviceId')) {
     throw createUnauthorizedError();
   }
-  return { device, topics: listDeviceTopics(device) };
+  return { device, ownerTopic: getDeviceTopic(device.id), topics: listDeviceTopics(device) };
 }
 
 async function connectWatcher(context, token) {
   const { id } = await requireOpenWalk(context, token);
   return {
+    ownerTopic: getWatcherTopic(id),
     topics: [getWatcherTopic(id), PRESENCE_TOPIC],
     presenceTopic: getWatcherTopic(id),
     onPresenceChange: () => publishWatcherPresence(context, id),
@@ -50,7 +52,8 @@ async function connectStaff(context, headers) {
 
 /**
  * Resolves to the connection that an upgrade request's credentials allow: its `topics`, its owner
- * and an optional `onPresenceChange`, which runs when it opens or closes.
+ * and an optional `onPresenceChange`, which runs when it opens or closes. A client without an
+ * account has an `ownerTopic`, by which its sockets and frames are limited.
  */
 function authenticateUpgrade({ context, priorityContext }, { url, headers }) {
   const [path, queryString] = url.split('?');

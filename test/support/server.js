@@ -99,9 +99,9 @@ export async function startTestServer({
     await waitUntil(() => pollJobs(rows[0].now));
   }
 
-  async function stopServer() {
+  async function stopServer(options) {
     databaseProxy?.restoreConnections();
-    await server.stop();
+    await server.stop(options);
     await databaseProxy?.stop();
     await Promise.all([smtpReceiver.stop(), releaseVersion ? database.drop() : database.recycle()]);
   }

@@ -25,11 +25,11 @@ export async function findFreePort() {
   return port;
 }
 
-/** Runs the production entry point. `environment` needs DATABASE_URL and SMTP_URL. */
+/** Runs the production entry point, by default as one process. `environment` needs DATABASE_URL and SMTP_URL. */
 export async function startServerProcess(environment, { nodeArguments = [] } = {}) {
   const port = environment.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const settings = { PORT: port, PUBLIC_URL: url, ...environment };
+  const settings = { PORT: port, PUBLIC_URL: url, WORKER_COUNT: 1, ...environment };
   const child = spawn(process.execPath, [...nodeArguments, 'server/index.js'], {
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
@@ -40,7 +40,8 @@ export async function startServerProcess(environment, { nodeArguments = [] } = {
     stream.on('data', (chunk) => (output += chunk));
   }
 
-  await waitUntil(() => output.includes(`listening at ${url}`) || child.exitCode !== null);
+  const readyText = settings.WORKER_COUNT === 1 ? `listening at ${url}` : 'workers are ready';
+  await waitUntil(() => output.includes(readyText) || child.exitCode !== null);
   if (child.exitCode !== null) {
     throw new Error(`server/index.js exited with code ${child.exitCode}: ${output}`);
   }

@@ -15,24 +15,40 @@ import { getTipPhoto, getTips } from '../tips/service.js';
 import { listPoints } from '../walks/queries.js';
 import { disconnectWatchers, getDeviceWalks } from '../walks/walkerService.js';
 
-/** Loads photos, points and messages one record at a time, so that they do not fill the pool. */
+async function* addTipPhotos(database, tips) {
+  for (const tip of tips) {
+    const jpeg = tip.hasPhoto ? await getTipPhoto(database, tip.id) : null;
+    yield { ...tip, photoJpegBase64: jpeg && jpeg.toString('base64') };
+  }
+}
+
+async function* addWalkPaths(database, walks) {
+  for (const walk of walks) {
+    yield { ...walk, points: await listPoints(database, walk.id) };
+  }
+}
+
+async function* addHelpHistories(database, device, helpRequests) {
+  for (const helpRequest of helpRequests) {
+    yield {
+      ...helpRequest,
+      messages: await getMessages(database, { device }, helpRequest.conversationId),
+      points: await listTrailPoints(database, helpRequest.id),
+      places: await listPlaces(database, helpRequest.id),
+    };
+  }
+}
+
+/** Resolves to an object for sendJsonStream, so that memory holds one record's photo or path at a time. */
 export async function exportDeviceData(context, device) {
   const { pool, clock } = context;
-  const tips = await getTips(pool, { deviceId: device.id });
-  for (const tip of tips) {
-    const jpeg = tip.hasPhoto ? await getTipPhoto(pool, tip.id) : null;
-    tip.photoJpegBase64 = jpeg && jpeg.toString('base64');
-  }
-  const walks = await getDeviceWalks(context, device.id);
-  for (const walk of walks) {
-    walk.points = await listPoints(pool, walk.id);
-  }
-  const helpRequests = await getDeviceHelpRequests(context, device.id);
-  for (const helpRequest of helpRequests) {
-    helpRequest.messages = await getMessages(pool, { device }, helpRequest.conversationId);
-    helpRequest.points = await listTrailPoints(pool, helpRequest.id);
-    helpRequest.places = await listPlaces(pool, helpRequest.id);
-  }
+  const tips = addTipPhotos(pool, await getTips(pool, { deviceId: device.id }));
+  const walks = addWalkPaths(pool, await getDeviceWalks(context, device.id));
+  const helpRequests = addHelpHistories(
+    pool,
+    device,
+    await getDeviceHelpRequests(context, device.id)
+  );
   const chatId = await findChatId(pool, device.id);
   return {
     exportedAt: clock.getCurrentTime(),

@@ -4,11 +4,12 @@ import { deleteDeviceData, exportDeviceData } from './personalData.js';
 import { findDeviceProfile } from './queries.js';
 import { changeDevice, registerDevice } from './service.js';
 import { DEVICE, PUBLIC } from '../infrastructure/http/access.js';
-import { createProcessRateLimit } from '../infrastructure/rateLimits.js';
+import { sendJsonStream } from '../infrastructure/http/jsonStream.js';
+import { createServerRateLimit } from '../infrastructure/rateLimits.js';
 
 export function registerDeviceRoutes(app, context) {
   const attemptCount = context.config.registrationLimit;
-  const addressLimit = createProcessRateLimit({ attemptCount, windowS: 600 });
+  const addressLimit = createServerRateLimit({ name: 'registrations', attemptCount, windowS: 600 });
 
   app.post('/device', PUBLIC, async ({ body, ip }, reply) => {
     const profile = deviceSchema.parse(body);
@@ -30,5 +31,7 @@ export function registerDeviceRoutes(app, context) {
     return reply.code(204).send();
   });
 
-  app.get('/device/export', DEVICE, ({ device }) => exportDeviceData(context, device));
+  app.get('/device/export', DEVICE, async ({ device }, reply) =>
+    sendJsonStream(reply, await exportDeviceData(context, device))
+  );
 }

@@ -3,7 +3,8 @@ import { LRUCache } from 'lru-cache';
 import { createBatchLoader } from './database/batchLoader.js';
 import { runQuery } from './database/pool.js';
 import { queryRows } from './database/rows.js';
-import { createUnavailableError } from './errors.js';
+import { createBusyError, createUnavailableError } from './errors.js';
+import { createFairQueue } from './limits/fairQueue.js';
 import { publishFrame } from './realtime/events.js';
 import { DEVICES_TOPIC, STAFF_TOPIC } from './realtime/topics.js';
 
@@ -20,7 +21,9 @@ function joinVersions(versions, resources) {
  * in a query that concurrent reads share. It does not depend on the event listener.
  */
 export function createVersionedCache(pool, clock) {
-  const entries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
+  const serverEntries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
+  const clientEntries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
+  const missQueue = createFairQueue({ concurrency: 2, maxClientSize: 100, maxSize: 500 });
   let lastRead = { versions: {}, time: null };
 
   const loadVersions = createBatchLoader('key', async ([key]) => {
@@ -33,8 +36,13 @@ export function createVersionedCache(pool, clock) {
   /**
    * Resolves to `computeValue()`, which runs once for each `key` and version of `resources`, which
    * is one name or a list of names.
+   *
+   * If a client chooses `key`, pass a `clientKey` that identifies it. Its misses then take turns with
+   * those of other clients, or get a 429, and its values evict none that the server itself needs.
+   * Such a `computeValue` must not load another value with a `clientKey`.
    */
-  async function loadValue(resources, key, computeValue) {
+  async function loadValue(resources, key, computeValue, { clientKey } = {}) {
+    const entries = clientKey ? clientEntries : serverEntries;
     const { versions } = await loadVersions('all');
     const version = joinVersions(versions, resources);
     const entryKey = `${resources} ${key}`;
@@ -42,10 +50,13 @@ export function createVersionedCache(pool, clock) {
     if (entry?.version === version) {
       return entry.promise;
     }
-    const promise = computeValue();
+    // Refused before it takes an entry, which would evict another.
+    if (clientKey && missQueue.isFull(clientKey)) {
+      throw createBusyError();
+    }
+    const promise = clientKey ? missQueue.runTask(clientKey, computeValue) : computeValue();
     entries.set(entryKey, { version, promise }, { size: 1 });
-    // Any client can create a response entry by varying the URL, so those count by their `body`
-    // size. The other values count as 1 byte, and `max` bounds them.
+    // A response counts by its `body` size. The other values count as 1 byte, and `max` bounds them.
     promise.then(
       (value) => {
         const size = value.body?.length ?? 1;
@@ -65,7 +76,8 @@ export function createVersionedCache(pool, clock) {
     return {
       staleSince: time,
       async loadValue(resources, key) {
-        const entry = entries.get(`${resources} ${key}`);
+        const entryKey = `${resources} ${key}`;
+        const entry = serverEntries.get(entryKey) ?? clientEntries.get(entryKey);
         if (!entry?.isResolved || entry.version !== joinVersions(versions, resources)) {
           throw createUnavailableError();
         }

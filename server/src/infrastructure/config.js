@@ -1,4 +1,10 @@
+import { availableParallelism } from 'node:os';
 import * as z from 'zod';
+
+// With these, two servers fit PostgreSQL's default of 100 connections.
+const MAX_DEFAULT_WORKER_COUNT = 4;
+const WORKER_POOL_SIZE = 5;
+const SINGLE_PROCESS_POOL_SIZE = 8;
 
 function createUrlSchema(protocol, example) {
   return z.url({ protocol, error: `expected a URL such as ${example}` });
@@ -24,6 +30,12 @@ const environmentSchema = z.object({
   IOS_BUNDLE_ID: z.string().default('edu.quadlight.app'),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
+  WORKER_COUNT: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(64)
+    .default(Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT)),
   TRUSTED_PROXIES: z.string().default('loopback'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
@@ -53,6 +65,8 @@ export function parseConfig(environment) {
     iosBundleId: settings.IOS_BUNDLE_ID,
     host: settings.HOST,
     port: settings.PORT,
+    workerCount: settings.WORKER_COUNT,
+    poolSize: settings.WORKER_COUNT > 1 ? WORKER_POOL_SIZE : SINGLE_PROCESS_POOL_SIZE,
     trustedProxies: settings.TRUSTED_PROXIES,
     metricsHost: settings.METRICS_HOST,
     metricsPort: settings.METRICS_PORT,

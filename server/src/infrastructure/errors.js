@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@quadlight/common/time.js';
+import { randomInt } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 /** An expected refusal. `details` are added to the `{code, message}` response body. */
@@ -60,4 +62,9 @@ export function createRateLimitError(retryAfterMs) {
   return new ApiError(429, 'rate_limit', `Rate limit exceeded; retry in ${retryAfterMs} ms`, {
     retryAfterMs,
   });
+}
+
+/** Refuses work whose queue is full. The random delay keeps the retries from arriving together. */
+export function createBusyError() {
+  return createRateLimitError(randomInt(SECOND_MS, 3 * SECOND_MS));
 }

@@ -1,4 +1,10 @@
-import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import cluster from 'node:cluster';
+import {
+  RateLimiterCluster,
+  RateLimiterMemory,
+  RateLimiterPostgres,
+  RateLimiterRes,
+} from 'rate-limiter-flexible';
 
 import { throwDatabaseError } from './database/pool.js';
 import { createRateLimitError } from './errors.js';
@@ -6,10 +12,10 @@ import { hashToken } from './tokens.js';
 
 function wrapLimiter(limiter) {
   return {
-    /** Counts one attempt for `key`, and throws a 429 past the limit. */
-    async consumeAttempt(key) {
+    /** Counts an attempt for `key`, `weight` times, and throws a 429 past the limit. */
+    async consumeAttempt(key, weight = 1) {
       try {
-        await limiter.consume(hashToken(key));
+        await limiter.consume(hashToken(key), weight);
       } catch (rejection) {
         if (rejection instanceof RateLimiterRes) {
           throw createRateLimitError(rejection.msBeforeNext);
@@ -26,12 +32,18 @@ export function createProcessRateLimit({ attemptCount, windowS }) {
   return wrapLimiter(new RateLimiterMemory({ points: attemptCount, duration: windowS }));
 }
 
-/** Creates a limit, far above real use, that keeps one device from filling the database. */
-export function createDeviceWriteLimit() {
-  return createProcessRateLimit({ attemptCount: 1000, windowS: 3600 });
+/** Creates a limit that one server's workers share, in the memory of their primary process. */
+export function createServerRateLimit({ name, attemptCount, windowS }) {
+  const RateLimiter = cluster.isWorker ? RateLimiterCluster : RateLimiterMemory;
+  return wrapLimiter(new RateLimiter({ keyPrefix: name, points: attemptCount, duration: windowS }));
 }
 
-/** Creates a limit that all server processes share. */
+/** Creates a limit, far above real use, that keeps one device from filling the database. */
+export function createDeviceWriteLimit(name) {
+  return createServerRateLimit({ name, attemptCount: 1000, windowS: 3600 });
+}
+
+/** Creates a limit that all servers share, in the database. */
 export function createSharedRateLimit(pool, { name, attemptCount, windowS }) {
   return wrapLimiter(
     new RateLimiterPostgres({

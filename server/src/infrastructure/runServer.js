@@ -1,4 +1,18 @@
+import cluster from 'node:cluster';
+import { inspect } from 'node:util';
+
 import { ConfigError } from './config.js';
+
+function exitWithError(error) {
+  const failureMessage = error instanceof ConfigError ? error.message : inspect(error);
+  if (cluster.isWorker) {
+    // The primary process prints it, once for all the workers.
+    process.send({ failureMessage }, () => process.exit(1));
+  } else {
+    console.error(failureMessage);
+    process.exit(1);
+  }
+}
 
 /** Runs the server that `startServer()` resolves to, until SIGINT or SIGTERM drains it. */
 export async function runServer(startServer) {
@@ -6,12 +20,12 @@ export async function runServer(startServer) {
     const server = await startServer();
     await new Promise((resolve) => {
       process.once('SIGINT', resolve);
-      process.once('SIGTERM', resolve);
+      // A worker can get SIGTERM twice: from the supervisor and from the primary process.
+      process.on('SIGTERM', resolve);
     });
     await server.stop();
     process.exit(0);
   } catch (error) {
-    console.error(error instanceof ConfigError ? error.message : error);
-    process.exit(1);
+    exitWithError(error);
   }
 }

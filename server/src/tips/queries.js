@@ -50,13 +50,15 @@ export function listTips(database, filters, page) {
   return queryPage(database, { sql, parameters, timeColumn: 'created_at', page });
 }
 
-export async function countPhotosSince(database, startTime) {
-  const { photoCount } = await queryRow(
+/** No photo counts as more than `maxSizeBytes`. */
+export async function sumPhotoSizesSince(database, startTime, maxSizeBytes) {
+  const { sizeBytes } = await queryRow(
     database,
-    'SELECT count(*)::int AS photo_count FROM tips WHERE has_photo AND created_at > $1',
-    [startTime]
+    `SELECT coalesce(sum(least(octet_length(jpeg), $2)), 0)::float8 AS size_bytes
+     FROM tips JOIN tip_photos ON tip_id = id WHERE has_photo AND created_at > $1`,
+    [startTime, maxSizeBytes]
   );
-  return photoCount;
+  return sizeBytes;
 }
 
 export function insertTipPhoto(database, photo) {

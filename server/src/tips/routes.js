@@ -9,6 +9,7 @@ import {
 import { tipSchema } from '@quadlight/common/schemas/tips.js';
 import * as z from 'zod';
 
+import { createPhotoQuota } from './photoQuota.js';
 import {
   acknowledgeTip,
   addTipNote,
@@ -26,7 +27,7 @@ import { DEVICE, getBearerToken, PUBLIC, STAFF } from '../infrastructure/http/ac
 import { readMultipartForm } from '../infrastructure/http/multipart.js';
 import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCreation } from '../infrastructure/http/responses.js';
-import { createDeviceWriteLimit, createProcessRateLimit } from '../infrastructure/rateLimits.js';
+import { createDeviceWriteLimit, createServerRateLimit } from '../infrastructure/rateLimits.js';
 
 const formNumberSchema = z
   .string()
@@ -57,11 +58,13 @@ const filterSchema = statusSchema
 
 export function registerTipRoutes(app, context) {
   const { pool, config } = context;
-  const addressLimit = createProcessRateLimit({
+  const addressLimit = createServerRateLimit({
+    name: 'anonymousTips',
     attemptCount: config.anonymousTipLimit,
     windowS: 600,
   });
-  const deviceLimit = createDeviceWriteLimit();
+  const deviceLimit = createDeviceWriteLimit('tips');
+  const acceptPhoto = createPhotoQuota(context);
 
   async function getSenderId(request, tip) {
     if (tip.anonymous) {
@@ -77,8 +80,12 @@ export function registerTipRoutes(app, context) {
     const form = await readMultipartForm(request, { maxFileSizeBytes: PHOTO_MAX_SIZE_BYTES });
     const tip = tipFormSchema.parse(form.fields);
     const deviceId = await getSenderId(request, tip);
-    const photoBytes = form.file?.bytes;
-    return sendCreation(reply, await submitTip(context, { ...tip, deviceId, photoBytes }));
+    const jpeg = form.file && (await acceptPhoto(form.file.bytes, request.ip));
+    const isPhotoOmitted = jpeg === null;
+    return sendCreation(
+      reply,
+      await submitTip(context, { ...tip, deviceId, jpeg, isPhotoOmitted })
+    );
   });
 
   app.get('/tips/mine', DEVICE, ({ device, query }) =>

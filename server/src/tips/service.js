@@ -1,9 +1,6 @@
 import { correctPhoneTime } from '@quadlight/common/serverClock.js';
-import { addDuration, DAY_MS } from '@quadlight/common/time.js';
 
-import { sanitizePhoto } from './photos.js';
 import {
-  countPhotosSince,
   findTip,
   findTipPhoto,
   insertTip,
@@ -55,10 +52,6 @@ function publishTip(client, { id, status, deviceId }) {
   return publishFrame(client, listRecordTopics(deviceId), frame);
 }
 
-async function hasPhotoQuota({ pool, config }, now) {
-  return (await countPhotosSince(pool, addDuration(now, -DAY_MS))) < config.dailyPhotoQuota;
-}
-
 async function insertWithUniqueCode(client, fields) {
   const tip = await insertTip(client, { ...fields, refCode: createReadableCode(REF_CODE_LENGTH) });
   return tip ?? insertWithUniqueCode(client, fields);
@@ -74,11 +67,9 @@ function toConfirmation({ id, refCode, isPhotoOmitted }) {
   return { id, refCode, isPhotoOmitted };
 }
 
-/** `deviceId` is null for an anonymous tip. */
-export async function submitTip(context, { deviceId, photoBytes, writtenAt, sentAt, ...fields }) {
+/** `deviceId` is null for an anonymous tip. The optional `jpeg` comes from sanitizePhoto. */
+export async function submitTip(context, { deviceId, jpeg, writtenAt, sentAt, ...fields }) {
   const now = context.clock.getCurrentTime();
-  const isPhotoAccepted = photoBytes !== undefined && (await hasPhotoQuota(context, now));
-  const jpeg = isPhotoAccepted ? await sanitizePhoto(photoBytes) : null;
 
   return runTransaction(context.pool, async (client) => {
     await lockKey(client, `tip:${fields.id}`);
@@ -94,8 +85,7 @@ export async function submitTip(context, { deviceId, photoBytes, writtenAt, sent
       campusId,
       deviceId,
       alertId: await findOriginalAlertId(client, fields.alertId),
-      hasPhoto: isPhotoAccepted,
-      isPhotoOmitted: photoBytes !== undefined && !isPhotoAccepted,
+      hasPhoto: Boolean(jpeg),
       needsEscalation: !(await isConsoleConnected(context, client)),
       alarmedAt: (await isAlarmingText(client, fields.description)) ? now : null,
       writtenAt: writtenAt ? correctPhoneTime(writtenAt, { sentAt, now }) : now,

@@ -1,4 +1,5 @@
 import { queryPage } from '../infrastructure/database/paging.js';
+import { runQuery } from '../infrastructure/database/pool.js';
 import {
   findRow,
   insertRow,
@@ -75,6 +76,23 @@ export function insertPoints(database, walkId, points) {
      )
      SELECT * FROM inserted ORDER BY recorded_at`,
     [walkId, JSON.stringify(points)]
+  );
+}
+
+/** Deletes every second point of a path that exceeds `maxCount`, except the newest `keptCount`. */
+export function downsamplePath(database, walkId, { maxCount, keptCount }) {
+  return runQuery(
+    database,
+    `WITH numbered AS (
+       SELECT recorded_at, row_number() OVER (ORDER BY recorded_at) AS point_number,
+         count(*) OVER () AS point_count
+       FROM walk_points WHERE walk_id = $1
+     )
+     DELETE FROM walk_points WHERE walk_id = $1 AND recorded_at = ANY(ARRAY(
+       SELECT recorded_at FROM numbered
+       WHERE point_count > $2 AND point_number <= point_count - $3 AND point_number % 2 = 0
+     ))`,
+    [walkId, maxCount, keptCount]
   );
 }
 

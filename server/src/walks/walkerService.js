@@ -1,4 +1,4 @@
-import { POINTS_PER_BATCH } from '@quadlight/common/limits.js';
+import { POINTS_PER_BATCH, TRAIL_MAX_POINT_COUNT } from '@quadlight/common/limits.js';
 import { getLocalCampusId, getProximity } from '@quadlight/common/proximity.js';
 import { correctPhoneTime } from '@quadlight/common/serverClock.js';
 import { addDuration } from '@quadlight/common/time.js';
@@ -17,6 +17,7 @@ import {
 import { max as getLatestTime } from 'date-fns/max';
 
 import {
+  downsamplePath,
   findWalk,
   insertPoints,
   insertWalk,
@@ -101,6 +102,18 @@ export async function startWalk(context, device, id, { lat, lng, accuracyM, ...t
   });
 }
 
+/** Resolves to the points that were new, oldest first. A long path loses detail, never its ends. */
+async function storePoints(client, walkId, points) {
+  const [insertedPoints] = await Promise.all([
+    insertPoints(client, walkId, points),
+    downsamplePath(client, walkId, {
+      maxCount: TRAIL_MAX_POINT_COUNT,
+      keptCount: SPEED_POINT_COUNT,
+    }),
+  ]);
+  return insertedPoints;
+}
+
 function getLastPointTime({ lastPointAt }, newestPoint, { sentAt, now }) {
   const pointTime = correctPhoneTime(newestPoint.recordedAt, { sentAt, now });
   return getLatestTime([pointTime, lastPointAt ?? pointTime]);
@@ -119,7 +132,7 @@ export async function addWalkPoints(context, device, id, { points, sentAt }) {
       throw createWalkStateError(walk);
     }
     const recentPoints = await listPoints(client, id, SPEED_POINT_COUNT);
-    const insertedPoints = await insertPoints(client, id, points);
+    const insertedPoints = await storePoints(client, id, points);
     // A point older than `pathEndTime` is stored, but changes neither the position nor the state.
     const pathEndTime = recentPoints.at(-1)?.recordedAt ?? -Infinity;
     const appendedPoints = insertedPoints.filter((point) => point.recordedAt > pathEndTime);
@@ -166,7 +179,7 @@ export function completeWalkPath({ pool, clock }, device, id, { points, sentAt }
     if (isWalkOpen(walk) || !walk.startedAt) {
       throw createWalkStateError(walk);
     }
-    const newestPoint = (await insertPoints(client, id, points)).at(-1);
+    const newestPoint = (await storePoints(client, id, points)).at(-1);
     if (!newestPoint) {
       return saveWalk(client, storedWalk, walk, now);
     }

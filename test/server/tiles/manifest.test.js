@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 
 import { locatePixel } from './tileImages.js';
 import { MAX_TILES_PER_ZOOM } from '../../../server/src/maps/tiles/rendering/listCampusTiles.js';
+import { createTileService } from '../../../server/src/maps/tiles/service.js';
 import { startTestServer } from '../../support/server.js';
 import {
   createBoxGeometry,
@@ -79,4 +80,19 @@ test('a new AED, which tiles do not show, keeps the version', async () => {
 
 test('the manifest of an unknown campus is refused', async () => {
   assert.equal((await fetchManifest({ id: 'west' })).code, 'unknown_campus');
+});
+
+test("a manifest's tile is drawn although other tiles from its address fill the queue", async (context) => {
+  await (await createCampusMap(server)).importFeatures([LIBRARY]);
+  const { loadTile, stop } = createTileService(server.context);
+  context.after(stop);
+  const otherTiles = Array.from({ length: 201 }, (_, x) => ({ z: 19, x, y: 0 }));
+  const tiles = [...otherTiles, locatePixel(createPosition(0, 0)).tile];
+
+  const results = await Promise.allSettled(tiles.map((tile) => loadTile(tile, '192.0.2.1')));
+
+  assert.deepEqual(
+    results.slice(-2).map(({ reason }) => reason?.code),
+    ['rate_limit', undefined]
+  );
 });

@@ -14,9 +14,10 @@ export function registerAlertPhotoRoutes(app, context) {
 
   app.get('/alert-photos/:id', PUBLIC, async (request, reply) => {
     const id = parsePathId(request);
-    const response = await cache.loadValue('alerts', `photo ${id}`, async () =>
-      addEtag({ body: await getPublicPhoto(pool, id), type: 'image/jpeg' })
-    );
+    const loadPhoto = async () =>
+      addEtag({ body: await getPublicPhoto(pool, id), type: 'image/jpeg' });
+    const clientKey = `${request.ip} photo`;
+    const response = await cache.loadValue('alerts', `photo ${id}`, loadPhoto, { clientKey });
     return sendWithEtag(reply, response);
   });
 

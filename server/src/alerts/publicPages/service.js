@@ -63,12 +63,15 @@ export function findThread({ threads }, alertId) {
 
 /** Resolves to the thread of an alert that is too old for the snapshot, or to null. */
 export async function loadOldThread({ cache, pool }, alertId) {
+  // The 404 is thrown inside the cache, so that an unknown id takes no entry.
+  async function requirePublicThread() {
+    const thread = await requireThread(pool, alertId);
+    return requireRecord(thread.current.mode !== 'test' && thread, 'Alert');
+  }
+
   try {
-    // The 404 is thrown inside the cache, so that an unknown id takes no entry.
-    return await cache.loadValue('alerts', `old thread ${alertId}`, async () => {
-      const thread = await requireThread(pool, alertId);
-      return requireRecord(thread.current.mode !== 'test' && thread, 'Alert');
-    });
+    const options = { clientKey: 'old threads' };
+    return await cache.loadValue('alerts', `old thread ${alertId}`, requirePublicThread, options);
   } catch (error) {
     if (error.code === 'not_found') {
       return null;

@@ -3,10 +3,19 @@ import { groupAlertThreads, selectActiveThreads } from '@quadlight/common/alerts
 import { createAtomFeed } from './atomFeed.js';
 import { createCapDocument, createTestDocument } from './capDocument.js';
 import { createRssFeed } from './rssFeed.js';
-import { listStaleAlerts, requireStaleThread } from '../../alerts/publicPages/service.js';
+import {
+  findThread,
+  listStaleAlerts,
+  loadPublicSnapshot,
+  requireStaleThread,
+} from '../../alerts/publicPages/service.js';
 import { listPublicAlerts, listUnexpiredThreadAlerts } from '../../alerts/queries.js';
 import { requireThread } from '../../alerts/service.js';
-import { requireCampuses, resolveCampusIds } from '../../directory/campuses/service.js';
+import {
+  loadCampuses,
+  requireCampuses,
+  resolveCampusIds,
+} from '../../directory/campuses/service.js';
 import { loadDistrict } from '../../directory/district/service.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { loadCampusAreas } from '../campusAreas.js';
@@ -30,7 +39,8 @@ async function loadFeedAlerts(context, campusIds) {
     const alerts = await listStaleAlerts(context, campusIds);
     return { latestAlerts: alerts, unexpiredThreads: groupAlertThreads(alerts) };
   }
-  return cache.loadValue('alerts', `feed ${campusIds}`, async () => {
+
+  async function queryFeedAlerts() {
     const currentIds = await resolveCampusIds(pool, campusIds);
     await requireCampuses(pool, currentIds, 'campus');
     const alerts = await listUnexpiredThreadAlerts(pool, currentIds, clock.getCurrentTime());
@@ -38,7 +48,14 @@ async function loadFeedAlerts(context, campusIds) {
       latestAlerts: await listPublicAlerts(pool, currentIds, { limit: FEED_ENTRY_COUNT }),
       unexpiredThreads: groupAlertThreads(alerts),
     };
-  });
+  }
+
+  // Requests for invented campuses have their own queue, so they cannot refuse a sign's feed.
+  const campuses = await loadCampuses(context);
+  const areCampusesKnown = campusIds.every((id) => campuses.some((campus) => campus.id === id));
+  const clientKey = areCampusesKnown ? 'known feeds' : 'unknown feeds';
+  const key = `feed ${[...new Set(campusIds)].sort()}`;
+  return cache.loadValue('alerts', key, queryFeedAlerts, { clientKey });
 }
 
 export async function loadAtomFeed(context, campusIds) {
@@ -57,11 +74,19 @@ export async function loadRssFeed(context, campusIds) {
   return createRssFeed(threads, { publisher: await loadPublisher(context), campusIds });
 }
 
-export async function loadCapDocument(context, alertId) {
+/** Requests for old or invented ids have their own queue, so they cannot refuse a recent alert. */
+async function loadCapThread(context, alertId) {
   const { cache, pool } = context;
-  const thread = cache.staleSince
+  const isRecent = Boolean(findThread(await loadPublicSnapshot(context), alertId));
+  return cache.loadValue('alerts', `capThread ${alertId}`, () => requireThread(pool, alertId), {
+    clientKey: isRecent ? 'recent CAP documents' : 'other CAP documents',
+  });
+}
+
+export async function loadCapDocument(context, alertId) {
+  const thread = context.cache.staleSince
     ? await requireStaleThread(context, alertId)
-    : await cache.loadValue('alerts', `capThread ${alertId}`, () => requireThread(pool, alertId));
+    : await loadCapThread(context, alertId);
   const alert = requireRecord(thread.alert.mode === 'test' ? null : thread.alert, 'Alert');
   return createCapDocument(alert, {
     earlierAlerts: thread.alerts.filter(({ sentAt }) => sentAt < alert.sentAt).reverse(),

@@ -1,14 +1,18 @@
-import Fastify from 'fastify';
+import { SECOND_MS } from '@quadlight/common/time.js';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 
 import { findStatus } from './queries.js';
 import { DEVICES_TOPIC, STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
 
+// The primary process fails the whole scrape if a worker takes 5 s.
+const READ_TIMEOUT_MS = 2 * SECOND_MS;
+
 function listGauges({ hub, jobs, pool }) {
   return [
     {
       name: 'quadlight_sockets',
-      help: 'Open sockets of this process',
+      help: 'Open sockets of this server',
       label: 'client',
       readValues: async () => ({
         device: hub.getConnections(DEVICES_TOPIC).size,
@@ -17,14 +21,15 @@ function listGauges({ hub, jobs, pool }) {
     },
     {
       name: 'quadlight_database_pool',
-      help: 'Connections of this process, and requests that wait for one',
+      help: 'Connections of this server, and requests that wait for one',
       label: 'state',
       readValues: async () => ({ open: pool.totalCount, waiting: pool.waitingCount }),
     },
     {
       name: 'quadlight_queued_jobs',
-      help: 'Jobs that wait for a worker, across all processes',
+      help: 'Jobs that wait for a worker, across all servers',
       label: 'queue',
+      aggregator: 'max',
       readValues: async () => ({
         push: await jobs.countQueuedJobs('push'),
         dutyPush: await jobs.countQueuedJobs('dutyPush'),
@@ -36,6 +41,7 @@ function listGauges({ hub, jobs, pool }) {
       name: 'quadlight_channel_failing',
       help: '1 while the last send or probe of a channel failed',
       label: 'channel',
+      aggregator: 'max',
       async readValues() {
         const { isPushFailing, isMailFailing } = await findStatus(pool);
         return { push: Number(isPushFailing), mail: Number(isMailFailing) };
@@ -44,12 +50,23 @@ function listGauges({ hub, jobs, pool }) {
   ];
 }
 
-function createGauge({ name, help, label, readValues }) {
-  const gauge = new Gauge({ name, help, labelNames: [label], registers: [], collect: setValues });
+/** `aggregator` combines the values of a server's workers. */
+function createGauge({ name, help, label, aggregator = 'sum', readValues }) {
+  const gauge = new Gauge({
+    name,
+    help,
+    aggregator,
+    labelNames: [label],
+    registers: [],
+    collect: setValues,
+  });
 
   async function setValues() {
     // During a database outage its gauges are absent, and the scrape still succeeds.
-    const values = await readValues().catch(() => ({}));
+    const values = await Promise.race([
+      readValues().catch(() => ({})),
+      sleep(READ_TIMEOUT_MS, {}, { ref: false }),
+    ]);
     gauge.reset();
     Object.entries(values).forEach(([labelValue, value]) => gauge.labels(labelValue).set(value));
   }
@@ -57,8 +74,8 @@ function createGauge({ name, help, label, readValues }) {
   return gauge;
 }
 
-/** Measures `app`, and returns a separate app that serves /metrics on the private port. */
-export function createMetricsApp(app, context) {
+/** Returns the registry that measures `app` and this process. */
+export function createMetricsRegistry(app, context) {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
   listGauges(context).forEach((definition) => registry.registerMetric(createGauge(definition)));
@@ -74,7 +91,5 @@ export function createMetricsApp(app, context) {
     requestDuration.observe(labels, reply.elapsedTime / 1000);
   });
 
-  return Fastify().get('/metrics', async (request, reply) =>
-    reply.type(registry.contentType).send(await registry.metrics())
-  );
+  return registry;
 }

@@ -6,7 +6,7 @@ import { createEnrollmentCode, enrollDevice, ENROLLMENT_TYPES } from './service.
 import { DEVICE, STAFF } from '../../infrastructure/http/access.js';
 import { addIdField, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCreation } from '../../infrastructure/http/responses.js';
-import { createProcessRateLimit } from '../../infrastructure/rateLimits.js';
+import { createServerRateLimit } from '../../infrastructure/rateLimits.js';
 import { createRecord, deleteRecord } from '../../records/editor.js';
 
 const labelSchema = addIdField(z.object({ label: nameSchema }));
@@ -35,7 +35,7 @@ function registerTypeRoutes(app, context, typeName, staffAccess = {}) {
 
 export function registerEnrollmentRoutes(app, context) {
   const { pool, clock } = context;
-  const codeLimit = createProcessRateLimit({ attemptCount: 10, windowS: 600 });
+  const codeLimit = createServerRateLimit({ name: 'enrollments', attemptCount: 10, windowS: 600 });
 
   registerTypeRoutes(app, context, 'test', STAFF);
   registerTypeRoutes(app, context, 'duty');

@@ -11,7 +11,7 @@ const newRecipientSchema = addIdField(recipientSchema);
 
 export function registerSharingRoutes(app, context) {
   const { pool } = context;
-  const deviceLimit = createDeviceWriteLimit();
+  const deviceLimit = createDeviceWriteLimit('sharing');
 
   app.get('/recipients', DEVICE, ({ device }) => listRecipients(pool, device.id));
 

@@ -23,10 +23,10 @@ export function getConnectionOptions(databaseUrl) {
   };
 }
 
-export function createPool(databaseUrl, logger) {
+export function createPool(databaseUrl, logger, poolSize = 8) {
   const pool = new ValidatingPool({
     ...getConnectionOptions(databaseUrl),
-    max: 8,
+    max: poolSize,
     // Statements that one client starts together, as in Promise.all, share a round trip and run in
     // order.
     pipeline: true,

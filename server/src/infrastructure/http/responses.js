@@ -3,6 +3,9 @@ import { hash } from 'node:crypto';
 
 import { loadWithStaleFallback } from '../staleFallback.js';
 
+// The query parameters that a cached list may depend on. Any other is left out of its cache key.
+const LIST_PARAMETERS = ['campus', 'limit', 'before', 'beforeId', 'hasFootprints'];
+
 /** Answers an idempotent create request: 201 the first time and 200 on a repeat. */
 export function sendCreation(reply, { record, isCreated }) {
   return reply.code(isCreated ? 201 : 200).send(record);
@@ -37,12 +40,17 @@ export function sendPossiblyStale(reply, { value, staleSince }) {
 }
 
 /**
- * Sends `listRecords()`, which runs once for each URL and version of `resource`. Without the
- * database it sends `listStaleRecords(staleContext)`, or by default the URL's last response.
+ * Sends `listRecords()`, which runs once for each query and version of `resource`. Without the
+ * database it sends `listStaleRecords(staleContext)`, or by default the query's last response.
  */
 export async function sendCachedList(context, reply, resource, listRecords, listStaleRecords) {
+  const { routeOptions, query, ip } = reply.request;
+  const names = LIST_PARAMETERS.filter((name) => name in query);
+  const key = `${routeOptions.url} ${JSON.stringify(query, names)}`;
+  // A campus shares one address, so a flood of one kind of query must not refuse the other kinds.
+  const clientKey = `${ip} ${routeOptions.url} ${names}`;
   const loadResponse = ({ cache }) =>
-    cache.loadValue(resource, reply.request.url, () => listRecords().then(serializeWithEtag));
+    cache.loadValue(resource, key, () => listRecords().then(serializeWithEtag), { clientKey });
   const loadStaleResponse = listStaleRecords
     ? (staleContext) => listStaleRecords(staleContext).then(serializeWithEtag)
     : loadResponse;

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { serializeFrame, writeFrame } from './hub.js';
 import { ApiError } from '../errors.js';
 import { toApiError } from '../http/errorHandler.js';
+import { createClientLimit } from '../limits/clientLimit.js';
 
 function parseJson(bytes) {
   try {
@@ -19,12 +20,19 @@ export function createFrameReceiver(context, handlers) {
     type: z.enum(Object.keys(handlers)),
     data: z.looseObject({}).nullish(),
   });
+  const runCall = createClientLimit();
+
+  function callHandler(connection, { type, data }) {
+    const handleCall = () => handlers[type](context, connection, data);
+    const call = { clientId: connection.ownerTopic, operation: type, isWrite: type !== 'ping' };
+    return call.clientId ? runCall(call, handleCall) : handleCall();
+  }
 
   async function handleFrame(connection, bytes) {
     let frame;
     try {
       frame = frameSchema.parse(parseJson(bytes));
-      return await handlers[frame.type](context, connection, frame.data);
+      return await callHandler(connection, frame);
     } catch (error) {
       const id = idSchema.safeParse(frame?.data?.id).data;
       return { type: 'error', data: { ...toApiError(error, context.logger).toJSON(), id } };

@@ -1,8 +1,12 @@
-import { STATUS_CODES } from 'node:http';
 import { WebSocketServer } from 'ws';
 
 import { createFrameReceiver } from './frames.js';
+import { createBusyError } from '../errors.js';
+import { refuseConnection } from '../http/connections.js';
 import { toApiError } from '../http/errorHandler.js';
+
+// A phone that changes networks leaves a dead socket behind each time, for up to a minute.
+export const MAX_SOCKETS_PER_OWNER = 20;
 
 const MAX_FRAME_SIZE_BYTES = 16 * 1024;
 // Longer than the clients' heartbeat interval, so a healthy client is never pinged.
@@ -10,17 +14,6 @@ const LIVENESS_INTERVAL_MS = 22_000;
 const GOING_AWAY = 1001;
 
 function ignoreError() {}
-
-function refuseUpgrade(tcpSocket, apiError) {
-  const body = JSON.stringify(apiError);
-  const head = [
-    `HTTP/1.1 ${apiError.status} ${STATUS_CODES[apiError.status]}`,
-    'Connection: close',
-    'Content-Type: application/json',
-    `Content-Length: ${Buffer.byteLength(body)}`,
-  ];
-  tcpSocket.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => tcpSocket.destroy());
-}
 
 function markAlive() {
   this.idleIntervalCount = 0;
@@ -72,9 +65,12 @@ export function startSocketServer(context, httpServer, { authenticateUpgrade, fr
     tcpSocket.on('error', ignoreError);
     try {
       const connection = await authenticateUpgrade(request);
+      if (hub.getConnections(connection.ownerTopic).size >= MAX_SOCKETS_PER_OWNER) {
+        throw createBusyError();
+      }
       server.handleUpgrade(request, tcpSocket, head, (socket) => acceptSocket(socket, connection));
     } catch (error) {
-      refuseUpgrade(tcpSocket, toApiError(error, logger));
+      refuseConnection(tcpSocket, toApiError(error, logger));
     }
   });
 

@@ -20,9 +20,9 @@ export function registerTileRoutes(app, context) {
   const tileService = createTileService(context);
   app.addHook('onClose', tileService.stop);
 
-  app.get('/tiles/:z/:x/:y.png', PUBLIC, async ({ params }, reply) => {
+  app.get('/tiles/:z/:x/:y.png', PUBLIC, async ({ params, ip }, reply) => {
     const tile = requireRecord(tileSchema.safeParse(params).data, 'Tile');
-    return sendWithEtag(reply, await tileService.loadTile(tile));
+    return sendWithEtag(reply, await tileService.loadTile(tile, ip));
   });
 
   app.get('/tiles/manifest', PUBLIC, async ({ query }, reply) => {

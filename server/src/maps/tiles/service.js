@@ -5,8 +5,9 @@ import { setImmediate as yieldEventLoop } from 'node:timers/promises';
 
 import { listFeatureLines } from './queries.js';
 import { loadCampuses } from '../../directory/campuses/service.js';
-import { createUnknownCampusError } from '../../infrastructure/errors.js';
+import { createBusyError, createUnknownCampusError } from '../../infrastructure/errors.js';
 import { addEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
+import { createFairQueue } from '../../infrastructure/limits/fairQueue.js';
 import { createThreadPool } from '../../infrastructure/threadPool.js';
 
 // Increase this when the drawing changes, so that phones replace their stored tiles.
@@ -14,6 +15,7 @@ const STYLE_VERSION = 1;
 const LINES_PER_BATCH = 500;
 
 const CACHE_MAX_SIZE_BYTES = 128 * 1024 * 1024;
+const CACHE_MAX_ENTRY_COUNT = 20_000;
 
 async function createSnapshot(pool) {
   const lines = await listFeatureLines(pool);
@@ -47,19 +49,45 @@ export function createTileService(context) {
     taskTimeoutMs: MINUTE_MS,
     idleTimeoutMs: HOUR_MS,
   });
+  // Two tasks for each thread, so that none waits for its next one.
+  const renderQueue = createFairQueue({
+    concurrency: 4,
+    clientConcurrency: 4,
+    maxClientSize: 200,
+    maxSize: 1000,
+  });
 
   // Concurrent fetches of one key share one task.
   const responses = new LRUCache({
+    max: CACHE_MAX_ENTRY_COUNT,
     maxSize: CACHE_MAX_SIZE_BYTES,
     sizeCalculation: (response) => response.body.length,
     ignoreFetchAbort: true,
     fetchMethod: (key, staleResponse, options) => options.context.createResponse(),
   });
 
-  async function loadTile(tile) {
+  async function isInManifest({ z, x, y }) {
+    const campuses = await loadCampuses(context);
+    const manifests = await Promise.all(campuses.map(({ id }) => loadManifest(id)));
+    return manifests.some(({ tileKeys }) => tileKeys.has([z, x, y].join()));
+  }
+
+  /** A campus has a bounded number of tiles, so they are drawn even when other tiles fill the queue. */
+  async function queueRendering(snapshot, tile, address) {
+    const renderTile = () => threadPool.runTask('renderSnapshotTile', { snapshot, tile });
+    if (!renderQueue.isFull(address)) {
+      return renderQueue.runTask(address, renderTile);
+    }
+    if (await isInManifest(tile)) {
+      return renderQueue.runPriorityTask(renderTile);
+    }
+    throw createBusyError();
+  }
+
+  async function loadTile(tile, address) {
     const snapshot = await loadSnapshot(context);
     const createResponse = async () => {
-      const body = await threadPool.runTask('renderSnapshotTile', { snapshot, tile });
+      const body = await queueRendering(snapshot, tile, address);
       return addEtag({ body, type: 'image/png' });
     };
     const key = [snapshot.version, 'tile', tile.z, tile.x, tile.y].join(' ');
@@ -74,7 +102,8 @@ export function createTileService(context) {
     const snapshot = await loadSnapshot(context);
     const createResponse = async () => {
       const tiles = await threadPool.runTask('listSnapshotTiles', { snapshot, campus });
-      return serializeWithEtag({ version: snapshot.version, tiles });
+      const tileKeys = new Set(tiles.map((tile) => tile.join()));
+      return { ...serializeWithEtag({ version: snapshot.version, tiles }), tileKeys };
     };
     const key = [snapshot.version, 'manifest', campus.id, campus.lat, campus.lng].join(' ');
     return responses.fetch(key, { context: { createResponse } });

@@ -67,3 +67,24 @@ export function listSessions(database, staffUserId) {
     staffUserId,
   ]);
 }
+
+export function listKnownBrowsers(database, tokenHashes, now) {
+  return queryRows(
+    database,
+    `SELECT token_hash, array_agg(email) AS emails
+     FROM known_browsers JOIN staff_users ON staff_users.id = staff_user_id
+     WHERE token_hash = ANY($1) AND expires_at > $2 GROUP BY token_hash`,
+    [tokenHashes, now]
+  );
+}
+
+/** Also deletes the other browsers that have expired by `now`. */
+export function upsertKnownBrowser(database, { tokenHash, staffUserId, expiresAt, now }) {
+  return runQuery(
+    database,
+    `WITH expired AS (DELETE FROM known_browsers WHERE expires_at <= $4 AND token_hash <> $1)
+     INSERT INTO known_browsers (token_hash, staff_user_id, expires_at) VALUES ($1, $2, $3)
+     ON CONFLICT (token_hash, staff_user_id) DO UPDATE SET expires_at = excluded.expires_at`,
+    [tokenHash, staffUserId, expiresAt, now]
+  );
+}
