@@ -12,7 +12,7 @@ export const HELP_KIND_TRAITS = {
   escort: { isUrgent: false, isQuiet: false, isTracked: true },
 };
 
-const HELP_KINDS = Object.keys(HELP_KIND_TRAITS);
+export const HELP_KINDS = Object.keys(HELP_KIND_TRAITS);
 
 export const QUIET_HELP_KINDS = HELP_KINDS.filter((kind) => HELP_KIND_TRAITS[kind].isQuiet);
 

@@ -1,3 +1,4 @@
+import { HELP_KIND_TRAITS, HELP_KINDS } from './helpRequestKinds.js';
 import { getElapsedMs, HOUR_MS, SECOND_MS } from './time.js';
 
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 30 * SECOND_MS;
@@ -7,7 +8,7 @@ export const QUIET_DURATION_MS = HOUR_MS;
 export const ALARM_MUTE_DURATION_MS = HOUR_MS;
 
 /** The kinds that neither alarm nor page. Every other kind does. */
-export const NON_URGENT_HELP_KINDS = ['escort'];
+export const NON_URGENT_HELP_KINDS = HELP_KINDS.filter((kind) => !HELP_KIND_TRAITS[kind].isUrgent);
 
 /** The answers that alarm dispatch again when the member gives them. */
 export const URGENT_ANSWER_FIELDS = ['isHurt', 'isFollowed'];
@@ -18,6 +19,7 @@ export const REVISION_EVENT_TYPES = [
   'repeated',
   'updated',
   'cancelled',
+  'timerEnded',
   'deviceDeleted',
 ];
 

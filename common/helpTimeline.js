@@ -2,7 +2,11 @@
 import { toEpochMs } from './time.js';
 
 // The `call` label claims no call, because the app cannot detect whether one was placed.
-export const HELP_REQUEST_KIND_LABELS = { silent: 'Can’t talk', call: 'Opened the dialer' };
+export const HELP_REQUEST_KIND_LABELS = {
+  silent: 'Can’t talk',
+  timer: 'Safety timer ran out',
+  call: 'Opened the dialer',
+};
 
 export const OUTCOME_LABELS = {
   helped: 'Helped',
@@ -33,6 +37,7 @@ const EVENT_TITLES = {
   muted: 'Alarm muted for an hour',
   ...PAGE_EVENT_TITLES,
   cancelled: 'Cancelled on the phone',
+  timerEnded: 'Pressed “I’m safe” on the timer, but has not cancelled their own request',
   cancellationSeen: 'Cancellation seen',
   deviceDeleted: 'App data deleted on the phone',
   resolved: 'Resolved',
@@ -47,6 +52,22 @@ const EVENT_TITLES = {
   responderExpired: 'Officer’s link expired',
 };
 
+const TIMER_ACTIVITY_PHRASES = {
+  car: (placeName) =>
+    placeName ? `Walking to their car, near ${placeName}` : 'Walking to their car',
+  walk: (placeName) => (placeName ? `Walking to ${placeName}` : 'Walking'),
+  work: (placeName) => (placeName ? `Working alone in ${placeName}` : 'Working alone'),
+};
+
+/** Describes the `details.timer` of an event, as in "Walking to Library · Check-in was due 10:12 PM". */
+export function describeTimer({ activity, placeName, dueAt }, formatTimestamp) {
+  const phrases = [
+    TIMER_ACTIVITY_PHRASES[activity]?.(placeName),
+    `Check-in was due ${formatTimestamp(dueAt)}`,
+  ];
+  return phrases.filter(Boolean).join(' · ');
+}
+
 function describeDetails(details, formatTimestamp) {
   const answers = Object.entries(ANSWER_LABELS)
     .filter(([name]) => name in details)
@@ -56,13 +77,24 @@ function describeDetails(details, formatTimestamp) {
     OUTCOME_LABELS[details.outcome],
     details.responderLabel,
     details.positionAt && `Position from ${formatTimestamp(details.positionAt)}`,
-    details.requestedAt && `Made on the phone ${formatTimestamp(details.requestedAt)}`,
+    details.timer && describeTimer(details.timer, formatTimestamp),
+    details.requestedAt &&
+      !details.timer &&
+      `Made on the phone ${formatTimestamp(details.requestedAt)}`,
     ...answers,
     details.room && `Floor or room: ${details.room}`,
     details.recipient && `To ${details.recipient}`,
     details.note,
   ];
   return phrases.filter(Boolean).join(' · ');
+}
+
+function getEventTitle({ type, staffName, details }) {
+  // The member did not ask, so the titles of 'requested' and 'repeated' would be false.
+  if (details?.timer) {
+    return 'Raised automatically';
+  }
+  return staffName ? `${EVENT_TITLES[type]} by ${staffName}` : EVENT_TITLES[type];
 }
 
 export function toMessageEntry({ id, sender, staffName, body, sentAt }) {
@@ -75,7 +107,7 @@ export function listHelpTimelineEntries({ timeline, messages }, formatTimestamp)
   const eventEntries = timeline.map(({ id, type, staffName, details, createdAt }) => ({
     id,
     time: createdAt,
-    title: staffName ? `${EVENT_TITLES[type]} by ${staffName}` : EVENT_TITLES[type],
+    title: getEventTitle({ type, staffName, details }),
     text: describeDetails(details ?? {}, formatTimestamp),
   }));
   return [...eventEntries, ...messages.map(toMessageEntry)].sort(

@@ -27,6 +27,8 @@ import { PRESENCE_TOPIC, renewPresence } from './infrastructure/presence/service
 import { createEventDispatcher, startEventListener } from './infrastructure/realtime/events.js';
 import { DEVICES_TOPIC } from './infrastructure/realtime/topics.js';
 import { enforceRetention } from './records/retention/service.js';
+import { expireOverdueTimers } from './safetyTimers/expiry.js';
+import { pushTimerReminders } from './safetyTimers/reminderPush.js';
 import { mailAccountLink } from './staff/accountLinks/service.js';
 import { renewConnectedSessions } from './staff/sessions/service.js';
 import { reviewWalks } from './walks/service.js';
@@ -81,6 +83,8 @@ const JOB_HANDLERS = {
 export const PERIODIC_TASKS = [
   { runTask: sendDueAlerts, intervalMs: SECOND_MS },
   { runTask: reviewWalks, intervalMs: 5 * SECOND_MS },
+  { runTask: pushTimerReminders, intervalMs: 2 * SECOND_MS },
+  { runTask: expireOverdueTimers, intervalMs: SECOND_MS },
   { runTask: queueDuePages, intervalMs: SECOND_MS },
   { runTask: queueDutyDigest, intervalMs: 2 * SECOND_MS },
   { runTask: renewPresence, intervalMs: 5 * SECOND_MS },

@@ -41,6 +41,7 @@ import { registerAuditRoutes } from './records/audit/routes.js';
 import { registerCleryRoutes } from './records/clery/routes.js';
 import { registerRetentionRoutes } from './records/retention/routes.js';
 import { registerRecordRoutes } from './records/routes.js';
+import { registerTimerDeadlineRoutes, registerTimerTrackingRoutes } from './safetyTimers/routes.js';
 import { registerAccountLinkRoutes } from './staff/accountLinks/routes.js';
 import { registerSessionRoutes } from './staff/sessions/routes.js';
 import { authenticateStaff } from './staff/sessions/service.js';
@@ -68,6 +69,7 @@ const PRIORITY_ROUTES = [
   registerPublicPageRoutes,
   registerSessionRoutes,
   registerStatusRoutes,
+  registerTimerDeadlineRoutes,
   registerWalkMonitorRoutes,
 ];
 
@@ -98,6 +100,7 @@ const STANDARD_ROUTES = [
   registerSharingRoutes,
   registerStaffUserRoutes,
   registerTileRoutes,
+  registerTimerTrackingRoutes,
   registerTipRoutes,
   registerWalkerRoutes,
   registerWatcherRoutes,

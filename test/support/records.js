@@ -84,6 +84,10 @@ export function postResponder(staff, helpRequestId, fields) {
   return staff.post(`/staff/help-requests/${helpRequestId}/responders`, body);
 }
 
+export function postSafetyTimer(device, fields) {
+  return device.post('/safety-timers', { id: randomUUID(), durationMs: 600_000, ...fields });
+}
+
 export function postWalk(device, fields) {
   return device.post('/walks', {
     id: randomUUID(),

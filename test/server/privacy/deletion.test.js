@@ -6,6 +6,7 @@ import { hashToken } from '../../../server/src/infrastructure/tokens.js';
 import { expectFields } from '../../support/assertions.js';
 import { listTablesContaining } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';
+import { postSafetyTimer } from '../../support/records.js';
 
 const server = await startFileServer();
 
@@ -52,6 +53,7 @@ test('deletion ends the walk for its watcher', async () => {
 
 test('the export holds every kind of record', async () => {
   const { device } = await createDeviceWithRecords(server);
+  await postSafetyTimer(device);
 
   const { body } = await device.get('/device/export');
 
@@ -62,6 +64,7 @@ test('the export holds every kind of record', async () => {
     tips: 1,
     messages: 2,
     walks: 1,
+    safetyTimers: 1,
     helpRequests: 1,
     receivedAlertIds: 1,
   });

@@ -29,6 +29,7 @@ const ACCESS_RULES = [
   [/ \/integrations\//, []],
   [/ \/(device|recipients|conversations)\/.*:id/, ['device']],
   [/ \/(device|recipients|conversations|shares|tips\/mine|walks|help-requests)/, DEVICES],
+  [/^POST \/safety-timers$/, DEVICES],
   [/ \/staff\/(session|status|alerts|alert-templates|test-devices|tips|conversations)\b/, STAFF],
   [/ \/staff\/(walks|help-requests|cap-drafts)\b/, STAFF],
   [/ \/staff\/(alert-photos|scheduled-alerts)\b/, STAFF],

@@ -47,7 +47,7 @@ const malformedValues = fc.oneof(
 );
 
 const OTHER_FIELDS =
-  'email expected password totpCode token code pushToken extraCampusIds quietForMs alertIds contactIds helpRequestIds translations requestedAt room conversationId messageId'.split(
+  'email expected password totpCode token code pushToken extraCampusIds quietForMs alertIds contactIds helpRequestIds translations requestedAt placeName previousDueAt room conversationId messageId'.split(
     ' '
   );
 const QUERY_FIELDS =

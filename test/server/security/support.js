@@ -7,6 +7,7 @@ import {
   postAlert,
   postHelpRequest,
   postResponder,
+  postSafetyTimer,
   postTip,
 } from '../../support/records.js';
 
@@ -52,6 +53,7 @@ export function createValidBody() {
     destLat: 1,
     destLng: 1,
     zoom: 16,
+    durationMs: 600_000,
     sentAt: new Date().toISOString(),
     points: [createPoint()],
     steps: [{ delayS: 60, addresses: ['chief@example.edu'] }],
@@ -83,6 +85,7 @@ export async function createOwner(server) {
     tips: (await postTip(device)).body.id,
     records: conversation.id,
     recipients: (await device.post('/recipients', RECIPIENT)).body.id,
+    'safety-timers': (await postSafetyTimer(device)).body.id,
     'help-requests': helpRequest.id,
   };
   const fillPath = (url) =>

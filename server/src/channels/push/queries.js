@@ -1,3 +1,5 @@
+import { QUIET_HELP_KINDS } from '@quadlight/common/helpRequestKinds.js';
+
 import { queryRow, queryRows } from '../../infrastructure/database/rows.js';
 
 // $1 tells whether the alert is a test, and $2 lists its campuses (empty for all).
@@ -29,7 +31,8 @@ function selectPushTargets(timeParameter, alertIdParameter = 'NULL') {
     )
     SELECT sequence_number, push_token, coalesce(platform, 'android') AS platform, language,
       coalesce(quiet_until > ${timeParameter}, false) OR EXISTS (
-        SELECT FROM help_requests WHERE device_id = devices.id AND kind = 'silent' AND ended_at IS NULL
+        SELECT FROM help_requests
+        WHERE device_id = devices.id AND kind = ANY('{${QUIET_HELP_KINDS}}') AND ended_at IS NULL
       ) AS is_quiet,
       NOT EXISTS (SELECT FROM emergencies WHERE id = ${alertIdParameter}) AND EXISTS (
         SELECT FROM emergencies

@@ -1,5 +1,6 @@
 // Tells a closed app that staff wrote. The server keeps no record of which apps are open, so it
 // pushes when the message is still unread after a short delay.
+import { QUIET_HELP_KINDS } from '@quadlight/common/helpRequestKinds.js';
 import { addDuration, DAY_MS, getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
 
 import { findPushTarget, findUnreadReply } from './queries.js';
@@ -48,7 +49,7 @@ export async function pushReply(context, data) {
   };
   // `device.isQuiet` is false once a silent request has ended, but a late reply to it must be
   // silent too.
-  const isQuiet = device.isQuiet || reply.helpRequestKind === 'silent';
+  const isQuiet = device.isQuiet || QUIET_HELP_KINDS.includes(reply.helpRequestKind);
   const result = await pushToDevices(context, content, [{ ...device, isQuiet }]);
   if (result.deferredDevices.length > 0 && getElapsedMs(reply.sentAt, now) < DAY_MS) {
     throw new RetryJobError(OUTAGE_RETRY_DELAY_MS);

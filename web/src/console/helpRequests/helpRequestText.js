@@ -5,6 +5,7 @@ import {
   mdiMessageFlash,
   mdiOfficeBuilding,
   mdiPhoneOutgoing,
+  mdiTimerAlertOutline,
 } from '@mdi/js';
 import { ANSWER_LABELS, HELP_REQUEST_KIND_LABELS } from '@quadlight/common/helpTimeline.js';
 import { describeProximity } from '@quadlight/common/proximity.js';
@@ -16,6 +17,7 @@ export const HELP_REQUESTS_PATH = '/staff/help-requests';
 
 export const HELP_REQUEST_KIND_STYLES = {
   silent: { label: HELP_REQUEST_KIND_LABELS.silent, icon: mdiMessageFlash },
+  timer: { label: HELP_REQUEST_KIND_LABELS.timer, icon: mdiTimerAlertOutline },
   call: { label: HELP_REQUEST_KIND_LABELS.call, icon: mdiPhoneOutgoing },
 };
 
