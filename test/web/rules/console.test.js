@@ -19,7 +19,7 @@ const helpRequestsArbitrary = fc.uniqueArray(
     id: fc.uuid(),
     isHurt: fc.boolean(),
     state: fc.constantFrom('open', 'acknowledged', 'cancelled'),
-    requestedAt: fc.nat(3).map((timeMs) => new Date(timeMs).toISOString()),
+    createdAt: fc.nat(3).map((timeMs) => new Date(timeMs).toISOString()),
     proximity: fc.option(
       fc.record({
         isOnCampus: fc.boolean(),
@@ -64,7 +64,7 @@ test('grouping lists every help request once', () => {
 test('two buildings with one name are two groups', () => {
   const helpRequests = ['east', 'west'].map((id) => ({
     id,
-    requestedAt: new Date(0).toISOString(),
+    createdAt: new Date(0).toISOString(),
     proximity: { isOnCampus: true, campusName: 'North', buildingId: id, buildingName: 'Portable' },
   }));
 

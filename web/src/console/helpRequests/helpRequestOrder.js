@@ -2,12 +2,15 @@ import { describeProximity } from '@quadlight/common/proximity.js';
 
 const STATE_ORDER = ['open', 'cancelled', 'acknowledged'];
 
-/** Orders hurt people first, then requests that nobody has acknowledged, then the oldest. */
+/**
+ * Orders hurt people first, then requests that nobody has acknowledged, then the oldest. That is by
+ * the server's `createdAt`, because a phone can claim any `requestedAt`.
+ */
 export function compareHelpRequests(first, second) {
   return (
     second.isHurt - first.isHurt ||
     STATE_ORDER.indexOf(first.state) - STATE_ORDER.indexOf(second.state) ||
-    first.requestedAt.localeCompare(second.requestedAt) ||
+    first.createdAt.localeCompare(second.createdAt) ||
     first.id.localeCompare(second.id)
   );
 }
