@@ -31,7 +31,7 @@ CREATE TABLE escalation_steps (
 CREATE TABLE latest_pages (
   recipient_id text PRIMARY KEY,
   id uuid NOT NULL UNIQUE,
-  alarm_keys text[] NOT NULL,
+  alarm_keys jsonb NOT NULL,
   queued_at timestamptz(3) NOT NULL
 );
 

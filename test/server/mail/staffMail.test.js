@@ -6,7 +6,7 @@ import { REPLIES, replyOnce, startServerWithSmtp } from './support.js';
 import { DISPATCHER_LOGIN } from '../../../dev/logins.js';
 import { expectFields } from '../../support/assertions.js';
 import { startForEachTest } from '../../support/hooks.js';
-import { postHelpRequest } from '../../support/records.js';
+import { postHelpRequest, postTip } from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const server = startForEachTest(startServerWithSmtp);
@@ -78,7 +78,7 @@ test('the link in each copy of a repeated invitation works', async () => {
 
 for (const [kind, queueMail] of [
   ['an invitation', deliverInvitation],
-  ['a duty digest', escalateHelpRequest],
+  ['a page', escalateHelpRequest],
 ]) {
   test(`the retry of ${kind} keeps its Message-ID`, async () => {
     server.smtp.onMessage = replyOnce(() => REPLIES.localError);
@@ -91,7 +91,7 @@ for (const [kind, queueMail] of [
   });
 }
 
-test("a refused duty digest is on the help request's timeline", async () => {
+test("a refused page to the duty mailbox is on the help request's timeline", async () => {
   server.smtp.onRecipient = () => REPLIES.unknownUser;
 
   const helpRequestId = await escalateHelpRequest();
@@ -117,7 +117,8 @@ test('a refused duty mailbox is still reported after other mail is accepted', as
 
 test('a duty digest is dropped after a day', async () => {
   server.smtp.onMessage = () => REPLIES.localError;
-  await escalateHelpRequest();
+  await postTip(await server.registerDevice());
+  await server.advanceClock(0);
   await waitUntil(async () => (await server.pool.query('SELECT FROM mail_deliveries')).rowCount);
 
   await server.advanceClock(DAY_MS);

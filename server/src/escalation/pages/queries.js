@@ -50,7 +50,7 @@ export function replaceLatestPage(client, { recipientId, id, alarmKeys, queuedAt
     client,
     `INSERT INTO latest_pages (recipient_id, id, alarm_keys, queued_at) VALUES ($1, $2, $3, $4)
      ON CONFLICT (recipient_id) DO UPDATE SET id = $2, alarm_keys = $3, queued_at = $4`,
-    [recipientId, id, alarmKeys, queuedAt]
+    [recipientId, id, JSON.stringify(alarmKeys), queuedAt]
   );
 }
 

@@ -1,6 +1,5 @@
 import { mdiClose } from '@mdi/js';
-import { Card, IconButton, Stack, Typography, useMediaQuery } from '@mui/material';
-import { useEffect, useRef } from 'react';
+import { Card, IconButton, Stack, Typography } from '@mui/material';
 import { Link } from 'react-router';
 
 import { COLUMN_STYLE } from './SplitView.jsx';
@@ -12,8 +11,6 @@ const HEADER_STYLE = {
   pl: 2,
   pr: 0.5,
   flexShrink: 0,
-  // Leaves room for the sticky AlarmBanner.
-  scrollMarginTop: 92,
   bgcolor: 'secondary.main',
   color: 'secondary.contrastText',
 };
@@ -33,23 +30,11 @@ export function ColumnCard({ children, ...cardProps }) {
   );
 }
 
-/**
- * The selected record under a gold header. When it mounts it takes the keyboard focus, and on a phone
- * it scrolls past the banners and the page's header.
- */
+/** The selected record under a gold header. It takes the keyboard focus when it mounts. */
 export function Sheet({ title, closeTo, children }) {
-  const headerRef = useRef(null);
-  const isPhoneWidth = useMediaQuery((theme) => theme.breakpoints.down('sm'));
-
-  useEffect(() => {
-    if (isPhoneWidth) {
-      headerRef.current.scrollIntoView();
-    }
-  }, [isPhoneWidth]);
-
   return (
     <Stack component="section" aria-label={title} sx={{ flex: '1 1 auto', minHeight: 0 }}>
-      <Stack ref={headerRef} direction="row" sx={HEADER_STYLE}>
+      <Stack direction="row" sx={HEADER_STYLE}>
         <Typography ref={focusElement} tabIndex={-1} variant="h2" sx={{ flex: 1, outline: 0 }}>
           {title}
         </Typography>
