@@ -50,6 +50,7 @@ test('outside office hours, a whole request goes to the console and back with no
   await getQueueRow(page, /César Chávez Hall/).waitFor();
 
   await page.getByRole('button', { name: 'Resolve' }).click();
+  await page.getByRole('radio', { name: 'Helped' }).check();
   await page.getByLabel('What happened?').fill('Escorted to the police office.');
   await page.getByRole('dialog').getByRole('button', { name: 'Resolve' }).click();
   await waitForStatus('resolved');

@@ -1,15 +1,13 @@
 import { queryPage } from '../infrastructure/database/paging.js';
 import { insertRow, queryRow, queryRows, updateRow } from '../infrastructure/database/rows.js';
 
-const MESSAGE_PREVIEW_LENGTH = 200;
-
-// The preview is the member's message, so that a reply to a whole group hides nobody's report.
+// `last_message_body` is the member's, so that a reply to a whole group hides nobody's report.
 const SELECT_QUEUE_ROWS = `
   SELECT *,
     (SELECT count(*)::int FROM messages
      WHERE conversation_id = help_requests.conversation_id AND sender = 'user' AND read_at IS NULL
     ) AS unread_count,
-    (SELECT left(body, ${MESSAGE_PREVIEW_LENGTH}) FROM messages
+    (SELECT body FROM messages
      WHERE conversation_id = help_requests.conversation_id AND sender = 'user'
      ORDER BY sent_at DESC LIMIT 1
     ) AS last_message_body,

@@ -1,5 +1,6 @@
 // What the member and staff each see of a help request, over HTTP and on their sockets.
 import { grantsWalkAccess, isMutedAt } from '@quadlight/common/helpRequests.js';
+import { truncateText } from '@quadlight/common/text.js';
 import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
 
 import {
@@ -24,6 +25,7 @@ import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.j
 import { loadProximity } from '../maps/points/service.js';
 import { findActiveWalk } from '../walks/queries.js';
 
+const MESSAGE_PREVIEW_LENGTH = 200;
 const NEW_DEVICE_MAX_AGE_MS = HOUR_MS;
 const POSITION_BATCH_WINDOW_MS = 100;
 
@@ -61,7 +63,6 @@ const STAFF_FIELDS = [
   'unreadCount',
   'acknowledgedBy',
   'mutedUntil',
-  'lastMessageBody',
   'memberLanguage',
   'responderCount',
   'outcome',
@@ -97,12 +98,14 @@ export async function toMemberView(context, helpRequest) {
 }
 
 export async function toStaffView(context, helpRequest) {
+  const { lastMessageBody } = helpRequest;
   const now = context.clock.getCurrentTime();
   return {
     ...pickFields(helpRequest, STAFF_FIELDS),
     hasUnseenChange: hasUnseenChange(helpRequest),
     isAlarming: isAlarmingAt(helpRequest, now),
     isDeviceDeleted: helpRequest.deviceId === null,
+    lastMessageBody: lastMessageBody && truncateText(lastMessageBody, MESSAGE_PREVIEW_LENGTH),
     isNewDevice: isFromNewDevice(helpRequest),
     responseStatus: getResponseStatus(helpRequest),
     proximity: await loadProximity(context, helpRequest),

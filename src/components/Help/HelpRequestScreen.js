@@ -48,6 +48,8 @@ const STATUS_PRESENTATIONS = {
   noConsole: { icon: 'account-off', tone: 'warning', shouldOfferEmergencyNumber: true },
   unanswered: { icon: 'clock-alert', tone: 'warning', shouldOfferEmergencyNumber: true },
   acknowledged: { icon: 'account-check', tone: 'success' },
+  enRoute: { icon: 'run-fast', tone: 'success' },
+  onScene: { icon: 'police-badge', tone: 'success' },
   changeWaiting: { icon: 'timer-sand', tone: 'info' },
   changeNoConsole: { icon: 'account-off', tone: 'warning', shouldOfferEmergencyNumber: true },
   changeUnanswered: { icon: 'clock-alert', tone: 'warning', shouldOfferEmergencyNumber: true },
@@ -95,6 +97,12 @@ function StatusCard({ kind, status, icon, tone, isOutdated }) {
   );
 }
 
+/** Keeps an officer's status in view while the status card is about an unseen update. */
+function ResponseNotice({ status }) {
+  const { t } = useTranslation();
+  return <Notice {...STATUS_PRESENTATIONS[status]} title={t(`help.statuses.${status}.title`)} />;
+}
+
 function StatusPillBar({ request }) {
   const { t } = useTranslation();
   const { status, isOutdated } = useHelpStatus(request);
@@ -130,6 +138,9 @@ function RequestPanel({ request, actions, style, onLayout }) {
       {isOffCampus && <EmergencyNumberOffer isOffCampus />}
       <UndeliveredInputNotice />
       <StatusCard kind={kind} {...presentation} />
+      {isActive && record?.hasUnseenChange && record.responseStatus && (
+        <ResponseNotice status={record.responseStatus} />
+      )}
       {actions}
       {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
       <ClosingNotices />

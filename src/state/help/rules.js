@@ -83,6 +83,7 @@ export function isRecordOutdated(record, knownRecord) {
     STATE_RANKS[record.state] - STATE_RANKS[knownRecord.state] ||
     Boolean(record.closedAt) - Boolean(knownRecord.closedAt) ||
     isSeen(record) - isSeen(knownRecord) ||
+    record.responseRevision - knownRecord.responseRevision ||
     getElapsedMs(knownRecord.serverTime, record.serverTime);
   return order < 0;
 }
@@ -97,9 +98,9 @@ function getChangeStatus(record, now) {
 
 /**
  * Returns what the member is told. Before the server's confirmation it is 'sending', 'unreachable'
- * or 'failed'; then 'waiting', 'noConsole', 'unanswered' or 'acknowledged'; after an urgent answer
- * one of getChangeStatus; and at the end 'cancelling', 'cancellationUnseen', 'cancelled' or
- * 'resolved'. `isQueued` tells whether the outbox is still trying.
+ * or 'failed'; then 'waiting', 'noConsole', 'unanswered', 'acknowledged', 'enRoute' or 'onScene';
+ * after an urgent answer one of getChangeStatus; and at the end 'cancelling', 'cancellationUnseen',
+ * 'cancelled' or 'resolved'. `isQueued` tells whether the outbox is still trying.
  */
 export function getHelpStatus(request, { now, isQueued, isOnline }) {
   const { record, requestedAt, isCancelled } = request;
@@ -117,11 +118,14 @@ export function getHelpStatus(request, { now, isQueued, isOnline }) {
   if (!record) {
     return isOnline && waitMs < DELIVERY_TIMEOUT_MS ? 'sending' : 'unreachable';
   }
-  if (record.state === 'acknowledged') {
-    return 'acknowledged';
-  }
   if (record.hasUnseenChange) {
     return getChangeStatus(record, now);
+  }
+  if (record.responseStatus) {
+    return record.responseStatus;
+  }
+  if (record.state === 'acknowledged') {
+    return 'acknowledged';
   }
   if (!record.isConsoleConnected) {
     return 'noConsole';

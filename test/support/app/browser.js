@@ -23,12 +23,16 @@ export async function openPage(url, contextOptions) {
   return page;
 }
 
-/** Returns a page of the console, signed in as the dispatcher. */
-export async function openConsole() {
-  const page = await openPage('/console');
+export async function signInAsDispatcher(page) {
   await page.getByLabel('Email').fill(DISPATCHER_LOGIN.email);
   await page.getByLabel(/^Password/).fill(DISPATCHER_LOGIN.password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+/** Returns a page of the console, signed in as the dispatcher. */
+export async function openConsole() {
+  const page = await openPage('/console');
+  await signInAsDispatcher(page);
   await page.getByRole('navigation').waitFor();
   return page;
 }

@@ -19,6 +19,8 @@ export const STATUS_TITLES = {
   noConsole: 'No dispatcher is connected',
   unanswered: 'No dispatcher has answered yet',
   acknowledged: 'A dispatcher has seen this',
+  enRoute: 'An officer is on the way',
+  onScene: 'An officer has arrived',
   changeUnseen: "Your update hasn't been seen yet",
   cancelling: 'Cancelling',
   cancelled: 'You cancelled this request',

@@ -26,6 +26,8 @@ export const server = {
   sendFollowUp: createCommand('sendFollowUp'),
   /** Resolves with the `{id}` of a new photo for an alert. */
   uploadAlertPhoto: createCommand('uploadAlertPhoto'),
+  /** `(label)` resolves with the id of a new duty device whose push token is `label`. */
+  enrollDutyDevice: createCommand('enrollDutyDevice'),
   /** `(sql, values?)` resolves with rows whose properties are in camelCase. */
   queryRows: createCommand('queryRows'),
   listPushes: createCommand('listPushes'),

@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { queryRows } from '../../../server/src/infrastructure/database/rows.js';
 import { serveCommands } from '../commands.js';
 import { postAlert, postAlertPhoto, postFollowUp } from '../records.js';
+import { enrollDutyDevice } from '../paging.js';
 import { startTestServer } from '../server.js';
 import { startTcpProxy } from '../tcpProxy.js';
 
@@ -43,6 +44,7 @@ const COMMANDS = {
   sendFollowUp: (...parameters) => readSuccessBody(postFollowUp(server.dispatcher, ...parameters)),
   uploadAlertPhoto: async () =>
     readSuccessBody(postAlertPhoto(server.dispatcher, await readFile(PHOTO_URL))),
+  enrollDutyDevice: async (label) => (await enrollDutyDevice(server, label)).id,
   queryRows: (sql, values) => queryRows(server.pool, sql, values),
   listPushes: () => server.push.sentAlerts,
   listMails: () => server.mails,

@@ -41,6 +41,7 @@ async function getRequestState(device) {
 
 async function typeResolutionNote(page) {
   await getButton(page, 'Resolve').click();
+  await page.getByRole('radio', { name: 'Helped' }).check();
   await getField(page, 'What happened?').fill('Escorted to the car.');
 }
 

@@ -28,7 +28,7 @@ test('a help request is handled by keyboard alone', async ({ page, server, openC
   await pressByKeyboard(getField(page, 'Reply'), 'K');
   await page.keyboard.press('Enter');
   await pressByKeyboard(getButton(page, 'Resolve'));
-  await pressByKeyboard(getField(page, 'What happened?'), 'K');
+  await pressByKeyboard(page.getByRole('radio', { name: 'Helped' }), 'Space');
   await pressByKeyboard(getButton(page.getByRole('dialog'), 'Resolve'));
 
   await expect(page.getByText('Nothing needs attention')).toBeVisible();

@@ -8,15 +8,17 @@ import {
   mdiWalk,
   mdiWifiOff,
 } from '@mdi/js';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { ActiveWalk } from './components/ActiveWalk.jsx';
 import { CallPoliceLink } from './components/CallPoliceLink.jsx';
 import { Invitation } from './components/Invitation.jsx';
-import { Notice } from './components/Notice.jsx';
 import { SoundChip } from './components/SoundChip.jsx';
 import { useLanguage } from '../ui/page/LanguageProvider.jsx';
+import { LoadingPage } from '../ui/page/LoadingPage.jsx';
 import { MessageLayout } from '../ui/page/MessageLayout.jsx';
+import { Notice } from '../ui/page/Notice.jsx';
+import { useWakeLock } from '../ui/page/useWakeLock.js';
 
 const OUTCOMES = {
   arrived: { icon: mdiCheckBold, tone: 'success' },
@@ -26,46 +28,6 @@ const OUTCOMES = {
   contactLost: { icon: mdiAlert, tone: 'emergency', hasPoliceLink: true },
   unknown: { icon: mdiLinkOff, tone: 'warning' },
 };
-
-/** Keeps the screen on while `isEnabled`, because a locked phone suspends the page and its alarm. */
-function useWakeLock(isEnabled) {
-  useEffect(() => {
-    if (!isEnabled || !navigator.wakeLock) {
-      return undefined;
-    }
-    let lockPromise;
-    // The browser releases the lock of a hidden page, and refuses one on a low battery.
-    function requestLock() {
-      lockPromise = navigator.wakeLock.request('screen').catch(() => null);
-    }
-    requestLock();
-    document.addEventListener('visibilitychange', requestLock);
-    return () => {
-      document.removeEventListener('visibilitychange', requestLock);
-      lockPromise.then((lock) => lock?.release());
-    };
-  }, [isEnabled]);
-}
-
-function LoadingWalk({ isOffline, onRetry }) {
-  const { text } = useLanguage();
-  if (!isOffline) {
-    return <MessageLayout icon={mdiWalk} title={text.loading.title} />;
-  }
-  return (
-    <MessageLayout
-      icon={mdiWifiOff}
-      tone="warning"
-      title={text.loading.failedTitle}
-      body={text.loading.failedBody}
-      actions={
-        <button type="button" className="button button-primary" onClick={onRetry}>
-          {text.loading.retry}
-        </button>
-      }
-    />
-  );
-}
 
 function WaitingForStart({ name, isOffline }) {
   const { text } = useLanguage();
@@ -98,7 +60,7 @@ export function WatcherPage({ walkStore }) {
   useWakeLock(walk?.state === 'accepted' || walk?.state === 'active');
 
   if (!walk) {
-    return <LoadingWalk isOffline={isOffline} onRetry={refreshWalk} />;
+    return <LoadingPage icon={mdiWalk} isOffline={isOffline} onRetry={refreshWalk} />;
   }
   const walkProps = { walk, name: walk.walkerName || text.unnamedWalker, isOffline };
   switch (walk.state) {

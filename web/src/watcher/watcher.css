@@ -17,18 +17,6 @@
   justify-self: center;
 }
 
-.button-row {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 8px;
-}
-
-.button-row .button {
-  flex: 1 1 auto;
-  padding-inline: 8px;
-  font-size: 0.9375rem;
-}
-
 .walk-progress {
   display: flex;
   flex-wrap: wrap;

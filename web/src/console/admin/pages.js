@@ -7,6 +7,7 @@ import {
   mdiFormatListChecks,
   mdiHistory,
   mdiMap,
+  mdiMessageFlashOutline,
   mdiWeb,
 } from '@mdi/js';
 
@@ -32,6 +33,15 @@ export const ADMIN_PAGES = [
     label: 'Guides',
     icon: mdiBookOpenVariant,
     Component: createLazyComponent(() => import('./guides/GuideRoutes.jsx'), 'GuideRoutes'),
+  },
+  {
+    path: 'preset-replies',
+    label: 'Preset replies',
+    icon: mdiMessageFlashOutline,
+    Component: createLazyComponent(
+      () => import('./presetReplies/PresetRepliesPage.jsx'),
+      'PresetRepliesPage'
+    ),
   },
   {
     path: 'staff',

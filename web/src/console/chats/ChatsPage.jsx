@@ -48,6 +48,7 @@ function ChatSheet({ conversation }) {
       <ChatThread
         conversationId={id}
         memberName={ROLE_LABELS[memberRole]}
+        memberLanguage={conversation.memberLanguage}
         readOnlyReason={isOpen ? null : 'This chat is closed. Reopen it to reply.'}
       />
     </>

@@ -81,6 +81,7 @@ function HelpRequestMessages({ helpRequest }) {
         key={helpRequest.conversationId}
         conversationId={helpRequest.conversationId}
         memberName={helpRequest.name || 'Member'}
+        memberLanguage={helpRequest.memberLanguage}
         readOnlyReason={getReadOnlyReason(helpRequest)}
         replyHint={helpRequest.closedAt && 'This request is closed, so they cannot answer.'}
       />
@@ -89,15 +90,16 @@ function HelpRequestMessages({ helpRequest }) {
 }
 
 /**
- * Returns the request `requestId` from the live `helpRequests`, or its fetched record once it has
- * closed and left them.
+ * Returns the request `requestId`: its live row in `helpRequests` while it has one, over its fetched
+ * record, which adds the trail, the responders and the phone's history.
  */
 function useSelectedRequest(helpRequests, requestId) {
   const { data, error, isError, refetch } = useQuery({
     queryKey: [HELP_REQUESTS_PATH, requestId],
     enabled: Boolean(requestId),
   });
-  return { data: helpRequests.find(({ id }) => id === requestId) ?? data, error, isError, refetch };
+  const liveRow = helpRequests.find(({ id }) => id === requestId);
+  return { data: liveRow ? { ...data, ...liveRow } : data, error, isError, refetch };
 }
 
 function getColumns({ helpRequest, walkId }) {

@@ -3,10 +3,12 @@ import { MESSAGE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { messageSchema } from '@quadlight/common/schemas/messages.js';
 import { formatCount } from '@quadlight/common/text.js';
 import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 
 import { sendRequest } from '../../ui/request.js';
 import { createId } from '../api/createId.js';
 import { useApiMutation } from '../api/useApiMutation.js';
+import { PresetMenu } from '../chats/thread/PresetMenu.jsx';
 import { FormDialog } from '../components/dialogs/FormDialog.jsx';
 import { FormTextField } from '../components/forms/FormTextField.jsx';
 import { useToast } from '../components/status/Toast.jsx';
@@ -15,19 +17,19 @@ import { canReceiveGroupMessage } from '../helpRequests/helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
 
 /**
- * Returns `sendGroupMessage(helpRequestIds, body)`, which resolves to the number of recipients. A
- * retry repeats each earlier batch under its own id, without those who have left the group, and
+ * Returns `sendGroupMessage(helpRequestIds, message)`, which resolves to the number of recipients.
+ * A retry repeats each earlier batch under its own id, without those who have left the group, and
  * sends a new batch to whoever joined since.
  */
 function useGroupMessage() {
   const [batchesByBody] = useState(() => new Map());
 
-  return async (helpRequestIds, body) => {
+  return async (helpRequestIds, { body, translations }) => {
     const batches = batchesByBody.get(body) ?? [];
     const batchedIds = new Set(batches.flatMap((batch) => batch.helpRequestIds));
     const newIds = helpRequestIds.filter((id) => !batchedIds.has(id));
     if (newIds.length > 0) {
-      batches.push({ id: createId(), helpRequestIds: newIds, body });
+      batches.push({ id: createId(), helpRequestIds: newIds, body, translations });
     }
     batchesByBody.set(body, batches);
     const currentIds = new Set(helpRequestIds);
@@ -53,13 +55,43 @@ function listRecipientIds(helpRequests, groupId) {
   return group?.helpRequests.map(({ id }) => id) ?? [];
 }
 
+function MessageField({ preset, onPresetSelect }) {
+  const { setValue, watch } = useFormContext();
+
+  function selectPreset(nextPreset) {
+    setValue('body', nextPreset.body, { shouldDirty: true, shouldValidate: true });
+    onPresetSelect(nextPreset);
+  }
+
+  return (
+    <>
+      <PresetMenu language="es" onSelect={selectPreset} />
+      <FormTextField
+        name="body"
+        label="Message"
+        helperText={
+          watch('body') === preset?.body
+            ? 'Each person gets it in their app’s language.'
+            : 'Everyone gets it as written.'
+        }
+        maxLength={MESSAGE_MAX_LENGTH}
+        multiline
+        minRows={3}
+        autoFocus
+      />
+    </>
+  );
+}
+
 /** The recipients follow the live `helpRequests`, since people move while the message is typed. */
 export function GroupMessageDialog({ group, helpRequests, onClose }) {
   const helpRequestIds = listRecipientIds(helpRequests, group.id);
   const sendGroupMessage = useGroupMessage();
+  const [preset, setPreset] = useState(null);
   const showToast = useToast();
   const mutation = useApiMutation(async ({ body }) => {
-    const sentCount = await sendGroupMessage(helpRequestIds, body);
+    const message = body === preset?.body ? preset : { body };
+    const sentCount = await sendGroupMessage(helpRequestIds, message);
     showToast(`Message sent to ${formatCount(sentCount, 'phone')}.`);
   });
 
@@ -77,14 +109,7 @@ export function GroupMessageDialog({ group, helpRequests, onClose }) {
           ? 'Each person gets it in their own conversation. It does not acknowledge their requests.'
           : 'Nobody here has an open request any more.'}
       </Typography>
-      <FormTextField
-        name="body"
-        label="Message"
-        maxLength={MESSAGE_MAX_LENGTH}
-        multiline
-        minRows={3}
-        autoFocus
-      />
+      <MessageField preset={preset} onPresetSelect={setPreset} />
     </FormDialog>
   );
 }

@@ -20,6 +20,7 @@ import { EmptyState } from '../components/status/EmptyState.jsx';
 import { ErrorAlert } from '../components/status/ErrorAlert.jsx';
 import { LoadingState } from '../components/status/LoadingState.jsx';
 import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
+import { UserText } from '../components/text/UserText.jsx';
 import { HelpRequestChips } from '../helpRequests/HelpRequestChips.jsx';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { canReceiveGroupMessage, needsAcknowledgement } from '../helpRequests/helpRequestRules.js';
@@ -34,7 +35,7 @@ import { TipRow } from '../tips/TipRow.jsx';
 import { WalkRow } from '../walks/WalkRow.jsx';
 
 const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected }) {
-  const { id, name, room, requestedAt, positionAt } = helpRequest;
+  const { id, name, room, requestedAt, positionAt, lastMessageBody } = helpRequest;
   const location = describeLocation(helpRequest, useCampusName());
 
   return (
@@ -52,6 +53,11 @@ const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected })
         color={needsAcknowledgement(helpRequest) ? 'error' : 'textPrimary'}>
         {describeRequest(helpRequest)}
       </Typography>
+      {lastMessageBody && (
+        <UserText variant="body2" maxLineCount={3}>
+          “{lastMessageBody}”
+        </UserText>
+      )}
       <HelpRequestChips helpRequest={helpRequest} />
     </ListRow>
   );

@@ -6,6 +6,7 @@ import { useNavigate } from 'react-router';
 import { ClusteredMarkers } from '../../ui/map/ClusteredMarkers.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { FitToContent } from '../../ui/map/FitToContent.jsx';
+import { PathLine } from '../../ui/map/PathLine.jsx';
 import { useCampuses, useCampusName } from '../api/directory.js';
 import { useStoredState } from '../components/forms/useStoredState.js';
 import { SheetMap, TrackedPosition } from '../components/maps/SheetMap.jsx';
@@ -186,6 +187,7 @@ export function QueueMap({ helpRequests, grouping, helpRequest }) {
         grouping={grouping}
         selectedId={selectedRequest?.id}
       />
+      {selectedRequest?.points && <PathLine points={selectedRequest.points} />}
       {selectedRequest && (
         <TrackedPosition position={selectedRequest} positionAt={selectedRequest.positionAt} />
       )}

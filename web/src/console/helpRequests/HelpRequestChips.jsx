@@ -1,4 +1,4 @@
-import { mdiClockAlertOutline, mdiMessageText, mdiVolumeOff } from '@mdi/js';
+import { mdiClockAlertOutline, mdiMessageText, mdiPoliceBadge, mdiVolumeOff } from '@mdi/js';
 import { formatDuration } from '@quadlight/common/durationFormat.js';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS, isMutedAt } from '@quadlight/common/helpRequests.js';
 import { formatCount } from '@quadlight/common/text.js';
@@ -7,6 +7,8 @@ import { getElapsedMs } from '@quadlight/common/time.js';
 import { ChipRow, OwnerChip, StatusChip } from '../components/status/StatusChip.jsx';
 import { useClockValue } from '../live/serverClock.js';
 
+const RESPONSE_LABELS = { enRoute: 'Officer on the way', onScene: 'Officer on scene' };
+
 export function useIsMuted(helpRequest) {
   return useClockValue((now) => isMutedAt(helpRequest, now));
 }
@@ -14,12 +16,20 @@ export function useIsMuted(helpRequest) {
 export function HelpRequestChips({ helpRequest }) {
   const { state, acknowledgedBy, requestCount, unreadCount, isDeviceDeleted } = helpRequest;
   const { acknowledgedAt, closedAt, hasUnseenChange } = helpRequest;
+  const { responderCount, responseStatus } = helpRequest;
   const isMuted = useIsMuted(helpRequest);
   const delayMs = getElapsedMs(helpRequest.requestedAt, helpRequest.createdAt);
 
   return (
     <ChipRow>
       {acknowledgedAt && !closedAt && <OwnerChip staffName={acknowledgedBy} />}
+      {responderCount > 0 && (
+        <StatusChip
+          tone={responseStatus ? 'success' : 'warning'}
+          icon={mdiPoliceBadge}
+          label={RESPONSE_LABELS[responseStatus] ?? 'Officer has not answered'}
+        />
+      )}
       {hasUnseenChange && (
         <StatusChip tone="warning" label={`Changed since ${acknowledgedBy} saw it`} />
       )}

@@ -1,4 +1,5 @@
 import { Typography } from '@mui/material';
+import { OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
 
 import { HelpRequestChips } from './HelpRequestChips.jsx';
 import { describeLocation, describeRequest, hasPosition } from './helpRequestText.js';
@@ -7,10 +8,20 @@ import { FactList } from '../components/lists/FactList.jsx';
 import { PositionSummary } from '../components/maps/PositionSummary.jsx';
 import { PhoneLink } from '../components/text/PhoneLink.jsx';
 import { UserText } from '../components/text/UserText.jsx';
+import { useTimeFormat } from '../components/text/useTimeFormat.js';
+
+function describeEarlierOutcomes({ earlierOutcomes = [] }, formatDate) {
+  const phrases = earlierOutcomes.map(({ outcome, count, lastClosedAt }) => {
+    const date = formatDate(lastClosedAt);
+    return `${OUTCOME_LABELS[outcome]} (${count > 1 ? `${count} times, last on ${date}` : date})`;
+  });
+  return phrases.join(' · ');
+}
 
 export function HelpRequestDetails({ helpRequest, extraFacts }) {
   const { proximity, positionAt, room, name, callbackPhone, accessNeeds, note } = helpRequest;
   const getCampusName = useCampusName();
+  const { formatDate } = useTimeFormat();
 
   return (
     <>
@@ -34,6 +45,9 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
           'Access needs': accessNeeds,
           Name: name,
           'Callback number': callbackPhone && <PhoneLink text={callbackPhone} />,
+          Outcome: OUTCOME_LABELS[helpRequest.outcome],
+          'Earlier requests from this phone': describeEarlierOutcomes(helpRequest, formatDate),
+          'Phone set up': helpRequest.isNewDevice && 'In the last hour before this request',
           ...extraFacts,
         }}
       />

@@ -1,4 +1,4 @@
-import { mdiClipboardTextClock, mdiVolumeOff } from '@mdi/js';
+import { mdiClipboardTextClock, mdiVolumeOff, mdiWalk } from '@mdi/js';
 import { Button, Stack } from '@mui/material';
 import { Link } from 'react-router';
 
@@ -6,6 +6,9 @@ import { useIsMuted } from './HelpRequestChips.jsx';
 import { HelpRequestDetails } from './HelpRequestDetails.jsx';
 import { ResolveDialog } from './ResolveDialog.jsx';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
+import { LinkDialog } from './responders/LinkDialog.jsx';
+import { ResponderList } from './responders/ResponderList.jsx';
+import { SendOfficerDialog } from './responders/SendOfficerDialog.jsx';
 import { StartAlertButton } from '../alerts/StartAlertButton.jsx';
 import { useRecordAction } from '../api/useRecordAction.js';
 import { ReplyShortcut } from '../chats/thread/ReplyShortcut.jsx';
@@ -14,6 +17,7 @@ import { ConfirmDialog } from '../components/dialogs/ConfirmDialog.jsx';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
+import { RunningWalkDialog } from '../walks/RunningWalkDialog.jsx';
 
 function MuteDialog({ id, onClose }) {
   const mutation = useRecordAction({ listPath: HELP_REQUESTS_PATH, id, action: 'mute' });
@@ -43,10 +47,12 @@ function AcknowledgeButton({ helpRequest: { id, revision }, shouldStayQueued, ..
   );
 }
 
-function RequestActions({ helpRequest, onResolve }) {
-  const { state, acknowledgedAt } = helpRequest;
+function RequestActions({ helpRequest, openDialog }) {
+  const { id, revision, state, acknowledgedAt, responderCount } = helpRequest;
+  const onLinkCreated = (responder) => openDialog(LinkDialog, { responder });
 
-  if (state === 'cancelled' && !acknowledgedAt) {
+  // Acknowledging a cancellation closes the request, which would end an assigned officer's link.
+  if (state === 'cancelled' && !acknowledgedAt && responderCount === 0) {
     return (
       <SheetActions>
         <AcknowledgeButton helpRequest={helpRequest} shouldStayQueued variant="outlined">
@@ -60,10 +66,20 @@ function RequestActions({ helpRequest, onResolve }) {
   }
   return (
     <SheetActions>
-      <AcknowledgeButton helpRequest={helpRequest} color="error" disabled={Boolean(acknowledgedAt)}>
+      <AcknowledgeButton
+        helpRequest={helpRequest}
+        shouldStayQueued
+        color="error"
+        disabled={Boolean(acknowledgedAt)}>
         {acknowledgedAt ? 'Acknowledged' : 'Acknowledge'}
       </AcknowledgeButton>
-      <Button variant="outlined" onClick={onResolve}>
+      <Button
+        variant={acknowledgedAt && responderCount === 0 ? 'contained' : 'outlined'}
+        onClick={() => openDialog(SendOfficerDialog, { helpRequest, onLinkCreated })}
+        sx={{ flexGrow: 1 }}>
+        Send an officer
+      </Button>
+      <Button variant="outlined" onClick={() => openDialog(ResolveDialog, { id, revision })}>
         Resolve
       </Button>
       {!helpRequest.isDeviceDeleted && (
@@ -75,20 +91,24 @@ function RequestActions({ helpRequest, onResolve }) {
 }
 
 export function HelpRequestSheet({ helpRequest }) {
-  const { id, revision, closedAt, isDeviceDeleted } = helpRequest;
+  const { id, closedAt, isDeviceDeleted, walkId } = helpRequest;
   const [dialog, openDialog] = useDialog();
   const canMute = !useIsMuted(helpRequest) && !closedAt && !isDeviceDeleted;
 
   return (
     <>
-      {!closedAt && (
-        <RequestActions
-          helpRequest={helpRequest}
-          onResolve={() => openDialog(ResolveDialog, { id, revision })}
-        />
-      )}
+      {!closedAt && <RequestActions helpRequest={helpRequest} openDialog={openDialog} />}
       <SheetContent>
         <HelpRequestDetails helpRequest={helpRequest} />
+        {walkId && (
+          <Button
+            variant="outlined"
+            startIcon={<Icon path={mdiWalk} />}
+            onClick={() => openDialog(RunningWalkDialog, { walkId })}>
+            Open their Friend Walk
+          </Button>
+        )}
+        <ResponderList helpRequest={helpRequest} />
         <Stack direction="row" sx={{ flexWrap: 'wrap', mx: -1, mb: -1 }}>
           <Button
             component={Link}

@@ -1,17 +1,26 @@
 import { Alert, AlertTitle, Button, Stack, Typography } from '@mui/material';
-import { listHelpTimelineEntries } from '@quadlight/common/helpTimeline.js';
-import { noteSchema } from '@quadlight/common/schemas/fields.js';
+import { HELP_OUTCOMES } from '@quadlight/common/enums.js';
+import { listHelpTimelineEntries, OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
+import { helpDetailsSchema } from '@quadlight/common/schemas/helpRequests.js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import * as z from 'zod';
 
 import { selectUnseenChanges } from './helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
 import { useRecordAction } from '../api/useRecordAction.js';
 import { FormDialogFrame } from '../components/dialogs/FormDialog.jsx';
 import { ClosingNoteField } from '../components/dialogs/NoteDialog.jsx';
+import { FormChoices } from '../components/forms/FormChoices.jsx';
 import { useDraftForm } from '../components/forms/useDraftForm.js';
 import { UserText } from '../components/text/UserText.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
+
+const OUTCOME_CHOICES = Object.fromEntries(
+  HELP_OUTCOMES.map((outcome) => [outcome, { label: OUTCOME_LABELS[outcome] }])
+);
+
+const formSchema = z.object({ outcome: z.enum(HELP_OUTCOMES), note: helpDetailsSchema.shape.note });
 
 function UnseenChanges({ changes, onKeepOpen }) {
   const entries = listHelpTimelineEntries(changes, useTimeFormat().formatTimestamp);
@@ -43,7 +52,8 @@ function UnseenChanges({ changes, onKeepOpen }) {
 export function ResolveDialog({ id, revision, onClose }) {
   const detailQuery = useQuery({ queryKey: [HELP_REQUESTS_PATH, id], staleTime: 0 });
   const mutation = useRecordAction({ listPath: HELP_REQUESTS_PATH, id, action: 'resolve' });
-  const { form, isRestored, discardDraft } = useDraftForm(`resolve:${id}`, noteSchema, {
+  const { form, isRestored, discardDraft } = useDraftForm(`resolve:${id}`, formSchema, {
+    outcome: '',
     note: '',
   });
   const [seenRevision, setSeenRevision] = useState(revision);
@@ -54,9 +64,9 @@ export function ResolveDialog({ id, revision, onClose }) {
     onClose();
   }
 
-  async function resolveRequest({ note }) {
+  async function resolveRequest({ outcome, note }) {
     try {
-      await mutation.mutateAsync({ note, revision: seenRevision });
+      await mutation.mutateAsync({ outcome, note, revision: seenRevision });
     } catch (error) {
       if (error.code === 'unseen_change') {
         const { data } = await detailQuery.refetch({ throwOnError: true });
@@ -77,16 +87,18 @@ export function ResolveDialog({ id, revision, onClose }) {
       onClose={discardAndClose}>
       {detail?.closedAt && !mutation.isPending && (
         <Alert severity="info">
-          This request was closed meanwhile. Your note will be added to its timeline.
+          This request was closed meanwhile. Your outcome and note will be added to its timeline.
         </Alert>
       )}
       {detail && !detail.closedAt && (
         <UnseenChanges changes={selectUnseenChanges(detail, revision)} onKeepOpen={onClose} />
       )}
       <Typography sx={{ mb: 1 }}>
-        It leaves the queue, and the phone stops sharing its location. Only staff see your note.
+        It leaves the queue, the phone stops sharing its location, and officers’ links end. Only
+        staff see the outcome and your note.
       </Typography>
-      <ClosingNoteField />
+      <FormChoices name="outcome" label="Outcome" choices={OUTCOME_CHOICES} />
+      <ClosingNoteField helperText="Optional" minRows={2} autoFocus={false} />
     </FormDialogFrame>
   );
 }

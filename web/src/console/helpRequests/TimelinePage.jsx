@@ -29,7 +29,9 @@ function RequestRecord({ helpRequest }) {
           helpRequest={helpRequest}
           extraFacts={{ 'Last located': positionAt && formatTimestamp(positionAt) }}
         />
-        {hasPosition(helpRequest) && <PositionMap label="Last position" position={helpRequest} />}
+        {hasPosition(helpRequest) && (
+          <PositionMap label="Last position" position={helpRequest} trail={helpRequest.points} />
+        )}
       </Section>
       <Stack spacing={2}>
         <Section title="Timeline">

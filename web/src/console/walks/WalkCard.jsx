@@ -1,23 +1,14 @@
-import { mdiFlagCheckered } from '@mdi/js';
-import { Alert, Box, Button, Typography } from '@mui/material';
-import { getDestination } from '@quadlight/common/walks.js';
+import { Box, Button } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 
+import { useWalkDetails, WalkDetails, WalkMap } from './WalkDetails.jsx';
 import { WalkStatus } from './WalkRow.jsx';
 import { ClosedWalk, useClosingReason, WALKS_PATH, WalkTimeline } from './WalkTimeline.jsx';
-import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
-import { FitToContent } from '../../ui/map/FitToContent.jsx';
-import { listPathExtent, PathLine } from '../../ui/map/PathLine.jsx';
 import { ActionButton } from '../components/buttons/ActionButton.jsx';
 import { NoteDialog } from '../components/dialogs/NoteDialog.jsx';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
 import { ColumnCard, Sheet, SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
-import { FactList } from '../components/lists/FactList.jsx';
-import { PositionSummary } from '../components/maps/PositionSummary.jsx';
-import { SheetMap, TrackedPosition } from '../components/maps/SheetMap.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
-import { PhoneLink } from '../components/text/PhoneLink.jsx';
-import { useTimeFormat } from '../components/text/useTimeFormat.js';
 import { WALKS_QUERY } from '../live/useQueue.js';
 
 // On a wide screen the map is beside the sheet, at its full height.
@@ -78,67 +69,8 @@ function WalkActions({ walk: { id, isAlarming }, onCloseWalk }) {
   );
 }
 
-/** `walk` is the live list row, and `details` the audited record from the time it was opened. */
-function WalkDetails({ walk, details, onRefresh }) {
-  const { formatRecentTime } = useTimeFormat();
-  const { points, proximity, lastPointAt, watcherValue } = details;
-
-  return (
-    <>
-      {walk.lastPointAt > (lastPointAt ?? '') && (
-        <Alert
-          severity="info"
-          action={
-            <Button size="small" onClick={onRefresh}>
-              Show it
-            </Button>
-          }>
-          There is a newer position.
-        </Alert>
-      )}
-      {points.length > 0 ? (
-        <PositionSummary position={points.at(-1)} proximity={proximity} positionAt={lastPointAt} />
-      ) : (
-        <Typography variant="subtitle1">No position is stored for this walk</Typography>
-      )}
-      <FactList
-        facts={{
-          Walker: details.walkerName || 'No name given',
-          'Friend watching': details.watcherName,
-          'Friend’s contact': <PhoneLink text={watcherValue} />,
-          Destination: details.destLabel || 'A point on the map',
-          Started: formatRecentTime(walk.startedAt),
-          'Due by': walk.dueAt && formatRecentTime(walk.dueAt),
-        }}
-      />
-      <Typography variant="body2" color="textSecondary">
-        The audit log records that you viewed these details.
-      </Typography>
-    </>
-  );
-}
-
-function WalkMap({ details }) {
-  const { points, lastPointAt } = details;
-  const destination = getDestination(details);
-  return (
-    <SheetMap label="Map of the walk">
-      <PathLine points={points} />
-      <DiscMarker position={destination} icon={mdiFlagCheckered} label="Destination" />
-      {points.length > 0 && <TrackedPosition position={points.at(-1)} positionAt={lastPointAt} />}
-      <FitToContent positions={[...listPathExtent(points), destination]} />
-    </SheetMap>
-  );
-}
-
 function FlaggedWalk({ walk, closeTo, onCloseWalk }) {
-  // The server audits each fetch, so this query runs only at mount and on `refetch`.
-  const query = useQuery({
-    queryKey: [WALKS_PATH, walk.id],
-    meta: { isAudited: true },
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const query = useWalkDetails(walk.id);
 
   return (
     <Box sx={LAYOUT_STYLE}>

@@ -19,8 +19,16 @@ function useHeightPx(elementRef) {
   return heightPx;
 }
 
-/** A map that keeps `positions` in view, above a sheet with `title` and `children`. */
-export function MapLayout({ title, isEmergency = false, positions, layers, chips, children }) {
+/** A map that keeps `positions` in view, above a sheet with `title`, `children` and `actions`. */
+export function MapLayout({
+  title,
+  isEmergency = false,
+  positions,
+  layers,
+  chips,
+  actions,
+  children,
+}) {
   const { text } = useLanguage();
   const overlayRef = useRef(null);
   const overlayHeightPx = useHeightPx(overlayRef);
@@ -44,6 +52,7 @@ export function MapLayout({ title, isEmergency = false, positions, layers, chips
       <div className="sheet" data-emergency={isEmergency}>
         <h1>{title}</h1>
         <div className="stack">{children}</div>
+        {actions && <div className="stack sheet-actions">{actions}</div>}
       </div>
     </main>
   );

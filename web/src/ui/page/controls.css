@@ -60,6 +60,18 @@ button.chip:active {
   font-size: 0.875rem;
 }
 
+.button-row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.button-row .button {
+  flex: 1 1 auto;
+  padding-inline: 8px;
+  font-size: 0.9375rem;
+}
+
 .chip {
   position: relative;
   min-height: 36px;

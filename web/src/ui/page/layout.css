@@ -102,7 +102,6 @@
 
 .sheet {
   position: relative;
-  overflow: hidden;
   border-radius: 16px 16px 0 0;
   background: var(--surface);
   box-shadow: 0 -2px 12px rgb(0 0 0 / 18%);
@@ -110,6 +109,7 @@
 
 .sheet h1 {
   padding: 16px;
+  border-radius: inherit;
   background: var(--gold);
   color: var(--ink);
   font-size: 1.125rem;
@@ -124,9 +124,19 @@
   padding: 16px;
 }
 
+.sheet > .sheet-actions {
+  position: sticky;
+  bottom: 0;
+  gap: 8px;
+  padding: 8px 16px 12px;
+  border-top: 1px solid var(--border);
+  background: var(--surface);
+}
+
 /* At 200% zoom or on a rotated phone, sticky buttons would cover the heading. */
 @media (max-height: 500px) {
-  .message-actions {
+  .message-actions,
+  .sheet > .sheet-actions {
     position: static;
   }
 }

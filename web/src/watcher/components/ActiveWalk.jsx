@@ -14,32 +14,21 @@ import { createDialUrl } from '@quadlight/common/phoneNumbers.js';
 import { getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
 import { getElapsedMs, MINUTE_MS, SECOND_MS } from '@quadlight/common/time.js';
 import { getDestination, WATCHER_PROMPT_DELAY_MS } from '@quadlight/common/walks.js';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { CallPoliceLink } from './CallPoliceLink.jsx';
-import { Notice } from './Notice.jsx';
 import { WalkChips } from './WalkChips.jsx';
 import { DiscMarker } from '../../ui/map/DiscMarker.jsx';
 import { listPathExtent, PathLine } from '../../ui/map/PathLine.jsx';
 import { PositionDot } from '../../ui/map/PositionDot.jsx';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
 import { MapLayout } from '../../ui/page/MapLayout.jsx';
+import { Notice } from '../../ui/page/Notice.jsx';
 import { OpenInMapsLink } from '../../ui/page/OpenInMapsLink.jsx';
 import { PositionSummary } from '../../ui/page/PositionSummary.jsx';
+import { useCurrentTime } from '../../ui/page/useCurrentTime.js';
 
 const JUST_NOW_MS = 5 * SECOND_MS;
-
-/** Returns the browser's clock in epoch milliseconds, and renders again every second. */
-function useCurrentTime() {
-  const [currentTimeMs, setCurrentTimeMs] = useState(Date.now);
-
-  useEffect(() => {
-    const timer = setInterval(() => setCurrentTimeMs(Date.now()), SECOND_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  return currentTimeMs;
-}
 
 /**
  * Returns the age of an active walk's position on the server's clock. An old position `isStale`, but

@@ -1,10 +1,10 @@
 import { mdiBellRing, mdiCellphone, mdiMapMarkerPath, mdiWalk, mdiWifiOff } from '@mdi/js';
 import { useActionState } from 'react';
 
-import { Notice } from './Notice.jsx';
 import { Icon } from '../../ui/Icon.jsx';
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
 import { MessageLayout } from '../../ui/page/MessageLayout.jsx';
+import { Notice } from '../../ui/page/Notice.jsx';
 
 const INSTRUCTION_ICONS = { follow: mdiMapMarkerPath, keepOpen: mdiCellphone, alarm: mdiBellRing };
 

@@ -1,8 +1,10 @@
 import { mdiSend } from '@mdi/js';
 import { Box, Button, IconButton, Stack, TextField, Typography } from '@mui/material';
 import { messageBodySchema } from '@quadlight/common/schemas/messages.js';
+import { applyTranslation } from '@quadlight/common/text.js';
 import { memo, useRef } from 'react';
 
+import { PresetMenu } from './PresetMenu.jsx';
 import { getReplyDraftName, hasReplyFailed, useReplyOutbox } from './ReplyOutbox.jsx';
 import { getReplyInputId } from './ReplyShortcut.jsx';
 import { useMessages } from './useMessages.js';
@@ -30,6 +32,14 @@ const LOG_STYLE = {
   p: 2,
   overflowY: 'auto',
   '&:focus-visible': { outlineOffset: -3 },
+};
+
+const PRESET_ROW_STYLE = {
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+  mt: -1,
+  mb: 1,
 };
 
 function Bubble({ variant, body, caption, children }) {
@@ -81,7 +91,7 @@ function OutgoingBubble({ reply }) {
   );
 }
 
-function ReplyForm({ conversationId, hint, onSend }) {
+function ReplyForm({ conversationId, language, hint, onSend }) {
   const [text, setText] = useStoredState(getReplyDraftName(conversationId), '');
   const reportTyping = useTypingReporter(conversationId);
   const { data: body, error } = messageBodySchema.safeParse(text);
@@ -90,6 +100,13 @@ function ReplyForm({ conversationId, hint, onSend }) {
   function changeText(nextText) {
     setText(nextText);
     reportTyping(nextText !== '');
+  }
+
+  function insertPreset(preset) {
+    const presetText = applyTranslation(preset, language).body;
+    if (!text.includes(presetText)) {
+      changeText(`${text.trimEnd()} ${presetText}`.trimStart());
+    }
   }
 
   function submitReply(event) {
@@ -107,33 +124,39 @@ function ReplyForm({ conversationId, hint, onSend }) {
   }
 
   return (
-    <Stack
-      component="form"
-      direction="row"
-      spacing={0.5}
-      onSubmit={submitReply}
-      sx={{ alignItems: 'start' }}>
-      <TextField
-        id={getReplyInputId(conversationId)}
-        label="Reply"
-        value={text}
-        onChange={(event) => changeText(event.target.value)}
-        onKeyDown={handleKeyDown}
-        error={Boolean(errorMessage)}
-        helperText={errorMessage || hint}
-        multiline
-        maxRows={5}
-      />
-      <IconButton
-        type="submit"
-        size="large"
-        color="primary"
-        aria-label="Send"
-        disabled={!body}
-        sx={{ mt: 0.5 }}>
-        <Icon path={mdiSend} />
-      </IconButton>
-    </Stack>
+    <>
+      <Stack direction="row" sx={PRESET_ROW_STYLE}>
+        <PresetMenu language={language} onSelect={insertPreset} />
+        {language === 'es' && <Notice>Their app is in Spanish</Notice>}
+      </Stack>
+      <Stack
+        component="form"
+        direction="row"
+        spacing={0.5}
+        onSubmit={submitReply}
+        sx={{ alignItems: 'start' }}>
+        <TextField
+          id={getReplyInputId(conversationId)}
+          label="Reply"
+          value={text}
+          onChange={(event) => changeText(event.target.value)}
+          onKeyDown={handleKeyDown}
+          error={Boolean(errorMessage)}
+          helperText={errorMessage || hint}
+          multiline
+          maxRows={5}
+        />
+        <IconButton
+          type="submit"
+          size="large"
+          color="primary"
+          aria-label="Send"
+          disabled={!body}
+          sx={{ mt: 0.5 }}>
+          <Icon path={mdiSend} />
+        </IconButton>
+      </Stack>
+    </>
   );
 }
 
@@ -146,7 +169,13 @@ function Notice({ children }) {
 }
 
 /** The messages of a chat or a help request. Give it a new `key` for another `conversationId`. */
-export function ChatThread({ conversationId, memberName, readOnlyReason, replyHint }) {
+export function ChatThread({
+  conversationId,
+  memberName,
+  memberLanguage,
+  readOnlyReason,
+  replyHint,
+}) {
   const { query, outgoingMessages, sendMessage } = useMessages(conversationId);
   const isMemberTyping = useIsMemberTyping(conversationId);
   const logRef = useRef(null);
@@ -179,7 +208,12 @@ export function ChatThread({ conversationId, memberName, readOnlyReason, replyHi
         {readOnlyReason ? (
           <Notice>{readOnlyReason}</Notice>
         ) : (
-          <ReplyForm conversationId={conversationId} hint={replyHint} onSend={sendReply} />
+          <ReplyForm
+            conversationId={conversationId}
+            language={memberLanguage}
+            hint={replyHint}
+            onSend={sendReply}
+          />
         )}
       </Box>
     </>

@@ -6,7 +6,7 @@ import { FormDialog } from './FormDialog.jsx';
 import { useRecordAction } from '../../api/useRecordAction.js';
 import { FormTextField } from '../forms/FormTextField.jsx';
 
-export function ClosingNoteField() {
+export function ClosingNoteField(fieldProps) {
   return (
     <FormTextField
       name="note"
@@ -15,6 +15,7 @@ export function ClosingNoteField() {
       multiline
       minRows={3}
       autoFocus
+      {...fieldProps}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { Icon } from '../../ui/Icon.jsx';
+import { Icon } from '../Icon.jsx';
 
 /** Only `title` is announced, so a `body` that counts minutes does not interrupt a screen reader. */
 export function Notice({ icon, tone = 'warning', title, body }) {

@@ -1,0 +1,52 @@
+.request-building {
+  fill: var(--emergency);
+  stroke: var(--emergency);
+}
+
+.request-answers {
+  color: var(--emergency);
+  font-weight: 600;
+}
+
+.position-warning {
+  color: var(--warning);
+  font-weight: 600;
+}
+
+.request-messages article {
+  padding: 8px 12px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  white-space: pre-wrap;
+}
+
+.request-messages [data-sender='user'] {
+  background: var(--background);
+}
+
+.request-messages [data-sender='staff'] {
+  margin-left: 32px;
+}
+
+.status-confirmation {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  color: var(--success);
+  font-size: 0.875rem;
+}
+
+.status-confirmation svg {
+  flex: none;
+}
+
+.button-row.responder-buttons .button {
+  flex-basis: 8.5rem;
+  min-height: 48px;
+}
+
+.responder-buttons [aria-pressed='true'] {
+  border-color: var(--success);
+  background: var(--successContainer);
+  color: var(--success);
+}
