@@ -7,6 +7,7 @@ const PHRASES_BY_ACTION = {
   'alert.cancel': 'withdrew an alert as sent in error',
   'alert.cleryDetails': 'changed an alert’s Clery record',
   'alert.export': 'exported the alert records',
+  'alert.rollCall': 'asked “Are you safe?”',
   'alert.send': 'sent an alert',
   'alert.update': 'sent an alert update',
   'alert.withdrawPhoto': 'withdrew an alert’s photo',

@@ -12,6 +12,7 @@ export const CASE_NUMBER_MAX_LENGTH = 40;
 export const GUIDE_BODY_MAX_LENGTH = 20_000;
 export const PASSWORD_MIN_LENGTH = 12;
 
+export const CHECK_IN_MAX_PERSON_COUNT = 999;
 export const MESSAGES_PER_MINUTE = 10;
 export const POINTS_PER_BATCH = 500;
 export const TRAIL_MAX_POINT_COUNT = 2000;

@@ -22,6 +22,7 @@ import { storeClosingPlaces } from './helpRequests/closingPlaces/service.js';
 import { pushResponderLink } from './helpRequests/responders/linkPush.js';
 import { expireResponders } from './helpRequests/responders/service.js';
 import { forwardHelpPosition, forwardHelpRequest } from './helpRequests/views.js';
+import { forwardRollCall, pushRollCallBatch } from './incidents/rollCalls/delivery.js';
 import { startScheduler } from './infrastructure/jobs/scheduler.js';
 import { PRESENCE_TOPIC, renewPresence } from './infrastructure/presence/service.js';
 import { createEventDispatcher, startEventListener } from './infrastructure/realtime/events.js';
@@ -59,6 +60,7 @@ const EVENT_HANDLERS = {
   'alert:new': handleNewAlert,
   'helpRequest:changed': forwardHelpRequest,
   'helpRequest:moved': forwardHelpPosition,
+  'rollCall:new': forwardRollCall,
   'walk:changed': forwardWalk,
   'jobs:queued': ({ jobs }, { queueName }) => jobs.wakeWorker(queueName),
   'sockets:send': ({ hub }, { topics, frame }) => hub.sendFrame(topics, frame),
@@ -77,6 +79,7 @@ const JOB_HANDLERS = {
   pageMail: mailPage,
   pagePush: pushPage,
   replyPush: pushReply,
+  rollCallPush: pushRollCallBatch,
   responderPush: pushResponderLink,
 };
 

@@ -29,6 +29,7 @@ import {
   registerHelpPointRoutes,
   registerHelpRequestRoutes,
 } from './helpRequests/routes.js';
+import { registerCheckInRoutes, registerRollCallRoutes } from './incidents/rollCalls/routes.js';
 import { ApiError } from './infrastructure/errors.js';
 import { getBearerToken } from './infrastructure/http/access.js';
 import { registerPageRoutes } from './infrastructure/http/pages.js';
@@ -65,6 +66,7 @@ const PRIORITY_ROUTES = [
   registerHelpRequestRoutes,
   registerMessageRoutes,
   registerPresetReplyRoutes,
+  registerRollCallRoutes,
   registerScheduledAlertRoutes,
   registerPublicPageRoutes,
   registerSessionRoutes,
@@ -80,6 +82,7 @@ const STANDARD_ROUTES = [
   registerAlertReceiptRoutes,
   registerAuditRoutes,
   registerCampusRoutes,
+  registerCheckInRoutes,
   registerCleryRoutes,
   registerContactRoutes,
   registerConversationRoutes,

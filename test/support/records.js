@@ -57,6 +57,14 @@ export function postFollowUp(staff, alertId, fields) {
   });
 }
 
+export function postRollCall(staff, alertId, id = randomUUID()) {
+  return staff.post(`/staff/alerts/${alertId}/roll-calls`, { id });
+}
+
+export function putCheckIn(device, alertId, fields) {
+  return device.put(`/device/check-ins/${alertId}`, { status: 'sheltering', ...fields });
+}
+
 /** `photo` is a Buffer. */
 export function postTip(client, { photo, ...fields } = {}) {
   const form = new FormData();

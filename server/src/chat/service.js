@@ -48,6 +48,11 @@ export function publishConversation(client, conversation) {
   return publishConversations(client, [conversation]);
 }
 
+/** Resolves to the chat of `device`, which it creates if there is none. A closed one stays closed. */
+export function ensureDeviceChat(database, device, now) {
+  return upsertDeviceConversation(database, device, now);
+}
+
 /** Creates or reopens the chat of `device`, and resolves to its id. */
 export async function openDeviceChat(client, device, now) {
   const { id } = await upsertDeviceConversation(client, device, now);

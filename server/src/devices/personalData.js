@@ -7,6 +7,7 @@ import { listPlaces } from '../helpRequests/queries.js';
 import { reportDeviceDeletion } from '../helpRequests/service.js';
 import { listTrailPoints } from '../helpRequests/trail/queries.js';
 import { getDeviceHelpRequests } from '../helpRequests/views.js';
+import { listDeviceCheckIns } from '../incidents/rollCalls/queries.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { publishDisconnect, publishFrame } from '../infrastructure/realtime/events.js';
 import { getDeviceTopic, STAFF_TOPIC } from '../infrastructure/realtime/topics.js';
@@ -62,6 +63,7 @@ export async function exportDeviceData(context, device) {
     walks,
     safetyTimers: await exportDeviceTimers(context, device.id),
     helpRequests,
+    checkIns: await listDeviceCheckIns(pool, device.id),
     receivedAlertIds: await listReceivedAlertIds(pool, device.id),
   };
 }

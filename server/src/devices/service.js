@@ -3,6 +3,7 @@ import { addDuration } from '@quadlight/common/time.js';
 import { clearPushTokens, findDeviceProfile, insertDevice, updateDevice } from './queries.js';
 import { findSuccessorIds } from '../directory/campuses/queries.js';
 import { requireCampuses, resolveCampusIds } from '../directory/campuses/service.js';
+import { endIncidentQuiet } from '../incidents/rollCalls/quiet.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { lockKey } from '../infrastructure/database/rows.js';
 import { ApiError, requireRecord } from '../infrastructure/errors.js';
@@ -60,6 +61,9 @@ export function changeDevice({ pool, clock }, id, { quietForMs, ...changes }) {
     }
     if (quietForMs !== undefined) {
       changes.quietUntil = quietForMs > 0 ? addDuration(clock.getCurrentTime(), quietForMs) : null;
+    }
+    if (quietForMs === 0) {
+      await endIncidentQuiet(client, id);
     }
     const device = requireRecord(
       await updateDevice(client, id, { ...changes, isUninstalled: false }),

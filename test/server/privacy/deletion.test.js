@@ -66,6 +66,7 @@ test('the export holds every kind of record', async () => {
     walks: 1,
     safetyTimers: 1,
     helpRequests: 1,
+    checkIns: 1,
     receivedAlertIds: 1,
   });
 });

@@ -8,6 +8,7 @@ import {
   postHelpRequest,
   postTip,
   postWalkPoints,
+  putCheckIn,
 } from '../../support/records.js';
 
 /** Creates a device with every kind of record. Its texts, except the help request's, hold `marker`. */
@@ -21,6 +22,7 @@ export async function createDeviceWithRecords({ registerDevice, dispatcher, drai
 
   const { body: alert } = await postAlert(dispatcher);
   await device.post('/device/alert-receipts', { alertIds: [alert.id] });
+  await putCheckIn(device, alert.id, { room: marker });
 
   const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'gray' } });
   const { body: tip } = await postTip(device, {

@@ -27,6 +27,7 @@ const ACCESS_RULES = [
   [/ \/walks\/:token/, EVERYONE],
   [/ \/(r|responders)\b/, EVERYONE],
   [/ \/integrations\//, []],
+  [/ \/device\/check-ins\//, DEVICES],
   [/ \/(device|recipients|conversations)\/.*:id/, ['device']],
   [/ \/(device|recipients|conversations|shares|tips\/mine|walks|help-requests)/, DEVICES],
   [/^POST \/safety-timers$/, DEVICES],

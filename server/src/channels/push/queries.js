@@ -7,6 +7,18 @@ const AUDIENCE_CONDITION = `
   CASE WHEN $1::boolean THEN id IN (SELECT device_id FROM test_devices)
     ELSE $2::text[] = '{}' OR campus_id = ANY($2) OR extra_campus_ids && $2 END`;
 
+// A device is quiet until the alert ends if it is sheltering, or if its silent request was resolved
+// after the alert was sent. The phone applies the same rule in src/state/quiet/atoms.js.
+const INCIDENT_QUIET_CONDITION = `
+  EXISTS (
+    SELECT FROM check_ins JOIN active_incidents ON active_incidents.id = alert_id
+    WHERE device_id = devices.id AND status = 'sheltering' AND NOT is_quiet_ended
+  ) OR EXISTS (
+    SELECT FROM help_requests AS request JOIN active_incidents ON ended_at >= active_incidents.sent_at
+    WHERE device_id = devices.id AND kind = 'silent' AND state = 'resolved' AND NOT is_quiet_ended
+      AND (campus_ids = '{}' OR campus_ids && (extra_campus_ids || devices.campus_id || request.campus_id))
+  )`;
+
 function getAudienceParameters({ mode, campusIds }) {
   return [mode === 'test', campusIds];
 }
@@ -28,12 +40,18 @@ function selectPushTargets(timeParameter, alertIdParameter = 'NULL') {
           SELECT FROM alerts AS follow_ups
           WHERE parent_id = coalesce(alerts.parent_id, alerts.id) AND sent_at > alerts.sent_at
         )
+    ), active_incidents AS MATERIALIZED (
+      SELECT original.id, original.campus_ids, original.sent_at
+      FROM alerts AS latest JOIN alerts AS original ON original.id = coalesce(latest.parent_id, latest.id)
+      WHERE original.severity = 'emergency' AND original.mode <> 'test'
+        AND latest.kind IN ('alert', 'update') AND latest.expires_at > ${timeParameter}
+        AND NOT EXISTS (SELECT FROM alerts WHERE parent_id = original.id AND sent_at > latest.sent_at)
     )
     SELECT sequence_number, push_token, coalesce(platform, 'android') AS platform, language,
       coalesce(quiet_until > ${timeParameter}, false) OR EXISTS (
         SELECT FROM help_requests
         WHERE device_id = devices.id AND kind = ANY('{${QUIET_HELP_KINDS}}') AND ended_at IS NULL
-      ) AS is_quiet,
+      ) OR ${INCIDENT_QUIET_CONDITION} AS is_quiet,
       NOT EXISTS (SELECT FROM emergencies WHERE id = ${alertIdParameter}) AND EXISTS (
         SELECT FROM emergencies
         WHERE (campus_ids = '{}' OR campus_ids && (extra_campus_ids || campus_id)) AND NOT EXISTS (

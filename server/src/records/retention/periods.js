@@ -17,6 +17,7 @@ export const RETENTION_PERIODS_MS = {
   walks: 30 * DAY_MS,
   shareEvents: 30 * DAY_MS,
   alertReceipts: 30 * DAY_MS,
+  checkIns: 30 * DAY_MS,
   auditEntries: 7 * YEAR_MS,
   quietTimes: 0,
   sessions: 0,

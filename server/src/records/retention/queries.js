@@ -22,6 +22,24 @@ const SELECT_EXPIRED_HELP_CONVERSATIONS = `
   SELECT conversation_id FROM help_requests
   WHERE closed_at <= $1 AND ${excludeHeld('help_requests.id')}`;
 
+// All of an alert's answers go together, because the count of a room depends on each of them.
+const REPLACE_CHECK_INS_BY_TOTALS = `
+  WITH activity AS (
+    SELECT alert_id, answered_at AS time FROM check_ins
+    UNION ALL
+    SELECT alert_id, asked_at FROM roll_calls
+    WHERE alert_id NOT IN (SELECT alert_id FROM check_in_totals)
+  ), expired AS (
+    SELECT alert_id FROM activity GROUP BY alert_id
+    HAVING max(time) <= $1 AND ${excludeHeld('activity.alert_id')}
+  ), totals AS (
+    INSERT INTO check_in_totals
+    SELECT alert_id, status, building_id, max(building_name), sum(device_count), sum(person_count)
+    FROM check_in_counts WHERE alert_id = ANY(ARRAY(TABLE expired))
+    GROUP BY alert_id, status, building_id
+  )
+  DELETE FROM check_ins WHERE alert_id IN (TABLE expired)`;
+
 // A record on hold, a flagged walk and an unanswered chat are kept, but walk points are deleted even
 // then.
 const DELETE_STATEMENTS = {
@@ -31,6 +49,7 @@ const DELETE_STATEMENTS = {
   shareEvents: 'DELETE FROM share_events WHERE created_at <= $1',
   alertReceipts:
     'DELETE FROM alert_receipts USING alerts WHERE alerts.id = alert_id AND sent_at <= $1',
+  checkIns: REPLACE_CHECK_INS_BY_TOTALS,
   chatMessages: `
     DELETE FROM messages WHERE id IN (${SELECT_EXPIRED_CHAT_MESSAGES} ${BATCH_CLAUSE})`,
   // FOR UPDATE checks a tip again if a dispatcher is reopening it.
