@@ -37,6 +37,8 @@ export default {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLORS.navy,
     },
+    // Without it, Android may show a safety timer's reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',

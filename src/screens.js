@@ -8,6 +8,9 @@ import { FriendWalkScreen } from './components/FriendWalk/FriendWalkScreen.js';
 import { HelpProfileScreen } from './components/Help/HelpProfileScreen.js';
 import { HelpRequestScreen } from './components/Help/HelpRequestScreen.js';
 import { HomeScreen } from './components/Home/HomeScreen.js';
+import { ParkingSpotScreen } from './components/SafetyTimer/ParkingSpotScreen.js';
+import { SafetyTimerScreen } from './components/SafetyTimer/SafetyTimerScreen.js';
+import { TimerPlaceScreen } from './components/SafetyTimer/TimerPlaceScreen.js';
 import { AboutScreen } from './components/Settings/AboutScreen.js';
 import { DeleteDataScreen } from './components/Settings/DeleteDataScreen.js';
 import { PrivacyPolicyScreen } from './components/Settings/PrivacyPolicyScreen.js';
@@ -54,12 +57,15 @@ export const SCREENS = [
   },
   { name: 'MyTips', component: MyTipsScreen },
   { name: 'NotificationHistory', component: NotificationHistoryScreen },
+  { name: 'ParkingSpot', component: ParkingSpotScreen },
   { name: 'PrivacyPolicy', component: PrivacyPolicyScreen },
   { name: 'RecipientForm', component: RecipientFormScreen },
   { name: 'Recipients', component: RecipientsScreen },
   { name: 'ReportTip', component: ReportTipScreen },
+  { name: 'SafetyTimer', component: SafetyTimerScreen },
   { name: 'Settings', component: SettingsScreen },
   { name: 'ShareLocation', component: ShareLocationScreen },
+  { name: 'TimerPlace', component: TimerPlaceScreen },
   { name: 'TipConfirmation', component: TipConfirmationScreen },
   { name: 'TipPin', component: TipPinScreen },
   { name: 'Toolbox', component: ToolboxScreen },

@@ -13,15 +13,25 @@ const CHANNEL_IDS_BY_SOUND = {
 export const localNotifications = {
   /**
    * A tap gives `data` to `pushGateway.onTap`. With `isBackgroundOnly`, nothing is shown if the
-   * app is on screen after `delayMs`.
+   * app is on screen after `delayMs`. With `isTimeSensitive`, iOS shows it during a Focus too.
    */
-  scheduleNotification({ id, title, body, data, delayMs, sound = 'default', isBackgroundOnly }) {
+  scheduleNotification({
+    id,
+    title,
+    body,
+    data,
+    delayMs,
+    sound = 'default',
+    isBackgroundOnly,
+    isTimeSensitive,
+  }) {
     return requestNotification({
       id,
       title,
       body,
       data: isBackgroundOnly ? { ...data, isBackgroundOnly } : data,
       channelId: CHANNEL_IDS_BY_SOUND[sound],
+      isTimeSensitive,
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         // iOS refuses an interval that is not positive.

@@ -37,6 +37,13 @@ import {
   sendHelpSubmission,
 } from './help/sync.js';
 import { sendQuietPeriod } from './quiet/actions.js';
+import { checkTimerArrival } from './safetyTimer/actions.js';
+import {
+  getTimerPointsUrl,
+  receiveTimerRecord,
+  refreshTimer,
+  sendTimerEnd,
+} from './safetyTimer/sync.js';
 import { uploadRecipient, uploadShareEvent } from './sharing/actions.js';
 import { deleteEntryPhoto, recordSentTip, refreshTips, sendTipEntry } from './tips/actions.js';
 import { getTipDelayMs } from './tips/delay.js';
@@ -63,6 +70,7 @@ const FRAME_HANDLERS = {
     handleMessageFrame(store, message);
     restoreRequestOfMessage(store, message);
   },
+  'safetyTimer:state': receiveTimerRecord,
   'tip:updated': refreshTips,
   'walk:state': receiveWalk,
   error: handleErrorFrame,
@@ -86,6 +94,7 @@ const TAP_HANDLERS = {
   dutyUrl: openDutyUrl,
   fakeCallerName: ringFakeCall,
   helpRequestId: openLatestHelpRequest,
+  safetyTimerId: (store) => openScreen(store, 'SafetyTimer'),
   walkId: (store) => openScreen(store, 'FriendWalk'),
 };
 
@@ -119,6 +128,7 @@ export const OUTBOX_TYPES = {
   imOk: { send: uploadShareEvent },
   quietPeriod: { send: sendQuietPeriod, isUrgent: true },
   recipient: { send: (store, entry) => uploadRecipient(store, entry.subject) },
+  safetyTimerEnd: { send: sendTimerEnd, isUrgent: true },
   shareMap: { send: uploadShareEvent },
   tip: {
     send: sendTipEntry,
@@ -152,6 +162,12 @@ export const TRACK_TYPES = {
     onEnded: refreshHelpRequest,
   },
   helpCountdown: { getUrl: () => null },
+  safetyTimer: {
+    getUrl: getTimerPointsUrl,
+    onPoints: (store, track, points) => checkTimerArrival(store, points),
+    onSent: (store, track, record) => receiveTimerRecord(store, record),
+    onEnded: refreshTimer,
+  },
   walk: {
     getUrl: getWalkPointsUrl,
     onPoints: (store, track, points) => handleWalkPoints(store, points),

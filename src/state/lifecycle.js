@@ -26,7 +26,7 @@ import { refreshDirectory, syncTiles } from './directory/actions.js';
 import { campusesAtom } from './directory/selectors.js';
 import { handleFrame, handlePush, handleTap } from './handlers.js';
 import { completeBackgroundCountdown } from './help/actions.js';
-import { hasSilentRequestAtom, isHelpCountdownActiveAtom } from './help/atoms.js';
+import { hasSilentRequestAtom, helpRequestAtom, isHelpCountdownActiveAtom } from './help/atoms.js';
 import {
   dismissOldHelpRequest,
   refreshHelpRequest,
@@ -46,6 +46,9 @@ import {
 } from './profile/selectors.js';
 import { applyQuietMode, scheduleQuietExpiry } from './quiet/actions.js';
 import { isQuietAtom } from './quiet/atoms.js';
+import { resumeTimer } from './safetyTimer/actions.js';
+import { syncTimerReminders } from './safetyTimer/reminders.js';
+import { dismissExpiredTimer, refreshTimer } from './safetyTimer/sync.js';
 import { restoreRecipients } from './sharing/actions.js';
 import { loadStoredState } from './storedAtoms.js';
 import { refreshTipsIfAny } from './tips/actions.js';
@@ -80,6 +83,7 @@ function resyncApp(store) {
   resumeDeletion(store);
   restoreRecipients(store);
   uploadPoints(store);
+  refreshTimer(store);
   refreshOpenWalk(store);
 }
 
@@ -90,6 +94,7 @@ function pollServer(store) {
   syncDevice(store);
   syncConversations(store);
   refreshOpenWalk(store);
+  refreshTimer(store);
 }
 
 function handleSocketChange(store, isConnected) {
@@ -196,6 +201,11 @@ function addListeners(store) {
     store.sub(socketStatusAtom, () => store.set(isWalkCurrentAtom, false)),
     store.sub(isQuietAtom, () => syncWalkReminders(store)),
     store.sub(hasSilentRequestAtom, () => syncWalkReminders(store)),
+
+    store.sub(isQuietAtom, () => syncTimerReminders(store)),
+    // Sending a silent request cancels every scheduled notification.
+    store.sub(newestHelpEntryIdAtom, () => syncTimerReminders(store)),
+    store.sub(helpRequestAtom, () => dismissExpiredTimer(store)),
   ];
 }
 
@@ -222,6 +232,7 @@ export function startApp(store) {
   checkScheduledFakeCall(store);
   reconcileTracker(store);
   syncWalkTrack(store);
+  resumeTimer(store);
   queueWalkEnd(store);
   dismissOldWalk(store);
   reconnectApp(store);

@@ -20,6 +20,7 @@ import { helpProfileAtom, helpRequestAtom } from './help/atoms.js';
 import { outboxAtom } from './outbox/atoms.js';
 import { languageOverrideAtom, profileAtom } from './profile/atoms.js';
 import { quietUntilMsAtom } from './quiet/atoms.js';
+import { parkingSpotAtom, safetyTimerAtom, timerPlanAtom } from './safetyTimer/atoms.js';
 import { areRecipientsRestoredAtom, recipientsAtom } from './sharing/atoms.js';
 import {
   anonymousTipsAtom,
@@ -57,14 +58,17 @@ export const STORED_ATOMS = [
   messageDraftsAtom,
   otherCampusAlertsAtom,
   outboxAtom,
+  parkingSpotAtom,
   pendingReceiptIdsAtom,
   profileAtom,
   quietUntilMsAtom,
   recipientsAtom,
+  safetyTimerAtom,
   scheduledFakeCallAtom,
   seenAlertIdsAtom,
   sentTipsAtom,
   storedTilesAtom,
+  timerPlanAtom,
   tipDraftAtom,
   tracksAtom,
   undismissedClosingIdsAtom,

@@ -27,6 +27,7 @@ test('Android asks for exactly the permissions that the app uses', () => {
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'READ_CONTACTS',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     // Android 9 and older need this to take a photo.
     'WRITE_EXTERNAL_STORAGE',

@@ -9,7 +9,7 @@ import { sendCreation } from '../infrastructure/http/responses.js';
 import { createDeviceWriteLimit } from '../infrastructure/rateLimits.js';
 
 export function registerTimerDeadlineRoutes(app, context) {
-  const deviceLimit = createDeviceWriteLimit();
+  const deviceLimit = createDeviceWriteLimit('safetyTimers');
 
   app.post('/safety-timers', DEVICE, async ({ device, body }, reply) => {
     await deviceLimit.consumeAttempt(device.id);

@@ -12,11 +12,25 @@ const CONTENT_BY_CHANNEL_ID = {
 };
 
 /** Shows a local notification at `trigger`, or at once. It replaces any other with that `id`. */
-export async function requestNotification({ id, title, body, data = {}, channelId, trigger }) {
+export async function requestNotification({
+  id,
+  title,
+  body,
+  data = {},
+  channelId,
+  isTimeSensitive,
+  trigger,
+}) {
   await ensureChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data, ...CONTENT_BY_CHANNEL_ID[channelId] },
+    content: {
+      title,
+      body,
+      data,
+      ...CONTENT_BY_CHANNEL_ID[channelId],
+      ...(isTimeSensitive && { interruptionLevel: 'timeSensitive' }),
+    },
     trigger: { ...trigger, channelId },
   });
 }

@@ -1,8 +1,8 @@
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect } from 'react';
 
+import { AcceptedWalk } from './components/AcceptedWalk.js';
 import { ActiveWalk } from './components/ActiveWalk.js';
-import { DestinationPicker } from './components/DestinationPicker.js';
 import { EndedWalk } from './components/EndedWalk.js';
 import { InvitationForm } from './components/InvitationForm.js';
 import { PendingInvitation } from './components/PendingInvitation.js';
@@ -13,7 +13,7 @@ import { refreshWalk } from '../../state/walks/sync.js';
 const COMPONENTS_BY_PHASE = {
   setup: InvitationForm,
   invited: PendingInvitation,
-  accepted: DestinationPicker,
+  accepted: AcceptedWalk,
   active: ActiveWalk,
 };
 

@@ -1,3 +1,4 @@
+import { HELP_KIND_TRAITS } from '@quadlight/common/helpRequestKinds.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
 import { useAtomValue, useStore } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
@@ -26,6 +27,7 @@ import {
 import { createStylesHook, SPACING } from '../../styles/theme.js';
 import { ClosingNotices } from '../Alerts/ClosingNotices.js';
 import { AlertBanners } from '../Home/components/AlertBanners.js';
+import { ExpiredTimerNotice } from '../SafetyTimer/ExpiredTimerNotice.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useNow } from '../hooks/useNow.js';
 import { usePositionWatch } from '../hooks/usePositionWatch.js';
@@ -118,6 +120,7 @@ function RequestPanel({ request, actions, style, onLayout }) {
   const { shouldOfferEmergencyNumber, ...presentation } = useHelpStatus(request);
   const isOffCampus = useAtomValue(wasLastOffCampusAtom);
   const { kind, record } = request;
+  const { isQuiet, isTracked } = HELP_KIND_TRAITS[kind];
   const isActive = isRequestActive(request);
 
   // A status change has no sound or vibration, so the panel scrolls the status card into view.
@@ -141,17 +144,14 @@ function RequestPanel({ request, actions, style, onLayout }) {
       {isActive && record?.hasUnseenChange && record.responseStatus && (
         <ResponseNotice status={record.responseStatus} />
       )}
+      <ExpiredTimerNotice />
       {actions}
       {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
       <ClosingNotices />
-      {isActive && kind === 'silent' && <TrackingNotice />}
+      {isActive && isTracked && <TrackingNotice />}
       {isActive && <QuickAnswers request={request} />}
-      {isActive && kind === 'silent' && (
-        <>
-          <LocationSharing record={record} />
-          <StatusLine icon="volume-off" message={t('help.quietNote')} />
-        </>
-      )}
+      {isActive && isTracked && <LocationSharing record={record} />}
+      {isActive && isQuiet && <StatusLine icon="volume-off" message={t('help.quietNote')} />}
       {isActive && kind === 'call' && (
         <>
           <StatusLine
@@ -161,7 +161,7 @@ function RequestPanel({ request, actions, style, onLayout }) {
           <SendForHelpRow title={t('help.start')} />
         </>
       )}
-      {!isActive && kind === 'silent' && <QuietControl note={t('help.quietEndNote')} />}
+      {!isActive && isQuiet && <QuietControl note={t('help.quietEndNote')} />}
       <AlertBanners />
     </ScrollView>
   );

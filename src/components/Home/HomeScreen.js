@@ -18,6 +18,7 @@ import { ClosingNotices } from '../Alerts/ClosingNotices.js';
 import { WalkBanner } from '../FriendWalk/WalkBanner.js';
 import { HelpRequestBanner } from '../Help/HelpRequestBanner.js';
 import { QuietNotice } from '../Help/QuietNotice.js';
+import { TimerBanner } from '../SafetyTimer/TimerBanner.js';
 import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { usePermissionFix } from '../hooks/usePermissionFix.js';
@@ -114,6 +115,7 @@ export function HomeScreen() {
       <ConnectionNotice message={t('home.offline')} />
       <DeletionNotice />
       <WalkBanner />
+      <TimerBanner />
       <CampusSwitchOffer />
       <NotificationsNotice />
       <NoPushNotice />

@@ -7,6 +7,7 @@ import { Icon, useTheme } from 'react-native-paper';
 import { DeletionNotice } from './DeletionNotice.js';
 import { startDeletion } from '../../state/deletion/actions.js';
 import { isDeletionPendingAtom } from '../../state/deletion/selectors.js';
+import { confirmedTimerAtom } from '../../state/safetyTimer/selectors.js';
 import { SPACING } from '../../styles/theme.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
@@ -42,6 +43,7 @@ function FactList({ textKey, icon, color }) {
 export function DeleteDataScreen() {
   const { t } = useTranslation();
   const isPending = useAtomValue(isDeletionPendingAtom);
+  const hasRunningTimer = useAtomValue(confirmedTimerAtom)?.record.state === 'running';
   const [deleteData, isDeleting] = useAsyncAction(startDeletion);
   const [isConfirming, setIsConfirming] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
@@ -79,7 +81,9 @@ export function DeleteDataScreen() {
       {isConfirming && (
         <ConfirmSheet
           title={t('deletion.confirmTitle')}
-          message={t('deletion.confirmMessage')}
+          message={[hasRunningTimer && t('deletion.timerWarning'), t('deletion.confirmMessage')]
+            .filter(Boolean)
+            .join('\n\n')}
           action={{ label: t('deletion.confirm'), tone: 'emergency', onPress: handleConfirm }}
           onCancel={() => setIsConfirming(false)}
         />

@@ -66,6 +66,7 @@ export function ToolboxScreen() {
           <ToolCard key={card.screen} {...card} style={!isCompact && styles.column} />
         ))}
       </View>
+      <ToolRow textKey="safetyTimer" icon="timer-outline" screen="SafetyTimer" />
       {scheduledCall ? (
         <ScheduledCallNotice call={scheduledCall} />
       ) : (
@@ -73,6 +74,7 @@ export function ToolboxScreen() {
       )}
       <ToolRow textKey="guides" icon="book-open-variant" screen="Guides" />
       <SectionHeader title={t('toolbox.shortcuts')} />
+      <ToolRow textKey="parkingSpot" icon="car" screen="ParkingSpot" />
       <ToolRow textKey="shareLocation" icon="map-marker-radius" screen="ShareLocation" />
       <ToolRow textKey="imOk" icon="check-circle" screen="ImOk" />
     </Screen>

@@ -63,10 +63,10 @@ export function stopHelpTrack(store) {
 }
 
 /** The track gets a new id, so that a late 410 for the previous one cannot stop it. */
-function restartHelpTrack(store) {
+export function restartHelpTrack(store, durationMs = HELP_TRACKING_DURATION_MS) {
   const id = getServices(store).createId();
   stopHelpTrack(store);
-  startTrack(store, { id, type: 'help', durationMs: HELP_TRACKING_DURATION_MS });
+  startTrack(store, { id, type: 'help', durationMs });
 }
 
 /** Returns null while the server would refuse points: before the submission or its extension. */
@@ -76,7 +76,7 @@ export function getHelpPointsUrl(store) {
   return canUpload ? `${getHelpRequestUrl(record.id)}/points` : null;
 }
 
-function removeHelpConversation(store) {
+export function removeHelpConversation(store) {
   return removeConversation(store, getConversation(store, HELP_CONVERSATION_KEY)?.id);
 }
 
@@ -96,7 +96,12 @@ function discardSupersededEntries(store, kind) {
 export function submitHelpRequest(store, kind, details = {}) {
   const previousRequest = store.get(helpRequestAtom);
   const id = getServices(store).createId();
-  const submission = { id, kind, requestedAt: new Date().toISOString() };
+  // Only the server raises a 'timer' request. The phone repeats one as 'silent'.
+  const submission = {
+    id,
+    kind: kind === 'timer' ? 'silent' : kind,
+    requestedAt: new Date().toISOString(),
+  };
   const request = applySubmission(previousRequest, submission, details);
   const payload = {
     ...submission,

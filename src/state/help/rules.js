@@ -1,4 +1,5 @@
 // `request` is the value of helpRequestAtom, and `record` a HelpRequest from the server.
+import { getHigherHelpKind } from '@quadlight/common/helpRequestKinds.js';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS, isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { getClockOffsetMs, getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
 import { addDuration, getElapsedMs, HOUR_MS, SECOND_MS } from '@quadlight/common/time.js';
@@ -25,11 +26,11 @@ export function getRequestId({ record, submissionId }) {
   return record?.id ?? submissionId;
 }
 
-/** Returns the request after `submission`. A call never downgrades an active silent request. */
+/** Returns the request after `submission`. An active request keeps the higher kind. */
 export function applySubmission(request, { id, kind, requestedAt }, details) {
   const isRepeat = isRequestActive(request);
   return {
-    kind: isRepeat && request.kind === 'silent' ? 'silent' : kind,
+    kind: isRepeat ? getHigherHelpKind(request.kind, kind) : kind,
     submissionId: id,
     requestedAt,
     details: isRepeat ? request.details : { ...EMPTY_DETAILS, ...details },
@@ -70,6 +71,21 @@ export function createRequestFromRecord(record) {
     isCancelled: state === 'cancelled',
     record,
   };
+}
+
+/** Tells whether a safety timer has raised `record` since `request`, which may be null, ended. */
+export function isNewTimerRequest(record, request) {
+  if (record.kind !== 'timer') {
+    return false;
+  }
+  if (!request) {
+    return isHelpRequestOpen(record);
+  }
+  return (
+    hasRequestEnded(request) &&
+    !isRecordOutdated(record, request.record) &&
+    (isHelpRequestOpen(record) || record.id !== request.record.id)
+  );
 }
 
 function isSeen({ acknowledgedAt, closedAt }) {

@@ -5,6 +5,8 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 import {
   cancelHelpRequest,
   dismissHelpRequest,
+  removeHelpConversation,
+  restartHelpTrack,
   stopHelpTrack,
   submitHelpRequest,
   updateHelpRequest,
@@ -19,6 +21,7 @@ import {
   createRequestFromRecord,
   ENDED_REQUEST_MAX_AGE_MS,
   getServerAgeMs,
+  isNewTimerRequest,
   isRecordOutdated,
   isRequestActive,
   pickDetails,
@@ -27,6 +30,7 @@ import {
   cancellationEntriesAtom,
   detailEntriesAtom,
   hasUnfinishedRequestAtom,
+  helpTrackAtom,
   isSubmissionQueuedAtom,
   pendingHelpMessageCountAtom,
   undeliveredInputAtom,
@@ -140,13 +144,31 @@ function addReceiptTime(record) {
   return { ...record, receivedAt: new Date().toISOString() };
 }
 
+/** Starts the quiet mode and tracking of a request that a safety timer has raised or joined. */
+function applyTimerKind(store) {
+  const request = store.get(helpRequestAtom);
+  const { kind, record } = request;
+  if (record.kind !== 'timer' || !isRequestActive(request)) {
+    return;
+  }
+  if (kind !== 'timer') {
+    updateHelpRequest(store, { kind: 'timer' });
+  }
+  const trackingMs = -getServerAgeMs(record, record.trackingEndsAt, Date.now());
+  if (trackingMs > 0 && !store.get(helpTrackAtom)) {
+    restartHelpTrack(store, trackingMs);
+  }
+}
+
 /**
  * A submission and a cancellation can reach the server out of order, because a submission waits for
  * no other entry. If `record.state` then contradicts `isCancelled`, the later one is sent again.
  */
 async function storeHelpRecord(store, record) {
-  const { kind, isCancelled } = store.get(helpRequestAtom);
-  if (record.state === 'cancelled' && !isCancelled) {
+  const { kind, isCancelled, submissionId } = store.get(helpRequestAtom);
+  // The phone has submitted nothing to such a request, so a late "I'm safe" may cancel it.
+  const isRaisedByTimer = kind === 'timer' && submissionId === record.id;
+  if (record.state === 'cancelled' && !isCancelled && !isRaisedByTimer) {
     submitHelpRequest(store, kind);
     return;
   }
@@ -157,14 +179,33 @@ async function storeHelpRecord(store, record) {
     updateHelpRequest(store, { record: addReceiptTime(record) }),
     linkConversation(store, HELP_CONVERSATION_KEY, record.conversationId),
     isHelpRequestOpen(record) ? null : stopHelpTrack(store),
+    applyTimerKind(store),
   ]);
+}
+
+function adoptHelpRecord(store, record) {
+  updateHelpRequest(store, createRequestFromRecord(addReceiptTime(record)));
+  return storeHelpRecord(store, record);
 }
 
 /** Ignores `record` until the latest submission is confirmed, because it may predate that. */
 export async function receiveHelpRecord(store, record) {
-  const knownRecord = store.get(helpRequestAtom)?.record;
-  if (knownRecord && !isRecordOutdated(record, knownRecord)) {
+  const request = store.get(helpRequestAtom);
+  if (isNewTimerRequest(record, request)) {
+    removeHelpConversation(store);
+    await adoptHelpRecord(store, record);
+  } else if (request?.record && !isRecordOutdated(record, request.record)) {
     await storeHelpRecord(store, record);
+  }
+}
+
+/** Fetches the request that a safety timer has raised, even if it has ended since. */
+export async function fetchTimerRequest(store) {
+  const record = await fetchLatestHelpRequest(getDeviceApi(store));
+  if (record) {
+    await (store.get(helpRequestAtom)
+      ? receiveHelpRecord(store, record)
+      : adoptHelpRecord(store, record));
   }
 }
 
@@ -194,8 +235,7 @@ async function restoreRequest(store, isRestorable) {
   }
   const record = await fetchLatestHelpRequest(getDeviceApi(store));
   if (record && (await isRestorable(record)) && !store.get(helpRequestAtom)) {
-    updateHelpRequest(store, createRequestFromRecord(addReceiptTime(record)));
-    await storeHelpRecord(store, record);
+    await adoptHelpRecord(store, record);
   }
 }
 

@@ -30,6 +30,7 @@ export const server = {
   enrollDutyDevice: createCommand('enrollDutyDevice'),
   /** `(sql, values?)` resolves with rows whose properties are in camelCase. */
   queryRows: createCommand('queryRows'),
+  listTablesContaining: createCommand('listTablesContaining'),
   listPushes: createCommand('listPushes'),
   listMails: createCommand('listMails'),
   /** Replaces the demo district with the dump of a release. */

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { queryRows } from '../../../server/src/infrastructure/database/rows.js';
 import { serveCommands } from '../commands.js';
+import { listTablesContaining } from '../database.js';
 import { postAlert, postAlertPhoto, postFollowUp } from '../records.js';
 import { enrollDutyDevice } from '../paging.js';
 import { startTestServer } from '../server.js';
@@ -46,6 +47,7 @@ const COMMANDS = {
     readSuccessBody(postAlertPhoto(server.dispatcher, await readFile(PHOTO_URL))),
   enrollDutyDevice: async (label) => (await enrollDutyDevice(server, label)).id,
   queryRows: (sql, values) => queryRows(server.pool, sql, values),
+  listTablesContaining: (text) => listTablesContaining(server.pool, text),
   listPushes: () => server.push.sentAlerts,
   listMails: () => server.mails,
 };

@@ -23,8 +23,8 @@ import { useWalkText } from '../useWalkText.js';
 const BUTTON_NAMES_BY_PHASE = {
   arrived: ['done', 'newWalk'],
   cancelled: ['done', 'newWalk'],
-  declined: ['otherFriend', 'done'],
-  expired: ['otherFriend', 'done'],
+  declined: ['otherFriend', 'safetyTimer', 'done'],
+  expired: ['otherFriend', 'safetyTimer', 'done'],
   contactLost: ['callPolice', 'messageWatcher', 'done'],
   missing: ['newWalk', 'done'],
 };
@@ -44,12 +44,14 @@ export function EndedWalk() {
     done: () => navigation.goBack(),
     newWalk: () => dismissEndedWalk(store),
     otherFriend: () => dismissEndedWalk(store),
+    safetyTimer: () => navigation.navigate('SafetyTimer'),
     callPolice: () => confirmCall(store, store.get(policeContactAtom)),
     messageWatcher: () => composeEndMessage(store),
   };
 
   function getButtonProps(name) {
-    return { label: t(`walk.endButtons.${name}`, { watcherName }), onPress: pressHandlers[name] };
+    const labelKey = name === 'safetyTimer' ? 'safetyTimer.offer' : `walk.endButtons.${name}`;
+    return { label: t(labelKey, { watcherName }), onPress: pressHandlers[name] };
   }
 
   return (

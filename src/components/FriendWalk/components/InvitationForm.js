@@ -8,6 +8,7 @@ import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
 import { inviteWatcher } from '../../../state/walks/actions.js';
 import { walkerNameAtom } from '../../../state/walks/atoms.js';
 import { describeError } from '../../../text/errorMessages.js';
+import { TimerOfferButton } from '../../SafetyTimer/TimerOfferButton.js';
 import { Button } from '../../ui/Button.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';
 import { Screen } from '../../ui/Screen.js';
@@ -58,6 +59,7 @@ export function InvitationForm() {
         {t('walk.setup.title')}
       </Text>
       <Text color="secondaryText">{t('walk.setup.message')}</Text>
+      <TimerOfferButton />
       <RecipientEntry form={form} nameLabel={t('walk.setup.watcherName')} />
       <TextField
         control={form.control}

@@ -6,6 +6,7 @@ import { CancelWalkButton } from './CancelWalkButton.js';
 import { LinkButtons } from './LinkButtons.js';
 import { walkAtom } from '../../../state/walks/atoms.js';
 import { getInvitationRemainingMs } from '../../../state/walks/rules.js';
+import { TimerOfferButton } from '../../SafetyTimer/TimerOfferButton.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useNow } from '../../hooks/useNow.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';
@@ -41,6 +42,7 @@ export function PendingInvitation() {
           <LinkButtons />
         </>
       )}
+      <TimerOfferButton />
       <CancelWalkButton variant="text" label={t('walk.cancel.action')} />
     </Screen>
   );
