@@ -14,6 +14,9 @@ import {
 import { authenticateStaff } from './staff/sessions/service.js';
 import { publishWatcherPresence, requireOpenWalk } from './walks/watcherService.js';
 
+// One action on thousands of help requests sends a console all their frames at once.
+const STAFF_MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
+
 /** A handler takes `(context, connection, data)` and may resolve to a reply frame. */
 export const FRAME_HANDLERS = {
   ping: () => ({ type: 'pong' }),
@@ -45,6 +48,7 @@ async function connectStaff(context, headers) {
   return {
     staffUser,
     topics: [STAFF_TOPIC, getSessionTopic(staffUser.sessionId), PRESENCE_TOPIC],
+    maxBufferedBytes: STAFF_MAX_BUFFERED_BYTES,
     presenceTopic: STAFF_TOPIC,
     onPresenceChange: () => publishConsolePresence(context),
   };

@@ -184,10 +184,10 @@ export function forwardHelpPosition(context, { id }) {
   });
 }
 
-export async function forwardHelpRequest(context, { id }) {
+export async function forwardHelpRequest(context, { id, isMemberOnly }) {
   const helpRequest = await context.helpRequestLoaders.change(id);
   await context.hub.sendViews('helpRequest:state', {
-    [STAFF_TOPIC]: () => toStaffView(context, helpRequest),
+    ...(!isMemberOnly && { [STAFF_TOPIC]: () => toStaffView(context, helpRequest) }),
     [getDeviceTopic(helpRequest.deviceId)]: () => toMemberView(context, helpRequest),
   });
 }
@@ -195,9 +195,8 @@ export async function forwardHelpRequest(context, { id }) {
 /** Tells each member who is waiting for a dispatcher whether a console is connected. */
 export async function publishConsolePresence(context) {
   await storePresence(context, STAFF_TOPIC);
-  for (const { id, state } of await listQueuedHelpRequests(context.pool)) {
-    if (state === 'open') {
-      await publishHelpRequest(context.pool, id);
-    }
-  }
+  const events = (await listQueueSummaries(context.pool))
+    .filter(({ state }) => state === 'open')
+    .map(({ id }) => ({ type: 'helpRequest:changed', id, isMemberOnly: true }));
+  await publishEvents(context.pool, events);
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { STAFF_TOPIC } from '../../../server/src/infrastructure/realtime/topics.js';
 import { expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -47,4 +48,16 @@ test('a socket that never reads is dropped', async () => {
   client.socket.resume();
 
   assert.equal(await client.waitForClose(), 1006);
+});
+
+test('a console receives a burst of 12 MB in full', async () => {
+  const client = await server.dispatcher.openSocket();
+  const body = 'a'.repeat(1_000_000);
+
+  for (let index = 0; index < 12; index += 1) {
+    server.context.hub.sendFrame([STAFF_TOPIC], { type: 'message:new', data: { index, body } });
+  }
+
+  await client.waitForFrame('message:new', ({ index }) => index === 11);
+  assert.equal(client.listFrameData('message:new').length, 12);
 });

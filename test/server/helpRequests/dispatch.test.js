@@ -37,6 +37,34 @@ test('the member learns when a console connects', async () => {
   });
 });
 
+test('a console that connects gets no frame for an unchanged request', async () => {
+  const memberSocket = await device.openSocket();
+  const staffSocket = await server.dispatcher.openSocket();
+  await memberSocket.waitForFrame('helpRequest:state', (data) => data.isConsoleConnected);
+
+  await postAction('acknowledge');
+
+  expectFields(await staffSocket.waitForFrame('helpRequest:state'), { state: 'acknowledged' });
+});
+
+for (const action of ['acknowledge', 'mute', 'resolve']) {
+  test(`the queue’s summary agrees with the queue after "${action}"`, async () => {
+    await postAction(action);
+
+    const { body: summaries } = await server.dispatcher.get('/staff/help-requests/summary');
+
+    assert.deepEqual(
+      summaries,
+      (await listQueue()).map(({ id, revision, state, isAlarming }) => ({
+        id,
+        revision,
+        state,
+        isAlarming,
+      }))
+    );
+  });
+}
+
 test('an acknowledgement reaches the member without a name', async () => {
   const socket = await device.openSocket();
 

@@ -50,7 +50,7 @@ export function createFrameReceiver(context, handlers) {
     const frameRun = lastFrameRun.then(async () => {
       const reply = await handleFrame(connection, bytes);
       if (reply) {
-        writeFrame(socket, serializeFrame(reply));
+        writeFrame(connection, serializeFrame(reply));
       }
       if (connection.lastFrameRun === frameRun) {
         socket.resume();

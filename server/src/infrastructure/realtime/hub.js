@@ -1,13 +1,14 @@
-const MAX_BUFFERED_BYTES = 1024 * 1024;
+const DEFAULT_MAX_BUFFERED_BYTES = 1024 * 1024;
 const POLICY_VIOLATION = 1008;
 
 export function serializeFrame({ type, data = {} }) {
   return Buffer.from(JSON.stringify({ type, data }));
 }
 
-export function writeFrame(socket, serializedFrame) {
+export function writeFrame(connection, serializedFrame) {
+  const { socket, maxBufferedBytes = DEFAULT_MAX_BUFFERED_BYTES } = connection;
   // A peer that has stopped reading would otherwise be buffered without limit.
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+  if (socket.bufferedAmount > maxBufferedBytes) {
     socket.terminate();
   } else {
     socket.send(serializedFrame, { binary: false });
@@ -47,7 +48,7 @@ export function createHub() {
       for (const connection of getConnections(topic)) {
         if (connection.lastFrameNumber !== frameNumber) {
           connection.lastFrameNumber = frameNumber;
-          writeFrame(connection.socket, serializedFrame);
+          writeFrame(connection, serializedFrame);
         }
       }
     }

@@ -17,6 +17,9 @@ function isUnaudited(query) {
  * last request always starts after the last call.
  */
 export async function refreshQueries(queryKey = []) {
+  if (!queryClient.getQueryCache().find({ queryKey, exact: false })) {
+    return;
+  }
   const keyHash = hashKey(queryKey);
   if (refreshesByKeyHash.has(keyHash)) {
     refreshesByKeyHash.get(keyHash).isDue = true;

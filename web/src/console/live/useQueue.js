@@ -5,6 +5,7 @@ import { POLLING_OPTIONS, useServerStatus } from './useServerStatus.js';
 import { sendRequest } from '../../ui/request.js';
 import { queryClient } from '../api/queryClient.js';
 import { refreshQueries } from '../api/refreshQueries.js';
+import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 
 const POSITION_FLUSH_DELAY_MS = 1000;
 const STATE_FIELDS = ['state', 'isAlarming', 'acknowledgedAt', 'closedAt', ...URGENT_ANSWER_FIELDS];
@@ -37,7 +38,8 @@ const ALARMING_TIPS_QUERY = { queryKey: ['/staff/tips', { isAlarming: true }], .
 
 function mergeRecords(helpRequests, recordsById) {
   const mergedRecords = new Map([...indexRecords(helpRequests), ...recordsById]);
-  return [...mergedRecords.values()].filter(({ closedAt }) => !closedAt);
+  // Several components sort the queue, which takes linear time when it is already in order.
+  return [...mergedRecords.values()].filter(({ closedAt }) => !closedAt).sort(compareHelpRequests);
 }
 
 function indexRecords(records = []) {
