@@ -3,7 +3,7 @@ import { hashKey } from '@tanstack/react-query';
 import { createContext, use, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { createFrameBatcher } from './frameBatcher.js';
-import { applyHelpRequests, useHelpQueuePolling } from './useQueue.js';
+import { applyHelpRequests, HELP_QUEUE_QUERY, useHelpQueuePolling } from './useQueue.js';
 import { getSocketUrl } from '../../ui/socketUrl.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 import { useIsSignedIn } from '../session/SessionGate.jsx';
@@ -22,7 +22,13 @@ function listRecordKeys(path, id) {
 function listStaleKeys({ type, data }) {
   switch (type) {
     case 'directory:changed':
-      return [[`/${data.resource}`], [`/staff/${data.resource}`], ['/staff/setup']];
+      return [
+        [`/${data.resource}`],
+        [`/staff/${data.resource}`],
+        ['/staff/setup'],
+        // A request's `proximity` depends on the campuses and buildings.
+        HELP_QUEUE_QUERY.queryKey,
+      ];
     case 'alert:new':
       return [['/staff/alerts'], ['/staff/scheduled-alerts'], ['/staff/setup']];
     case 'alert:photoWithdrawn':
