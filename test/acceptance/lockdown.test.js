@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { openPage } from '../support/app/browser.js';
 import { NORTH_CAMPUS } from '../support/app/campusMap.js';
@@ -18,7 +18,7 @@ async function openToolboxOnNorthCampus({ campusId }) {
 }
 
 function expectPageText(page, text) {
-  return waitFor(async () => expect(await page.locator('body').innerText()).toContain(text));
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 test('a lockdown and its all-clear reach both phones, the status page and a display', async () => {

@@ -34,11 +34,9 @@ import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 
-/** The actions that the detail of an active emergency alert offers. */
-function EmergencyActions() {
+function HelpActions() {
   const { t } = useTranslation();
   const store = useStore();
-  const navigation = useNavigation();
   const localPolice = useAtomValue(localPoliceContactAtom);
 
   return (
@@ -53,6 +51,16 @@ function EmergencyActions() {
       {localPolice && (
         <ContactRow contact={localPolice} onPress={() => confirmCall(store, localPolice)} />
       )}
+    </>
+  );
+}
+
+function ShelterActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
       <QuietControl note={t('quiet.summary')} />
       <ListRow
         icon="check-circle"
@@ -126,6 +134,7 @@ function ThreadDetail({ thread }) {
   const status = getThreadStatus(thread, useNow());
   const { current } = thread;
   const earlierAlerts = thread.alerts.filter((alert) => alert !== current);
+  const isActiveEmergency = status === 'active' && current.severity === 'emergency';
   // Information about a crime is still of use after its warning has expired.
   const isWarning = current.severity === 'warning' && !isClosingKind(current.kind);
 
@@ -140,10 +149,11 @@ function ThreadDetail({ thread }) {
         />
       )}
       <AlertCard alert={current} isCurrent isMuted={status === 'expired'} />
-      {status === 'active' && current.severity === 'emergency' && <EmergencyActions />}
+      {isActiveEmergency && <HelpActions />}
       {isWarning && <TipRow alertId={current.id} />}
       {status === 'active' && <AlertMapCard alert={current} />}
       {status === 'active' && <GuideRow guideId={current.guideId} />}
+      {isActiveEmergency && <ShelterActions />}
       {status === 'active' && <ConnectionNotice message={t('alerts.offline')} />}
       {earlierAlerts.length > 0 && <SectionHeader title={t('alerts.earlier')} />}
       {earlierAlerts.map((alert) => (

@@ -21,7 +21,7 @@ import { openScreen } from '../../state/ui/actions.js';
 import { CONTENT_MAX_WIDTH, createStylesHook, SPACING } from '../../styles/theme.js';
 import { formatAge } from '../../text/timeFormat.js';
 import { QuietNotice } from '../Help/QuietNotice.js';
-import { useIsCompact } from '../hooks/useIsCompact.js';
+import { useIsShortWindow } from '../hooks/useIsCompact.js';
 import { useNow } from '../hooks/useNow.js';
 import { Button } from '../ui/Button.js';
 import { ConnectionNotice } from '../ui/ConnectionNotice.js';
@@ -81,13 +81,36 @@ function HelpButton({ alert }) {
   );
 }
 
+function LocalPoliceButton({ alert }) {
+  const { t } = useTranslation();
+  const store = useStore();
+  const styles = useStyles();
+  const contact = useAtomValue(localPoliceContactAtom);
+
+  function callLocalPolice() {
+    confirmCall(store, contact);
+    openDetail(store, alert);
+  }
+
+  return (
+    contact && (
+      <Button
+        variant="outlined"
+        tone="inverse"
+        icon="phone"
+        label={t('call.callName', { name: contact.name })}
+        onPress={callLocalPolice}
+        style={styles.outlinedButton}
+      />
+    )
+  );
+}
+
 function SecondaryActions({ alert }) {
   const { t } = useTranslation();
   const store = useStore();
   const styles = useStyles();
-  const isCompact = useIsCompact();
   const isQuiet = useAtomValue(isQuietAtom);
-  const localPolice = useAtomValue(localPoliceContactAtom);
   const outlinedProps = { variant: 'outlined', tone: 'inverse', style: styles.outlinedButton };
 
   function callPolice() {
@@ -95,14 +118,9 @@ function SecondaryActions({ alert }) {
     openDetail(store, alert);
   }
 
-  function callLocalPolice() {
-    confirmCall(store, localPolice);
-    openDetail(store, alert);
-  }
-
   return (
     <>
-      <View style={isCompact ? styles.buttonColumn : styles.buttonRow}>
+      <View style={styles.buttonRow}>
         {!isQuiet && (
           <Button
             {...outlinedProps}
@@ -118,14 +136,6 @@ function SecondaryActions({ alert }) {
           label={t('alerts.emergencyScreen.callPolice')}
           onPress={callPolice}
         />
-        {localPolice && (
-          <Button
-            {...outlinedProps}
-            icon="phone"
-            label={t('call.callName', { name: localPolice.name })}
-            onPress={callLocalPolice}
-          />
-        )}
       </View>
       <Button
         variant="text"
@@ -140,7 +150,7 @@ function SecondaryActions({ alert }) {
 function EmergencyPrompt({ alert, now }) {
   const { t } = useTranslation();
   const store = useStore();
-  const isCompact = useIsCompact();
+  const isShortWindow = useIsShortWindow();
   const { title, body, label, icon, tone } = useAlertPresentation(alert);
   const styles = useStyles(tone);
   const closePrompt = () => markAlertSeen(store, alert.id);
@@ -174,7 +184,7 @@ function EmergencyPrompt({ alert, now }) {
           contentContainerStyle={styles.content}>
           <Text
             role="heading"
-            variant="headlineLarge"
+            variant={isShortWindow ? 'headlineMedium' : 'headlineLarge'}
             color="white"
             maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
             {title}
@@ -183,12 +193,13 @@ function EmergencyPrompt({ alert, now }) {
           <AlertBody alert={alert} isProminent />
           <QuietNotice />
           <ConnectionNotice message={t('alerts.offline')} />
-          {/* With large text, a footer of all the actions would leave no room for the steps. */}
-          {isCompact && <SecondaryActions alert={alert} />}
+          {/* In a short window, a footer of all the actions would leave no room for the steps. */}
+          {isShortWindow && <SecondaryActions alert={alert} />}
+          <LocalPoliceButton alert={alert} />
         </ScrollView>
         <View style={styles.footer}>
           <HelpButton alert={alert} />
-          {!isCompact && <SecondaryActions alert={alert} />}
+          {!isShortWindow && <SecondaryActions alert={alert} />}
         </View>
       </SafeAreaView>
     </FullScreenPrompt>
@@ -220,6 +231,5 @@ const useStyles = createStylesHook(({ colors }, tone) => ({
     borderColor: `${colors.white}33`,
   },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  buttonColumn: { gap: SPACING.sm },
   outlinedButton: { flexGrow: 1, maxWidth: '100%', minHeight: 48, borderColor: colors.white },
 }));
