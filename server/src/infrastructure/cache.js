@@ -9,6 +9,7 @@ import { publishFrame } from './realtime/events.js';
 import { DEVICES_TOPIC, STAFF_TOPIC } from './realtime/topics.js';
 
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
+const MISS_QUEUE_OPTIONS = { concurrency: 2, maxClientSize: 100, maxSize: 500 };
 
 function joinVersions(versions, resources) {
   return Array.isArray(resources)
@@ -23,7 +24,8 @@ function joinVersions(versions, resources) {
 export function createVersionedCache(pool, clock) {
   const serverEntries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
   const clientEntries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
-  const missQueue = createFairQueue({ concurrency: 2, maxClientSize: 100, maxSize: 500 });
+  // One for each resource, so that alerts do not wait for a list that queues on a busier pool.
+  const missQueues = {};
   let lastRead = { versions: {}, time: null };
 
   const loadVersions = createBatchLoader('key', async ([key]) => {
@@ -50,6 +52,8 @@ export function createVersionedCache(pool, clock) {
     if (entry?.version === version) {
       return entry.promise;
     }
+    missQueues[resources] ??= createFairQueue(MISS_QUEUE_OPTIONS);
+    const missQueue = missQueues[resources];
     // Refused before it takes an entry, which would evict another.
     if (clientKey && missQueue.isFull(clientKey)) {
       throw createBusyError();
