@@ -37,6 +37,7 @@ test('a timer whose phone is switched off alarms the console with its last posit
     .filter({ hasText: /Library.*Safety timer ran out/ })
     .click();
   await page.getByText(NOTE).first().waitFor();
+  await page.getByText(/Walking to their car.*Check-in was due/).waitFor();
   expect(await getQueuedRequest()).toMatchObject({
     ...LAST_POSITION,
     kind: 'timer',

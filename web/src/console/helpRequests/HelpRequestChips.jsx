@@ -18,6 +18,7 @@ export function HelpRequestChips({ helpRequest }) {
   const { acknowledgedAt, closedAt, hasUnseenChange } = helpRequest;
   const { responderCount, responseStatus } = helpRequest;
   const isMuted = useIsMuted(helpRequest);
+  const repeatVerb = helpRequest.kind === 'timer' ? 'Raised' : 'Asked';
   const delayMs = getElapsedMs(helpRequest.requestedAt, helpRequest.createdAt);
 
   return (
@@ -42,7 +43,9 @@ export function HelpRequestChips({ helpRequest }) {
           label={formatCount(unreadCount, 'new message')}
         />
       )}
-      {requestCount > 1 && <StatusChip tone="warning" label={`Asked ${requestCount} times`} />}
+      {requestCount > 1 && (
+        <StatusChip tone="warning" label={`${repeatVerb} ${requestCount} times`} />
+      )}
       {delayMs >= ACKNOWLEDGEMENT_TIMEOUT_MS && (
         <StatusChip
           tone="warning"

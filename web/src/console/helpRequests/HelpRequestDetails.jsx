@@ -1,5 +1,5 @@
 import { Typography } from '@mui/material';
-import { OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
+import { describeTimer, OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
 
 import { HelpRequestChips } from './HelpRequestChips.jsx';
 import { describeLocation, describeRequest, hasPosition } from './helpRequestText.js';
@@ -21,7 +21,8 @@ function describeEarlierOutcomes({ earlierOutcomes = [] }, formatDate) {
 export function HelpRequestDetails({ helpRequest, extraFacts }) {
   const { proximity, positionAt, room, name, callbackPhone, accessNeeds, note } = helpRequest;
   const getCampusName = useCampusName();
-  const { formatDate } = useTimeFormat();
+  const { formatDate, formatTime } = useTimeFormat();
+  const timer = helpRequest.timeline?.findLast(({ details }) => details.timer)?.details.timer;
 
   return (
     <>
@@ -42,6 +43,7 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
       {note && <UserText>“{note}”</UserText>}
       <FactList
         facts={{
+          'Safety timer': timer && describeTimer(timer, formatTime),
           'Access needs': accessNeeds,
           Name: name,
           'Callback number': callbackPhone && <PhoneLink text={callbackPhone} />,
