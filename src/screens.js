@@ -8,6 +8,7 @@ import { FriendWalkScreen } from './components/FriendWalk/FriendWalkScreen.js';
 import { HelpProfileScreen } from './components/Help/HelpProfileScreen.js';
 import { HelpRequestScreen } from './components/Help/HelpRequestScreen.js';
 import { HomeScreen } from './components/Home/HomeScreen.js';
+import { CheckInScreen } from './components/RollCall/CheckInScreen.js';
 import { ParkingSpotScreen } from './components/SafetyTimer/ParkingSpotScreen.js';
 import { SafetyTimerScreen } from './components/SafetyTimer/SafetyTimerScreen.js';
 import { TimerPlaceScreen } from './components/SafetyTimer/TimerPlaceScreen.js';
@@ -40,6 +41,7 @@ export const SCREENS = [
   { name: 'AlertMap', component: AlertMapScreen },
   { name: 'CampusMap', component: CampusMapScreen },
   { name: 'Chat', component: ChatScreen },
+  { name: 'CheckIn', component: CheckInScreen, options: { animation: 'fade' } },
   { name: 'DeleteData', component: DeleteDataScreen },
   { name: 'EmergencyOptions', component: EmergencyOptionsScreen },
   { name: 'FakeCall', component: FakeCallScreen },

@@ -29,7 +29,7 @@ async function isAlertInTray(alertId) {
   return notifications.some(({ request }) => request.identifier.includes(alertId));
 }
 
-/** A push's data is `{alertId, alertCopy}`, `{conversationId}`, `{helpRequestId}` or `{dutyUrl}`. */
+/** A push's data is `{alertId, alertCopy}`, `{conversationId}`, `{helpRequestId}`, `{rollCall}` or `{dutyUrl}`. */
 export function createPushGateway() {
   // An alert can arrive by push, socket and fetch. Only the first arrival of an id is shown.
   const shownAlertIds = new Set();
@@ -56,10 +56,11 @@ export function createPushGateway() {
   // The system hides the notification unless this answers within 3 s, so it does no I/O.
   async function handleNotification(notification) {
     const isShown = isShownInForeground(notification);
+    const isSilent = isQuiet || Boolean(getData(notification).rollCall);
     return {
       shouldShowList: isShown,
-      shouldShowBanner: isShown && !isQuiet,
-      shouldPlaySound: isShown && !isQuiet,
+      shouldShowBanner: isShown && !isSilent,
+      shouldPlaySound: isShown && !isSilent,
       shouldSetBadge: false,
     };
   }

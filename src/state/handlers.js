@@ -37,6 +37,7 @@ import {
   sendHelpSubmission,
 } from './help/sync.js';
 import { sendQuietPeriod } from './quiet/actions.js';
+import { openRollCall, receiveRollCall, sendCheckIn } from './rollCalls/actions.js';
 import { checkTimerArrival } from './safetyTimer/actions.js';
 import {
   getTimerPointsUrl,
@@ -70,6 +71,7 @@ const FRAME_HANDLERS = {
     handleMessageFrame(store, message);
     restoreRequestOfMessage(store, message);
   },
+  'rollCall:new': receiveRollCall,
   'safetyTimer:state': receiveTimerRecord,
   'tip:updated': refreshTips,
   'walk:state': receiveWalk,
@@ -84,6 +86,7 @@ const PUSH_HANDLERS = {
   alertId: refreshAlerts,
   conversationId: resumeChat,
   helpRequestId: syncConversations,
+  rollCall: receiveRollCall,
 };
 
 /** `(store, value)` by a key in the data of a tapped notification, pushed or local. */
@@ -94,6 +97,7 @@ const TAP_HANDLERS = {
   dutyUrl: openDutyUrl,
   fakeCallerName: ringFakeCall,
   helpRequestId: openLatestHelpRequest,
+  rollCall: openRollCall,
   safetyTimerId: (store) => openScreen(store, 'SafetyTimer'),
   walkId: (store) => openScreen(store, 'FriendWalk'),
 };
@@ -115,6 +119,7 @@ const HELP_OPTIONS = { isUrgent: true, isForHelp: true };
 export const OUTBOX_TYPES = {
   // Urgent, so that a live conversation never waits for a photo upload.
   chatMessage: { send: sendChatEntry, isUrgent: true, reviewScreen: 'Chat' },
+  checkIn: { send: sendCheckIn, isUrgent: true },
   helpCancellation: { send: sendHelpCancellation, ...HELP_OPTIONS, isReady: isCancellationReady },
   helpDetails: { send: sendHelpDetails, ...HELP_OPTIONS },
   helpExtension: { send: sendHelpExtension, ...HELP_OPTIONS },

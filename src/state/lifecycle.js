@@ -6,6 +6,7 @@ import {
   scheduleReceipts,
   showLocalAlerts,
 } from './alerts/actions.js';
+import { alertThreadsAtom } from './alerts/selectors.js';
 import { syncConversations } from './chat/actions.js';
 import { checkConnection, closeSocket } from './connection/actions.js';
 import { isNetworkOnlineAtom, socketClientAtom, socketStatusAtom } from './connection/atoms.js';
@@ -44,8 +45,9 @@ import {
   followedCampusIdsAtom,
   isOnboardedAtom,
 } from './profile/selectors.js';
-import { applyQuietMode, scheduleQuietExpiry } from './quiet/actions.js';
+import { applyQuietMode, recordSilentResolution, scheduleQuietExpiry } from './quiet/actions.js';
 import { isQuietAtom } from './quiet/atoms.js';
+import { checkIncidentExpiry, refreshRollCalls } from './rollCalls/actions.js';
 import { resumeTimer } from './safetyTimer/actions.js';
 import { syncTimerReminders } from './safetyTimer/reminders.js';
 import { dismissExpiredTimer, refreshTimer } from './safetyTimer/sync.js';
@@ -70,7 +72,7 @@ import { openDeviceSocket } from '../api/client.js';
  * opens, on the server's `resync` frame, and from `reconnectApp`; never before onboarding.
  */
 function resyncApp(store) {
-  refreshAlerts(store);
+  refreshAlerts(store).then(() => refreshRollCalls(store));
   scheduleReceipts(store);
   syncDevice(store);
   refreshDirectory(store);
@@ -89,7 +91,7 @@ function resyncApp(store) {
 
 /** Runs each time the socket fails to open, so a network that blocks sockets still gets updates. */
 function pollServer(store) {
-  refreshAlerts(store);
+  refreshAlerts(store).then(() => refreshRollCalls(store));
   // A refused socket carries no error code. Only an HTTP 401 shows that the token is unknown.
   syncDevice(store);
   syncConversations(store);
@@ -156,6 +158,7 @@ function handleAppStateChange(store, isForeground) {
   retryFailedWrites(store);
   refreshAlertsSilently(store);
   dismissOldHelpRequest(store);
+  checkIncidentExpiry(store);
   scheduleQuietExpiry(store);
   checkScheduledFakeCall(store);
   delayAnonymousTips(store);
@@ -175,6 +178,7 @@ function addListeners(store) {
 
     store.sub(followedCampusIdsAtom, () => refreshAlertsSilently(store)),
     store.sub(localCampusIdAtom, () => showLocalAlerts(store)),
+    store.sub(localCampusIdAtom, () => refreshRollCalls(store)),
     store.sub(deviceSettingsAtom, () => syncOnboardedDevice(store)),
     store.sub(campusesAtom, () => syncOnboardedDevice(store)),
     store.sub(campusIdAtom, () => syncTiles(store)),
@@ -191,6 +195,8 @@ function addListeners(store) {
     store.sub(isHelpCountdownActiveAtom, () => interruptDeletionForHelp(store)),
     store.sub(newestHelpEntryIdAtom, () => interruptDeletionForHelp(store)),
 
+    store.sub(alertThreadsAtom, () => checkIncidentExpiry(store)),
+    store.sub(helpRequestAtom, () => recordSilentResolution(store)),
     store.sub(isQuietAtom, () => applyQuietMode(store)),
     store.sub(isQuietAtom, () => stopToolsIfQuiet(store)),
     store.sub(isForegroundAtom, () => declineFakeCallInBackground(store)),
@@ -223,7 +229,9 @@ export function startApp(store) {
 
   // A background task may have set `credentialsAtom` before its listener was added.
   reopenSocket(store);
+  recordSilentResolution(store);
   resumeHelpRequest(store);
+  checkIncidentExpiry(store);
   applyQuietMode(store);
   scheduleQuietExpiry(store);
   recoverDraftPhoto(store);

@@ -19,7 +19,8 @@ import { DIRECTORY_RESOURCES, storedTilesAtom } from './directory/atoms.js';
 import { helpProfileAtom, helpRequestAtom } from './help/atoms.js';
 import { outboxAtom } from './outbox/atoms.js';
 import { languageOverrideAtom, profileAtom } from './profile/atoms.js';
-import { quietUntilMsAtom } from './quiet/atoms.js';
+import { quietUntilMsAtom, silentResolutionAtom } from './quiet/atoms.js';
+import { rollCallsAtom } from './rollCalls/atoms.js';
 import { parkingSpotAtom, safetyTimerAtom, timerPlanAtom } from './safetyTimer/atoms.js';
 import { areRecipientsRestoredAtom, recipientsAtom } from './sharing/atoms.js';
 import {
@@ -63,10 +64,12 @@ export const STORED_ATOMS = [
   profileAtom,
   quietUntilMsAtom,
   recipientsAtom,
+  rollCallsAtom,
   safetyTimerAtom,
   scheduledFakeCallAtom,
   seenAlertIdsAtom,
   sentTipsAtom,
+  silentResolutionAtom,
   storedTilesAtom,
   timerPlanAtom,
   tipDraftAtom,

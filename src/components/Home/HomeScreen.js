@@ -18,6 +18,7 @@ import { ClosingNotices } from '../Alerts/ClosingNotices.js';
 import { WalkBanner } from '../FriendWalk/WalkBanner.js';
 import { HelpRequestBanner } from '../Help/HelpRequestBanner.js';
 import { QuietNotice } from '../Help/QuietNotice.js';
+import { RollCallBanners } from '../RollCall/RollCallBanners.js';
 import { TimerBanner } from '../SafetyTimer/TimerBanner.js';
 import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
@@ -110,6 +111,7 @@ export function HomeScreen() {
       <AlertBanners />
       {!isCompact && <EmergencyButton />}
       <HelpRequestBanner />
+      <RollCallBanners />
       <ClosingNotices />
       <QuietNotice />
       <ConnectionNotice message={t('home.offline')} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { canShowPromptAtom } from '../../state/ui/selectors.js';
 import { useEmergencyPrompt } from '../Alerts/EmergencyPrompt.js';
+import { useRollCallPrompt } from '../RollCall/RollCallPrompt.js';
 
 /**
  * Shows at most one FullScreenPrompt over `children`, which stay mounted and so keep what was typed.
@@ -10,7 +11,7 @@ import { useEmergencyPrompt } from '../Alerts/EmergencyPrompt.js';
  */
 export function PromptHost({ children }) {
   // In order of priority. Each hook returns its element while the prompt is due, or else null.
-  const prompts = [useEmergencyPrompt()];
+  const prompts = [useEmergencyPrompt(), useRollCallPrompt()];
   const prompt = useAtomValue(canShowPromptAtom) && prompts.find(Boolean);
 
   return (
