@@ -1,20 +1,20 @@
 import { screen, within } from '@testing-library/react-native';
 
+import { openScreen } from '../../src/state/ui/actions.js';
 import { openPage } from '../support/app/browser.js';
 import { NORTH_CAMPUS } from '../support/app/campusMap.js';
-import { createUser } from '../support/app/environment.js';
 import { pressButton, renderOnboardedApp } from '../support/app/renderApp.js';
 import { server } from '../support/app/server.js';
 
 const LOCKDOWN_TITLE = 'Lockdown: violent threat at Library';
 const ALL_CLEAR_TITLE = 'The lockdown is over';
 
-/** Returns the queries of a phone that shows the Toolbox. `screen` follows only the last phone. */
+/** Returns the phone's `store` and queries, since `screen` and presses reach only the last phone. */
 async function openToolboxOnNorthCampus({ campusId }) {
-  const { services } = await renderOnboardedApp({ campusId });
+  const { services, store } = await renderOnboardedApp({ campusId });
   await pressButton(/Toolbox/);
   await services.movePhone(NORTH_CAMPUS);
-  return within(screen.UNSAFE_root);
+  return { store, ...within(screen.UNSAFE_root) };
 }
 
 function expectPageText(page, text) {
@@ -40,7 +40,7 @@ test('a lockdown and its all-clear reach both phones, the status page and a disp
   await server.sendFollowUp(lockdown.id, { kind: 'allClear', title: ALL_CLEAR_TITLE });
 
   for (const phone of [northPhone, southPhone]) {
-    await createUser().press(await phone.findByRole('button', { name: 'Back' }));
+    openScreen(phone.store, 'Home');
     await phone.findByText(`This ends: ${LOCKDOWN_TITLE}`);
   }
   await statusPage.reload();
