@@ -116,13 +116,18 @@ function getLabel(name) {
   return LABELS[name] ?? words[0].toUpperCase() + words.slice(1);
 }
 
+function formatSpan({ day, opensAt, closesAt }) {
+  return `${DAY_NAMES[day]} ${opensAt}–${closesAt}`;
+}
+
 const FORMATTERS_BY_FIELD = {
   chatRetentionMonths: formatMonthCount,
   cleryCategory: getLabel,
+  escortHours: formatSpan,
   geocodes: ({ valueName, value }) => `${valueName} ${value}`,
   helpRequestRetentionMonths: formatMonthCount,
   kind: getLabel,
-  officeHours: ({ day, opensAt, closesAt }) => `${DAY_NAMES[day]} ${opensAt}–${closesAt}`,
+  officeHours: formatSpan,
   role: getLabel,
   severity: getLabel,
   status: getLabel,

@@ -11,7 +11,7 @@ export const SHARE_TYPES = ['shareMap', 'imOk'];
 export const TIP_CATEGORIES = ['suspicious', 'theft', 'harassment', 'hazard', 'other'];
 export const TIP_STATUSES = ['received', 'reviewing', 'closed'];
 export const CONVERSATION_STATUSES = ['open', 'closed'];
-export const HELP_REQUEST_KINDS = ['silent', 'call'];
+export const HELP_REQUEST_KINDS = ['silent', 'call', 'escort'];
 export const HELP_OUTCOMES = ['helped', 'noHelpNeeded', 'accidental', 'duplicate', 'falseReport'];
 // In order of progress.
 export const RESPONSE_STATUSES = ['enRoute', 'onScene'];

@@ -20,3 +20,7 @@ export const QUIET_HELP_KINDS = HELP_KINDS.filter((kind) => HELP_KIND_TRAITS[kin
 export function getHigherHelpKind(firstKind, secondKind) {
   return HELP_KINDS.find((kind) => kind === firstKind || kind === secondKind);
 }
+
+export function isUrgentRequest({ kind }) {
+  return HELP_KIND_TRAITS[kind].isUrgent;
+}

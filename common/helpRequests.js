@@ -1,4 +1,4 @@
-import { HELP_KIND_TRAITS, HELP_KINDS } from './helpRequestKinds.js';
+import { isUrgentRequest } from './helpRequestKinds.js';
 import { getElapsedMs, HOUR_MS, SECOND_MS } from './time.js';
 
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 30 * SECOND_MS;
@@ -6,9 +6,6 @@ export const HELP_TRACKING_DURATION_MS = HOUR_MS;
 export const RESPONDER_LINK_DURATION_MS = 12 * HOUR_MS;
 export const QUIET_DURATION_MS = HOUR_MS;
 export const ALARM_MUTE_DURATION_MS = HOUR_MS;
-
-/** The kinds that neither alarm nor page. Every other kind does. */
-export const NON_URGENT_HELP_KINDS = HELP_KINDS.filter((kind) => !HELP_KIND_TRAITS[kind].isUrgent);
 
 /** The answers that alarm dispatch again when the member gives them. */
 export const URGENT_ANSWER_FIELDS = ['isHurt', 'isFollowed'];
@@ -34,5 +31,5 @@ export function isMutedAt({ mutedUntil }, now) {
 
 /** Tells whether dispatch may open the running Friend Walk of the request's phone. */
 export function grantsWalkAccess({ kind, closedAt }) {
-  return !closedAt && !NON_URGENT_HELP_KINDS.includes(kind);
+  return !closedAt && isUrgentRequest({ kind });
 }

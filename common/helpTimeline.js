@@ -6,6 +6,7 @@ export const HELP_REQUEST_KIND_LABELS = {
   silent: 'Can’t talk',
   timer: 'Safety timer ran out',
   call: 'Opened the dialer',
+  escort: 'Asks for an escort',
 };
 
 export const OUTCOME_LABELS = {
@@ -68,12 +69,18 @@ export function describeTimer({ activity, placeName, dueAt }, formatTimestamp) {
   return phrases.filter(Boolean).join(' · ');
 }
 
+/** Returns "From Library to Lot B", or null for a request that never asked for an escort. */
+export function describeEscortRoute({ pickupPlace, destinationPlace }) {
+  return pickupPlace && destinationPlace ? `From ${pickupPlace} to ${destinationPlace}` : null;
+}
+
 function describeDetails(details, formatTimestamp) {
   const answers = Object.entries(ANSWER_LABELS)
     .filter(([name]) => name in details)
     .map(([name, label]) => `${label}: ${details[name] ? 'yes' : 'no'}`);
   const phrases = [
     HELP_REQUEST_KIND_LABELS[details.kind],
+    describeEscortRoute(details),
     OUTCOME_LABELS[details.outcome],
     details.responderLabel,
     details.positionAt && `Position from ${formatTimestamp(details.positionAt)}`,

@@ -12,6 +12,8 @@ export const WATCHER_PROMPT_DELAY_MS = 2 * MINUTE_MS;
 // The phone asks "Still OK?" this long before `dueAt`.
 export const CHECK_IN_LEAD_TIME_MS = 5 * MINUTE_MS;
 export const WALK_EXTENSION_MS = 15 * MINUTE_MS;
+// The server's push and the phone's own notification share this id, so one replaces the other.
+export const WALK_NOTIFICATION_ID = 'walk-update';
 
 const OUTLINE_ARRIVAL_RADIUS_M = 10;
 const OVERDUE_MARGIN_MS = 10 * MINUTE_MS;

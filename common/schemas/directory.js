@@ -45,6 +45,8 @@ const officeSpanSchema = z.object({
   closesAt: clockTimeSchema,
 });
 
+const hoursSchema = z.array(officeSpanSchema).max(50);
+
 const retentionMonthsSchema = z.int().min(1).max(1200);
 
 export const retentionSchema = z.object({
@@ -65,7 +67,7 @@ export const districtSchema = z.object({
     isTimeZone,
     createIssue('invalid_time_zone', 'Expected an IANA time zone, such as "America/Chicago"')
   ),
-  officeHours: z.array(officeSpanSchema).max(50),
+  officeHours: hoursSchema,
   closedDates: z.array(z.iso.date()).max(500),
   publicEmergencyNumber: directoryPhoneSchema,
   dutyMailbox: emailSchema,
@@ -81,6 +83,7 @@ export const campusChangesSchema = z
     lat: latitudeSchema,
     lng: longitudeSchema,
     zoom: z.number().min(1).max(22),
+    escortHours: hoursSchema,
     mailingLists: z.array(emailSchema).max(50),
     geocodes: z.array(z.object({ valueName: nameSchema, value: nameSchema })).max(50),
   })

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {
   accuracySchema,
+  createIssue,
   createLocatedSchema,
   createTextSchema,
   idSchema,
@@ -25,9 +26,15 @@ export const helpDetailsSchema = z.object({
   note: createTextSchema(0, NOTE_MAX_LENGTH).nullish(),
 });
 
+export const escortSchema = z.object({
+  pickupPlace: createTextSchema(1, LABEL_MAX_LENGTH),
+  destinationPlace: createTextSchema(1, LABEL_MAX_LENGTH),
+});
+
 export const helpRequestSchema = createLocatedSchema({
   ...helpProfileSchema.shape,
   ...helpDetailsSchema.shape,
+  ...escortSchema.partial().shape,
   id: idSchema,
   kind: z.enum(HELP_REQUEST_KINDS),
   isAfterCancellation: z.boolean().optional(),
@@ -35,4 +42,8 @@ export const helpRequestSchema = createLocatedSchema({
   recordedAt: timeSchema.nullish(),
   requestedAt: timeSchema.nullish(),
   sentAt: timeSchema.nullish(),
-});
+}).refine(
+  ({ kind, pickupPlace, destinationPlace }) =>
+    kind !== 'escort' || (pickupPlace && destinationPlace),
+  createIssue('invalid_request', "kind 'escort' requires pickupPlace and destinationPlace", 'kind')
+);

@@ -1,4 +1,9 @@
 // An invented district. Every number is in the 555-01xx range, which is reserved for fiction.
+
+function createDailyHours(opensAt, closesAt) {
+  return [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, opensAt, closesAt }));
+}
+
 export const DEMO_CAMPUSES = [
   {
     id: 'north',
@@ -7,6 +12,7 @@ export const DEMO_CAMPUSES = [
     lng: -121.35,
     zoom: 17,
     policePhone: '(555) 555-0111',
+    escortHours: createDailyHours('00:00', '00:00'),
   },
   {
     id: 'central',
@@ -15,6 +21,7 @@ export const DEMO_CAMPUSES = [
     lng: -121.42,
     zoom: 17,
     policePhone: '(555) 555-0121',
+    escortHours: createDailyHours('18:00', '02:00'),
   },
   {
     id: 'south',
@@ -29,7 +36,7 @@ export const DEMO_CAMPUSES = [
 export const DEMO_DISTRICT = {
   name: 'Alder Valley College District',
   timeZone: 'America/Los_Angeles',
-  officeHours: [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, opensAt: '06:00', closesAt: '23:00' })),
+  officeHours: createDailyHours('06:00', '23:00'),
   closedDates: [],
   publicEmergencyNumber: '(555) 555-0199',
   dutyMailbox: 'duty@example.edu',

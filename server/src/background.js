@@ -34,6 +34,7 @@ import { mailAccountLink } from './staff/accountLinks/service.js';
 import { renewConnectedSessions } from './staff/sessions/service.js';
 import { reviewWalks } from './walks/service.js';
 import { forwardWalk } from './walks/views.js';
+import { pushToWalker, queueWalkerPushes } from './walks/walkerPush.js';
 
 /** Reloads each connection's access and subscriptions, and then tells its client to refetch. */
 async function resyncConnections(context) {
@@ -81,11 +82,13 @@ const JOB_HANDLERS = {
   replyPush: pushReply,
   rollCallPush: pushRollCallBatch,
   responderPush: pushResponderLink,
+  walkerPush: pushToWalker,
 };
 
 export const PERIODIC_TASKS = [
   { runTask: sendDueAlerts, intervalMs: SECOND_MS },
   { runTask: reviewWalks, intervalMs: 5 * SECOND_MS },
+  { runTask: queueWalkerPushes, intervalMs: SECOND_MS },
   { runTask: pushTimerReminders, intervalMs: 2 * SECOND_MS },
   { runTask: expireOverdueTimers, intervalMs: SECOND_MS },
   { runTask: queueDuePages, intervalMs: SECOND_MS },

@@ -1,19 +1,13 @@
 // The district's dates ("2030-01-31") and times ("06:00") are wall-clock values. They are handled
 // as UTC here, so that the phone's own time zone cannot shift them.
-import { isOvernightSpan, listOfficeSpans } from '@quadlight/common/officeHours.js';
+import { getWallClock, isOvernightSpan, listOfficeSpans } from '@quadlight/common/officeHours.js';
 import { addDuration, DAY_MS } from '@quadlight/common/time.js';
 import { daysInWeek } from 'date-fns/constants';
 import { intlFormat } from 'date-fns/intlFormat';
 
-function getDistrictDate(now, timeZone) {
-  const fields = { year: 'numeric', month: '2-digit', day: '2-digit', timeZone };
-  const [month, day, year] = intlFormat(now, fields, { locale: 'en-US' }).split('/');
-  return new Date(`${year}-${month}-${day}`);
-}
-
 /** Returns `{date, spans}` for the district's current day and the six that follow. */
 export function listOfficeDays(district, now) {
-  const today = getDistrictDate(now, district.timeZone);
+  const today = new Date(getWallClock(now, district.timeZone).date);
   return Array.from({ length: daysInWeek }, (_, dayIndex) => {
     const date = addDuration(today, dayIndex * DAY_MS);
     const [isoDate] = date.toISOString().split('T');

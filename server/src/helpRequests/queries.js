@@ -73,7 +73,8 @@ export function incrementRevision(database, id) {
 export function listQueueSummaries(database) {
   return queryRows(
     database,
-    'SELECT id, revision, state, acknowledged_at, muted_until FROM help_requests WHERE closed_at IS NULL'
+    `SELECT id, kind, revision, state, acknowledged_at, escalation_due_at, muted_until
+     FROM help_requests WHERE closed_at IS NULL`
   );
 }
 

@@ -1,5 +1,9 @@
 // What the member does to a help request. dispatchService.js has what staff do.
-import { getHigherHelpKind, HELP_KIND_TRAITS } from '@quadlight/common/helpRequestKinds.js';
+import {
+  getHigherHelpKind,
+  HELP_KIND_TRAITS,
+  isUrgentRequest,
+} from '@quadlight/common/helpRequestKinds.js';
 import {
   ACKNOWLEDGEMENT_TIMEOUT_MS,
   HELP_TRACKING_DURATION_MS,
@@ -8,11 +12,16 @@ import {
   URGENT_ANSWER_FIELDS,
 } from '@quadlight/common/helpRequests.js';
 import { getLocalCampusId, getProximity } from '@quadlight/common/proximity.js';
-import { helpDetailsSchema, helpProfileSchema } from '@quadlight/common/schemas/helpRequests.js';
+import {
+  escortSchema,
+  helpDetailsSchema,
+  helpProfileSchema,
+} from '@quadlight/common/schemas/helpRequests.js';
 import { correctPhoneTime } from '@quadlight/common/serverClock.js';
 import { addDuration, getElapsedMs } from '@quadlight/common/time.js';
 import { max as getLatestTime } from 'date-fns/max';
 
+import { requireEscortHours } from './escortHours.js';
 import {
   incrementRevision,
   insertHelpRequest,
@@ -31,9 +40,17 @@ import { lockKey, pickFields } from '../infrastructure/database/rows.js';
 import { ApiError, requireDeviceRecord, requireRecord } from '../infrastructure/errors.js';
 import { loadDistrictMap } from '../maps/points/service.js';
 
-const DETAIL_FIELDS = Object.keys(helpDetailsSchema.shape);
+const DETAIL_FIELDS = Object.keys({ ...helpDetailsSchema.shape, ...escortSchema.shape });
 const OPTIONAL_FIELDS = [...Object.keys(helpProfileSchema.shape), ...DETAIL_FIELDS];
-const EMPTY_DETAILS = { isHiding: false, isHurt: false, isFollowed: false, room: null, note: null };
+const EMPTY_DETAILS = {
+  isHiding: false,
+  isHurt: false,
+  isFollowed: false,
+  room: null,
+  note: null,
+  pickupPlace: null,
+  destinationPlace: null,
+};
 
 /** Stores `changes` and the optional timeline `event`, and publishes the request. */
 export async function saveHelpRequest(client, id, { changes, event }) {
@@ -53,31 +70,37 @@ function pickFilledFields(submission, fields) {
 
 /**
  * Returns the changes of a new revision that alarms and escalates until it is acknowledged. It does
- * not postpone the escalation of an alarm in progress.
+ * not postpone the escalation of an alarm in progress. An escort starts no escalation, and ends none.
  */
 function getAlarmChanges(helpRequest, now) {
   const { state, revision, acknowledgedAt, escalationDueAt } = helpRequest;
   // The phone orders records by `alarmedAt`, so it increases even if this process's clock is behind.
   const alarmedAt = getLatestTime([now, addDuration(helpRequest.alarmedAt, 1)]);
+  const newDueAt = isUrgentRequest(helpRequest)
+    ? addDuration(now, ACKNOWLEDGEMENT_TIMEOUT_MS)
+    : null;
   return {
     ...(state === 'acknowledged' && { state: 'open' }),
     ...(acknowledgedAt && { acknowledgedAt: null, alarmedAt }),
     revision: revision + 1,
     alarmRevision: revision + 1,
-    escalationDueAt: escalationDueAt ?? addDuration(now, ACKNOWLEDGEMENT_TIMEOUT_MS),
+    escalationDueAt: escalationDueAt ?? newDueAt,
   };
 }
 
 function getSubmissionChanges(helpRequest, submission, now) {
   const { kind } = submission;
+  const mergedKind = isHelpRequestOpen(helpRequest)
+    ? getHigherHelpKind(helpRequest.kind, kind)
+    : kind;
   return {
     ...pickFilledFields(submission, OPTIONAL_FIELDS),
     ...(HELP_KIND_TRAITS[kind].isTracked && {
       trackingEndsAt: addDuration(now, HELP_TRACKING_DURATION_MS),
     }),
     alarmedAt: now,
-    ...getAlarmChanges(helpRequest, now),
-    kind: isHelpRequestOpen(helpRequest) ? getHigherHelpKind(helpRequest.kind, kind) : kind,
+    ...getAlarmChanges({ ...helpRequest, kind: mergedKind }, now),
+    kind: mergedKind,
     state: 'open',
     requestCount: helpRequest.requestCount + 1,
     // Once an officer has a status, a repeat is an unseen change of a request that is being handled.
@@ -130,6 +153,9 @@ export async function storeSubmission(client, device, submission, options) {
   const lastPoint = points.at(-1);
   const localCampusId = lastPoint && getLocalCampusId(getProximity(lastPoint, districtMap));
   const requestedAt = correctPhoneTime(submission.requestedAt ?? sentAt ?? now, { sentAt, now });
+  if (kind === 'escort' && !(latestRequest && isHelpRequestOpen(latestRequest))) {
+    await requireEscortHours(client, localCampusId ?? device.campusId, now);
+  }
   const isCreated = !latestRequest || latestRequest.closedAt !== null;
   const helpRequest = isCreated
     ? await createHelpRequest(client, {
@@ -204,11 +230,15 @@ export function saveHelpDetails({ pool, clock }, device, id, details) {
     }
     const changes = pickFields(details, fields);
     const isUrgent = URGENT_ANSWER_FIELDS.some((field) => changes[field]);
+    const kind = isUrgent && !isUrgentRequest(helpRequest) ? 'silent' : helpRequest.kind;
     const now = clock.getCurrentTime();
     return saveHelpRequest(client, helpRequest.id, {
       changes: {
         ...changes,
-        ...(isUrgent ? getAlarmChanges(helpRequest, now) : { revision: helpRequest.revision + 1 }),
+        kind,
+        ...(isUrgent
+          ? getAlarmChanges({ ...helpRequest, kind }, now)
+          : { revision: helpRequest.revision + 1 }),
       },
       event: { type: 'updated', details: changes, createdAt: now },
     });

@@ -1,4 +1,5 @@
 // What the member and staff each see of a help request, over HTTP and on their sockets.
+import { isUrgentRequest } from '@quadlight/common/helpRequestKinds.js';
 import { grantsWalkAccess, isMutedAt } from '@quadlight/common/helpRequests.js';
 import { truncateText } from '@quadlight/common/text.js';
 import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
@@ -43,6 +44,8 @@ const MEMBER_FIELDS = [
   'isFollowed',
   'room',
   'note',
+  'pickupPlace',
+  'destinationPlace',
   'lat',
   'lng',
   'accuracyM',
@@ -73,8 +76,12 @@ function hasUnseenChange({ acknowledgedBy, acknowledgedAt, closedAt }) {
   return acknowledgedBy !== null && !acknowledgedAt && !closedAt;
 }
 
+/** An escort has `escalationDueAt` only if it replaced an urgent request whose alarm nobody saw. */
 function isAlarmingAt(helpRequest, now) {
-  return !helpRequest.acknowledgedAt && !helpRequest.closedAt && !isMutedAt(helpRequest, now);
+  const canAlarm = isUrgentRequest(helpRequest) || helpRequest.escalationDueAt !== null;
+  return (
+    canAlarm && !helpRequest.acknowledgedAt && !helpRequest.closedAt && !isMutedAt(helpRequest, now)
+  );
 }
 
 function getResponseStatus({ closedAt, responseStatus }) {

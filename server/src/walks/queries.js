@@ -7,6 +7,7 @@ import {
   queryRows,
   updateRow,
 } from '../infrastructure/database/rows.js';
+import { getWatcherTopic } from '../infrastructure/realtime/topics.js';
 
 export function findWalk(database, id) {
   return findRow(database, 'walks', id);
@@ -48,6 +49,51 @@ export function listMonitoredWalks(database) {
     database,
     `SELECT * FROM walks WHERE ended_at IS NULL OR flagged_at IS NOT NULL
      ORDER BY flagged_at NULLS LAST, created_at DESC`
+  );
+}
+
+/** Sets `watcher_absent_since` where the last page has closed, and clears it where one has opened. */
+export function updateWatcherAbsences(database, now) {
+  return runQuery(
+    database,
+    `UPDATE walks
+     SET watcher_absent_since = CASE WHEN watcher_absent_since IS NULL THEN $1::timestamptz END
+     WHERE id IN (
+       SELECT id FROM walks
+       WHERE ended_at IS NULL AND accepted_at IS NOT NULL AND NOT is_absence_reported
+         AND (watcher_absent_since IS NOT NULL) = EXISTS (
+           SELECT FROM socket_presence WHERE topic = $2::text || walks.id AND expires_at > now()
+         )
+       FOR NO KEY UPDATE SKIP LOCKED
+     )`,
+    [now, getWatcherTopic('')]
+  );
+}
+
+/** Sets the pending push of each walk whose page has been closed since `cutoffTime`, once a walk. */
+export function reportWatcherAbsences(database, cutoffTime) {
+  return runQuery(
+    database,
+    `UPDATE walks SET pending_push = 'watcherAbsent', is_absence_reported = true
+     WHERE id IN (
+       SELECT id FROM walks
+       WHERE ended_at IS NULL AND watcher_absent_since <= $1
+         AND NOT is_absence_reported AND NOT has_watcher_left
+       FOR NO KEY UPDATE SKIP LOCKED
+     )`,
+    [cutoffTime]
+  );
+}
+
+/** Clears every `pending_push`, and returns each as `{walkId, pushName}`. */
+export function claimPendingPushes(client) {
+  return queryRows(
+    client,
+    `WITH pending AS (
+       SELECT id, pending_push FROM walks WHERE pending_push IS NOT NULL FOR NO KEY UPDATE SKIP LOCKED
+     )
+     UPDATE walks SET pending_push = NULL FROM pending WHERE walks.id = pending.id
+     RETURNING walks.id AS walk_id, pending.pending_push AS push_name`
   );
 }
 

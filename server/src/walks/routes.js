@@ -20,7 +20,7 @@ import {
   getDeviceWalks,
   startWalk,
 } from './walkerService.js';
-import { answerInvitation, getWatchedWalk } from './watcherService.js';
+import { answerInvitation, getWatchedWalk, setWatcherLeft } from './watcherService.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
 import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
@@ -80,6 +80,14 @@ export function registerWatcherRoutes(app, context) {
 
   app.post('/walks/:token/decline', PUBLIC, ({ params }) =>
     answerInvitation(context, params.token, 'decline')
+  );
+
+  app.post('/walks/:token/leave', PUBLIC, ({ params }) =>
+    setWatcherLeft(context, params.token, true)
+  );
+
+  app.post('/walks/:token/resume', PUBLIC, ({ params }) =>
+    setWatcherLeft(context, params.token, false)
   );
 }
 

@@ -11,6 +11,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { ApiError } from '../infrastructure/errors.js';
 
 const NO_ALARM = { flaggedAt: null, acknowledgedAt: null, acknowledgedBy: null };
+const PUSHED_STATES = ['accepted', 'declined', 'expired'];
 const TIME_FIELDS_BY_EVENT = { accept: 'acceptedAt', start: 'startedAt' };
 
 export function createWalkEndedError(details) {
@@ -83,4 +84,15 @@ export function listChangeEvents(storedWalk, walk) {
     isNewlySet('endedAt') && { type: walk.state },
     isNewlySet('acknowledgedAt') && { type: 'acknowledged', staffName: walk.acknowledgedBy },
   ].filter(Boolean);
+}
+
+/** Returns the name of the push that a change causes, or null. The walker's own actions cause none. */
+export function getChangePush(storedWalk, walk) {
+  if (walk.state !== storedWalk.state && PUSHED_STATES.includes(walk.state)) {
+    return walk.startedAt ? 'contactLost' : walk.state;
+  }
+  if (walk.hasWatcherLeft !== storedWalk.hasWatcherLeft) {
+    return walk.hasWatcherLeft ? 'watcherLeft' : 'watcherResumed';
+  }
+  return null;
 }

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { insertWalkEvent, listMonitoredWalks, lockWalk, updateWalk } from './queries.js';
-import { applyClock, listChangeEvents } from './rules.js';
+import { applyClock, getChangePush, listChangeEvents } from './rules.js';
 import { publishWalk } from './views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { pickFields } from '../infrastructure/database/rows.js';
@@ -23,14 +23,15 @@ export async function lockCurrentWalk(client, clock, id) {
 
 /**
  * Recomputes the flags of `changedWalk`, then stores and publishes what differs from `storedWalk`,
- * with its timeline events.
+ * with its timeline events and its push.
  */
 export async function saveWalk(client, storedWalk, changedWalk, now) {
   const currentWalk = applyClock(changedWalk, now);
   const hasLeftQueue = storedWalk.flaggedAt && !currentWalk.flaggedAt;
   const walk = hasLeftQueue ? { ...currentWalk, flagClosedAt: now } : currentWalk;
   const changedFields = listChangedFields(storedWalk, walk);
-  await updateWalk(client, walk.id, pickFields(walk, changedFields));
+  const pendingPush = getChangePush(storedWalk, walk) ?? storedWalk.pendingPush;
+  await updateWalk(client, walk.id, { ...pickFields(walk, changedFields), pendingPush });
   for (const event of listChangeEvents(storedWalk, walk)) {
     await insertWalkEvent(client, { ...event, walkId: walk.id, createdAt: now });
   }

@@ -23,11 +23,19 @@ const CONTACT_FIELDS = ['watcherName', 'channel', 'watcherValue'];
 
 export async function toWalkerView(context, walk) {
   return {
-    ...pickFields(walk, [...RECORD_FIELDS, ...TRIP_FIELDS, ...CONTACT_FIELDS, 'token']),
+    ...pickFields(walk, [
+      ...RECORD_FIELDS,
+      ...TRIP_FIELDS,
+      ...CONTACT_FIELDS,
+      'token',
+      'hasWatcherLeft',
+    ]),
     url: `${context.config.publicUrl}/w/${walk.token}`,
     isFlagged: walk.flaggedAt !== null,
     isWatched:
-      isWalkOpen(walk) && (await hasSubscribers(context, context.pool, getWatcherTopic(walk.id))),
+      isWalkOpen(walk) &&
+      !walk.hasWatcherLeft &&
+      (await hasSubscribers(context, context.pool, getWatcherTopic(walk.id))),
     serverTime: context.clock.getCurrentTime(),
   };
 }
@@ -54,7 +62,7 @@ export async function toWatcherView(context, walk) {
     listPoints(pool, walk.id, 1),
   ]);
   return {
-    ...pickFields(walk, [...PROGRESS_FIELDS, ...TRIP_FIELDS]),
+    ...pickFields(walk, [...PROGRESS_FIELDS, ...TRIP_FIELDS, 'hasWatcherLeft']),
     isFlagged: walk.flaggedAt !== null,
     campusName: campuses.find((campus) => campus.id === walk.campusId).name,
     policePhone,

@@ -1,7 +1,7 @@
 import { isWalkOpen } from '@quadlight/common/walks.js';
 
 import { findWalkByToken, listPoints } from './queries.js';
-import { applyClock, applyEvent, createWalkEndedError } from './rules.js';
+import { applyClock, applyEvent, createWalkEndedError, createWalkStateError } from './rules.js';
 import { lockCurrentWalk, saveWalk } from './service.js';
 import { publishWalk, toEndedView, toWatcherView } from './views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
@@ -32,15 +32,29 @@ export async function getWatchedWalk(context, token) {
   return toWatcherResponse(context, await requireOpenWalk(context, token));
 }
 
-/** `event` is 'accept' or 'decline'. */
-export async function answerInvitation(context, token, event) {
+async function changeWatchedWalk(context, token, applyChange) {
   const { id } = await requireOpenWalk(context, token);
-  const answeredWalk = await runTransaction(context.pool, async (client) => {
+  const changedWalk = await runTransaction(context.pool, async (client) => {
     const { storedWalk, walk, now } = await lockCurrentWalk(client, context.clock, id);
     await rejectEndedWalk(client, walk);
-    return saveWalk(client, storedWalk, applyEvent(walk, event, now), now);
+    return saveWalk(client, storedWalk, applyChange(walk, now), now);
   });
-  return toWatcherResponse(context, answeredWalk);
+  return toWatcherResponse(context, changedWalk);
+}
+
+/** `event` is 'accept' or 'decline'. */
+export function answerInvitation(context, token, event) {
+  return changeWatchedWalk(context, token, (walk, now) => applyEvent(walk, event, now));
+}
+
+/** The walk keeps its state, so that dispatch is still alarmed if it is flagged. */
+export function setWatcherLeft(context, token, hasWatcherLeft) {
+  return changeWatchedWalk(context, token, (walk) => {
+    if (!walk.acceptedAt) {
+      throw createWalkStateError(walk);
+    }
+    return { ...walk, hasWatcherLeft };
+  });
 }
 
 export async function publishWatcherPresence(context, walkId) {

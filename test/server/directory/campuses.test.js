@@ -54,7 +54,7 @@ test('another campus cannot take an existing id', async () => {
 test('the public list omits mailing lists', async () => {
   const { body } = await visitor.get('/campuses');
 
-  assert.deepEqual(Object.keys(body[0]), ['id', 'name', 'lat', 'lng', 'zoom']);
+  assert.deepEqual(Object.keys(body[0]), ['id', 'name', 'lat', 'lng', 'zoom', 'escortHours']);
 });
 
 test('an unchanged list answers 304', async () => {

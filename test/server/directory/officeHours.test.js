@@ -1,7 +1,6 @@
+import { isOfficeOpen } from '@quadlight/common/officeHours.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
-import { isOfficeOpen } from '../../../server/src/directory/district/officeHours.js';
 
 const DISTRICT = {
   timeZone: 'America/Chicago',

@@ -8,6 +8,10 @@
   font-weight: 600;
 }
 
+.request-answers[data-urgent='false'] {
+  color: var(--info);
+}
+
 .position-warning {
   color: var(--warning);
   font-weight: 600;

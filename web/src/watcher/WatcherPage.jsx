@@ -4,6 +4,7 @@ import {
   mdiClockOutline,
   mdiClose,
   mdiEye,
+  mdiEyeOff,
   mdiLinkOff,
   mdiWalk,
   mdiWifiOff,
@@ -14,6 +15,7 @@ import { ActiveWalk } from './components/ActiveWalk.jsx';
 import { CallPoliceLink } from './components/CallPoliceLink.jsx';
 import { Invitation } from './components/Invitation.jsx';
 import { SoundChip } from './components/SoundChip.jsx';
+import { WatchingForm } from './components/WatchingForm.jsx';
 import { useLanguage } from '../ui/page/LanguageProvider.jsx';
 import { LoadingPage } from '../ui/page/LoadingPage.jsx';
 import { MessageLayout } from '../ui/page/MessageLayout.jsx';
@@ -29,10 +31,14 @@ const OUTCOMES = {
   unknown: { icon: mdiLinkOff, tone: 'warning' },
 };
 
-function WaitingForStart({ name, isOffline }) {
+function WaitingForStart({ name, isOffline, watchingForm }) {
   const { text } = useLanguage();
   return (
-    <MessageLayout icon={mdiEye} title={text.waiting.title} body={text.waiting.body(name)}>
+    <MessageLayout
+      icon={mdiEye}
+      title={text.waiting.title}
+      body={text.waiting.body(name)}
+      actions={watchingForm}>
       <SoundChip />
       {isOffline && <Notice icon={mdiWifiOff} {...text.offline} />}
     </MessageLayout>
@@ -54,15 +60,29 @@ function EndedWalk({ walk: { state, isContactLost, policePhone } }) {
 }
 
 export function WatcherPage({ walkStore }) {
-  const { addListener, getSnapshot, refreshWalk, answerInvitation } = walkStore;
+  const { addListener, getSnapshot, refreshWalk, answerInvitation, saveWatcherLeft } = walkStore;
   const { walk, isOffline, clockOffsetMs } = useSyncExternalStore(addListener, getSnapshot);
   const { text } = useLanguage();
-  useWakeLock(walk?.state === 'accepted' || walk?.state === 'active');
+  const isAccepted = walk?.state === 'accepted' || walk?.state === 'active';
+  useWakeLock(isAccepted && !walk.hasWatcherLeft);
 
   if (!walk) {
     return <LoadingPage icon={mdiWalk} isOffline={isOffline} onRetry={refreshWalk} />;
   }
-  const walkProps = { walk, name: walk.walkerName || text.unnamedWalker, isOffline };
+  const name = walk.walkerName || text.unnamedWalker;
+  const watchingForm = <WatchingForm hasLeft={walk.hasWatcherLeft} onSave={saveWatcherLeft} />;
+  if (isAccepted && walk.hasWatcherLeft) {
+    const { leftTitle, leftBody } = text.watching;
+    return (
+      <MessageLayout
+        icon={mdiEyeOff}
+        title={leftTitle}
+        body={leftBody(name)}
+        actions={watchingForm}
+      />
+    );
+  }
+  const walkProps = { walk, name, isOffline, watchingForm };
   switch (walk.state) {
     case 'invited':
       return <Invitation {...walkProps} onAnswer={answerInvitation} />;

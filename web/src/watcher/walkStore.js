@@ -97,13 +97,23 @@ export function createWalkStore(token) {
     }
   }
 
-  /** `answer` is 'accept' or 'decline'. Resolves to whether the invitation is now answered. */
-  async function answerInvitation(answer) {
+  async function postAction(actionName) {
     // The error is ignored, because `refreshWalk` reads the outcome, also after a lost response or
     // another browser's answer.
-    await sendRequest(`/walks/${token}/${answer}`, { method: 'POST' }).catch(() => {});
+    await sendRequest(`/walks/${token}/${actionName}`, { method: 'POST' }).catch(() => {});
     await refreshWalk();
+  }
+
+  /** `answer` is 'accept' or 'decline'. Resolves to whether the invitation is now answered. */
+  async function answerInvitation(answer) {
+    await postAction(answer);
     return snapshot.walk.state !== 'invited';
+  }
+
+  /** Resolves to whether the server now has `hasWatcherLeft`. */
+  async function saveWatcherLeft(hasWatcherLeft) {
+    await postAction(hasWatcherLeft ? 'leave' : 'resume');
+    return snapshot.walk.hasWatcherLeft === hasWatcherLeft;
   }
 
   function checkConnection() {
@@ -122,5 +132,11 @@ export function createWalkStore(token) {
   window.addEventListener('online', checkConnection);
   window.addEventListener('offline', checkConnection);
   refreshWalk();
-  return { addListener, getSnapshot: () => snapshot, refreshWalk, answerInvitation };
+  return {
+    addListener,
+    getSnapshot: () => snapshot,
+    refreshWalk,
+    answerInvitation,
+    saveWatcherLeft,
+  };
 }

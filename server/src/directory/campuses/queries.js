@@ -8,7 +8,11 @@ import {
 
 // pg would send a JavaScript array as a PostgreSQL array, not as JSON.
 function serializeCampus(fields) {
-  return { ...fields, geocodes: JSON.stringify(fields.geocodes) };
+  return {
+    ...fields,
+    geocodes: JSON.stringify(fields.geocodes),
+    escortHours: JSON.stringify(fields.escortHours),
+  };
 }
 
 export function listCampuses(database) {

@@ -10,7 +10,7 @@ import { PUBLIC, STAFF } from '../../infrastructure/http/access.js';
 import { parseChanges, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
 
-const PUBLIC_FIELDS = ['id', 'name', 'lat', 'lng', 'zoom'];
+const PUBLIC_FIELDS = ['id', 'name', 'lat', 'lng', 'zoom', 'escortHours'];
 
 const removalSchema = z.object({ moveTo: campusIdSchema.optional() });
 

@@ -1,6 +1,6 @@
+import { isOfficeOpen } from '@quadlight/common/officeHours.js';
 import { districtSchema } from '@quadlight/common/schemas/directory.js';
 
-import { isOfficeOpen } from './officeHours.js';
 import { findDistrict, findSetupProgress } from './queries.js';
 import { loadDistrict, saveDistrict, sendTestMail } from './service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';

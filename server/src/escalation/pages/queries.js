@@ -1,7 +1,4 @@
-import {
-  ACKNOWLEDGEMENT_TIMEOUT_MS,
-  NON_URGENT_HELP_KINDS,
-} from '@quadlight/common/helpRequests.js';
+import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@quadlight/common/helpRequests.js';
 
 import { runQuery } from '../../infrastructure/database/pool.js';
 import { findRow, queryRows } from '../../infrastructure/database/rows.js';
@@ -22,7 +19,7 @@ export function listMemberAlarms(database, now) {
        greatest(escalation_due_at - $2 * interval '1 ms', muted_until) AS started_at
      FROM help_requests
      WHERE escalation_due_at IS NOT NULL AND acknowledged_at IS NULL AND closed_at IS NULL
-       AND kind <> ALL($3) AND coalesce(muted_until <= $1, true)
+       AND coalesce(muted_until <= $1, true)
      UNION ALL
      SELECT 'walk', id, ARRAY[campus_id], NULL, NULL, NULL, flagged_at
      FROM walks WHERE flagged_at IS NOT NULL AND acknowledged_at IS NULL
@@ -31,7 +28,7 @@ export function listMemberAlarms(database, now) {
      FROM conversations WHERE alarmed_at IS NOT NULL
      UNION ALL
      SELECT 'tip', NULL, '{}', NULL, NULL, NULL, alarmed_at FROM tips WHERE alarmed_at IS NOT NULL`,
-    [now, ACKNOWLEDGEMENT_TIMEOUT_MS, NON_URGENT_HELP_KINDS]
+    [now, ACKNOWLEDGEMENT_TIMEOUT_MS]
   );
 }
 

@@ -33,6 +33,8 @@ const REQUEST_FIELDS = [
   'isFollowed',
   'room',
   'note',
+  'pickupPlace',
+  'destinationPlace',
   'lat',
   'lng',
   'accuracyM',

@@ -16,7 +16,7 @@ const AUDITED_FIELDS = {
     'translations.es.title',
     'translations.es.body',
   ],
-  campus: ['name', 'lat', 'lng', 'zoom', 'mailingLists', 'geocodes'],
+  campus: ['name', 'lat', 'lng', 'zoom', 'mailingLists', 'geocodes', 'escortHours'],
   contact: [
     'name',
     'phone',

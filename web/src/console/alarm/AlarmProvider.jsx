@@ -5,6 +5,7 @@ import { useNavigate } from 'react-router';
 
 import { playMessageTone } from '../../ui/sound.js';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
+import { isRoutineEscort, needsAcknowledgement } from '../helpRequests/helpRequestRules.js';
 import { useSocketEvent } from '../live/SocketProvider.jsx';
 import { getServerNow } from '../live/serverClock.js';
 import { useQueue } from '../live/useQueue.js';
@@ -110,12 +111,29 @@ function useMessageTone(helpRequests) {
   });
 }
 
+/** Plays a short tone when an escort is asked for or cancelled, unless its phone is muted. */
+function useEscortTone(helpRequests) {
+  const announcedKeysRef = useRef(new Set());
+
+  useEffect(() => {
+    const keys = helpRequests
+      .filter((record) => isRoutineEscort(record) && needsAcknowledgement(record))
+      .filter((record) => !isMutedAt(record, getServerNow()))
+      .map(({ id, alarmedAt, state }) => `${id}:${alarmedAt}:${state}`);
+    if (keys.some((key) => !announcedKeysRef.current.has(key))) {
+      playMessageTone();
+    }
+    announcedKeysRef.current = new Set(keys);
+  }, [helpRequests]);
+}
+
 export function AlarmProvider({ children }) {
   const queue = useQueue();
   const alarms = useIsSignedIn() ? listAlarms(queue) : [];
   const summary = summarizeAlarms(alarms);
   useAlarmNotification(alarms, summary);
   useMessageTone(queue.helpRequests);
+  useEscortTone(queue.helpRequests);
 
   return <AlarmContext value={{ alarms, summary }}>{children}</AlarmContext>;
 }

@@ -1,5 +1,6 @@
 import { mdiChevronDown, mdiChevronUp, mdiMessageText, mdiShieldCheck } from '@mdi/js';
 import { Box, Button, FormControlLabel, Stack, Switch, Typography } from '@mui/material';
+import { describeEscortRoute } from '@quadlight/common/helpTimeline.js';
 import { formatCount } from '@quadlight/common/text.js';
 import { memo, useState } from 'react';
 import { Link } from 'react-router';
@@ -23,36 +24,43 @@ import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
 import { UserText } from '../components/text/UserText.jsx';
 import { HelpRequestChips } from '../helpRequests/HelpRequestChips.jsx';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
-import { canReceiveGroupMessage, needsAcknowledgement } from '../helpRequests/helpRequestRules.js';
+import {
+  canReceiveGroupMessage,
+  isRoutineEscort,
+  needsUrgentAttention,
+} from '../helpRequests/helpRequestRules.js';
 import {
   describeLocation,
   describeRequest,
   getGroupAppearance,
   getRequestAppearance,
+  getRequestTitle,
   summarizeGroup,
 } from '../helpRequests/helpRequestText.js';
 import { TipRow } from '../tips/TipRow.jsx';
 import { WalkRow } from '../walks/WalkRow.jsx';
 
 const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected }) {
-  const { id, name, room, requestedAt, positionAt, lastMessageBody } = helpRequest;
+  const { id, room, requestedAt, positionAt, lastMessageBody } = helpRequest;
   const location = describeLocation(helpRequest, useCampusName());
+  const escortRoute = describeEscortRoute(helpRequest);
 
   return (
     <ListRow
       {...getRequestAppearance(helpRequest)}
       to={`/?request=${id}`}
-      title={name ? `Help request · ${name}` : 'Help request'}
+      title={getRequestTitle(helpRequest)}
       subtitle={room ? `${location} · ${room}` : location}
       trailing={<ElapsedTime since={requestedAt} />}
-      isUrgent={needsAcknowledgement(helpRequest)}
+      isUrgent={needsUrgentAttention(helpRequest)}
       isSelected={isSelected}>
       {positionAt && <PositionQuality position={helpRequest} positionAt={positionAt} />}
       <Typography
         variant="subtitle2"
-        color={needsAcknowledgement(helpRequest) ? 'error' : 'textPrimary'}>
+        color={needsUrgentAttention(helpRequest) ? 'error' : 'textPrimary'}>
         {describeRequest(helpRequest)}
       </Typography>
+      {escortRoute && <UserText variant="body2">{escortRoute}</UserText>}
       {lastMessageBody && (
         <UserText variant="body2" maxLineCount={3}>
           “{lastMessageBody}”
@@ -103,7 +111,8 @@ function listHelpRequestItems(helpRequests, { grouping, selectedId, onMessage })
     <HelpRequestRow helpRequest={helpRequest} isSelected={helpRequest.id === selectedId} />
   );
   if (!grouping.isGrouped) {
-    return createItems(helpRequests.toSorted(compareHelpRequests), renderRequest);
+    const urgentRequests = helpRequests.filter((helpRequest) => !isRoutineEscort(helpRequest));
+    return createItems(urgentRequests.sort(compareHelpRequests), renderRequest);
   }
   return grouping.groups.flatMap((group) => {
     const isExpanded = group.id === grouping.expandedId;
@@ -135,7 +144,7 @@ function sortAlarmingFirst(walks) {
   return walks.toSorted((first, second) => second.isAlarming - first.isAlarming);
 }
 
-function listOtherItems({ walks, capDrafts, missedAlerts, chats, tips }, selectedId) {
+function listOtherItems({ walks, capDrafts, missedAlerts, escorts, chats, tips }, selectedId) {
   return [
     ...createItems(sortAlarmingFirst(sortOldestFirst(walks, 'flaggedAt')), (walk) => (
       <WalkRow walk={walk} to={`/?walk=${walk.id}`} isSelected={walk.id === selectedId} />
@@ -143,6 +152,9 @@ function listOtherItems({ walks, capDrafts, missedAlerts, chats, tips }, selecte
     // The server lists emergencies first.
     ...createItems(capDrafts, (draft) => <CapDraftRow draft={draft} />),
     ...createItems(missedAlerts, (alert) => <ScheduledAlertRow scheduledAlert={alert} />),
+    ...createItems(escorts.toSorted(compareHelpRequests), (escort) => (
+      <HelpRequestRow helpRequest={escort} isSelected={escort.id === selectedId} />
+    )),
     ...createItems(sortAlarmingFirst(sortOldestFirst(chats, 'waitingSince')), (conversation) => (
       <ChatRow conversation={conversation} titlePrefix="Chat · " />
     )),
@@ -212,13 +224,14 @@ function SetupButton() {
 export function Queue({ queue, filter, grouping, selectedId }) {
   const { helpRequests, counts, isPending, error } = queue;
   const [messagedGroup, setMessagedGroup] = useState(null);
+  const escorts = grouping.isGrouped ? [] : filter.visibleRequests.filter(isRoutineEscort);
   const items = [
     ...listHelpRequestItems(filter.visibleRequests, {
       grouping,
       selectedId,
       onMessage: setMessagedGroup,
     }),
-    ...listOtherItems(queue, selectedId),
+    ...listOtherItems({ ...queue, escorts }, selectedId),
   ];
   const isEmpty = items.length === 0 && helpRequests.length === 0;
 

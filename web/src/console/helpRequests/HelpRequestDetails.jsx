@@ -2,6 +2,7 @@ import { Typography } from '@mui/material';
 import { describeTimer, OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
 
 import { HelpRequestChips } from './HelpRequestChips.jsx';
+import { isRoutineEscort } from './helpRequestRules.js';
 import { describeLocation, describeRequest, hasPosition } from './helpRequestText.js';
 import { useCampusName } from '../api/directory.js';
 import { FactList } from '../components/lists/FactList.jsx';
@@ -27,7 +28,9 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
   return (
     <>
       <div>
-        <Typography variant="subtitle1" color="error">
+        <Typography
+          variant="subtitle1"
+          color={isRoutineEscort(helpRequest) ? 'textPrimary' : 'error'}>
           {describeRequest(helpRequest)}
         </Typography>
         {room && <UserText variant="subtitle1">Floor or room: {room}</UserText>}
@@ -44,6 +47,8 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
       <FactList
         facts={{
           'Safety timer': timer && describeTimer(timer, formatTime),
+          'Meet at': helpRequest.pickupPlace,
+          'Going to': helpRequest.destinationPlace,
           'Access needs': accessNeeds,
           Name: name,
           'Callback number': callbackPhone && <PhoneLink text={callbackPhone} />,

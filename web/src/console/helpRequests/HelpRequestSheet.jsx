@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import { useIsMuted } from './HelpRequestChips.jsx';
 import { HelpRequestDetails } from './HelpRequestDetails.jsx';
 import { ResolveDialog } from './ResolveDialog.jsx';
+import { isRoutineEscort } from './helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
 import { LinkDialog } from './responders/LinkDialog.jsx';
 import { ResponderList } from './responders/ResponderList.jsx';
@@ -69,7 +70,7 @@ function RequestActions({ helpRequest, openDialog }) {
       <AcknowledgeButton
         helpRequest={helpRequest}
         shouldStayQueued
-        color="error"
+        color={isRoutineEscort(helpRequest) ? 'primary' : 'error'}
         disabled={Boolean(acknowledgedAt)}>
         {acknowledgedAt ? 'Acknowledged' : 'Acknowledge'}
       </AcknowledgeButton>

@@ -1,13 +1,16 @@
 import { describeProximity } from '@quadlight/common/proximity.js';
 
+import { isRoutineEscort } from './helpRequestRules.js';
+
 const STATE_ORDER = ['open', 'cancelled', 'acknowledged'];
 
 /**
  * Orders hurt people first, then requests that nobody has acknowledged, then the oldest. That is by
- * the server's `createdAt`, because a phone can claim any `requestedAt`.
+ * the server's `createdAt`, because a phone can claim any `requestedAt`. Escorts come last.
  */
 export function compareHelpRequests(first, second) {
   return (
+    isRoutineEscort(first) - isRoutineEscort(second) ||
     second.isHurt - first.isHurt ||
     STATE_ORDER.indexOf(first.state) - STATE_ORDER.indexOf(second.state) ||
     first.createdAt.localeCompare(second.createdAt) ||

@@ -5,9 +5,18 @@ export function canReceiveGroupMessage(helpRequest) {
   return isHelpRequestOpen(helpRequest) && !helpRequest.isDeviceDeleted;
 }
 
-/** Unlike `isAlarming`, this is also true for a muted request. */
+/** An escort that replaced an urgent request keeps that alarm until it is acknowledged. */
+export function isRoutineEscort({ kind, isAlarming }) {
+  return kind === 'escort' && !isAlarming;
+}
+
+/** Unlike `isAlarming`, this is also true for a muted request and for an escort. */
 export function needsAcknowledgement({ acknowledgedAt, closedAt }) {
   return !acknowledgedAt && !closedAt;
+}
+
+export function needsUrgentAttention(helpRequest) {
+  return needsAcknowledgement(helpRequest) && !isRoutineEscort(helpRequest);
 }
 
 /**

@@ -1,4 +1,5 @@
 import {
+  mdiAccountSupervisor,
   mdiCancel,
   mdiMapMarkerMultiple,
   mdiMedicalBag,
@@ -11,7 +12,7 @@ import { ANSWER_LABELS, HELP_REQUEST_KIND_LABELS } from '@quadlight/common/helpT
 import { describeProximity } from '@quadlight/common/proximity.js';
 import { formatCount } from '@quadlight/common/text.js';
 
-import { needsAcknowledgement } from './helpRequestRules.js';
+import { isRoutineEscort, needsUrgentAttention } from './helpRequestRules.js';
 
 export const HELP_REQUESTS_PATH = '/staff/help-requests';
 
@@ -19,6 +20,7 @@ export const HELP_REQUEST_KIND_STYLES = {
   silent: { label: HELP_REQUEST_KIND_LABELS.silent, icon: mdiMessageFlash },
   timer: { label: HELP_REQUEST_KIND_LABELS.timer, icon: mdiTimerAlertOutline },
   call: { label: HELP_REQUEST_KIND_LABELS.call, icon: mdiPhoneOutgoing },
+  escort: { label: HELP_REQUEST_KIND_LABELS.escort, icon: mdiAccountSupervisor },
 };
 
 export function hasPosition({ lat }) {
@@ -40,16 +42,23 @@ export function describeLocation({ proximity, campusId }, getCampusName) {
     : `No location, phone set to ${getCampusName(campusId)}`;
 }
 
-export function getRequestAppearance({ state, kind, isHurt }) {
+export function getRequestTitle({ kind, name }) {
+  const title = kind === 'escort' ? 'Escort' : 'Help request';
+  return name ? `${title} · ${name}` : title;
+}
+
+export function getRequestAppearance(helpRequest) {
+  const { state, kind, isHurt } = helpRequest;
   if (state === 'cancelled') {
     return { icon: mdiCancel, tone: 'neutral' };
   }
-  const tone = { open: 'error', acknowledged: 'info', resolved: 'success' }[state];
+  const openTone = isRoutineEscort(helpRequest) ? 'warning' : 'error';
+  const tone = { open: openTone, acknowledged: 'info', resolved: 'success' }[state];
   return { icon: isHurt ? mdiMedicalBag : HELP_REQUEST_KIND_STYLES[kind].icon, tone };
 }
 
 export function getGroupAppearance({ isBuilding, helpRequests }) {
-  const isUrgent = helpRequests.some(needsAcknowledgement);
+  const isUrgent = helpRequests.some(needsUrgentAttention);
   const icon = isBuilding ? mdiOfficeBuilding : mdiMapMarkerMultiple;
   return { icon, tone: isUrgent ? 'error' : 'info', isUrgent };
 }

@@ -2,6 +2,7 @@ import { mdiCancel, mdiCellphoneOff, mdiWifiOff } from '@mdi/js';
 import { formatDistance } from '@quadlight/common/distanceFormat.js';
 import { formatDuration } from '@quadlight/common/durationFormat.js';
 import { formatCoordinates, isCoarseFix } from '@quadlight/common/geometry.js';
+import { isUrgentRequest } from '@quadlight/common/helpRequestKinds.js';
 
 import { useLanguage } from '../../ui/page/LanguageProvider.jsx';
 import { Notice } from '../../ui/page/Notice.jsx';
@@ -61,7 +62,11 @@ export function RequestDetails({ request, isOffline, ageMs, isStale }) {
       {isOffline && <Notice icon={mdiWifiOff} {...text.offline} />}
       {request.state === 'cancelled' && <Notice icon={mdiCancel} {...text.cancelled} />}
       {request.isDeviceDeleted && <Notice icon={mdiCellphoneOff} {...text.deviceDeleted} />}
-      <p className="request-answers">{phrases.join(' · ')}</p>
+      <p className="request-answers" data-urgent={isUrgentRequest(request)}>
+        {phrases.join(' · ')}
+      </p>
+      <Fact label={text.pickupPlace} value={request.pickupPlace} />
+      <Fact label={text.destinationPlace} value={request.destinationPlace} />
       {request.positionAt && <PositionQuality request={request} ageMs={ageMs} isStale={isStale} />}
       <Fact label={text.accessNeeds} value={request.accessNeeds} />
       <Fact label={text.name} value={request.name} />

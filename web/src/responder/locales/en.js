@@ -24,6 +24,8 @@ export const ENGLISH_TEXT = {
   answers: ANSWER_LABELS,
   kinds: HELP_REQUEST_KIND_LABELS,
   accessNeeds: 'Access needs',
+  pickupPlace: 'Meet at',
+  destinationPlace: 'Going to',
   name: 'Name',
   note: 'Note',
   messages: 'Messages, newest first',

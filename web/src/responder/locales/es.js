@@ -29,6 +29,8 @@ export const SPANISH_TEXT = {
     escort: 'Pide acompañamiento',
   },
   accessNeeds: 'Accesibilidad',
+  pickupPlace: 'Punto de encuentro',
+  destinationPlace: 'Destino',
   name: 'Nombre',
   note: 'Nota',
   messages: 'Mensajes, del más reciente al más antiguo',

@@ -139,7 +139,7 @@ function getAlarmCause({ flags, isOffline, isStale, hasStoppedReporting }) {
   return flags.includes('overdue') ? 'overdue' : null;
 }
 
-export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) {
+export function ActiveWalk({ walk, name, isOffline, watchingForm, clockOffsetMs, onRefresh }) {
   const { text } = useLanguage();
   const { ageMs, isStale, hasStoppedReporting } = usePositionAge({
     walk,
@@ -192,6 +192,7 @@ export function ActiveWalk({ walk, name, isOffline, clockOffsetMs, onRefresh }) 
         )}
         {position && <OpenInMapsLink position={position} />}
       </div>
+      {watchingForm}
     </MapLayout>
   );
 }

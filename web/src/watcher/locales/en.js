@@ -24,6 +24,13 @@ export const ENGLISH_TEXT = {
     body: (name) =>
       `${name} can now choose a destination. Keep this page open: the map appears when the walk starts.`,
   },
+  watching: {
+    leave: 'I can’t watch anymore',
+    resume: 'Watch again',
+    leftTitle: 'You stopped watching',
+    leftBody: (name) =>
+      `${name} will see this in the app, but may not look right away. Text them to be sure.`,
+  },
   walk: {
     title: (name, destination) =>
       destination ? `${name} is walking to ${destination}` : `${name} is on the way`,

@@ -24,6 +24,13 @@ export const SPANISH_TEXT = {
     body: (name) =>
       `${name} ya puede elegir un destino. Mantén esta página abierta: el mapa aparece cuando empieza el recorrido.`,
   },
+  watching: {
+    leave: 'Ya no puedo seguir el recorrido',
+    resume: 'Volver a seguirlo',
+    leftTitle: 'Dejaste de seguir el recorrido',
+    leftBody: (name) =>
+      `${name} lo verá en la app, pero quizá no enseguida. Escríbele para asegurarte.`,
+  },
   walk: {
     title: (name, destination) =>
       destination ? `${name} camina hacia ${destination}` : `${name} va en camino`,

@@ -16,6 +16,7 @@ import { useSchemaForm } from '../../components/forms/useSchemaForm.js';
 import { Columns } from '../../components/layout/Columns.jsx';
 import { Section } from '../../components/layout/Section.jsx';
 import { CoordinatesField, coordinatesSchema } from '../components/CoordinatesField.jsx';
+import { HoursSection } from '../components/HoursSection.jsx';
 import { ListError } from '../components/ListError.jsx';
 import { PageForm } from '../components/PageForm.jsx';
 
@@ -82,16 +83,19 @@ function getFormValues(campus) {
     zoom: campus.zoom,
     mailingLists: campus.mailingLists.join('\n'),
     geocodes: campus.geocodes,
+    escortHours: campus.escortHours,
   };
 }
 
 export function CampusDetails({ campus, otherCampuses }) {
   const [dialog, openDialog] = useDialog();
-  const schema = campusChangesSchema.pick({ zoom: true, geocodes: true }).extend({
-    name: createCampusNameSchema(otherCampuses),
-    position: coordinatesSchema,
-    mailingLists: mailingListsSchema,
-  });
+  const schema = campusChangesSchema
+    .pick({ zoom: true, geocodes: true, escortHours: true })
+    .extend({
+      name: createCampusNameSchema(otherCampuses),
+      position: coordinatesSchema,
+      mailingLists: mailingListsSchema,
+    });
   const form = useSchemaForm(schema, getFormValues(campus));
   const saveCampus = useSaveRecord({
     path: '/staff/campuses',
@@ -140,6 +144,10 @@ export function CampusDetails({ campus, otherCampuses }) {
               />
             </Section>
             <GeocodesSection />
+            <HoursSection name="escortHours" title="Escort hours">
+              During these hours, except on the district’s closed dates, people can ask for an
+              escort in the app. With no hours, the app offers none on this campus.
+            </HoursSection>
           </Stack>
         </Columns>
       </PageForm>

@@ -17,7 +17,6 @@ import { useState } from 'react';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
-import { OfficeHoursSection } from './OfficeHoursSection.jsx';
 import { RetentionSection } from './RetentionSection.jsx';
 import { sendRequest } from '../../../ui/request.js';
 import { useApiMutation } from '../../api/useApiMutation.js';
@@ -32,6 +31,7 @@ import { Page } from '../../components/layout/Page.jsx';
 import { Section } from '../../components/layout/Section.jsx';
 import { ErrorAlert } from '../../components/status/ErrorAlert.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
+import { HoursSection } from '../components/HoursSection.jsx';
 import { ListError } from '../components/ListError.jsx';
 import { PageForm } from '../components/PageForm.jsx';
 import { PhoneField } from '../components/PhoneField.jsx';
@@ -227,7 +227,10 @@ function DistrictForm({ district }) {
           <RetentionSection district={district} />
         </Stack>
         <Stack spacing={2}>
-          <OfficeHoursSection />
+          <HoursSection name="officeHours" title="Chat office hours">
+            Outside these hours, chat offers the non-emergency number. Help requests arrive at any
+            hour.
+          </HoursSection>
           <ClosedDatesSection />
           <Section title="Alarm words">
             <FormTextField

@@ -97,6 +97,7 @@ function describeCampusActivity({ alertCount, helpRequestCount, walkCount }) {
 // The fields whose errors show at the end of a form, where "this" would name nothing.
 const LABELS_BY_FIELD = {
   closedDates: 'the closed dates',
+  escortHours: 'the escort hours',
   geocodes: 'the geocodes',
   officeHours: 'the office hours',
   translations: 'the Spanish text',

@@ -3,10 +3,10 @@ import { Button, Divider, Stack, Typography } from '@mui/material';
 import { isOvernightSpan } from '@quadlight/common/officeHours.js';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 
+import { ListError } from './ListError.jsx';
 import { IconAction } from '../../components/buttons/IconAction.jsx';
 import { FormTextField } from '../../components/forms/FormTextField.jsx';
 import { Section } from '../../components/layout/Section.jsx';
-import { ListError } from '../components/ListError.jsx';
 
 const TIME_FIELD_PROPS = {
   type: 'time',
@@ -28,7 +28,7 @@ function describeClosing({ opensAt, closesAt }) {
   return closesAt === opensAt ? 'Open 24 hours' : 'The next day';
 }
 
-function OfficeSpanFields({ name, dayName, onRemove }) {
+function SpanFields({ name, dayName, onRemove }) {
   const [opensAt, closesAt] = useWatch({ name: [`${name}.opensAt`, `${name}.closesAt`] });
   return (
     <Stack direction="row" sx={{ alignItems: 'flex-start', pt: 1.5, pb: 0.75 }}>
@@ -52,13 +52,14 @@ function OfficeSpanFields({ name, dayName, onRemove }) {
   );
 }
 
-export function OfficeHoursSection() {
+/** Edits the weekly spans in the form field `name`. `children` explains them. */
+export function HoursSection({ name, title, children }) {
   const { getValues } = useFormContext();
-  const { fields, append, remove, replace } = useFieldArray({ name: 'officeHours' });
+  const { fields, append, remove, replace } = useFieldArray({ name });
   const isOpenOn = (day) => fields.some((span) => span.day === day);
 
   function copyMondayToWeekdays() {
-    const spans = getValues('officeHours');
+    const spans = getValues(name);
     const mondaySpans = spans.filter(({ day }) => day === MONDAY);
     replace([
       ...WEEKDAYS.flatMap((day) => mondaySpans.map((span) => ({ ...span, day }))),
@@ -71,9 +72,9 @@ export function OfficeHoursSection() {
   }
 
   return (
-    <Section title="Chat office hours">
+    <Section title={title}>
       <Typography variant="body2" color="textSecondary">
-        Outside these hours, chat offers the non-emergency number. Help requests arrive at any hour.
+        {children}
       </Typography>
       <Stack divider={<Divider />}>
         {DAYS.map((day) => (
@@ -97,9 +98,9 @@ export function OfficeHoursSection() {
                 {fields.map(
                   (span, index) =>
                     span.day === day && (
-                      <OfficeSpanFields
+                      <SpanFields
                         key={span.id}
-                        name={`officeHours.${index}`}
+                        name={`${name}.${index}`}
                         dayName={DAY_NAMES[day]}
                         onRemove={() => remove(index)}
                       />
@@ -112,7 +113,7 @@ export function OfficeHoursSection() {
           </Stack>
         ))}
       </Stack>
-      <ListError name="officeHours" />
+      <ListError name={name} />
       <Stack direction="row" spacing={1} sx={{ flexWrap: 'wrap' }}>
         <Button
           variant="outlined"
