@@ -197,6 +197,20 @@ test('two alerts, the place, the room and the reply box fit 1366×650', async ({
   await expect(page.getByRole('article', { name: 'Gas leak' })).toBeInViewport({ ratio: 1 });
 });
 
+test('an active alert and the room both fit a phone’s screen', async ({
+  page,
+  server,
+  openRequest,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await postAlert(server.admin);
+
+  await openRequest({ ...LIBRARY, accuracyM: 10, room: 'Room 214' });
+
+  await expect(page.getByRole('article', { name: 'Gas leak' })).toBeInViewport({ ratio: 1 });
+  await expect(getSheet(page).getByText('Room 214')).toBeInViewport({ ratio: 1 });
+});
+
 test('a request from a deleted device says that it gets no messages', async ({
   page,
   openRequest,

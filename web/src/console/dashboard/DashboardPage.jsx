@@ -1,4 +1,4 @@
-import { Typography } from '@mui/material';
+import { Typography, useMediaQuery } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
@@ -149,9 +149,13 @@ function QueueColumns() {
 }
 
 export function DashboardPage() {
+  const [searchParams] = useSearchParams();
+  const hasSelection = searchParams.has('request') || searchParams.has('walk');
+  const isNarrow = useMediaQuery((theme) => theme.breakpoints.down('sm'));
+
   return (
     <Page title="Dashboard" actions={<NewAlertButton />} isFullHeight>
-      <ActiveAlerts />
+      <ActiveAlerts isBrief={isNarrow && hasSelection} />
       <QueueColumns />
     </Page>
   );

@@ -10,7 +10,12 @@ const MAX_BANNER_COUNT = 2;
 
 // Below `md` the banners stack, and `display: contents` lets AlarmBanner stick by itself.
 const LINE_STYLE = { display: { xs: 'contents', md: 'flex' }, '& > *': { flexGrow: { md: 1 } } };
-const BANNER_STYLE = { flex: '1 1 auto', minWidth: 0, borderRadius: 0, pl: { sm: 3 } };
+const BANNER_STYLE = {
+  flex: { xs: '1 1 240px', md: '1 1 auto' },
+  minWidth: 0,
+  borderRadius: 0,
+  pl: { sm: 3 },
+};
 
 function NoticeBanner({ notice, hasDetails }) {
   const { severity = 'warning', title, details, actionLabel, onAction, onDiscard } = notice;
@@ -75,7 +80,12 @@ export function Banners() {
       <AlarmBanner />
       {notices.length > 0 && (
         <Box
-          sx={{ display: { xs: 'grid', sm: 'flex' }, minWidth: 0, bgcolor: 'warning.container' }}>
+          sx={{
+            display: 'flex',
+            flexWrap: { xs: 'wrap', md: 'nowrap' },
+            minWidth: 0,
+            bgcolor: 'warning.container',
+          }}>
           {shownNotices.map((notice) => (
             <NoticeBanner key={notice.id} notice={notice} hasDetails={!isShared} />
           ))}

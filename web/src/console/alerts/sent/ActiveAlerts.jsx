@@ -29,7 +29,7 @@ function getCurrentAlert(alert) {
   return alert.followUps.at(-1) ?? alert;
 }
 
-function ActiveAlertCard({ alert, otherAlerts, onFollowUp }) {
+function ActiveAlertCard({ alert, otherAlerts, isBrief, onFollowUp }) {
   const currentAlert = getCurrentAlert(alert);
   const { icon, tone } = getAlertAppearance(alert);
   const { receivedCount, targetCount, pushWaitingCount, pushFailedCount } = currentAlert.delivery;
@@ -49,10 +49,12 @@ function ActiveAlertCard({ alert, otherAlerts, onFollowUp }) {
             underline="hover">
             {currentAlert.title}
           </Link>
-          <Typography variant="caption" color="textSecondary">
-            <AlertSummary alert={currentAlert} /> · {receivedCount.toLocaleString()} of{' '}
-            {targetCount.toLocaleString()} received
-          </Typography>
+          {!isBrief && (
+            <Typography variant="caption" color="textSecondary">
+              <AlertSummary alert={currentAlert} /> · {receivedCount.toLocaleString()} of{' '}
+              {targetCount.toLocaleString()} received
+            </Typography>
+          )}
         </Stack>
       </Stack>
       {pushWaitingCount > 0 && (
@@ -63,7 +65,7 @@ function ActiveAlertCard({ alert, otherAlerts, onFollowUp }) {
       )}
       <MailFailureChip delivery={currentAlert.delivery} />
       {otherAlerts.length > 0 && <AlertLinks alerts={otherAlerts} />}
-      <FollowUpButtons size="small" onSelect={onFollowUp} />
+      {!isBrief && <FollowUpButtons size="small" onSelect={onFollowUp} />}
     </Card>
   );
 }
@@ -93,8 +95,11 @@ function AlertLinks({ alerts }) {
   );
 }
 
-/** One line with the most urgent active alert, and links to the others. */
-export function ActiveAlerts() {
+/**
+ * One line with the most urgent active alert, and links to the others. `isBrief` leaves out its
+ * summary and buttons.
+ */
+export function ActiveAlerts({ isBrief }) {
   const { data: activeAlerts = [] } = useQuery({
     queryKey: ['/staff/alerts', { status: 'active' }],
     refetchInterval: DELIVERY_POLL_INTERVAL_MS,
@@ -111,6 +116,7 @@ export function ActiveAlerts() {
           key={alert.id}
           alert={alert}
           otherAlerts={otherAlerts}
+          isBrief={isBrief}
           onFollowUp={(kind) => openDialog(PrefilledFollowUpDialog, { alert, kind })}
         />
       )}
