@@ -1,3 +1,4 @@
+import { enrollDutyDevice } from '../../support/paging.js';
 import { createActiveWalk, postResponder } from '../../support/records.js';
 import { expect, test } from '../../support/web/fixtures.js';
 import { fillFields } from '../../support/web/interactions.js';
@@ -61,6 +62,22 @@ test("acknowledging a cancellation keeps an officer's link", async ({
 
   await getButton(page, 'Acknowledged').waitFor();
   expect(await getDetail(server, id)).toMatchObject({ closedAt: null, responderCount: 1 });
+});
+
+test('a link that did not reach a duty phone is reported', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const { id } = await createHelpRequest(server);
+  const dutyDevice = await enrollDutyDevice(server);
+  await dutyDevice.device.patch('/device', { pushToken: null });
+  await page.setViewportSize({ width: 1366, height: 650 });
+  await openConsole(`/?request=${id}`);
+
+  await postResponder(server.dispatcher, id, { dutyDeviceId: dutyDevice.id });
+
+  await expect(page.getByText('The link did not reach Unit 12')).toBeInViewport();
 });
 
 test('a queue row shows the newest message', async ({ page, server, openConsole }) => {

@@ -35,15 +35,15 @@ function BuildingOutline({ footprint }) {
 
 function useTitle({ proximity, room }) {
   const { language, text } = useLanguage();
-  let place = text.noLocation.title;
+  let locationText = text.noLocation.title;
   if (proximity?.buildingName) {
     const describeBuilding = proximity.isInsideBuilding ? text.inBuilding : text.nearBuilding;
-    place = describeBuilding(proximity.buildingName);
+    locationText = describeBuilding(proximity.buildingName);
   } else if (proximity) {
-    place = describeProximity(proximity, { language, distanceLocale: navigator.language });
+    locationText = describeProximity(proximity, { language, distanceLocale: navigator.language });
   }
   const roomText = ROOM_NUMBER_PATTERN.test(room) ? text.room(room) : room;
-  return roomText ? `${place} · ${roomText}` : place;
+  return roomText ? `${locationText} · ${roomText}` : locationText;
 }
 
 function ActiveRequest({ request, clockOffsetMs, isOffline, saveStatus }) {

@@ -12,9 +12,20 @@
   color: var(--info);
 }
 
+.message-content > .stack {
+  padding: 16px;
+  border-radius: 16px;
+  background: var(--surface);
+}
+
 .position-warning {
   color: var(--warning);
   font-weight: 600;
+}
+
+/* The empty log stays rendered, so that a screen reader announces its first message. */
+.request-messages:empty {
+  position: absolute;
 }
 
 .request-messages article {

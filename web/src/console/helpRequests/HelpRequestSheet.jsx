@@ -8,7 +8,7 @@ import { ResolveDialog } from './ResolveDialog.jsx';
 import { isRoutineEscort } from './helpRequestRules.js';
 import { HELP_REQUESTS_PATH } from './helpRequestText.js';
 import { LinkDialog } from './responders/LinkDialog.jsx';
-import { ResponderList } from './responders/ResponderList.jsx';
+import { PushFailureNotice, ResponderList } from './responders/ResponderList.jsx';
 import { SendOfficerDialog } from './responders/SendOfficerDialog.jsx';
 import { StartAlertButton } from '../alerts/StartAlertButton.jsx';
 import { useRecordAction } from '../api/useRecordAction.js';
@@ -19,6 +19,9 @@ import { useDialog } from '../components/dialogs/useDialog.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
 import { RunningWalkDialog } from '../walks/RunningWalkDialog.jsx';
+
+// Two equal halves of a row, so that no button moves when a label changes.
+const MAIN_ACTION_STYLE = { flex: '1 1 45%', px: 1 };
 
 function MuteDialog({ id, onClose }) {
   const mutation = useRecordAction({ listPath: HELP_REQUESTS_PATH, id, action: 'mute' });
@@ -71,13 +74,14 @@ function RequestActions({ helpRequest, openDialog }) {
         helpRequest={helpRequest}
         shouldStayQueued
         color={isRoutineEscort(helpRequest) ? 'primary' : 'error'}
-        disabled={Boolean(acknowledgedAt)}>
+        disabled={Boolean(acknowledgedAt)}
+        sx={MAIN_ACTION_STYLE}>
         {acknowledgedAt ? 'Acknowledged' : 'Acknowledge'}
       </AcknowledgeButton>
       <Button
         variant={acknowledgedAt && responderCount === 0 ? 'contained' : 'outlined'}
         onClick={() => openDialog(SendOfficerDialog, { helpRequest, onLinkCreated })}
-        sx={{ flexGrow: 1 }}>
+        sx={MAIN_ACTION_STYLE}>
         Send an officer
       </Button>
       <Button variant="outlined" onClick={() => openDialog(ResolveDialog, { id, revision })}>
@@ -100,6 +104,7 @@ export function HelpRequestSheet({ helpRequest }) {
     <>
       {!closedAt && <RequestActions helpRequest={helpRequest} openDialog={openDialog} />}
       <SheetContent>
+        <PushFailureNotice helpRequest={helpRequest} />
         <HelpRequestDetails helpRequest={helpRequest} />
         {walkId && (
           <Button

@@ -1,5 +1,5 @@
 import { mdiAccountRemove, mdiLinkVariant } from '@mdi/js';
-import { Box, Button, Card, Stack, Typography } from '@mui/material';
+import { Alert, Box, Button, Card, Stack, Typography } from '@mui/material';
 import { RESPONSE_STATUS_LABELS } from '@quadlight/common/helpTimeline.js';
 
 import { LinkDialog } from './LinkDialog.jsx';
@@ -16,14 +16,13 @@ import { HELP_REQUESTS_PATH } from '../helpRequestText.js';
 const UNOPENED_LABELS = {
   pending: 'Sending to their phone',
   accepted: 'Link sent, not opened yet',
-  failed: 'Their phone did not get the link. Use the radio',
+  failed: 'Their phone did not get the link',
 };
 
 function ResponderProgress({ responder: { status, statusAt, openedAt, createdAt, pushState } }) {
   const linkLabel = openedAt ? 'Opened the link' : (UNOPENED_LABELS[pushState] ?? 'Assigned');
-  const isUnreached = pushState === 'failed' && !openedAt && !status;
   return (
-    <Typography variant="body2" color={isUnreached ? 'error' : 'textSecondary'}>
+    <Typography variant="body2" color="textSecondary">
       {RESPONSE_STATUS_LABELS[status] ?? linkLabel} ·{' '}
       <ElapsedTime since={statusAt ?? openedAt ?? createdAt} />
     </Typography>
@@ -51,7 +50,9 @@ function ResponderCard({ responder, path, openDialog }) {
         {label}
       </UserText>
       <ResponderProgress responder={responder} />
-      <Stack direction="row" sx={{ flexWrap: 'wrap', alignItems: 'center', columnGap: 0.5 }}>
+      <Stack
+        direction="row"
+        sx={{ flexWrap: 'wrap', alignItems: 'center', columnGap: 0.5, mt: 0.5 }}>
         {Object.entries(RESPONSE_STATUS_LABELS).map(([status, statusLabel]) => (
           <Button
             key={status}
@@ -81,6 +82,18 @@ function ResponderCard({ responder, path, openDialog }) {
         </Box>
       </Stack>
     </Card>
+  );
+}
+
+/** The officers' cards can be below the fold, so a failed push is also shown above the details. */
+export function PushFailureNotice({ helpRequest: { responders = [] } }) {
+  const labels = responders
+    .filter(({ pushState, openedAt, status }) => pushState === 'failed' && !openedAt && !status)
+    .map(({ label }) => label);
+  return (
+    labels.length > 0 && (
+      <Alert severity="error">The link did not reach {labels.join(', ')}. Use the radio.</Alert>
+    )
   );
 }
 
