@@ -18,6 +18,11 @@ export function isRealEmergency({ mode, severity }) {
   return mode === 'live' && severity === 'emergency';
 }
 
+/** Every emergency, live or drill, is an incident. */
+export function isIncidentAlert({ mode, severity }) {
+  return mode !== 'test' && severity === 'emergency';
+}
+
 export function isAlertForCampuses(alert, campusIds) {
   return alert.campusIds.length === 0 || alert.campusIds.some((id) => campusIds.includes(id));
 }

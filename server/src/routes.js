@@ -30,6 +30,7 @@ import {
   registerHelpRequestRoutes,
 } from './helpRequests/routes.js';
 import { registerCheckInRoutes, registerRollCallRoutes } from './incidents/rollCalls/routes.js';
+import { registerIncidentRecordRoutes, registerIncidentRoutes } from './incidents/routes.js';
 import { ApiError } from './infrastructure/errors.js';
 import { getBearerToken } from './infrastructure/http/access.js';
 import { registerPageRoutes } from './infrastructure/http/pages.js';
@@ -64,6 +65,7 @@ const PRIORITY_ROUTES = [
   registerCapInboundRoutes,
   registerHelpDispatchRoutes,
   registerHelpRequestRoutes,
+  registerIncidentRoutes,
   registerMessageRoutes,
   registerPresetReplyRoutes,
   registerRollCallRoutes,
@@ -93,6 +95,7 @@ const STANDARD_ROUTES = [
   registerGuideRoutes,
   registerHelpHistoryRoutes,
   registerHelpPointRoutes,
+  registerIncidentRecordRoutes,
   registerIntegrationRoutes,
   registerMapImportRoutes,
   registerMapPointRoutes,

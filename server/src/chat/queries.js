@@ -90,3 +90,30 @@ export async function updateReadTimes(database, lastMessage, { reader, readAt })
   );
   return rowCount > 0;
 }
+
+/** Returns the conversations of the messages that were unread. A locked one is being marked already. */
+export function updateListedReadTimes(database, messageIds, readAt) {
+  return queryRows(
+    database,
+    `WITH updated AS (
+       UPDATE messages SET read_at = $2 WHERE id IN (
+         SELECT id FROM messages WHERE id = ANY($1) AND sender = 'user' AND read_at IS NULL
+         FOR NO KEY UPDATE SKIP LOCKED
+       ) RETURNING conversation_id
+     )
+     SELECT * FROM owned_conversations WHERE id IN (TABLE updated)`,
+    [messageIds, readAt]
+  );
+}
+
+/** Returns, for each conversation, the member's last message before the first unread one. */
+export function listLastReadMessages(database, conversationIds) {
+  return queryRows(
+    database,
+    `SELECT DISTINCT ON (conversation_id) conversation_id, id FROM (
+       SELECT *, every(read_at IS NOT NULL) OVER (PARTITION BY conversation_id ORDER BY sent_at) AS is_read
+       FROM messages WHERE conversation_id = ANY($1) AND sender = 'user'
+     ) AS member_messages WHERE is_read ORDER BY conversation_id, sent_at DESC`,
+    [conversationIds]
+  );
+}

@@ -61,8 +61,12 @@ export function listRecordRows(database, type, ids) {
     `SELECT record.*, ${lists},
        (SELECT case_number FROM record_case_numbers WHERE id = record.id),
        (SELECT json_build_object('reason', reason, 'staffName', staff_name, 'createdAt', created_at)
-        FROM record_holds WHERE id = record.id) AS hold
-     FROM ${table} AS record WHERE id = ANY($1)`,
+        FROM record_holds WHERE id = record.id) AS hold, held_incident_id
+     FROM ${table} AS record LEFT JOIN (
+       SELECT DISTINCT ON (id) id, incident_id AS held_incident_id FROM held_records
+       WHERE incident_id IS NOT NULL AND id = ANY($1)
+     ) AS incident_holds USING (id)
+     WHERE id = ANY($1)`,
     [ids]
   );
 }

@@ -120,6 +120,7 @@ async function toRecordView(key, row, options) {
     campusName: options.campuses.find(({ id }) => id === key.campusId)?.name ?? null,
     caseNumber: row.caseNumber ?? '',
     hold: row.hold,
+    heldIncidentId: row.heldIncidentId,
     text: null,
     photoUrl: null,
     isTimeRounded: false,

@@ -34,6 +34,7 @@ const ACCESS_RULES = [
   [/ \/staff\/(session|status|alerts|alert-templates|test-devices|tips|conversations)\b/, STAFF],
   [/ \/staff\/(walks|help-requests|cap-drafts)\b/, STAFF],
   [/ \/staff\/(alert-photos|scheduled-alerts)\b/, STAFF],
+  [/ \/staff\/incidents(?!.*\/hold$)/, STAFF],
   [/^GET \/staff\/duty-devices$/, STAFF],
   [/^GET \/staff\/campuses\/names$/, STAFF],
   [/^GET \/staff\/preset-replies$/, STAFF],

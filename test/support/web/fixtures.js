@@ -11,6 +11,13 @@ function signIn(page, server, staffUser) {
   return page.context().addCookies([cookie]);
 }
 
+/** Opens a console page as `staffUser`, and waits for its socket. */
+export async function openConsolePage(page, server, path, staffUser) {
+  await signIn(page, server, staffUser);
+  await page.goto(`/console${path}`);
+  await expect(page.getByText('Connected', { exact: true })).toBeVisible();
+}
+
 /**
  * Each test gets its own `server`, started with `serverOptions`, as the base URL of `page`. It fails
  * on an uncaught error in a page.
@@ -35,9 +42,7 @@ export const test = baseTest.extend({
 
   /** `openConsole(path, staffUser)` opens a console page and waits for its socket. */
   openConsole: ({ page, server }, provideFixture) =>
-    provideFixture(async (path = '/', staffUser = server.dispatcher) => {
-      await signIn(page, server, staffUser);
-      await page.goto(`/console${path}`);
-      await expect(page.getByText('Connected', { exact: true })).toBeVisible();
-    }),
+    provideFixture((path = '/', staffUser = server.dispatcher) =>
+      openConsolePage(page, server, path, staffUser)
+    ),
 });

@@ -15,6 +15,9 @@ import { ChatsPage } from './chats/ChatsPage.jsx';
 import { ReplyOutboxProvider } from './chats/thread/ReplyOutbox.jsx';
 import { DashboardPage } from './dashboard/DashboardPage.jsx';
 import { TimelinePage } from './helpRequests/TimelinePage.jsx';
+import { AfterActionPage } from './incidents/AfterActionPage.jsx';
+import { IncidentListPage } from './incidents/IncidentListPage.jsx';
+import { IncidentPage } from './incidents/IncidentPage.jsx';
 import { SocketProvider } from './live/SocketProvider.jsx';
 import { PrintoutPage } from './records/PrintoutPage.jsx';
 import { RecordPage } from './records/RecordPage.jsx';
@@ -46,6 +49,10 @@ const ACCOUNT_PAGES = [
 
 const DISPATCHER_ROUTES = [
   { index: true, Component: DashboardPage },
+  { path: 'incidents', element: <IncidentListPage shouldOpenCurrent /> },
+  { path: 'incidents/all', Component: IncidentListPage },
+  { path: 'incidents/:alertId', Component: IncidentPage },
+  { path: 'incidents/:alertId/record', Component: AfterActionPage },
   {
     path: 'alerts',
     Component: AlertsLayout,

@@ -1,4 +1,4 @@
-import { getThreadStatus, isClosingKind } from '@quadlight/common/alerts.js';
+import { getThreadStatus, isClosingKind, isIncidentAlert } from '@quadlight/common/alerts.js';
 import { getRoomKey } from '@quadlight/common/rooms.js';
 import { DAY_MS, getElapsedMs } from '@quadlight/common/time.js';
 
@@ -26,8 +26,7 @@ const LATE_CHECK_IN_PERIOD_MS = DAY_MS;
 /** Resolves to the thread of `alertId`. Throws a 404 unless it is a live or drill emergency. */
 async function requireIncidentThread(database, alertId) {
   const thread = await requireThread(database, alertId);
-  const { severity, mode } = thread.alerts.at(-1);
-  return requireRecord(severity === 'emergency' && mode !== 'test' && thread, 'Incident');
+  return requireRecord(isIncidentAlert(thread.current) && thread, 'Incident');
 }
 
 export function startRollCall(context, staffUser, { id, alertId }) {

@@ -8,6 +8,7 @@ export const RETENTION_SETTINGS = {
   tips: 'tipRetentionMonths',
   deletedTips: 'tipRetentionMonths',
   helpRequests: 'helpRequestRetentionMonths',
+  incidentLogEntries: 'helpRequestRetentionMonths',
 };
 
 // PRIVACY_POLICY.md states these periods.

@@ -63,6 +63,8 @@ const DELETE_STATEMENTS = {
   // Deleting the conversation cascades to its request, messages and timeline.
   helpRequests: `
     DELETE FROM conversations WHERE id IN (${SELECT_EXPIRED_HELP_CONVERSATIONS} ${BATCH_CLAUSE})`,
+  incidentLogEntries: `
+    DELETE FROM incident_log_entries WHERE created_at <= $1 AND ${excludeHeld('alert_id')}`,
   auditEntries: 'DELETE FROM audit_entries WHERE created_at <= $1',
   quietTimes: 'UPDATE devices SET quiet_until = NULL WHERE quiet_until <= $1',
   sessions: 'DELETE FROM staff_sessions WHERE expires_at <= $1',

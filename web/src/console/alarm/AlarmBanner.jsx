@@ -7,6 +7,7 @@ import { Link } from 'react-router';
 import { useAlarms } from './AlarmProvider.jsx';
 import { startAlarmSound } from '../../ui/sound.js';
 import { Icon } from '../components/icons/Icon.jsx';
+import { useRequestPathResolver } from '../incidents/incidentLocation.js';
 
 const SNOOZE_DURATION_MS = MINUTE_MS;
 const BANNER_STYLE = {
@@ -27,6 +28,7 @@ const BANNER_STYLE = {
 /** Shows and sounds the alarm on every page. */
 export function AlarmBanner() {
   const { alarms, summary } = useAlarms();
+  const resolvePath = useRequestPathResolver();
   const [isSnoozed, setIsSnoozed] = useState(false);
   const isSounding = alarms.length > 0 && !isSnoozed;
 
@@ -62,7 +64,7 @@ export function AlarmBanner() {
       </Button>
       <Button
         component={Link}
-        to={alarms[0].path}
+        to={resolvePath(alarms[0].path)}
         size="small"
         sx={{ bgcolor: 'common.white', color: 'error.fill' }}>
         {alarms.length > 1 ? 'Open the first' : 'Open it'}

@@ -1,5 +1,4 @@
-import { Typography, useMediaQuery } from '@mui/material';
-import { useQuery } from '@tanstack/react-query';
+import { useMediaQuery } from '@mui/material';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 
@@ -7,15 +6,15 @@ import { Queue } from './Queue.jsx';
 import { QueueMap } from './QueueMap.jsx';
 import { NewAlertButton } from '../alerts/NewAlertButton.jsx';
 import { ActiveAlerts } from '../alerts/sent/ActiveAlerts.jsx';
-import { ChatThread } from '../chats/thread/ChatThread.jsx';
 import { useStoredState } from '../components/forms/useStoredState.js';
 import { Page } from '../components/layout/Page.jsx';
 import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
 import { SplitView } from '../components/layout/SplitView.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
+import { HelpRequestMessages } from '../helpRequests/HelpRequestMessages.jsx';
 import { HelpRequestSheet } from '../helpRequests/HelpRequestSheet.jsx';
 import { groupByBuilding } from '../helpRequests/helpRequestOrder.js';
-import { HELP_REQUESTS_PATH } from '../helpRequests/helpRequestText.js';
+import { useSelectedRequest } from '../helpRequests/useSelectedRequest.js';
 import { useQueue } from '../live/useQueue.js';
 import { WalkCard } from '../walks/WalkCard.jsx';
 
@@ -62,44 +61,6 @@ function useBuildingGroups(helpRequests) {
     expandedId: groups.find(({ id }) => id === expandedId)?.id,
     toggleGroup: (id) => setExpandedId(id === expandedId ? null : id),
   };
-}
-
-function getReadOnlyReason(helpRequest) {
-  if (helpRequest.isDeviceDeleted) {
-    return 'The app’s data was deleted on this phone, so it gets no messages.';
-  }
-  return helpRequest.state === 'resolved' ? 'This request has ended.' : null;
-}
-
-function HelpRequestMessages({ helpRequest }) {
-  return (
-    <ColumnCard>
-      <Typography variant="h2" sx={{ px: 2, py: 1.5, borderBottom: 1, borderColor: 'divider' }}>
-        Messages
-      </Typography>
-      <ChatThread
-        key={helpRequest.conversationId}
-        conversationId={helpRequest.conversationId}
-        memberName={helpRequest.name || 'Member'}
-        memberLanguage={helpRequest.memberLanguage}
-        readOnlyReason={getReadOnlyReason(helpRequest)}
-        replyHint={helpRequest.closedAt && 'This request is closed, so they cannot answer.'}
-      />
-    </ColumnCard>
-  );
-}
-
-/**
- * Returns the request `requestId`: its live row in `helpRequests` while it has one, over its fetched
- * record, which adds the trail, the responders and the phone's history.
- */
-function useSelectedRequest(helpRequests, requestId) {
-  const { data, error, isError, refetch } = useQuery({
-    queryKey: [HELP_REQUESTS_PATH, requestId],
-    enabled: Boolean(requestId),
-  });
-  const liveRow = helpRequests.find(({ id }) => id === requestId);
-  return { data: liveRow ? { ...data, ...liveRow } : data, error, isError, refetch };
 }
 
 function getColumns({ helpRequest, walkId }) {

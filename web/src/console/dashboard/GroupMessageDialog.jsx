@@ -1,16 +1,13 @@
 import { Typography } from '@mui/material';
-import { MESSAGE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { messageSchema } from '@quadlight/common/schemas/messages.js';
 import { formatCount } from '@quadlight/common/text.js';
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
 
 import { sendRequest } from '../../ui/request.js';
 import { createId } from '../api/createId.js';
 import { useApiMutation } from '../api/useApiMutation.js';
-import { PresetMenu } from '../chats/thread/PresetMenu.jsx';
+import { GroupMessageField } from '../chats/GroupMessageField.jsx';
 import { FormDialog } from '../components/dialogs/FormDialog.jsx';
-import { FormTextField } from '../components/forms/FormTextField.jsx';
 import { useToast } from '../components/status/Toast.jsx';
 import { groupByBuilding } from '../helpRequests/helpRequestOrder.js';
 import { canReceiveGroupMessage } from '../helpRequests/helpRequestRules.js';
@@ -55,34 +52,6 @@ function listRecipientIds(helpRequests, groupId) {
   return group?.helpRequests.map(({ id }) => id) ?? [];
 }
 
-function MessageField({ preset, onPresetSelect }) {
-  const { setValue, watch } = useFormContext();
-
-  function selectPreset(nextPreset) {
-    setValue('body', nextPreset.body, { shouldDirty: true, shouldValidate: true });
-    onPresetSelect(nextPreset);
-  }
-
-  return (
-    <>
-      <PresetMenu language="es" onSelect={selectPreset} />
-      <FormTextField
-        name="body"
-        label="Message"
-        helperText={
-          watch('body') === preset?.body
-            ? 'Each person gets it in their app’s language.'
-            : 'Everyone gets it as written.'
-        }
-        maxLength={MESSAGE_MAX_LENGTH}
-        multiline
-        minRows={3}
-        autoFocus
-      />
-    </>
-  );
-}
-
 /** The recipients follow the live `helpRequests`, since people move while the message is typed. */
 export function GroupMessageDialog({ group, helpRequests, onClose }) {
   const helpRequestIds = listRecipientIds(helpRequests, group.id);
@@ -109,7 +78,7 @@ export function GroupMessageDialog({ group, helpRequests, onClose }) {
           ? 'Each person gets it in their own conversation. It does not acknowledge their requests.'
           : 'Nobody here has an open request any more.'}
       </Typography>
-      <MessageField preset={preset} onPresetSelect={setPreset} />
+      <GroupMessageField preset={preset} onPresetSelect={setPreset} />
     </FormDialog>
   );
 }

@@ -1,4 +1,4 @@
-import { Chip, Stack, useTheme } from '@mui/material';
+import { useTheme } from '@mui/material';
 import { getAccuracyCorners } from '@quadlight/common/geometry.js';
 import { memo } from 'react';
 import { useNavigate } from 'react-router';
@@ -9,6 +9,7 @@ import { FitToContent } from '../../ui/map/FitToContent.jsx';
 import { PathLine } from '../../ui/map/PathLine.jsx';
 import { useCampuses, useCampusName } from '../api/directory.js';
 import { useStoredState } from '../components/forms/useStoredState.js';
+import { MapChips } from '../components/maps/MapChips.jsx';
 import { SheetMap, TrackedPosition } from '../components/maps/SheetMap.jsx';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import {
@@ -20,13 +21,6 @@ import {
 } from '../helpRequests/helpRequestText.js';
 
 const OFF_CAMPUS_AREA = { id: '', name: 'Off campus' };
-const CHIP_ROW_STYLE = {
-  position: 'absolute',
-  top: 0,
-  maxWidth: '100%',
-  p: 1.5,
-  overflowX: 'auto',
-};
 
 const RequestMarker = memo(function RequestMarker({ helpRequest }) {
   const { icon, tone } = getRequestAppearance(helpRequest);
@@ -138,20 +132,11 @@ function useMapArea(helpRequests) {
 }
 
 function AreaChips({ areas, area, selectArea }) {
-  return (
-    <Stack role="group" aria-label="Map area" direction="row" spacing={1} sx={CHIP_ROW_STYLE}>
-      {areas.map(({ id, name, helpRequests }) => (
-        <Chip
-          key={id}
-          label={helpRequests.length > 0 ? `${name} · ${helpRequests.length}` : name}
-          color={id === area.id ? 'primary' : 'default'}
-          aria-pressed={id === area.id}
-          onClick={() => selectArea({ id })}
-          sx={[{ boxShadow: 2 }, id !== area.id && { '&&': { bgcolor: 'background.paper' } }]}
-        />
-      ))}
-    </Stack>
-  );
+  const options = areas.map(({ id, name, helpRequests }) => ({
+    id,
+    label: helpRequests.length > 0 ? `${name} · ${helpRequests.length.toLocaleString()}` : name,
+  }));
+  return <MapChips options={options} selectedId={area.id} onSelect={(id) => selectArea({ id })} />;
 }
 
 /** `campus` is undefined until the campuses have loaded. */

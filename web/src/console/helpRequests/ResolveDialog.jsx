@@ -20,7 +20,19 @@ const OUTCOME_CHOICES = Object.fromEntries(
   HELP_OUTCOMES.map((outcome) => [outcome, { label: OUTCOME_LABELS[outcome] }])
 );
 
-const formSchema = z.object({ outcome: z.enum(HELP_OUTCOMES), note: helpDetailsSchema.shape.note });
+export const resolutionSchema = z.object({
+  outcome: z.enum(HELP_OUTCOMES),
+  note: helpDetailsSchema.shape.note,
+});
+
+export function ResolutionFields() {
+  return (
+    <>
+      <FormChoices name="outcome" label="Outcome" choices={OUTCOME_CHOICES} />
+      <ClosingNoteField helperText="Optional" minRows={2} autoFocus={false} />
+    </>
+  );
+}
 
 function UnseenChanges({ changes, onKeepOpen }) {
   const entries = listHelpTimelineEntries(changes, useTimeFormat().formatTimestamp);
@@ -52,7 +64,7 @@ function UnseenChanges({ changes, onKeepOpen }) {
 export function ResolveDialog({ id, revision, onClose }) {
   const detailQuery = useQuery({ queryKey: [HELP_REQUESTS_PATH, id], staleTime: 0 });
   const mutation = useRecordAction({ listPath: HELP_REQUESTS_PATH, id, action: 'resolve' });
-  const { form, isRestored, discardDraft } = useDraftForm(`resolve:${id}`, formSchema, {
+  const { form, isRestored, discardDraft } = useDraftForm(`resolve:${id}`, resolutionSchema, {
     outcome: '',
     note: '',
   });
@@ -97,8 +109,7 @@ export function ResolveDialog({ id, revision, onClose }) {
         It leaves the queue, the phone stops sharing its location, and officers’ links end. Only
         staff see the outcome and your note.
       </Typography>
-      <FormChoices name="outcome" label="Outcome" choices={OUTCOME_CHOICES} />
-      <ClosingNoteField helperText="Optional" minRows={2} autoFocus={false} />
+      <ResolutionFields />
     </FormDialogFrame>
   );
 }

@@ -30,7 +30,12 @@ function listStaleKeys({ type, data }) {
         HELP_QUEUE_QUERY.queryKey,
       ];
     case 'alert:new':
-      return [['/staff/alerts'], ['/staff/scheduled-alerts'], ['/staff/setup']];
+      return [
+        ['/staff/alerts'],
+        ['/staff/incidents'],
+        ['/staff/scheduled-alerts'],
+        ['/staff/setup'],
+      ];
     case 'alert:photoWithdrawn':
       return [['/staff/alerts']];
     case 'scheduledAlert:updated':

@@ -56,7 +56,9 @@ function RecordRow({ record }) {
         <StatusChip label={status} />
         <StatusChip label={reference} />
         {caseNumber && <StatusChip tone="info" label={`Case ${caseNumber}`} />}
-        {hold && <StatusChip tone="warning" icon={mdiLock} label="On hold" />}
+        {(hold || record.heldIncidentId) && (
+          <StatusChip tone="warning" icon={mdiLock} label="On hold" />
+        )}
       </ChipRow>
     </ListRow>
   );

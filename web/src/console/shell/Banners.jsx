@@ -4,12 +4,15 @@ import { useState } from 'react';
 import { useNotices } from './useNotices.jsx';
 import { AlarmBanner } from '../alarm/AlarmBanner.jsx';
 import { useAlarms } from '../alarm/AlarmProvider.jsx';
+import { useIsIncidentPage } from '../incidents/incidentLocation.js';
 
 // The alarm counts as one.
 const MAX_BANNER_COUNT = 2;
 
 // Below `md` the banners stack, and `display: contents` lets AlarmBanner stick by itself.
 const LINE_STYLE = { display: { xs: 'contents', md: 'flex' }, '& > *': { flexGrow: { md: 1 } } };
+// On the incident page the line keeps its height, so that a new alarm moves nothing below it.
+const RESERVED_LINE_STYLE = { minHeight: 54, bgcolor: 'primary.fill' };
 const BANNER_STYLE = {
   flex: { xs: '1 1 240px', md: '1 1 auto' },
   minWidth: 0,
@@ -69,6 +72,7 @@ function AllNoticesButton({ notices, hiddenCount }) {
 /** The alarm and the most important notices on one line. A button lists every notice in full. */
 export function Banners() {
   const notices = useNotices();
+  const isIncidentPage = useIsIncidentPage();
   const alarmBannerCount = useAlarms().alarms.length > 0 ? 1 : 0;
   const shownNotices = notices.slice(0, MAX_BANNER_COUNT - alarmBannerCount);
   const hiddenCount = notices.length - shownNotices.length;
@@ -76,7 +80,7 @@ export function Banners() {
   const hasHiddenText = hiddenCount > 0 || (isShared && notices.some(({ details }) => details));
 
   return (
-    <Box sx={LINE_STYLE}>
+    <Box sx={[LINE_STYLE, isIncidentPage && RESERVED_LINE_STYLE]}>
       <AlarmBanner />
       {notices.length > 0 && (
         <Box

@@ -1,4 +1,5 @@
 import {
+  mdiAlertOctagon,
   mdiBullhorn,
   mdiClipboardTextClock,
   mdiForum,
@@ -49,6 +50,7 @@ const LINK_STYLE = {
 
 const DISPATCHER_LINKS = [
   { path: '', label: 'Dashboard', icon: mdiMonitorDashboard, countName: 'total' },
+  { path: 'incidents', label: 'Incident', icon: mdiAlertOctagon },
   { path: 'alerts', label: 'Alerts', icon: mdiBullhorn },
   { path: 'tips', label: 'Tips', icon: mdiMessageAlert, countName: 'tips' },
   { path: 'chats', label: 'Chats', icon: mdiForum, countName: 'chats' },

@@ -5,6 +5,8 @@ import { playTestTone, useSoundState } from '../../ui/sound.js';
 import { hasReplyFailed, useReplyOutbox } from '../chats/thread/ReplyOutbox.jsx';
 import { UserText } from '../components/text/UserText.jsx';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
+import { useRequestPathResolver } from '../incidents/incidentLocation.js';
+import { useIncidentReminder } from '../incidents/useIncidentReminder.js';
 import { useSocket } from '../live/SocketProvider.jsx';
 import { useQueue } from '../live/useQueue.js';
 import { useServerStatus } from '../live/useServerStatus.js';
@@ -88,6 +90,7 @@ function useFailedReplyNotice() {
 /** An acknowledged request sounds no alarm, so its unread messages get a notice on every page. */
 function useUnreadNotice() {
   const navigate = useNavigate();
+  const resolvePath = useRequestPathResolver();
   const selectedId = useSearchParams()[0].get('request');
   const unreadRequests = useQueue()
     .helpRequests.filter(({ id, unreadCount }) => unreadCount > 0 && id !== selectedId)
@@ -100,7 +103,7 @@ function useUnreadNotice() {
     id: 'unread',
     title: `Unread messages in ${formatCount(unreadRequests.length, 'help request')}`,
     actionLabel: 'Read',
-    onAction: () => navigate(`/?request=${unreadRequests[0].id}`),
+    onAction: () => navigate(resolvePath(`/?request=${unreadRequests[0].id}`)),
   };
 }
 
@@ -126,6 +129,7 @@ export function useNotices() {
   return [
     useConnectionNotice(),
     useFailedReplyNotice(),
+    useIncidentReminder(),
     useSoundState() === 'blocked' && SOUND_NOTICE,
     useUnreadNotice(),
     status?.isPushFailing && PUSH_NOTICE,

@@ -98,11 +98,11 @@ function TipList({ selectedId }) {
   );
 }
 
-function TipCard({ tipId }) {
+export function TipCard({ tipId, closeTo }) {
   const query = useQuery({ queryKey: [TIPS_PATH, tipId] });
   return (
     <ColumnCard>
-      <Sheet title={query.data ? `Tip ${query.data.refCode}` : 'Tip'} closeTo="/tips">
+      <Sheet title={query.data ? `Tip ${query.data.refCode}` : 'Tip'} closeTo={closeTo}>
         <QueryResult query={query}>{(tip) => <TipSheet tip={tip} />}</QueryResult>
       </Sheet>
     </ColumnCard>
@@ -116,7 +116,7 @@ export function TipsPage() {
     <Page title="Tips" isFullHeight>
       <SplitView hasSelection={Boolean(tipId)} list={<TipList selectedId={tipId} />}>
         {tipId ? (
-          <TipCard key={tipId} tipId={tipId} />
+          <TipCard key={tipId} tipId={tipId} closeTo="/tips" />
         ) : (
           <SelectionPrompt
             icon={mdiMessageAlert}

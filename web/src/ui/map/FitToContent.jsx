@@ -5,8 +5,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMap, useMapListener } from './mapContext.js';
 import { Icon } from '../Icon.jsx';
 
-const PADDING_PX = 48;
-
 function stopClickPropagation(element) {
   if (element) {
     DomEvent.disableClickPropagation(element);
@@ -17,7 +15,13 @@ function stopClickPropagation(element) {
  * Keeps `positions` in view until the user moves the map, and then offers a button that resumes.
  * A new `key` also resumes. `topInsetPx` is the height of whatever covers the top of the map.
  */
-export function FitToContent({ positions, maxZoom = 18, topInsetPx = 0, label = 'Recenter map' }) {
+export function FitToContent({
+  positions,
+  maxZoom = 18,
+  paddingPx = 48,
+  topInsetPx = 0,
+  label = 'Recenter map',
+}) {
   const map = useMap();
   const [isFollowing, setIsFollowing] = useState(true);
   const isFittingRef = useRef(false);
@@ -30,8 +34,8 @@ export function FitToContent({ positions, maxZoom = 18, topInsetPx = 0, label = 
       isFittingRef.current = true;
       map.fitBounds(bounds, {
         maxZoom,
-        paddingTopLeft: [PADDING_PX, PADDING_PX + topInsetPx],
-        paddingBottomRight: [PADDING_PX, PADDING_PX],
+        paddingTopLeft: [paddingPx, paddingPx + topInsetPx],
+        paddingBottomRight: [paddingPx, paddingPx],
         animate: false,
       });
       isFittingRef.current = false;

@@ -1,5 +1,5 @@
 import { Alert, AlertTitle, Box } from '@mui/material';
-import { DEFAULT_ALERT_DURATION_MS } from '@quadlight/common/alerts.js';
+import { DEFAULT_ALERT_DURATION_MS, isIncidentAlert } from '@quadlight/common/alerts.js';
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { followUpSchema } from '@quadlight/common/schemas/alerts.js';
 import { formatCount } from '@quadlight/common/text.js';
@@ -11,6 +11,7 @@ import { useDraftForm } from '../../components/forms/useDraftForm.js';
 import { useToast } from '../../components/status/Toast.jsx';
 import { compareHelpRequests } from '../../helpRequests/helpRequestOrder.js';
 import { describeLocation, describeRequest } from '../../helpRequests/helpRequestText.js';
+import { UnreachedRooms } from '../../incidents/UnreachedRooms.jsx';
 import { HELP_QUEUE_QUERY } from '../../live/useQueue.js';
 import { RestoredDraftNotice } from '../RestoredDraftNotice.jsx';
 import { FOLLOW_UPS } from '../alertLabels.js';
@@ -121,6 +122,7 @@ export function FollowUpDialog({
       <ModeBanner mode={alert.mode} />
       <AudienceSummary alert={alert} extraFacts={{ About: alert.title }} />
       {kind === 'allClear' && <OpenHelpRequests />}
+      {kind === 'allClear' && isIncidentAlert(alert) && <UnreachedRooms alertId={alert.id} />}
       {templates.length > 1 && <TemplatePicker templates={templates} />}
       <MessageFields />
       {kind === 'update' && (

@@ -10,6 +10,7 @@ import { MailFailureChip } from './MailResults.jsx';
 import { useDialog } from '../../components/dialogs/useDialog.jsx';
 import { Icon } from '../../components/icons/Icon.jsx';
 import { StatusChip } from '../../components/status/StatusChip.jsx';
+import { IncidentLink } from '../../incidents/IncidentLink.jsx';
 import { getAlertAppearance } from '../alertLabels.js';
 import { FollowUpButtons } from '../followUps/FollowUpButtons.jsx';
 import { PrefilledFollowUpDialog } from '../followUps/PrefilledFollowUpDialog.jsx';
@@ -65,6 +66,7 @@ function ActiveAlertCard({ alert, otherAlerts, isBrief, onFollowUp }) {
       )}
       <MailFailureChip delivery={currentAlert.delivery} />
       {otherAlerts.length > 0 && <AlertLinks alerts={otherAlerts} />}
+      {!isBrief && <IncidentLink alert={alert} size="small" />}
       {!isBrief && <FollowUpButtons size="small" onSelect={onFollowUp} />}
     </Card>
   );

@@ -17,6 +17,7 @@ import { FactList } from '../../components/lists/FactList.jsx';
 import { QueryResult } from '../../components/status/QueryResult.jsx';
 import { StatusChip } from '../../components/status/StatusChip.jsx';
 import { useTimeFormat } from '../../components/text/useTimeFormat.js';
+import { IncidentLink } from '../../incidents/IncidentLink.jsx';
 import {
   CLERY_CATEGORIES,
   describeAudience,
@@ -69,6 +70,7 @@ function AlertThread({ alert }) {
           <StatusChip {...SEVERITIES[alert.severity]} />
           <StatusChip {...THREAD_STATUSES[alert.status]} />
         </Stack>
+        <IncidentLink alert={alert} />
         {!isClosingKind(alert.status) && (
           <FollowUpButtons
             onSelect={(kind) => openDialog(PrefilledFollowUpDialog, { alert, kind })}

@@ -9,16 +9,16 @@ function subscribeToVisibility(listener) {
   return () => document.removeEventListener('visibilitychange', listener);
 }
 
-function useIsInViewport(elementRef) {
+function useIsInViewport(elementRef, minVisibleRatio) {
   const [isInViewport, setIsInViewport] = useState(false);
   useEffect(() => {
     const observer = new IntersectionObserver(
-      (entries) => setIsInViewport(entries.at(-1).intersectionRatio >= MIN_VISIBLE_RATIO),
-      { threshold: MIN_VISIBLE_RATIO }
+      (entries) => setIsInViewport(entries.at(-1).intersectionRatio >= minVisibleRatio),
+      { threshold: minVisibleRatio }
     );
     observer.observe(elementRef.current);
     return () => observer.disconnect();
-  }, [elementRef]);
+  }, [elementRef, minVisibleRatio]);
   return isInViewport;
 }
 
@@ -27,25 +27,30 @@ function useIsBehindModal(elementRef) {
   const [isBehindModal, setIsBehindModal] = useState(false);
   useEffect(() => {
     const element = elementRef.current;
-    const observer = new MutationObserver(() =>
-      setIsBehindModal(element.closest('[aria-hidden="true"]') !== null)
-    );
+    const updateState = () => setIsBehindModal(element.closest('[aria-hidden="true"]') !== null);
+    const observer = new MutationObserver(updateState);
+    updateState();
     observer.observe(document.body, { subtree: true, attributeFilter: ['aria-hidden'] });
     return () => observer.disconnect();
   }, [elementRef]);
   return isBehindModal;
 }
 
-/** Marks the member's `messages` as read, but only while the element of `logRef` is on screen. */
-export function useReadReceipt(logRef, messages = []) {
-  const { connectionState, sendFrame } = useSocket();
-  const isInViewport = useIsInViewport(logRef);
-  const isBehindModal = useIsBehindModal(logRef);
+/** Tells whether a person can see at least `minVisibleRatio` of the element of `elementRef`. */
+export function useIsOnScreen(elementRef, minVisibleRatio) {
+  const isInViewport = useIsInViewport(elementRef, minVisibleRatio);
+  const isBehindModal = useIsBehindModal(elementRef);
   const isTabVisible = useSyncExternalStore(
     subscribeToVisibility,
     () => document.visibilityState === 'visible'
   );
-  const isVisible = isTabVisible && isInViewport && !isBehindModal;
+  return isTabVisible && isInViewport && !isBehindModal;
+}
+
+/** Marks the member's `messages` as read, but only while the element of `logRef` is on screen. */
+export function useReadReceipt(logRef, messages = []) {
+  const { connectionState, sendFrame } = useSocket();
+  const isVisible = useIsOnScreen(logRef, MIN_VISIBLE_RATIO);
   const messageId = messages.findLast(({ sender, readAt }) => sender === 'user' && !readAt)?.id;
 
   useEffect(() => {

@@ -20,6 +20,12 @@ const SOUND_STATES = {
   blocked: { label: 'Sound off', icon: mdiVolumeOff, color: 'error' },
 };
 
+// A subtitle changes, and on a wide screen that must not move what is below it.
+const SINGLE_LINES_STYLE = {
+  mb: { xs: 1, lg: 0 },
+  '& > *': { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: { lg: 'nowrap' } },
+};
+
 function useTitle(pageTitle) {
   const { alarms, summary } = useAlarms();
   const { connectionState } = useSocket();
@@ -66,7 +72,7 @@ function StatusIndicators() {
  * The frame of a signed-in page. With `isFullHeight` it fits the window on a wide screen, and its
  * columns scroll by themselves.
  */
-export function Page({ title, actions, backTo, isFullHeight = false, children }) {
+export function Page({ title, subtitle, actions, backTo, isFullHeight = false, children }) {
   return (
     <Stack
       spacing={isFullHeight ? 1.5 : { xs: 1.5, sm: 2 }}
@@ -79,7 +85,10 @@ export function Page({ title, actions, backTo, isFullHeight = false, children })
         <Stack
           direction="row"
           spacing={0.5}
-          sx={{ alignItems: 'center', flexGrow: 1, minWidth: 0, minHeight: 44 }}>
+          sx={[
+            { alignItems: 'center', flexGrow: 1, minWidth: 0, minHeight: 44 },
+            subtitle && { flexBasis: { lg: 0 } },
+          ]}>
           {backTo && (
             <IconButton
               component={Link}
@@ -89,9 +98,14 @@ export function Page({ title, actions, backTo, isFullHeight = false, children })
               <Icon path={mdiArrowLeft} />
             </IconButton>
           )}
-          <Typography variant="h1" sx={{ minWidth: 0 }}>
-            {title}
-          </Typography>
+          <Box sx={[{ minWidth: 0 }, subtitle && SINGLE_LINES_STYLE]}>
+            <Typography variant="h1">{title}</Typography>
+            {subtitle && (
+              <Typography variant="body2" color="textSecondary">
+                {subtitle}
+              </Typography>
+            )}
+          </Box>
         </Stack>
         <StatusIndicators />
         {actions && (

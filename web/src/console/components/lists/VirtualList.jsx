@@ -14,14 +14,14 @@ function List({ context: { label }, ...props }) {
 }
 
 // Virtuoso does not measure margins, so the gap between rows is padding.
-function Item({ context: { itemCount }, item, ...props }) {
+function Item({ context: { itemCount, rowGap }, item, ...props }) {
   return (
     <Box
       component="li"
       aria-setsize={itemCount}
       aria-posinset={props['data-index'] + 1}
       {...props}
-      sx={{ pb: 1 }}
+      sx={{ pb: rowGap }}
     />
   );
 }
@@ -30,18 +30,28 @@ const COMPONENTS = { List, Item };
 
 /**
  * A list that calls `renderItem(item)` only for the `items` in view. Each item needs an `id`. On a
- * wide screen it fills its flex column and scrolls by itself, and otherwise it scrolls with the page.
+ * wide screen, or with `hasOwnScrollbar`, it fills its flex column and scrolls by itself. Otherwise
+ * it scrolls with the page.
  */
-export function VirtualList({ label, items, renderItem }) {
+export function VirtualList({
+  label,
+  items,
+  renderItem,
+  rowGap = 1,
+  hasOwnScrollbar = false,
+  ...virtuosoProps
+}) {
   const isWide = useMediaQuery((theme) => theme.breakpoints.up('lg'));
+  const isScroller = isWide || hasOwnScrollbar;
   return (
     <RowElementContext value="div">
       <Virtuoso
-        key={isWide}
-        useWindowScroll={!isWide}
-        style={isWide ? SCROLLER_STYLE : undefined}
+        key={isScroller}
+        {...virtuosoProps}
+        useWindowScroll={!isScroller}
+        style={isScroller ? SCROLLER_STYLE : undefined}
         components={COMPONENTS}
-        context={{ label, itemCount: items.length }}
+        context={{ label, rowGap, itemCount: items.length }}
         data={items}
         computeItemKey={(index, { id }) => id}
         itemContent={(index, item) => renderItem(item)}

@@ -3,14 +3,18 @@ import { Chip, Stack } from '@mui/material';
 
 import { Icon } from '../icons/Icon.jsx';
 
-export function StatusChip({ label, icon, tone = 'neutral' }) {
+export function StatusChip({ label, icon, tone = 'neutral', isFilled = false }) {
   return (
     <Chip
       component="span"
       size="small"
       label={label}
       icon={icon && <Icon path={icon} color="inherit" />}
-      sx={{ bgcolor: `${tone}.container`, color: `${tone}.main` }}
+      sx={
+        isFilled
+          ? { bgcolor: `${tone}.fill`, color: 'common.white' }
+          : { bgcolor: `${tone}.container`, color: `${tone}.main` }
+      }
     />
   );
 }

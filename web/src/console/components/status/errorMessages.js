@@ -19,6 +19,7 @@ const MESSAGES_BY_CODE = {
   invalid_totp: 'That code is not right. Enter the current one from your authenticator app.',
   unknown_campus: 'One of these campuses no longer exists. Choose again.',
   unknown_duty_device: 'One of these duty phones was deleted. Close this and choose again.',
+  empty_area: 'Nobody here needs help or is sheltering any more, so nothing was sent.',
   empty_step: 'Choose a duty phone or enter an address.',
   no_recipients: 'There is nobody to page yet. Add a step first.',
   unfilled_placeholder: 'Fill in or remove the part in {{double braces}}.',

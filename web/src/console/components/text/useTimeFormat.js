@@ -5,7 +5,11 @@ import { getServerNow } from '../../live/serverClock.js';
 
 function createTimeFormat(timeZone) {
   function createFormatter(options) {
-    return (time) => new Date(time).toLocaleString(undefined, { ...options, timeZone });
+    const timeFormat = new Intl.DateTimeFormat(undefined, { ...options, timeZone });
+    return (time) => {
+      const date = new Date(time);
+      return Number.isNaN(date.getTime()) ? '' : timeFormat.format(date);
+    };
   }
   const formatDate = createFormatter({ dateStyle: 'medium' });
   const formatTime = createFormatter({ timeStyle: 'short' });
@@ -15,6 +19,7 @@ function createTimeFormat(timeZone) {
     formatDate,
     formatTime,
     formatDateTime,
+    formatExactTime: createFormatter({ timeStyle: 'medium' }),
     /** Includes the seconds and the time zone's name. */
     formatTimestamp: createFormatter({ dateStyle: 'medium', timeStyle: 'long' }),
     /** Includes the weekday and the time zone's name, so that a wrong day or hour stands out. */
