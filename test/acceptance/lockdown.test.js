@@ -44,6 +44,7 @@ test('a lockdown and its all-clear reach both phones, the status page and a disp
     await phone.findByText(`This ends: ${LOCKDOWN_TITLE}`);
   }
   await statusPage.reload();
-  await expectPageText(statusPage, ALL_CLEAR_TITLE);
+  await expectPageText(statusPage, 'No active alerts');
+  await expectPageText(statusPage, 'All clear');
   await expectPageText(display, ALL_CLEAR_TITLE);
 });
