@@ -83,10 +83,11 @@ export function listDeviceHelpRequests(database, deviceId, page) {
   return queryPage(database, { sql, parameters: [deviceId], timeColumn: 'created_at', page });
 }
 
+/** Orders by the server's time, because a phone can claim any `requested_at`. */
 export function listQueuedHelpRequests(database) {
   return queryRows(
     database,
-    `${SELECT_QUEUE_ROWS} WHERE closed_at IS NULL ORDER BY is_hurt DESC, requested_at`
+    `${SELECT_QUEUE_ROWS} WHERE closed_at IS NULL ORDER BY is_hurt DESC, created_at`
   );
 }
 
@@ -118,6 +119,18 @@ export function listEarlierOutcomes(database, { deviceId, createdAt }) {
 
 export function insertTimelineEvent(database, event) {
   return insertRow(database, 'help_request_events', event);
+}
+
+/** Deletes the member's edits after the first `keptCount`. */
+export function deleteLaterEdits(database, helpRequestId, keptCount) {
+  return queryRows(
+    database,
+    `DELETE FROM help_request_events WHERE id IN (
+       SELECT id FROM help_request_events WHERE help_request_id = $1 AND type = 'updated'
+       ORDER BY sequence_number OFFSET $2
+     )`,
+    [helpRequestId, keptCount]
+  );
 }
 
 export function listTimeline(database, helpRequestId) {

@@ -11,6 +11,7 @@ import {
   isMutedAt,
   URGENT_ANSWER_FIELDS,
 } from '@quadlight/common/helpRequests.js';
+import { TIMELINE_MAX_EDIT_COUNT } from '@quadlight/common/limits.js';
 import { getLocalCampusId, getProximity } from '@quadlight/common/proximity.js';
 import {
   escortSchema,
@@ -23,6 +24,7 @@ import { max as getLatestTime } from 'date-fns/max';
 
 import { requireEscortHours } from './escortHours.js';
 import {
+  deleteLaterEdits,
   incrementRevision,
   insertHelpRequest,
   insertTimelineEvent,
@@ -227,6 +229,10 @@ export function saveHelpDetails({ pool, clock }, device, id, details) {
     const fields = Object.keys(details).filter((field) => details[field] !== helpRequest[field]);
     if (fields.length === 0) {
       return helpRequest;
+    }
+    // Each edit is a revision, so a request with fewer revisions needs no query.
+    if (helpRequest.revision >= TIMELINE_MAX_EDIT_COUNT) {
+      await deleteLaterEdits(client, helpRequest.id, TIMELINE_MAX_EDIT_COUNT - 1);
     }
     const changes = pickFields(details, fields);
     const isUrgent = URGENT_ANSWER_FIELDS.some((field) => changes[field]);
