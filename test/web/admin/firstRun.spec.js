@@ -54,7 +54,7 @@ test('the CLI’s first admin of an empty production server sees every setup ste
 }) => {
   await page.getByRole('link', { name: 'Finish setting up' }).click();
 
-  await expect(page.getByText('0 of 7 done')).toBeVisible();
+  await expect(page.getByText('0 of 8 done')).toBeVisible();
 });
 
 test('a test email is accepted after the first save of the district’s settings', async ({
