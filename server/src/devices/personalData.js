@@ -61,7 +61,7 @@ export async function exportDeviceData(context, device) {
     tips,
     messages: chatId ? await getMessages(pool, { device }, chatId) : [],
     walks,
-    safetyTimers: await exportDeviceTimers(context, device.id),
+    safetyTimers: exportDeviceTimers(context, device.id),
     helpRequests,
     checkIns: await listDeviceCheckIns(pool, device.id),
     receivedAlertIds: await listReceivedAlertIds(pool, device.id),

@@ -10,11 +10,9 @@ export async function getDeviceTimers(context, deviceId) {
   return timers.map((timer) => toTimerView(context, timer));
 }
 
-export async function exportDeviceTimers(context, deviceId) {
-  const exportedTimers = [];
+export async function* exportDeviceTimers(context, deviceId) {
   for (const timer of await listDeviceTimers(context.pool, deviceId)) {
     const points = await listTimerPoints(context.pool, timer.id);
-    exportedTimers.push({ ...toTimerView(context, timer), ...timer.details, points });
+    yield { ...toTimerView(context, timer), ...timer.details, points };
   }
-  return exportedTimers;
 }
