@@ -53,12 +53,17 @@ const EVENT_TITLES = {
   responderExpired: 'Officer’s link expired',
 };
 
-const TIMER_ACTIVITY_PHRASES = {
+export const TIMER_ACTIVITY_PHRASES = {
   car: (placeName) =>
     placeName ? `Walking to their car, near ${placeName}` : 'Walking to their car',
   walk: (placeName) => (placeName ? `Walking to ${placeName}` : 'Walking'),
   work: (placeName) => (placeName ? `Working alone in ${placeName}` : 'Working alone'),
 };
+
+/** Returns the `{dueAt, activity, placeName}` of the latest timer that raised the request, or null. */
+export function findTimerDetails(timeline) {
+  return timeline.flatMap(({ details }) => details.timer ?? []).pop() ?? null;
+}
 
 /** Describes the `details.timer` of an event, as in "Walking to Library · Check-in was due 10:12 PM". */
 export function describeTimer({ activity, placeName, dueAt }, formatTimestamp) {

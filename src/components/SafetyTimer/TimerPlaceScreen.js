@@ -14,7 +14,7 @@ export function TimerPlaceScreen({ navigation, route }) {
   const { t } = useTranslation();
   const store = useStore();
   const [destination, setDestination] = useState(null);
-  const { activity } = route.params;
+  const { activity = 'walk' } = route.params;
   const isValid = Boolean(activity === 'work' ? destination?.building : destination);
 
   function confirmPlace() {

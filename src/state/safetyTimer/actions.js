@@ -83,7 +83,7 @@ export async function startTimer(store, { note }) {
   const { activity } = plan;
   const id = getServices(store).createId();
   const isWalk = isWalkActivity(activity);
-  const place = store.get(placesByActivityAtom)[activity];
+  const selectedPlace = store.get(placesByActivityAtom)[activity];
   const room = isWalk ? null : plan.room;
   const position = store.get(freshPositionAtom);
   const fields = {
@@ -94,13 +94,13 @@ export async function startTimer(store, { note }) {
     room,
     note,
     durationMs: store.get(plannedDurationMsAtom),
-    placeName: place?.label,
-    buildingId: place?.buildingId,
+    placeName: selectedPlace?.label,
+    buildingId: selectedPlace?.buildingId,
   };
 
   // Android starts a tracker only in the foreground, and the phone may be locked before the response.
   await Promise.all([
-    saveTimer(store, { id, activity, place, room, record: null }),
+    saveTimer(store, { id, activity, place: selectedPlace, room, record: null }),
     isWalk && startTrack(store, { id, type: 'safetyTimer' }),
   ]);
   try {

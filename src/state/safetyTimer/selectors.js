@@ -29,10 +29,10 @@ export const suggestedDurationMsAtom = atom((get) => {
   if (activity === 'work') {
     return DEFAULT_WORK_DURATION_MS;
   }
-  const place = get(placesByActivityAtom)[activity];
+  const selectedPlace = get(placesByActivityAtom)[activity];
   const position = get(usablePositionAtom);
-  return place && position
-    ? suggestDurationMs(getDistanceM(position, place))
+  return selectedPlace && position
+    ? suggestDurationMs(getDistanceM(position, selectedPlace))
     : DEFAULT_WALK_DURATION_MS;
 });
 

@@ -10,7 +10,12 @@ import { expectError, expectFields } from '../../support/assertions.js';
 import { listTablesContaining } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';
 import { enrollDutyDevice, putEscalationSteps } from '../../support/paging.js';
-import { createPoint, postHelpRequest, postSafetyTimer } from '../../support/records.js';
+import {
+  createPoint,
+  postHelpRequest,
+  postResponder,
+  postSafetyTimer,
+} from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const EXPIRY_DELAY_MS = 11 * MINUTE_MS;
@@ -126,6 +131,16 @@ test('an unanswered timer request pages a duty phone', async () => {
   await server.advanceClock(MINUTE_MS);
 
   await waitUntil(async () => (await getRequest()).timeline.some(({ type }) => type === 'paged'));
+});
+
+test("a responder sees where the timer's member was going", async () => {
+  const plan = { activity: 'car', placeName: 'Gym' };
+  await startTimer(plan);
+  await waitForExpiry();
+
+  const { token } = (await postResponder(server.dispatcher, (await getRequest()).id)).body;
+
+  expectFields((await server.visitor.get(`/responders/${token}`)).body.timer, plan);
 });
 
 test('a timer request silences pushes to the phone', async () => {

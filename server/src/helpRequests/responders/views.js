@@ -1,11 +1,13 @@
 // What staff see of a responder, and what a responder sees of a help request.
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
+import { findTimerDetails } from '@quadlight/common/helpTimeline.js';
 
 import { listResponders } from './queries.js';
 import { listMessages } from '../../chat/queries.js';
 import { getPolicePhone } from '../../directory/contacts/service.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import { loadDistrictMap, loadProximity } from '../../maps/points/service.js';
+import { listTimeline } from '../queries.js';
 import { listTrailPoints } from '../trail/queries.js';
 
 const STAFF_FIELDS = [
@@ -62,10 +64,11 @@ export async function toResponderView(context, { responder, helpRequest }, since
   const { pool, clock } = context;
   const { campuses, mapPoints } = await loadDistrictMap(context);
   const proximity = await loadProximity(context, helpRequest);
-  const [messages, points, policePhone] = await Promise.all([
+  const [messages, points, policePhone, timeline] = await Promise.all([
     listMessages(pool, helpRequest.conversationId),
     listTrailPoints(pool, helpRequest.id, since),
     getPolicePhone(pool, helpRequest.campusId),
+    helpRequest.kind === 'timer' ? listTimeline(pool, helpRequest.id) : [],
   ]);
   return {
     ...pickFields(helpRequest, REQUEST_FIELDS),
@@ -77,6 +80,7 @@ export async function toResponderView(context, { responder, helpRequest }, since
     messages: messages.map((message) => pickFields(message, MESSAGE_FIELDS)),
     points,
     proximity,
+    timer: findTimerDetails(timeline),
     policePhone,
     serverTime: clock.getCurrentTime(),
   };

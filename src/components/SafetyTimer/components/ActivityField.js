@@ -35,15 +35,17 @@ export function ActivityField() {
   }
 
   function createOption(activity) {
-    const place = places[activity];
+    const selectedPlace = places[activity];
     return {
       value: activity,
       icon: ACTIVITY_ICONS[activity],
       title: t(`safetyTimer.activities.${activity}.title`),
-      description: place
-        ? describePlace(activity, place, t)
+      description: selectedPlace
+        ? describePlace(activity, selectedPlace, t)
         : t(`safetyTimer.activities.${activity}.empty`),
-      children: place && isWalkActivity(activity) && <WalkingDistance destination={place} />,
+      children: selectedPlace && isWalkActivity(activity) && (
+        <WalkingDistance destination={selectedPlace} />
+      ),
     };
   }
 

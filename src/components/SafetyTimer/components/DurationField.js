@@ -12,6 +12,7 @@ import {
 import { SPACING } from '../../../styles/theme.js';
 import { Chip } from '../../ui/Chip.js';
 import { SectionHeader } from '../../ui/SectionHeader.js';
+import { Text } from '../../ui/Text.js';
 import { formatTimerDuration } from '../timerText.js';
 
 const COMMON_MINUTE_COUNTS = [30, 60];
@@ -48,6 +49,17 @@ export function DurationField() {
         )}
       </View>
     </>
+  );
+}
+
+/** Repeats the choice beside the start button, because a small screen hides the field. */
+export function DurationSummary() {
+  const { t } = useTranslation();
+  const duration = formatTimerDuration(useAtomValue(plannedDurationMsAtom), t);
+  return (
+    <Text variant="labelMedium" color="secondaryText" isCentered maxFontSizeMultiplier={1.5}>
+      {t('safetyTimer.setup.durationSummary', { duration })}
+    </Text>
   );
 }
 

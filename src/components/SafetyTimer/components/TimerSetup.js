@@ -3,7 +3,7 @@ import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityField } from './ActivityField.js';
-import { DurationField } from './DurationField.js';
+import { DurationField, DurationSummary } from './DurationField.js';
 import { TimerWarnings } from './TimerWarnings.js';
 import { confirmCall } from '../../../state/calls/actions.js';
 import { securityContactAtom } from '../../../state/calls/selectors.js';
@@ -65,7 +65,7 @@ export function TimerSetup() {
 
   const footer = (
     <>
-      <FieldError message={errors.root?.message} />
+      {errors.root ? <FieldError message={errors.root.message} /> : <DurationSummary />}
       <Button
         icon="timer-outline"
         label={t('safetyTimer.setup.start')}

@@ -1,5 +1,5 @@
 import { Typography } from '@mui/material';
-import { describeTimer, OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
+import { describeTimer, findTimerDetails, OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
 
 import { HelpRequestChips } from './HelpRequestChips.jsx';
 import { isRoutineEscort } from './helpRequestRules.js';
@@ -23,7 +23,7 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
   const { proximity, positionAt, room, name, callbackPhone, accessNeeds, note } = helpRequest;
   const getCampusName = useCampusName();
   const { formatDate, formatTime } = useTimeFormat();
-  const timer = helpRequest.timeline?.findLast(({ details }) => details.timer)?.details.timer;
+  const timer = findTimerDetails(helpRequest.timeline ?? []);
 
   return (
     <>

@@ -55,6 +55,7 @@ function Messages({ messages }) {
 
 export function RequestDetails({ request, isOffline, ageMs, isStale }) {
   const { text } = useLanguage();
+  const { activity, placeName } = request.timer ?? {};
   const answers = Object.keys(text.answers).filter((field) => request[field]);
   const phrases = [...answers.map((field) => text.answers[field]), text.kinds[request.kind]];
   return (
@@ -68,6 +69,7 @@ export function RequestDetails({ request, isOffline, ageMs, isStale }) {
       <Fact label={text.pickupPlace} value={request.pickupPlace} />
       <Fact label={text.destinationPlace} value={request.destinationPlace} />
       {request.positionAt && <PositionQuality request={request} ageMs={ageMs} isStale={isStale} />}
+      <Fact label={text.timerPlan} value={text.timerActivities[activity]?.(placeName)} />
       <Fact label={text.accessNeeds} value={request.accessNeeds} />
       <Fact label={text.name} value={request.name} />
       <Fact label={text.note} value={request.note} />

@@ -1,4 +1,8 @@
-import { ANSWER_LABELS, HELP_REQUEST_KIND_LABELS } from '@quadlight/common/helpTimeline.js';
+import {
+  ANSWER_LABELS,
+  HELP_REQUEST_KIND_LABELS,
+  TIMER_ACTIVITY_PHRASES,
+} from '@quadlight/common/helpTimeline.js';
 
 export const ENGLISH_TEXT = {
   pageTitle: 'Help request',
@@ -23,6 +27,8 @@ export const ENGLISH_TEXT = {
   },
   answers: ANSWER_LABELS,
   kinds: HELP_REQUEST_KIND_LABELS,
+  timerPlan: 'Their plan',
+  timerActivities: TIMER_ACTIVITY_PHRASES,
   accessNeeds: 'Access needs',
   pickupPlace: 'Meet at',
   destinationPlace: 'Going to',

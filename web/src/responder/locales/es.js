@@ -28,6 +28,13 @@ export const SPANISH_TEXT = {
     timer: 'Venció su temporizador',
     escort: 'Pide acompañamiento',
   },
+  timerPlan: 'Su plan',
+  timerActivities: {
+    car: (placeName) =>
+      placeName ? `Caminar a su auto, cerca de ${placeName}` : 'Caminar a su auto',
+    walk: (placeName) => (placeName ? `Caminar a ${placeName}` : 'Caminar'),
+    work: (placeName) => (placeName ? `Trabajar a solas en ${placeName}` : 'Trabajar a solas'),
+  },
   accessNeeds: 'Accesibilidad',
   pickupPlace: 'Punto de encuentro',
   destinationPlace: 'Destino',
