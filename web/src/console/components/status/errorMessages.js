@@ -49,6 +49,7 @@ const MESSAGES_BY_CODE = {
   unseen_change: 'Something new arrived from this phone. Read it first.',
   alert_ended: 'This alert has already ended. Send a new alert instead.',
   walk_already_open: 'This person already has a walk in progress.',
+  timer_already_running: 'This person already has a safety timer running.',
   last_police_contact: 'Every campus needs a police number. Add another one first.',
   campus_in_use:
     'People, records or integrations still belong to this campus. Move them to another one first.',
