@@ -4,6 +4,8 @@ import { NotificationHistoryScreen } from './components/Alerts/NotificationHisto
 import { CampusMapScreen } from './components/CampusMap/CampusMapScreen.js';
 import { ChatScreen } from './components/Chat/ChatScreen.js';
 import { EmergencyOptionsScreen } from './components/Emergency/EmergencyOptionsScreen.js';
+import { EscortPlaceScreen } from './components/Escort/EscortPlaceScreen.js';
+import { EscortScreen } from './components/Escort/EscortScreen.js';
 import { FriendWalkScreen } from './components/FriendWalk/FriendWalkScreen.js';
 import { HelpProfileScreen } from './components/Help/HelpProfileScreen.js';
 import { HelpRequestScreen } from './components/Help/HelpRequestScreen.js';
@@ -44,6 +46,8 @@ export const SCREENS = [
   { name: 'CheckIn', component: CheckInScreen, options: { animation: 'fade' } },
   { name: 'DeleteData', component: DeleteDataScreen },
   { name: 'EmergencyOptions', component: EmergencyOptionsScreen },
+  { name: 'Escort', component: EscortScreen },
+  { name: 'EscortPlace', component: EscortPlaceScreen },
   { name: 'FakeCall', component: FakeCallScreen },
   { name: 'Flashlight', component: FlashlightScreen },
   { name: 'FriendWalk', component: FriendWalkScreen },

@@ -55,6 +55,7 @@ import {
   getWalkPointsUrl,
   handleWalkTrackEnd,
   receiveWalk,
+  refreshOpenWalk,
   sendWalkAction,
   sendWalkPath,
 } from './walks/sync.js';
@@ -86,6 +87,7 @@ const PUSH_HANDLERS = {
   alertId: refreshAlerts,
   conversationId: resumeChat,
   helpRequestId: syncConversations,
+  walkId: refreshOpenWalk,
   rollCall: receiveRollCall,
 };
 

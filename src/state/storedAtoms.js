@@ -33,6 +33,7 @@ import { fakeCallSettingsAtom, scheduledFakeCallAtom } from './toolbox/atoms.js'
 import { tracksAtom } from './tracking/atoms.js';
 import {
   isBackgroundLocationExplainedAtom,
+  lastWalkAtom,
   walkAtom,
   walkerNameAtom,
   walkPathAtom,
@@ -56,6 +57,7 @@ export const STORED_ATOMS = [
   isPushConfiguredAtom,
   isTestDeviceAtom,
   languageOverrideAtom,
+  lastWalkAtom,
   messageDraftsAtom,
   otherCampusAlertsAtom,
   outboxAtom,

@@ -6,6 +6,7 @@ import { PositionNotice } from './components/PositionNotice.js';
 import { confirmCall } from '../../state/calls/actions.js';
 import { emergencyContactsAtom, nonEmergencyContactsAtom } from '../../state/calls/selectors.js';
 import { isLocationGrantedAtom } from '../../state/position/selectors.js';
+import { EscortRow } from '../Escort/EscortOffers.js';
 import { SendForHelpRow } from '../Help/SendForHelp.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -42,6 +43,7 @@ export function EmergencyOptionsScreen({ navigation }) {
         <SectionHeader title={t('emergency.nonEmergencySection')} />
       )}
       {nonEmergencyContacts.map(renderContact)}
+      <EscortRow isTonal />
       <SectionHeader title={t('emergency.preparationSection')} />
       <ListRow
         icon="card-account-details"

@@ -12,6 +12,7 @@ export const PHASE_APPEARANCES = {
 export const WATCHER_APPEARANCES = {
   watching: { icon: 'eye', tone: 'success' },
   away: { icon: 'eye-off', tone: 'warning' },
+  left: { icon: 'account-cancel', tone: 'warning' },
   checking: { icon: 'sync', tone: 'neutral' },
   offline: { icon: 'cloud-off-outline', tone: 'warning' },
 };

@@ -25,9 +25,11 @@ function RequestRow({ request, unreadCount, hasUndeliveredInput }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={t('help.bannerTitle')}
+      title={t('help.bannerTitle', { context: request.kind })}
       description={
-        hasUndeliveredInput ? t('help.undelivered.title') : t(`help.statuses.${status}.title`)
+        hasUndeliveredInput
+          ? t('help.undelivered.title')
+          : t(`help.statuses.${status}.title`, { context: request.kind })
       }
       onPress={() => navigation.navigate('HelpRequest')}
       style={styles.row}>

@@ -10,6 +10,7 @@ import { SendForHelpRow } from './SendForHelp.js';
 import { CancelRequestButton } from './components/CancelRequestButton.js';
 import { EmergencyNumberOffer } from './components/EmergencyNumberOffer.js';
 import { EndedRequestActions, UndeliveredInputNotice } from './components/EndedRequest.js';
+import { EscortDetails } from './components/EscortDetails.js';
 import { LocationSharing } from './components/LocationSharing.js';
 import { QuickAnswers } from './components/QuickAnswers.js';
 import { StatusLine } from './components/StatusLine.js';
@@ -79,7 +80,7 @@ export function useHelpStatus(request) {
 function StatusCard({ kind, status, icon, tone, isOutdated }) {
   const { t } = useTranslation();
   const store = useStore();
-  const title = t(`help.statuses.${status}.title`);
+  const title = t(`help.statuses.${status}.title`, { context: kind });
   const retryAction = {
     label: t('common.tryAgain'),
     onPress: () => submitHelpRequest(store, kind),
@@ -93,7 +94,7 @@ function StatusCard({ kind, status, icon, tone, isOutdated }) {
         {title}
       </Text>
       <Text variant="bodyMedium" color={isOutdated ? 'warning' : 'text'}>
-        {isOutdated ? t('help.outdated') : t(`help.statuses.${status}.message`)}
+        {isOutdated ? t('help.outdated') : t(`help.statuses.${status}.message`, { context: kind })}
       </Text>
     </Notice>
   );
@@ -108,7 +109,9 @@ function ResponseNotice({ status }) {
 function StatusPillBar({ request }) {
   const { t } = useTranslation();
   const { status, isOutdated } = useHelpStatus(request);
-  const title = isOutdated ? t('common.notConnected') : t(`help.statuses.${status}.title`);
+  const title = isOutdated
+    ? t('common.notConnected')
+    : t(`help.statuses.${status}.title`, { context: request.kind });
   return <PillBar title={title} />;
 }
 
@@ -118,9 +121,9 @@ function RequestPanel({ request, actions, style, onLayout }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
   const { shouldOfferEmergencyNumber, ...presentation } = useHelpStatus(request);
-  const isOffCampus = useAtomValue(wasLastOffCampusAtom);
   const { kind, record } = request;
-  const { isQuiet, isTracked } = HELP_KIND_TRAITS[kind];
+  const { isUrgent, isQuiet, isTracked } = HELP_KIND_TRAITS[kind];
+  const isOffCampus = useAtomValue(wasLastOffCampusAtom);
   const isActive = isRequestActive(request);
 
   // A status change has no sound or vibration, so the panel scrolls the status card into view.
@@ -138,7 +141,7 @@ function RequestPanel({ request, actions, style, onLayout }) {
       onLayout={onLayout}
       style={style}
       contentContainerStyle={styles.panelContent}>
-      {isOffCampus && <EmergencyNumberOffer isOffCampus />}
+      {isUrgent && isOffCampus && <EmergencyNumberOffer isOffCampus />}
       <UndeliveredInputNotice />
       <StatusCard kind={kind} {...presentation} />
       {isActive && record?.hasUnseenChange && record.responseStatus && (
@@ -146,10 +149,13 @@ function RequestPanel({ request, actions, style, onLayout }) {
       )}
       <ExpiredTimerNotice />
       {actions}
-      {shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
+      {isUrgent && shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
+      {isActive && !isUrgent && (
+        <EscortDetails details={request.details} shouldOfferCall={shouldOfferEmergencyNumber} />
+      )}
       <ClosingNotices />
       {isActive && isTracked && <TrackingNotice />}
-      {isActive && <QuickAnswers request={request} />}
+      {isActive && isUrgent && <QuickAnswers request={request} />}
       {isActive && isTracked && <LocationSharing record={record} />}
       {isActive && isQuiet && <StatusLine icon="volume-off" message={t('help.quietNote')} />}
       {isActive && kind === 'call' && (
@@ -187,7 +193,10 @@ export function HelpRequestScreen() {
   }
   const isActive = isRequestActive(request);
   const titleBar = (
-    <PillBar title={t('help.title')} trailing={isActive && <CancelRequestButton />} />
+    <PillBar
+      title={t('help.title', { context: request.kind })}
+      trailing={isActive && <CancelRequestButton kind={request.kind} />}
+    />
   );
   const endedActions = <EndedRequestActions request={request} />;
   const messageInput = (

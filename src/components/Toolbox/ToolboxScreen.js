@@ -9,6 +9,7 @@ import { ToolCard } from './components/ToolCard.js';
 import { cancelScheduledFakeCall, startSiren, turnOnLight } from '../../state/toolbox/actions.js';
 import { scheduledFakeCallAtom } from '../../state/toolbox/atoms.js';
 import { SPACING } from '../../styles/theme.js';
+import { EscortRow } from '../Escort/EscortOffers.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import { useNow } from '../hooks/useNow.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -67,6 +68,7 @@ export function ToolboxScreen() {
         ))}
       </View>
       <ToolRow textKey="safetyTimer" icon="timer-outline" screen="SafetyTimer" />
+      <EscortRow />
       {scheduledCall ? (
         <ScheduledCallNotice call={scheduledCall} />
       ) : (

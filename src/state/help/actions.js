@@ -80,7 +80,7 @@ export function removeHelpConversation(store) {
   return removeConversation(store, getConversation(store, HELP_CONVERSATION_KEY)?.id);
 }
 
-/** For `kind` 'call' a queued cancellation is kept, or the server's request would stay 'silent'. */
+/** For a lower `kind` a queued cancellation is kept, or the server's request would stay 'silent'. */
 function discardSupersededEntries(store, kind) {
   const cancellations = kind === 'silent' ? store.get(cancellationEntriesAtom) : [];
   const refusedSubmissions = store.get(submissionEntriesAtom).filter((entry) => entry.refusal);
@@ -141,6 +141,20 @@ export function sendSilentRequest(store, details) {
   stopHelpCountdown(store);
   localNotifications.cancelAllNotifications().catch(crashReporter.reportError);
   openScreen(store, 'HelpRequest');
+}
+
+/** `places` is `{pickupPlace, destinationPlace}`. It does nothing while a request is active. */
+export function requestEscort(store, places) {
+  if (!isRequestActive(store.get(helpRequestAtom))) {
+    submitHelpRequest(store, 'escort', places);
+    restartHelpTrack(store);
+  }
+}
+
+/** It has no countdown, because the member is already in contact with dispatch. */
+export function makeEscortUrgent(store) {
+  stopTools(store);
+  sendSilentRequest(store);
 }
 
 /** Sends a new request with the answers and messages that came too late for the closed one. */

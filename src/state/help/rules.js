@@ -48,8 +48,9 @@ export function getServerAgeMs(record, serverTime, now) {
   return getServerTimeAgeMs(serverTime, record.receivedAt, clockOffsetMs) + recordAgeMs;
 }
 
-export function pickDetails({ isHiding, isHurt, isFollowed, room }) {
-  return { isHiding, isHurt, isFollowed, room: room ?? '' };
+export function pickDetails({ isHiding, isHurt, isFollowed, room, pickupPlace, destinationPlace }) {
+  const escortPlaces = pickupPlace && { pickupPlace, destinationPlace };
+  return { isHiding, isHurt, isFollowed, room: room ?? '', ...escortPlaces };
 }
 
 /** Returns the answers and the room that the member gave and the server's `record` lacks. */

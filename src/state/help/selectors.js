@@ -1,3 +1,4 @@
+import { getEscortSchedule } from '@quadlight/common/officeHours.js';
 import { atom } from 'jotai';
 
 import { HELP_CONVERSATION_KEY, helpRequestAtom, helpSyncStatusAtom } from './atoms.js';
@@ -5,8 +6,9 @@ import { hasRequestEnded, pickUndeliveredDetails } from './rules.js';
 import { selectMessageRows, selectUnreadCount } from '../chat/selectors.js';
 import { isNetworkOnlineAtom } from '../connection/atoms.js';
 import { isDisconnectedAtom } from '../connection/selectors.js';
+import { districtAtom } from '../directory/selectors.js';
 import { selectOutboxEntries, selectPendingCount } from '../outbox/selectors.js';
-import { knownPositionAtom, proximityLookupAtom } from '../position/selectors.js';
+import { knownPositionAtom, localCampusAtom, proximityLookupAtom } from '../position/selectors.js';
 import { tracksAtom } from '../tracking/atoms.js';
 
 const messageRowsAtom = selectMessageRows(HELP_CONVERSATION_KEY);
@@ -71,4 +73,12 @@ export const wasLastOffCampusAtom = atom((get) => {
   const position = get(knownPositionAtom);
   const proximity = position && get(proximityLookupAtom)(position);
   return proximity?.isOnCampus === false && !proximity.isCampusUncertain;
+});
+
+/** The result of `getEscortSchedule` for the local campus, or null if it offers no escorts. */
+export const escortScheduleAtom = atom((get) => {
+  const district = get(districtAtom);
+  const campus = get(localCampusAtom);
+  // A campus that version 1.0 cached has no `escortHours`.
+  return district && campus?.escortHours?.length > 0 ? getEscortSchedule(district, campus) : null;
 });

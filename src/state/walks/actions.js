@@ -8,6 +8,7 @@ import { isWalkOpen } from '@quadlight/common/walks.js';
 import {
   isBackgroundLocationExplainedAtom,
   isWalkStartingAtom,
+  lastWalkAtom,
   walkAtom,
   walkerNameAtom,
   walkPathAtom,
@@ -32,6 +33,7 @@ import { permissionsAtom } from '../permissions/atoms.js';
 import { freshPositionAtom, localCampusAtom } from '../position/selectors.js';
 import { i18nAtom } from '../profile/selectors.js';
 import { playHaptic } from '../quiet/actions.js';
+import { parkingSpotAtom } from '../safetyTimer/atoms.js';
 import { openComposer, saveEnteredRecipient } from '../sharing/actions.js';
 import { recordFixes } from '../tracking/actions.js';
 import { showToast } from '../ui/actions.js';
@@ -109,6 +111,15 @@ function setWalkStarting(store, isStarting) {
   return syncWalkTrack(store);
 }
 
+function saveLastWalk(store, { lat, lng, label }) {
+  const { watcherName: name, channel, watcherValue: value } = store.get(walkAtom);
+  const parkingSpot = store.get(parkingSpotAtom);
+  return saveStoredValue(store, lastWalkAtom, {
+    recipient: { name, channel, value },
+    destination: parkingSpot?.lat === lat && parkingSpot.lng === lng ? 'car' : { lat, lng, label },
+  });
+}
+
 /** `destination` is `{lat, lng, label}`. Rejects with an ApiError. */
 export async function startWalk(store, destination) {
   const position = store.get(freshPositionAtom);
@@ -135,6 +146,7 @@ export async function startWalk(store, destination) {
   if (position) {
     await recordFixes(store, [position]);
   }
+  await saveLastWalk(store, destination);
 }
 
 /** Checks for driving speed on the phone, so that `drivingPrompt` also opens while offline. */

@@ -15,6 +15,12 @@ export const walkAtom = createStoredAtom('walk', null);
 /** The active walk's accurate points, oldest first. */
 export const walkPathAtom = createStoredAtom('walkPath', [], { isLarge: true });
 
+/**
+ * The `{recipient, destination}` of the last walk that started, or null. `destination` is
+ * `{lat, lng, label}`, or 'car' for wherever the car is parked now.
+ */
+export const lastWalkAtom = createStoredAtom('lastWalk', null);
+
 export const walkerNameAtom = createStoredAtom('walkerName', '');
 
 export const isBackgroundLocationExplainedAtom = createStoredAtom(

@@ -1,11 +1,13 @@
 import { addDestinationBuilding } from '@quadlight/common/walks.js';
 import { atom } from 'jotai';
 
-import { isWalkCurrentAtom, walkAtom } from './atoms.js';
+import { isWalkCurrentAtom, lastWalkAtom, walkAtom } from './atoms.js';
 import { getWalkPhase, isWalkEndPending } from './rules.js';
 import { socketStatusAtom } from '../connection/atoms.js';
 import { isDisconnectedAtom } from '../connection/selectors.js';
 import { mapPointsAtom } from '../directory/selectors.js';
+import { i18nAtom } from '../profile/selectors.js';
+import { parkingSpotAtom } from '../safetyTimer/atoms.js';
 import { pointUploadStatusAtom } from '../tracking/atoms.js';
 
 // The response to each point replaces `walkAtom`, so components subscribe to single fields.
@@ -23,6 +25,22 @@ export const drivingPromptAtom = selectWalkField('drivingPrompt');
 export const walkDestinationAtom = atom((get) => {
   const destination = { lat: get(destLatAtom), lng: get(destLngAtom), label: get(destLabelAtom) };
   return addDestinationBuilding(destination, get(mapPointsAtom));
+});
+
+/** The last walk's friend, unless they declined the newest invitation; or null. */
+export const suggestedWatcherAtom = atom((get) => {
+  const recipient = get(lastWalkAtom)?.recipient ?? null;
+  const walk = get(walkAtom);
+  return walk?.state === 'declined' && walk.watcherValue === recipient?.value ? null : recipient;
+});
+
+/** The last walk's destination, or null. */
+export const suggestedDestinationAtom = atom((get) => {
+  const lastDestination = get(lastWalkAtom)?.destination ?? null;
+  const parkingSpot = get(parkingSpotAtom);
+  const car = parkingSpot && { ...parkingSpot, label: get(i18nAtom).t('parkingSpot.title') };
+  const destination = lastDestination === 'car' ? car : lastDestination;
+  return destination && addDestinationBuilding(destination, get(mapPointsAtom));
 });
 
 /** The result of `getWalkPhase`, or 'setup' once the walker has dismissed the ending. */
@@ -43,8 +61,11 @@ export const walkFlagStatusAtom = atom((get) => {
   return walk.isFlagged === false ? 'flagClosed' : 'flagged';
 });
 
-/** 'watching' or 'away' from `isWatched`; 'offline' or 'checking' while that may be outdated. */
+/** 'left', 'watching' or 'away'; 'offline' or 'checking' while `isWatched` may be outdated. */
 export const watcherStatusAtom = atom((get) => {
+  if (get(walkAtom)?.hasWatcherLeft) {
+    return 'left';
+  }
   // An upload can time out well before the socket's heartbeat does.
   const isUploadFailing =
     get(walkPhaseAtom) === 'active' && get(pointUploadStatusAtom) === 'failed';

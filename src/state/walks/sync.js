@@ -1,6 +1,6 @@
 // Applies the server's views of a walk to `walkAtom`, and updates its track and reminders to match.
 import { POINTS_PER_BATCH } from '@quadlight/common/limits.js';
-import { isWalkOpen } from '@quadlight/common/walks.js';
+import { isWalkOpen, WALK_NOTIFICATION_ID } from '@quadlight/common/walks.js';
 
 import { isWalkCurrentAtom, isWalkStartingAtom, walkAtom, walkPathAtom } from './atoms.js';
 import {
@@ -29,7 +29,6 @@ const REMINDERS = [
   { id: 'walk-check-in', textName: 'checkIn', getDelayMs: getCheckInDelayMs },
   { id: 'walk-signal-loss', textName: 'signalLoss', getDelayMs: getSignalLossDelayMs },
 ];
-const UPDATE_NOTIFICATION_ID = 'walk-update';
 
 function getTrackedWalkId(store) {
   const walk = store.get(walkAtom);
@@ -199,7 +198,7 @@ export const syncWalkReminders = createSyncAction((store) =>
 export async function notifyWalker(store, textName) {
   const { appState, crashReporter } = getServices(store);
   if (!appState.isForeground() && !store.get(hasSilentRequestAtom)) {
-    const notification = { id: UPDATE_NOTIFICATION_ID, textName, delayMs: 0 };
+    const notification = { id: WALK_NOTIFICATION_ID, textName, delayMs: 0 };
     await scheduleNotification(store, notification).catch(crashReporter.reportError);
   }
 }

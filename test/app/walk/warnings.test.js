@@ -4,6 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 import {
+  answerInvitation,
   listServerStates,
   prepareActiveWalk,
   shiftPhoneClock,
@@ -112,4 +113,11 @@ test('a walk that expired while active says that people may be looking for the w
 
   expect(await screen.findByText(/Sam and College Police may be looking for you/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Call College Police' })).toBeVisible();
+});
+
+test('a walker whose friend can no longer watch is offered a timer', async () => {
+  await answerInvitation(app, 'leave');
+
+  expect(await screen.findByText('Sam stopped watching')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Use a safety timer' })).toBeVisible();
 });

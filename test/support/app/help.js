@@ -21,6 +21,8 @@ export const STATUS_TITLES = {
   acknowledged: 'A dispatcher has seen this',
   enRoute: 'An officer is on the way',
   onScene: 'An officer has arrived',
+  escortEnRoute: 'Your escort is on the way',
+  escortOnScene: 'Your escort has arrived',
   changeUnseen: "Your update hasn't been seen yet",
   cancelling: 'Cancelling',
   cancelled: 'You cancelled this request',

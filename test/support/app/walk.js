@@ -56,7 +56,7 @@ export function inviteFriend({ store }, recipient = RECIPIENT) {
   return inviteWatcher(store, { walkerName: 'Alex', recipient });
 }
 
-/** `answer` is 'accept' or 'decline'. */
+/** `answer` is 'accept', 'decline' or 'leave'. */
 export async function answerInvitation({ store }, answer) {
   const url = `${server.url}/walks/${store.get(walkAtom).token}/${answer}`;
   await nodeRequire('axios').post(url, {}, { proxy: false });

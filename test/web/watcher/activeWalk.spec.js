@@ -193,3 +193,13 @@ test('a walk that expires while active reports lost contact', async ({
   await expect(page.getByText('Campus police have the last position')).toBeVisible();
   await expect(page.getByRole('link')).toHaveAttribute('href', 'tel:5555550111');
 });
+
+test('a friend who stopped watching can return to the map', async ({ page, openActiveWalk }) => {
+  await openActiveWalk();
+  await page.getByRole('button', { name: 'I can’t watch anymore' }).click();
+  await page.getByRole('heading', { name: 'You stopped watching' }).waitFor();
+
+  await page.getByRole('button', { name: 'Watch again' }).click();
+
+  await expect(page.locator('.position-dot')).toBeVisible();
+});

@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { OfficeHoursSheet } from './OfficeHoursSheet.js';
 import { localeAtom } from '../../../state/profile/selectors.js';
 import { SPACING } from '../../../styles/theme.js';
 import { formatSpans, formatTimeZone, listOfficeDays } from '../../../text/officeHoursFormat.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useNow } from '../../hooks/useNow.js';
 import { Badge } from '../../ui/Badge.js';
+import { ModalSheet } from '../../ui/ModalSheet.js';
 import { Text } from '../../ui/Text.js';
 import { Touchable } from '../../ui/Touchable.js';
+import { WeeklyHours } from '../../ui/WeeklyHours.js';
 
 const STATUS_TONES = { open: 'success', closed: 'warning', unknown: 'neutral' };
 
@@ -48,7 +49,9 @@ export function OfficeHoursButton({ district, status }) {
         <Icon source="chevron-down" size={22} color={colors.secondaryText} />
       </Touchable>
       {isSheetOpen && (
-        <OfficeHoursSheet district={district} onClose={() => setIsSheetOpen(false)} />
+        <ModalSheet title={t('chat.hours.title')} onClose={() => setIsSheetOpen(false)}>
+          <WeeklyHours schedule={district} />
+        </ModalSheet>
       )}
     </>
   );

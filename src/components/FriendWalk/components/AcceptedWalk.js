@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { CancelWalkButton } from './CancelWalkButton.js';
 import { StartSheet } from './StartSheet.js';
 import { WatcherChip } from './WatcherChip.js';
-import { watcherNameAtom } from '../../../state/walks/selectors.js';
+import { WatcherLeftNotice } from './WatcherLeftNotice.js';
+import { suggestedDestinationAtom, watcherNameAtom } from '../../../state/walks/selectors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Sheet } from '../../ui/Sheet.js';
@@ -22,6 +23,7 @@ function DestinationPrompt() {
 
   return (
     <Sheet title={title}>
+      <WatcherLeftNotice />
       <Text>{hasMap ? t('walk.destination.hint', { watcherName }) : message}</Text>
       <CancelWalkButton variant="outlined" label={t('walk.cancel.action')} />
     </Sheet>
@@ -29,7 +31,7 @@ function DestinationPrompt() {
 }
 
 export function AcceptedWalk() {
-  const [destination, setDestination] = useState(null);
+  const [destination, setDestination] = useState(useAtomValue(suggestedDestinationAtom));
   const sheet = destination ? (
     <StartSheet destination={destination} onClose={() => setDestination(null)} />
   ) : (

@@ -7,6 +7,7 @@ import { LocationAccessNotice } from './LocationAccessNotice.js';
 import { isLocationGrantedAtom } from '../../../state/position/selectors.js';
 import { inviteWatcher } from '../../../state/walks/actions.js';
 import { walkerNameAtom } from '../../../state/walks/atoms.js';
+import { suggestedWatcherAtom } from '../../../state/walks/selectors.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { TimerOfferButton } from '../../SafetyTimer/TimerOfferButton.js';
 import { Button } from '../../ui/Button.js';
@@ -27,7 +28,10 @@ export function InvitationForm() {
   const store = useStore();
   const isLocationGranted = useAtomValue(isLocationGrantedAtom);
   const form = useSchemaForm(invitationSchema, {
-    defaultValues: { recipient: EMPTY_RECIPIENT_ENTRY, walkerName: store.get(walkerNameAtom) },
+    defaultValues: {
+      recipient: { ...EMPTY_RECIPIENT_ENTRY, ...store.get(suggestedWatcherAtom) },
+      walkerName: store.get(walkerNameAtom),
+    },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
 

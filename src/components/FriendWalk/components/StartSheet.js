@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { LocationAccessNotice } from './LocationAccessNotice.js';
 import { StartButton } from './StartButton.js';
 import { WalkNotice } from './WalkNotice.js';
+import { WatcherLeftNotice } from './WatcherLeftNotice.js';
 import { permissionsAtom } from '../../../state/permissions/atoms.js';
 import { freshPositionAtom, isLocationGrantedAtom } from '../../../state/position/selectors.js';
 import { localeAtom } from '../../../state/profile/selectors.js';
@@ -53,6 +54,7 @@ export function StartSheet({ destination, onClose }) {
         />
       }>
       <WalkingDistance destination={destination.building ?? destination} />
+      <WatcherLeftNotice />
       <LocationAccessNotice />
       {isWithinArrivalRadius ? (
         <WalkNotice

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WalkNotice } from './WalkNotice.js';
+import { WatcherLeftNotice } from './WatcherLeftNotice.js';
 import { trackingProblemAtom } from '../../../state/tracking/selectors.js';
 import { closeDrivingPrompt, endWalk, extendWalk } from '../../../state/walks/actions.js';
 import { getCheckInDelayMs, getSignalLossDelayMs } from '../../../state/walks/rules.js';
@@ -66,6 +67,7 @@ export function WalkWarnings() {
     <>
       <CheckInPrompt />
       <DrivingPrompt />
+      <WatcherLeftNotice />
       <TrackingNotice />
       {flagStatus && <WalkNotice icon="flag" textName={flagStatus} />}
       <SignalNotice />

@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button.js';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.js';
 import { IconButton } from '../../ui/IconButton.js';
 
-export function CancelRequestButton() {
+export function CancelRequestButton({ kind }) {
   const { t } = useTranslation();
   const store = useStore();
   const isCompact = useIsCompact();
@@ -32,7 +32,7 @@ export function CancelRequestButton() {
             tone: 'neutral',
             onPress: () => cancelHelpRequest(store),
           }}
-          cancelLabel={t('help.cancel.keep')}
+          cancelLabel={t('help.cancel.keep', { context: kind })}
           onCancel={() => setIsConfirming(false)}
         />
       )}

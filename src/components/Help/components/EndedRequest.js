@@ -51,7 +51,11 @@ export function EndedRequestActions({ request }) {
       <Button
         tone="emergency"
         icon="message-alert"
-        label={undeliveredInput ? t('help.undelivered.resend') : t('help.askAgain')}
+        label={
+          undeliveredInput
+            ? t('help.undelivered.resend')
+            : t('help.askAgain', { context: request.kind })
+        }
         onPress={() =>
           undeliveredInput
             ? resendUndeliveredInput(store, undeliveredInput)

@@ -10,6 +10,7 @@ import { securityContactAtom } from '../../../state/calls/selectors.js';
 import { isDisconnectedAtom, isServerReachableAtom } from '../../../state/connection/selectors.js';
 import { startTimer, updateTimerPlan } from '../../../state/safetyTimer/actions.js';
 import { timerPlanAtom } from '../../../state/safetyTimer/atoms.js';
+import { EscortOfferButton } from '../../Escort/EscortOffers.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { Button } from '../../ui/Button.js';
 import { Notice } from '../../ui/Notice.js';
@@ -72,6 +73,7 @@ export function TimerSetup() {
         isLoading={isSubmitting}
         onPress={form.handleSubmit(submitTimer)}
       />
+      <EscortOfferButton />
     </>
   );
   return (

@@ -2,19 +2,19 @@ import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { localeAtom } from '../../../state/profile/selectors.js';
-import { SPACING } from '../../../styles/theme.js';
+import { Text } from './Text.js';
+import { localeAtom } from '../../state/profile/selectors.js';
+import { SPACING } from '../../styles/theme.js';
 import {
   formatDistrictTime,
   formatSpans,
   formatWeekday,
   listOfficeDays,
-} from '../../../text/officeHoursFormat.js';
-import { useNow } from '../../hooks/useNow.js';
-import { ModalSheet } from '../../ui/ModalSheet.js';
-import { Text } from '../../ui/Text.js';
+} from '../../text/officeHoursFormat.js';
+import { useNow } from '../hooks/useNow.js';
 
-export function OfficeHoursSheet({ district, onClose }) {
+/** Lists the next seven days of `schedule`, which is `{officeHours, closedDates, timeZone}`. */
+export function WeeklyHours({ schedule }) {
   const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
   const now = useNow();
@@ -35,12 +35,12 @@ export function OfficeHoursSheet({ district, onClose }) {
   }
 
   return (
-    <ModalSheet title={t('chat.hours.title')} onClose={onClose}>
-      {listOfficeDays(district, now).map(renderDay)}
+    <>
+      {listOfficeDays(schedule, now).map(renderDay)}
       <Text variant="bodyMedium" color="secondaryText">
-        {t('chat.hours.zoneNote', { time: formatDistrictTime(now, district.timeZone, locale) })}
+        {t('chat.hours.zoneNote', { time: formatDistrictTime(now, schedule.timeZone, locale) })}
       </Text>
-    </ModalSheet>
+    </>
   );
 }
 
