@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 
 import { HelpButton } from './components/HelpButton.js';
@@ -20,10 +20,13 @@ import { QuietNotice } from '../Help/QuietNotice.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Button } from '../ui/Button.js';
 import { IconButton } from '../ui/IconButton.js';
-import { Notice } from '../ui/Notice.js';
+import { ListRow } from '../ui/ListRow.js';
 import { PillBar } from '../ui/PillBar.js';
 import { Screen } from '../ui/Screen.js';
 import { Text } from '../ui/Text.js';
+
+// In a lower window, the alert's summary would push the sheltering fields out of view.
+const FULL_LAYOUT_MIN_WINDOW_HEIGHT = 740;
 
 function DeliveryLine({ isReceived, text }) {
   const styles = useStyles(isReceived ? 'success' : 'warning');
@@ -43,18 +46,23 @@ function DeliveryLine({ isReceived, text }) {
   );
 }
 
-function UnreadMessages({ onReply }) {
+/** It is part of the header, so that it cannot arrive scrolled out of view. */
+function UnreadMessage({ onPress }) {
   const { t } = useTranslation();
-  const replies = useAtomValue(unreadChatRepliesAtom);
+  const styles = useStyles('info');
+  const reply = useAtomValue(unreadChatRepliesAtom).at(-1);
 
   return (
-    replies.length > 0 && (
-      <Notice
-        icon="message-text"
+    reply && (
+      <ListRow
         title={t('rollCall.message.title')}
-        message={replies.map((reply) => reply.body).join('\n\n')}
-        actions={[{ label: t('rollCall.message.reply'), onPress: onReply }]}
-      />
+        accessibilityHint={t('rollCall.message.reply')}
+        onPress={onPress}
+        style={styles.message}>
+        <Text variant="bodyMedium" numberOfLines={2}>
+          {reply.body}
+        </Text>
+      </ListRow>
     )
   );
 }
@@ -69,6 +77,8 @@ function CheckIn({ alertId }) {
   const delivery = useDeliveryStatus(alertId, receivedAt);
   const { form, building, hasUnsentDetails, sendDetails } = useShelterForm(alertId, rollCall);
   const isSheltering = answer?.status === 'sheltering';
+  const { height } = useWindowDimensions();
+  const hasSummary = thread && (!isSheltering || height >= FULL_LAYOUT_MIN_WINDOW_HEIGHT);
   const openChat = () => navigation.navigate('Chat');
 
   // A second tap on the chosen answer must not erase its room.
@@ -77,6 +87,12 @@ function CheckIn({ alertId }) {
 
   const chatButton = isSheltering && (
     <IconButton icon="message-text-outline" label={t('rollCall.message.open')} onPress={openChat} />
+  );
+  const header = (
+    <>
+      <PillBar title={t('rollCall.title')} trailing={chatButton} />
+      <UnreadMessage onPress={openChat} />
+    </>
   );
   const footer = (
     <>
@@ -99,10 +115,9 @@ function CheckIn({ alertId }) {
     </>
   );
   return (
-    <Screen header={<PillBar title={t('rollCall.title')} trailing={chatButton} />} footer={footer}>
-      {thread && <AlertSummary thread={thread} />}
+    <Screen header={header} footer={footer}>
+      {hasSummary && <AlertSummary thread={thread} />}
       <HelpRequestBanner />
-      <UnreadMessages onReply={openChat} />
       <Question status={answer?.status} onAnswer={sendAnswer}>
         {isSheltering && <ShelterFields form={form} building={building} alert={thread?.current} />}
       </Question>
@@ -116,6 +131,7 @@ export function CheckInScreen({ route: { params } }) {
 }
 
 const useStyles = createStylesHook((theme, tone) => ({
+  message: { marginTop: SPACING.sm, borderColor: tone.accent, backgroundColor: tone.container },
   delivery: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
   deliveryText: { flexShrink: 1, color: tone.accent },
 }));

@@ -85,6 +85,16 @@ test('a warning takes no roll call', async () => {
   expectError(await postRollCall(server.dispatcher, alert.id), 404, 'not_found');
 });
 
+test('a message to a sheltering phone is silent', async () => {
+  const { device, alert } = await startIncident();
+  const { body: checkIn } = await putCheckIn(device, alert.id);
+  const path = `/staff/conversations/${checkIn.conversationId}/messages`;
+
+  const push = await getPushAfter(server.dispatcher.post(path, { body: 'Stay inside.' }));
+
+  expectFields(push, { message: 'You have a new message.', isSilent: true });
+});
+
 async function resolveSilentRequest({ device }) {
   const { body: helpRequest } = await postHelpRequest(device);
   await server.dispatcher.post(`/staff/help-requests/${helpRequest.id}/resolve`, { note: 'Done' });

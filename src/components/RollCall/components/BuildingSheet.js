@@ -41,8 +41,10 @@ function useBuildings(alert) {
 export function BuildingSheet({ alert, buildingId, onChange, onClose }) {
   const { t } = useTranslation();
   const { control } = useForm({ defaultValues: { query: '' } });
-  const matches = useMapPointSearch(useBuildings(alert), useWatch({ control, name: 'query' }));
-  const options = matches
+  const query = useWatch({ control, name: 'query' });
+  const buildings = useBuildings(alert);
+  const matches = useMapPointSearch(buildings, query);
+  const options = (query.trim() ? matches : buildings)
     .slice(0, MAX_OPTION_COUNT)
     .map(({ id, name }) => ({ value: id, title: name }));
 

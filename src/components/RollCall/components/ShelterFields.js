@@ -155,7 +155,13 @@ export function ShelterFields({ form, building, alert }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: { gap: SPACING.xs, paddingVertical: SPACING.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   label: { flexGrow: 1, flexBasis: 90 },
   value: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   buildingName: { flexShrink: 1 },
