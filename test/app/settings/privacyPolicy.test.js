@@ -1,3 +1,4 @@
+import { RESPONDER_LINK_DURATION_MS } from '@quadlight/common/helpRequests.js';
 import { fillPrivacyPolicy } from '@quadlight/common/privacyPolicy.js';
 import { DAY_MS, HOUR_MS } from '@quadlight/common/time.js';
 import { readFileSync } from 'node:fs';
@@ -29,11 +30,17 @@ const DISTRICT = {
 
 const SECTIONS = [
   { en: 'Alerts you received', es: 'Alertas que recibiste', recordTypes: ['alertReceipts'] },
+  { en: 'Your answers', es: 'Tus respuestas', recordTypes: ['checkIns'] },
   { en: 'Share Location', es: 'Compartir ubicación', recordTypes: ['shareEvents'] },
   { en: 'Friend Walk', es: 'Recorrido', recordTypes: ['walkPoints', 'walks'] },
   { en: 'Tips', es: 'Reportes', recordTypes: ['tips', 'deletedTips'] },
   { en: 'Chat', es: 'Chat', recordTypes: ['chatMessages'] },
-  { en: 'Help requests', es: 'Solicitudes de ayuda', recordTypes: ['helpRequests'] },
+  {
+    en: 'Help requests',
+    es: 'Solicitudes de ayuda',
+    recordTypes: ['helpRequestPoints', 'helpRequests'],
+    linkDurationsMs: [RESPONDER_LINK_DURATION_MS],
+  },
   { en: 'Staff activity log', es: 'Registro de actividad', recordTypes: ['auditEntries'] },
 ];
 
@@ -59,9 +66,10 @@ describe.each(Object.keys(POLICY_PATHS))('the policy in "%s"', (language) => {
   test.each(SECTIONS)("states the server's periods under $en", (section) => {
     const policy = fillPrivacyPolicy(readPolicy(language), DISTRICT, language);
 
-    expect(listStatedPeriodsMs(policy, section[language])).toEqual(
-      section.recordTypes.map(getPeriodMs)
-    );
+    expect(listStatedPeriodsMs(policy, section[language])).toEqual([
+      ...(section.linkDurationsMs ?? []),
+      ...section.recordTypes.map(getPeriodMs),
+    ]);
   });
 
   test('states no period of a district that the phone has not loaded', () => {

@@ -48,6 +48,7 @@ const MESSAGES_BY_CODE = {
   invalid_state: 'This has changed since you opened it. A colleague may have handled it already.',
   unseen_change: 'Something new arrived from this phone. Read it first.',
   alert_ended: 'This alert has already ended. Send a new alert instead.',
+  emergency_not_schedulable: 'A real emergency cannot be scheduled. Send it now.',
   walk_already_open: 'This person already has a walk in progress.',
   timer_already_running: 'This person already has a safety timer running.',
   last_police_contact: 'Every campus needs a police number. Add another one first.',
