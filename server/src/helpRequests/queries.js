@@ -27,6 +27,16 @@ export function listHelpRequests(database, ids) {
   return queryRows(database, `${SELECT_QUEUE_ROWS} WHERE id = ANY($1)`, [ids]);
 }
 
+/** Like listHelpRequests, with only the fields of a one-line row. */
+export function listRequestPreviews(database, ids) {
+  return queryRows(
+    database,
+    `SELECT id, kind, state, name, note, is_hurt, acknowledged_at, unread_count, last_message_body
+     FROM (${SELECT_QUEUE_ROWS}) AS requests WHERE id = ANY($1)`,
+    [ids]
+  );
+}
+
 /** Returns the device's request that dispatch has not closed. */
 export function findQueuedHelpRequest(database, deviceId) {
   const sql = 'SELECT * FROM help_requests WHERE device_id = $1 AND closed_at IS NULL';

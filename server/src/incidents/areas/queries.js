@@ -4,18 +4,10 @@ import { queryRows } from '../../infrastructure/database/rows.js';
 export function listQueuedRequests(database, incidentId) {
   return queryRows(
     database,
-    `SELECT id, conversation_id, device_id, kind, state, name, room, note, is_hurt, revision,
-       acknowledged_at, lat, lng, accuracy_m,
+    `SELECT id, conversation_id, device_id, state, room, is_hurt, revision, lat, lng, accuracy_m,
        (SELECT max(created_at) FROM help_request_events
         WHERE help_request_id = request.id AND (type IN ('requested', 'repeated') OR details ? 'room')
-       ) AS reported_at,
-       (SELECT count(*)::int FROM messages
-        WHERE conversation_id = request.conversation_id AND sender = 'user' AND read_at IS NULL
-       ) AS unread_count,
-       (SELECT left(body, 100) FROM messages
-        WHERE conversation_id = request.conversation_id AND sender = 'user'
-        ORDER BY sent_at DESC LIMIT 1
-       ) AS last_message_body
+       ) AS reported_at
      FROM help_requests AS request
      WHERE closed_at IS NULL AND id IN (SELECT list_incident_requests($1)) ORDER BY created_at, id`,
     [incidentId]

@@ -4,22 +4,21 @@ import { getRoomKey } from '@quadlight/common/rooms.js';
 
 import { loadAreaLocator } from './locator.js';
 import { listQueuedRequests, listReachedRooms } from './queries.js';
+import { listRequestPreviews } from '../../helpRequests/queries.js';
 import { pickFields } from '../../infrastructure/database/rows.js';
 import { requireRecord } from '../../infrastructure/errors.js';
 import { listShelteringDevices } from '../rollCalls/queries.js';
 import { getRollCallTotals } from '../rollCalls/service.js';
 
-const REQUEST_FIELDS = [
-  'id',
-  'kind',
-  'state',
+const ROOM_FIELDS = [
+  'roomKey',
   'name',
-  'note',
-  'lastMessageBody',
-  'isHurt',
-  'revision',
-  'unreadCount',
-  'acknowledgedAt',
+  'hurtCount',
+  'helpRequestCount',
+  'shelteringCount',
+  'isReached',
+  'reachedAt',
+  'reachedBy',
 ];
 
 const { compare: compareNames } = new Intl.Collator('en', { numeric: true });
@@ -48,10 +47,7 @@ export function listRecipientConversationIds(rooms) {
 /** A room is no longer reached once someone reports from it again. */
 function summarizeRoom({ mark, ...room }) {
   const openRequests = room.helpRequests.filter(isHelpRequestOpen);
-  const reportTimes = [
-    ...openRequests.map(({ reportedAt }) => reportedAt),
-    ...room.shelteringDevices.map(({ answeredAt }) => answeredAt),
-  ];
+  const reportTimes = [...openRequests.map(({ reportedAt }) => reportedAt), ...room.answerTimes];
   return {
     ...room,
     hurtCount: openRequests.filter(({ isHurt }) => isHurt).length,
@@ -60,11 +56,6 @@ function summarizeRoom({ mark, ...room }) {
     reachedAt: mark?.createdAt ?? null,
     reachedBy: mark?.staffName ?? null,
   };
-}
-
-function toRoomView(room) {
-  const { helpRequests, shelteringDevices, ...fields } = room;
-  return { ...fields, phoneCount: listRecipientConversationIds([room]).length };
 }
 
 function summarizeArea({ area, roomsByKey }) {
@@ -99,7 +90,7 @@ export async function loadAreas(context, incident, rollCallTotals) {
         roomKey,
         name: /^\d*$/.test(roomKey) ? roomKey : name,
         shelteringCount: 0,
-        shelteringDevices: [],
+        answerTimes: [],
         helpRequests: [],
       });
     }
@@ -110,12 +101,13 @@ export async function loadAreas(context, incident, rollCallTotals) {
     getRoom(locator.getArea(mark.areaId, mark.areaName), mark.room).mark = mark;
   }
   const { rooms: shelters } = rollCallTotals ?? (await getRollCallTotals(pool, incident.id));
-  for (const { buildingId, buildingName, room, personCount } of shelters) {
-    getRoom(locator.getArea(buildingId, buildingName), room).shelteringCount += personCount;
-  }
-  for (const device of await listShelteringDevices(pool, incident.id)) {
-    const area = locator.getArea(device.buildingId, device.buildingName);
-    getRoom(area, device.room).shelteringDevices.push(device);
+  for (const { buildingId, buildingName, room: name, personCount, answeredAt } of shelters) {
+    const room = getRoom(locator.getArea(buildingId, buildingName), name);
+    room.shelteringCount += personCount;
+    // The totals that retention leaves have no time.
+    if (answeredAt) {
+      room.answerTimes.push(answeredAt);
+    }
   }
   for (const helpRequest of await listQueuedRequests(pool, incident.id)) {
     getRoom(locator.locatePosition(helpRequest), helpRequest.room).helpRequests.push(helpRequest);
@@ -123,26 +115,39 @@ export async function loadAreas(context, incident, rollCallTotals) {
   return [...groupsByAreaId.values()].map(summarizeArea).sort(compareByNeed);
 }
 
-/** An area that nobody is in has no rooms. */
+/** Like loadAreas for one area, whose rooms also get their `shelteringDevices`. It can have no rooms. */
 export async function loadArea(context, incident, areaId) {
-  const area = (await loadAreas(context, incident)).find(({ id }) => id === areaId);
-  if (area) {
-    return area;
+  const { getArea } = await loadAreaLocator(context);
+  const area =
+    (await loadAreas(context, incident)).find(({ id }) => id === areaId) ??
+    summarizeArea({ area: getArea(areaId), roomsByKey: new Map() });
+  requireRecord(area.id === areaId, 'Building');
+
+  const roomsByKey = new Map(
+    area.rooms.map((room) => [room.roomKey, { ...room, shelteringDevices: [] }])
+  );
+  for (const device of await listShelteringDevices(context.pool, incident.id)) {
+    if ((device.buildingId ?? 'noPosition') === areaId) {
+      roomsByKey.get(device.roomKey ?? '')?.shelteringDevices.push(device);
+    }
   }
-  const emptyArea = (await loadAreaLocator(context)).getArea(areaId);
-  requireRecord(emptyArea.id === areaId, 'Building');
-  return summarizeArea({ area: emptyArea, roomsByKey: new Map() });
+  return { ...area, rooms: [...roomsByKey.values()] };
 }
 
 export async function getAreaDetail(context, incident, areaId) {
   const { rooms, ...area } = await loadArea(context, incident, areaId);
+  const ids = rooms.flatMap((room) => room.helpRequests).map(({ id }) => id);
+  const previews = await listRequestPreviews(context.pool, ids);
+  const previewsById = new Map(previews.map((preview) => [preview.id, preview]));
   return {
     ...area,
     phoneCount: listRecipientConversationIds(rooms).length,
     rooms: rooms.sort(compareByNeed).map((room) => ({
-      ...toRoomView(room),
+      ...pickFields(room, ROOM_FIELDS),
+      phoneCount: listRecipientConversationIds([room]).length,
+      // `revision` stays the one at which the request was in this room.
       helpRequests: room.helpRequests
-        .map((helpRequest) => pickFields(helpRequest, REQUEST_FIELDS))
+        .map(({ id, revision }) => ({ ...previewsById.get(id), revision }))
         .sort((first, second) => second.isHurt - first.isHurt),
     })),
   };
@@ -152,10 +157,8 @@ export async function getUnreachedRooms(context, incident) {
   const areas = await loadAreas(context, incident);
   return areas.flatMap((area) =>
     area.rooms
-      .filter(
-        (room) => !room.isReached && room.helpRequestCount + room.shelteringDevices.length > 0
-      )
+      .filter((room) => !room.isReached && room.helpRequestCount + room.answerTimes.length > 0)
       .sort(compareByNeed)
-      .map((room) => ({ ...toRoomView(room), areaId: area.id, areaName: area.name }))
+      .map((room) => ({ ...pickFields(room, ROOM_FIELDS), areaId: area.id, areaName: area.name }))
   );
 }

@@ -116,8 +116,7 @@ export function listDeviceCheckIns(database, deviceId) {
 export function listShelteringDevices(database, alertId) {
   return queryRows(
     database,
-    `SELECT device_id, conversations.id AS conversation_id, building_id, building_name, room, room_key,
-       answered_at
+    `SELECT device_id, conversations.id AS conversation_id, building_id, room_key
      FROM check_ins JOIN conversations USING (device_id)
      WHERE alert_id = $1 AND check_ins.status = 'sheltering'`,
     [alertId]

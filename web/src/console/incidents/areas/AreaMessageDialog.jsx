@@ -52,7 +52,7 @@ export function AreaMessageDialog({ area: initialArea, room, onClose }) {
         component="ul"
         aria-label="Recipients"
         tabIndex={0}
-        sx={{ height: room ? 24 : 96, m: 0, pl: 2.5, overflowY: 'auto' }}>
+        sx={{ height: room ? 24 : 110, m: 0, pl: 2.5, overflowY: 'auto' }}>
         {rooms.map((recipientRoom) => (
           <li key={recipientRoom.roomKey}>
             <strong>{getRoomName(recipientRoom)}</strong>:{' '}
