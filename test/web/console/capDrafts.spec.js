@@ -134,6 +134,29 @@ for (const [label, submitLabel, expected] of CLOSING_TEXTS) {
   });
 }
 
+test('"Send update" is in view on a small laptop', async ({ page, server, openConsole }) => {
+  await page.setViewportSize({ width: 1366, height: 650 });
+
+  await openFollowUpDraft(
+    { server, openConsole },
+    { ...UPDATE, description: 'Take cover now. '.repeat(100) }
+  );
+
+  await expect(getButton(page, 'Send update')).toBeInViewport({ ratio: 1 });
+});
+
+test('"All clear" on an incoming update says that the warning continues', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await openFollowUpDraft({ server, openConsole }, UPDATE);
+
+  await getButton(page, 'All clear').click();
+
+  await expect(page.getByText('The sender has not ended this warning')).toBeInViewport();
+});
+
 test('an incoming cancellation suggests All clear', async ({ page, server, openConsole }) => {
   await openFollowUpDraft({ server, openConsole }, { msgType: 'Cancel' });
 

@@ -13,6 +13,9 @@ import { useTemplates } from '../templates/useTemplates.js';
 import { AlertText } from '../text/AlertText.jsx';
 import { createTextValues } from '../text/textValues.js';
 
+const EARLY_CLOSING_WARNING =
+  'The sender has not ended this warning for all of these campuses. Check before you end it.';
+
 function DraftFollowUpDialog({ draft, ...dialogProps }) {
   const { alert, kind, expiresAt } = dialogProps;
   const templatesQuery = useTemplates();
@@ -25,8 +28,13 @@ function DraftFollowUpDialog({ draft, ...dialogProps }) {
   const templates =
     kind === 'allClear' && !hasSenderText ? listAllClearTemplates(alert, templatesQuery.data) : [];
   const text = hasSenderText ? draft : (templates[0] ?? createFollowUpText(alert, kind));
+  const isEarlyClosing = isClosingKind(kind) && !isClosingKind(draft.kind);
   return (
-    <FollowUpDialog {...dialogProps} text={text} templates={templates}>
+    <FollowUpDialog
+      {...dialogProps}
+      text={text}
+      templates={templates}
+      warning={isEarlyClosing && EARLY_CLOSING_WARNING}>
       <DraftRevision
         draft={draft}
         initialValues={{
@@ -48,14 +56,18 @@ export function ParentAlert({ draft, ...dialogProps }) {
   return (
     <QueryResult query={query}>
       {(alert) => (
-        <Section title="The alert that it changes">
+        <Section
+          title="The alert that it changes"
+          actions={
+            !isClosingKind(alert.status) && (
+              <FollowUpButtons primaryKind={suggestedKind} onSelect={setKind} />
+            )
+          }>
           <AlertText alert={alert} />
-          {isClosingKind(alert.status) ? (
+          {isClosingKind(alert.status) && (
             <Typography color="textSecondary">
               This alert has ended, so it cannot be followed up.
             </Typography>
-          ) : (
-            <FollowUpButtons primaryKind={suggestedKind} onSelect={setKind} />
           )}
           {kind && (
             <DraftFollowUpDialog

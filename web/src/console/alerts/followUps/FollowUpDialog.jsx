@@ -70,13 +70,14 @@ function OpenHelpRequests() {
 
 /**
  * Sends a follow-up of `kind` to the original `alert` at `path`, starting from `text`. `templates`
- * are the texts to choose from, of which `text` is the first.
+ * are the texts to choose from, of which `text` is the first. `warning` is shown above the form.
  */
 export function FollowUpDialog({
   alert,
   kind,
   text,
   templates = [],
+  warning,
   expiresAt,
   initialExpiry = expiresAt ?? DEFAULT_ALERT_DURATION_MS,
   path,
@@ -120,6 +121,7 @@ export function FollowUpDialog({
       onClose={closeDialog}>
       {isRestored && <RestoredDraftNotice onDiscard={discardDraft} />}
       <ModeBanner mode={alert.mode} />
+      {warning && <Alert severity="error">{warning}</Alert>}
       <AudienceSummary alert={alert} extraFacts={{ About: alert.title }} />
       {kind === 'allClear' && <OpenHelpRequests />}
       {kind === 'allClear' && isIncidentAlert(alert) && <UnreachedRooms alertId={alert.id} />}
