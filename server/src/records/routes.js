@@ -6,7 +6,7 @@ import { sendCsv } from './csv.js';
 import { filtersSchema } from './filters.js';
 import { holdRecord, releaseRecord } from './holds/service.js';
 import { createPrintout, exportRecords, searchRecords } from './search/service.js';
-import { changeCaseNumber, getRecord } from './service.js';
+import { auditRecordPrint, changeCaseNumber, getRecord } from './service.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { STAFF } from '../infrastructure/http/access.js';
 import { parseChanges, parsePathId } from '../infrastructure/http/requests.js';
@@ -37,6 +37,11 @@ export function registerRecordRoutes(app, context) {
     const id = parsePathId(request);
     await changeCaseNumber(context, request.staffUser, id, parseChanges(request, caseNumberSchema));
     return getRecord(context, id);
+  });
+
+  app.post('/staff/records/:id/prints', STAFF, async (request, reply) => {
+    await auditRecordPrint(context, request.staffUser, parsePathId(request));
+    return reply.code(204).send();
   });
 
   app.put('/staff/records/:id/hold', async (request) => {

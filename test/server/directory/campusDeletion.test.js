@@ -223,7 +223,7 @@ test("an open app gets the successor's alerts", async () => {
   expectFields(await socket.waitForFrame('alert:new'), { id: alert.id });
 });
 
-for (const path of ['/alerts', '/feeds/cap.atom']) {
+for (const path of ['/alerts', '/feeds/cap.atom', '/feeds/active.rss', '/feeds/cap/latest.xml']) {
   test(`${path} lists the successor's alerts for a deleted campus`, async () => {
     const id = await createDeletedCampus();
     const { body: alert } = await postAlert(admin);

@@ -1,9 +1,11 @@
+import { formatReference } from '@quadlight/common/records.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createRecord, listAuditEntries, listCsvRows, putHold } from './support.js';
 import { expectError, expectFields } from '../../support/assertions.js';
 import { startFileServer } from '../../support/hooks.js';
+import { postHelpRequest } from '../../support/records.js';
 
 const server = await startFileServer();
 const { dispatcher, pool } = server;
@@ -55,6 +57,25 @@ for (const [index, operator] of ['=', '+', '-', '@'].entries()) {
   });
 }
 
+async function exportCaseNumber(caseNumber) {
+  const { id } = await createRecord(server, 'tip');
+  await dispatcher.patch(`/staff/records/${id}`, { caseNumber });
+  const [row] = await exportRecords({ caseNumber });
+  return row['Case number'];
+}
+
+for (const caseNumber of ['2026-01', '1/2/26', 'MAR-26', '0042', '2026010800012345', '26E104']) {
+  test(`the case number ${caseNumber} is no date or number`, async () => {
+    assert.equal(await exportCaseNumber(caseNumber), `'${caseNumber}`);
+  });
+}
+
+for (const caseNumber of ['260015', '2026-000123']) {
+  test(`the case number ${caseNumber} is exported unchanged`, async () => {
+    assert.equal(await exportCaseNumber(caseNumber), caseNumber);
+  });
+}
+
 test("a timeline that overflows a spreadsheet's cell continues in the next rows", async () => {
   const { id } = await createRecord(server, 'chat', 'Lengthy');
   await pool.query(
@@ -93,6 +114,19 @@ for (const [route, action] of [
     });
   });
 }
+
+test('printing an open help request is audited with its reference and campus', async () => {
+  const { body: helpRequest } = await postHelpRequest(await server.registerDevice());
+
+  await dispatcher.post(`/staff/records/${helpRequest.id}/prints`);
+
+  const [entry] = await listAuditEntries(server);
+  expectFields(entry, {
+    action: 'record.print',
+    summary: `Help request ${formatReference('helpRequest', helpRequest.id)}`,
+    campusNames: ['North Campus'],
+  });
+});
 
 test('a printout of too many records is refused, not cut', async () => {
   expectError(await dispatcher.get('/staff/records/printout'), 400, 'too_many_records');

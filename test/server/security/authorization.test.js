@@ -38,7 +38,7 @@ const ACCESS_RULES = [
   [/^GET \/staff\/duty-devices$/, STAFF],
   [/^GET \/staff\/campuses\/names$/, STAFF],
   [/^GET \/staff\/preset-replies$/, STAFF],
-  [/^(GET|PATCH) \/staff\/records\b/, STAFF],
+  [/^(GET|PATCH|POST) \/staff\/records\b/, STAFF],
   [/./, ['admin']],
 ];
 

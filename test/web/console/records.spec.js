@@ -32,6 +32,21 @@ test('a search is exported and printed with only its matches', async ({
   await expect(page.getByRole('region', { name: /^Tip/ })).toContainText('José lost a bicycle.');
 });
 
+test("the browser's own Print command on a record is audited", async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const tip = await createTips(server);
+  await openConsole(`/records/${tip.id}`);
+  await getButton(page, 'Print').waitFor();
+
+  await Promise.all([page.waitForResponse(/\/prints$/), page.pdf()]);
+
+  const { body: entries } = await server.admin.get('/staff/audit-entries');
+  expect(entries[0]).toMatchObject({ action: 'record.print', subjectId: tip.id });
+});
+
 test('an admin gives a record a case number and a hold', async ({ page, server, openConsole }) => {
   const tip = await createTips(server);
   await openConsole(`/records/${tip.id}`, server.admin);

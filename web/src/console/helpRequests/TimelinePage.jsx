@@ -6,7 +6,6 @@ import { useParams } from 'react-router';
 import { HelpRequestDetails } from './HelpRequestDetails.jsx';
 import { hasPosition, HELP_REQUESTS_PATH } from './helpRequestText.js';
 import { refreshQueries } from '../api/refreshQueries.js';
-import { PrintButton } from '../components/buttons/PrintButton.jsx';
 import { Columns } from '../components/layout/Columns.jsx';
 import { Page } from '../components/layout/Page.jsx';
 import { Section } from '../components/layout/Section.jsx';
@@ -17,6 +16,7 @@ import { QueryResult } from '../components/status/QueryResult.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
 import { useSocketEvent } from '../live/SocketProvider.jsx';
 import { CaseSection } from '../records/CaseSection.jsx';
+import { PrintRecordButton } from '../records/PrintRecordButton.jsx';
 
 function RequestRecord({ helpRequest }) {
   const { formatTimestamp } = useTimeFormat();
@@ -60,7 +60,7 @@ export function TimelinePage() {
     <Page
       title="Help request record"
       backTo={isQueued ? `/?request=${helpRequestId}` : '/records'}
-      actions={<PrintButton />}>
+      actions={query.data && <PrintRecordButton recordId={helpRequestId} />}>
       <QueryResult query={query}>
         {(helpRequest) => <RequestRecord key={helpRequest.id} helpRequest={helpRequest} />}
       </QueryResult>

@@ -4,9 +4,9 @@ import { useQuery } from '@tanstack/react-query';
 import { Link, useParams } from 'react-router';
 
 import { CaseSection } from './CaseSection.jsx';
+import { PrintRecordButton } from './PrintRecordButton.jsx';
 import { RecordContent } from './RecordContent.jsx';
 import { RECORD_STYLES, RECORDS_PATH } from './recordLabels.js';
-import { PrintButton } from '../components/buttons/PrintButton.jsx';
 import { Columns } from '../components/layout/Columns.jsx';
 import { Page } from '../components/layout/Page.jsx';
 import { Section } from '../components/layout/Section.jsx';
@@ -34,7 +34,10 @@ export function RecordPage() {
   const query = useQuery({ queryKey: [RECORDS_PATH, recordId], staleTime: 0 });
   const title = query.data && `${RECORD_TYPE_LABELS[query.data.type]} record`;
   return (
-    <Page title={title ?? 'Record'} backTo="/records" actions={<PrintButton />}>
+    <Page
+      title={title ?? 'Record'}
+      backTo="/records"
+      actions={query.data && <PrintRecordButton recordId={recordId} />}>
       <QueryResult query={query}>{(record) => <RecordColumns record={record} />}</QueryResult>
     </Page>
   );

@@ -10,7 +10,6 @@ import { StartAlertButton } from '../alerts/StartAlertButton.jsx';
 import { AlertLink } from '../alerts/sent/AlertLink.jsx';
 import { useCampusName } from '../api/directory.js';
 import { useApiMutation } from '../api/useApiMutation.js';
-import { PrintButton } from '../components/buttons/PrintButton.jsx';
 import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
 import { FactList } from '../components/lists/FactList.jsx';
 import { PositionMap } from '../components/maps/PositionMap.jsx';
@@ -18,6 +17,7 @@ import { PositionSummary } from '../components/maps/PositionSummary.jsx';
 import { NoteForm } from '../components/notes/NoteForm.jsx';
 import { UserText } from '../components/text/UserText.jsx';
 import { useTimeFormat } from '../components/text/useTimeFormat.js';
+import { PrintRecordButton } from '../records/PrintRecordButton.jsx';
 
 const PHOTO_STYLE = { display: 'block', maxWidth: '100%', maxHeight: 320, borderRadius: 4 };
 
@@ -79,7 +79,7 @@ export function TipSheet({ tip }) {
       <SheetActions>
         <StatusButtons tip={tip} />
         <StartAlertButton record={tip} />
-        <PrintButton />
+        <PrintRecordButton recordId={tip.id} />
       </SheetActions>
       <AlarmWordNotice listPath={TIPS_PATH} record={tip} />
       <SheetContent>
