@@ -49,6 +49,7 @@ test("an integration's entry has no key", async () => {
 
   assert.deepEqual((await getNewestEntry()).changes, [
     { field: 'name', from: null, to: 'Fire panel' },
+    { field: 'includesDrills', from: null, to: false },
   ]);
 });
 
