@@ -99,6 +99,15 @@ test.describe('a campus’s details', () => {
     ]);
   });
 
+  test('a day is removed from the escort hours', async ({ page, server }) => {
+    await page.getByRole('button', { name: /Remove hours.*Sunday/ }).click();
+
+    await saveForm(page, 'Campus saved');
+
+    const { escortHours } = await findCampus(server, 'north');
+    expect(escortHours.map(({ day }) => day)).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+
   test('deletion needs a campus to take over', async ({ page }) => {
     await getButton(page, 'Delete campus').click();
 

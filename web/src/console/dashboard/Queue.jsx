@@ -144,6 +144,17 @@ function sortAlarmingFirst(walks) {
   return walks.toSorted((first, second) => second.isAlarming - first.isAlarming);
 }
 
+function listChatAndTipItems({ chats, tips }, isIncluded) {
+  return [
+    ...createItems(sortOldestFirst(chats.filter(isIncluded), 'waitingSince'), (conversation) => (
+      <ChatRow conversation={conversation} titlePrefix="Chat · " />
+    )),
+    ...createItems(sortOldestFirst(tips.filter(isIncluded), 'createdAt'), (tip) => (
+      <TipRow tip={tip} titlePrefix="Tip · " />
+    )),
+  ];
+}
+
 function listOtherItems({ walks, capDrafts, missedAlerts, escorts, chats, tips }, selectedId) {
   return [
     ...createItems(sortAlarmingFirst(sortOldestFirst(walks, 'flaggedAt')), (walk) => (
@@ -152,15 +163,11 @@ function listOtherItems({ walks, capDrafts, missedAlerts, escorts, chats, tips }
     // The server lists emergencies first.
     ...createItems(capDrafts, (draft) => <CapDraftRow draft={draft} />),
     ...createItems(missedAlerts, (alert) => <ScheduledAlertRow scheduledAlert={alert} />),
+    ...listChatAndTipItems({ chats, tips }, (record) => record.isAlarming),
     ...createItems(escorts.toSorted(compareHelpRequests), (escort) => (
       <HelpRequestRow helpRequest={escort} isSelected={escort.id === selectedId} />
     )),
-    ...createItems(sortAlarmingFirst(sortOldestFirst(chats, 'waitingSince')), (conversation) => (
-      <ChatRow conversation={conversation} titlePrefix="Chat · " />
-    )),
-    ...createItems(sortAlarmingFirst(sortOldestFirst(tips, 'createdAt')), (tip) => (
-      <TipRow tip={tip} titlePrefix="Tip · " />
-    )),
+    ...listChatAndTipItems({ chats, tips }, (record) => !record.isAlarming),
   ];
 }
 
