@@ -41,6 +41,7 @@ const SECTIONS = [
     recordTypes: ['helpRequestPoints', 'helpRequests'],
     linkDurationsMs: [RESPONDER_LINK_DURATION_MS],
   },
+  { en: 'The log of an emergency', es: 'La bitácora', recordTypes: ['incidentLogEntries'] },
   { en: 'Staff activity log', es: 'Registro de actividad', recordTypes: ['auditEntries'] },
 ];
 
