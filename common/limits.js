@@ -17,6 +17,7 @@ export const MESSAGES_PER_MINUTE = 10;
 export const POINTS_PER_BATCH = 500;
 export const TRAIL_MAX_POINT_COUNT = 2000;
 export const TIMELINE_MAX_EDIT_COUNT = 100;
+export const SYNCED_TIP_COUNT = 100;
 export const RECEIPTS_PER_REQUEST = 100;
 export const PRINTOUT_MAX_RECORD_COUNT = 500;
 

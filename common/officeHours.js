@@ -1,6 +1,9 @@
 // A span is `{day, opensAt, closesAt}`: a weekday (0 is Sunday) and two "HH:MM" wall-clock times.
 import { addDuration, DAY_MS } from './time.js';
 
+// Creating a format takes far longer than using one.
+const formatsByTimeZone = new Map();
+
 /** Returns the spans that start on `date` ("2030-01-31"). A closed date has none. */
 export function listOfficeSpans({ officeHours, closedDates }, date) {
   const day = new Date(date).getUTCDay();
@@ -12,9 +15,8 @@ export function isOvernightSpan({ opensAt, closesAt }) {
   return closesAt <= opensAt;
 }
 
-/** Returns the wall-clock `{date, time}` in `timeZone`, such as "2030-01-31" and "06:00". */
-export function getWallClock(now, timeZone) {
-  const format = new Intl.DateTimeFormat('en-US', {
+function createWallClockFormat(timeZone) {
+  return new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
     month: '2-digit',
@@ -23,6 +25,14 @@ export function getWallClock(now, timeZone) {
     minute: '2-digit',
     hourCycle: 'h23',
   });
+}
+
+/** Returns the wall-clock `{date, time}` in `timeZone`, such as "2030-01-31" and "06:00". */
+export function getWallClock(now, timeZone) {
+  if (!formatsByTimeZone.has(timeZone)) {
+    formatsByTimeZone.set(timeZone, createWallClockFormat(timeZone));
+  }
+  const format = formatsByTimeZone.get(timeZone);
   const [month, day, year, hour, minute] = format.format(now).match(/\d+/g);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }

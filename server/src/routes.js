@@ -14,6 +14,7 @@ import { authenticateDevice } from './devices/authentication.js';
 import { registerEnrollmentRoutes } from './devices/enrollments/routes.js';
 import { registerDeviceRoutes } from './devices/routes.js';
 import { registerSharingRoutes } from './devices/sharing/routes.js';
+import { registerSyncRoutes } from './devices/sync/routes.js';
 import { registerCampusRoutes } from './directory/campuses/routes.js';
 import { registerContactRoutes } from './directory/contacts/routes.js';
 import { registerDistrictRoutes } from './directory/district/routes.js';
@@ -73,6 +74,7 @@ const PRIORITY_ROUTES = [
   registerPublicPageRoutes,
   registerSessionRoutes,
   registerStatusRoutes,
+  registerSyncRoutes,
   registerTimerDeadlineRoutes,
   registerWalkMonitorRoutes,
 ];
@@ -118,12 +120,12 @@ function enforceAccess(app, context) {
   app.decorateRequest('staffUser', null);
 
   app.addHook('onRequest', async (request) => {
-    const { access = 'admin' } = request.routeOptions.config;
+    const { access = 'admin', deviceLoaderName } = request.routeOptions.config;
     if (access === 'public' || request.is404) {
       return;
     }
     if (access === 'device') {
-      request.device = await authenticateDevice(context, getBearerToken(request));
+      request.device = await authenticateDevice(context, getBearerToken(request), deviceLoaderName);
       return;
     }
     request.staffUser = await authenticateStaff(context, request.headers);

@@ -13,6 +13,10 @@ export function fetchDevice(api) {
   return requestJson(api, { url: '/device' });
 }
 
+export function fetchSync(api, params) {
+  return requestJson(api, { url: '/device/sync', params });
+}
+
 export function patchDevice(api, changes) {
   return requestJson(api, { method: 'PATCH', url: '/device', data: changes });
 }

@@ -1,9 +1,5 @@
 import { requestJson } from './client.js';
 
-export function fetchRollCalls(api) {
-  return requestJson(api, { url: '/device/roll-calls' });
-}
-
 export function putCheckIn(api, alertId, checkIn) {
   return requestJson(api, { method: 'PUT', url: `/device/check-ins/${alertId}`, data: checkIn });
 }

@@ -1,6 +1,5 @@
 // The tables that map a string, from the server or from storage, to the code that handles it.
 import {
-  openAlert,
   receiveAlert,
   receiveAlertCopy,
   receiveOtherCampusAlert,
@@ -8,6 +7,7 @@ import {
   refreshAlerts,
   storeAlertCopy,
 } from './alerts/actions.js';
+import { alertSyncStatusAtom, isNextRefreshSilentAtom } from './alerts/atoms.js';
 import {
   handleErrorFrame,
   handleMessageFrame,
@@ -46,6 +46,7 @@ import {
   sendTimerEnd,
 } from './safetyTimer/sync.js';
 import { uploadRecipient, uploadShareEvent } from './sharing/actions.js';
+import { requestSync } from './sync/actions.js';
 import { deleteEntryPhoto, recordSentTip, refreshTips, sendTipEntry } from './tips/actions.js';
 import { getTipDelayMs } from './tips/delay.js';
 import { ringFakeCall } from './toolbox/actions.js';
@@ -90,6 +91,14 @@ const PUSH_HANDLERS = {
   walkId: refreshOpenWalk,
   rollCall: receiveRollCall,
 };
+
+/** Also syncs, because a push's copy can be truncated or superseded by a follow-up. */
+function openAlert(store, alertId) {
+  store.set(alertSyncStatusAtom, 'pending');
+  store.set(isNextRefreshSilentAtom, true);
+  requestSync(store);
+  openScreen(store, 'AlertDetail', { alertId });
+}
 
 /** `(store, value)` by a key in the data of a tapped notification, pushed or local. */
 const TAP_HANDLERS = {

@@ -1,13 +1,8 @@
 // What the app does at launch, on a return to the foreground and on a reconnect. handlers.js routes
 // frames, pushes and notification taps. The reset is `resetApp`, in deletion/actions.js.
-import {
-  refreshAlerts,
-  refreshAlertsSilently,
-  scheduleReceipts,
-  showLocalAlerts,
-} from './alerts/actions.js';
+import { refreshAlertsSilently, scheduleReceipts, showLocalAlerts } from './alerts/actions.js';
+import { isNextRefreshSilentAtom } from './alerts/atoms.js';
 import { alertThreadsAtom } from './alerts/selectors.js';
-import { syncConversations } from './chat/actions.js';
 import { checkConnection, closeSocket } from './connection/actions.js';
 import { isNetworkOnlineAtom, socketClientAtom, socketStatusAtom } from './connection/atoms.js';
 import { isServerReachableAtom } from './connection/selectors.js';
@@ -16,7 +11,7 @@ import { getServices } from './core/services.js';
 import { retryFailedWrites } from './core/storage.js';
 import { interruptDeletionForHelp, resumeDeletion } from './deletion/actions.js';
 import { newestHelpEntryIdAtom } from './deletion/selectors.js';
-import { registerForPush, syncDevice, syncOnboardedDevice } from './device/actions.js';
+import { registerForPush, syncChangedSettings, syncOnboardedDevice } from './device/actions.js';
 import {
   credentialsAtom,
   deviceSyncStatusAtom,
@@ -28,12 +23,7 @@ import { campusesAtom } from './directory/selectors.js';
 import { handleFrame, handlePush, handleTap } from './handlers.js';
 import { completeBackgroundCountdown } from './help/actions.js';
 import { hasSilentRequestAtom, helpRequestAtom, isHelpCountdownActiveAtom } from './help/atoms.js';
-import {
-  dismissOldHelpRequest,
-  refreshHelpRequest,
-  resumeHelpRequest,
-  startHelpPolling,
-} from './help/sync.js';
+import { dismissOldHelpRequest, resumeHelpRequest, startHelpPolling } from './help/sync.js';
 import { flushOutbox } from './outbox/actions.js';
 import { refreshPermissions } from './permissions/actions.js';
 import { localCampusIdAtom } from './position/atoms.js';
@@ -47,13 +37,13 @@ import {
 } from './profile/selectors.js';
 import { applyQuietMode, recordSilentResolution, scheduleQuietExpiry } from './quiet/actions.js';
 import { isQuietAtom } from './quiet/atoms.js';
-import { checkIncidentExpiry, refreshRollCalls } from './rollCalls/actions.js';
+import { checkIncidentExpiry } from './rollCalls/actions.js';
 import { resumeTimer } from './safetyTimer/actions.js';
 import { syncTimerReminders } from './safetyTimer/reminders.js';
-import { dismissExpiredTimer, refreshTimer } from './safetyTimer/sync.js';
+import { dismissExpiredTimer } from './safetyTimer/sync.js';
 import { restoreRecipients } from './sharing/actions.js';
 import { loadStoredState } from './storedAtoms.js';
-import { refreshTipsIfAny } from './tips/actions.js';
+import { requestSync, syncApp } from './sync/actions.js';
 import { delayAnonymousTips } from './tips/delay.js';
 import { recoverDraftPhoto } from './tips/draft.js';
 import {
@@ -64,46 +54,32 @@ import {
 import { reconcileTracker, uploadPoints, watchLocationSwitch } from './tracking/actions.js';
 import { dismissOldWalk, queueWalkEnd } from './walks/actions.js';
 import { isWalkCurrentAtom } from './walks/atoms.js';
-import { refreshOpenWalk, syncWalkReminders, syncWalkTrack } from './walks/sync.js';
+import { syncWalkReminders, syncWalkTrack } from './walks/sync.js';
 import { openDeviceSocket } from '../api/client.js';
 
-/**
- * Fetches what the phone may have missed and sends what it has queued. It runs each time the socket
- * opens, on the server's `resync` frame, and from `reconnectApp`; never before onboarding.
- */
-function resyncApp(store) {
-  refreshAlerts(store).then(() => refreshRollCalls(store));
-  scheduleReceipts(store);
-  syncDevice(store);
-  refreshDirectory(store);
-  syncTiles(store);
+/** Resumes the work that needs the server. None of it makes a request unless some is pending. */
+function resumePendingWork(store) {
   flushOutbox(store);
+  uploadPoints(store);
+  scheduleReceipts(store);
   registerForPush(store);
-  refreshHelpRequest(store);
-  syncConversations(store);
-  refreshTipsIfAny(store);
   resumeDeletion(store);
   restoreRecipients(store);
-  uploadPoints(store);
-  refreshTimer(store);
-  refreshOpenWalk(store);
 }
 
-/** Runs each time the socket fails to open, so a network that blocks sockets still gets updates. */
-function pollServer(store) {
-  refreshAlerts(store).then(() => refreshRollCalls(store));
-  // A refused socket carries no error code. Only an HTTP 401 shows that the token is unknown.
-  syncDevice(store);
-  syncConversations(store);
-  refreshOpenWalk(store);
-  refreshTimer(store);
+/** Runs each time the socket opens, and on the server's `resync` frame. */
+function resyncApp(store) {
+  syncApp(store);
+  resumePendingWork(store);
 }
 
 function handleSocketChange(store, isConnected) {
   const hasAttemptFailed = !isConnected && store.get(socketStatusAtom) !== 'connected';
   store.set(socketStatusAtom, isConnected ? 'connected' : 'disconnected');
   if (hasAttemptFailed) {
-    pollServer(store);
+    // This polls on a network that blocks sockets. It also reveals an unknown token, because a
+    // refused socket carries no error code.
+    syncApp(store);
   } else if (!isConnected) {
     // An earlier request's success no longer shows that the server is reachable.
     store.set(deviceSyncStatusAtom, 'pending');
@@ -133,7 +109,8 @@ function reopenSocket(store) {
 function reconnectApp(store) {
   if (store.get(isOnboardedAtom)) {
     checkConnection(store);
-    resyncApp(store);
+    requestSync(store);
+    resumePendingWork(store);
   } else {
     refreshDirectory(store);
   }
@@ -156,7 +133,7 @@ function handleAppStateChange(store, isForeground) {
   store.set(deviceLanguageTagsAtom, getServices(store).locale.getLanguageTags());
   refreshPermissions(store);
   retryFailedWrites(store);
-  refreshAlertsSilently(store);
+  store.set(isNextRefreshSilentAtom, true);
   dismissOldHelpRequest(store);
   checkIncidentExpiry(store);
   scheduleQuietExpiry(store);
@@ -178,8 +155,7 @@ function addListeners(store) {
 
     store.sub(followedCampusIdsAtom, () => refreshAlertsSilently(store)),
     store.sub(localCampusIdAtom, () => showLocalAlerts(store)),
-    store.sub(localCampusIdAtom, () => refreshRollCalls(store)),
-    store.sub(deviceSettingsAtom, () => syncOnboardedDevice(store)),
+    store.sub(deviceSettingsAtom, () => syncChangedSettings(store)),
     store.sub(campusesAtom, () => syncOnboardedDevice(store)),
     store.sub(campusIdAtom, () => syncTiles(store)),
 

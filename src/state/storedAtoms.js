@@ -1,9 +1,11 @@
 import {
   alertCopiesAtom,
   alertsAtom,
+  alertsHashAtom,
   otherCampusAlertsAtom,
   pendingReceiptIdsAtom,
   seenAlertIdsAtom,
+  unconfirmedAlertIdsAtom,
   undismissedClosingIdsAtom,
 } from './alerts/atoms.js';
 import { conversationsAtom, messageDraftsAtom } from './chat/atoms.js';
@@ -23,12 +25,7 @@ import { quietUntilMsAtom, silentResolutionAtom } from './quiet/atoms.js';
 import { rollCallsAtom } from './rollCalls/atoms.js';
 import { parkingSpotAtom, safetyTimerAtom, timerPlanAtom } from './safetyTimer/atoms.js';
 import { areRecipientsRestoredAtom, recipientsAtom } from './sharing/atoms.js';
-import {
-  anonymousTipsAtom,
-  areTipsRestoredAtom,
-  sentTipsAtom,
-  tipDraftAtom,
-} from './tips/atoms.js';
+import { anonymousTipsAtom, sentTipsAtom, tipDraftAtom } from './tips/atoms.js';
 import { fakeCallSettingsAtom, scheduledFakeCallAtom } from './toolbox/atoms.js';
 import { tracksAtom } from './tracking/atoms.js';
 import {
@@ -43,9 +40,9 @@ import {
 export const STORED_ATOMS = [
   alertCopiesAtom,
   alertsAtom,
+  alertsHashAtom,
   anonymousTipsAtom,
   areRecipientsRestoredAtom,
-  areTipsRestoredAtom,
   conversationsAtom,
   deletionStatusAtom,
   fakeCallSettingsAtom,
@@ -76,6 +73,7 @@ export const STORED_ATOMS = [
   timerPlanAtom,
   tipDraftAtom,
   tracksAtom,
+  unconfirmedAlertIdsAtom,
   undismissedClosingIdsAtom,
   walkAtom,
   walkerNameAtom,

@@ -1,4 +1,5 @@
 import { listDevicesByTokenHash } from './queries.js';
+import { listDeviceSummaries } from './sync/queries.js';
 import { createBatchLoader } from '../infrastructure/database/batchLoader.js';
 import { createUnauthorizedError } from '../infrastructure/errors.js';
 import {
@@ -8,15 +9,17 @@ import {
 } from '../infrastructure/realtime/topics.js';
 import { hashToken } from '../infrastructure/tokens.js';
 
-// Node accepts one connection per event loop turn, so socket upgrades wait this long to share a
-// token query.
-const UPGRADE_BATCH_WINDOW_MS = 15;
+// Node accepts one connection per event loop turn, so the socket upgrades and sync requests of
+// opening apps wait this long to share a query.
+const OPENING_BATCH_OPTIONS = { windowMs: 15 };
 
 export function createDeviceLoaders(pool) {
   const listDevices = (tokenHashes) => listDevicesByTokenHash(pool, tokenHashes);
+  const listSummaries = (tokenHashes) => listDeviceSummaries(pool, tokenHashes);
   return {
     request: createBatchLoader('tokenHash', listDevices),
-    upgrade: createBatchLoader('tokenHash', listDevices, { windowMs: UPGRADE_BATCH_WINDOW_MS }),
+    upgrade: createBatchLoader('tokenHash', listDevices, OPENING_BATCH_OPTIONS),
+    summary: createBatchLoader('tokenHash', listSummaries, OPENING_BATCH_OPTIONS),
   };
 }
 

@@ -6,12 +6,12 @@ import {
 import { RECEIPTS_PER_REQUEST } from '@quadlight/common/limits.js';
 import { applyTranslation } from '@quadlight/common/text.js';
 import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
-import { atom } from 'jotai';
 
 import {
   alertCopiesAtom,
   alertsAtom,
   alertSyncStatusAtom,
+  isNextRefreshSilentAtom,
   otherCampusAlertsAtom,
   pendingReceiptIdsAtom,
   seenAlertIdsAtom,
@@ -51,7 +51,7 @@ import { profileAtom } from '../profile/atoms.js';
 import { followedCampusIdsAtom, isOnboardedAtom, languageAtom } from '../profile/selectors.js';
 import { playHaptic } from '../quiet/actions.js';
 import { isQuietAtom } from '../quiet/atoms.js';
-import { openScreen, showToast } from '../ui/actions.js';
+import { showToast } from '../ui/actions.js';
 import { canShowPromptAtom } from '../ui/selectors.js';
 
 export const RECEIPT_SPREAD_MS = 30 * SECOND_MS;
@@ -59,8 +59,6 @@ const MAX_ALERT_COPY_COUNT = 50;
 const MAX_STORED_ID_COUNT = 200;
 
 const receiptScheduleAtom = createScopedAtom(() => ({ timer: null }));
-
-const isNextRefreshSilentAtom = atom(true);
 
 const sendReceipts = createSyncAction(async (store) => {
   store.get(receiptScheduleAtom).timer = null;
@@ -272,7 +270,7 @@ async function fetchRecentAlerts(store) {
   return alerts;
 }
 
-function addFetchedAlerts(store, fetchedAlerts, isSilent) {
+export function addFetchedAlerts(store, fetchedAlerts, isSilent) {
   const historyAlerts = selectHistoryAlerts(fetchedAlerts, {
     storedAlerts: store.get(knownAlertsAtom),
     profile: store.get(profileAtom),
@@ -311,15 +309,7 @@ export const refreshAlerts = createSyncAction(async (store) => {
   }
 }, alertSyncStatusAtom);
 
-/** Presents none of the fetched alerts, because the system may already have shown their pushes. */
 export function refreshAlertsSilently(store) {
   store.set(isNextRefreshSilentAtom, true);
   return refreshAlerts(store);
-}
-
-/** Also fetches the alerts, because a push's copy can be truncated or superseded by a follow-up. */
-export function openAlert(store, alertId) {
-  store.set(alertSyncStatusAtom, 'pending');
-  refreshAlertsSilently(store);
-  openScreen(store, 'AlertDetail', { alertId });
 }

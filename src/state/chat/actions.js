@@ -8,6 +8,7 @@ import {
   createConversation,
   findReplyToConfirm,
   getFetchCursor,
+  isConversationCurrent,
 } from './rules.js';
 import { fetchMessages, postConversation, postMessage } from '../../api/conversations.js';
 import { ApiError } from '../../api/errors.js';
@@ -83,6 +84,16 @@ export const syncConversations = createSyncAction(async (store) => {
   await Promise.all(conversations.map((conversation) => fetchMissedMessages(store, conversation)));
   sendReadReceipts(store);
 });
+
+/** `chatSummary` is from a sync response. A help request's conversation has none, so it is fetched. */
+export function revalidateConversations(store, chatSummary) {
+  const conversations = Object.values(store.get(conversationsAtom));
+  if (conversations.every((conversation) => isConversationCurrent(conversation, chatSummary))) {
+    sendReadReceipts(store);
+  } else {
+    syncConversations(store);
+  }
+}
 
 /** Records the server's id for `conversationKey`, fetches its messages and flushes the outbox. */
 export async function linkConversation(store, conversationKey, conversationId) {

@@ -42,6 +42,15 @@ export function getFetchCursor({ messages, fetchedUntil }) {
   return firstUnread?.sentAt ?? fetchedUntil;
 }
 
+/** Tells whether the server's `summary`, which may be null, shows no missed message or receipt. */
+export function isConversationCurrent({ id, messages, fetchedUntil }, summary) {
+  return (
+    id === summary?.id &&
+    getElapsedMs(fetchedUntil ?? 0, summary.lastMessageAt ?? 0) === 0 &&
+    messages.filter((message) => !message.readAt).length === summary.unreadCount
+  );
+}
+
 /** Marks the other side's messages as read by `reader`, up to the one with `messageId`. */
 export function applyReadReceipt(conversation, { messageId, reader, readAt }) {
   const lastIndex = conversation.messages.findIndex((message) => message.id === messageId);

@@ -105,6 +105,12 @@ export function saveStoredValue(store, storedAtom, update) {
   return queueWrite(store, storedAtom);
 }
 
+/** Resolves, after the pending writes of `storedAtoms`, with whether all of them are written. */
+export async function waitForWrites(store, storedAtoms) {
+  await Promise.all(storedAtoms.map((storedAtom) => store.get(lastWritesAtom).get(storedAtom)));
+  return storedAtoms.every((storedAtom) => !store.get(unsavedAtomsAtom).has(storedAtom));
+}
+
 export async function retryFailedWrites(store) {
   const unsavedAtoms = [...store.get(unsavedAtomsAtom)];
   await Promise.all(unsavedAtoms.map((storedAtom) => queueWrite(store, storedAtom)));

@@ -7,6 +7,7 @@ import {
   isPushConfiguredAtom,
   isTestDeviceAtom,
   pushRegistrationAtom,
+  serverSettingsAtom,
 } from './atoms.js';
 import { getDeviceApi, saveNewCredentials } from './credentials.js';
 import {
@@ -37,11 +38,26 @@ function isSameSetting(first, second) {
   return String([first].flat().sort()) === String([second].flat().sort());
 }
 
-async function uploadChangedSettings(store, device) {
-  const changedEntries = Object.entries(store.get(deviceSettingsAtom)).filter(
-    ([name, value]) => !isSameSetting(value, device[name])
+function listChangedSettings(store) {
+  return Object.entries(store.get(deviceSettingsAtom)).filter(
+    ([name, value]) => !isSameSetting(value, store.get(serverSettingsAtom)[name])
   );
+}
+
+async function storeDevice(store, device) {
+  store.set(serverSettingsAtom, device);
+  await Promise.all([
+    saveNewCredentials(store),
+    saveStoredValue(store, isTestDeviceAtom, device.isTestDevice),
+    saveStoredValue(store, isDutyDeviceAtom, device.isDutyDevice === true),
+    saveStoredValue(store, isPushConfiguredAtom, device.isPushConfigured !== false),
+  ]);
+}
+
+async function uploadChangedSettings(store) {
+  const changedEntries = listChangedSettings(store);
   if (changedEntries.length > 0) {
+    store.set(serverSettingsAtom, store.get(deviceSettingsAtom));
     await patchDevice(getDeviceApi(store), Object.fromEntries(changedEntries));
     // Before this update, the socket carried no alert of a newly followed campus.
     refreshAlerts(store);
@@ -76,12 +92,9 @@ async function replaceDeletedCampuses(store, device, successorIds = {}) {
 /** Registers the device if necessary, and makes the server's record match the phone's settings. */
 export const syncDevice = createSyncAction(async (store) => {
   const device = await fetchDevice(getDeviceApi(store));
-  await saveNewCredentials(store);
-  await saveStoredValue(store, isTestDeviceAtom, device.isTestDevice);
-  await saveStoredValue(store, isDutyDeviceAtom, device.isDutyDevice === true);
-  await saveStoredValue(store, isPushConfiguredAtom, device.isPushConfigured !== false);
+  await storeDevice(store, device);
   try {
-    await uploadChangedSettings(store, device);
+    await uploadChangedSettings(store);
   } catch (error) {
     if (error.code !== 'unknown_campus') {
       throw error;
@@ -89,6 +102,19 @@ export const syncDevice = createSyncAction(async (store) => {
     await replaceDeletedCampuses(store, device, error.details.successorIds);
   }
 }, deviceSyncStatusAtom);
+
+/** Does nothing before the first sync, which compares the settings itself. */
+export function syncChangedSettings(store) {
+  if (store.get(serverSettingsAtom) && listChangedSettings(store).length > 0) {
+    syncOnboardedDevice(store);
+  }
+}
+
+/** `device` is from a sync response. */
+export function revalidateDevice(store, device) {
+  storeDevice(store, device);
+  syncChangedSettings(store);
+}
 
 export function syncOnboardedDevice(store) {
   if (store.get(isOnboardedAtom)) {

@@ -21,6 +21,9 @@ export const isTestDeviceAtom = createStoredAtom('isTestDevice', false);
 
 export const isDutyDeviceAtom = createStoredAtom('isDutyDevice', false);
 
+/** The settings that the server has or is being sent, or null before its first response. */
+export const serverSettingsAtom = atom(null);
+
 export const deviceSyncStatusAtom = atom('pending');
 
 export const isForegroundAtom = atom(true);

@@ -82,7 +82,7 @@ function toLookupError(error) {
 }
 
 /** Resolves with `{id, token}`. It registers if the phone has no token, or only `rejectedToken`. */
-async function getCredentials(store, rejectedToken) {
+export async function getCredentials(store, rejectedToken) {
   const credentials = store.get(credentialsAtom);
   if (credentials && credentials.token !== rejectedToken) {
     return credentials;

@@ -59,6 +59,11 @@ async function downloadTiles(store, manifest) {
   }
 }
 
+function hasStoredTiles(store, campusId, version) {
+  const storedTiles = store.get(storedTilesAtom);
+  return storedTiles?.campusId === campusId && storedTiles.version === version;
+}
+
 /** Stores the chosen campus's tiles for offline use, unless their current version is stored. */
 export const syncTiles = createSyncAction(async (store) => {
   const campusId = store.get(campusIdAtom);
@@ -67,8 +72,7 @@ export const syncTiles = createSyncAction(async (store) => {
   }
   const { signal } = store.get(abortScopeAtom);
   const manifest = await fetchTileManifest(getApi(store), campusId);
-  const storedTiles = store.get(storedTilesAtom);
-  if (storedTiles?.campusId === campusId && storedTiles.version === manifest.version) {
+  if (hasStoredTiles(store, campusId, manifest.version)) {
     return;
   }
   await downloadTiles(store, manifest);
@@ -82,4 +86,33 @@ export function receiveDirectoryChange(store, { resource }) {
   if (resource === 'mappoints' || resource === 'campuses') {
     syncTiles(store);
   }
+}
+
+/** Fetches each resource, and the tiles, unless a sync response shows the stored copy to be current. */
+export function revalidateDirectory(store, { directoryHashes, tileVersion }) {
+  for (const [name, { cacheAtom, statusAtom }] of Object.entries(DIRECTORY_RESOURCES)) {
+    // A compressing proxy adds a prefix or a suffix to the ETag.
+    if (store.get(cacheAtom).etag?.includes(directoryHashes[name])) {
+      store.set(statusAtom, 'succeeded');
+    } else {
+      refreshResource(store, name);
+    }
+  }
+  if (hasStoredTiles(store, store.get(campusIdAtom), tileVersion)) {
+    store.set(tileSyncStatusAtom, 'succeeded');
+  } else {
+    syncTiles(store);
+  }
+}
+
+/** After a failed sync request, only a resource without a stored copy is worth its own request. */
+export function handleRevalidationFailure(store) {
+  for (const [name, { cacheAtom, statusAtom }] of Object.entries(DIRECTORY_RESOURCES)) {
+    if (store.get(cacheAtom).etag) {
+      store.set(statusAtom, 'failed');
+    } else {
+      refreshResource(store, name);
+    }
+  }
+  store.set(tileSyncStatusAtom, 'failed');
 }

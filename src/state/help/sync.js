@@ -53,7 +53,6 @@ import { socketStatusAtom } from '../connection/atoms.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { getDeviceApi } from '../device/credentials.js';
 import { flushOutbox } from '../outbox/actions.js';
-import { isOnboardedAtom } from '../profile/selectors.js';
 import { uploadPoints } from '../tracking/actions.js';
 import { openScreen } from '../ui/actions.js';
 import { requestedRouteAtom } from '../ui/atoms.js';
@@ -248,7 +247,7 @@ async function hasUnreadReply(store, { conversationId }) {
  * Recovers an open request that the phone sent but could not store, or a cancelled one to which a
  * dispatcher wrote while the app was closed.
  */
-const restoreUnfinishedRequest = createSyncAction((store) =>
+export const restoreUnfinishedRequest = createSyncAction((store) =>
   restoreRequest(
     store,
     (record) => isHelpRequestOpen(record) || (!record.closedAt && hasUnreadReply(store, record))
@@ -282,9 +281,6 @@ export function resumeHelpRequest(store) {
   // A tapped notification that launched the app has already set `requestedRouteAtom`.
   if (store.get(hasSilentRequestAtom) && !store.get(requestedRouteAtom)) {
     openScreen(store, 'HelpRequest');
-  }
-  if (store.get(isOnboardedAtom)) {
-    restoreUnfinishedRequest(store);
   }
 }
 

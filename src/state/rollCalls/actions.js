@@ -2,12 +2,11 @@ import { DAY_MS, getElapsedMs } from '@quadlight/common/time.js';
 
 import { expiryCheckCountAtom, rollCallsAtom } from './atoms.js';
 import { activeIncidentsAtom, checkInEntriesAtom } from './selectors.js';
-import { fetchRollCalls, putCheckIn } from '../../api/rollCalls.js';
+import { putCheckIn } from '../../api/rollCalls.js';
 import { linkConversation } from '../chat/actions.js';
 import { CHAT_KEY } from '../chat/atoms.js';
 import { createScopedAtom, scheduleAction } from '../core/abortScope.js';
 import { saveStoredValue } from '../core/storage.js';
-import { createSyncAction } from '../core/syncAction.js';
 import { getDeviceApi } from '../device/credentials.js';
 import { addToOutbox, discardOutboxEntry, flushOutbox } from '../outbox/actions.js';
 import { openScreen } from '../ui/actions.js';
@@ -32,19 +31,12 @@ export function receiveRollCall(store, { alertId, askedAt }) {
   }
 }
 
-/** Makes a request only during an incident for which the member has given no answer. */
-export const refreshRollCalls = createSyncAction(async (store) => {
-  const unansweredIds = store
-    .get(activeIncidentsAtom)
-    .map((thread) => thread.id)
-    .filter((alertId) => !getRollCall(store, alertId).answer);
-  if (unansweredIds.length > 0) {
-    const rollCalls = await fetchRollCalls(getDeviceApi(store));
-    rollCalls
-      .filter((rollCall) => unansweredIds.includes(rollCall.alertId))
-      .forEach((rollCall) => receiveRollCall(store, rollCall));
-  }
-});
+/** A sync response also lists the roll calls that were not for this phone, because it had answered. */
+export function receiveRollCalls(store, rollCalls) {
+  rollCalls
+    .filter(({ alertId }) => !getRollCall(store, alertId).answer)
+    .forEach((rollCall) => receiveRollCall(store, rollCall));
+}
 
 export function dismissRollCall(store, alertId) {
   updateRollCall(store, alertId, { dismissedAskedAt: getRollCall(store, alertId).askedAt });

@@ -1,6 +1,7 @@
+import { SYNCED_TIP_COUNT } from '@quadlight/common/limits.js';
+
 import {
   anonymousTipsAtom,
-  areTipsRestoredAtom,
   EMPTY_TIP_DRAFT,
   sentTipsAtom,
   tipDraftAtom,
@@ -21,24 +22,28 @@ import { showToast } from '../ui/actions.js';
 
 const PHOTO_REFUSAL_CODES = ['too_large', 'unsupported_media_type', 'photo_missing'];
 
-export const refreshTips = createSyncAction(async (store) => {
-  const tips = await fetchTips(getDeviceApi(store));
-  await Promise.all([
-    saveStoredValue(store, sentTipsAtom, tips),
-    saveStoredValue(store, areTipsRestoredAtom, true),
-  ]);
-  // Staff can start a chat from a tip, on a phone that has never opened Chat.
+/** Staff can start a chat from a tip, on a phone that has never opened Chat. */
+function resumeChatOfTips(store, tips) {
   if (tips.some((tip) => tip.hasChat) && !getConversation(store, CHAT_KEY)) {
     resumeChat(store);
   }
+}
+
+export const refreshTips = createSyncAction(async (store) => {
+  const tips = await fetchTips(getDeviceApi(store));
+  await saveStoredValue(store, sentTipsAtom, tips);
+  resumeChatOfTips(store, tips);
 });
 
-/**
- * Skips the request on a phone with no sent tip, because all phones reconnect at the same time. A
- * new installation asks once: an iPhone keeps its credentials through a reinstall.
- */
-export function refreshTipsIfAny(store) {
-  if (store.get(sentTipsAtom).length > 0 || !store.get(areTipsRestoredAtom)) {
+function summarizeTips(tips) {
+  return String(tips.slice(0, SYNCED_TIP_COUNT).map(({ status, hasChat }) => [status, hasChat]));
+}
+
+/** `tipSummaries` is from a sync response. */
+export function revalidateTips(store, tipSummaries) {
+  if (summarizeTips(tipSummaries) === summarizeTips(store.get(sentTipsAtom))) {
+    resumeChatOfTips(store, tipSummaries);
+  } else {
     refreshTips(store);
   }
 }

@@ -26,8 +26,6 @@ export const pendingAttachmentAtom = atom(null);
 /** The device's tips as the server lists them, newest first. */
 export const sentTipsAtom = createStoredAtom('sentTips', [], { isLarge: true });
 
-export const areTipsRestoredAtom = createStoredAtom('areTipsRestored', false);
-
 /** All that is kept of each anonymous tip, newest first: `{refCode, isPhotoOmitted}`. */
 export const anonymousTipsAtom = createStoredAtom('anonymousTips', []);
 

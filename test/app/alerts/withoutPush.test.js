@@ -10,11 +10,13 @@ function removePushSupport({ pushGateway }) {
 }
 
 function simulateServerWithoutRelay({ httpClient }) {
-  httpClient.interceptors.response.use((response) =>
-    response.config.url === '/device'
-      ? { ...response, data: { ...response.data, isPushConfigured: false } }
-      : response
-  );
+  httpClient.interceptors.response.use((response) => {
+    const device = response.data.device ?? response.data;
+    if (device.isPushConfigured) {
+      device.isPushConfigured = false;
+    }
+    return response;
+  });
 }
 
 test('a phone with push shows no notice', async () => {

@@ -33,11 +33,15 @@ export const server = {
   listTablesContaining: createCommand('listTablesContaining'),
   listPushes: createCommand('listPushes'),
   listMails: createCommand('listMails'),
-  /** Replaces the demo district with the dump of a release. */
-  async restoreRelease(releaseVersion) {
+  /** Takes the database down, after `restart({hasDatabaseProxy: true})`. */
+  cutDatabase: createCommand('cutDatabase'),
+  /** Replaces the server with a new one that has the `options` of startTestServer. */
+  async restart(options) {
     await callCommand('stopServer');
-    Object.assign(server, await callCommand('startServer', { releaseVersion }));
+    Object.assign(server, await callCommand('startServer', options));
   },
+  /** Replaces the demo district with the dump of a release. */
+  restoreRelease: (releaseVersion) => server.restart({ releaseVersion }),
 };
 
 beforeEach(async () => {

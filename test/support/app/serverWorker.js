@@ -4,8 +4,8 @@ import { readFile } from 'node:fs/promises';
 import { queryRows } from '../../../server/src/infrastructure/database/rows.js';
 import { serveCommands } from '../commands.js';
 import { listTablesContaining } from '../database.js';
-import { postAlert, postAlertPhoto, postFollowUp } from '../records.js';
 import { enrollDutyDevice } from '../paging.js';
+import { postAlert, postAlertPhoto, postFollowUp } from '../records.js';
 import { startTestServer } from '../server.js';
 import { startTcpProxy } from '../tcpProxy.js';
 
@@ -39,6 +39,7 @@ const COMMANDS = {
   },
   setReachable: (isReachable) =>
     isReachable ? proxy.restoreConnections() : proxy.cutConnections(),
+  cutDatabase: () => server.databaseProxy.cutConnections(),
   advanceClock: (durationMs) => server.advanceClock(durationMs),
   requestAsStaff: (...parameters) => readSuccessBody(server.admin.sendRequest(...parameters)),
   sendAlert: (fields) => readSuccessBody(postAlert(server.dispatcher, fields)),

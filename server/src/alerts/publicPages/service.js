@@ -8,7 +8,7 @@ import {
 import { listCampusesWithFormerIds, listPublicThreadIds } from './queries.js';
 import { listContacts } from '../../directory/contacts/queries.js';
 import { findDistrict } from '../../directory/district/queries.js';
-import { listGuides } from '../../directory/guides/queries.js';
+import { listPublishedGuides } from '../../directory/guides/queries.js';
 import { createUnavailableError, requireRecord } from '../../infrastructure/errors.js';
 import { listThreadAlerts } from '../queries.js';
 import { requireThread } from '../service.js';
@@ -25,7 +25,7 @@ async function createSnapshot({ pool, clock }) {
     district: await findDistrict(pool),
     campuses: await listCampusesWithFormerIds(pool),
     contacts: await listContacts(pool, []),
-    guides: (await listGuides(pool)).filter((guide) => guide.isPublished),
+    guides: await listPublishedGuides(pool),
   };
 }
 

@@ -3,23 +3,17 @@ import { campusIdSchema } from '@quadlight/common/schemas/fields.js';
 import * as z from 'zod';
 
 import { removeCampus } from './deletion/service.js';
-import { listCampuses, listCampusesWithDeviceCounts, listCampusNames } from './queries.js';
-import { changeCampus, createCampus } from './service.js';
-import { pickFields } from '../../infrastructure/database/rows.js';
+import { listCampusesWithDeviceCounts, listCampusNames } from './queries.js';
+import { changeCampus, createCampus, listPublicCampuses } from './service.js';
 import { PUBLIC, STAFF } from '../../infrastructure/http/access.js';
 import { parseChanges, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
-
-const PUBLIC_FIELDS = ['id', 'name', 'lat', 'lng', 'zoom', 'escortHours'];
 
 const removalSchema = z.object({ moveTo: campusIdSchema.optional() });
 
 export function registerCampusRoutes(app, context) {
   app.get('/campuses', PUBLIC, (request, reply) =>
-    sendCachedList(context, reply, 'campuses', async () => {
-      const campuses = await listCampuses(context.pool);
-      return campuses.map((campus) => pickFields(campus, PUBLIC_FIELDS));
-    })
+    sendCachedList(context, reply, 'campuses', () => listPublicCampuses(context.pool))
   );
 
   app.get('/staff/campuses', () => listCampusesWithDeviceCounts(context.pool));

@@ -14,6 +14,7 @@ import {
 } from './queries.js';
 import { invalidateResource, publishDirectoryChange } from '../../infrastructure/cache.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
+import { pickFields } from '../../infrastructure/database/rows.js';
 import {
   ApiError,
   createUnknownCampusError,
@@ -22,6 +23,12 @@ import {
 } from '../../infrastructure/errors.js';
 import { auditRecordChange } from '../../records/audit/service.js';
 import { createPoliceContact, getPolicePhone } from '../contacts/service.js';
+
+const PUBLIC_FIELDS = ['id', 'name', 'lat', 'lng', 'zoom', 'escortHours'];
+
+export async function listPublicCampuses(database) {
+  return (await listCampuses(database)).map((campus) => pickFields(campus, PUBLIC_FIELDS));
+}
 
 /** Resolves to every campus, with its private fields. Do not call it inside a transaction. */
 export function loadCampuses({ pool, cache }) {

@@ -1,37 +1,18 @@
-import { isOfficeOpen } from '@quadlight/common/officeHours.js';
 import { districtSchema } from '@quadlight/common/schemas/directory.js';
 
 import { findDistrict, findSetupProgress } from './queries.js';
-import { loadDistrict, saveDistrict, sendTestMail } from './service.js';
-import { pickFields } from '../../infrastructure/database/rows.js';
+import { loadDistrict, saveDistrict, sendTestMail, toPublicDistrict } from './service.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
 import { parseChanges } from '../../infrastructure/http/requests.js';
 import { sendPossiblyStale, serializeWithEtag } from '../../infrastructure/http/responses.js';
 import { loadWithStaleFallback } from '../../infrastructure/staleFallback.js';
 
-const PUBLIC_FIELDS = [
-  'name',
-  'timeZone',
-  'officeHours',
-  'closedDates',
-  'publicEmergencyNumber',
-  'tipRetentionMonths',
-  'chatRetentionMonths',
-  'helpRequestRetentionMonths',
-  'appStoreUrl',
-  'playStoreUrl',
-];
-
 export function registerDistrictRoutes(app, context) {
-  const { pool, clock, config } = context;
+  const { pool } = context;
 
   app.get('/district', PUBLIC, async (request, reply) => {
     const { value: district, staleSince } = await loadWithStaleFallback(context, loadDistrict);
-    const publicDistrict = {
-      ...pickFields(district, PUBLIC_FIELDS),
-      isOfficeOpen: isOfficeOpen(district, clock.getCurrentTime()),
-      publicUrl: config.publicUrl,
-    };
+    const publicDistrict = toPublicDistrict(context, district);
     return sendPossiblyStale(reply, { value: serializeWithEtag(publicDistrict), staleSince });
   });
 

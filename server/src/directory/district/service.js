@@ -1,11 +1,34 @@
+import { isOfficeOpen } from '@quadlight/common/officeHours.js';
 import { randomUUID } from 'node:crypto';
 
 import { findDistrict, lockDistrict, updateDistrict } from './queries.js';
 import { sendMailNow } from '../../channels/mail/service.js';
 import { publishDirectoryChange } from '../../infrastructure/cache.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
+import { pickFields } from '../../infrastructure/database/rows.js';
 import { ApiError, requireExpectedValues } from '../../infrastructure/errors.js';
 import { auditRecordChange, recordAuditEntry } from '../../records/audit/service.js';
+
+const PUBLIC_FIELDS = [
+  'name',
+  'timeZone',
+  'officeHours',
+  'closedDates',
+  'publicEmergencyNumber',
+  'tipRetentionMonths',
+  'chatRetentionMonths',
+  'helpRequestRetentionMonths',
+  'appStoreUrl',
+  'playStoreUrl',
+];
+
+export function toPublicDistrict({ clock, config }, district) {
+  return {
+    ...pickFields(district, PUBLIC_FIELDS),
+    isOfficeOpen: isOfficeOpen(district, clock.getCurrentTime()),
+    publicUrl: config.publicUrl,
+  };
+}
 
 /** Resolves to the cached district. Do not call it inside a transaction. */
 export function loadDistrict({ pool, cache }) {

@@ -1,6 +1,6 @@
 import { guideSchema } from '@quadlight/common/schemas/directory.js';
 
-import { listGuides } from './queries.js';
+import { listGuides, listPublishedGuides } from './queries.js';
 import { PUBLIC } from '../../infrastructure/http/access.js';
 import { addIdField, parseChanges, parsePathId } from '../../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../../infrastructure/http/responses.js';
@@ -12,10 +12,7 @@ const newGuideSchema = addIdField(guideSchema);
 
 export function registerGuideRoutes(app, context) {
   app.get('/guides', PUBLIC, (request, reply) =>
-    sendCachedList(context, reply, 'guides', async () => {
-      const guides = await listGuides(context.pool);
-      return guides.filter((guide) => guide.isPublished);
-    })
+    sendCachedList(context, reply, 'guides', () => listPublishedGuides(context.pool))
   );
 
   app.get('/staff/guides', () => listGuides(context.pool));

@@ -11,8 +11,12 @@ export function sendCreation(reply, { record, isCreated }) {
   return reply.code(isCreated ? 201 : 200).send(record);
 }
 
+export function hashBody(body) {
+  return hash('sha1', body, 'base64url');
+}
+
 export function addEtag({ body, type }) {
-  return { body, type, etag: `"${hash('sha1', body, 'base64url')}"` };
+  return { body, type, etag: `"${hashBody(body)}"` };
 }
 
 export function serializeWithEtag(value) {

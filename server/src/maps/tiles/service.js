@@ -37,7 +37,7 @@ async function createSnapshot(pool) {
  * Resolves to the current `{version, jsonLines}`. The version depends only on what tiles show, so
  * moving an AED neither empties the tile cache nor makes phones download tiles again.
  */
-function loadSnapshot({ pool, cache }) {
+export function loadSnapshot({ pool, cache }) {
   return cache.loadValue('mappoints', 'tile snapshot', () => createSnapshot(pool));
 }
 
