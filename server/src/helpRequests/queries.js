@@ -131,15 +131,21 @@ export function insertTimelineEvent(database, event) {
   return insertRow(database, 'help_request_events', event);
 }
 
-/** Deletes the member's edits after the first `keptCount`. */
-export function deleteLaterEdits(database, helpRequestId, keptCount) {
+/**
+ * Reduces the events of `type` to the oldest and the newest `maxCount / 2`. The newest include every
+ * submission whose id the phone may still send.
+ */
+export function deleteMiddleEvents(database, helpRequestId, type, maxCount) {
   return queryRows(
     database,
     `DELETE FROM help_request_events WHERE id IN (
-       SELECT id FROM help_request_events WHERE help_request_id = $1 AND type = 'updated'
-       ORDER BY sequence_number OFFSET $2
+       SELECT id FROM (
+         SELECT id, sequence_number FROM help_request_events
+         WHERE help_request_id = $1 AND type = $2 ORDER BY sequence_number OFFSET $3
+       ) AS later_events
+       ORDER BY sequence_number DESC OFFSET $3
      )`,
-    [helpRequestId, keptCount]
+    [helpRequestId, type, maxCount / 2]
   );
 }
 

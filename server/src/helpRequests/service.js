@@ -11,7 +11,7 @@ import {
   isMutedAt,
   URGENT_ANSWER_FIELDS,
 } from '@quadlight/common/helpRequests.js';
-import { TIMELINE_MAX_EDIT_COUNT } from '@quadlight/common/limits.js';
+import { TIMELINE_MAX_REPEAT_COUNT } from '@quadlight/common/limits.js';
 import { getLocalCampusId, getProximity } from '@quadlight/common/proximity.js';
 import {
   escortSchema,
@@ -24,7 +24,7 @@ import { max as getLatestTime } from 'date-fns/max';
 
 import { requireEscortHours } from './escortHours.js';
 import {
-  deleteLaterEdits,
+  deleteMiddleEvents,
   incrementRevision,
   insertHelpRequest,
   insertTimelineEvent,
@@ -53,12 +53,16 @@ const EMPTY_DETAILS = {
   pickupPlace: null,
   destinationPlace: null,
 };
+// A phone can add any number of these to one request.
+const REPEATABLE_EVENT_TYPES = ['repeated', 'updated', 'extended', 'cancelled', 'timerEnded'];
 
 /** Stores `changes` and the optional timeline `event`, and publishes the request. */
 export async function saveHelpRequest(client, id, { changes, event }) {
   const [helpRequest] = await Promise.all([
     updateHelpRequest(client, id, changes),
     event && insertTimelineEvent(client, { ...event, helpRequestId: id }),
+    REPEATABLE_EVENT_TYPES.includes(event?.type) &&
+      deleteMiddleEvents(client, id, event.type, TIMELINE_MAX_REPEAT_COUNT),
     publishHelpRequest(client, id),
   ]);
   return helpRequest;
@@ -229,10 +233,6 @@ export function saveHelpDetails({ pool, clock }, device, id, details) {
     const fields = Object.keys(details).filter((field) => details[field] !== helpRequest[field]);
     if (fields.length === 0) {
       return helpRequest;
-    }
-    // Each edit is a revision, so a request with fewer revisions needs no query.
-    if (helpRequest.revision >= TIMELINE_MAX_EDIT_COUNT) {
-      await deleteLaterEdits(client, helpRequest.id, TIMELINE_MAX_EDIT_COUNT - 1);
     }
     const changes = pickFields(details, fields);
     const isUrgent = URGENT_ANSWER_FIELDS.some((field) => changes[field]);

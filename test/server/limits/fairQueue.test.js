@@ -33,6 +33,14 @@ test('only the client whose queue is full is refused', async () => {
   );
 });
 
+test("the backlogs of several clients leave room for another client's task", async () => {
+  const { runTasks, startedNames } = createRecordingQueue({ maxSize: 6 });
+
+  await runTasks('a', 'a', 'a', 'b', 'b', 'b', 'c');
+
+  assert.ok(startedNames.includes('c'));
+});
+
 test('a priority task runs next, although the whole queue is full', async () => {
   const { runTasks, runPriorityTask, startedNames } = createRecordingQueue({ maxSize: 3 });
 

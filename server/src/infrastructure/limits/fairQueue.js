@@ -5,7 +5,8 @@ import { createBusyError } from '../errors.js';
 /**
  * Creates a queue in which clients take turns: it runs `concurrency` tasks at once, and
  * `clientConcurrency` of one client. A client's task is a 429 while that client has `maxClientSize`
- * unfinished tasks, or all clients together have `maxSize`.
+ * unfinished tasks, or all clients together have `maxSize`. Half of `maxSize` is reserved for
+ * clients with no unfinished task, so that a few clients' backlogs cannot get every other refused.
  */
 export function createFairQueue({
   concurrency = Infinity,
@@ -18,7 +19,8 @@ export function createFairQueue({
   let size = 0;
 
   function isFull(clientKey) {
-    return size >= maxSize || clientsByKey.get(clientKey)?.size >= maxClientSize;
+    const client = clientsByKey.get(clientKey);
+    return client ? client.size >= maxClientSize || size >= maxSize / 2 : size >= maxSize;
   }
 
   async function runTask(clientKey, task) {
