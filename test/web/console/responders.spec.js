@@ -89,6 +89,20 @@ test('a queue row shows the newest message', async ({ page, server, openConsole 
   await expect(getQueueRows(page)).toContainText('Man with a rifle, library 2nd floor');
 });
 
+test("a page's link shows the newest message on a phone without scrolling", async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const { id, device, conversationId } = await createHelpRequest(server);
+  await postMemberMessage(device, conversationId, 'Man with a rifle');
+  await page.setViewportSize({ width: 375, height: 667 });
+
+  await openConsole(`/?request=${id}`);
+
+  await expect(page.getByText('“Man with a rifle”').filter({ visible: true })).toBeInViewport();
+});
+
 test('a request opens its running Friend Walk', async ({ page, server, openConsole }) => {
   const { id, device } = await createHelpRequest(server);
   await createActiveWalk(device);

@@ -32,6 +32,20 @@ test('the page follows the position and the messages', async ({ page, openLink }
   await expect(page.getByRole('log')).toContainText('We moved <b>upstairs</b>');
 });
 
+test("a small phone shows the member's newest message above the buttons", async ({
+  page,
+  openLink,
+}) => {
+  await page.setViewportSize({ width: 375, height: 550 });
+  const { conversationId, device } = await openLink();
+
+  await postMemberMessage(device, conversationId, 'Man with a rifle');
+
+  const messageBox = await page.getByText('“Man with a rifle”').boundingBox();
+  const actionsBox = await page.locator('.sheet-actions').boundingBox();
+  expect(messageBox.y + messageBox.height).toBeLessThan(actionsBox.y);
+});
+
 test('a request without a position still shows its details', async ({ page, openLink }) => {
   await openLink({ room: 'Gym lobby', accessNeeds: 'Deaf, text only' });
 

@@ -12,6 +12,10 @@
   color: var(--info);
 }
 
+.request-last-message {
+  display: none;
+}
+
 .message-content > .stack {
   padding: 16px;
   border-radius: 16px;
@@ -64,4 +68,28 @@
   border-color: var(--success);
   background: var(--successContainer);
   color: var(--success);
+}
+
+/* In a phone's browser the log is below the fold, and a running officer does not scroll. */
+@media (max-width: 719px) and (max-height: 760px) {
+  .request-last-message {
+    display: -webkit-box;
+    overflow: hidden;
+    font-weight: 600;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+  }
+
+  .map-layout .map-area {
+    min-height: 13rem;
+  }
+
+  .map-layout .sheet h1 {
+    padding: 10px 16px;
+  }
+
+  .map-layout .sheet > .stack {
+    gap: 6px;
+    padding: 8px 16px;
+  }
 }

@@ -1,5 +1,5 @@
 import { mdiClipboardTextClock, mdiVolumeOff, mdiWalk } from '@mdi/js';
-import { Button, Stack } from '@mui/material';
+import { Button, Stack, useMediaQuery } from '@mui/material';
 import { Link } from 'react-router';
 
 import { useIsMuted } from './HelpRequestChips.jsx';
@@ -18,6 +18,7 @@ import { ConfirmDialog } from '../components/dialogs/ConfirmDialog.jsx';
 import { useDialog } from '../components/dialogs/useDialog.jsx';
 import { Icon } from '../components/icons/Icon.jsx';
 import { SheetActions, SheetContent } from '../components/layout/Sheet.jsx';
+import { UserText } from '../components/text/UserText.jsx';
 import { RunningWalkDialog } from '../walks/RunningWalkDialog.jsx';
 
 // Two equal halves of a row, so that no button moves when a label changes.
@@ -95,6 +96,12 @@ function RequestActions({ helpRequest, openDialog }) {
   );
 }
 
+/** A narrow screen hides the queue row, and shows the messages far below the sheet. */
+function LastMessage({ helpRequest: { lastMessageBody } }) {
+  const isNarrow = useMediaQuery((theme) => theme.breakpoints.down('lg'));
+  return isNarrow && lastMessageBody && <UserText maxLineCount={3}>“{lastMessageBody}”</UserText>;
+}
+
 export function HelpRequestSheet({ helpRequest }) {
   const { id, closedAt, isDeviceDeleted, walkId } = helpRequest;
   const [dialog, openDialog] = useDialog();
@@ -105,6 +112,7 @@ export function HelpRequestSheet({ helpRequest }) {
       {!closedAt && <RequestActions helpRequest={helpRequest} openDialog={openDialog} />}
       <SheetContent>
         <PushFailureNotice helpRequest={helpRequest} />
+        <LastMessage helpRequest={helpRequest} />
         <HelpRequestDetails helpRequest={helpRequest} />
         {walkId && (
           <Button

@@ -8,7 +8,15 @@ import { refreshQueries } from '../api/refreshQueries.js';
 import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 
 const POSITION_FLUSH_DELAY_MS = 1000;
-const STATE_FIELDS = ['state', 'isAlarming', 'acknowledgedAt', 'closedAt', ...URGENT_ANSWER_FIELDS];
+const STATE_FIELDS = [
+  'state',
+  'isAlarming',
+  'acknowledgedAt',
+  'closedAt',
+  'responderCount',
+  'responseStatus',
+  ...URGENT_ANSWER_FIELDS,
+];
 
 const SUMMARY_FIELDS = ['revision', 'state', 'isAlarming'];
 const FRAME_GRACE_PERIOD_MS = 1000;

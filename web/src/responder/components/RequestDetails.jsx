@@ -58,6 +58,7 @@ export function RequestDetails({ request, isOffline, ageMs, isStale }) {
   const { activity, placeName } = request.timer ?? {};
   const answers = Object.keys(text.answers).filter((field) => request[field]);
   const phrases = [...answers.map((field) => text.answers[field]), text.kinds[request.kind]];
+  const lastMessage = request.messages.filter(({ sender }) => sender === 'user').pop();
   return (
     <>
       {isOffline && <Notice icon={mdiWifiOff} {...text.offline} />}
@@ -66,6 +67,7 @@ export function RequestDetails({ request, isOffline, ageMs, isStale }) {
       <p className="request-answers" data-urgent={isUrgentRequest(request)}>
         {phrases.join(' · ')}
       </p>
+      {lastMessage && <p className="request-last-message">“{lastMessage.body}”</p>}
       <Fact label={text.pickupPlace} value={request.pickupPlace} />
       <Fact label={text.destinationPlace} value={request.destinationPlace} />
       {request.positionAt && <PositionQuality request={request} ageMs={ageMs} isStale={isStale} />}
