@@ -14,6 +14,12 @@ export async function fetchLatestHelpRequest(api) {
   return records[0] ?? null;
 }
 
+/** Resolves with null unless `helpRequestId` is among the device's recent requests. */
+export async function fetchHelpRequest(api, helpRequestId) {
+  const records = await requestJson(api, { url: '/device/help-requests' });
+  return records.find(({ id }) => id === helpRequestId) ?? null;
+}
+
 export function patchHelpRequest(api, helpRequestId, data) {
   return requestJson(api, { method: 'PATCH', url: getHelpRequestUrl(helpRequestId), data });
 }

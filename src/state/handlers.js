@@ -1,10 +1,10 @@
 // The tables that map a string, from the server or from storage, to the code that handles it.
 import {
+  fetchMissingAlert,
   receiveAlert,
   receiveAlertCopy,
   receiveOtherCampusAlert,
   receivePhotoWithdrawal,
-  refreshAlerts,
   storeAlertCopy,
 } from './alerts/actions.js';
 import { alertSyncStatusAtom, isNextRefreshSilentAtom } from './alerts/atoms.js';
@@ -23,11 +23,11 @@ import { handledTapIdsAtom } from './device/atoms.js';
 import { receiveDirectoryChange } from './directory/actions.js';
 import { getHelpPointsUrl } from './help/actions.js';
 import {
+  handleHelpTrackEnd,
   isCancellationReady,
   isHelpMessageReady,
   openLatestHelpRequest,
   receiveHelpRecord,
-  refreshHelpRequest,
   restoreRequestOfMessage,
   retryQueuedSubmission,
   sendHelpCancellation,
@@ -85,7 +85,7 @@ const FRAME_HANDLERS = {
 /** `(store, value)` by a key in the data of a push that has arrived. */
 const PUSH_HANDLERS = {
   alertCopy: receiveAlertCopy,
-  alertId: refreshAlerts,
+  alertId: fetchMissingAlert,
   conversationId: resumeChat,
   helpRequestId: syncConversations,
   walkId: refreshOpenWalk,
@@ -175,7 +175,7 @@ export const TRACK_TYPES = {
     // While Android is locked only the location task runs, so it also retries the submission.
     onPoints: retryQueuedSubmission,
     onSent: (store, track, record) => receiveHelpRecord(store, record),
-    onEnded: refreshHelpRequest,
+    onEnded: handleHelpTrackEnd,
   },
   helpCountdown: { getUrl: () => null },
   safetyTimer: {

@@ -3,6 +3,7 @@ import { applyTranslation } from '@quadlight/common/text.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
+import { unconfirmedAlertIdsAtom } from '../../state/alerts/atoms.js';
 import { campusesAtom } from '../../state/directory/selectors.js';
 import { campusIdAtom, languageAtom } from '../../state/profile/selectors.js';
 
@@ -17,11 +18,12 @@ const APPEARANCES = {
   info: { icon: 'information', tone: 'info' },
 };
 
-function formatLabel({ mode, kind, severity }, t) {
+function formatLabel({ mode, kind, severity }, isUnconfirmed, t) {
   const parts = [
     mode !== 'live' && t(`alerts.modes.${mode}`),
     !isClosingKind(kind) && t(`alerts.severities.${severity}`),
     kind !== 'alert' && t(`alerts.kinds.${kind}`),
+    isUnconfirmed && t('alerts.unconfirmed.label'),
   ];
   return parts.filter(Boolean).join(' · ');
 }
@@ -33,6 +35,7 @@ function formatLabel({ mode, kind, severity }, t) {
 export function useAlertPresentation(alert) {
   const { t } = useTranslation();
   const { title, body } = applyTranslation(alert, useAtomValue(languageAtom));
+  const isUnconfirmed = useAtomValue(unconfirmedAlertIdsAtom).includes(alert.id);
   const isForChosenCampus = alert.campusIds.includes(useAtomValue(campusIdAtom));
   // A copy from a push also has empty `campusIds` if the ids exceeded the payload limit.
   const isForAllCampuses = alert.campusIds.length === 0 && !alert.isCopy;
@@ -45,7 +48,8 @@ export function useAlertPresentation(alert) {
     ...(APPEARANCES[alert.kind] ?? APPEARANCES[alert.mode] ?? APPEARANCES[alert.severity]),
     title,
     body,
-    label: formatLabel(alert, t),
+    label: formatLabel(alert, isUnconfirmed, t),
+    isUnconfirmed,
     campusNames: isForAllCampuses ? t('alerts.allCampuses') : campusNames,
     otherCampusNames: isForChosenCampus ? '' : campusNames,
   };

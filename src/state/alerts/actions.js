@@ -313,3 +313,10 @@ export function refreshAlertsSilently(store) {
   store.set(isNextRefreshSilentAtom, true);
   return refreshAlerts(store);
 }
+
+/** An open app gets each alert by socket before its push, and then needs no request. */
+export function fetchMissingAlert(store, alertId) {
+  if (!store.get(alertsAtom).some((alert) => alert.id === alertId)) {
+    refreshAlerts(store);
+  }
+}

@@ -2,11 +2,12 @@
 import { getHigherHelpKind } from '@quadlight/common/helpRequestKinds.js';
 import { ACKNOWLEDGEMENT_TIMEOUT_MS, isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
 import { getClockOffsetMs, getServerTimeAgeMs } from '@quadlight/common/serverClock.js';
-import { addDuration, getElapsedMs, HOUR_MS, SECOND_MS } from '@quadlight/common/time.js';
+import { addDuration, DAY_MS, getElapsedMs, HOUR_MS, SECOND_MS } from '@quadlight/common/time.js';
 
 export const ANSWER_FIELDS = ['isHiding', 'isHurt', 'isFollowed'];
 export const DELIVERY_TIMEOUT_MS = 5 * SECOND_MS;
 export const ENDED_REQUEST_MAX_AGE_MS = HOUR_MS;
+export const LOST_REQUEST_MAX_AGE_MS = DAY_MS;
 
 const EMPTY_DETAILS = { isHiding: false, isHurt: false, isFollowed: false, room: '' };
 const STATE_RANKS = { open: 0, acknowledged: 1, cancelled: 2, resolved: 2 };
@@ -103,6 +104,19 @@ export function isRecordOutdated(record, knownRecord) {
     record.responseRevision - knownRecord.responseRevision ||
     getElapsedMs(knownRecord.serverTime, record.serverTime);
   return order < 0;
+}
+
+/**
+ * Tells whether the server has lost `request`, or changes to it while it is active. `record` may be
+ * null, and must have been requested after `request.record` arrived.
+ */
+export function isRequestLost(request, record) {
+  if (!record) {
+    return true;
+  }
+  // `serverTime` is left out of the comparison, because two processes' clocks can differ.
+  const { serverTime } = request.record;
+  return isRequestActive(request) && isRecordOutdated({ ...record, serverTime }, request.record);
 }
 
 function getChangeStatus(record, now) {

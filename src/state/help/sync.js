@@ -1,6 +1,7 @@
 // Sends a help request's outbox entries, and applies the server's records to `helpRequestAtom`.
+import { HELP_KIND_TRAITS } from '@quadlight/common/helpRequestKinds.js';
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
-import { SECOND_MS } from '@quadlight/common/time.js';
+import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
 
 import {
   cancelHelpRequest,
@@ -24,6 +25,8 @@ import {
   isNewTimerRequest,
   isRecordOutdated,
   isRequestActive,
+  isRequestLost,
+  LOST_REQUEST_MAX_AGE_MS,
   pickDetails,
 } from './rules.js';
 import {
@@ -38,6 +41,7 @@ import {
 import { fetchMessages } from '../../api/conversations.js';
 import { ApiError } from '../../api/errors.js';
 import {
+  fetchHelpRequest,
   fetchLatestHelpRequest,
   patchHelpRequest,
   postHelpAction,
@@ -208,11 +212,23 @@ export async function fetchTimerRequest(store) {
   }
 }
 
-/** For a request that the server lacks, as after a restore. An active one gets status 'failed'. */
-function handleMissingRecord(store) {
-  return isRequestActive(store.get(helpRequestAtom))
-    ? updateHelpRequest(store, { record: null })
-    : dismissHelpRequest(store);
+/**
+ * Asks again for an active request that the server has lost, as in a restore from a backup. After
+ * LOST_REQUEST_MAX_AGE_MS without contact it gets the status 'failed' instead, and the member decides.
+ */
+async function handleMissingRecord(store) {
+  const request = store.get(helpRequestAtom);
+  const { kind, record } = request;
+  if (!isRequestActive(request)) {
+    await dismissHelpRequest(store);
+  } else if (record && getElapsedMs(record.receivedAt, Date.now()) < LOST_REQUEST_MAX_AGE_MS) {
+    submitHelpRequest(store, kind);
+    if (HELP_KIND_TRAITS[kind].isTracked) {
+      restartHelpTrack(store);
+    }
+  } else {
+    await updateHelpRequest(store, { record: null });
+  }
 }
 
 export const refreshHelpRequest = createSyncAction(async (store) => {
@@ -220,13 +236,25 @@ export const refreshHelpRequest = createSyncAction(async (store) => {
   if (!request?.record) {
     return;
   }
-  const record = await fetchLatestHelpRequest(getDeviceApi(store));
-  if (record) {
+  const latestRecord = await fetchLatestHelpRequest(getDeviceApi(store));
+  // After a change of the server's clock, an earlier request can be listed as the latest.
+  const record = isRequestLost(request, latestRecord)
+    ? await fetchHelpRequest(getDeviceApi(store), request.record.id)
+    : latestRecord;
+  if (!isRequestLost(request, record)) {
     await receiveHelpRecord(store, record);
-  } else if (store.get(helpRequestAtom) === request) {
+  } else if (store.get(helpRequestAtom)?.submissionId === request.submissionId) {
     await handleMissingRecord(store);
   }
 }, helpSyncStatusAtom);
+
+/** After a 404 the new track starts at once: Android cannot restart the tracker in the background. */
+export function handleHelpTrackEnd(store, track, error) {
+  const isOfCurrentRequest = store.get(helpRequestAtom)?.record && !store.get(helpTrackAtom);
+  return error.code === 'not_found' && isOfCurrentRequest
+    ? handleMissingRecord(store)
+    : refreshHelpRequest(store);
+}
 
 async function restoreRequest(store, isRestorable) {
   if (store.get(helpRequestAtom)) {

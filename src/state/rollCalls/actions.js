@@ -31,11 +31,20 @@ export function receiveRollCall(store, { alertId, askedAt }) {
   }
 }
 
-/** A sync response also lists the roll calls that were not for this phone, because it had answered. */
-export function receiveRollCalls(store, rollCalls) {
+/** Applies a sync response, and sends again each answer that the server has lost in a restore. */
+export function revalidateRollCalls(store, { rollCalls, checkIns }) {
+  // A later roll call is only for those who have not answered.
   rollCalls
     .filter(({ alertId }) => !getRollCall(store, alertId).answer)
     .forEach((rollCall) => receiveRollCall(store, rollCall));
+
+  for (const { id } of store.get(activeIncidentsAtom)) {
+    const { answer, receivedAt } = getRollCall(store, id);
+    const checkIn = checkIns.find(({ alertId }) => alertId === id);
+    if (receivedAt && getElapsedMs(checkIn?.answeredAt ?? 0, receivedAt) > 0) {
+      submitCheckIn(store, id, answer);
+    }
+  }
 }
 
 export function dismissRollCall(store, alertId) {

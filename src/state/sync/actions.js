@@ -15,7 +15,7 @@ import { getCredentials, getDeviceApi } from '../device/credentials.js';
 import { handleRevalidationFailure, revalidateDirectory } from '../directory/actions.js';
 import { refreshHelpRequest, restoreUnfinishedRequest } from '../help/sync.js';
 import { isOnboardedAtom } from '../profile/selectors.js';
-import { receiveRollCalls } from '../rollCalls/actions.js';
+import { revalidateRollCalls } from '../rollCalls/actions.js';
 import { refreshTimer } from '../safetyTimer/sync.js';
 import { revalidateTips } from '../tips/actions.js';
 import { refreshOpenWalk } from '../walks/sync.js';
@@ -52,7 +52,7 @@ const sendSyncRequest = createSyncAction(async (store) => {
   const response = await fetchSyncWithFallback(store, alertSyncStart);
 
   revalidateDevice(store, response.device);
-  receiveRollCalls(store, response.rollCalls);
+  revalidateRollCalls(store, response);
   revalidateDirectory(store, response);
   revalidateConversations(store, response.chat);
   revalidateTips(store, response.tips);

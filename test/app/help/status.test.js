@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { closeSocket } from '../../../src/state/connection/actions.js';
 import { helpRequestAtom } from '../../../src/state/help/atoms.js';
+import { LOST_REQUEST_MAX_AGE_MS } from '../../../src/state/help/rules.js';
 import {
   HELP_POLL_INTERVAL_MS,
   receiveHelpRecord,
@@ -135,10 +136,12 @@ test('a connection lost after the acknowledgement is said, with the public numbe
   expect(queryTextButton()).toBeOnTheScreen();
 });
 
-test('a request that the server has lost says so, and can be sent again', async () => {
+test('a request that is found lost after a day says so, and can be sent again', async () => {
   const { services } = await renderAcknowledgedRequest();
+  services.network.setOnline(false);
   await server.queryRows('DELETE FROM help_requests');
-  services.appState.setForeground(true);
+  jest.setSystemTime(Date.now() + LOST_REQUEST_MAX_AGE_MS);
+  services.network.setOnline(true);
   await waitForStatus('failed');
 
   await pressButton('Try again');

@@ -83,6 +83,6 @@ export async function loadSyncResponse(context, device, { alertsHash }) {
     directoryHashes,
     tileVersion: tileSnapshot.version,
     device: { ...pickFields(device, DEVICE_FIELDS), isPushConfigured: pushGateway !== null },
-    ...pickFields(device, ['chat', 'tips', 'hasUnclosedHelpRequest']),
+    ...pickFields(device, ['chat', 'tips', 'checkIns', 'hasUnclosedHelpRequest']),
   };
 }

@@ -50,8 +50,9 @@ function AlertPhoto({ alert: { photoUrl, photoAltText } }) {
 
 /** The full text of one alert. `isMuted` drops the color of instructions that no longer apply. */
 export function AlertCard({ alert, isCurrent = false, isMuted }) {
+  const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
-  const { title, label, icon, tone, campusNames } = useAlertPresentation(alert);
+  const { title, label, icon, tone, campusNames, isUnconfirmed } = useAlertPresentation(alert);
   const styles = useStyles(isMuted ? 'neutral' : tone);
   const labelStyle = isMuted ? styles.mutedLabel : styles.label;
 
@@ -72,6 +73,9 @@ export function AlertCard({ alert, isCurrent = false, isMuted }) {
         </Text>
         <View style={styles.body}>
           <AlertBody alert={alert} />
+          {isUnconfirmed && !isMuted && (
+            <Notice tone="warning" icon="alert" message={t('alerts.unconfirmed.message')} />
+          )}
           {isCurrent && alert.photoUrl && <AlertPhoto key={alert.photoUrl} alert={alert} />}
         </View>
       </View>
