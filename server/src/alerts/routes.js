@@ -4,7 +4,7 @@ import { idSchema } from '@quadlight/common/schemas/fields.js';
 import * as z from 'zod';
 
 import { exportAlertsCsv } from './csvExport.js';
-import { describeAudience, recordReceipts } from './delivery/service.js';
+import { createReceiptWriter, describeAudience } from './delivery/service.js';
 import { listStaleAlerts } from './publicPages/service.js';
 import { listPublicAlerts, listTestAlerts } from './queries.js';
 import { sendAlert, sendFollowUp } from './sending.js';
@@ -87,8 +87,10 @@ export function registerAlertRoutes(app, context) {
 }
 
 export function registerAlertReceiptRoutes(app, context) {
+  const recordReceipts = createReceiptWriter(context);
+
   app.post('/device/alert-receipts', DEVICE, async ({ device, body }, reply) => {
-    await recordReceipts(context, device.id, receiptsSchema.parse(body).alertIds);
+    await recordReceipts({ ...receiptsSchema.parse(body), deviceId: device.id });
     return reply.code(204).send();
   });
 }

@@ -51,13 +51,21 @@ export function listReachedSteps(recipient, alarms, now) {
   );
 }
 
-/** `latestPage` is undefined for a recipient that was never paged. */
-export function isPageDue(reachedSteps, latestPage, now) {
+function getPageAgeMs(latestPage, now) {
   // The absolute value keeps a clock that was set back from suspending pages.
-  const elapsedMs = latestPage ? Math.abs(getElapsedMs(latestPage.queuedAt, now)) : Infinity;
-  if (elapsedMs < MIN_PAGE_INTERVAL_MS) {
+  return latestPage ? Math.abs(getElapsedMs(latestPage.queuedAt, now)) : Infinity;
+}
+
+/** `latestPage` is undefined for a recipient that was never paged. */
+export function canPageBeDue(reachedSteps, latestPage, now) {
+  return reachedSteps.length > 0 && getPageAgeMs(latestPage, now) >= MIN_PAGE_INTERVAL_MS;
+}
+
+export function isPageDue(reachedSteps, latestPage, now) {
+  if (!canPageBeDue(reachedSteps, latestPage, now)) {
     return false;
   }
+  const elapsedMs = getPageAgeMs(latestPage, now);
   const pagedKeys = new Set(latestPage?.alarmKeys);
   return reachedSteps.some(
     ({ key, isRepeating }) =>

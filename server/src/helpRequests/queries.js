@@ -53,6 +53,17 @@ export function lockHelpRequest(client, submissionId) {
   );
 }
 
+/** Like lockHelpRequest for each of `submissionIds`. Each row has its `submissionId`. */
+export function lockSubmittedRequests(client, submissionIds) {
+  return queryRows(
+    client,
+    `SELECT help_requests.*, submissions.id AS submission_id
+     FROM help_request_events AS submissions JOIN help_requests ON help_requests.id = help_request_id
+     WHERE submissions.id = ANY($1) ORDER BY help_requests.id FOR NO KEY UPDATE OF help_requests`,
+    [submissionIds]
+  );
+}
+
 /** Returns the device's open request, or else its latest one. */
 export function lockLatestHelpRequest(client, deviceId) {
   return queryRow(

@@ -14,12 +14,12 @@ import {
 } from './dispatchService.js';
 import { findHelpRequest } from './queries.js';
 import {
-  addHelpPoints,
   cancelHelpRequest,
   extendHelpTracking,
   saveHelpDetails,
   submitHelpRequest,
 } from './service.js';
+import { createPointWriter } from './trail/service.js';
 import {
   getDeviceHelpRequests,
   getHelpRequestDetail,
@@ -72,10 +72,11 @@ export function registerHelpRequestRoutes(app, context) {
 }
 
 export function registerHelpPointRoutes(app, context) {
-  app.post('/device/help-requests/:id/points', DEVICE, async (request) => {
+  const addPoints = createPointWriter(context);
+
+  app.post('/device/help-requests/:id/points', DEVICE, (request) => {
     const batch = pointBatchSchema.parse(request.body);
-    const id = parsePathId(request);
-    return toMemberView(context, await addHelpPoints(context, request.device, id, batch));
+    return addPoints({ ...batch, id: parsePathId(request), deviceId: request.device.id });
   });
 }
 

@@ -94,14 +94,20 @@ function isFromNewDevice({ deviceCreatedAt, createdAt }) {
   );
 }
 
-export async function toMemberView(context, helpRequest) {
-  return {
+export async function toMemberViews(context, helpRequests) {
+  const hasConsole = await isConsoleConnected(context, context.pool);
+  return helpRequests.map((helpRequest) => ({
     ...pickFields(helpRequest, MEMBER_FIELDS),
     hasUnseenChange: hasUnseenChange(helpRequest),
     responseStatus: getResponseStatus(helpRequest),
-    isConsoleConnected: await isConsoleConnected(context, context.pool),
+    isConsoleConnected: hasConsole,
     serverTime: context.clock.getCurrentTime(),
-  };
+  }));
+}
+
+export async function toMemberView(context, helpRequest) {
+  const [view] = await toMemberViews(context, [helpRequest]);
+  return view;
 }
 
 export async function toStaffView(context, helpRequest) {
@@ -122,7 +128,7 @@ export async function toStaffView(context, helpRequest) {
 
 export async function getDeviceHelpRequests(context, deviceId, page) {
   const helpRequests = await listDeviceHelpRequests(context.pool, deviceId, page);
-  return Promise.all(helpRequests.map((helpRequest) => toMemberView(context, helpRequest)));
+  return toMemberViews(context, helpRequests);
 }
 
 export async function getStaffHelpRequests(context, { isClosed, ...page }) {
@@ -171,9 +177,12 @@ export function publishHelpRequests(database, ids) {
   );
 }
 
-/** Like publishHelpRequest, for consoles only: the phone has the response to its upload. */
-export function publishHelpPosition(database, id) {
-  return publishEvent(database, { type: 'helpRequest:moved', id });
+/** Like publishHelpRequests, for consoles only: a phone has the response to its upload. */
+export function publishHelpPositions(database, ids) {
+  return publishEvents(
+    database,
+    ids.map((id) => ({ type: 'helpRequest:moved', id }))
+  );
 }
 
 /** However many phones report, their positions cost one query for each POSITION_BATCH_WINDOW_MS. */

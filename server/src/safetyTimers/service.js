@@ -16,7 +16,8 @@ import {
   lockTimer,
   updateTimer,
 } from './queries.js';
-import { addHelpPoints, reportTimerEnd } from '../helpRequests/service.js';
+import { reportTimerEnd } from '../helpRequests/service.js';
+import { addHelpPoints } from '../helpRequests/trail/service.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { ApiError, requireDeviceRecord } from '../infrastructure/errors.js';
 
@@ -100,7 +101,7 @@ export async function addTimerPoints(context, device, id, { points, sentAt }) {
   });
   const { state, helpRequestId } = timer;
   if (helpRequestId) {
-    await addHelpPoints(context, device, helpRequestId, { points, sentAt });
+    await addHelpPoints(context, { id: helpRequestId, deviceId: device.id, points, sentAt });
   } else if (state !== 'running') {
     throw new ApiError(410, 'tracking_ended', `Safety timer ${id} takes no positions`, { state });
   }

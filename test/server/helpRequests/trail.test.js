@@ -178,3 +178,19 @@ test('a hold keeps the trail of a closed request', async () => {
 
   assert.equal((await getDetail()).points.length, 1);
 });
+
+test('uploads that share a transaction each get their own result', async () => {
+  const [otherDevice, stranger] = [await server.registerDevice(), await server.registerDevice()];
+  const { body: otherRequest } = await postHelpRequest(otherDevice);
+  const body = { points: [createPoint(LIBRARY_FIX)] };
+
+  const [response, otherResponse, refusal] = await Promise.all([
+    postFixes([SCIENCE_FIX]),
+    otherDevice.post(`/device/help-requests/${otherRequest.id}/points`, body),
+    stranger.post(`/device/help-requests/${id}/points`, body),
+  ]);
+
+  expectFields(response.body, { id, lng: SCIENCE_FIX.lng });
+  expectFields(otherResponse.body, { id: otherRequest.id, lng: LIBRARY_FIX.lng });
+  assert.equal(refusal.status, 404);
+});

@@ -70,16 +70,17 @@ export function closePushBatch(database, id) {
 }
 
 /** Ignores an alert that did not target the device, so that receipts never overstate the reach. */
-export function insertReceipts(database, { deviceId, alertIds, minSentAt }) {
+export function insertReceipts(database, receipts, minSentAt) {
   return runQuery(
     database,
     `INSERT INTO alert_receipts (alert_id, device_id)
-     SELECT alerts.id, devices.id FROM alerts, devices
-     WHERE devices.id = $1 AND alerts.id = ANY($2) AND sent_at >= greatest(created_at, $3)
-       AND CASE WHEN mode = 'test' THEN EXISTS (SELECT FROM test_devices WHERE device_id = $1)
+     SELECT alerts.id, devices.id FROM unnest($1::uuid[], $2::uuid[]) AS receipts (alert_id, device_id)
+       JOIN alerts ON alerts.id = alert_id JOIN devices ON devices.id = device_id
+     WHERE sent_at >= greatest(created_at, $3)
+       AND CASE WHEN mode = 'test' THEN devices.id IN (SELECT device_id FROM test_devices)
          ELSE campus_ids = '{}' OR campus_ids && (extra_campus_ids || campus_id) END
-     ON CONFLICT DO NOTHING`,
-    [deviceId, alertIds, minSentAt]
+     ORDER BY alerts.id, devices.id ON CONFLICT DO NOTHING`,
+    [receipts.map(({ alertId }) => alertId), receipts.map(({ deviceId }) => deviceId), minSentAt]
   );
 }
 

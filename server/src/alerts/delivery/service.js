@@ -23,6 +23,7 @@ import {
   recordPushHealth,
 } from '../../channels/push/service.js';
 import { requireCampuses } from '../../directory/campuses/service.js';
+import { createBatchWriter } from '../../infrastructure/database/batchWriter.js';
 import { runTransaction } from '../../infrastructure/database/pool.js';
 import { RetryJobError } from '../../infrastructure/jobs/retryJobError.js';
 import { RETENTION_PERIODS_MS } from '../../records/retention/periods.js';
@@ -51,9 +52,16 @@ export async function queueAlertPushes({ jobs, pushGateway }, client, alert, { p
   await jobs.enqueueJobs(client, 'push', pushJobs);
 }
 
-export function recordReceipts({ pool, clock }, deviceId, alertIds) {
-  const minSentAt = addDuration(clock.getCurrentTime(), -RETENTION_PERIODS_MS.alertReceipts);
-  return insertReceipts(pool, { deviceId, alertIds, minSentAt });
+/** Returns `recordReceipts({deviceId, alertIds})`, whose calls at about the same time share a query. */
+export function createReceiptWriter({ pool, clock }) {
+  return createBatchWriter(async (uploads) => {
+    const receipts = uploads.flatMap(({ deviceId, alertIds }) =>
+      alertIds.map((alertId) => ({ deviceId, alertId }))
+    );
+    const minSentAt = addDuration(clock.getCurrentTime(), -RETENTION_PERIODS_MS.alertReceipts);
+    await insertReceipts(pool, receipts, minSentAt);
+    return uploads;
+  });
 }
 
 export async function getDeliveriesByAlertId(database, alerts) {

@@ -8,28 +8,32 @@ const TIMELINES = [
   { table: 'walks', eventTable: 'walk_events', foreignKey: 'walk_id' },
 ];
 
-/**
- * The alarm of a muted help request starts when the mute ends. That of a tip has neither its id nor
- * its campus, so that no page can be linked to an anonymous tip.
- */
-export function listMemberAlarms(database, now) {
-  return queryRows(
-    database,
-    `SELECT 'helpRequest' AS type, id, ARRAY[campus_id] AS campus_ids, lat, lng, accuracy_m,
-       greatest(escalation_due_at - $2 * interval '1 ms', muted_until) AS started_at
-     FROM help_requests
-     WHERE escalation_due_at IS NOT NULL AND acknowledged_at IS NULL AND closed_at IS NULL
-       AND coalesce(muted_until <= $1, true)
-     UNION ALL
-     SELECT 'walk', id, ARRAY[campus_id], NULL, NULL, NULL, flagged_at
-     FROM walks WHERE flagged_at IS NOT NULL AND acknowledged_at IS NULL
-     UNION ALL
-     SELECT 'chat', id, ARRAY[campus_id], NULL, NULL, NULL, alarmed_at
-     FROM conversations WHERE alarmed_at IS NOT NULL
-     UNION ALL
-     SELECT 'tip', NULL, '{}', NULL, NULL, NULL, alarmed_at FROM tips WHERE alarmed_at IS NOT NULL`,
-    [now, ACKNOWLEDGEMENT_TIMEOUT_MS]
-  );
+// The alarm of a muted help request starts when the mute ends. That of a tip has neither its id nor
+// its campus, so that no page can be linked to an anonymous tip.
+const SELECT_MEMBER_ALARMS = `
+  SELECT 'helpRequest' AS type, id, ARRAY[campus_id] AS campus_ids, lat, lng, accuracy_m,
+    greatest(escalation_due_at - $2 * interval '1 ms', muted_until) AS started_at
+  FROM help_requests
+  WHERE escalation_due_at IS NOT NULL AND acknowledged_at IS NULL AND closed_at IS NULL
+    AND coalesce(muted_until <= $1, true)
+  UNION ALL
+  SELECT 'walk', id, ARRAY[campus_id], NULL, NULL, NULL, flagged_at
+  FROM walks WHERE flagged_at IS NOT NULL AND acknowledged_at IS NULL
+  UNION ALL
+  SELECT 'chat', id, ARRAY[campus_id], NULL, NULL, NULL, alarmed_at
+  FROM conversations WHERE alarmed_at IS NOT NULL
+  UNION ALL
+  SELECT 'tip', NULL, '{}', NULL, NULL, NULL, alarmed_at FROM tips WHERE alarmed_at IS NOT NULL`;
+
+/** Returns the oldest `limit` alarms, or all if it is null. */
+export function listMemberAlarms(database, now, limit) {
+  const sql = `${SELECT_MEMBER_ALARMS} ORDER BY started_at LIMIT $3`;
+  return queryRows(database, sql, [now, ACKNOWLEDGEMENT_TIMEOUT_MS, limit]);
+}
+
+/** Like listLatestPages for every recipient, without `alarmKeys`, which can be thousands. */
+export function listPageTimes(database) {
+  return queryRows(database, 'SELECT recipient_id, queued_at FROM latest_pages');
 }
 
 export function listLatestPages(database, recipientIds) {

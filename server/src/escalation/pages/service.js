@@ -9,6 +9,7 @@ import {
   insertPageEvents,
   listLatestPages,
   listMemberAlarms,
+  listPageTimes,
   replaceLatestPage,
 } from './queries.js';
 import { listPendingDrafts } from '../../cap/drafts/queries.js';
@@ -20,14 +21,14 @@ import { publishFrame } from '../../infrastructure/realtime/events.js';
 import { STAFF_TOPIC } from '../../infrastructure/realtime/topics.js';
 import { loadDistrictMap } from '../../maps/points/service.js';
 import { deliverDutyPush, queueDutyPush } from '../dutyDevices/service.js';
-import { isPageDue, listReachedSteps } from '../rules.js';
+import { canPageBeDue, isPageDue, listReachedSteps } from '../rules.js';
 import { getRecipients } from '../steps/service.js';
 
 // How long Apple or Google keeps a page for a phone that is offline.
 const PUSH_LIFETIME_MS = 10 * MINUTE_MS;
 
 /** Resolves to a list of `{type, id, campusIds, lat?, lng?, accuracyM?, startedAt}`. */
-async function listAlarms(database, now) {
+async function listAlarms(database, now, { memberAlarmLimit = null } = {}) {
   const draftAlarms = (await listPendingDrafts(database, now))
     .filter(({ isAlarming }) => isAlarming)
     .map(({ id, campusIds, receivedAt }) => ({
@@ -36,7 +37,7 @@ async function listAlarms(database, now) {
       campusIds,
       startedAt: receivedAt,
     }));
-  return [...(await listMemberAlarms(database, now)), ...draftAlarms];
+  return [...(await listMemberAlarms(database, now, memberAlarmLimit)), ...draftAlarms];
 }
 
 async function queuePage(context, client, recipient, fields) {
@@ -50,14 +51,27 @@ async function queuePage(context, client, recipient, fields) {
   }
 }
 
+/** Reads only the oldest alarm, because this runs every second and a lockdown has thousands. */
+async function listCandidateRecipients(context, now) {
+  const oldestAlarms = await listAlarms(context.pool, now, { memberAlarmLimit: 1 });
+  if (oldestAlarms.length === 0) {
+    return [];
+  }
+  const pageTimes = await listPageTimes(context.pool);
+  return (await getRecipients(context)).filter((recipient) => {
+    const latestPage = pageTimes.find(({ recipientId }) => recipientId === recipient.id);
+    return canPageBeDue(listReachedSteps(recipient, oldestAlarms, now), latestPage, now);
+  });
+}
+
 export async function queueDuePages(context) {
   const { pool, clock } = context;
   const now = clock.getCurrentTime();
-  const alarms = await listAlarms(pool, now);
-  if (alarms.length === 0) {
+  const recipients = await listCandidateRecipients(context, now);
+  if (recipients.length === 0) {
     return;
   }
-  const recipients = await getRecipients(context);
+  const alarms = await listAlarms(pool, now);
   const recipientIds = recipients.map(({ id }) => id);
   await runTransaction(pool, async (client) => {
     await lockKey(client, 'pages');

@@ -1,15 +1,39 @@
 import { runQuery } from '../../infrastructure/database/pool.js';
 import { queryRows } from '../../infrastructure/database/rows.js';
 
-export function insertTrailPoints(database, helpRequestId, points) {
+/** Stores the `changes` of createTrailUpdate results, and returns the updated requests. */
+export function updatePositions(database, trailUpdates) {
+  const rows = trailUpdates.map(({ helpRequestId, changes }) => ({
+    ...changes,
+    id: helpRequestId,
+  }));
+  return queryRows(
+    database,
+    `UPDATE help_requests
+     SET lat = new.lat, lng = new.lng, accuracy_m = "accuracyM", position_at = "positionAt",
+       position_recorded_at = "positionRecordedAt", campus_id = "campusId",
+       timeline_place = "timelinePlace", place_count = "placeCount", point_count = "pointCount"
+     FROM json_to_recordset($2) AS new (
+       id uuid, lat float8, lng float8, "accuracyM" float8, "positionAt" timestamptz,
+       "positionRecordedAt" timestamptz, "campusId" text, "timelinePlace" jsonb, "placeCount" int,
+       "pointCount" int
+     )
+     WHERE help_requests.id = ANY($1) AND help_requests.id = new.id RETURNING help_requests.*`,
+    [rows.map(({ id }) => id), JSON.stringify(rows)]
+  );
+}
+
+export function insertTrailPoints(database, points) {
   return runQuery(
     database,
     `INSERT INTO help_request_points (help_request_id, recorded_at, position_at, lat, lng, accuracy_m)
-     SELECT $1, coalesce("recordedAt", "positionAt"), "positionAt", lat, lng, "accuracyM"
-     FROM json_to_recordset($2) AS point
-       ("recordedAt" timestamptz, "positionAt" timestamptz, lat float8, lng float8, "accuracyM" float8)
+     SELECT "helpRequestId", coalesce("recordedAt", "positionAt"), "positionAt", lat, lng, "accuracyM"
+     FROM json_to_recordset($1) AS point (
+       "helpRequestId" uuid, "recordedAt" timestamptz, "positionAt" timestamptz, lat float8,
+       lng float8, "accuracyM" float8
+     )
      ON CONFLICT DO NOTHING`,
-    [helpRequestId, JSON.stringify(points)]
+    [JSON.stringify(points)]
   );
 }
 

@@ -88,9 +88,9 @@ function getPositionChanges({ lat, lng, accuracyM, positionAt, recordedAt = null
 }
 
 /**
- * Returns `{changes, points, events}` for `phonePoints`, each `{lat, lng, accuracyM, recordedAt?}`.
- * `changes` are the request's new fields, and saveTrail stores the rest. `sentAt` is the time of
- * the upload on the clock of `recordedAt`.
+ * Returns `{helpRequestId, changes, points, events}` for `phonePoints`, each
+ * `{lat, lng, accuracyM, recordedAt?}`. `changes` are the request's new fields, and saveTrails stores
+ * the rest. `sentAt` is the time of the upload on the clock of `recordedAt`.
  */
 export function createTrailUpdate(helpRequest, phonePoints, { sentAt, now, districtMap }) {
   const timing = { sentAt, now };
@@ -106,13 +106,15 @@ export function createTrailUpdate(helpRequest, phonePoints, { sentAt, now, distr
     });
   const newPoints = points.filter(({ isNew }) => isNew);
   const { events, changes } = tracePlaces(helpRequest, newPoints, districtMap);
+  const storedPoint = { ...helpRequest, recordedAt: helpRequest.positionRecordedAt };
 
   return {
+    helpRequestId: helpRequest.id,
     points,
     events,
     changes: {
       ...changes,
-      ...(newPoints.length > 0 && getPositionChanges(newPoints.at(-1))),
+      ...getPositionChanges(newPoints.at(-1) ?? storedPoint),
       pointCount: helpRequest.pointCount + points.length,
     },
   };
