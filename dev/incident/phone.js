@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createClient } from './client.js';
 
-/** Returns the actions of a phone with the device `token` and a `role` from createRole. */
-export function createPhone(serverUrl, { token, campusId }, role) {
-  const sendRequest = createClient(serverUrl, { authorization: `Bearer ${token}` });
+/** Returns the actions of a phone with a `role` from createRole. `sendRequest` acts as its device. */
+export function createPhone(serverUrl, { sendRequest, campusId }, role) {
   let helpRequest = null;
 
   function postMessage(conversationId, body) {
@@ -52,5 +51,6 @@ export function createPhone(serverUrl, { token, campusId }, role) {
 
 export async function registerPhone(serverUrl, campusId, role) {
   const { token } = await createClient(serverUrl)('POST', '/device', { campusId, role: 'student' });
-  return createPhone(serverUrl, { token, campusId }, role);
+  const sendRequest = createClient(serverUrl, { authorization: `Bearer ${token}` });
+  return createPhone(serverUrl, { sendRequest, campusId }, role);
 }
