@@ -1,5 +1,5 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
-import { offsetPosition } from '@quadlight/common/geometry.js';
+import { isCoarseFix, offsetPosition } from '@quadlight/common/geometry.js';
 import { useImperativeHandle, useState } from 'react';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 
@@ -57,10 +57,12 @@ function FakePositionDot({ position, getViewPoint }) {
   return (
     <>
       <View style={[styles.accuracy, getCenteredFrame(point, 2 * (edgePoint.x - point.x))]} />
-      <Image
-        source={getMarkerImage('position')}
-        style={[styles.dot, getCenteredFrame(point, DOT_IMAGE_SIZE)]}
-      />
+      {!isCoarseFix(position) && (
+        <Image
+          source={getMarkerImage('position')}
+          style={[styles.dot, getCenteredFrame(point, DOT_IMAGE_SIZE)]}
+        />
+      )}
     </>
   );
 }

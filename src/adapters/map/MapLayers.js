@@ -1,4 +1,5 @@
 import { BRAND_COLORS } from '@quadlight/common/colors.js';
+import { isCoarseFix } from '@quadlight/common/geometry.js';
 import { createTileUrl, TILE_MAX_ZOOM, TILE_SIZE_PX } from '@quadlight/common/tiles.js';
 import { useState } from 'react';
 import { Circle, Polygon, Polyline, UrlTile } from 'react-native-maps';
@@ -89,7 +90,8 @@ export function MapLayers({
     ...marker,
     isSelected: marker.id === selectedMarkerId,
   }));
-  const dotMarkers = position ? [{ kind: 'position', lat: position.lat, lng: position.lng }] : [];
+  const hasDot = position && !isCoarseFix(position);
+  const dotMarkers = hasDot ? [{ kind: 'position', lat: position.lat, lng: position.lng }] : [];
 
   return (
     <>

@@ -14,7 +14,7 @@ const DUPLICATE_PRESS_WINDOW_MS = 500;
  * The campus tiles over the platform's own map. Positions are `{lat, lng}`.
  *
  * - `markers` are `{id, kind, lat, lng, label}`; `kind` is a map point type, 'destination' or 'pin'.
- * - `path` is drawn as a line, and `position` as the phone's dot.
+ * - `path` is drawn as a line, and `position` as a circle, with a dot unless the fix is coarse.
  * - `initialHighlight` lists outlines, each an array of positions, to fill in red. It is read once.
  * - `padding` is the space that the screen's bars and sheets cover.
  * - `tileVersion` is that of the last manifest that `tileCache` stored, or null. With `isOffline`,

@@ -10,38 +10,54 @@ import { useTranslation } from 'react-i18next';
 
 import { AlertBanner } from './AlertBanner.js';
 import { AlertMapCard } from './AlertMap.js';
+import { OutdatedAlertsNotice } from './OutdatedAlertsNotice.js';
 import { AlertCard } from './components/AlertCard.js';
 import { refreshAlerts } from '../../state/alerts/actions.js';
 import { alertSyncStatusAtom } from '../../state/alerts/atoms.js';
 import { findThread } from '../../state/alerts/rules.js';
-import { alertThreadsAtom } from '../../state/alerts/selectors.js';
+import { alertThreadsAtom, areAlertsOutdatedAtom } from '../../state/alerts/selectors.js';
 import { confirmCall, startPoliceCountdown } from '../../state/calls/actions.js';
 import { localPoliceContactAtom } from '../../state/calls/selectors.js';
-import { isDisconnectedAtom } from '../../state/connection/selectors.js';
 import { translatedGuidesAtom } from '../../state/directory/selectors.js';
+import { startHelpCountdown } from '../../state/help/actions.js';
 import { localeAtom } from '../../state/profile/selectors.js';
 import { openTipForAlert } from '../../state/tips/draft.js';
 import { formatDateTime } from '../../text/timeFormat.js';
 import { ContactRow } from '../Emergency/ContactRow.js';
 import { QuietControl } from '../Help/QuietControl.js';
-import { SendForHelpRow } from '../Help/SendForHelp.js';
 import { useNow } from '../hooks/useNow.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
-import { ConnectionNotice } from '../ui/ConnectionNotice.js';
+import { Button } from '../ui/Button.js';
 import { ListRow } from '../ui/ListRow.js';
 import { MissingContent } from '../ui/MissingContent.js';
 import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { SectionHeader } from '../ui/SectionHeader.js';
 
-function HelpActions() {
+function isActiveEmergency(thread, now) {
+  return getThreadStatus(thread, now) === 'active' && thread.current.severity === 'emergency';
+}
+
+function HelpButton() {
+  const { t } = useTranslation();
+  const store = useStore();
+  return (
+    <Button
+      tone="emergency"
+      icon="message-alert"
+      label={t('alerts.needHelp')}
+      onPress={() => startHelpCountdown(store)}
+    />
+  );
+}
+
+function CallActions() {
   const { t } = useTranslation();
   const store = useStore();
   const localPolice = useAtomValue(localPoliceContactAtom);
 
   return (
     <>
-      <SendForHelpRow title={t('alerts.needHelp')} />
       <ListRow
         icon="phone"
         tone="emergency"
@@ -107,12 +123,12 @@ function GuideRow({ guideId }) {
 function ModeNotice({ mode }) {
   const { t } = useTranslation();
   const now = useNow();
-  const isDisconnected = useAtomValue(isDisconnectedAtom);
+  const areAlertsOutdated = useAtomValue(areAlertsOutdatedAtom);
   const realAlerts = selectActiveThreads(useAtomValue(alertThreadsAtom), now)
     .map((thread) => thread.current)
     .filter(isUrgentAlert);
   const hasRealAlert = realAlerts.length > 0;
-  const isOnlyDrill = mode === 'drill' && !hasRealAlert && !isDisconnected;
+  const isOnlyDrill = mode === 'drill' && !hasRealAlert && !areAlertsOutdated;
 
   return (
     <>
@@ -128,13 +144,12 @@ function ModeNotice({ mode }) {
   );
 }
 
-function ThreadDetail({ thread }) {
+function ThreadDetail({ thread, now }) {
   const { t } = useTranslation();
   const locale = useAtomValue(localeAtom);
-  const status = getThreadStatus(thread, useNow());
+  const status = getThreadStatus(thread, now);
   const { current } = thread;
   const earlierAlerts = thread.alerts.filter((alert) => alert !== current);
-  const isActiveEmergency = status === 'active' && current.severity === 'emergency';
   // Information about a crime is still of use after its warning has expired.
   const isWarning = current.severity === 'warning' && !isClosingKind(current.kind);
 
@@ -149,12 +164,12 @@ function ThreadDetail({ thread }) {
         />
       )}
       <AlertCard alert={current} isCurrent isMuted={status === 'expired'} />
-      {isActiveEmergency && <HelpActions />}
+      {isActiveEmergency(thread, now) && <CallActions />}
       {isWarning && <TipRow alertId={current.id} />}
       {status === 'active' && <AlertMapCard alert={current} />}
       {status === 'active' && <GuideRow guideId={current.guideId} />}
-      {isActiveEmergency && <ShelterActions />}
-      {status === 'active' && <ConnectionNotice message={t('alerts.offline')} />}
+      {isActiveEmergency(thread, now) && <ShelterActions />}
+      {status === 'active' && <OutdatedAlertsNotice />}
       {earlierAlerts.length > 0 && <SectionHeader title={t('alerts.earlier')} />}
       {earlierAlerts.map((alert) => (
         <AlertCard key={alert.id} alert={alert} isMuted />
@@ -167,11 +182,15 @@ function ThreadDetail({ thread }) {
 export function AlertDetailScreen({ route }) {
   const { t } = useTranslation();
   const thread = findThread(useAtomValue(alertThreadsAtom), route.params.alertId);
+  const now = useNow();
 
   return (
-    <Screen title={t('alerts.detailTitle')} refreshControl={useRefreshControl(refreshAlerts)}>
+    <Screen
+      title={t('alerts.detailTitle')}
+      footer={thread && isActiveEmergency(thread, now) && <HelpButton />}
+      refreshControl={useRefreshControl(refreshAlerts)}>
       {thread ? (
-        <ThreadDetail thread={thread} />
+        <ThreadDetail thread={thread} now={now} />
       ) : (
         <MissingContent
           statusAtom={alertSyncStatusAtom}

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { OutdatedAlertsNotice } from './OutdatedAlertsNotice.js';
 import { AlertBody } from './components/AlertBody.js';
 import { useAlertBuilding, useBuildingDistance } from './useAlertBuilding.js';
 import { useAlertPresentation } from './useAlertPresentation.js';
@@ -21,16 +22,16 @@ import { openScreen } from '../../state/ui/actions.js';
 import { CONTENT_MAX_WIDTH, createStylesHook, SPACING } from '../../styles/theme.js';
 import { formatAge } from '../../text/timeFormat.js';
 import { QuietNotice } from '../Help/QuietNotice.js';
-import { useIsShortWindow } from '../hooks/useIsCompact.js';
+import { useHasContentBelow } from '../hooks/useHasContentBelow.js';
+import { useIsShortWindow, useIsTallWindow } from '../hooks/useIsCompact.js';
 import { useNow } from '../hooks/useNow.js';
 import { Button } from '../ui/Button.js';
-import { ConnectionNotice } from '../ui/ConnectionNotice.js';
 import { FullScreenPrompt } from '../ui/FullScreenPrompt.js';
 import { IconButton } from '../ui/IconButton.js';
 import { BAR_MAX_FONT_SCALE } from '../ui/PillBar.js';
 import { Text } from '../ui/Text.js';
 
-const TITLE_MAX_FONT_SCALE = 1.4;
+const TITLE_MAX_FONT_SCALE = 1.6;
 
 function getDetailsKey({ buildingId, guideId }) {
   if (buildingId) {
@@ -58,6 +59,20 @@ function LocationLine({ alert }) {
         <Text style={styles.rowText}>{parts.join(' · ')}</Text>
       </View>
     )
+  );
+}
+
+/** iOS shows no scroll bar at rest, so the last visible step could pass for the last one. */
+function ScrollHint() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.row, styles.scrollHint]}>
+      <Icon source="arrow-down" size={16} color={styles.rowText.color} />
+      <Text variant="labelMedium" color="white" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {t('alerts.emergencyScreen.scrollHint')}
+      </Text>
+    </View>
   );
 }
 
@@ -151,6 +166,8 @@ function EmergencyPrompt({ alert, now }) {
   const { t } = useTranslation();
   const store = useStore();
   const isShortWindow = useIsShortWindow();
+  const isTallWindow = useIsTallWindow();
+  const [hasContentBelow, scrollProps] = useHasContentBelow();
   const { title, body, label, icon, tone } = useAlertPresentation(alert);
   const styles = useStyles(tone);
   const closePrompt = () => markAlertSeen(store, alert.id);
@@ -178,13 +195,15 @@ function EmergencyPrompt({ alert, now }) {
           />
         </View>
         <ScrollView
+          {...scrollProps}
+          testID="emergencyInstructions"
           alwaysBounceVertical={false}
           persistentScrollbar
           indicatorStyle="white"
           contentContainerStyle={styles.content}>
           <Text
             role="heading"
-            variant={isShortWindow ? 'headlineMedium' : 'headlineLarge'}
+            variant={isTallWindow ? 'headlineLarge' : 'headlineSmall'}
             color="white"
             maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
             {title}
@@ -192,12 +211,13 @@ function EmergencyPrompt({ alert, now }) {
           <LocationLine alert={alert} />
           <AlertBody alert={alert} isProminent />
           <QuietNotice />
-          <ConnectionNotice message={t('alerts.offline')} />
+          <OutdatedAlertsNotice />
           {/* In a short window, a footer of all the actions would leave no room for the steps. */}
           {isShortWindow && <SecondaryActions alert={alert} />}
           <LocalPoliceButton alert={alert} />
         </ScrollView>
         <View style={styles.footer}>
+          {hasContentBelow && <ScrollHint />}
           <HelpButton alert={alert} />
           {!isShortWindow && <SecondaryActions alert={alert} />}
         </View>
@@ -230,6 +250,7 @@ const useStyles = createStylesHook(({ colors }, tone) => ({
     borderTopWidth: 1,
     borderColor: `${colors.white}33`,
   },
+  scrollHint: { justifyContent: 'center', marginVertical: -SPACING.xs },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   outlinedButton: { flexGrow: 1, maxWidth: '100%', minHeight: 48, borderColor: colors.white },
 }));

@@ -2,13 +2,12 @@ import { getThreadStatus } from '@quadlight/common/alerts.js';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
+import { OutdatedAlertsNotice } from './OutdatedAlertsNotice.js';
 import { ThreadRow } from './components/ThreadRow.js';
 import { refreshAlerts } from '../../state/alerts/actions.js';
-import { alertThreadsAtom } from '../../state/alerts/selectors.js';
-import { isDisconnectedAtom } from '../../state/connection/selectors.js';
+import { alertThreadsAtom, areAlertsOutdatedAtom } from '../../state/alerts/selectors.js';
 import { useNow } from '../hooks/useNow.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
-import { ConnectionNotice } from '../ui/ConnectionNotice.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { List } from '../ui/List.js';
 import { Screen } from '../ui/Screen.js';
@@ -16,7 +15,7 @@ import { Screen } from '../ui/Screen.js';
 export function NotificationHistoryScreen() {
   const { t } = useTranslation();
   const threads = useAtomValue(alertThreadsAtom);
-  const isDisconnected = useAtomValue(isDisconnectedAtom);
+  const areAlertsOutdated = useAtomValue(areAlertsOutdatedAtom);
   const now = useNow();
 
   return (
@@ -25,9 +24,7 @@ export function NotificationHistoryScreen() {
         data={threads}
         renderItem={({ item }) => <ThreadRow thread={item} status={getThreadStatus(item, now)} />}
         refreshControl={useRefreshControl(refreshAlerts)}
-        ListHeaderComponent={
-          isDisconnected ? <ConnectionNotice message={t('alerts.offline')} /> : null
-        }
+        ListHeaderComponent={areAlertsOutdated ? <OutdatedAlertsNotice /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="bell-outline"

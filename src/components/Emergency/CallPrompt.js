@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { closeCallPrompt, dialContact, isCallReported } from '../../state/calls/actions.js';
 import { callPromptAtom } from '../../state/calls/atoms.js';
-import { isLocationGrantedAtom } from '../../state/position/selectors.js';
+import { canLocateAtom } from '../../state/tracking/selectors.js';
 import { ConfirmSheet } from '../ui/ConfirmSheet.js';
 import { CountdownSheet } from '../ui/CountdownSheet.js';
 import { Notice } from '../ui/Notice.js';
@@ -14,12 +14,12 @@ import { Text } from '../ui/Text.js';
 /** Returns the sentence that says what a call to `contact` sends to dispatch, or null. */
 function useCallReportNote(contact) {
   const { t } = useTranslation();
-  const isLocationGranted = useAtomValue(isLocationGrantedAtom);
+  const canLocate = useAtomValue(canLocateAtom);
 
   if (!isCallReported(contact)) {
     return null;
   }
-  return isLocationGranted ? t('call.report.located') : t('call.report.unlocated');
+  return canLocate ? t('call.report.located') : t('call.report.unlocated');
 }
 
 function CallCountdownSheet({ contact, onCall, onCancel }) {

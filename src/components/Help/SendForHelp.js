@@ -7,21 +7,21 @@ import {
   stopHelpCountdown,
 } from '../../state/help/actions.js';
 import { isHelpCountdownActiveAtom } from '../../state/help/atoms.js';
-import { isLocationGrantedAtom } from '../../state/position/selectors.js';
+import { canLocateAtom } from '../../state/tracking/selectors.js';
 import { CountdownSheet } from '../ui/CountdownSheet.js';
 import { ListRow } from '../ui/ListRow.js';
 
 export function SendForHelpRow({ title }) {
   const { t } = useTranslation();
   const store = useStore();
-  const isLocationGranted = useAtomValue(isLocationGrantedAtom);
+  const canLocate = useAtomValue(canLocateAtom);
 
   return (
     <ListRow
       icon="message-alert"
       tone="emergency"
       title={title}
-      description={isLocationGranted ? t('help.summary.located') : t('help.summary.unlocated')}
+      description={canLocate ? t('help.summary.located') : t('help.summary.unlocated')}
       onPress={() => startHelpCountdown(store)}
     />
   );
@@ -31,13 +31,13 @@ export function SendForHelpRow({ title }) {
 export function HelpCountdown() {
   const { t } = useTranslation();
   const store = useStore();
-  const isLocationGranted = useAtomValue(isLocationGrantedAtom);
+  const canLocate = useAtomValue(canLocateAtom);
 
   return (
     useAtomValue(isHelpCountdownActiveAtom) && (
       <CountdownSheet
         title={t('help.countdown.title')}
-        message={isLocationGranted ? t('help.countdown.located') : t('help.countdown.unlocated')}
+        message={canLocate ? t('help.countdown.located') : t('help.countdown.unlocated')}
         skipLabel={t('help.countdown.sendNow')}
         skipIcon="message-alert"
         onComplete={() => sendSilentRequest(store)}

@@ -49,7 +49,8 @@ function PositionPreview({ summary, header }) {
   const mapRef = useRef(null);
   const { lat, lng, accuracyM } = summary.position;
   const isCoarse = isCoarseFix(summary.position);
-  // The position dot implies a fresh fix, so a stale fix is drawn as a pin.
+  // The dot implies a fresh fix, so a stale fix is a pin. A coarse one is always only a circle.
+  const hasPin = summary.status !== 'fresh' && !isCoarse;
   const pin = { id: 'lastKnown', kind: 'pin', lat, lng, label: t('shareLocation.lastKnownPin') };
 
   useEffect(() => {
@@ -66,7 +67,8 @@ function PositionPreview({ summary, header }) {
       mapRef={mapRef}
       mapProps={{
         initialCamera: { lat, lng, zoom: PREVIEW_ZOOM },
-        markers: summary.status === 'fresh' ? [] : [pin],
+        markers: hasPin ? [pin] : [],
+        position: hasPin ? null : summary.position,
       }}
       header={header}
       sheet={<ShareSheet summary={summary} />}

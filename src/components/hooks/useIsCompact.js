@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const COMPACT_WIDTH = 240;
 const SHORT_HEIGHT = 640;
+const TALL_HEIGHT = 800;
 
 /** Returns whether `width / fontScale` is under `COMPACT_WIDTH`. Layouts then omit decoration. */
 export function useIsCompact() {
@@ -13,4 +14,10 @@ export function useIsCompact() {
 export function useIsShortWindow() {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < SHORT_HEIGHT;
+}
+
+/** Returns whether `height / fontScale` is at least `TALL_HEIGHT`. */
+export function useIsTallWindow() {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale >= TALL_HEIGHT;
 }

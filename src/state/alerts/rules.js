@@ -75,6 +75,18 @@ export function findUnseenEmergency(threads, { seenIds, now }) {
     .find((alert) => !seenIds.includes(alert.id));
 }
 
+/** The all-clear of such a drill would reappear beside the real one, as if that had been a drill. */
+function isDrillBeforeEmergency({ current }, threads) {
+  return (
+    current.mode !== 'live' &&
+    threads
+      .flatMap((thread) => thread.alerts)
+      .some(
+        (alert) => isRealEmergency(alert) && toEpochMs(alert.sentAt) > toEpochMs(current.sentAt)
+      )
+  );
+}
+
 /**
  * Returns the threads whose all-clear is shown, or whose cancellation withdraws an emergency or a
  * warning. There are none during a real emergency, which they could appear to end.
@@ -83,9 +95,11 @@ export function selectClosingThreads(threads, { undismissedIds, now }) {
   if (hasRealEmergency(threads, now)) {
     return [];
   }
-  return threads.filter(
-    ({ current, alerts }) =>
-      undismissedIds.includes(current.id) &&
-      (current.kind === 'allClear' || alerts.some((alert) => alert.severity !== 'info'))
-  );
+  return threads
+    .filter(
+      ({ current, alerts }) =>
+        undismissedIds.includes(current.id) &&
+        (current.kind === 'allClear' || alerts.some((alert) => alert.severity !== 'info'))
+    )
+    .filter((thread) => !isDrillBeforeEmergency(thread, threads));
 }

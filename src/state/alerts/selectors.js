@@ -1,7 +1,13 @@
 import { groupAlertThreads } from '@quadlight/common/alerts.js';
 import { atom } from 'jotai';
 
-import { alertCopiesAtom, alertsAtom, otherCampusAlertsAtom } from './atoms.js';
+import {
+  alertCopiesAtom,
+  alertsAtom,
+  alertSyncStatusAtom,
+  otherCampusAlertsAtom,
+} from './atoms.js';
+import { isDisconnectedAtom } from '../connection/selectors.js';
 import {
   hasPushRegistrationFailedAtom,
   isPushConfiguredAtom,
@@ -15,6 +21,11 @@ import { followedCampusIdsAtom } from '../profile/selectors.js';
 export const isPushUnavailableAtom = atom(
   (get) =>
     !get(isPushConfiguredAtom) || (get(hasPushRegistrationFailedAtom) && !get(pushRegistrationAtom))
+);
+
+/** Whether a newer alert may exist. The socket stays open while the server's database is down. */
+export const areAlertsOutdatedAtom = atom(
+  (get) => get(isDisconnectedAtom) || get(alertSyncStatusAtom) === 'failed'
 );
 
 export const knownAlertsAtom = atom((get) => [...get(alertsAtom), ...get(alertCopiesAtom)]);

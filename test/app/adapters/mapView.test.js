@@ -146,6 +146,12 @@ test.each([
   expect(listProps('Circle')).toMatchObject([{ radius }]);
 });
 
+test('a coarse fix has no dot', () => {
+  renderMap({ position: { ...CAMERA, accuracyM: 2000 } });
+
+  expect(listVisibleMarkers()).toHaveLength(0);
+});
+
 test('the padding waits until the map is ready', () => {
   renderMap({ padding: { top: 100 } });
   expect(screen.getByTestId('map').props.mapPadding).toBeUndefined();

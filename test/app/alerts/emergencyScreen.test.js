@@ -1,5 +1,5 @@
 import { DARK_COLORS } from '@quadlight/common/colors.js';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { receiveAlert } from '../../../src/state/alerts/actions.js';
@@ -125,6 +125,19 @@ test('numbered lines show as steps', async () => {
     '2',
     'Lock the door.',
   ]);
+});
+
+test('a hint shows until instructions that do not fit are scrolled to their end', async () => {
+  const queryHint = () => screen.queryByText('Scroll for more', { includeHiddenElements: true });
+  await renderEmergency();
+  const instructions = screen.getByTestId('emergencyInstructions');
+  fireEvent(instructions, 'layout', { nativeEvent: { layout: { height: 300 } } });
+  fireEvent(instructions, 'contentSizeChange', 320, 500);
+  expect(queryHint()).not.toBeNull();
+
+  fireEvent.scroll(instructions, { nativeEvent: { contentOffset: { y: 200 } } });
+
+  expect(queryHint()).toBeNull();
 });
 
 test('a phone number in the body can be tapped', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { RECEIPT_SPREAD_MS } from '../../../src/state/alerts/actions.js';
-import { NORTH_CAMPUS, SOUTH_CAMPUS } from '../../support/app/campusMap.js';
+import { addMapPoint, NORTH_CAMPUS, SOUTH_CAMPUS } from '../../support/app/campusMap.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listTexts } from '../../support/app/queries.js';
 import { pressButton, renderOnboardedApp, waitForSync } from '../../support/app/renderApp.js';
@@ -18,6 +18,19 @@ test("arriving offline shows that campus's warnings, but not its notices", async
 
   await screen.findByText('Alert: thefts');
   expect(listTexts(/^Alert:/)).toEqual(['Alert: thefts']);
+});
+
+test("offline, the building of that campus's alert is outlined without its tiles", async () => {
+  const building = await addMapPoint({ type: 'building', name: 'Library', northM: 122 });
+  await server.sendAlert({ title: 'Robbery', severity: 'warning', buildingId: building.id });
+  const { services } = await renderOnboardedApp({ campusId: 'south' });
+  services.network.setOnline(false);
+  await services.movePhone(NORTH_CAMPUS);
+
+  await pressButton(/Robbery/);
+  await pressButton(/400 ft from you/);
+
+  expect(await screen.findByTestId('mapHighlight')).toBeOnTheScreen();
 });
 
 test('no request names the campus, its alert or the position', async () => {

@@ -36,3 +36,21 @@ test.each([
 
   expect(selectClosingThreads(groupAlertThreads(alerts), options)).toHaveLength(expectedCount);
 });
+
+test("a drill's all-clear does not return after a later real emergency", () => {
+  const threads = groupAlertThreads([
+    createAlert({ id: 'drill', mode: 'drill', ageMs: 4000 }),
+    createAlert({
+      id: 'drillEnd',
+      parentId: 'drill',
+      kind: 'allClear',
+      mode: 'drill',
+      ageMs: 3000,
+    }),
+    createAlert({ id: 'fire', severity: 'emergency', ageMs: 2000 }),
+    createAlert({ id: 'fireEnd', parentId: 'fire', kind: 'allClear' }),
+  ]);
+  const options = { undismissedIds: ['drillEnd', 'fireEnd'], now: Date.now() };
+
+  expect(selectClosingThreads(threads, options)).toMatchObject([{ id: 'fire' }]);
+});

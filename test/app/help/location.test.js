@@ -50,6 +50,23 @@ test('turning the Location switch off ends the claim of a live location', async 
   expect(screen.queryByText(/^Sharing your live location/)).toBeNull();
 });
 
+test('with the Location switch off, the countdown promises no location', async () => {
+  const { services } = await renderLocatedApp();
+  services.location.setSwitchOn(false);
+
+  await startCountdownFromHome();
+
+  expect(await screen.findByText(/Location is off, so text them/)).toBeOnTheScreen();
+});
+
+test('with the Location switch off, a call to the police promises no location', async () => {
+  await renderOnboardedApp({ preparePhone: ({ location }) => location.setSwitchOn(false) });
+
+  await pressButton('Call College Police');
+
+  expect(await screen.findByText(/Location is off, so say where you are/)).toBeOnTheScreen();
+});
+
 test('the position streams to dispatch', async () => {
   const { services } = await renderDeliveredRequest();
 

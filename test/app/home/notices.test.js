@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderOnboardedApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
@@ -53,4 +53,28 @@ test('a change that could not be saved says so', async () => {
   await pressControl('radio', 'South Campus');
 
   expect(await screen.findByText(/Couldn't save on this phone/)).toBeOnTheScreen();
+});
+
+describe('a pinned Call Police button', () => {
+  function setTopSectionHeight(height) {
+    const event = { nativeEvent: { layout: { height } } };
+    fireEvent(screen.getByTestId('homeTopSection'), 'layout', event);
+  }
+
+  test('starts the call while notices push the tile out of view', async () => {
+    await renderOnboardedApp();
+    setTopSectionHeight(700);
+
+    await pressButton('Call Police');
+
+    expect(await screen.findByText('Call now')).toBeOnTheScreen();
+  });
+
+  test('is absent while the tile is in view', async () => {
+    await renderOnboardedApp();
+
+    setTopSectionHeight(400);
+
+    expect(screen.queryByLabelText('Call Police')).toBeNull();
+  });
 });

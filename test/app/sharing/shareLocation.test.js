@@ -65,6 +65,20 @@ test('low accuracy shows on the screen and in the message', async () => {
   expect((await waitForComposedMessage(services)).body).toContain('Low accuracy');
 });
 
+test('a coarse last known fix is previewed as a circle, not as a pin', async () => {
+  const oldPosition = { ...NORTH_CAMPUS, accuracyM: 2000, recordedAt: Date.now() - 9 * MINUTE_MS };
+  const { services } = await openShareLocation(oldPosition, ({ location }) =>
+    location.setSignal(false)
+  );
+
+  await screen.findByText('Last known, 9 min ago');
+
+  expect(services.map.getShownProps()).toMatchObject({
+    markers: [],
+    position: { accuracyM: 2000 },
+  });
+});
+
 test('a fix that times out offers the last known one with its age', async () => {
   const oldPosition = { ...NORTH_CAMPUS, recordedAt: Date.now() - 130 * MINUTE_MS };
   const { services } = await openShareLocation(oldPosition, ({ location }) =>

@@ -76,6 +76,21 @@ describe('the status page', () => {
     assert.match(text, /In an emergency, instructions.*Recent alerts \| Expired.*Gas leak/);
   });
 
+  test("leads with the text of an emergency's recent all-clear", async () => {
+    await sendFollowUp(await sendAlert(), ALL_CLEAR);
+
+    const text = await fetchPageText(server, '/');
+
+    assert.match(text, /All clear.*About: Gas leak in Science.*You may return.*No active alerts/);
+  });
+
+  test("omits an all-clear's text during another emergency", async () => {
+    await sendAlert({ title: 'Lockdown' });
+    await sendFollowUp(await sendAlert(), ALL_CLEAR);
+
+    assert.doesNotMatch(await fetchPageText(server, '/'), /You may return/);
+  });
+
   test('shows a changed number at once', async () => {
     await fetchPage(server, '/');
 

@@ -1,7 +1,6 @@
 // Nobody operates a display, so it shows both languages at once, the one of `view` first.
 import { isClosingKind, isUrgentAlert, selectActiveThreads } from '@quadlight/common/alerts.js';
 import { applyTranslation, truncateText } from '@quadlight/common/text.js';
-import { getElapsedMs, MINUTE_MS } from '@quadlight/common/time.js';
 import { html } from 'htm/preact';
 
 import { AlertBody } from './components/AlertBody.js';
@@ -13,6 +12,7 @@ import {
   formatTime,
   getDistrictName,
   getOtherLanguage,
+  isRecentlyEndedEmergency,
   joinParts,
   TEXT,
   translateRecord,
@@ -21,7 +21,6 @@ import { findCampuses, selectCampusThreads } from './service.js';
 import { readPageAssets } from '../../infrastructure/http/pages.js';
 
 const REFRESH_INTERVALS = { refreshIntervalS: 2, reloadIntervalS: 4 };
-const ENDING_DURATION_MS = 15 * MINUTE_MS;
 // More would make the text too small for a room. Further emergencies get a banner.
 const MAX_PANEL_COUNT = 2;
 const MAX_BANNER_COUNT = 3;
@@ -166,11 +165,6 @@ function Footer({ view, campuses }) {
       <p>${new URL(view.publicUrl).host}</p>
     </footer>
   `;
-}
-
-function isRecentlyEndedEmergency({ severity, kind, sentAt }, now) {
-  const isRecent = getElapsedMs(sentAt, now) < ENDING_DURATION_MS;
-  return severity === 'emergency' && isClosingKind(kind) && isRecent;
 }
 
 /**

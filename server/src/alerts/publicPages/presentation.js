@@ -1,12 +1,15 @@
 import { tz } from '@date-fns/tz';
 import { getThreadStatus, isClosingKind } from '@quadlight/common/alerts.js';
 import { applyTranslation } from '@quadlight/common/text.js';
+import { getElapsedMs, MINUTE_MS } from '@quadlight/common/time.js';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { en } from './locales/en.js';
 import { es } from './locales/es.js';
 
 export const TEXT = { en, es };
+
+const ENDING_DURATION_MS = 15 * MINUTE_MS;
 
 export function getOtherLanguage(language) {
   return language === 'en' ? 'es' : 'en';
@@ -46,6 +49,11 @@ export function createPageUrl({ language }, path, campuses = []) {
 
 export function joinParts(parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+export function isRecentlyEndedEmergency({ severity, kind, sentAt }, now) {
+  const isRecent = getElapsedMs(sentAt, now) < ENDING_DURATION_MS;
+  return severity === 'emergency' && isClosingKind(kind) && isRecent;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { selectActiveThreads } from '@quadlight/common/alerts.js';
+import { isRealEmergency, selectActiveThreads } from '@quadlight/common/alerts.js';
 import { applyTranslation } from '@quadlight/common/text.js';
 import { DAY_MS, getElapsedMs } from '@quadlight/common/time.js';
 import { html } from 'htm/preact';
@@ -7,7 +7,14 @@ import { renderDocument } from './components/Document.js';
 import { Notice, Page } from './components/Page.js';
 import { listEarlierAlerts, ThreadCard } from './components/ThreadCard.js';
 import { Disc, ListRow, ListSection, NumberList, ThreadList } from './components/lists.js';
-import { createPageUrl, describeThread, formatTime, joinParts, TEXT } from './presentation.js';
+import {
+  createPageUrl,
+  describeThread,
+  formatTime,
+  isRecentlyEndedEmergency,
+  joinParts,
+  TEXT,
+} from './presentation.js';
 import { findCampuses, selectCampusThreads } from './service.js';
 
 // The page must load on a congested mobile network.
@@ -17,7 +24,7 @@ const RECENT_PERIOD_MS = 30 * DAY_MS;
 const RECENT_THREAD_COUNT = 8;
 
 /** Past `earlierAlertLimit`, it keeps the newest updates and the original, with its instructions. */
-function ActiveThread({ view, thread, earlierAlertLimit }) {
+function ProminentThread({ view, thread, earlierAlertLimit }) {
   const text = TEXT[view.language];
   const url = createPageUrl(view, `/a/${thread.id}`);
   const guide = view.snapshot.guides.find(({ id }) => id === thread.current.guideId);
@@ -151,9 +158,12 @@ function StatusPage({ view, status, earlierAlertLimit }) {
   const text = TEXT[language];
   const [firstThread] = activeThreads;
   const appOffer = html`<${AppOffer} view=${view} />`;
-  const threadCards = activeThreads.map(
+  const threadCards = [...activeThreads, ...status.endedThreads].map(
     (thread) =>
-      html`<${ActiveThread} view=${view} thread=${thread} earlierAlertLimit=${earlierAlertLimit} />`
+      html`<${ProminentThread}
+        view=${view}
+        thread=${thread}
+        earlierAlertLimit=${earlierAlertLimit} />`
   );
 
   // The poster leads here, so on a day without alerts the app is offered on the first screen.
@@ -198,7 +208,20 @@ function describeStatus({ snapshot, campusIds, now, staleSince }) {
     .filter((thread) => !isUnavailable && !activeThreads.includes(thread))
     .filter(({ current }) => getElapsedMs(current.sentAt, now) < RECENT_PERIOD_MS)
     .slice(0, RECENT_THREAD_COUNT);
-  return { campuses, isCampusUnknown: !knownCampuses, activeThreads, recentThreads, isUnavailable };
+  // Beside a real emergency, or on a stale page that may lack one, an all-clear could be misread.
+  const canShowEnding =
+    !staleSince && !activeThreads.some(({ current }) => isRealEmergency(current));
+  const endedThreads = recentThreads
+    .filter(({ current }) => canShowEnding && isRecentlyEndedEmergency(current, now))
+    .slice(0, 1);
+  return {
+    campuses,
+    isCampusUnknown: !knownCampuses,
+    activeThreads,
+    endedThreads,
+    recentThreads,
+    isUnavailable,
+  };
 }
 
 /** Leaves out earlier messages until the page fits, but never an active alert's current text. */

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View } from 'react-native';
 
 import { openLink } from '../../../state/ui/actions.js';
-import { createStylesHook, FONT_FAMILIES, RADIUS, SPACING } from '../../../styles/theme.js';
+import { createStylesHook, RADIUS, SPACING } from '../../../styles/theme.js';
+import { useIsTallWindow } from '../../hooks/useIsCompact.js';
 import { Notice } from '../../ui/Notice.js';
 import { Text } from '../../ui/Text.js';
 import { useAlertPresentation } from '../useAlertPresentation.js';
@@ -12,6 +13,7 @@ import { useAlertPresentation } from '../useAlertPresentation.js';
 function LinkedText({ spans, isProminent }) {
   const store = useStore();
   const styles = useStyles();
+  const isLarge = useIsTallWindow() && isProminent;
   // On Android, selectable text takes the taps of its links.
   const isSelectable = spans.every((span) => !span.url);
 
@@ -30,7 +32,11 @@ function LinkedText({ spans, isProminent }) {
   }
 
   return (
-    <Text selectable={isSelectable} style={[styles.text, isProminent && styles.prominentText]}>
+    <Text
+      variant={isProminent ? 'labelLarge' : 'bodyLarge'}
+      color={isProminent ? 'white' : 'text'}
+      selectable={isSelectable}
+      style={[styles.text, isLarge && styles.largeText]}>
       {spans.map(renderSpan)}
     </Text>
   );
@@ -50,7 +56,7 @@ function Step({ number, spans, tone, isProminent }) {
   );
 }
 
-/** The paragraphs and steps of `alert`. With `isProminent` they are large, for an `areaFill`. */
+/** The paragraphs and steps of `alert`. With `isProminent` they are bold, for an `areaFill`. */
 export function AlertBody({ alert, isProminent = false }) {
   const { t } = useTranslation();
   const { body, tone } = useAlertPresentation(alert);
@@ -91,12 +97,7 @@ const useStyles = createStylesHook(({ colors }, tone) => ({
   number: { color: tone.accent },
   prominentNumber: { color: tone.areaFill },
   text: { flexShrink: 1 },
-  prominentText: {
-    fontFamily: FONT_FAMILIES.semiBold,
-    fontSize: 20,
-    lineHeight: 27,
-    color: colors.white,
-  },
+  largeText: { fontSize: 20, lineHeight: 27 },
   link: { color: colors.info, textDecorationLine: 'underline' },
   prominentLink: { color: colors.white },
 }));
