@@ -21,6 +21,7 @@ import {
   findThread,
   findUnseenEmergency,
   hasAlertExpired,
+  hasRealEmergency,
   MAX_HISTORY_THREAD_COUNT,
   mergeAlerts,
   selectHistoryAlerts,
@@ -155,10 +156,13 @@ function storeAlerts(store, alerts) {
 
 /** Shows a toast for `alert`, unless the emergency screen shows it. */
 function announceInApp(store, alert) {
-  const emergency = findUnseenEmergency(store.get(relevantThreadsAtom), {
-    seenIds: store.get(seenAlertIdsAtom),
-    now: Date.now(),
-  });
+  const threads = store.get(relevantThreadsAtom);
+  const now = Date.now();
+  // The toast of another alert's all-clear could appear to end the emergency that is still active.
+  if (isClosingKind(alert.kind) && hasRealEmergency(threads, now)) {
+    return;
+  }
+  const emergency = findUnseenEmergency(threads, { seenIds: store.get(seenAlertIdsAtom), now });
   if (emergency?.id !== alert.id || !store.get(canShowPromptAtom)) {
     const { title } = applyTranslation(alert, store.get(languageAtom));
     showToast(store, 'alerts.newAlert', { title });

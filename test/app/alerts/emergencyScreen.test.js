@@ -162,6 +162,19 @@ describe('an all-clear', () => {
     await waitFor(() => expect(screen.queryByText(ENDED_TEXT)).toBeNull());
   });
 
+  test('shows no toast on the help screen during another emergency', async () => {
+    const { store } = await renderDeliveredRequest();
+    const alerts = [
+      createAlert({ id: 'leak', severity: 'emergency', ageMs: 2000 }),
+      createAlert({ id: 'lockdown', severity: 'emergency', ageMs: 1000 }),
+      createAlert({ id: 'leakEnd', parentId: 'leak', kind: 'allClear' }),
+    ];
+
+    act(() => alerts.forEach((alert) => receiveAlert(store, alert)));
+
+    expect(await screen.findByText('New alert: Title of lockdown')).toBeOnTheScreen();
+  });
+
   test('shows on the help screen', async () => {
     await renderDeliveredRequest();
     const alert = await server.sendAlert();
