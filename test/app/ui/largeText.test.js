@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { SCREENS } from '../../../src/screens.js';
 import { ringFakeCall } from '../../../src/state/toolbox/actions.js';
@@ -49,18 +49,16 @@ describe('at 200% text, every control has a role and a name', () => {
     expect(listUnnamedControls()).toEqual([]);
   });
 
-  test('on each screen above Home', async () => {
+  test.each(PUSHED_SCREEN_NAMES)('on the %s screen', async (name) => {
     const { id: alertId } = await server.sendAlert();
     const { services, store } = await renderMappedApp();
     await closeEmergencyScreen();
     await services.movePhone(NORTH_CAMPUS);
 
-    for (const name of PUSHED_SCREEN_NAMES) {
-      openScreen(store, name, { alertId, recipient: null });
-      await waitFor(() => expect(screen.queryByLabelText(/change campus$/)).toBeNull());
-      expect({ [name]: listUnnamedControls() }).toEqual({ [name]: [] });
-      await pressButton('Back');
-    }
+    openScreen(store, name, { alertId, recipient: null });
+    await screen.findByRole('button', { name: 'Back' });
+
+    expect(listUnnamedControls()).toEqual([]);
   });
 
   test('on a fake call', async () => {
