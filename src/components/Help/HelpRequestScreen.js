@@ -101,9 +101,10 @@ function StatusCard({ kind, status, icon, tone, isOutdated }) {
 }
 
 /** Keeps an officer's status in view while the status card is about an unseen update. */
-function ResponseNotice({ status }) {
+function ResponseNotice({ kind, status }) {
   const { t } = useTranslation();
-  return <Notice {...STATUS_PRESENTATIONS[status]} title={t(`help.statuses.${status}.title`)} />;
+  const title = t(`help.statuses.${status}.title`, { context: kind });
+  return <Notice {...STATUS_PRESENTATIONS[status]} title={title} />;
 }
 
 function StatusPillBar({ request }) {
@@ -145,13 +146,16 @@ function RequestPanel({ request, actions, style, onLayout }) {
       <UndeliveredInputNotice />
       <StatusCard kind={kind} {...presentation} />
       {isActive && record?.hasUnseenChange && record.responseStatus && (
-        <ResponseNotice status={record.responseStatus} />
+        <ResponseNotice kind={kind} status={record.responseStatus} />
       )}
       <ExpiredTimerNotice />
       {actions}
       {isUrgent && shouldOfferEmergencyNumber && !isOffCampus && <EmergencyNumberOffer />}
       {isActive && !isUrgent && (
-        <EscortDetails details={request.details} shouldOfferCall={shouldOfferEmergencyNumber} />
+        <EscortDetails
+          details={request.details}
+          shouldOfferAlternatives={shouldOfferEmergencyNumber}
+        />
       )}
       <ClosingNotices />
       {isActive && isTracked && <TrackingNotice />}

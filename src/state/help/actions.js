@@ -15,6 +15,7 @@ import {
   detailEntriesAtom,
   helpMessageEntriesAtom,
   helpTrackAtom,
+  isSubmissionQueuedAtom,
   pendingExtensionCountAtom,
   submissionEntriesAtom,
 } from './selectors.js';
@@ -209,6 +210,15 @@ export async function dismissHelpRequest(store) {
     removeHelpConversation(store),
     ...store.get(helpMessageEntriesAtom).map((entry) => discardOutboxEntry(store, entry.id)),
   ]);
+}
+
+/** A request with no `record` ignores the server's records, and so would hide a timer's request. */
+export async function dismissRefusedEscort(store) {
+  const request = store.get(helpRequestAtom);
+  if (request?.kind === 'escort' && !request.record && !store.get(isSubmissionQueuedAtom)) {
+    discardSupersededEntries(store, 'timer');
+    await dismissHelpRequest(store);
+  }
 }
 
 /** Saves only the valid fields of `values`, because an invalid one would get a request refused. */

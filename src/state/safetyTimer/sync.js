@@ -7,6 +7,7 @@ import { fetchTimers, getTimerUrl, postTimerAction } from '../../api/safetyTimer
 import { saveStoredValue } from '../core/storage.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { getDeviceApi } from '../device/credentials.js';
+import { dismissRefusedEscort } from '../help/actions.js';
 import { helpRequestAtom } from '../help/atoms.js';
 import { fetchTimerRequest, openLatestHelpRequest, refreshHelpRequest } from '../help/sync.js';
 import { stopTrack, uploadPoints } from '../tracking/actions.js';
@@ -31,6 +32,7 @@ export function getTimerPointsUrl(store, { id }) {
 const switchToHelpRequest = createSyncAction(async (store) => {
   const timer = store.get(confirmedTimerAtom);
   if (timer?.record.state === 'expired') {
+    await dismissRefusedEscort(store);
     await fetchTimerRequest(store);
     dismissExpiredTimer(store);
     if (await uploadPoints(store)) {
