@@ -7,7 +7,7 @@ import { MAX_PLACE_COUNT } from '../../../server/src/helpRequests/trail/rules.js
 import { expectFields } from '../../support/assertions.js';
 import { createBuildingImport, createFix } from '../../support/buildings.js';
 import { startFileServer } from '../../support/hooks.js';
-import { createPoint, postHelpRequest } from '../../support/records.js';
+import { createPoint, postHelpRequest, postResponder } from '../../support/records.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const LIBRARY_FIX = createFix(20, 20);
@@ -59,6 +59,39 @@ test('the trail holds the first position and every later one', async () => {
     listLongitudes((await getDetail()).points),
     listLongitudes([LIBRARY_FIX, ...fixes])
   );
+});
+
+const saveRoom = (room) => device.patch(`/device/help-requests/${id}`, { room });
+
+async function getRoomBuildingName() {
+  const { token } = (await postResponder(server.dispatcher, id)).body;
+  return (await server.visitor.get(`/responders/${token}`)).body.roomBuildingName;
+}
+
+test('a responder is told that a room was given in another building', async () => {
+  await saveRoom('214');
+
+  await postFixes([SCIENCE_FIX]);
+
+  assert.equal(await getRoomBuildingName(), 'Library');
+});
+
+test('asking again does not move a room to the new building', async () => {
+  await saveRoom('214');
+  await postFixes([SCIENCE_FIX]);
+
+  await postHelpRequest(device, { room: '214' });
+
+  assert.equal(await getRoomBuildingName(), 'Library');
+});
+
+test('a room given in the current building names no other', async () => {
+  await saveRoom('214');
+  await postFixes([SCIENCE_FIX]);
+
+  await saveRoom('B12');
+
+  assert.equal(await getRoomBuildingName(), null);
 });
 
 test('a repeated batch is stored once', async () => {

@@ -33,7 +33,7 @@ function BuildingOutline({ footprint }) {
   return null;
 }
 
-function useTitle({ proximity, room }) {
+function useTitle({ proximity, room, roomBuildingName }) {
   const { language, text } = useLanguage();
   let locationText = text.noLocation.title;
   if (proximity?.buildingName) {
@@ -43,7 +43,7 @@ function useTitle({ proximity, room }) {
     locationText = describeProximity(proximity, { language, distanceLocale: navigator.language });
   }
   const roomText = ROOM_NUMBER_PATTERN.test(room) ? text.room(room) : room;
-  return roomText ? `${locationText} · ${roomText}` : locationText;
+  return roomText && !roomBuildingName ? `${locationText} · ${roomText}` : locationText;
 }
 
 function ActiveRequest({ request, clockOffsetMs, isOffline, saveStatus }) {

@@ -1,6 +1,6 @@
 // What staff see of a responder, and what a responder sees of a help request.
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
-import { findTimerDetails } from '@quadlight/common/helpTimeline.js';
+import { findRoomBuildingName, findTimerDetails } from '@quadlight/common/helpTimeline.js';
 
 import { listResponders } from './queries.js';
 import { listMessages } from '../../chat/queries.js';
@@ -68,7 +68,7 @@ export async function toResponderView(context, { responder, helpRequest }, since
     listMessages(pool, helpRequest.conversationId),
     listTrailPoints(pool, helpRequest.id, since),
     getPolicePhone(pool, helpRequest.campusId),
-    helpRequest.kind === 'timer' ? listTimeline(pool, helpRequest.id) : [],
+    listTimeline(pool, helpRequest.id),
   ]);
   return {
     ...pickFields(helpRequest, REQUEST_FIELDS),
@@ -80,6 +80,7 @@ export async function toResponderView(context, { responder, helpRequest }, since
     messages: messages.map((message) => pickFields(message, MESSAGE_FIELDS)),
     points,
     proximity,
+    roomBuildingName: findRoomBuildingName({ room: helpRequest.room, proximity, timeline }),
     timer: findTimerDetails(timeline),
     policePhone,
     serverTime: clock.getCurrentTime(),

@@ -58,7 +58,11 @@ function hasLeftPlace(point, proximity, place, mapPoints) {
 function createPlaceEvent(type, { positionAt }, proximity, helpRequest) {
   const createdAt = getLatestTime([positionAt, helpRequest.createdAt]);
   const isOld = getElapsedMs(positionAt, createdAt) > FRESH_POINT_MAX_AGE_MS;
-  const details = { note: describeProximity(proximity), ...(isOld && { positionAt }) };
+  const details = {
+    note: describeProximity(proximity),
+    buildingName: proximity.buildingName,
+    ...(isOld && { positionAt }),
+  };
   return { type, details, createdAt };
 }
 

@@ -1,5 +1,10 @@
 import { Typography } from '@mui/material';
-import { describeTimer, findTimerDetails, OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
+import {
+  describeTimer,
+  findRoomBuildingName,
+  findTimerDetails,
+  OUTCOME_LABELS,
+} from '@quadlight/common/helpTimeline.js';
 
 import { HelpRequestChips } from './HelpRequestChips.jsx';
 import { isRoutineEscort } from './helpRequestRules.js';
@@ -24,6 +29,7 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
   const getCampusName = useCampusName();
   const { formatDate, formatTime } = useTimeFormat();
   const timer = findTimerDetails(helpRequest.timeline ?? []);
+  const roomBuildingName = findRoomBuildingName(helpRequest);
 
   return (
     <>
@@ -33,7 +39,12 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
           color={isRoutineEscort(helpRequest) ? 'textPrimary' : 'error'}>
           {describeRequest(helpRequest)}
         </Typography>
-        {room && <UserText variant="subtitle1">Floor or room: {room}</UserText>}
+        {room && (
+          <UserText variant="subtitle1">
+            Floor or room: {room}
+            {roomBuildingName && ` (given while at ${roomBuildingName})`}
+          </UserText>
+        )}
         {hasPosition(helpRequest) ? (
           <PositionSummary position={helpRequest} proximity={proximity} positionAt={positionAt} />
         ) : (

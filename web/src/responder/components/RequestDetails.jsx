@@ -67,6 +67,9 @@ export function RequestDetails({ request, isOffline, ageMs, isStale }) {
       <p className="request-answers" data-urgent={isUrgentRequest(request)}>
         {phrases.join(' · ')}
       </p>
+      {request.roomBuildingName && (
+        <Fact label={text.earlierRoom(request.roomBuildingName)} value={request.room} />
+      )}
       {lastMessage && <p className="request-last-message">“{lastMessage.body}”</p>}
       <Fact label={text.pickupPlace} value={request.pickupPlace} />
       <Fact label={text.destinationPlace} value={request.destinationPlace} />

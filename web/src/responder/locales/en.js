@@ -15,6 +15,7 @@ export const ENGLISH_TEXT = {
   inBuilding: (building) => `In ${building}`,
   nearBuilding: (building) => `Near ${building}`,
   room: (number) => `Room ${number}`,
+  earlierRoom: (building) => `Room they gave while at ${building}`,
   noLocation: {
     title: 'No location',
     body: (campus) => `Their phone is set to ${campus}. The map appears if it sends a location.`,

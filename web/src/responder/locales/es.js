@@ -10,6 +10,7 @@ export const SPANISH_TEXT = {
   inBuilding: (building) => `En ${building}`,
   nearBuilding: (building) => `Cerca de ${building}`,
   room: (number) => `Salón ${number}`,
+  earlierRoom: (building) => `Salón que indicó cuando estaba en ${building}`,
   noLocation: {
     title: 'Sin ubicación',
     body: (campus) =>
