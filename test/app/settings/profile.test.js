@@ -99,6 +99,17 @@ test("a duty phone's code adds pages to a test phone", async () => {
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
+test('a duty phone with notifications off does not claim to get pages', async () => {
+  await openSettings({
+    preparePhone: ({ permissions }) => permissions.setPromptAnswer('notifications', 'denied'),
+  });
+  const { code } = await server.requestAsStaff('POST', '/staff/duty-devices', { label: 'Patrol' });
+
+  await submitCode(code);
+
+  expect(await screen.findByRole('button', { name: /Notifications are off/ })).toBeOnTheScreen();
+});
+
 test('a tap on a page opens its link in the browser', async () => {
   const { services } = await openSettings();
   const dutyUrl = 'https://safety.example.edu/console/tips';

@@ -7,10 +7,12 @@ import * as z from 'zod';
 import { SheetRow } from './SheetRow.js';
 import { enrollDevice, unenrollDevice } from '../../../state/device/actions.js';
 import { isDutyDeviceAtom, isTestDeviceAtom } from '../../../state/device/atoms.js';
+import { notificationProblemAtom } from '../../../state/permissions/selectors.js';
 import { showToast } from '../../../state/ui/actions.js';
 import { describeError } from '../../../text/errorMessages.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { Button } from '../../ui/Button.js';
+import { NotificationsNotice } from '../../ui/NotificationsNotice.js';
 import { Text } from '../../ui/Text.js';
 import { FieldError } from '../../ui/form/FieldError.js';
 import { TextField } from '../../ui/form/TextField.js';
@@ -77,8 +79,12 @@ export function EnrollmentRow() {
   const { t } = useTranslation();
   const isTestDevice = useAtomValue(isTestDeviceAtom);
   const isDutyDevice = useAtomValue(isDutyDeviceAtom);
+  const problem = useAtomValue(notificationProblemAtom);
   const types = [isDutyDevice && 'duty', isTestDevice && 'test'].filter(Boolean);
-  const summary = types.map((type) => t(`enrollment.${type}.summary`)).join('\n');
+  const summary =
+    isDutyDevice && problem
+      ? t(`home.${problem}.title`)
+      : types.map((type) => t(`enrollment.${type}.summary`)).join('\n');
   return (
     <SheetRow
       icon="cellphone-check"
@@ -87,6 +93,7 @@ export function EnrollmentRow() {
       message={t('enrollment.message')}
       renderContent={(closeSheet) => (
         <>
+          <NotificationsNotice />
           <EnrollmentForm onEnrolled={closeSheet} />
           {types.map((type) => (
             <EnrollmentStatus key={type} type={type} onUnenrolled={closeSheet} />
