@@ -86,6 +86,15 @@ test('a phone that shelters and asked for help gets a message once, also on a re
   assert.deepEqual(await countMessages([{ ...shelter, ...helpRequest }, shelter]), [1, 0]);
 });
 
+test('a sheltering phone gets its room’s message in a request that names no room', async () => {
+  const shelter = await incident.addShelter({ room: '214' });
+  const { body: helpRequest } = await postHelpRequest(shelter.device, ARTS);
+
+  await incident.post('/messages', { roomKey: '214', body: 'Stay hidden.' });
+
+  assert.deepEqual(await countMessages([{ ...shelter, ...helpRequest }, shelter]), [1, 0]);
+});
+
 test('colleagues see a building’s message in the feed', async () => {
   await Promise.all([createLibraryRequest(), incident.addShelter()]);
 

@@ -201,6 +201,43 @@ test('a text on an older page is read only once it is scrolled into view', async
     .toEqual([true, true]);
 });
 
+test('a request opens at its first unread text, and later ones are read once in view', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  const helpRequest = await createHelpRequest(server);
+  for (const body of ['One is bleeding', 'We hear shouting. '.repeat(50), 'He left']) {
+    await sendText(helpRequest, body);
+  }
+  const listReadFlags = async () =>
+    (await listMessages(helpRequest)).map(({ readAt }) => readAt !== null);
+  const log = page.getByRole('log');
+
+  await openConsole(`/?request=${helpRequest.id}`);
+  await expect(log.getByText('One is bleeding')).toBeInViewport();
+  await expect.poll(listReadFlags).toEqual([true, false, false]);
+
+  await log.press('End');
+  await expect.poll(listReadFlags).toEqual([true, true, true]);
+});
+
+test('at phone width a building opens with its first room in view', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await createBuildings(server);
+  await postAlert(server.dispatcher);
+  await createHelpRequest(server, { ...LIBRARY, room: '214' });
+  await openConsole('/incidents');
+
+  await page.getByRole('link', { name: 'Library', exact: true }).click();
+
+  await expect(getButton(page, 'Mark reached')).toBeInViewport();
+});
+
 test('an anonymous tip is unread until a dispatcher marks it', async ({
   page,
   server,

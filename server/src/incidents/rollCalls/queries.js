@@ -112,11 +112,18 @@ export function listDeviceCheckIns(database, deviceId) {
   return queryRows(database, sql, [deviceId]);
 }
 
-/** Returns each sheltering device with its chat, which takes a message to its room or building. */
+/**
+ * Returns each sheltering device with the conversation that takes a message to its room or building:
+ * that of its open help request, wherever the request is located, or else its chat.
+ */
 export function listShelteringDevices(database, alertId) {
   return queryRows(
     database,
-    `SELECT device_id, conversations.id AS conversation_id, building_id, room_key
+    `SELECT device_id, building_id, room_key, coalesce(
+       (SELECT conversation_id FROM help_requests
+        WHERE device_id = check_ins.device_id AND ended_at IS NULL),
+       conversations.id
+     ) AS conversation_id
      FROM check_ins JOIN conversations USING (device_id)
      WHERE alert_id = $1 AND check_ins.status = 'sheltering'`,
     [alertId]

@@ -1,4 +1,4 @@
-import { Box, Card, Typography } from '@mui/material';
+import { Box, Card, Typography, useMediaQuery } from '@mui/material';
 import { formatCount } from '@quadlight/common/text.js';
 import { useQuery } from '@tanstack/react-query';
 import { useParams, useSearchParams } from 'react-router';
@@ -113,11 +113,8 @@ function SidePanel({ selection: { request, tip, area }, ...overviewProps }) {
   return area ? <AreaSheet key={area} areaId={area} /> : <AreaOverview {...overviewProps} />;
 }
 
-/** On a narrow screen an open building or record replaces the feed. */
-function Columns({ incident, alertBuildingId }) {
-  const selection = Object.fromEntries(useSearchParams()[0]);
+function Columns({ incident, alertBuildingId, selection, isPanelOnly }) {
   const columns = selection.request ? '11fr 11fr 8fr' : '1fr 1fr';
-  const hasSelection = Boolean(selection.request || selection.tip || selection.area);
   return (
     <Box
       sx={[
@@ -125,7 +122,7 @@ function Columns({ incident, alertBuildingId }) {
           ...COLUMNS_STYLE,
           gridTemplate: { xs: 'auto / minmax(0, 1fr)', lg: `minmax(0, 1fr) / ${columns}` },
         },
-        hasSelection && { '& > section': { display: { xs: 'none', lg: 'flex' } } },
+        isPanelOnly && { '& > section': { display: 'none' } },
       ]}>
       <Feed incident={incident} />
       <SidePanel selection={selection} incident={incident} alertBuildingId={alertBuildingId} />
@@ -142,13 +139,19 @@ export function IncidentPage() {
     refetchInterval: Boolean(incident) && DELIVERY_POLL_INTERVAL_MS,
   });
   const isLoaded = Boolean(incident && alert);
+  const selection = Object.fromEntries(useSearchParams()[0]);
+  const isNarrow = useMediaQuery((theme) => theme.breakpoints.down('lg'));
+  // On a narrow screen, the rest of the page would push an open building or record out of view.
+  const isPanelOnly = isNarrow && Boolean(selection.request || selection.tip || selection.area);
+  const subtitle = isLoaded ? <Subtitle alert={alert} incident={incident} /> : '…';
 
   return (
     <Page
       title={incident?.title ?? 'Incident'}
-      subtitle={isLoaded ? <Subtitle alert={alert} incident={incident} /> : '…'}
+      subtitle={!isPanelOnly && subtitle}
       actions={
-        isLoaded && (
+        isLoaded &&
+        !isPanelOnly && (
           <IncidentActions alert={alert} hasRollCall={Boolean(incident.rollCall.askedAt)} />
         )
       }
@@ -156,11 +159,13 @@ export function IncidentPage() {
       <QueryResult query={query}>
         {() => (
           <>
-            <Totals incident={incident} />
+            {!isPanelOnly && <Totals incident={incident} />}
             <Columns
               key={alertId}
               incident={incident}
               alertBuildingId={(alert?.followUps.at(-1) ?? alert)?.buildingId}
+              selection={selection}
+              isPanelOnly={isPanelOnly}
             />
             <ErrorAlert error={query.error} title="These numbers are not updating." />
           </>

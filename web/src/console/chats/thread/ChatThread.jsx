@@ -5,10 +5,10 @@ import { applyTranslation } from '@quadlight/common/text.js';
 import { memo, useRef } from 'react';
 
 import { PresetMenu } from './PresetMenu.jsx';
+import { ReadReceipt } from './ReadReceipt.jsx';
 import { getReplyDraftName, hasReplyFailed, useReplyOutbox } from './ReplyOutbox.jsx';
 import { getReplyInputId } from './ReplyShortcut.jsx';
 import { useMessages } from './useMessages.js';
-import { useReadReceipt } from './useReadReceipt.js';
 import { useIsMemberTyping, useTypingReporter } from './useTyping.js';
 import { useStoredState } from '../../components/forms/useStoredState.js';
 import { Icon } from '../../components/icons/Icon.jsx';
@@ -60,12 +60,16 @@ function Bubble({ variant, body, caption, children }) {
   );
 }
 
-const MessageBubble = memo(function MessageBubble({ message, memberName }) {
+const MessageBubble = memo(function MessageBubble({ message, memberName, children }) {
   const { sender, staffName, body, sentAt, readAt } = message;
   const time = useTimeFormat().formatRecentTime(sentAt);
   const phrases =
     sender === 'staff' ? [staffName, time, readAt ? 'Read' : 'Sent'] : [memberName, time];
-  return <Bubble variant={sender} body={body} caption={phrases.join(' · ')} />;
+  return (
+    <Bubble variant={sender} body={body} caption={phrases.join(' · ')}>
+      {children}
+    </Bubble>
+  );
 });
 
 function OutgoingBubble({ reply }) {
@@ -179,7 +183,7 @@ export function ChatThread({
   const { query, outgoingMessages, sendMessage } = useMessages(conversationId);
   const isMemberTyping = useIsMemberTyping(conversationId);
   const logRef = useRef(null);
-  useReadReceipt(logRef, query.data);
+  const firstUnreadMessage = query.data?.find(({ sender, readAt }) => sender === 'user' && !readAt);
 
   function sendReply(body) {
     sendMessage(body);
@@ -195,7 +199,15 @@ export function ChatThread({
             empty={outgoingMessages.length === 0 && <Notice>No messages yet.</Notice>}>
             {(messages) =>
               messages.map((message) => (
-                <MessageBubble key={message.id} message={message} memberName={memberName} />
+                <MessageBubble key={message.id} message={message} memberName={memberName}>
+                  {message === firstUnreadMessage && (
+                    <ReadReceipt
+                      messageId={message.id}
+                      messageCount={messages.length}
+                      logRef={logRef}
+                    />
+                  )}
+                </MessageBubble>
               ))
             }
           </QueryResult>

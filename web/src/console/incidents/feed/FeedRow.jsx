@@ -5,7 +5,7 @@ import { Link as RouterLink } from 'react-router';
 
 import { ChatThread } from '../../chats/thread/ChatThread.jsx';
 import { getReplyInputId } from '../../chats/thread/ReplyShortcut.jsx';
-import { useIsOnScreen } from '../../chats/thread/useReadReceipt.js';
+import { useIsOnScreen } from '../../chats/thread/useIsOnScreen.js';
 import { StatusChip } from '../../components/status/StatusChip.jsx';
 import { UserText } from '../../components/text/UserText.jsx';
 import { useTimeFormat } from '../../components/text/useTimeFormat.js';
@@ -87,7 +87,7 @@ function Source({ entry, onOpen }) {
   const { id, type, helpRequestId, staffName, place, room } = entry;
   const getPanelPath = usePanelPath();
   const selection = type === 'tip' ? { tip: id } : helpRequestId && { request: helpRequestId };
-  const text = [staffName, place, room].filter(Boolean).join(' · ');
+  const text = [place, room, staffName].filter(Boolean).join(' · ');
   return (
     <Typography variant="body2" color="textSecondary" noWrap title={text} sx={{ flex: 1 }}>
       {selection ? (

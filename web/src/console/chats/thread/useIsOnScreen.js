@@ -1,9 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import { useSocket } from '../../live/SocketProvider.jsx';
-
-const MIN_VISIBLE_RATIO = 0.5;
-
 function subscribeToVisibility(listener) {
   document.addEventListener('visibilitychange', listener);
   return () => document.removeEventListener('visibilitychange', listener);
@@ -45,17 +41,4 @@ export function useIsOnScreen(elementRef, minVisibleRatio) {
     () => document.visibilityState === 'visible'
   );
   return isTabVisible && isInViewport && !isBehindModal;
-}
-
-/** Marks the member's `messages` as read, but only while the element of `logRef` is on screen. */
-export function useReadReceipt(logRef, messages = []) {
-  const { connectionState, sendFrame } = useSocket();
-  const isVisible = useIsOnScreen(logRef, MIN_VISIBLE_RATIO);
-  const messageId = messages.findLast(({ sender, readAt }) => sender === 'user' && !readAt)?.id;
-
-  useEffect(() => {
-    if (messageId && isVisible && connectionState === 'connected') {
-      sendFrame('read', { messageId });
-    }
-  }, [messageId, isVisible, connectionState, sendFrame]);
 }
