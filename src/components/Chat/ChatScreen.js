@@ -8,6 +8,7 @@ import { ChatAvailability } from './components/ChatAvailability.js';
 import { resumeChat } from '../../state/chat/actions.js';
 import { CHAT_KEY } from '../../state/chat/atoms.js';
 import { isDeletionPendingAtom } from '../../state/deletion/selectors.js';
+import { shelteringAnswerAtom } from '../../state/rollCalls/selectors.js';
 import { SPACING } from '../../styles/theme.js';
 import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { EmptyState } from '../ui/EmptyState.js';
@@ -22,6 +23,8 @@ export function ChatScreen() {
   const store = useStore();
   const navigation = useNavigation();
   const isDeletionPending = useAtomValue(isDeletionPendingAtom);
+  // Dispatch reads a sheltering member's chat at any hour, and a call could reveal where they hide.
+  const isSheltering = Boolean(useAtomValue(shelteringAnswerAtom));
 
   useEffect(() => {
     resumeChat(store);
@@ -40,7 +43,7 @@ export function ChatScreen() {
       isScrollable={false}
       header={<PillBar title={t('chat.title')} trailing={emergencyButton} />}
       footer={<MessageInput conversationKey={CHAT_KEY} outboxType="chatMessage" />}>
-      <ChatAvailability />
+      <ChatAvailability hasOfficeHours={!isSheltering} />
       {isDeletionPending && (
         <View style={styles.notice}>
           <DeletionNotice />
@@ -49,7 +52,13 @@ export function ChatScreen() {
       <MessageThread
         conversationKey={CHAT_KEY}
         intro={
-          <EmptyState icon="forum" title={t('chat.introTitle')} message={t('chat.introMessage')} />
+          isSheltering ? null : (
+            <EmptyState
+              icon="forum"
+              title={t('chat.introTitle')}
+              message={t('chat.introMessage')}
+            />
+          )
         }
       />
     </Screen>

@@ -34,6 +34,7 @@ import {
 import { getPositionMessage, refreshPosition } from '../position/actions.js';
 import { isLocationGrantedAtom, knownPositionAtom } from '../position/selectors.js';
 import { i18nAtom } from '../profile/selectors.js';
+import { shelterRoomAtom } from '../rollCalls/selectors.js';
 import { stopTools } from '../toolbox/actions.js';
 import { startTrack, stopTrack } from '../tracking/actions.js';
 import { openScreen, showToast } from '../ui/actions.js';
@@ -92,7 +93,8 @@ function discardSupersededEntries(store, kind) {
 
 /**
  * Sends a request of `kind`. It awaits nothing, and each submission has a new outbox subject, so
- * no fix, storage write or earlier entry can delay it. A new request starts with `details`.
+ * no fix, storage write or earlier entry can delay it. A new request starts with `details`, and
+ * with the room that the member gave in a roll call.
  */
 export function submitHelpRequest(store, kind, details = {}) {
   const previousRequest = store.get(helpRequestAtom);
@@ -103,7 +105,8 @@ export function submitHelpRequest(store, kind, details = {}) {
     kind: kind === 'timer' ? 'silent' : kind,
     requestedAt: new Date().toISOString(),
   };
-  const request = applySubmission(previousRequest, submission, details);
+  const room = details.room || store.get(shelterRoomAtom);
+  const request = applySubmission(previousRequest, submission, { ...details, room });
   const payload = {
     ...submission,
     ...request.details,

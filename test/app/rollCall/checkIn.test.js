@@ -33,6 +33,11 @@ async function renderSheltering(alertFields) {
   return app;
 }
 
+async function sendChatReply(body) {
+  const [chat] = await server.queryRows('SELECT id FROM conversations');
+  await server.requestAsStaff('POST', `/staff/conversations/${chat.id}/messages`, { body });
+}
+
 function expectQuiet({ pushGateway }, isQuiet) {
   return waitFor(() => expect(pushGateway.isQuiet).toBe(isQuiet));
 }
@@ -79,17 +84,54 @@ test('a closed question returns when dispatch asks again', async () => {
 
 test('a message from dispatch opens in the chat from the check-in screen', async () => {
   await renderSheltering();
-  const [chat] = await server.queryRows('SELECT id FROM conversations');
-
-  await server.requestAsStaff('POST', `/staff/conversations/${chat.id}/messages`, {
-    body: 'Stay in the room.',
-  });
+  await sendChatReply('Stay in the room.');
 
   await pressButton(/Stay in the room/);
 
   await waitFor(async () =>
     expect(await server.queryRows('SELECT id FROM messages WHERE read_at IS NULL')).toEqual([])
   );
+});
+
+test('the chat does not tell a sheltering member to call', async () => {
+  await renderSheltering();
+
+  await pressButton('Messages with dispatch');
+
+  await screen.findByText('Chat with Security');
+  expect(screen.queryByText(/call instead/)).toBeNull();
+});
+
+test('a sheltering member’s help request has the room of their answer', async () => {
+  await renderSheltering();
+  await fillField('Floor or room', '214');
+  await pressButton('Send these details');
+  await screen.findByText(/^Received at/);
+
+  await pressButton('I need help');
+  await advanceTimers(COUNTDOWN_MS);
+
+  await expectQueuedRequest({ kind: 'silent', room: '214' });
+});
+
+test('the emergency screen leads to a roll call that it covers', async () => {
+  const { alert } = await renderRollCall();
+  await server.sendFollowUp(alert.id, { kind: 'update' });
+
+  await pressButton('Are you safe?');
+
+  expect(await screen.findByRole('radio', { name: "I'm sheltering" })).toBeOnTheScreen();
+});
+
+test('the emergency screen leads to a message for a sheltering member', async () => {
+  const { alert } = await renderSheltering();
+  await server.sendFollowUp(alert.id, { kind: 'update' });
+  await screen.findByTestId('fullScreenPrompt');
+  await sendChatReply('Stay in the room.');
+
+  await pressButton('New message from dispatch');
+
+  expect(await screen.findByText('Stay in the room.')).toBeOnTheScreen();
 });
 
 test('a sheltering phone is quiet until the alert expires', async () => {

@@ -41,7 +41,7 @@ function useOfficeStatus() {
 }
 
 /** Shows whether staff are available to reply, and offers a call when they are not. */
-export function ChatAvailability() {
+export function ChatAvailability({ hasOfficeHours }) {
   const { t } = useTranslation();
   const district = useAtomValue(districtAtom);
   const isDisconnected = useAtomValue(isDisconnectedAtom);
@@ -55,8 +55,10 @@ export function ChatAvailability() {
       style={styles.container}
       contentContainerStyle={styles.content}>
       {isDisconnected && <CallBanner tone="neutral" title={t('common.notConnected')} />}
-      {status === 'closed' && <CallBanner tone="warning" title={t('chat.closed')} />}
-      {district && <OfficeHoursButton district={district} status={status} />}
+      {hasOfficeHours && status === 'closed' && (
+        <CallBanner tone="warning" title={t('chat.closed')} />
+      )}
+      {hasOfficeHours && district && <OfficeHoursButton district={district} status={status} />}
     </ScrollView>
   );
 }
