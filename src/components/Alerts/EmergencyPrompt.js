@@ -22,6 +22,7 @@ import { openScreen } from '../../state/ui/actions.js';
 import { CONTENT_MAX_WIDTH, createStylesHook, SPACING } from '../../styles/theme.js';
 import { formatAge } from '../../text/timeFormat.js';
 import { QuietNotice } from '../Help/QuietNotice.js';
+import { RollCallButton } from '../RollCall/RollCallButton.js';
 import { useHasContentBelow } from '../hooks/useHasContentBelow.js';
 import { useIsShortWindow, useIsTallWindow } from '../hooks/useIsCompact.js';
 import { useNow } from '../hooks/useNow.js';
@@ -194,6 +195,7 @@ function EmergencyPrompt({ alert, now }) {
             onPress={closePrompt}
           />
         </View>
+        <RollCallButton alert={alert} tone="info" style={styles.rollCallButton} />
         <ScrollView
           {...scrollProps}
           testID="emergencyInstructions"
@@ -252,5 +254,12 @@ const useStyles = createStylesHook(({ colors }, tone) => ({
   },
   scrollHint: { justifyContent: 'center', marginVertical: -SPACING.xs },
   buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  rollCallButton: {
+    minHeight: 48,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.white,
+  },
   outlinedButton: { flexGrow: 1, maxWidth: '100%', minHeight: 48, borderColor: colors.white },
 }));
