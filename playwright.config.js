@@ -6,6 +6,8 @@ import { MAX_WORKER_COUNT } from './test/support/workers.js';
 export default defineConfig({
   testDir: 'test/web',
   testMatch: '**/*.spec.js',
+  // Node runs the server's modules as they are, so Playwright need not transpile them.
+  build: { external: ['**/common/**', '**/dev/**', '**/server/**'] },
   fullyParallel: true,
   forbidOnly: true,
   workers: MAX_WORKER_COUNT,

@@ -1,6 +1,11 @@
-import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
+
+async function parseMail(stream) {
+  // mailparser is slow to load, and most test processes receive no mail.
+  const { simpleParser } = await import('mailparser');
+  return simpleParser(stream);
+}
 
 /** Starts a local SMTP server that calls `onMail({to, subject, text})` and delivers nothing. */
 export async function startSmtpReceiver(onMail) {
@@ -10,7 +15,7 @@ export async function startSmtpReceiver(onMail) {
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address).join(', ');
-      simpleParser(stream).then(({ subject, text }) => {
+      parseMail(stream).then(({ subject, text }) => {
         onMail({ to, subject, text });
         done();
       }, done);

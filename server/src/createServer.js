@@ -46,7 +46,7 @@ export async function closeContext({ jobs, pool, priorityPool }) {
   await Promise.all([pool.end(), priorityPool.end()]);
 }
 
-/** Creates the server on `services`: `{clock, mailer, pushGateway, secondFactor}`. */
+/** Creates the server on `services`, which has the members of `createServices()`. */
 export async function createServer({ config, services }) {
   const app = createApp(config);
   const context = await createContext({ config, services, logger: app.log });

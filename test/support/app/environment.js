@@ -5,6 +5,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: jest.requireActual('react-native').View,
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 // Without this, waitFor advances the fake clock, and requests time out before their responses arrive.
@@ -13,6 +16,9 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // React's development build captures a stack for each element, and Jest sets this limit to 100.
 Error.stackTraceLimit = 10;
+
+// The presets make this a jest.fn, which would record React's calls for each component it renders.
+performance.now = performance.now.getMockImplementation();
 
 beforeEach(() => {
   // Responses and socket frames update the app at times that a test cannot wrap in act().

@@ -7,6 +7,15 @@ const ALL_PRESETS_PATH_PATTERN = /^test\/(acceptance|app\/adapters|app\/ui)\//;
 // createRelayPush reads Platform.OS for its caller.
 const PLATFORM_USE_PATTERN = /\b(Platform|createRelayPush)\b/;
 
+// With an empty cache, workers that render the app together would each transform all of it. So the
+// file that opens every screen starts first, and the other workers start with the adapters.
+const LEADING_PATH_PATTERNS = [/\/app\/ui\/largeText\.test\.js$/, /\/app\/adapters\//];
+
+function getRank(test) {
+  const index = LEADING_PATH_PATTERNS.findIndex((pattern) => pattern.test(test.path));
+  return index === -1 ? LEADING_PATH_PATTERNS.length : index;
+}
+
 function isSelected(test, allTests) {
   const relativePath = path.relative(test.context.config.rootDir, test.path);
   const readsPlatform = PLATFORM_USE_PATTERN.test(readFileSync(test.path, 'utf8'));
@@ -25,6 +34,7 @@ function isSelected(test, allTests) {
  */
 export default class PresetSequencer extends sequencerModule.default {
   sort(tests) {
-    return super.sort(tests.filter((test) => isSelected(test, tests)));
+    const selectedTests = tests.filter((test) => isSelected(test, tests));
+    return super.sort(selectedTests).sort((first, second) => getRank(first) - getRank(second));
   }
 }

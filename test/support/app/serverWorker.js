@@ -8,6 +8,7 @@ import { enrollDutyDevice } from '../paging.js';
 import { postAlert, postAlertPhoto, postFollowUp } from '../records.js';
 import { startTestServer } from '../server.js';
 import { startTcpProxy } from '../tcpProxy.js';
+import { reuseThreadPool } from '../threadPools.js';
 
 const PHOTO_URL = new URL('../../../assets/icon.png', import.meta.url);
 
@@ -25,7 +26,7 @@ async function readSuccessBody(responsePromise) {
 
 const COMMANDS = {
   async startServer(options) {
-    server = await startTestServer(options);
+    server = await startTestServer({ ...options, services: { createThreadPool: reuseThreadPool } });
     proxy = await startTcpProxy(server.url);
     return {
       url: server.url,

@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { SESSION_COOKIE } from '../../../server/src/infrastructure/http/access.js';
 import { startTestServer } from '../server.js';
+import { reuseThreadPool } from '../threadPools.js';
 
 export { expect };
 
@@ -26,7 +27,8 @@ export const test = baseTest.extend({
   serverOptions: [{}, { option: true }],
 
   server: async ({ serverOptions }, provideFixture) => {
-    const server = await startTestServer(serverOptions);
+    const services = { createThreadPool: reuseThreadPool, ...serverOptions.services };
+    const server = await startTestServer({ ...serverOptions, services });
     await provideFixture(server);
     await server.stop();
   },

@@ -1,4 +1,5 @@
 import { MAP_IMPORT_MAX_SIZE_BYTES } from '@quadlight/common/limits.js';
+import { writeFile } from 'node:fs/promises';
 
 import { expect, test } from '../../support/web/fixtures.js';
 import { selectOption } from '../../support/web/interactions.js';
@@ -109,10 +110,14 @@ test('a file of another location leads to the campus’s coordinates', async ({ 
   await expect(page.getByLabel('Center of the campus')).toBeVisible();
 });
 
-test('a file over 20 MB is refused without an upload', async ({ page }) => {
+test('a file over 20 MB is refused without an upload', async ({ page }, testInfo) => {
+  // Playwright hands the browser a path as it is, but a buffer in base64.
+  const filePath = testInfo.outputPath('campus-export');
+  await writeFile(filePath, Buffer.alloc(MAP_IMPORT_MAX_SIZE_BYTES + 1));
   await page.route('**/map-imports', (route) => route.abort());
 
-  await chooseMapFile(page, Buffer.alloc(MAP_IMPORT_MAX_SIZE_BYTES + 1));
+  await selectOption(page, 'The file contains', 'Buildings');
+  await page.getByLabel('Choose or drop a file').setInputFiles(filePath);
 
   await expect(page.getByText('This file is too large')).toBeVisible();
 });

@@ -8,7 +8,6 @@ import { loadCampuses } from '../../directory/campuses/service.js';
 import { createBusyError, createUnknownCampusError } from '../../infrastructure/errors.js';
 import { addEtag, serializeWithEtag } from '../../infrastructure/http/responses.js';
 import { createFairQueue } from '../../infrastructure/limits/fairQueue.js';
-import { createThreadPool } from '../../infrastructure/threadPool.js';
 
 // Increase this when the drawing changes, so that phones replace their stored tiles.
 const STYLE_VERSION = 1;
@@ -43,7 +42,7 @@ export function loadSnapshot({ pool, cache }) {
 
 /** Creates the tile renderer of one server. Its loaders resolve to responses for `sendWithEtag`. */
 export function createTileService(context) {
-  const threadPool = createThreadPool(new URL('./worker.js', import.meta.url), {
+  const threadPool = context.createThreadPool(new URL('./worker.js', import.meta.url), {
     threadCount: 2,
     maxQueueSize: 500,
     taskTimeoutMs: MINUTE_MS,
