@@ -26,11 +26,11 @@ import { RollCallBanners } from '../RollCall/RollCallBanners.js';
 import { TimerBanner } from '../SafetyTimer/TimerBanner.js';
 import { DeletionNotice } from '../Settings/DeletionNotice.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
-import { usePermissionFix } from '../hooks/usePermissionFix.js';
 import { usePositionWatch } from '../hooks/usePositionWatch.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
+import { NotificationsNotice } from '../ui/NotificationsNotice.js';
 import { Screen } from '../ui/Screen.js';
 
 // The height of HomeBar and of the first row of tiles, with the spacing around them.
@@ -64,26 +64,6 @@ function CampusSwitchOffer() {
           onPress: () => confirmCall(store, localPolice),
         },
       ].filter(Boolean)}
-    />
-  );
-}
-
-function NotificationsNotice() {
-  const { t } = useTranslation();
-  const { status, isEmergencyMuted } = useAtomValue(permissionsAtom).notifications;
-  const fixAction = usePermissionFix('notifications');
-
-  if (status === 'granted' && !isEmergencyMuted) {
-    return null;
-  }
-  const cause = status === 'granted' ? 'emergencyMuted' : 'notificationsOff';
-  return (
-    <Notice
-      tone="warning"
-      icon="bell-off"
-      title={t(`home.${cause}.title`)}
-      message={t(`home.${cause}.message`)}
-      actions={[fixAction]}
     />
   );
 }
