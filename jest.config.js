@@ -21,10 +21,12 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/app/**/*.test.js', '<rootDir>/test/acceptance/*.test.js'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    // A global is slow to read in Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'Symbol'],
     transformIgnorePatterns: [
       `/node_modules/(?!${SOURCE_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-paper/lib/commonjs/.*\\.js$',
     ],
   };
 }
