@@ -69,7 +69,7 @@ test('asking again withdraws a cancellation that was not sent', async () => {
 
   await expectEmptyOutbox(store);
   const { timeline } = await getQueuedRequest();
-  expect(timeline.map(({ type }) => type)).toEqual(['requested', 'repeated']);
+  expect(timeline.map(({ type }) => type)).toEqual(['requested', 'located', 'repeated']);
 });
 
 test('a request after an unsent cancellation has none of the earlier answers', async () => {
