@@ -62,10 +62,10 @@ describe('a pinned Call Police button', () => {
   }
 
   test('starts the call while notices push the tile out of view', async () => {
-    await renderOnboardedApp();
+    const { user } = await renderOnboardedApp();
     setTopSectionHeight(700);
 
-    await pressButton('Call Police');
+    await user.press(await screen.findByLabelText('Call Police'));
 
     expect(await screen.findByText('Call now')).toBeOnTheScreen();
   });
