@@ -5,9 +5,9 @@
 export const PERMISSION_TEXTS = {
   en: {
     NSLocationWhenInUseUsageDescription:
-      'Quadlight shows where you are on campus, and shares it only when you call or send for help, start a Friend Walk or choose to send it.',
+      'Quadlight shows where you are on campus, and shares it only when you call or send for help, start a Friend Walk or a safety timer, or choose to send it.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'During a Friend Walk or a help request, Quadlight keeps sharing your location while your screen is locked. It stops when that ends.',
+      'During a Friend Walk, a walk with a safety timer or a help request, Quadlight keeps sharing your location while your screen is locked. It stops when that ends.',
     NSCameraUsageDescription:
       'Quadlight uses the camera to take a photo for a tip, and its light as a flashlight.',
     NSPhotoLibraryUsageDescription: 'Quadlight attaches the photo that you choose to your tip.',
@@ -18,9 +18,9 @@ export const PERMISSION_TEXTS = {
   },
   es: {
     NSLocationWhenInUseUsageDescription:
-      'Quadlight muestra dónde estás en el campus y solo comparte tu ubicación cuando llamas o pides ayuda, inicias un trayecto acompañado o decides enviarla.',
+      'Quadlight muestra dónde estás en el campus y solo comparte tu ubicación cuando llamas o pides ayuda, inicias un trayecto acompañado o un temporizador de seguridad, o decides enviarla.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'Durante un trayecto acompañado o una solicitud de ayuda, Quadlight sigue compartiendo tu ubicación con la pantalla bloqueada. Deja de hacerlo al terminar.',
+      'Durante un trayecto acompañado o con temporizador, o una solicitud de ayuda, Quadlight sigue compartiendo tu ubicación con la pantalla bloqueada. Deja de hacerlo al terminar.',
     NSCameraUsageDescription:
       'Quadlight usa la cámara para tomar la foto de un reporte, y su luz como linterna.',
     NSPhotoLibraryUsageDescription: 'Quadlight adjunta a tu reporte la foto que elijas.',
