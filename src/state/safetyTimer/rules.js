@@ -54,7 +54,8 @@ export function getTimerStatus(timer, now) {
 export function applyTimerRecord(timer, record, now) {
   const knownRecord = timer.record;
   const extensionMs = knownRecord ? getElapsedMs(knownRecord.dueAt, record.dueAt) : Infinity;
-  if (extensionMs < 0 || (knownRecord?.state === 'expired' && record.state === 'running')) {
+  // An expiry counts even with an earlier `dueAt`, as when a restored backup lacks an extension.
+  if (record.state !== 'expired' && (extensionMs < 0 || knownRecord?.state === 'expired')) {
     return timer;
   }
   return {

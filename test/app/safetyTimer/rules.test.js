@@ -34,6 +34,12 @@ test('a late record does not undo the expiry', () => {
   expect(applyTimerRecord(expiredTimer, RECORD, 0)).toBe(expiredTimer);
 });
 
+test('an expiry counts although its deadline is earlier than the known one', () => {
+  const record = { ...RECORD, state: 'expired', dueAt: '2027-01-01T22:05:00Z' };
+
+  expect(getTimerStatus(applyTimerRecord(TIMER, record, 0), 0)).toBe('expired');
+});
+
 test.each([0, 390, 5000])('the suggestion for %i m reminds only after the walk', (distanceM) => {
   expect(suggestDurationMs(distanceM) - 2 * MINUTE_MS).toBeGreaterThan(
     getWalkingDurationMs(distanceM)

@@ -13,6 +13,7 @@ import { openWalkingDirections } from '../../../state/ui/actions.js';
 import { SPACING } from '../../../styles/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useIsShortWindow } from '../../hooks/useIsCompact.js';
 import { Button } from '../../ui/Button.js';
 import { ConnectionNotice } from '../../ui/ConnectionNotice.js';
 import { IconButton } from '../../ui/IconButton.js';
@@ -27,8 +28,10 @@ import { useTimerStatus } from '../useTimerStatus.js';
 
 const WORK_EXTENSION_MS = 30 * MINUTE_MS;
 
+/** In a short window the status comes first, because the ring would push it out of view. */
 function Countdown({ timer }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { remainingMs, deadlineText, notice } = useTimerStatus(timer);
   const clampedMs = Math.max(0, Math.min(remainingMs, timer.durationMs));
   const remainingText = t('safetyTimer.remaining', { duration: formatTimerDuration(clampedMs, t) });
@@ -36,6 +39,7 @@ function Countdown({ timer }) {
 
   return (
     <>
+      {isShortWindow && <Notice {...notice} />}
       <ProgressRing
         accessible
         role="timer"
@@ -51,7 +55,7 @@ function Countdown({ timer }) {
           {deadlineText}
         </Text>
       </ProgressRing>
-      <Notice {...notice} />
+      {!isShortWindow && <Notice {...notice} />}
     </>
   );
 }

@@ -64,8 +64,11 @@ export function TimerSetup() {
     }
   }
 
+  // The start button is last, so that it never shares a position with RunningTimer's "I'm safe".
+  // Otherwise a repeated tap would end a new timer, or start one that the member knows nothing of.
   const footer = (
     <>
+      <EscortOfferButton />
       {errors.root ? <FieldError message={errors.root.message} /> : <DurationSummary />}
       <Button
         icon="timer-outline"
@@ -73,7 +76,6 @@ export function TimerSetup() {
         isLoading={isSubmitting}
         onPress={form.handleSubmit(submitTimer)}
       />
-      <EscortOfferButton />
     </>
   );
   return (
