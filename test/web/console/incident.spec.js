@@ -13,7 +13,9 @@ import {
   postMemberMessage,
 } from '../../support/web/queueRecords.js';
 
-test.use({ viewport: { width: 1366, height: 650 } });
+const VIEWPORT = { width: 1366, height: 650 };
+
+test.use({ viewport: VIEWPORT });
 
 const getFeedRows = (page) => getRows(page, 'Live feed');
 const getFeedRow = (page, hasText) => getFeedRows(page).filter({ hasText });
@@ -133,6 +135,8 @@ test('two dispatchers take an incident from its first request to its export', as
     await colleaguePage.close();
   });
 
+  // expectAccessible narrowed the page, where an open request replaces the incident's actions.
+  await page.setViewportSize(VIEWPORT);
   await page.getByRole('link', { name: 'After-action record' }).click();
   await expect(page.getByRole('table', { name: 'Timeline' })).toContainText(
     'He just went into Science'
