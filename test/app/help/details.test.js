@@ -85,6 +85,7 @@ test('what was done offline arrives after the request, with the cancellation las
   const { timeline, messages, endedAt } = await getQueuedRequest();
   expect(timeline).toMatchObject([
     { type: 'requested' },
+    { type: 'located' },
     { type: 'updated', details: { isHiding: true } },
     { type: 'updated', details: { room: '214' } },
     { type: 'cancelled' },

@@ -12,8 +12,6 @@ import {
   waitForStoredTip,
 } from '../../support/app/tips.js';
 
-const DAILY_PHOTO_QUOTA = 2000;
-
 test('a camera photo is uploaded with a long timeout', async () => {
   const { services } = await openTipForm();
   const requests = recordRequests(services);
@@ -56,13 +54,16 @@ test('a photo taken while Android had destroyed the app reopens the draft', asyn
 });
 
 test('past the daily quota the sender is told that the photo was left out', async () => {
+  await server.restart({ environment: { DAILY_PHOTO_QUOTA: 1 } });
   await openTipForm();
   await server.queryRows(
-    `INSERT INTO tips
-       (id, campus_id, ref_code, category, description, anonymous, has_photo, written_at, created_at)
-     SELECT gen_random_uuid(), 'north', number, 'other', 'Earlier tip', true, true, now(), now()
-     FROM generate_series(1, $1) AS number`,
-    [DAILY_PHOTO_QUOTA]
+    `WITH tip AS (
+       INSERT INTO tips
+         (id, campus_id, ref_code, category, description, anonymous, has_photo, written_at, created_at)
+       VALUES (gen_random_uuid(), 'north', 'K7M3QX', 'other', 'Earlier tip', true, true, now(), now())
+       RETURNING id
+     )
+     INSERT INTO tip_photos SELECT id, 'photo' FROM tip`
   );
 
   await sendTip({ hasPhoto: true });

@@ -6,9 +6,20 @@ const { WebSocketServer } = nodeRequire('ws');
 
 export const CONVERSATION_ID = 'conversation-1';
 
+const EMPTY_SYNC_RESPONSE = {
+  newAlerts: [],
+  activeAlertIds: [],
+  rollCalls: [],
+  checkIns: [],
+  tips: [],
+  directoryHashes: {},
+  device: {},
+};
+
 /**
  * Starts a stand-in for the server's chat, with faults that the real one cannot produce on demand.
- * It echoes `message:send`, answers `ping` and serves the catch-up fetch. Other requests get a 503.
+ * It echoes `message:send`, answers `ping`, and serves the sync and the catch-up fetch. Other
+ * requests get a 503.
  */
 export async function startFakeChatServer() {
   const httpServer = createServer(handleRequest);
@@ -67,12 +78,24 @@ export async function startFakeChatServer() {
     }
   }
 
+  function createSyncResponse() {
+    const { messages } = chatServer;
+    const chat = {
+      id: CONVERSATION_ID,
+      lastMessageAt: messages.at(-1)?.sentAt ?? null,
+      unreadCount: messages.length,
+    };
+    return { ...EMPTY_SYNC_RESPONSE, chat };
+  }
+
   function handleRequest(request, response) {
     const { pathname, searchParams } = new URL(request.url, chatServer.url);
     const isCatchUp = request.method === 'GET' && pathname.endsWith('/messages');
     if (isCatchUp && chatServer.isServingMessages) {
       const since = searchParams.get('since') ?? '';
       response.end(JSON.stringify(chatServer.messages.filter(({ sentAt }) => sentAt >= since)));
+    } else if (pathname === '/device/sync') {
+      response.end(JSON.stringify(createSyncResponse()));
     } else {
       response.writeHead(503).end();
     }
