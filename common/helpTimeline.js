@@ -65,26 +65,6 @@ export function findTimerDetails(timeline) {
   return timeline.flatMap(({ details }) => details.timer ?? []).pop() ?? null;
 }
 
-/**
- * Returns the name of the building at which the member gave `room`, if the phone has left it since,
- * and otherwise null. A repeated request sends the same room again, so only a change of it counts.
- */
-export function findRoomBuildingName({ room, proximity, timeline = [] }) {
-  const roomEvent = timeline
-    .filter(({ details }) => 'room' in details)
-    .filter(({ details }, index, events) => details.room !== events[index - 1]?.details.room)
-    .pop();
-  if (!room || !roomEvent) {
-    return null;
-  }
-  const placeEvents = timeline.filter(({ type }) => type === 'located' || type === 'moved');
-  const earlierEvents = placeEvents.filter(
-    ({ createdAt }) => toEpochMs(createdAt) <= toEpochMs(roomEvent.createdAt)
-  );
-  const buildingName = (earlierEvents.pop() ?? placeEvents[0])?.details.buildingName ?? null;
-  return buildingName === proximity?.buildingName ? null : buildingName;
-}
-
 /** Describes the `details.timer` of an event, as in "Walking to Library · Check-in was due 10:12 PM". */
 export function describeTimer({ activity, placeName, dueAt }, formatTimestamp) {
   const phrases = [

@@ -10,3 +10,13 @@ export function getRoomKey(room) {
   const tokens = foldedText.match(/\p{L}+|\p{N}+/gu) ?? [];
   return tokens.filter((token) => !GENERIC_WORD_PATTERN.test(token)).join(' ') || null;
 }
+
+/** Returns the building at which the member gave `room`, or null if `proximity` is still there. */
+export function findRoomBuildingName({ room, roomOriginName }, proximity) {
+  return room && roomOriginName !== proximity?.buildingName ? roomOriginName : null;
+}
+
+/** `roomBuildingName` is the result of findRoomBuildingName. */
+export function describeRoom(room, roomBuildingName) {
+  return roomBuildingName ? `${room} (given while at ${roomBuildingName})` : room;
+}

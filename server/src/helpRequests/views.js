@@ -1,6 +1,7 @@
 // What the member and staff each see of a help request, over HTTP and on their sockets.
 import { isUrgentRequest } from '@quadlight/common/helpRequestKinds.js';
 import { grantsWalkAccess, isMutedAt } from '@quadlight/common/helpRequests.js';
+import { findRoomBuildingName } from '@quadlight/common/rooms.js';
 import { truncateText } from '@quadlight/common/text.js';
 import { getElapsedMs, HOUR_MS } from '@quadlight/common/time.js';
 
@@ -113,6 +114,7 @@ export async function toMemberView(context, helpRequest) {
 export async function toStaffView(context, helpRequest) {
   const { lastMessageBody } = helpRequest;
   const now = context.clock.getCurrentTime();
+  const proximity = await loadProximity(context, helpRequest);
   return {
     ...pickFields(helpRequest, STAFF_FIELDS),
     hasUnseenChange: hasUnseenChange(helpRequest),
@@ -121,7 +123,8 @@ export async function toStaffView(context, helpRequest) {
     lastMessageBody: lastMessageBody && truncateText(lastMessageBody, MESSAGE_PREVIEW_LENGTH),
     isNewDevice: isFromNewDevice(helpRequest),
     responseStatus: getResponseStatus(helpRequest),
-    proximity: await loadProximity(context, helpRequest),
+    proximity,
+    roomBuildingName: findRoomBuildingName(helpRequest, proximity),
     serverTime: now,
   };
 }

@@ -2,7 +2,7 @@ import { BULK_ACTION_MAX_COUNT, BULK_ACTIONS } from '@quadlight/common/bulkActio
 import { HELP_OUTCOMES } from '@quadlight/common/enums.js';
 import { NOTE_MAX_LENGTH } from '@quadlight/common/limits.js';
 import { getRoomKey } from '@quadlight/common/rooms.js';
-import { createTextSchema, idSchema, nameSchema } from '@quadlight/common/schemas/fields.js';
+import { createTextSchema, idSchema } from '@quadlight/common/schemas/fields.js';
 import { helpDetailsSchema } from '@quadlight/common/schemas/helpRequests.js';
 import { logEntrySchema } from '@quadlight/common/schemas/incidents.js';
 import { messageSchema, messageTranslationsSchema } from '@quadlight/common/schemas/messages.js';
@@ -39,7 +39,8 @@ const feedSchema = pageSchema.extend({
 const receiptSchema = z.object({ messageIds: idListSchema, tipIds: idListSchema });
 const roomMarkSchema = addIdField(
   areaSchema.extend({
-    room: nameSchema.refine(getRoomKey, 'room must name a room'),
+    // describeRoom can add a building's name, so this may exceed NAME_MAX_LENGTH.
+    room: createTextSchema(1, NOTE_MAX_LENGTH).refine(getRoomKey, 'room must name a room'),
     isReached: z.boolean(),
   })
 );

@@ -11,6 +11,7 @@ import {
   TIP_CATEGORY_LABELS,
   TIP_STATUS_LABELS,
 } from '@quadlight/common/records.js';
+import { describeRoom, findRoomBuildingName } from '@quadlight/common/rooms.js';
 import { formatCount } from '@quadlight/common/text.js';
 import { listWalkTimelineEntries, WALK_FLAG_LABELS } from '@quadlight/common/walkTimeline.js';
 
@@ -18,6 +19,7 @@ import { listRecordRows } from './queries.js';
 import { loadCampuses } from '../directory/campuses/service.js';
 import { loadDistrict } from '../directory/district/service.js';
 import { describeRequestPlace } from '../helpRequests/closingPlaces/service.js';
+import { loadProximity } from '../maps/points/service.js';
 
 const STATE_LABELS = {
   open: 'Open',
@@ -37,6 +39,7 @@ function toNoteEntry({ id, staffName, note, createdAt }) {
 
 async function describeHelpRequest(helpRequest, { context, formatTimestamp }) {
   const answers = Object.keys(ANSWER_LABELS).filter((name) => helpRequest[name]);
+  const proximity = await loadProximity(context, helpRequest);
   return {
     title: (await describeRequestPlace(context, helpRequest)) || 'No location',
     status: STATE_LABELS[helpRequest.state],
@@ -44,7 +47,7 @@ async function describeHelpRequest(helpRequest, { context, formatTimestamp }) {
     facts: {
       Name: helpRequest.name,
       'Callback number': helpRequest.callbackPhone,
-      'Floor or room': helpRequest.room,
+      'Floor or room': describeRoom(helpRequest.room, findRoomBuildingName(helpRequest, proximity)),
       'Access needs': helpRequest.accessNeeds,
       Answers: answers.map((name) => ANSWER_LABELS[name]).join(', '),
       Request: HELP_REQUEST_KIND_LABELS[helpRequest.kind],

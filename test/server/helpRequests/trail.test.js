@@ -76,6 +76,35 @@ test('a responder is told that a room was given in another building', async () =
   assert.equal(await getRoomBuildingName(), 'Library');
 });
 
+test('the queue names the building in which a room was given', async () => {
+  await saveRoom('214');
+
+  await postFixes([SCIENCE_FIX]);
+
+  const { body: queue } = await server.dispatcher.get('/staff/help-requests');
+  const queueRow = queue.find((helpRequest) => helpRequest.id === id);
+  expectFields(queueRow, { room: '214', roomBuildingName: 'Library' });
+});
+
+test('the record names the building in which a room was given', async () => {
+  await saveRoom('214');
+
+  await postFixes([SCIENCE_FIX]);
+
+  const { body: record } = await server.dispatcher.get(`/staff/records/${id}`);
+  assert.match(JSON.stringify(record.facts), /214 \(given while at Library\)/);
+});
+
+test('a room given before any position belongs to the first building', async () => {
+  device = await server.registerDevice();
+  const submission = { room: '214', lat: undefined, lng: undefined, accuracyM: undefined };
+  ({ id } = (await postHelpRequest(device, submission)).body);
+
+  await postFixes([LIBRARY_FIX, SCIENCE_FIX]);
+
+  assert.equal(await getRoomBuildingName(), 'Library');
+});
+
 test('asking again does not move a room to the new building', async () => {
   await saveRoom('214');
   await postFixes([SCIENCE_FIX]);

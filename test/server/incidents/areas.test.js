@@ -76,6 +76,32 @@ test('a room’s message reaches its requests and its sheltering phones, and no 
   assert.deepEqual(await countMessages(recipients), [1, 1, 0, 0]);
 });
 
+/** Creates a request that gives room 214 at Arts, and then moves to the Library. */
+async function createMovedRequest() {
+  const helpRequest = await createHelpRequest(server, { ...ARTS, room: '214' });
+  await helpRequest.device.post(`/device/help-requests/${helpRequest.id}/points`, {
+    sentAt: new Date(),
+    points: [createPoint(LIBRARY)],
+  });
+  return helpRequest;
+}
+
+test('a room given in another building is listed with that building', async () => {
+  await createMovedRequest();
+
+  const { rooms } = await getLibrary();
+
+  expectFields(rooms[0], { name: '214 (given while at Arts)', helpRequestCount: 1 });
+});
+
+test('a room’s message skips a request that gave its number in another building', async () => {
+  const recipients = [await createLibraryRequest({ room: '214' }), await createMovedRequest()];
+
+  await incident.post('/messages', { roomKey: '214', body: 'Police are at your door.' });
+
+  assert.deepEqual(await countMessages(recipients), [1, 0]);
+});
+
 test('a phone that shelters and asked for help gets a message once, also on a retry', async () => {
   const shelter = await incident.addShelter({ room: '214' });
   const { body: helpRequest } = await postHelpRequest(shelter.device, LIBRARY);

@@ -1,6 +1,7 @@
 // What staff see of a responder, and what a responder sees of a help request.
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
-import { findRoomBuildingName, findTimerDetails } from '@quadlight/common/helpTimeline.js';
+import { findTimerDetails } from '@quadlight/common/helpTimeline.js';
+import { findRoomBuildingName } from '@quadlight/common/rooms.js';
 
 import { listResponders } from './queries.js';
 import { listMessages } from '../../chat/queries.js';
@@ -80,7 +81,7 @@ export async function toResponderView(context, { responder, helpRequest }, since
     messages: messages.map((message) => pickFields(message, MESSAGE_FIELDS)),
     points,
     proximity,
-    roomBuildingName: findRoomBuildingName({ room: helpRequest.room, proximity, timeline }),
+    roomBuildingName: findRoomBuildingName(helpRequest, proximity),
     timer: findTimerDetails(timeline),
     policePhone,
     serverTime: clock.getCurrentTime(),

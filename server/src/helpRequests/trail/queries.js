@@ -12,11 +12,12 @@ export function updatePositions(database, trailUpdates) {
     `UPDATE help_requests
      SET lat = new.lat, lng = new.lng, accuracy_m = "accuracyM", position_at = "positionAt",
        position_recorded_at = "positionRecordedAt", campus_id = "campusId",
-       timeline_place = "timelinePlace", place_count = "placeCount", point_count = "pointCount"
+       timeline_place = "timelinePlace", place_count = "placeCount", point_count = "pointCount",
+       room_origin_name = "roomOriginName"
      FROM json_to_recordset($2) AS new (
        id uuid, lat float8, lng float8, "accuracyM" float8, "positionAt" timestamptz,
        "positionRecordedAt" timestamptz, "campusId" text, "timelinePlace" jsonb, "placeCount" int,
-       "pointCount" int
+       "pointCount" int, "roomOriginName" text
      )
      WHERE help_requests.id = ANY($1) AND help_requests.id = new.id RETURNING help_requests.*`,
     [rows.map(({ id }) => id), JSON.stringify(rows)]

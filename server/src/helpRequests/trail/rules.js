@@ -69,10 +69,14 @@ function createPlaceEvent(type, { positionAt }, proximity, helpRequest) {
 /** Returns the `events` of the places that `newPoints` reach, and the request's `changes`. */
 function tracePlaces(helpRequest, newPoints, districtMap) {
   const events = [];
-  let { timelinePlace, placeCount, campusId } = helpRequest;
+  let { timelinePlace, placeCount, campusId, roomOriginName } = helpRequest;
   for (const point of newPoints) {
     const proximity = getProximity(point, districtMap);
     campusId = getLocalCampusId(proximity) ?? campusId;
+    // A room given before any position belongs to the building of the first one.
+    if (!timelinePlace) {
+      roomOriginName ??= proximity.buildingName;
+    }
     const isNewPlace =
       placeCount < MAX_PLACE_COUNT &&
       (!timelinePlace || hasLeftPlace(point, proximity, timelinePlace, districtMap.mapPoints));
@@ -84,7 +88,7 @@ function tracePlaces(helpRequest, newPoints, districtMap) {
       placeCount += 1;
     }
   }
-  return { events, changes: { timelinePlace, placeCount, campusId } };
+  return { events, changes: { timelinePlace, placeCount, campusId, roomOriginName } };
 }
 
 function getPositionChanges({ lat, lng, accuracyM, positionAt, recordedAt = null }) {

@@ -1,5 +1,6 @@
 // An area is a row of the incident's table: a building, or one of OTHER_AREA_NAMES.
 import { getProximity } from '@quadlight/common/proximity.js';
+import { describeRoom, findRoomBuildingName } from '@quadlight/common/rooms.js';
 import { SECOND_MS } from '@quadlight/common/time.js';
 import { LRUCache } from 'lru-cache';
 
@@ -65,5 +66,8 @@ export async function loadAreaLocator(context) {
     getArea,
     locatePosition: (position) => getArea(getAreaId(findProximity(position))),
     isInsideBuilding: (position) => findProximity(position)?.isInsideBuilding ?? false,
+    // A room given in another building must not match this area's room of the same number.
+    describeRequestRoom: (helpRequest) =>
+      describeRoom(helpRequest.room, findRoomBuildingName(helpRequest, findProximity(helpRequest))),
   };
 }

@@ -4,7 +4,8 @@ import { queryRows } from '../../infrastructure/database/rows.js';
 export function listQueuedRequests(database, incidentId) {
   return queryRows(
     database,
-    `SELECT id, conversation_id, device_id, state, room, is_hurt, revision, lat, lng, accuracy_m,
+    `SELECT id, conversation_id, device_id, state, room, room_origin_name, is_hurt, revision,
+       lat, lng, accuracy_m,
        (SELECT max(created_at) FROM help_request_events
         WHERE help_request_id = request.id AND (type IN ('requested', 'repeated') OR details ? 'room')
        ) AS reported_at

@@ -110,7 +110,8 @@ export async function loadAreas(context, incident, rollCallTotals) {
     }
   }
   for (const helpRequest of await listQueuedRequests(pool, incident.id)) {
-    getRoom(locator.locatePosition(helpRequest), helpRequest.room).helpRequests.push(helpRequest);
+    const roomName = locator.describeRequestRoom(helpRequest);
+    getRoom(locator.locatePosition(helpRequest), roomName).helpRequests.push(helpRequest);
   }
   return [...groupsByAreaId.values()].map(summarizeArea).sort(compareByNeed);
 }

@@ -44,13 +44,13 @@ function describePosition(position, { locator }) {
 }
 
 function describeRequest(row, tools) {
-  const { helpRequestId, conversationId, room, isHurt, canReply, memberLanguage } = row;
+  const { helpRequestId, conversationId, isHurt, canReply, memberLanguage } = row;
   const reference = formatReference('helpRequest', helpRequestId);
   return {
     ...describePosition(row, tools),
     helpRequestId,
     conversationId,
-    room,
+    room: tools.locator.describeRequestRoom(row),
     isHurt,
     canReply,
     memberLanguage,

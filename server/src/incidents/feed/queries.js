@@ -10,8 +10,8 @@ const LIVE_EVENT_TYPES = `(
 )`;
 
 const INCIDENT_REQUESTS = `(
-  SELECT id AS help_request_id, conversation_id, lat, lng, accuracy_m, room, is_hurt,
-    closed_at IS NULL AND device_id IS NOT NULL AS can_reply,
+  SELECT id AS help_request_id, conversation_id, lat, lng, accuracy_m, room, room_origin_name,
+    is_hurt, closed_at IS NULL AND device_id IS NOT NULL AS can_reply,
     (SELECT language FROM devices WHERE devices.id = device_id) AS member_language
   FROM help_requests WHERE id IN (SELECT list_incident_requests($1))
 ) AS request`;

@@ -14,6 +14,7 @@ import { QueryResult } from '../components/status/QueryResult.jsx';
 import { HelpRequestMessages } from '../helpRequests/HelpRequestMessages.jsx';
 import { HelpRequestSheet } from '../helpRequests/HelpRequestSheet.jsx';
 import { groupByBuilding } from '../helpRequests/helpRequestOrder.js';
+import { getKindTitle } from '../helpRequests/helpRequestText.js';
 import { useSelectedRequest } from '../helpRequests/useSelectedRequest.js';
 import { useQueue } from '../live/useQueue.js';
 import { WalkCard } from '../walks/WalkCard.jsx';
@@ -91,7 +92,7 @@ function QueueColumns() {
       ) : (
         <ColumnCard>
           {requestId && (
-            <Sheet key={requestId} title="Help request" closeTo="/">
+            <Sheet key={requestId} title={getKindTitle(helpRequest?.kind)} closeTo="/">
               <QueryResult query={requestQuery}>
                 {() => <HelpRequestSheet helpRequest={helpRequest} />}
               </QueryResult>

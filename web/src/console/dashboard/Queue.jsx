@@ -1,6 +1,7 @@
 import { mdiChevronDown, mdiChevronUp, mdiMessageText, mdiShieldCheck } from '@mdi/js';
 import { Box, Button, FormControlLabel, Stack, Switch, Typography } from '@mui/material';
 import { describeEscortRoute } from '@quadlight/common/helpTimeline.js';
+import { describeRoom } from '@quadlight/common/rooms.js';
 import { formatCount } from '@quadlight/common/text.js';
 import { memo, useState } from 'react';
 import { Link } from 'react-router';
@@ -41,7 +42,7 @@ import { TipRow } from '../tips/TipRow.jsx';
 import { WalkRow } from '../walks/WalkRow.jsx';
 
 const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected }) {
-  const { id, room, requestedAt, positionAt, lastMessageBody } = helpRequest;
+  const { id, room, roomBuildingName, requestedAt, positionAt, lastMessageBody } = helpRequest;
   const location = describeLocation(helpRequest, useCampusName());
   const escortRoute = describeEscortRoute(helpRequest);
 
@@ -50,7 +51,7 @@ const HelpRequestRow = memo(function HelpRequestRow({ helpRequest, isSelected })
       {...getRequestAppearance(helpRequest)}
       to={`/?request=${id}`}
       title={getRequestTitle(helpRequest)}
-      subtitle={room ? `${location} · ${room}` : location}
+      subtitle={room ? `${location} · ${describeRoom(room, roomBuildingName)}` : location}
       trailing={<ElapsedTime since={requestedAt} />}
       isUrgent={needsUrgentAttention(helpRequest)}
       isSelected={isSelected}>

@@ -1,10 +1,6 @@
 import { Typography } from '@mui/material';
-import {
-  describeTimer,
-  findRoomBuildingName,
-  findTimerDetails,
-  OUTCOME_LABELS,
-} from '@quadlight/common/helpTimeline.js';
+import { describeTimer, findTimerDetails, OUTCOME_LABELS } from '@quadlight/common/helpTimeline.js';
+import { describeRoom } from '@quadlight/common/rooms.js';
 
 import { HelpRequestChips } from './HelpRequestChips.jsx';
 import { isRoutineEscort } from './helpRequestRules.js';
@@ -29,7 +25,6 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
   const getCampusName = useCampusName();
   const { formatDate, formatTime } = useTimeFormat();
   const timer = findTimerDetails(helpRequest.timeline ?? []);
-  const roomBuildingName = findRoomBuildingName(helpRequest);
 
   return (
     <>
@@ -41,8 +36,7 @@ export function HelpRequestDetails({ helpRequest, extraFacts }) {
         </Typography>
         {room && (
           <UserText variant="subtitle1">
-            Floor or room: {room}
-            {roomBuildingName && ` (given while at ${roomBuildingName})`}
+            Floor or room: {describeRoom(room, helpRequest.roomBuildingName)}
           </UserText>
         )}
         {hasPosition(helpRequest) ? (

@@ -42,8 +42,12 @@ export function describeLocation({ proximity, campusId }, getCampusName) {
     : `No location, phone set to ${getCampusName(campusId)}`;
 }
 
+export function getKindTitle(kind) {
+  return kind === 'escort' ? 'Escort' : 'Help request';
+}
+
 export function getRequestTitle({ kind, name }) {
-  const title = kind === 'escort' ? 'Escort' : 'Help request';
+  const title = getKindTitle(kind);
   return name ? `${title} · ${name}` : title;
 }
 

@@ -19,6 +19,7 @@ import { QueryResult } from '../components/status/QueryResult.jsx';
 import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
 import { HelpRequestMessages } from '../helpRequests/HelpRequestMessages.jsx';
 import { HelpRequestSheet } from '../helpRequests/HelpRequestSheet.jsx';
+import { getKindTitle } from '../helpRequests/helpRequestText.js';
 import { useSelectedRequest } from '../helpRequests/useSelectedRequest.js';
 import { useQueue } from '../live/useQueue.js';
 import { TipCard } from '../tips/TipsPage.jsx';
@@ -91,7 +92,7 @@ function RequestColumns({ requestId, closeTo }) {
   return (
     <>
       <ColumnCard>
-        <Sheet title="Help request" closeTo={closeTo}>
+        <Sheet title={getKindTitle(query.data?.kind)} closeTo={closeTo}>
           <QueryResult query={query}>
             {(helpRequest) => <HelpRequestSheet helpRequest={helpRequest} />}
           </QueryResult>
