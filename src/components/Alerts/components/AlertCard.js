@@ -72,10 +72,10 @@ export function AlertCard({ alert, isCurrent = false, isMuted }) {
           {[formatDateTime(alert.sentAt, locale), campusNames].filter(Boolean).join(' · ')}
         </Text>
         <View style={styles.body}>
-          <AlertBody alert={alert} />
           {isUnconfirmed && !isMuted && (
             <Notice tone="warning" icon="alert" message={t('alerts.unconfirmed.message')} />
           )}
+          <AlertBody alert={alert} />
           {isCurrent && alert.photoUrl && <AlertPhoto key={alert.photoUrl} alert={alert} />}
         </View>
       </View>
