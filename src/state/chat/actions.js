@@ -175,11 +175,15 @@ export function saveMessageDraft(store, conversationKey, text) {
   }));
 }
 
-/** Clears the draft and queues an entry of `outboxType`, whose `send` calls `sendMessageEntry`. */
-export function queueMessage(store, { conversationKey, outboxType, body }) {
+export function addMessageEntry(store, { conversationKey, outboxType, body }) {
   const subject = `messages:${conversationKey}`;
   addToOutbox(store, { type: outboxType, subject, payload: { conversationKey, body } });
-  saveMessageDraft(store, conversationKey, '');
+}
+
+/** Clears the draft and queues an entry of `outboxType`, whose `send` calls `sendMessageEntry`. */
+export function queueMessage(store, message) {
+  addMessageEntry(store, message);
+  saveMessageDraft(store, message.conversationKey, '');
 }
 
 /** Resolves with whether the server confirmed `message` in time, and rejects if it refused it. */

@@ -21,7 +21,12 @@ import {
 } from './selectors.js';
 import { getHelpRequestUrl } from '../../api/helpRequests.js';
 import { publicEmergencyContactAtom } from '../calls/selectors.js';
-import { getConversation, removeConversation, saveMessageDraft } from '../chat/actions.js';
+import {
+  addMessageEntry,
+  getConversation,
+  removeConversation,
+  saveMessageDraft,
+} from '../chat/actions.js';
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
 import { isForegroundAtom } from '../device/atoms.js';
@@ -80,6 +85,25 @@ export function getHelpPointsUrl(store) {
 
 export function removeHelpConversation(store) {
   return removeConversation(store, getConversation(store, HELP_CONVERSATION_KEY)?.id);
+}
+
+/** Queues every text of the member again, in order, for the request that replaces a lost one. */
+export function requeueHelpMessages(store) {
+  const messages = getConversation(store, HELP_CONVERSATION_KEY)?.messages ?? [];
+  const unsentEntries = store.get(helpMessageEntriesAtom);
+  const bodies = [
+    ...messages.filter(({ sender }) => sender === 'user').map(({ body }) => body),
+    ...unsentEntries.map(({ payload }) => payload.body),
+  ];
+  removeHelpConversation(store);
+  unsentEntries.forEach((entry) => discardOutboxEntry(store, entry.id));
+  for (const body of bodies) {
+    addMessageEntry(store, {
+      conversationKey: HELP_CONVERSATION_KEY,
+      outboxType: 'helpMessage',
+      body,
+    });
+  }
 }
 
 /** For a lower `kind` a queued cancellation is kept, or the server's request would stay 'silent'. */

@@ -7,6 +7,7 @@ import {
   cancelHelpRequest,
   dismissHelpRequest,
   removeHelpConversation,
+  requeueHelpMessages,
   restartHelpTrack,
   stopHelpTrack,
   submitHelpRequest,
@@ -223,6 +224,7 @@ async function handleMissingRecord(store) {
     await dismissHelpRequest(store);
   } else if (record && getElapsedMs(record.receivedAt, Date.now()) < LOST_REQUEST_MAX_AGE_MS) {
     submitHelpRequest(store, kind);
+    requeueHelpMessages(store);
     if (HELP_KIND_TRAITS[kind].isTracked) {
       restartHelpTrack(store);
     }

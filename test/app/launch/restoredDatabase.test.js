@@ -2,12 +2,15 @@
 import { DAY_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { queueMessage } from '../../../src/state/chat/actions.js';
 import { saveHelpDetails } from '../../../src/state/help/actions.js';
+import { HELP_CONVERSATION_KEY } from '../../../src/state/help/atoms.js';
 import { submitCheckIn } from '../../../src/state/rollCalls/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
   CAMPUS_CENTER,
   expectQueuedRequest,
+  getQueuedRequest,
   renderDeliveredRequest,
   runStaffAction,
   sendRequestFromHome,
@@ -22,6 +25,10 @@ import {
 } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';
 
+function sendText(store, body) {
+  queueMessage(store, { conversationKey: HELP_CONVERSATION_KEY, outboxType: 'helpMessage', body });
+}
+
 /** Leaves the server with only an earlier, closed request of the phone. */
 async function renderLostRequest() {
   const app = await renderDeliveredRequest();
@@ -29,6 +36,7 @@ async function renderLostRequest() {
   await pressButton('Done');
   await sendRequestFromHome();
   saveHelpDetails(app.store, { room: '214' });
+  sendText(app.store, 'He is in the hall');
   await expectEmptyOutbox(app.store);
   await runStaffAction('acknowledge');
   await waitForStatus('acknowledged');
@@ -53,6 +61,18 @@ test('a lost request is sent again with its details', async () => {
 
   await expectQueuedRequest({ kind: 'silent', state: 'open', room: '214' });
   expect(await waitForStatus('noConsole')).toBeOnTheScreen();
+});
+
+test("a lost request's texts are sent again, before a newer one", async () => {
+  const { services, store } = await renderLostRequest();
+  services.network.setOnline(false);
+  sendText(store, 'He left');
+
+  services.network.setOnline(true);
+
+  await expectQueuedRequest({ lastMessageBody: 'He left' });
+  const { messages } = await getQueuedRequest();
+  expect(messages).toMatchObject([{ body: 'He is in the hall' }, { body: 'He left' }]);
 });
 
 test('a locked phone whose point is refused asks again and keeps tracking', async () => {
