@@ -17,6 +17,10 @@ export function findWalkByToken(database, token) {
   return queryRow(database, 'SELECT * FROM walks WHERE token = $1', [token]);
 }
 
+export function findWalkByPushKey(database, pushKey) {
+  return queryRow(database, 'SELECT * FROM walks WHERE push_key = $1', [pushKey]);
+}
+
 export function findActiveWalk(database, deviceId) {
   const sql = "SELECT * FROM walks WHERE device_id = $1 AND ended_at IS NULL AND state = 'active'";
   return queryRow(database, sql, [deviceId]);
@@ -93,7 +97,7 @@ export function claimPendingPushes(client) {
        SELECT id, pending_push FROM walks WHERE pending_push IS NOT NULL FOR NO KEY UPDATE SKIP LOCKED
      )
      UPDATE walks SET pending_push = NULL FROM pending WHERE walks.id = pending.id
-     RETURNING walks.id AS walk_id, pending.pending_push AS push_name`
+     RETURNING push_key, pending.pending_push AS push_name`
   );
 }
 

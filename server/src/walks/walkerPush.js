@@ -4,7 +4,7 @@ import { isWalkOpen, WALK_NOTIFICATION_ID } from '@quadlight/common/walks.js';
 
 import {
   claimPendingPushes,
-  findWalk,
+  findWalkByPushKey,
   reportWatcherAbsences,
   updateWatcherAbsences,
 } from './queries.js';
@@ -89,10 +89,10 @@ export async function queueWalkerPushes({ pool, clock, jobs, pushGateway }) {
 
 export async function pushToWalker(context, data) {
   const { pool, clock } = context;
-  const { walkId, pushName, expiresAt } = data;
+  const { pushKey, pushName, expiresAt } = data;
   const { isCurrent, en, es } = PUSHES[pushName];
   const now = clock.getCurrentTime();
-  const walk = await findWalk(pool, walkId);
+  const walk = await findWalkByPushKey(pool, pushKey);
   const device = walk && (await findPushTarget(pool, walk.deviceId, now));
   if (
     !device ||
@@ -105,7 +105,7 @@ export async function pushToWalker(context, data) {
     ...en,
     translations: { es },
     id: WALK_NOTIFICATION_ID,
-    data: { walkId },
+    data: { walkId: walk.id },
     expiresAt,
   };
   const result = await pushToDevices(context, content, [device]);

@@ -12,7 +12,7 @@ import {
 } from '../../support/records.js';
 
 /** Creates a device with every kind of record. Its texts, except the help request's, hold `marker`. */
-export async function createDeviceWithRecords({ registerDevice, dispatcher, drainJobs }) {
+export async function createDeviceWithRecords({ registerDevice, dispatcher, advanceClock, drainJobs }) {
   const marker = randomUUID();
   const device = await registerDevice({ pushToken: marker, platform: 'ios' });
   const { body: enrollment } = await dispatcher.post('/staff/test-devices', { label: 'Desk' });
@@ -39,6 +39,8 @@ export async function createDeviceWithRecords({ registerDevice, dispatcher, drai
 
   const { body: helpRequest } = await postHelpRequest(device, createPoint());
   await dispatcher.post(`/staff/help-requests/${helpRequest.id}/mute`);
+  // A periodic task queues the walk's push.
+  await advanceClock(0);
   await drainJobs();
   return { device, marker, alert, tip, walk, helpRequest };
 }
