@@ -51,6 +51,7 @@ const MESSAGES_BY_CODE = {
   emergency_not_schedulable: 'A real emergency cannot be scheduled. Send it now.',
   walk_already_open: 'This person already has a walk in progress.',
   timer_already_running: 'This person already has a safety timer running.',
+  escort_unavailable: 'This campus offers no escorts right now.',
   last_police_contact: 'Every campus needs a police number. Add another one first.',
   campus_in_use:
     'People, records or integrations still belong to this campus. Move them to another one first.',
