@@ -12,7 +12,12 @@ import {
 } from '../../support/records.js';
 
 /** Creates a device with every kind of record. Its texts, except the help request's, hold `marker`. */
-export async function createDeviceWithRecords({ registerDevice, dispatcher, advanceClock, drainJobs }) {
+export async function createDeviceWithRecords({
+  registerDevice,
+  dispatcher,
+  advanceClock,
+  drainJobs,
+}) {
   const marker = randomUUID();
   const device = await registerDevice({ pushToken: marker, platform: 'ios' });
   const { body: enrollment } = await dispatcher.post('/staff/test-devices', { label: 'Desk' });
