@@ -22,6 +22,7 @@ import { openDutyUrl, saveHandledTapId } from './device/actions.js';
 import { handledTapIdsAtom } from './device/atoms.js';
 import { receiveDirectoryChange } from './directory/actions.js';
 import { getHelpPointsUrl } from './help/actions.js';
+import { retryQueuedSubmission } from './help/lifecycle.js';
 import {
   handleHelpTrackEnd,
   isCancellationReady,
@@ -29,7 +30,6 @@ import {
   openLatestHelpRequest,
   receiveHelpRecord,
   restoreRequestOfMessage,
-  retryQueuedSubmission,
   sendHelpCancellation,
   sendHelpDetails,
   sendHelpExtension,

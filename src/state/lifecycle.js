@@ -1,7 +1,8 @@
 // What the app does at launch, on a return to the foreground and on a reconnect. handlers.js routes
 // frames, pushes and notification taps. The reset is `resetApp`, in deletion/actions.js.
-import { refreshAlertsSilently, scheduleReceipts, showLocalAlerts } from './alerts/actions.js';
+import { refreshAlertsSilently, showLocalAlerts } from './alerts/actions.js';
 import { isNextRefreshSilentAtom } from './alerts/atoms.js';
+import { scheduleReceipts } from './alerts/receipts.js';
 import { alertThreadsAtom } from './alerts/selectors.js';
 import { checkConnection, closeSocket } from './connection/actions.js';
 import { isNetworkOnlineAtom, socketClientAtom, socketStatusAtom } from './connection/atoms.js';
@@ -23,7 +24,7 @@ import { campusesAtom } from './directory/selectors.js';
 import { handleFrame, handlePush, handleTap } from './handlers.js';
 import { completeBackgroundCountdown } from './help/actions.js';
 import { hasSilentRequestAtom, helpRequestAtom, isHelpCountdownActiveAtom } from './help/atoms.js';
-import { dismissOldHelpRequest, resumeHelpRequest, startHelpPolling } from './help/sync.js';
+import { dismissOldHelpRequest, resumeHelpRequest, startHelpPolling } from './help/lifecycle.js';
 import { flushOutbox } from './outbox/actions.js';
 import { refreshPermissions } from './permissions/actions.js';
 import { localCampusIdAtom } from './position/atoms.js';

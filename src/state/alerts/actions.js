@@ -3,9 +3,8 @@ import {
   isClosingKind,
   selectActiveThreads,
 } from '@quadlight/common/alerts.js';
-import { RECEIPTS_PER_REQUEST } from '@quadlight/common/limits.js';
 import { applyTranslation } from '@quadlight/common/text.js';
-import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
+import { getElapsedMs } from '@quadlight/common/time.js';
 
 import {
   alertCopiesAtom,
@@ -13,10 +12,10 @@ import {
   alertSyncStatusAtom,
   isNextRefreshSilentAtom,
   otherCampusAlertsAtom,
-  pendingReceiptIdsAtom,
   seenAlertIdsAtom,
   undismissedClosingIdsAtom,
 } from './atoms.js';
+import { queueReceipts } from './receipts.js';
 import {
   findThread,
   findUnseenEmergency,
@@ -33,14 +32,8 @@ import {
   otherCampusThreadsAtom,
   relevantThreadsAtom,
 } from './selectors.js';
-import {
-  ALERT_PAGE_SIZE,
-  fetchAlerts,
-  fetchTestAlerts,
-  postAlertReceipts,
-} from '../../api/alerts.js';
+import { ALERT_PAGE_SIZE, fetchAlerts, fetchTestAlerts } from '../../api/alerts.js';
 import { getStaleData } from '../../api/errors.js';
-import { createScopedAtom, scheduleAction } from '../core/abortScope.js';
 import { getServices } from '../core/services.js';
 import { saveStoredValue } from '../core/storage.js';
 import { createSyncAction } from '../core/syncAction.js';
@@ -55,40 +48,11 @@ import { isQuietAtom } from '../quiet/atoms.js';
 import { showToast } from '../ui/actions.js';
 import { canShowPromptAtom } from '../ui/selectors.js';
 
-export const RECEIPT_SPREAD_MS = 30 * SECOND_MS;
 const MAX_ALERT_COPY_COUNT = 50;
 const MAX_STORED_ID_COUNT = 200;
 
-const receiptScheduleAtom = createScopedAtom(() => ({ timer: null }));
-
-const sendReceipts = createSyncAction(async (store) => {
-  store.get(receiptScheduleAtom).timer = null;
-  while (store.get(pendingReceiptIdsAtom).length > 0) {
-    const sentIds = store.get(pendingReceiptIdsAtom).slice(0, RECEIPTS_PER_REQUEST);
-    await postAlertReceipts(getDeviceApi(store), sentIds);
-    await saveStoredValue(store, pendingReceiptIdsAtom, (alertIds) =>
-      alertIds.filter((alertId) => !sentIds.includes(alertId))
-    );
-  }
-});
-
-/** All phones get an alert at once, so a random delay spreads their receipts over the interval. */
-export function scheduleReceipts(store) {
-  if (store.get(pendingReceiptIdsAtom).length > 0) {
-    const delayMs = Math.random() * RECEIPT_SPREAD_MS;
-    store.get(receiptScheduleAtom).timer ??= scheduleAction(store, sendReceipts, delayMs);
-  }
-}
-
 function isFollowedAlert(store, alert) {
   return alert.mode === 'test' || isAlertForCampuses(alert, store.get(followedCampusIdsAtom));
-}
-
-/** Omits the alerts of unfollowed campuses, whose receipts would reveal where the phone is. */
-async function queueReceipts(store, alerts) {
-  const alertIds = alerts.filter((alert) => isFollowedAlert(store, alert)).map(({ id }) => id);
-  await saveStoredValue(store, pendingReceiptIdsAtom, (pendingIds) => [...pendingIds, ...alertIds]);
-  scheduleReceipts(store);
 }
 
 function appendStoredId(store, idsAtom, alertId) {
@@ -147,7 +111,9 @@ function storeAlerts(store, alerts) {
 
   if (newAlerts.length > 0) {
     saveStoredValue(store, alertsAtom, mergeAlerts(storedAlerts, newAlerts));
-    queueReceipts(store, newAlerts);
+    // A receipt for an unfollowed campus's alert would reveal where the phone is.
+    const followedAlerts = newAlerts.filter((alert) => isFollowedAlert(store, alert));
+    queueReceipts(store, followedAlerts);
   }
   const unannouncedAlerts = removeAlertCopies(store, newAlerts);
   addClosingNotices(store, unannouncedAlerts);

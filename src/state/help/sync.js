@@ -1,7 +1,7 @@
 // Sends a help request's outbox entries, and applies the server's records to `helpRequestAtom`.
 import { HELP_KIND_TRAITS } from '@quadlight/common/helpRequestKinds.js';
 import { isHelpRequestOpen } from '@quadlight/common/helpRequests.js';
-import { getElapsedMs, SECOND_MS } from '@quadlight/common/time.js';
+import { getElapsedMs } from '@quadlight/common/time.js';
 
 import {
   cancelHelpRequest,
@@ -13,15 +13,9 @@ import {
   submitHelpRequest,
   updateHelpRequest,
 } from './actions.js';
-import {
-  hasSilentRequestAtom,
-  HELP_CONVERSATION_KEY,
-  helpRequestAtom,
-  helpSyncStatusAtom,
-} from './atoms.js';
+import { HELP_CONVERSATION_KEY, helpRequestAtom, helpSyncStatusAtom } from './atoms.js';
 import {
   createRequestFromRecord,
-  ENDED_REQUEST_MAX_AGE_MS,
   getServerAgeMs,
   isNewTimerRequest,
   isRecordOutdated,
@@ -33,11 +27,8 @@ import {
 import {
   cancellationEntriesAtom,
   detailEntriesAtom,
-  hasUnfinishedRequestAtom,
   helpTrackAtom,
-  isSubmissionQueuedAtom,
   pendingHelpMessageCountAtom,
-  undeliveredInputAtom,
 } from './selectors.js';
 import { fetchMessages } from '../../api/conversations.js';
 import { ApiError } from '../../api/errors.js';
@@ -48,22 +39,14 @@ import {
   postHelpAction,
   postHelpRequest,
 } from '../../api/helpRequests.js';
-import {
-  getConversation,
-  linkConversation,
-  sendMessageEntry,
-  syncConversations,
-} from '../chat/actions.js';
-import { socketStatusAtom } from '../connection/atoms.js';
+import { getConversation, linkConversation, sendMessageEntry } from '../chat/actions.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { getDeviceApi } from '../device/credentials.js';
 import { flushOutbox } from '../outbox/actions.js';
 import { uploadPoints } from '../tracking/actions.js';
 import { openScreen } from '../ui/actions.js';
-import { requestedRouteAtom } from '../ui/atoms.js';
 
 const REQUEST_ENDED_CODES = ['invalid_state', 'tracking_ended'];
-export const HELP_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 function isOfLatestSubmission(store, entry) {
   return entry.subject === store.get(helpRequestAtom)?.submissionId;
@@ -294,61 +277,7 @@ export function restoreRequestOfMessage(store, { sender, helpRequestId }) {
   }
 }
 
-/**
- * Dismisses a request ENDED_REQUEST_MAX_AGE_MS after its end, so that its quiet mode ends too. One
- * with undelivered input stays, because the member may not have seen that yet.
- */
-export function dismissOldHelpRequest(store) {
-  const record = store.get(helpRequestAtom)?.record;
-  const ageMs = record?.endedAt ? getServerAgeMs(record, record.endedAt, Date.now()) : 0;
-  if (ageMs >= ENDED_REQUEST_MAX_AGE_MS && !store.get(undeliveredInputAtom)) {
-    dismissHelpRequest(store);
-  }
-}
-
-export function resumeHelpRequest(store) {
-  dismissOldHelpRequest(store);
-  // A tapped notification that launched the app has already set `requestedRouteAtom`.
-  if (store.get(hasSilentRequestAtom) && !store.get(requestedRouteAtom)) {
-    openScreen(store, 'HelpRequest');
-  }
-}
-
 export function openLatestHelpRequest(store) {
   restoreLatestRequest(store);
   openScreen(store, 'HelpRequest');
-}
-
-/** The outbox's backoff grows to 30 s, which is too long for a request for help. */
-export async function retryQueuedSubmission(store) {
-  if (store.get(isSubmissionQueuedAtom)) {
-    await flushOutbox(store);
-  }
-}
-
-function pollHelpRequest(store) {
-  retryQueuedSubmission(store);
-  if (store.get(socketStatusAtom) !== 'connected') {
-    refreshHelpRequest(store);
-    syncConversations(store);
-  }
-}
-
-/** Polls whenever a request is unfinished, until the returned function is called. */
-export function startHelpPolling(store) {
-  let interval = null;
-
-  function updateInterval() {
-    clearInterval(interval);
-    if (store.get(hasUnfinishedRequestAtom)) {
-      interval = setInterval(() => pollHelpRequest(store), HELP_POLL_INTERVAL_MS);
-    }
-  }
-
-  updateInterval();
-  const unsubscribe = store.sub(hasUnfinishedRequestAtom, updateInterval);
-  return () => {
-    unsubscribe();
-    clearInterval(interval);
-  };
 }

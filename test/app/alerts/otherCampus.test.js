@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { RECEIPT_SPREAD_MS } from '../../../src/state/alerts/actions.js';
+import { RECEIPT_SPREAD_MS } from '../../../src/state/alerts/receipts.js';
 import { addMapPoint, NORTH_CAMPUS, SOUTH_CAMPUS } from '../../support/app/campusMap.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { listTexts } from '../../support/app/queries.js';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { RECEIPT_SPREAD_MS } from '../../../src/state/alerts/actions.js';
+import { RECEIPT_SPREAD_MS } from '../../../src/state/alerts/receipts.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import { renderOnboardedApp, restartApp } from '../../support/app/renderApp.js';
 import { server } from '../../support/app/server.js';

@@ -3,12 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { closeSocket } from '../../../src/state/connection/actions.js';
 import { helpRequestAtom } from '../../../src/state/help/atoms.js';
+import { HELP_POLL_INTERVAL_MS } from '../../../src/state/help/lifecycle.js';
 import { LOST_REQUEST_MAX_AGE_MS } from '../../../src/state/help/rules.js';
-import {
-  HELP_POLL_INTERVAL_MS,
-  receiveHelpRecord,
-  refreshHelpRequest,
-} from '../../../src/state/help/sync.js';
+import { receiveHelpRecord, refreshHelpRequest } from '../../../src/state/help/sync.js';
 import { advanceTimers } from '../../support/app/environment.js';
 import {
   connectConsole,
