@@ -85,6 +85,9 @@ const JOB_HANDLERS = {
   walkerPush: pushToWalker,
 };
 
+// Every open app reconnects in the first seconds after a start, so deletions wait.
+const DELETION_SCHEDULE = { intervalMs: 5 * MINUTE_MS, startDelayMs: MINUTE_MS };
+
 export const PERIODIC_TASKS = [
   { runTask: sendDueAlerts, intervalMs: SECOND_MS },
   { runTask: reviewWalks, intervalMs: 5 * SECOND_MS },
@@ -100,10 +103,10 @@ export const PERIODIC_TASKS = [
   { runTask: renewConnectedSessions, intervalMs: MINUTE_MS },
   { runTask: expireResponders, intervalMs: 5 * SECOND_MS },
   { runTask: probeChannels, intervalMs: MINUTE_MS },
-  { runTask: enforceRetention, intervalMs: 5 * MINUTE_MS },
-  { runTask: deleteOldCapMessages, intervalMs: 5 * MINUTE_MS },
-  { runTask: deleteOldMailDeliveries, intervalMs: 5 * MINUTE_MS },
-  { runTask: deleteUnusedAlertPhotos, intervalMs: 5 * MINUTE_MS },
+  { runTask: enforceRetention, ...DELETION_SCHEDULE },
+  { runTask: deleteOldCapMessages, ...DELETION_SCHEDULE },
+  { runTask: deleteOldMailDeliveries, ...DELETION_SCHEDULE },
+  { runTask: deleteUnusedAlertPhotos, ...DELETION_SCHEDULE },
 ];
 
 export async function startBackgroundWork(context) {

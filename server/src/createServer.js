@@ -7,7 +7,6 @@ import { createDeviceLoaders } from './devices/authentication.js';
 import { createHelpRequestLoaders } from './helpRequests/views.js';
 import { createVersionedCache } from './infrastructure/cache.js';
 import { migrateDatabase } from './infrastructure/database/migrations.js';
-import { createPool } from './infrastructure/database/pool.js';
 import { listenOnPort } from './infrastructure/http/connections.js';
 import { createApp } from './infrastructure/http/createApp.js';
 import { exposeMetrics } from './infrastructure/http/metricsServer.js';
@@ -23,8 +22,10 @@ const DRAIN_INTERVAL_MS = 100;
 export async function createContext({ config, services, logger }) {
   const { databaseUrl, poolSize } = config;
   await migrateDatabase(databaseUrl);
-  const pool = createPool(databaseUrl, logger, poolSize);
-  const priorityPool = createPool(databaseUrl, logger, poolSize);
+  const pool = services.createPool(databaseUrl, logger, poolSize);
+  const priorityPool = services.createPool(databaseUrl, logger, poolSize);
+  const processId = randomUUID();
+  const hub = createHub();
   return {
     ...services,
     config,
@@ -32,11 +33,11 @@ export async function createContext({ config, services, logger }) {
     pool,
     priorityPool,
     listenerStatus: { isListening: false },
-    processId: randomUUID(),
-    hub: createHub(),
+    processId,
+    hub,
     cache: createVersionedCache(priorityPool, services.clock),
-    deviceLoaders: createDeviceLoaders(priorityPool),
-    helpRequestLoaders: createHelpRequestLoaders(priorityPool),
+    deviceLoaders: createDeviceLoaders({ pool, priorityPool }),
+    helpRequestLoaders: createHelpRequestLoaders({ pool: priorityPool, hub, processId }),
     jobs: await createJobQueue({ pool: priorityPool, logger }),
   };
 }

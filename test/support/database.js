@@ -7,20 +7,21 @@ import {
   replaceDatabaseName,
 } from '../../dev/databases.js';
 
-/** Returns the `{name, url, drop}` of a database with an unused name, and does not create it. */
-export function createDatabaseHandle() {
+/** Creates a database on the server of DATABASE_URL: an empty one, or a copy of `templateName`. */
+export async function createTestDatabase(templateName = 'template1') {
   const name = `quadlight_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(DEV_DATABASE_URL, name);
+  await administerDatabase(url, (client) =>
+    client.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`)
+  );
   return { name, url, drop: () => dropDatabase(url) };
 }
 
-/** Creates a database on the server of DATABASE_URL: an empty one, or a copy of `templateName`. */
-export async function createTestDatabase(templateName = 'template1') {
-  const database = createDatabaseHandle();
-  await administerDatabase(database.url, (client, name) =>
-    client.query(`CREATE DATABASE ${name} TEMPLATE ${templateName}`)
-  );
-  return database;
+/** Resolves to `runCalls()`, during which every query of `table` waits. */
+export async function runWithLockedTable(pool, table, runCalls) {
+  const lockHolder = await pool.connect();
+  await lockHolder.query(`BEGIN; LOCK TABLE ${table}`);
+  return runCalls().finally(() => lockHolder.release(true));
 }
 
 /** Returns the tables, in any schema, that have a row whose text form contains `text`. */

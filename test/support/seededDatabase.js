@@ -1,78 +1,120 @@
-// DROP DATABASE waits for a checkpoint, which takes seconds with fsync on. So a test's database is
-// renamed as idle afterwards, and the next test, in any process, restores its seed and reuses it.
-import pg from 'pg';
-
-import { createDatabaseHandle, createTestDatabase } from './database.js';
+// Copying and dropping a database, and connecting to it, cost more than most tests. So a process
+// locks a copy of the template until it exits, keeps its connections, and restores the seed each time.
 import { createTemplateIfMissing, listDatabaseNames, TEMPLATE_NAME } from './templateDatabase.js';
 import { waitUntil } from './waitUntil.js';
-import { administerDatabase, DEV_DATABASE_URL, terminateConnections } from '../../dev/databases.js';
-import { getConnectionOptions } from '../../server/src/infrastructure/database/pool.js';
+import {
+  administerDatabase,
+  DEV_DATABASE_URL,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../../dev/databases.js';
+import { createPool } from '../../server/src/infrastructure/database/pool.js';
 
-const IDLE_PREFIX = `${TEMPLATE_NAME}_idle_`;
-const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 const ASSERT_FAILURE_SQLSTATE = 'P0004';
+const KEPT_APPLICATION_NAME = 'quadlight-test';
 
-function ignoreUnknownDatabase(error) {
-  if (error.code !== UNKNOWN_DATABASE_SQLSTATE) {
-    throw error;
-  }
-  return null;
+const idleCopies = [];
+const lockPool = createKeptPool(replaceDatabaseName(DEV_DATABASE_URL, 'postgres'), 1);
+let nextCopyIndex = 0;
+
+/** Creates a pool that stays open between tests, and does not keep the process alive. */
+function createKeptPool(databaseUrl, poolSize) {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('application_name', KEPT_APPLICATION_NAME);
+  const pool = createPool(url.href, console, poolSize);
+  pool.options.allowExitOnIdle = true;
+  return pool;
 }
 
-/** Renames an idle database to `name`, and resolves to whether there was one. */
-async function claimIdleDatabase(client, name) {
-  for (const idleName of await listDatabaseNames(client, IDLE_PREFIX)) {
-    // Of processes that rename the same database, only the first finds it.
-    if (
-      await client
-        .query(`ALTER DATABASE ${idleName} RENAME TO ${name}`)
-        .catch(ignoreUnknownDatabase)
-    ) {
-      return true;
+/** Returns a view of `pool` whose `end()` refuses further queries, and closes no connection. */
+function createPoolView(pool) {
+  let isEnded = false;
+  const callPool = async (methodName, parameters) => {
+    if (isEnded) {
+      throw new Error(`${methodName}() was called after end()`);
     }
-  }
-  return false;
+    return pool[methodName](...parameters);
+  };
+  return {
+    query: (...parameters) => callPool('query', parameters),
+    connect: () => callPool('connect', []),
+    get totalCount() {
+      return pool.totalCount;
+    },
+    get waitingCount() {
+      return pool.waitingCount;
+    },
+    end() {
+      isEnded = true;
+      return waitUntil(() => pool.idleCount === pool.totalCount && pool.waitingCount === 0);
+    },
+  };
 }
 
-async function markDatabaseIdle(client, name) {
-  await waitUntil(async () => (await terminateConnections(client, name)) === 0);
-  await client.query(`ALTER DATABASE ${name} RENAME TO ${IDLE_PREFIX}${name.split('_').at(-1)}`);
+/** Resolves to the name of a copy that no other process has locked. The copy may not exist yet. */
+async function lockCopyName() {
+  const name = `${TEMPLATE_NAME}_${nextCopyIndex}`;
+  nextCopyIndex += 1;
+  const sql = 'SELECT pg_try_advisory_lock(hashtext($1)) AS is_locked';
+  const { rows } = await lockPool.query(sql, [name]);
+  return rows[0].is_locked ? name : lockCopyName();
 }
 
-async function restoreSeed(databaseUrl) {
-  const client = new pg.Client(getConnectionOptions(databaseUrl));
-  await client.connect();
-  await client.query('CALL restore_seed()').finally(() => client.end());
+async function openCopy(url) {
+  await administerDatabase(url, async (client, name) => {
+    if (!(await listDatabaseNames(client, name)).includes(name)) {
+      await createTemplateIfMissing(client);
+      await client.query(`CREATE DATABASE ${name} TEMPLATE ${TEMPLATE_NAME}`);
+    }
+  });
+  return { url, restorePool: createKeptPool(url, 1), serverPools: [] };
 }
 
-/** Resolves to null if no database is idle, or if `restore_seed()` refuses the one that was. */
-async function reuseIdleDatabase() {
-  const database = createDatabaseHandle();
-  if (!(await administerDatabase(database.url, claimIdleDatabase))) {
-    return null;
-  }
+/** Ends the connections that the last test's processes left, whose writes could follow a restore. */
+async function terminateOtherConnections(pool) {
+  const { rowCount } = await pool.query(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = user AND application_name <> $1`,
+    [KEPT_APPLICATION_NAME]
+  );
+  return rowCount;
+}
+
+/** Resolves to `copy` with only the seed in it, or to a new copy if `restore_seed()` refuses it. */
+async function restoreCopy(copy) {
+  const { url, restorePool, serverPools } = copy;
+  await waitUntil(async () => (await terminateOtherConnections(restorePool)) === 0);
   try {
-    await restoreSeed(database.url);
-    return database;
+    await restorePool.query('CALL restore_seed()');
+    return copy;
   } catch (error) {
-    await database.drop();
     if (error.code !== ASSERT_FAILURE_SQLSTATE) {
       throw error;
     }
-    return null;
+    await Promise.all([restorePool, ...serverPools].map((pool) => pool.end()));
+    await dropDatabase(url);
+    return openCopy(url);
   }
 }
 
-async function copyTemplate() {
-  await administerDatabase(DEV_DATABASE_URL, createTemplateIfMissing);
-  return createTestDatabase(TEMPLATE_NAME);
-}
-
 /**
- * Resolves to the `{url, recycle}` of a migrated database with the demo district's settings,
- * campuses, contacts and staff users. The caller has it alone until it calls `recycle()`.
+ * Resolves to the `{url, createPool, recycle}` of a migrated database with the demo district's
+ * settings, campuses, contacts and staff users. The caller has it alone until it calls `recycle()`.
+ * `createPool` replaces the server's service of that name with one that reuses connections.
  */
 export async function acquireSeededDatabase() {
-  const { url } = (await reuseIdleDatabase()) ?? (await copyTemplate());
-  return { url, recycle: () => administerDatabase(url, markDatabaseIdle) };
+  const copy = await restoreCopy(
+    idleCopies.pop() ??
+      (await openCopy(replaceDatabaseName(DEV_DATABASE_URL, await lockCopyName())))
+  );
+  let poolCount = 0;
+
+  function reusePool(databaseUrl, logger, poolSize) {
+    const index = poolCount;
+    poolCount += 1;
+    copy.serverPools[index] ??= createKeptPool(databaseUrl, poolSize);
+    return createPoolView(copy.serverPools[index]);
+  }
+
+  return { url: copy.url, createPool: reusePool, recycle: () => idleCopies.push(copy) };
 }

@@ -49,6 +49,7 @@ export async function startTestServer({
     config,
     services: {
       ...realServices,
+      ...(!releaseVersion && !databaseProxy && { createPool: database.createPool }),
       clock,
       mailer: createMailer(config, clock),
       pushGateway: realServices.pushGateway ?? createFakePush(),

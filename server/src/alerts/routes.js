@@ -13,7 +13,7 @@ import { getStaffAlert, listStaffAlerts } from './staffViews.js';
 import { resolveCampusIds } from '../directory/campuses/service.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { createUnavailableError } from '../infrastructure/errors.js';
-import { DEVICE, PUBLIC, STAFF } from '../infrastructure/http/access.js';
+import { DEVICE, DEVICE_UPLOAD, PUBLIC, STAFF } from '../infrastructure/http/access.js';
 import { campusFilterSchema, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCachedList, sendCreation } from '../infrastructure/http/responses.js';
 import { sendCsv } from '../records/csv.js';
@@ -63,15 +63,13 @@ export function registerAlertRoutes(app, context) {
     describeAudience(context, audienceSchema.parse(body))
   );
 
-  app.post('/staff/alerts', STAFF, async ({ staffUser, body }, reply) => {
-    const { record, isCreated } = await sendAlert(context, staffUser, alertSchema.parse(body));
-    return sendCreation(reply, { record: await getStaffAlert(context, record.id), isCreated });
-  });
+  app.post('/staff/alerts', STAFF, async ({ staffUser, body }, reply) =>
+    sendCreation(reply, await sendAlert(context, staffUser, alertSchema.parse(body)))
+  );
 
   app.post('/staff/alerts/:id/updates', STAFF, async (request, reply) => {
     const fields = { ...followUpSchema.parse(request.body), alertId: parsePathId(request) };
-    const { record, isCreated } = await sendFollowUp(context, request.staffUser, fields);
-    return sendCreation(reply, { record: await getStaffAlert(context, record.id), isCreated });
+    return sendCreation(reply, await sendFollowUp(context, request.staffUser, fields));
   });
 
   app.get('/staff/alerts', STAFF, ({ query }) =>
@@ -89,7 +87,7 @@ export function registerAlertRoutes(app, context) {
 export function registerAlertReceiptRoutes(app, context) {
   const recordReceipts = createReceiptWriter(context);
 
-  app.post('/device/alert-receipts', DEVICE, async ({ device, body }, reply) => {
+  app.post('/device/alert-receipts', DEVICE_UPLOAD, async ({ device, body }, reply) => {
     await recordReceipts({ ...receiptsSchema.parse(body), deviceId: device.id });
     return reply.code(204).send();
   });

@@ -2,15 +2,18 @@ import { getThreadStatus, groupAlertThreads } from '@quadlight/common/alerts.js'
 
 import { getDeliveriesByAlertId } from './delivery/service.js';
 import { getMailDeliveriesByAlertId } from './mails/service.js';
-import { listOriginalAlerts, listThreadAlerts } from './queries.js';
-import { requireThread, toPublicAlert } from './service.js';
+import { findAlert, listOriginalAlerts, listThreadAlerts } from './queries.js';
+import { toPublicAlert } from './service.js';
 import { listThreadDeliveries } from '../cap/webhooks/queries.js';
+import { requireRecord } from '../infrastructure/errors.js';
 
 async function loadStaffThreads(database, threadIds) {
   const alerts = await listThreadAlerts(database, threadIds);
-  const deliveries = await getDeliveriesByAlertId(database, alerts);
-  const mailDeliveries = await getMailDeliveriesByAlertId(database, alerts);
-  const webhookDeliveries = await listThreadDeliveries(database, threadIds);
+  const [deliveries, mailDeliveries, webhookDeliveries] = await Promise.all([
+    getDeliveriesByAlertId(database, alerts),
+    getMailDeliveriesByAlertId(database, alerts),
+    listThreadDeliveries(database, threadIds),
+  ]);
   const staffAlerts = alerts.map((alert) => ({
     ...toPublicAlert(alert),
     authorName: alert.authorName,
@@ -30,10 +33,14 @@ function describeAlert(alertId, thread, now) {
   };
 }
 
-export async function getStaffAlert({ pool, clock }, alertId) {
-  const { id: threadId } = await requireThread(pool, alertId);
-  const [thread] = await loadStaffThreads(pool, [threadId]);
-  return describeAlert(alertId, thread, clock.getCurrentTime());
+export async function loadStaffAlert({ clock }, database, { id, parentId }) {
+  const [thread] = await loadStaffThreads(database, [parentId ?? id]);
+  return describeAlert(id, thread, clock.getCurrentTime());
+}
+
+export async function getStaffAlert(context, alertId) {
+  const alert = requireRecord(await findAlert(context.pool, alertId), 'Alert');
+  return loadStaffAlert(context, context.pool, alert);
 }
 
 /** Lists one page of threads, or with `status: 'active'` every active one. */

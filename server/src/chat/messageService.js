@@ -16,8 +16,8 @@ import {
 import { getSenderType, publishConversation, requireConversation } from './service.js';
 import { queueReplyPushes } from '../channels/push/replyPush.js';
 import { isAlarmingText } from '../escalation/alarmWords.js';
-import { recordMemberMessage } from '../helpRequests/service.js';
-import { publishHelpRequest, publishHelpRequests } from '../helpRequests/views.js';
+import { recordMemberMessage } from '../helpRequests/memberService.js';
+import { publishHelpRequests } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { createRateLimitError, requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected } from '../infrastructure/presence/service.js';
@@ -63,10 +63,11 @@ async function getWaitingChanges(context, client, { device }, { conversation, bo
 }
 
 /** A help request's row in the queue shows its number of unread messages. */
-async function publishUnreadCount(client, { helpRequestId }) {
-  if (helpRequestId) {
-    await publishHelpRequest(client, helpRequestId);
-  }
+function publishUnreadCounts(client, conversations) {
+  const helpRequests = conversations
+    .filter(({ helpRequestId }) => helpRequestId)
+    .map(({ helpRequestId, ownerDeviceId }) => ({ id: helpRequestId, deviceId: ownerDeviceId }));
+  return publishHelpRequests(client, helpRequests);
 }
 
 /** Returns the `{topics, frame}` that announce `message` to staff and to the member. */
@@ -152,7 +153,7 @@ export function markMessagesRead({ pool, clock }, participant, messageId) {
     if (await updateReadTimes(client, message, receipt)) {
       const data = { ...receipt, messageId, conversationId: ownership.id };
       await publishFrame(client, listRecordTopics(ownership.ownerDeviceId), { type: 'read', data });
-      await publishUnreadCount(client, ownership);
+      await publishUnreadCounts(client, [ownership]);
     }
   });
 }
@@ -174,9 +175,6 @@ export function markListedMessagesRead({ pool, clock }, messageIds) {
       frame: { type: 'read', data: { reader: 'staff', readAt, messageId: id, conversationId } },
     }));
     await publishFrames(client, addressedFrames);
-    await publishHelpRequests(
-      client,
-      conversations.flatMap(({ helpRequestId }) => helpRequestId ?? [])
-    );
+    await publishUnreadCounts(client, conversations);
   });
 }

@@ -9,17 +9,19 @@ import {
 } from '../infrastructure/realtime/topics.js';
 import { hashToken } from '../infrastructure/tokens.js';
 
-// Node accepts one connection per event loop turn, so the socket upgrades and sync requests of
-// opening apps wait this long to share a query.
-const OPENING_BATCH_OPTIONS = { windowMs: 15 };
+// In an emergency every phone opens the app, and then uploads receipts and location points. These
+// intervals bound the rate of their token queries, however many phones there are.
+const OPENING_BATCH_OPTIONS = { intervalMs: 40 };
+const UPLOAD_BATCH_OPTIONS = { intervalMs: 100 };
 
-export function createDeviceLoaders(pool) {
-  const listDevices = (tokenHashes) => listDevicesByTokenHash(pool, tokenHashes);
-  const listSummaries = (tokenHashes) => listDeviceSummaries(pool, tokenHashes);
+export function createDeviceLoaders({ pool, priorityPool }) {
+  const createLoader = (listRows, database, options) =>
+    createBatchLoader('tokenHash', (tokenHashes) => listRows(database, tokenHashes), options);
   return {
-    request: createBatchLoader('tokenHash', listDevices),
-    upgrade: createBatchLoader('tokenHash', listDevices, OPENING_BATCH_OPTIONS),
-    summary: createBatchLoader('tokenHash', listSummaries, OPENING_BATCH_OPTIONS),
+    request: createLoader(listDevicesByTokenHash, priorityPool),
+    upgrade: createLoader(listDevicesByTokenHash, priorityPool, OPENING_BATCH_OPTIONS),
+    summary: createLoader(listDeviceSummaries, priorityPool, OPENING_BATCH_OPTIONS),
+    upload: createLoader(listDevicesByTokenHash, pool, UPLOAD_BATCH_OPTIONS),
   };
 }
 

@@ -45,7 +45,7 @@ export function acknowledgeHelpRequest({ pool, clock }, staffUser, id, acknowled
 
     const now = clock.getCurrentTime();
     await auditHelpRequest(client, staffUser, 'helpRequest.acknowledge', helpRequest);
-    return saveHelpRequest(client, helpRequest.id, {
+    return saveHelpRequest(client, helpRequest, {
       changes: {
         ...(!isCancelled && { state: 'acknowledged' }),
         ...(shouldClose && { closedAt: now }),
@@ -66,7 +66,7 @@ async function storeNote(client, staffUser, helpRequest, { id, createdAt, ...det
   const event = { id, type: 'noted', details, staffName: staffUser.name, createdAt };
   if (await insertTimelineEvent(client, { ...event, helpRequestId: helpRequest.id })) {
     await auditHelpRequest(client, staffUser, 'helpRequest.note', helpRequest);
-    await publishHelpRequest(client, helpRequest.id);
+    await publishHelpRequest(client, helpRequest);
   }
 }
 
@@ -96,7 +96,7 @@ export function resolveHelpRequest({ pool, clock }, staffUser, id, { outcome, no
     requireRevision(revision, helpRequest.revision);
 
     await auditHelpRequest(client, staffUser, 'helpRequest.resolve', helpRequest);
-    return saveHelpRequest(client, helpRequest.id, {
+    return saveHelpRequest(client, helpRequest, {
       changes: {
         ...(!helpRequest.endedAt && { state: 'resolved', endedAt: now, trackingEndsAt: null }),
         closedAt: now,
@@ -121,7 +121,7 @@ export function muteHelpRequest({ pool, clock }, staffUser, id) {
     }
     const now = clock.getCurrentTime();
     await auditHelpRequest(client, staffUser, 'helpRequest.mute', helpRequest);
-    return saveHelpRequest(client, helpRequest.id, {
+    return saveHelpRequest(client, helpRequest, {
       changes: { mutedUntil: addDuration(now, ALARM_MUTE_DURATION_MS) },
       event: { type: 'muted', staffName: staffUser.name, createdAt: now },
     });

@@ -86,7 +86,8 @@ export function updateHelpRequest(database, id, changes) {
 export function incrementRevision(database, id) {
   return queryRow(
     database,
-    'UPDATE help_requests SET revision = revision + 1 WHERE id = $1 AND closed_at IS NULL RETURNING id',
+    `UPDATE help_requests SET revision = revision + 1 WHERE id = $1 AND closed_at IS NULL
+     RETURNING id, device_id`,
     [id]
   );
 }
@@ -94,7 +95,7 @@ export function incrementRevision(database, id) {
 export function listQueueSummaries(database) {
   return queryRows(
     database,
-    `SELECT id, kind, revision, state, acknowledged_at, escalation_due_at, muted_until
+    `SELECT id, device_id, kind, revision, state, acknowledged_at, escalation_due_at, muted_until
      FROM help_requests WHERE closed_at IS NULL`
   );
 }

@@ -12,13 +12,9 @@ import {
   resolveHelpRequest,
   sendGroupMessage,
 } from './dispatchService.js';
+import { cancelHelpRequest, extendHelpTracking, saveHelpDetails } from './memberService.js';
 import { findHelpRequest } from './queries.js';
-import {
-  cancelHelpRequest,
-  extendHelpTracking,
-  saveHelpDetails,
-  submitHelpRequest,
-} from './service.js';
+import { submitHelpRequest } from './service.js';
 import { createPointWriter } from './trail/service.js';
 import {
   getDeviceHelpRequests,
@@ -29,7 +25,7 @@ import {
   toStaffView,
 } from './views.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
-import { DEVICE, STAFF } from '../infrastructure/http/access.js';
+import { DEVICE, DEVICE_UPLOAD, STAFF } from '../infrastructure/http/access.js';
 import { addIdField, parsePathId } from '../infrastructure/http/requests.js';
 import { sendCreation } from '../infrastructure/http/responses.js';
 
@@ -74,7 +70,7 @@ export function registerHelpRequestRoutes(app, context) {
 export function registerHelpPointRoutes(app, context) {
   const addPoints = createPointWriter(context);
 
-  app.post('/device/help-requests/:id/points', DEVICE, (request) => {
+  app.post('/device/help-requests/:id/points', DEVICE_UPLOAD, (request) => {
     const batch = pointBatchSchema.parse(request.body);
     return addPoints({ ...batch, id: parsePathId(request), deviceId: request.device.id });
   });

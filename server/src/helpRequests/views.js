@@ -18,7 +18,7 @@ import {
 import { getStaffResponders } from './responders/views.js';
 import { listTrailPoints } from './trail/queries.js';
 import { listMessages } from '../chat/queries.js';
-import { createBatchLoader } from '../infrastructure/database/batchLoader.js';
+import { createBatchLoader, createSharedLoader } from '../infrastructure/database/batchLoader.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected, storePresence } from '../infrastructure/presence/service.js';
@@ -29,7 +29,8 @@ import { findActiveWalk } from '../walks/queries.js';
 
 const MESSAGE_PREVIEW_LENGTH = 200;
 const NEW_DEVICE_MAX_AGE_MS = HOUR_MS;
-const POSITION_BATCH_WINDOW_MS = 100;
+const CHANGE_BATCH_OPTIONS = { intervalMs: 40 };
+const POSITION_BATCH_OPTIONS = { intervalMs: 100 };
 
 const MEMBER_FIELDS = [
   'id',
@@ -96,7 +97,7 @@ function isFromNewDevice({ deviceCreatedAt, createdAt }) {
 }
 
 export async function toMemberViews(context, helpRequests) {
-  const hasConsole = await isConsoleConnected(context, context.pool);
+  const hasConsole = await context.helpRequestLoaders.consolePresence();
   return helpRequests.map((helpRequest) => ({
     ...pickFields(helpRequest, MEMBER_FIELDS),
     hasUnseenChange: hasUnseenChange(helpRequest),
@@ -168,16 +169,17 @@ export async function getHelpRequestDetail(context, id) {
   };
 }
 
-/** Makes every server process run forwardHelpRequest once the transaction commits. */
-export function publishHelpRequest(database, id) {
-  return publishEvent(database, { type: 'helpRequest:changed', id });
+function createChangeEvent({ id, deviceId }) {
+  return { type: 'helpRequest:changed', id, deviceId };
 }
 
-export function publishHelpRequests(database, ids) {
-  return publishEvents(
-    database,
-    ids.map((id) => ({ type: 'helpRequest:changed', id }))
-  );
+/** Makes every server process run forwardHelpRequest once the transaction commits. */
+export function publishHelpRequest(database, helpRequest) {
+  return publishEvent(database, createChangeEvent(helpRequest));
+}
+
+export function publishHelpRequests(database, helpRequests) {
+  return publishEvents(database, helpRequests.map(createChangeEvent));
 }
 
 /** Like publishHelpRequests, for consoles only: a phone has the response to its upload. */
@@ -188,12 +190,13 @@ export function publishHelpPositions(database, ids) {
   );
 }
 
-/** However many phones report, their positions cost one query for each POSITION_BATCH_WINDOW_MS. */
-export function createHelpRequestLoaders(pool) {
+/** However many requests change or move, each loader sends one query for each of its intervals. */
+export function createHelpRequestLoaders({ pool, hub, processId }) {
   const listRows = (ids) => listHelpRequests(pool, ids);
   return {
-    change: createBatchLoader('id', listRows),
-    position: createBatchLoader('id', listRows, { windowMs: POSITION_BATCH_WINDOW_MS }),
+    change: createBatchLoader('id', listRows, CHANGE_BATCH_OPTIONS),
+    position: createBatchLoader('id', listRows, POSITION_BATCH_OPTIONS),
+    consolePresence: createSharedLoader(() => isConsoleConnected({ hub, processId }, pool)),
   };
 }
 
@@ -203,11 +206,12 @@ export function forwardHelpPosition(context, { id }) {
   });
 }
 
-export async function forwardHelpRequest(context, { id, isMemberOnly }) {
-  const helpRequest = await context.helpRequestLoaders.change(id);
-  await context.hub.sendViews('helpRequest:state', {
-    ...(!isMemberOnly && { [STAFF_TOPIC]: () => toStaffView(context, helpRequest) }),
-    [getDeviceTopic(helpRequest.deviceId)]: () => toMemberView(context, helpRequest),
+/** A process with neither a console nor the member's socket loads nothing. */
+export function forwardHelpRequest(context, { id, deviceId, isMemberOnly }) {
+  const loadView = async (toView) => toView(context, await context.helpRequestLoaders.change(id));
+  return context.hub.sendViews('helpRequest:state', {
+    ...(!isMemberOnly && { [STAFF_TOPIC]: () => loadView(toStaffView) }),
+    [getDeviceTopic(deviceId)]: () => loadView(toMemberView),
   });
 }
 
@@ -216,6 +220,6 @@ export async function publishConsolePresence(context) {
   await storePresence(context, STAFF_TOPIC);
   const events = (await listQueueSummaries(context.pool))
     .filter(({ state }) => state === 'open')
-    .map(({ id }) => ({ type: 'helpRequest:changed', id, isMemberOnly: true }));
+    .map((helpRequest) => ({ ...createChangeEvent(helpRequest), isMemberOnly: true }));
   await publishEvents(context.pool, events);
 }

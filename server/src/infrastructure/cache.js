@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-import { createBatchLoader } from './database/batchLoader.js';
+import { createSharedLoader } from './database/batchLoader.js';
 import { runQuery } from './database/pool.js';
 import { queryRows } from './database/rows.js';
 import { createBusyError, createUnavailableError } from './errors.js';
@@ -28,11 +28,11 @@ export function createVersionedCache(pool, clock) {
   const missQueues = {};
   let lastRead = { versions: {}, time: null };
 
-  const loadVersions = createBatchLoader('key', async ([key]) => {
+  const loadVersions = createSharedLoader(async () => {
     const rows = await queryRows(pool, 'SELECT resource, version FROM resource_versions');
     const versions = Object.fromEntries(rows.map(({ resource, version }) => [resource, version]));
     lastRead = { versions, time: clock.getCurrentTime() };
-    return [{ key, versions }];
+    return versions;
   });
 
   /**
@@ -45,8 +45,7 @@ export function createVersionedCache(pool, clock) {
    */
   async function loadValue(resources, key, computeValue, { clientKey } = {}) {
     const entries = clientKey ? clientEntries : serverEntries;
-    const { versions } = await loadVersions('all');
-    const version = joinVersions(versions, resources);
+    const version = joinVersions(await loadVersions(), resources);
     const entryKey = `${resources} ${key}`;
     const entry = entries.get(entryKey);
     if (entry?.version === version) {

@@ -29,6 +29,10 @@ function forkWorker() {
   };
 }
 
+function signalWorkers(signal) {
+  Object.values(cluster.workers).forEach((worker) => worker.process.kill(signal));
+}
+
 function waitUntilListening({ listening, exit }) {
   return Promise.race([listening, exit.then((reason) => Promise.reject(new ConfigError(reason)))]);
 }
@@ -53,13 +57,19 @@ export async function startWorkers(config) {
   new RateLimiterClusterMaster();
   const metricsServer = config.metricsPort === undefined ? null : await serveWorkerMetrics(config);
   const workers = Array.from({ length: config.workerCount }, forkWorker);
-  await Promise.all(workers.map(waitUntilListening));
+  try {
+    await Promise.all(workers.map(waitUntilListening));
+  } catch (error) {
+    // A worker that outlives this process would print an EPIPE error after the real cause.
+    signalWorkers('SIGKILL');
+    throw error;
+  }
   const supervisions = workers.map(superviseWorker);
   logger.info(`${config.workerCount} workers are ready`);
 
   async function stopWorkers() {
     isStopping = true;
-    Object.values(cluster.workers).forEach((worker) => worker.process.kill('SIGTERM'));
+    signalWorkers('SIGTERM');
     await Promise.all([...supervisions, metricsServer?.close()]);
   }
 

@@ -16,7 +16,7 @@ import {
   lockTimer,
   updateTimer,
 } from './queries.js';
-import { reportTimerEnd } from '../helpRequests/service.js';
+import { reportTimerEnd } from '../helpRequests/memberService.js';
 import { addHelpPoints } from '../helpRequests/trail/service.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { ApiError, requireDeviceRecord } from '../infrastructure/errors.js';

@@ -145,7 +145,7 @@ export async function addWalkPoints(context, device, id, { points, sentAt }) {
       const lastPointAt = getLastPointTime(walk, newestPoint, { sentAt, now });
       const remainingDistanceM = Math.round(getDestinationDistanceM(newestPoint, destination));
       const data = { ...newestPoint, lastPointAt, proximity, remainingDistanceM, serverTime: now };
-      await publishFrame(client, topics, { type: 'walk:point', data });
+      await publishFrame(client, topics, { type: 'walk:point', data }, { recordId: id });
       nextWalk = {
         ...walk,
         campusId: getLocalCampusId(proximity) ?? walk.campusId,
@@ -157,7 +157,7 @@ export async function addWalkPoints(context, device, id, { points, sentAt }) {
     // walk:point holds only the newest point, so the watcher refetches the path for any others.
     const publishedCount = Math.min(appendedPoints.length, 1);
     if (insertedPoints.length > publishedCount) {
-      await publishFrame(client, topics, { type: 'resync' });
+      await publishFrame(client, topics, { type: 'resync' }, { recordId: id });
     }
     // A full batch is the start of a backlog, so its last point is not the phone's newest.
     const hasNewestPoint = appendedPoints.length > 0 && points.length < POINTS_PER_BATCH;

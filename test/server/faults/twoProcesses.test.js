@@ -8,6 +8,7 @@ import {
   createActiveWalk,
   createPoint,
   postAlert,
+  postHelpRequest,
   postScheduledAlert,
   postWalkPoints,
 } from '../../support/records.js';
@@ -54,6 +55,17 @@ test("a message reaches the other process's console", async () => {
   await (await openChat(firstProcess)).postMessage('Hello');
 
   expectFields(await socket.waitForFrame('message:new'), { body: 'Hello' });
+});
+
+test("an acknowledgement reaches the member's socket on the other process", async () => {
+  const device = await secondProcess.registerDevice();
+  const socket = await device.openSocket();
+  const { id } = (await postHelpRequest(device)).body;
+
+  await firstProcess.admin.post(`/staff/help-requests/${id}/acknowledge`);
+
+  const isAcknowledged = ({ state }) => state === 'acknowledged';
+  expectFields(await socket.waitForFrame('helpRequest:state', isAcknowledged), { id });
 });
 
 test('the processes share the message limit', async () => {

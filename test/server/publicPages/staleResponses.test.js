@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { fetchPage } from './support.js';
+import { runWithLockedTable } from '../../support/database.js';
 import { startForEachTest } from '../../support/hooks.js';
 import { postAlert, postFollowUp } from '../../support/records.js';
 import { startTestServer } from '../../support/server.js';
@@ -101,10 +102,10 @@ test('a page that cannot check for alerts still gives the number to call', async
 test('a database that does not answer counts as down', async () => {
   await postAlert(server.dispatcher);
   await fetchAll(['/']);
-  const client = await server.pool.connect();
-  await client.query('BEGIN; LOCK TABLE resource_versions');
 
-  const responses = await fetchAll(['/alerts']).finally(() => client.release(true));
+  const responses = await runWithLockedTable(server.pool, 'resource_versions', () =>
+    fetchAll(['/alerts'])
+  );
 
   expectStale(responses, /Gas leak/);
 });

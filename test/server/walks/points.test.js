@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
 import { expectError, expectFields, expectProperty } from '../../support/assertions.js';
+import { runWithLockedTable } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';
 import {
   createActiveWalk,
@@ -11,6 +12,7 @@ import {
   postWalkPoints,
   WALK_DISTANCE_M,
 } from '../../support/records.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const server = await startFileServer();
 
@@ -32,6 +34,23 @@ test("a point reaches the watcher's socket", async () => {
   await postPoints([point]);
 
   expectFields(await socket.waitForFrame('walk:point'), point);
+});
+
+test('a point does not overtake an older state, which would make it look old', async () => {
+  await getWatchedWalk();
+
+  // The `walk:state` that a new watcher gets reads this table.
+  const socket = await runWithLockedTable(server.pool, 'contacts', async () => {
+    const watcherSocket = await server.visitor.openSocket(`walkToken=${walk.token}`);
+    const waitingLocksSql =
+      "SELECT FROM pg_locks WHERE relation = 'contacts'::regclass AND NOT granted";
+    await waitUntil(async () => (await server.pool.query(waitingLocksSql)).rowCount);
+    await postPoints([createPoint()]);
+    return watcherSocket;
+  });
+  await socket.waitForFrame('walk:point');
+
+  assert.equal(socket.frames[0].type, 'walk:state');
 });
 
 test('duplicate, late and shuffled batches give one ordered path', async () => {

@@ -19,14 +19,17 @@ export async function storeBulkAction({ clock }, client, staffUser, bulkAction) 
   const decisions = (await listHelpRequests(client, ids))
     .filter((helpRequest) => !isBulkActionDone(action, helpRequest))
     .map((helpRequest) => {
-      const { id, revision } = helpRequest;
+      const { id, deviceId, revision } = helpRequest;
       const hasChanged = revision !== revisionsById.get(id) || hasMoved(helpRequest);
-      return { id, reason: getBulkExclusion(helpRequest) ?? (hasChanged ? 'changed' : null) };
+      const reason = getBulkExclusion(helpRequest) ?? (hasChanged ? 'changed' : null);
+      return { id, deviceId, reason };
     });
 
-  const changedIds = decisions.filter(({ reason }) => !reason).map(({ id }) => id);
+  const changedRequests = decisions.filter(({ reason }) => !reason);
+  const changedIds = changedRequests.map(({ id }) => id);
   const fields = { staffName: staffUser.name, now: clock.getCurrentTime(), outcome, note };
   await UPDATES_BY_ACTION[action](client, changedIds, fields);
-  await publishHelpRequests(client, changedIds);
-  return { changedIds, exclusions: decisions.filter(({ reason }) => reason) };
+  await publishHelpRequests(client, changedRequests);
+  const excludedRequests = decisions.filter(({ reason }) => reason);
+  return { changedIds, exclusions: excludedRequests.map(({ id, reason }) => ({ id, reason })) };
 }

@@ -51,7 +51,7 @@ export async function saveLink(client, link, { changes = {}, event }) {
   const responseStatus = RESPONSE_STATUSES.findLast((status) => statuses.includes(status)) ?? null;
   const isChanged = responseStatus !== previousStatus;
   const details = { ...event?.details, responderId: responder.id, responderLabel: responder.label };
-  const helpRequest = await saveHelpRequest(client, id, {
+  const helpRequest = await saveHelpRequest(client, link.helpRequest, {
     changes: isChanged ? { responseStatus, responseRevision: responseRevision + 1 } : {},
     event: event && { ...event, details },
   });

@@ -1,10 +1,12 @@
 import DataLoader from 'dataloader';
 
-const BATCH_WINDOW_MS = 50;
+import { createBatchScheduler } from './batchLoader.js';
+
+const BATCH_INTERVAL_MS = 50;
 const MAX_BATCH_SIZE = 100;
 
 /**
- * Returns `writeItem(item)`. The calls of BATCH_WINDOW_MS share one `writeItems(items)`, which
+ * Returns `writeItem(item)`. The calls of BATCH_INTERVAL_MS share one `writeItems(items)`, which
  * must be atomic and resolve to a result or an Error for each item.
  *
  * If the database refuses a batch, each of its items is written alone, so that only the cause fails.
@@ -24,7 +26,7 @@ export function createBatchWriter(writeItems) {
   const loader = new DataLoader(writeBatch, {
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
-    batchScheduleFn: (runBatch) => setTimeout(runBatch, BATCH_WINDOW_MS),
+    batchScheduleFn: createBatchScheduler(BATCH_INTERVAL_MS),
   });
   return (item) => loader.load(item);
 }

@@ -5,6 +5,8 @@ export const SESSION_COOKIE = 'quadlight_session';
 // Route options. A route that has none of them is closed to everyone but admins.
 export const PUBLIC = { config: { access: 'public' } };
 export const DEVICE = { config: { access: 'device' } };
+// For what every phone sends in the background. Its authentication can wait for a shared query.
+export const DEVICE_UPLOAD = { config: { access: 'device', deviceLoaderName: 'upload' } };
 export const STAFF = { config: { access: 'staff' } };
 
 export function getBearerToken(request) {

@@ -21,6 +21,15 @@ export function renewLeases(database, queueName, jobIds) {
   );
 }
 
+export async function hasDueJob(database, queueName) {
+  const { rowCount } = await runQuery(
+    database,
+    "SELECT FROM pgboss.job WHERE name = $1 AND state < 'active' AND start_after <= now() LIMIT 1",
+    [queueName]
+  );
+  return rowCount > 0;
+}
+
 /** Counts the active jobs, of all processes, whose lease was renewed within `maxLeaseAgeMs`. */
 export async function countRunningJobs(database, queueName, maxLeaseAgeMs) {
   const { jobCount } = await queryRow(

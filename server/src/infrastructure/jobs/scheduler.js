@@ -2,8 +2,8 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
- * Runs each of `tasks`, `{runTask, intervalMs}`, now and then at its interval, in every server
- * process.
+ * Runs each of `tasks`, `{runTask, intervalMs, startDelayMs?}`, after its start delay and then at its
+ * interval, in every server process.
  */
 export function startScheduler(context, tasks) {
   const controller = new AbortController();
@@ -11,14 +11,19 @@ export function startScheduler(context, tasks) {
   // Each sleeping task listens to `signal`, and Node warns above 10 listeners.
   setMaxListeners(tasks.length, signal);
 
-  async function repeatTask({ runTask, intervalMs }) {
+  const sleepUnlessStopped = (delayMs) => sleep(delayMs, undefined, { signal }).catch(() => {});
+
+  async function repeatTask({ runTask, intervalMs, startDelayMs }) {
+    if (startDelayMs) {
+      await sleepUnlessStopped(startDelayMs);
+    }
     while (!signal.aborted) {
       try {
         await runTask(context);
       } catch (error) {
         context.logger.warn({ err: error, task: runTask.name }, 'Periodic task failed');
       }
-      await sleep(intervalMs, undefined, { signal }).catch(() => {});
+      await sleepUnlessStopped(intervalMs);
     }
   }
 

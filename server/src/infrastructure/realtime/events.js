@@ -16,9 +16,12 @@ export function publishEvent(database, event) {
   return runQuery(database, 'SELECT pg_notify($1, $2)', [EVENT_CHANNEL, JSON.stringify(event)]);
 }
 
-/** Sends a small `frame` to `topics`. A record that can exceed the size limit is published by id. */
-export function publishFrame(database, topics, frame) {
-  return publishEvent(database, { type: 'sockets:send', topics, frame });
+/**
+ * Sends a small `frame` to `topics`. A record that can exceed the size limit is published by id.
+ * With that `recordId`, the frame waits for the record's earlier events.
+ */
+export function publishFrame(database, topics, frame, { recordId } = {}) {
+  return publishEvent(database, { type: 'sockets:send', id: recordId, topics, frame });
 }
 
 /** Like publishEvent for each of `events`, in one statement. */

@@ -1,17 +1,23 @@
+import { Sender } from 'ws';
+
 const DEFAULT_MAX_BUFFERED_BYTES = 1024 * 1024;
 const POLICY_VIOLATION = 1008;
+const TEXT_OPCODE = 1;
 
+/** Returns a whole WebSocket frame, so that a broadcast encodes it once for all its sockets. */
 export function serializeFrame({ type, data = {} }) {
-  return Buffer.from(JSON.stringify({ type, data }));
+  const payload = Buffer.from(JSON.stringify({ type, data }));
+  return Buffer.concat(Sender.frame(payload, { fin: true, opcode: TEXT_OPCODE }));
 }
 
+/** Without compression ws queues none of its own frames, so `tcpSocket` gets all of them in order. */
 export function writeFrame(connection, serializedFrame) {
-  const { socket, maxBufferedBytes = DEFAULT_MAX_BUFFERED_BYTES } = connection;
+  const { socket, tcpSocket, maxBufferedBytes = DEFAULT_MAX_BUFFERED_BYTES } = connection;
   // A peer that has stopped reading would otherwise be buffered without limit.
-  if (socket.bufferedAmount > maxBufferedBytes) {
+  if (tcpSocket.writableLength > maxBufferedBytes) {
     socket.terminate();
-  } else {
-    socket.send(serializedFrame, { binary: false });
+  } else if (socket.readyState === socket.OPEN) {
+    tcpSocket.write(serializedFrame);
   }
 }
 

@@ -33,6 +33,8 @@ export function startSocketServer(context, httpServer, { authenticateUpgrade, fr
   const receiveFrame = createFrameReceiver(context, frameHandlers);
   const server = new WebSocketServer({
     noServer: true,
+    // writeFrame depends on this.
+    perMessageDeflate: false,
     maxPayload: MAX_FRAME_SIZE_BYTES,
     closeTimeout: 2000,
   });
@@ -43,8 +45,8 @@ export function startSocketServer(context, httpServer, { authenticateUpgrade, fr
       .catch((error) => logger.warn({ err: error }, 'Presence update failed'));
   }
 
-  function acceptSocket(socket, connection) {
-    connection.socket = socket;
+  function acceptSocket(connection, socket, tcpSocket) {
+    Object.assign(connection, { socket, tcpSocket });
     socket.idleIntervalCount = 0;
     // ws closes the socket itself after a protocol error, such as an oversized frame.
     socket.on('error', ignoreError);
@@ -68,7 +70,9 @@ export function startSocketServer(context, httpServer, { authenticateUpgrade, fr
       if (hub.getConnections(connection.ownerTopic).size >= MAX_SOCKETS_PER_OWNER) {
         throw createBusyError();
       }
-      server.handleUpgrade(request, tcpSocket, head, (socket) => acceptSocket(socket, connection));
+      server.handleUpgrade(request, tcpSocket, head, (socket) =>
+        acceptSocket(connection, socket, tcpSocket)
+      );
     } catch (error) {
       refuseConnection(tcpSocket, toApiError(error, logger));
     }
