@@ -164,3 +164,12 @@ test('a request’s event alarms although the queue has never loaded', async ({
 
   await expect(page).toHaveTitle(/^ALARM: 1 help request/);
 });
+
+test('the map requests no tile before it has the campuses', async ({ page, openConsole }) => {
+  await page.route('/campuses', () => {});
+
+  await openConsole();
+  await page.getByRole('button', { name: 'Zoom in' }).waitFor();
+
+  await expect(page.locator('.leaflet-tile')).toHaveCount(0);
+});

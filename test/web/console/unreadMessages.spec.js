@@ -58,6 +58,13 @@ test('a message plays one tone', async ({ helpRequest, alarms }) => {
   await expect.poll(alarms.countTones).toBe(1);
 });
 
+test('messages that arrive together share one tone', async ({ page, helpRequest, alarms }) => {
+  await Promise.all([helpRequest.sendMessage(), helpRequest.sendMessage()]);
+
+  await expect(page).toHaveTitle(/^\(2 unread\)/);
+  expect(await alarms.countTones()).toBe(1);
+});
+
 test('a message from a muted phone plays no tone', async ({
   page,
   server,

@@ -11,6 +11,7 @@ const START_TIMEOUT_MS = 500;
 const stateListeners = new Set();
 let audioContext = null;
 let soundState = 'blocked';
+let isMessageTonePlaying = false;
 
 function setSoundState(nextState) {
   soundState = nextState;
@@ -79,10 +80,14 @@ export function playTestTone() {
   startTone(ALARM_TONE, { loop: false });
 }
 
+/** Plays one tone at a time: in a surge, overlapping ones would clip and mask the alarm. */
 export function playMessageTone() {
-  // A suspended context would play every queued tone at the next gesture.
-  if (soundState === 'on') {
-    startTone(MESSAGE_TONE, { loop: false });
+  // A suspended context would play the tone at the next gesture.
+  if (soundState === 'on' && !isMessageTonePlaying) {
+    isMessageTonePlaying = true;
+    startTone(MESSAGE_TONE, { loop: false }).addEventListener('ended', () => {
+      isMessageTonePlaying = false;
+    });
   }
 }
 

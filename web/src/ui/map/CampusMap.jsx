@@ -14,7 +14,8 @@ const TILE_OPTIONS = {
   maxZoom: MAP_OPTIONS.maxZoom,
   maxNativeZoom: TILE_MAX_ZOOM,
 };
-const DEFAULT_CENTER = { lat: 0, lng: 0 };
+// This zoom is below TILE_MIN_ZOOM, so a map requests no tiles until its content moves it.
+const EMPTY_VIEW = { center: { lat: 0, lng: 0 }, zoom: MAP_OPTIONS.minZoom };
 
 function CampusTiles({ version }) {
   const url = createTileUrl({ serverUrl: '', version });
@@ -40,7 +41,7 @@ function ZoomButtons({ zoomInTitle, zoomOutTitle }) {
  */
 export function CampusMap({
   label,
-  center = DEFAULT_CENTER,
+  center,
   zoom = 17,
   tileVersion,
   renderer,
@@ -49,7 +50,8 @@ export function CampusMap({
   children,
 }) {
   const containerRef = useRef(null);
-  const [initialOptions] = useState({ ...MAP_OPTIONS, center, zoom, renderer });
+  const view = center ? { center, zoom } : EMPTY_VIEW;
+  const [initialOptions] = useState({ ...MAP_OPTIONS, ...view, renderer });
   const [map, setMap] = useState(null);
 
   useEffect(() => {

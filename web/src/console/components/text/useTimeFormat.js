@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
-
 import { useDistrict } from '../../api/directory.js';
 import { getServerNow } from '../../live/serverClock.js';
+
+// An Intl.DateTimeFormat is slow to create, and every row of a list formats a time.
+const timeFormatsByZone = new Map();
 
 function createTimeFormat(timeZone) {
   function createFormatter(options) {
@@ -41,5 +42,8 @@ function createTimeFormat(timeZone) {
 /** Returns functions that format a time in the district's time zone. */
 export function useTimeFormat() {
   const timeZone = useDistrict().data?.timeZone ?? undefined;
-  return useMemo(() => createTimeFormat(timeZone), [timeZone]);
+  if (!timeFormatsByZone.has(timeZone)) {
+    timeFormatsByZone.set(timeZone, createTimeFormat(timeZone));
+  }
+  return timeFormatsByZone.get(timeZone);
 }
