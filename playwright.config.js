@@ -17,7 +17,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    launchOptions: getChromiumLaunchOptions(),
+    // A test's page closes before optimized code repays its compilation.
+    launchOptions: getChromiumLaunchOptions(['--js-flags=--no-maglev --no-turbofan']),
     locale: 'en-US',
     viewport: { width: 1360, height: 760 },
     contextOptions: { reducedMotion: 'reduce' },

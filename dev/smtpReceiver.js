@@ -12,7 +12,7 @@ export async function startSmtpReceiver(onMail) {
   const receiver = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    closeTimeout: 100,
+    closeTimeout: 1,
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address).join(', ');
       parseMail(stream).then(({ subject, text }) => {

@@ -21,7 +21,7 @@ function findChromiumPath() {
 }
 
 /** Returns the options of Playwright's `chromium.launch` for the machine's own Chromium. */
-export function getChromiumLaunchOptions() {
+export function getChromiumLaunchOptions(extraArguments = []) {
   return {
     executablePath: process.env.CHROMIUM_PATH || findChromiumPath(),
     args: [
@@ -31,6 +31,7 @@ export function getChromiumLaunchOptions() {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      ...extraArguments,
     ],
   };
 }

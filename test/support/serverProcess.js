@@ -42,6 +42,10 @@ export async function startServerProcess(environment, { nodeArguments = [] } = {
 
   const readyText = settings.WORKER_COUNT === 1 ? `listening at ${url}` : 'workers are ready';
   await waitUntil(() => output.includes(readyText) || child.exitCode !== null);
+  if (!environment.PORT && output.includes(`Port ${port} is in use`)) {
+    // Another test's process took the port after findFreePort.
+    return startServerProcess(environment, { nodeArguments });
+  }
   if (child.exitCode !== null) {
     throw new Error(`server/index.js exited with code ${child.exitCode}: ${output}`);
   }

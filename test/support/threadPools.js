@@ -1,14 +1,22 @@
 import { createThreadPool } from '../../server/src/infrastructure/threadPool.js';
 
-const threadPoolsByUrl = new Map();
+const resultsByTask = new Map();
+let threadPool;
 
 /**
- * Replaces the service `createThreadPool` with one whose threads outlive the server. Every app launch
- * and every map asks for tiles, so each test would otherwise start its own threads.
+ * Replaces the tile service's `createThreadPool` with one whose threads and results outlive the
+ * server. Every map asks for the same tiles, and a task names the version of the map that it draws.
  */
 export function reuseThreadPool(moduleUrl, options) {
-  if (!threadPoolsByUrl.has(moduleUrl.href)) {
-    threadPoolsByUrl.set(moduleUrl.href, createThreadPool(moduleUrl, options));
+  threadPool ??= createThreadPool(moduleUrl, options);
+
+  async function runTask(name, task) {
+    const key = JSON.stringify([name, task]);
+    if (!resultsByTask.has(key)) {
+      resultsByTask.set(key, await threadPool.runTask(name, task));
+    }
+    return resultsByTask.get(key);
   }
-  return { ...threadPoolsByUrl.get(moduleUrl.href), stop: async () => {} };
+
+  return { runTask, stop: async () => {} };
 }

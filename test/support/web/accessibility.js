@@ -1,6 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 // The themes differ only in their colors, so the dark one needs only the rules that read colors.
@@ -11,11 +12,14 @@ const RULE_SELECTIONS_BY_THEME = {
 
 /** Checks the current state of `page` against WCAG 2.1 AA, in the dark and the light theme. */
 async function expectNoAxeViolations(page) {
+  // The pages' Content-Security-Policy refuses a script tag.
+  await page.evaluate(AXE_SOURCE);
   for (const [colorScheme, runOnly] of Object.entries(RULE_SELECTIONS_BY_THEME)) {
     await page.emulateMedia({ colorScheme });
-    // Legacy mode opens no second page. It skips cross-origin frames, which no page has.
-    const axe = new AxeBuilder({ page }).setLegacyMode();
-    const { violations } = await axe.options({ runOnly, resultTypes: ['violations'] }).analyze();
+    const violations = await page.evaluate(
+      async (options) => (await window.axe.run(options)).violations,
+      { runOnly, resultTypes: ['violations'] }
+    );
     const findings = violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => ({ colorScheme, id, html, failureSummary }))
     );

@@ -25,6 +25,9 @@ const test = baseTest.extend({
   },
 });
 
+// One at a time: each server process adds up to 17 database connections to those of the workers.
+test.describe.configure({ mode: 'default' });
+
 async function openSetupStep(page, title) {
   await page.getByRole('link', { name: 'Set-up' }).click();
   await page.getByRole('link', { name: `To do ${title}` }).click();

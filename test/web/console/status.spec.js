@@ -73,29 +73,31 @@ test('a failing push relay is reported', async ({ page, server, openConsole }) =
   await expect(page.getByText('Push notifications are failing.')).toBeVisible();
 });
 
-test('a failing mail server is reported', async ({ page, server, openConsole }) => {
-  server.context.mailer.checkHealth = failHealthCheck;
-  await server.advanceClock(0);
+test.describe('with a failing mail server', () => {
+  test.use({ serverOptions: { services: { mailer: { checkHealth: failHealthCheck } } } });
 
-  await openConsole();
+  test('the failure is reported', async ({ page, server, openConsole }) => {
+    await server.advanceClock(0);
 
-  await expect(page.getByText('Email is failing.')).toBeVisible();
-});
+    await openConsole();
 
-test('a notice that does not fit beside the alarm is one click away', async ({
-  page,
-  server,
-  openConsole,
-}) => {
-  server.push.checkHealth = failHealthCheck;
-  server.context.mailer.checkHealth = failHealthCheck;
-  await server.advanceClock(0);
-  await createHelpRequest(server);
-  await openConsole();
+    await expect(page.getByText('Email is failing.')).toBeVisible();
+  });
 
-  await getButton(page, '1 more').click();
+  test('a notice that does not fit beside the alarm is one click away', async ({
+    page,
+    server,
+    openConsole,
+  }) => {
+    server.push.checkHealth = failHealthCheck;
+    await server.advanceClock(0);
+    await createHelpRequest(server);
+    await openConsole();
 
-  await expect(page.getByRole('dialog')).toContainText('Email is failing.');
+    await getButton(page, '1 more').click();
+
+    await expect(page.getByRole('dialog')).toContainText('Email is failing.');
+  });
 });
 
 test('failing requests are reported while the socket is open', async ({ page, openConsole }) => {
