@@ -35,8 +35,10 @@ const INHERITED_FIELDS = [
 
 /** Locks `id`, and resolves to the alert that an earlier request stored with it, if any. */
 export async function lockAlertId(client, id, kind) {
-  await lockKey(client, `alert:${id}`);
-  const existingAlert = await findAlert(client, id);
+  const [, existingAlert] = await Promise.all([
+    lockKey(client, `alert:${id}`),
+    findAlert(client, id),
+  ]);
   if (existingAlert && existingAlert.kind !== kind) {
     throw new ApiError(409, 'already_exists', `id ${id} belongs to another alert`, { field: 'id' });
   }
@@ -58,15 +60,17 @@ async function broadcastAlert(context, client, staffUser, fields) {
   await queueAlertPushes(context, client, alert, audienceSize);
   await queueAlertMails(context, client, alert);
   await queueAlertWebhooks(context, client, alert);
-  await recordAuditEntry(client, staffUser, {
-    action: alert.parentId ? `alert.${alert.kind}` : 'alert.send',
-    subjectId: alert.id,
-    summary: alert.title,
-    campusIds: alert.campusIds,
-    isForAllCampuses: alert.campusIds.length === 0 && alert.mode !== 'test',
-  });
-  await publishAlert(client, alert.id);
-  await invalidateResource(client, 'alerts');
+  await Promise.all([
+    recordAuditEntry(client, staffUser, {
+      action: alert.parentId ? `alert.${alert.kind}` : 'alert.send',
+      subjectId: alert.id,
+      summary: alert.title,
+      campusIds: alert.campusIds,
+      isForAllCampuses: alert.campusIds.length === 0 && alert.mode !== 'test',
+    }),
+    publishAlert(client, alert.id),
+    invalidateResource(client, 'alerts'),
+  ]);
   return alert;
 }
 

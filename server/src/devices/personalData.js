@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { deleteDevice, findDeviceProfile } from './queries.js';
 import { listRecipients, listShareEvents } from './sharing/queries.js';
 import { listReceivedAlertIds } from '../alerts/delivery/queries.js';
@@ -18,10 +20,20 @@ import { getTipPhoto, getTips } from '../tips/service.js';
 import { listPoints } from '../walks/queries.js';
 import { disconnectWatchers, getDeviceWalks } from '../walks/walkerService.js';
 
+// Encoding a photo blocks the process for up to 20 ms, so an export pauses before each.
+const PHOTO_DELAY_MS = 50;
+
+async function loadPhotoBase64(database, tipId) {
+  await sleep(PHOTO_DELAY_MS);
+  return (await getTipPhoto(database, tipId)).toString('base64');
+}
+
 async function* addTipPhotos(database, tips) {
   for (const tip of tips) {
-    const jpeg = tip.hasPhoto ? await getTipPhoto(database, tip.id) : null;
-    yield { ...tip, photoJpegBase64: jpeg && jpeg.toString('base64') };
+    yield {
+      ...tip,
+      photoJpegBase64: tip.hasPhoto ? await loadPhotoBase64(database, tip.id) : null,
+    };
   }
 }
 

@@ -1,12 +1,16 @@
 import fastifyCookie from '@fastify/cookie';
 import fastifyMultipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
-import helmet from 'helmet';
+import helmet, {
+  crossOriginResourcePolicy,
+  strictTransportSecurity,
+  xContentTypeOptions,
+} from 'helmet';
 
 import { handleError, handleUnknownRoute } from './errorHandler.js';
 
 // Created once: @fastify/helmet parses the policy again for each request.
-function createSecurityMiddleware(publicUrl) {
+function createDocumentMiddleware(publicUrl) {
   return helmet({
     contentSecurityPolicy: {
       directives: {
@@ -17,6 +21,23 @@ function createSecurityMiddleware(publicUrl) {
         upgradeInsecureRequests: null,
       },
     },
+  });
+}
+
+/** A browser runs nothing in JSON, so it gets none of the 600 bytes of headers for documents. */
+function addSecurityHeaders(app, publicUrl) {
+  const documentMiddlewares = [createDocumentMiddleware(publicUrl)];
+  const jsonMiddlewares = [
+    crossOriginResourcePolicy(),
+    strictTransportSecurity(),
+    xContentTypeOptions(),
+  ];
+  app.addHook('onSend', (request, reply, payload, done) => {
+    const isJson = reply.getHeader('content-type')?.startsWith('application/json');
+    for (const setHeaders of isJson ? jsonMiddlewares : documentMiddlewares) {
+      setHeaders(request.raw, reply.raw, () => {});
+    }
+    done();
   });
 }
 
@@ -52,10 +73,7 @@ export function createApp(config) {
 
   app.register(fastifyCookie, { hook: false });
   app.register(fastifyMultipart);
-  const setSecurityHeaders = createSecurityMiddleware(config.publicUrl);
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, done)
-  );
+  addSecurityHeaders(app, config.publicUrl);
   app.addHook('onRequest', async (request, reply) => {
     removeUnusedContentType(request.raw);
     reply.headers({ 'cache-control': 'no-store', 'x-robots-tag': 'noindex, nofollow' });

@@ -1,6 +1,21 @@
+import { setImmediate as yieldEventLoop } from 'node:timers/promises';
+import PQueue from 'p-queue';
+
 import { ApiError } from '../errors.js';
 
 const FIELD_MAX_SIZE_BYTES = 64 * 1024;
+
+// All uploads together read this many chunks per event loop turn, so that they delay no help request.
+const chunkQueue = new PQueue({ concurrency: 4 });
+
+async function readFileBytes(file) {
+  const chunks = [];
+  for await (const chunk of file) {
+    chunks.push(chunk);
+    await chunkQueue.add(() => yieldEventLoop());
+  }
+  return Buffer.concat(chunks);
+}
 
 /**
  * Reads a form with at most one file, in any part order. Returns `{fields, file}`, where `file` is
@@ -15,7 +30,7 @@ export async function readMultipartForm(request, { maxFileSizeBytes }) {
   try {
     for await (const part of request.parts({ limits: { ...limits, fileSize: maxFileSizeBytes } })) {
       if (part.type === 'file') {
-        const bytes = await part.toBuffer();
+        const bytes = await readFileBytes(part.file);
         // A browser sends a part without a name or content when no file was chosen.
         form.file = part.filename || bytes.length > 0 ? { name: part.filename, bytes } : undefined;
       } else {
