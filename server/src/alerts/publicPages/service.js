@@ -13,19 +13,26 @@ import { createUnavailableError, requireRecord } from '../../infrastructure/erro
 import { listThreadAlerts } from '../queries.js';
 import { requireThread } from '../service.js';
 
-const SNAPSHOT_RESOURCES = ['alerts', 'campuses', 'contacts', 'district', 'guides'];
+const DIRECTORY_RESOURCES = ['campuses', 'contacts', 'district', 'guides'];
+const SNAPSHOT_RESOURCES = ['alerts', ...DIRECTORY_RESOURCES];
 const LATEST_ALERT_COUNT = 100;
 
-async function createSnapshot({ pool, clock }) {
-  const now = clock.getCurrentTime();
-  const threadIds = await listPublicThreadIds(pool, { now, latestCount: LATEST_ALERT_COUNT });
-  // The queries run one at a time, so that they take one connection from an alert's delivery.
+async function listDirectoryRows(pool) {
   return {
-    threads: groupAlertThreads(await listThreadAlerts(pool, threadIds)),
     district: await findDistrict(pool),
     campuses: await listCampusesWithFormerIds(pool),
     contacts: await listContacts(pool, []),
     guides: await listPublishedGuides(pool),
+  };
+}
+
+/** The queries run one at a time, so that they take one connection from an alert's delivery. */
+async function createSnapshot({ pool, clock, cache }) {
+  const now = clock.getCurrentTime();
+  const threadIds = await listPublicThreadIds(pool, { now, latestCount: LATEST_ALERT_COUNT });
+  return {
+    threads: groupAlertThreads(await listThreadAlerts(pool, threadIds)),
+    ...(await cache.loadValue(DIRECTORY_RESOURCES, 'rows', () => listDirectoryRows(pool))),
   };
 }
 
