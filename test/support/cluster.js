@@ -29,7 +29,7 @@ export async function startTestCluster() {
   async function stopCluster() {
     await Promise.all(processes.map((serverProcess) => serverProcess.stop('SIGKILL')));
     await Promise.all([pool.end(), relay.stop(), smtpReceiver.stop()]);
-    await database.recycle();
+    await database.release();
   }
 
   return {

@@ -15,9 +15,12 @@ const SEQUENCES_SQL = `
     coalesce(last_value, start_value), last_value IS NOT NULL) AS statement
   FROM pg_sequences`;
 
-// This count changes when a test adds or drops a table, index, constraint, trigger or function.
-const DEPENDENCY_COUNT_SQL =
-  "SELECT count(*) FROM pg_depend WHERE objid IS DISTINCT FROM to_regproc('restore_seed')";
+// The count changes when a test adds or drops a table, index, constraint, trigger or function, and
+// the sum when it changes a column.
+const SCHEMA_HASH_SQL = `
+  SELECT (SELECT count(*) FROM pg_depend WHERE objid IS DISTINCT FROM to_regproc('restore_seed'))
+    + sum(hashtext(concat(attname, atttypid, attnotnull))) AS hash
+  FROM pg_attribute`;
 
 /** Returns one statement, so that foreign keys are checked only after all of `statements`. */
 function combineStatements(statements) {
@@ -50,13 +53,13 @@ export async function createRestoreProcedure(pool) {
   const { rows: triggerTables } = await pool.query(
     'SELECT DISTINCT tgrelid::regclass::text AS name FROM pg_trigger WHERE NOT tgisinternal'
   );
-  const dependencyCount = (await pool.query(DEPENDENCY_COUNT_SQL)).rows[0].count;
+  const schemaHash = (await pool.query(SCHEMA_HASH_SQL)).rows[0].hash;
   const inserts = await listInsertStatements(pool, tables);
   const alterTriggers = (action) =>
     triggerTables.map(({ name }) => `ALTER TABLE ${name} ${action} TRIGGER USER;`).join('\n');
 
   const body = `BEGIN
-    ASSERT (${DEPENDENCY_COUNT_SQL}) = ${dependencyCount}, 'The schema has changed';
+    ASSERT (${SCHEMA_HASH_SQL}) = ${schemaHash}, 'The schema has changed';
     ASSERT pg_database_size(current_database()) < ${MAX_SIZE_BYTES}, 'The database is too large';
     ${alterTriggers('DISABLE')}
     ${combineStatements(tables.map(({ name }) => `DELETE FROM ${name}`))}

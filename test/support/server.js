@@ -104,7 +104,7 @@ export async function startTestServer({
     databaseProxy?.restoreConnections();
     await server.stop(options);
     await databaseProxy?.stop();
-    await Promise.all([smtpReceiver.stop(), releaseVersion ? database.drop() : database.recycle()]);
+    await Promise.all([smtpReceiver.stop(), releaseVersion ? database.drop() : database.release()]);
   }
 
   return {

@@ -9,7 +9,7 @@ import { listStaleAlerts } from './publicPages/service.js';
 import { listPublicAlerts, listTestAlerts } from './queries.js';
 import { sendAlert, sendFollowUp } from './sending.js';
 import { toPublicAlert } from './service.js';
-import { getStaffAlert, listStaffAlerts } from './staffViews.js';
+import { getStaffAlert, listStaffAlerts, loadStaffAlert } from './staffViews.js';
 import { resolveCampusIds } from '../directory/campuses/service.js';
 import { pageSchema } from '../infrastructure/database/paging.js';
 import { createUnavailableError } from '../infrastructure/errors.js';
@@ -63,13 +63,15 @@ export function registerAlertRoutes(app, context) {
     describeAudience(context, audienceSchema.parse(body))
   );
 
-  app.post('/staff/alerts', STAFF, async ({ staffUser, body }, reply) =>
-    sendCreation(reply, await sendAlert(context, staffUser, alertSchema.parse(body)))
-  );
+  app.post('/staff/alerts', STAFF, async ({ staffUser, body }, reply) => {
+    const { record, isCreated } = await sendAlert(context, staffUser, alertSchema.parse(body));
+    return sendCreation(reply, { record: await loadStaffAlert(context, record), isCreated });
+  });
 
   app.post('/staff/alerts/:id/updates', STAFF, async (request, reply) => {
     const fields = { ...followUpSchema.parse(request.body), alertId: parsePathId(request) };
-    return sendCreation(reply, await sendFollowUp(context, request.staffUser, fields));
+    const { record, isCreated } = await sendFollowUp(context, request.staffUser, fields);
+    return sendCreation(reply, { record: await loadStaffAlert(context, record), isCreated });
   });
 
   app.get('/staff/alerts', STAFF, ({ query }) =>

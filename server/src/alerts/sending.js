@@ -14,7 +14,6 @@ import { storePhotoWithdrawal } from './photos/service.js';
 import { findAlert, insertAlert } from './queries.js';
 import { updateScheduledAlert } from './scheduled/queries.js';
 import { publishAlert, requireThread } from './service.js';
-import { loadStaffAlert } from './staffViews.js';
 import { queueAlertWebhooks } from '../cap/webhooks/service.js';
 import { countAudience } from '../channels/push/queries.js';
 import { lockCampuses, requireCampuses } from '../directory/campuses/service.js';
@@ -97,12 +96,8 @@ export async function storeAlert(context, client, staffUser, { allCampuses, ...r
   return { record: alert, isCreated: true };
 }
 
-/** The response is loaded before the commit, after which the broadcast occupies this process. */
 export function sendAlert(context, staffUser, request) {
-  return runTransaction(context.pool, async (client) => {
-    const { record, isCreated } = await storeAlert(context, client, staffUser, request);
-    return { record: await loadStaffAlert(context, client, record), isCreated };
-  });
+  return runTransaction(context.pool, (client) => storeAlert(context, client, staffUser, request));
 }
 
 /** An update expires with `previousAlert`, but no sooner than an hour after `sentAt`. */
@@ -152,8 +147,7 @@ export async function storeFollowUp(context, client, staffUser, { alertId, ...re
 }
 
 export function sendFollowUp(context, staffUser, request) {
-  return runTransaction(context.pool, async (client) => {
-    const { record, isCreated } = await storeFollowUp(context, client, staffUser, request);
-    return { record: await loadStaffAlert(context, client, record), isCreated };
-  });
+  return runTransaction(context.pool, (client) =>
+    storeFollowUp(context, client, staffUser, request)
+  );
 }

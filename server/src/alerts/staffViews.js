@@ -33,14 +33,14 @@ function describeAlert(alertId, thread, now) {
   };
 }
 
-export async function loadStaffAlert({ clock }, database, { id, parentId }) {
-  const [thread] = await loadStaffThreads(database, [parentId ?? id]);
+export async function loadStaffAlert({ pool, clock }, { id, parentId }) {
+  const [thread] = await loadStaffThreads(pool, [parentId ?? id]);
   return describeAlert(id, thread, clock.getCurrentTime());
 }
 
 export async function getStaffAlert(context, alertId) {
   const alert = requireRecord(await findAlert(context.pool, alertId), 'Alert');
-  return loadStaffAlert(context, context.pool, alert);
+  return loadStaffAlert(context, alert);
 }
 
 /** Lists one page of threads, or with `status: 'active'` every active one. */

@@ -9,8 +9,8 @@ import {
 } from '../infrastructure/realtime/topics.js';
 import { hashToken } from '../infrastructure/tokens.js';
 
-// In an emergency every phone opens the app, and then uploads receipts and location points. These
-// intervals bound the rate of their token queries, however many phones there are.
+// In an emergency every phone opens the app, and then uploads receipts and a help request's points.
+// These intervals bound the rate of their token queries, however many phones there are.
 const OPENING_BATCH_OPTIONS = { intervalMs: 40 };
 const UPLOAD_BATCH_OPTIONS = { intervalMs: 100 };
 

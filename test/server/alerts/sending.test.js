@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { expectError, expectFields } from '../../support/assertions.js';
+import { runWithLockedTable } from '../../support/database.js';
 import { startFileServer } from '../../support/hooks.js';
 import { postAlert } from '../../support/records.js';
 
@@ -20,6 +21,18 @@ test('an open app on the campus gets alert:new', async () => {
   const { body: alert } = await postAlert(dispatcher);
 
   expectFields(await socket.waitForFrame('alert:new'), { id: alert.id, title: alert.title });
+});
+
+test('an alert does not wait for the delivery counts in its response', async () => {
+  const socket = await (await server.registerDevice()).openSocket();
+  let response;
+
+  const frame = await runWithLockedTable(server.pool, 'alert_delivery_counts', () => {
+    response = postAlert(dispatcher);
+    return socket.waitForFrame('alert:new');
+  });
+
+  assert.equal(frame.id, (await response).body.id);
 });
 
 test('an open app on another campus gets only district-wide alerts', async () => {

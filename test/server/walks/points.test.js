@@ -36,7 +36,7 @@ test("a point reaches the watcher's socket", async () => {
   expectFields(await socket.waitForFrame('walk:point'), point);
 });
 
-test('a point does not overtake an older state, which would make it look old', async () => {
+test('a walk:point frame does not overtake an earlier walk:state frame', async () => {
   await getWatchedWalk();
 
   // The `walk:state` that a new watcher gets reads this table.

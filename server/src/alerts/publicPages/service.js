@@ -26,7 +26,7 @@ async function listDirectoryRows(pool) {
   };
 }
 
-/** The queries run one at a time, so that they take one connection from an alert's delivery. */
+/** The queries run one at a time, so that they use only one connection of `pool`. */
 async function createSnapshot({ pool, clock, cache }) {
   const now = clock.getCurrentTime();
   const threadIds = await listPublicThreadIds(pool, { now, latestCount: LATEST_ALERT_COUNT });

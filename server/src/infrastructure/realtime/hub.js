@@ -10,7 +10,10 @@ export function serializeFrame({ type, data = {} }) {
   return Buffer.concat(Sender.frame(payload, { fin: true, opcode: TEXT_OPCODE }));
 }
 
-/** Without compression ws queues none of its own frames, so `tcpSocket` gets all of them in order. */
+/**
+ * Bypasses `socket.send`, which would encode the frame again. With `perMessageDeflate: false`, ws
+ * writes its own frames to `tcpSocket` synchronously, so the two cannot interleave.
+ */
 export function writeFrame(connection, serializedFrame) {
   const { socket, tcpSocket, maxBufferedBytes = DEFAULT_MAX_BUFFERED_BYTES } = connection;
   // A peer that has stopped reading would otherwise be buffered without limit.
@@ -21,7 +24,7 @@ export function writeFrame(connection, serializedFrame) {
   }
 }
 
-/** Indexes this process's connections, each `{socket, topics}` and its owner, by topic. */
+/** Indexes this process's connections, each `{socket, tcpSocket, topics}` and its owner, by topic. */
 export function createHub() {
   const connectionsByTopic = new Map();
   let frameNumber = 0;
