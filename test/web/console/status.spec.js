@@ -100,12 +100,18 @@ test.describe('with a failing mail server', () => {
   });
 });
 
-test('failing requests are reported while the socket is open', async ({ page, openConsole }) => {
+test('a failing server is not called connected while the socket is open', async ({
+  page,
+  openConsole,
+}) => {
+  await openConsole('/tips');
   await page.route('**/staff/status', (route) => route.fulfill({ status: 502 }));
 
-  await openConsole('/tips');
+  await page.reload();
+  await page.getByText('The server is not answering.').waitFor();
 
-  await expect(page.getByText('The server is not answering.')).toBeVisible();
+  await expect(page.getByText('Not connected', { exact: true })).toBeVisible();
+  await expect(page).toHaveTitle(/^NOT CONNECTED/);
 });
 
 test('a queue that failed to load is not called empty', async ({ page, openConsole }) => {

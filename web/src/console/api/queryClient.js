@@ -4,6 +4,7 @@ import { focusManager, MutationCache, QueryCache, QueryClient } from '@tanstack/
 import { sendRequest } from '../../ui/request.js';
 
 export const SESSION_KEY = ['/staff/session'];
+export const STATUS_KEY = ['/staff/status'];
 
 /**
  * Converts a query key to its URL: strings are path segments and objects are query parameters, so
@@ -30,6 +31,10 @@ function handleError(error) {
   // Only the server knows the session's state, because the request may predate a sign-in.
   if (error.code === 'unauthorized' || error.code === 'forbidden') {
     queryClient.invalidateQueries({ queryKey: SESSION_KEY });
+  }
+  // The status query reports an outage on every page, and its next poll can be 15 s away.
+  if (isTransientError(error) && queryClient.getQueryState(STATUS_KEY)?.status === 'success') {
+    queryClient.invalidateQueries({ queryKey: STATUS_KEY }, { cancelRefetch: false });
   }
 }
 

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@quadlight/common/time.js';
 import { useQuery } from '@tanstack/react-query';
 
 import { recordServerTime } from './serverClock.js';
-import { fetchQueryKey } from '../api/queryClient.js';
+import { fetchQueryKey, STATUS_KEY } from '../api/queryClient.js';
 
 /** Query options for data that must stay current without the socket. */
 export const POLLING_OPTIONS = { refetchInterval: 15 * SECOND_MS };
@@ -15,5 +15,5 @@ async function fetchStatus({ queryKey }) {
 
 /** Each poll also extends the session, so that an open console stays signed in. */
 export function useServerStatus() {
-  return useQuery({ queryKey: ['/staff/status'], queryFn: fetchStatus, ...POLLING_OPTIONS });
+  return useQuery({ queryKey: STATUS_KEY, queryFn: fetchStatus, ...POLLING_OPTIONS });
 }

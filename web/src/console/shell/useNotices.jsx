@@ -8,6 +8,7 @@ import { compareHelpRequests } from '../helpRequests/helpRequestOrder.js';
 import { useRequestPathResolver } from '../incidents/incidentLocation.js';
 import { useIncidentReminder } from '../incidents/useIncidentReminder.js';
 import { useSocket } from '../live/SocketProvider.jsx';
+import { useConnectionState } from '../live/useConnectionState.js';
 import { useQueue } from '../live/useQueue.js';
 import { useServerStatus } from '../live/useServerStatus.js';
 
@@ -30,8 +31,9 @@ const MAIL_NOTICE = {
 };
 
 function useConnectionNotice() {
-  const { connectionState, checkConnection } = useSocket();
-  const { isError, refetch } = useServerStatus();
+  const connectionState = useConnectionState();
+  const { checkConnection } = useSocket();
+  const { refetch } = useServerStatus();
 
   if (connectionState === 'disconnected') {
     return {
@@ -43,12 +45,12 @@ function useConnectionNotice() {
       onAction: checkConnection,
     };
   }
-  if (connectionState === 'connected' && isError) {
+  if (connectionState === 'unavailable') {
     return {
       id: 'server',
       severity: 'error',
       title: 'The server is not answering.',
-      details: 'What you see may be out of date.',
+      details: 'You may be missing help requests, and what you see may be out of date.',
       actionLabel: 'Try again',
       onAction: () => refetch(),
     };

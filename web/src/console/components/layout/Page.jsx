@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 
 import { playTestTone, useSoundState } from '../../../ui/sound.js';
 import { useAlarms } from '../../alarm/AlarmProvider.jsx';
-import { useSocket } from '../../live/SocketProvider.jsx';
+import { useConnectionState } from '../../live/useConnectionState.js';
 import { useQueue } from '../../live/useQueue.js';
 import { Icon } from '../icons/Icon.jsx';
 
@@ -12,6 +12,7 @@ const CONNECTION_STATES = {
   connecting: { label: 'Connecting', color: 'neutral.main' },
   connected: { label: 'Connected', color: 'success.main' },
   disconnected: { label: 'Not connected', color: 'error.main' },
+  unavailable: { label: 'Not connected', color: 'error.main' },
 };
 
 const SOUND_STATES = {
@@ -28,13 +29,13 @@ const SINGLE_LINES_STYLE = {
 
 function useTitle(pageTitle) {
   const { alarms, summary } = useAlarms();
-  const { connectionState } = useSocket();
+  const connectionState = useConnectionState();
   const { counts } = useQueue();
 
   if (alarms.length > 0) {
     return `ALARM: ${summary}`;
   }
-  if (connectionState === 'disconnected') {
+  if (connectionState === 'disconnected' || connectionState === 'unavailable') {
     return 'NOT CONNECTED';
   }
   return counts.unreadMessages > 0 ? `(${counts.unreadMessages} unread) ${pageTitle}` : pageTitle;
@@ -45,7 +46,7 @@ function DocumentTitle({ pageTitle }) {
 }
 
 function StatusIndicators() {
-  const connection = CONNECTION_STATES[useSocket().connectionState];
+  const connection = CONNECTION_STATES[useConnectionState()];
   const sound = SOUND_STATES[useSoundState()];
 
   return (
