@@ -107,3 +107,18 @@ test('the alarm banner stays in view on a scrolled narrow screen', async ({
 
   await expect(page.getByText('1 help request waiting')).toBeInViewport();
 });
+
+test('at phone width the alarm’s buttons are beside its text', async ({
+  page,
+  server,
+  openConsole,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await Promise.all([createHelpRequest(server), createHelpRequest(server)]);
+
+  await openConsole('/tips');
+
+  const textBox = await page.getByText('2 help requests waiting').boundingBox();
+  const linkBox = await page.getByRole('banner').getByRole('link', { name: /^Open/ }).boundingBox();
+  expect(linkBox.x).toBeGreaterThan(textBox.x + textBox.width);
+});

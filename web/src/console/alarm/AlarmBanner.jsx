@@ -1,5 +1,5 @@
 import { mdiAlarmLight } from '@mdi/js';
-import { Button, Stack, Typography } from '@mui/material';
+import { Button, Stack, Typography, useMediaQuery } from '@mui/material';
 import { MINUTE_MS } from '@quadlight/common/time.js';
 import { useEffect, useState } from 'react';
 import { Link } from 'react-router';
@@ -14,11 +14,10 @@ const BANNER_STYLE = {
   position: 'sticky',
   top: 0,
   zIndex: 'appBar',
-  flexWrap: { xs: 'wrap', md: 'nowrap' },
   alignItems: 'center',
   gap: 1,
   px: { xs: 1.5, sm: 3 },
-  py: 1,
+  py: { xs: 0.5, sm: 1 },
   bgcolor: 'error.fill',
   color: 'common.white',
   '& .MuiButton-root': { flexShrink: 0 },
@@ -31,6 +30,10 @@ export function AlarmBanner() {
   const resolvePath = useRequestPathResolver();
   const [isSnoozed, setIsSnoozed] = useState(false);
   const isSounding = alarms.length > 0 && !isSnoozed;
+  // The banner is sticky, so on a narrow screen short labels keep it to one row.
+  const isNarrow = useMediaQuery((theme) => theme.breakpoints.down('sm'));
+  const snoozeLabel = isNarrow ? 'Snooze' : 'Snooze 60 s';
+  const openFirstLabel = isNarrow ? 'Open' : 'Open the first';
 
   useEffect(() => (isSounding ? startAlarmSound() : undefined), [isSounding]);
 
@@ -49,10 +52,7 @@ export function AlarmBanner() {
   return (
     <Stack direction="row" sx={BANNER_STYLE}>
       <Icon path={mdiAlarmLight} />
-      <Typography
-        role="alert"
-        variant="subtitle1"
-        sx={{ flex: { xs: '1 1 220px', md: '1 1 auto' } }}>
+      <Typography role="alert" variant="subtitle1" sx={{ flexGrow: 1 }}>
         {summary} waiting
       </Typography>
       <Button
@@ -60,14 +60,14 @@ export function AlarmBanner() {
         variant="outlined"
         color="inherit"
         onClick={() => setIsSnoozed(!isSnoozed)}>
-        {isSnoozed ? 'End snooze' : 'Snooze 60 s'}
+        {isSnoozed ? 'End snooze' : snoozeLabel}
       </Button>
       <Button
         component={Link}
         to={resolvePath(alarms[0].path)}
         size="small"
         sx={{ bgcolor: 'common.white', color: 'error.fill' }}>
-        {alarms.length > 1 ? 'Open the first' : 'Open it'}
+        {alarms.length > 1 ? openFirstLabel : 'Open it'}
       </Button>
     </Stack>
   );

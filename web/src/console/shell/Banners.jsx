@@ -18,6 +18,7 @@ const BANNER_STYLE = {
   minWidth: 0,
   borderRadius: 0,
   pl: { sm: 3 },
+  py: { xs: 0, sm: 0.75 },
 };
 
 function NoticeBanner({ notice, hasDetails }) {
