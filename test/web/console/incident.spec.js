@@ -2,10 +2,12 @@ import { MINUTE_MS } from '@quadlight/common/time.js';
 import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 
-import { postAlert, postResponder, postTip } from '../../support/records.js';
+import { createFix } from '../../support/buildings.js';
+import { createPoint, postAlert, postResponder, postTip } from '../../support/records.js';
 import { expectAccessible } from '../../support/web/accessibility.js';
 import { expect, openConsolePage, test } from '../../support/web/fixtures.js';
 import { getButton, getField, getRows } from '../../support/web/locators.js';
+import { postMapPoint } from '../../support/web/mapData.js';
 import {
   createBuildings,
   createHelpRequest,
@@ -240,6 +242,34 @@ test('at phone width a building opens with its first room in view', async ({
   await page.getByRole('link', { name: 'Library', exact: true }).click();
 
   await expect(getButton(page, 'Mark reached')).toBeInViewport();
+});
+
+test('an open request shows its position and trail', async ({ page, server, openConsole }) => {
+  const { body: alert } = await postAlert(server.dispatcher);
+  const { id, device } = await createHelpRequest(server);
+  const points = [createPoint({ ageMs: 10 }), createPoint({ northM: 30 })];
+  await device.post(`/device/help-requests/${id}/points`, { sentAt: new Date(), points });
+
+  await openConsole(`/incidents/${alert.id}?request=${id}`);
+
+  await expect(page.locator('.position-dot')).toBeInViewport();
+  await expect(page.locator('.path-line')).toHaveAttribute('d', /L/);
+});
+
+test('the zoom buttons cover no building’s marker', async ({ page, server, openConsole }) => {
+  // At zoom 17 these buildings would be in opposite corners of the map.
+  const positions = { Science: createFix(-220, 70), Union: createFix(220, -70) };
+  for (const [name, { lat, lng }] of Object.entries(positions)) {
+    await postMapPoint(server.admin, { type: 'building', name, lat, lng });
+    await createHelpRequest(server, { lat, lng });
+  }
+  await postAlert(server.dispatcher);
+
+  await openConsole('/incidents');
+
+  const markerBox = await page.getByRole('link', { name: /^Union:/ }).boundingBox();
+  const buttonBox = await getButton(page, 'Zoom in').boundingBox();
+  expect(markerBox.x + markerBox.width).toBeLessThan(buttonBox.x);
 });
 
 test('an anonymous tip is unread until a dispatcher marks it', async ({

@@ -21,6 +21,7 @@ import {
 } from '../helpRequests/helpRequestText.js';
 
 const OFF_CAMPUS_AREA = { id: '', name: 'Off campus' };
+const NO_GROUPING = { groups: [] };
 
 const RequestMarker = memo(function RequestMarker({ helpRequest }) {
   const { icon, tone } = getRequestAppearance(helpRequest);
@@ -159,7 +160,8 @@ function getViewport(helpRequest, grouping, { areas, area }) {
   return group ? { key: group.id, positions, maxZoom: 19 } : { key: area.id, positions };
 }
 
-export function QueueMap({ helpRequests, grouping, helpRequest }) {
+/** Shows markers for `helpRequests`, and the position and trail of the selected `helpRequest`. */
+export function QueueMap({ helpRequests = [], grouping = NO_GROUPING, helpRequest }) {
   const mapArea = useMapArea(helpRequests);
   const selectedRequest = helpRequest && hasPosition(helpRequest) ? helpRequest : null;
   const { key, ...viewport } = getViewport(helpRequest, grouping, mapArea);

@@ -17,6 +17,7 @@ import { ColumnCard, Sheet } from '../components/layout/Sheet.jsx';
 import { ErrorAlert } from '../components/status/ErrorAlert.jsx';
 import { QueryResult } from '../components/status/QueryResult.jsx';
 import { ElapsedTime } from '../components/text/ElapsedTime.jsx';
+import { QueueMap } from '../dashboard/QueueMap.jsx';
 import { HelpRequestMessages } from '../helpRequests/HelpRequestMessages.jsx';
 import { HelpRequestSheet } from '../helpRequests/HelpRequestSheet.jsx';
 import { getKindTitle } from '../helpRequests/helpRequestText.js';
@@ -97,6 +98,7 @@ function RequestColumns({ requestId, closeTo }) {
             {(helpRequest) => <HelpRequestSheet helpRequest={helpRequest} />}
           </QueryResult>
         </Sheet>
+        {query.data && <QueueMap helpRequest={query.data} />}
       </ColumnCard>
       {query.data && <HelpRequestMessages helpRequest={query.data} />}
     </>

@@ -5,6 +5,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMap, useMapListener } from './mapContext.js';
 import { Icon } from '../Icon.jsx';
 
+// The zoom buttons reach 64 px from the right edge, and a marker extends around its position.
+const MIN_RIGHT_PADDING_PX = 96;
+
 function stopClickPropagation(element) {
   if (element) {
     DomEvent.disableClickPropagation(element);
@@ -35,7 +38,7 @@ export function FitToContent({
       map.fitBounds(bounds, {
         maxZoom,
         paddingTopLeft: [paddingPx, paddingPx + topInsetPx],
-        paddingBottomRight: [paddingPx, paddingPx],
+        paddingBottomRight: [Math.max(paddingPx, MIN_RIGHT_PADDING_PX), paddingPx],
         animate: false,
       });
       isFittingRef.current = false;
