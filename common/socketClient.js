@@ -5,10 +5,10 @@ export const RECONNECT_MAX_DELAY_MS = 30 * SECOND_MS;
 export const HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 export const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Returns a delay from 1 s to 30 s. The jitter keeps clients from retrying simultaneously. */
-export function getBackoffDelayMs(failureCount) {
+/** Returns 1 s to `maxDelayMs`. The jitter keeps clients from retrying simultaneously. */
+export function getBackoffDelayMs(failureCount, maxDelayMs = RECONNECT_MAX_DELAY_MS) {
   const baseDelayMs = RECONNECT_MIN_DELAY_MS * 2 ** failureCount;
-  return Math.min(baseDelayMs, RECONNECT_MAX_DELAY_MS / 2) * (1 + Math.random());
+  return Math.min(baseDelayMs, maxDelayMs / 2) * (1 + Math.random());
 }
 
 /**
@@ -18,7 +18,8 @@ export function getBackoffDelayMs(failureCount) {
  * - `onConnectionChange(isConnected)` is called for each opened, lost or failed connection.
  * - `onResync()` asks the caller to refetch, because events may have been missed.
  */
-export function createSocketClient({ url, WebSocket, onFrame, onConnectionChange, onResync }) {
+export function createSocketClient(options) {
+  const { url, WebSocket, maxReconnectDelayMs, onFrame, onConnectionChange, onResync } = options;
   let socket = null;
   let failureCount = 0;
   // One timer is pending at a time: the reconnect delay, the heartbeat or a response timeout.
@@ -40,7 +41,7 @@ export function createSocketClient({ url, WebSocket, onFrame, onConnectionChange
 
   function handleDisconnect() {
     closeSocket();
-    scheduleTimer(openSocket, getBackoffDelayMs(failureCount));
+    scheduleTimer(openSocket, getBackoffDelayMs(failureCount, maxReconnectDelayMs));
     failureCount += 1;
     onConnectionChange(false);
   }

@@ -15,7 +15,8 @@ import { createHub } from './infrastructure/realtime/hub.js';
 import { registerRoutes } from './routes.js';
 import { startSockets } from './sockets.js';
 
-const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
+// A draining server takes no help request, and one stalled upload makes it wait this long.
+const DRAIN_TIMEOUT_MS = 3 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 100;
 
 /** Migrates the database, and creates the object that every service takes as its first argument. */

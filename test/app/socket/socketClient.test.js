@@ -18,6 +18,18 @@ async function waitForEvent(name) {
   return value;
 }
 
+async function connectClient(options) {
+  client = createSocketClient({
+    url: chatServer.url,
+    WebSocket: nodeRequire('ws'),
+    onFrame: (frame) => events.emit('frame', frame),
+    onConnectionChange: (isConnected) => events.emit(isConnected ? 'connect' : 'disconnect'),
+    onResync: () => events.emit('resync', true),
+    ...options,
+  });
+  await waitForEvent('connect');
+}
+
 /** Fires the client's one pending timer, and returns its delay. */
 function runPendingTimer() {
   const startedAt = Date.now();
@@ -46,14 +58,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   chatServer = await startFakeChatServer();
   events = new EventEmitter();
-  client = createSocketClient({
-    url: chatServer.url,
-    WebSocket: nodeRequire('ws'),
-    onFrame: (frame) => events.emit('frame', frame),
-    onConnectionChange: (isConnected) => events.emit(isConnected ? 'connect' : 'disconnect'),
-    onResync: () => events.emit('resync', true),
-  });
-  await waitForEvent('connect');
+  await connectClient();
 });
 
 afterEach(async () => {
@@ -73,6 +78,15 @@ test('sendFrame returns false on a dropped connection', async () => {
   await dropConnection();
 
   expect(client.sendFrame('typing', { on: true })).toBe(false);
+});
+
+test('no reconnect waits longer than maxReconnectDelayMs', async () => {
+  client.close();
+  await connectClient({ maxReconnectDelayMs: 4000 });
+
+  const delaysMs = await measureReconnectDelays(5);
+
+  expect(Math.max(...delaysMs)).toBeLessThanOrEqual(4000);
 });
 
 test('a reconnect asks for a resync', async () => {

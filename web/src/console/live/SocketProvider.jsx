@@ -5,8 +5,12 @@ import { createContext, use, useEffect, useEffectEvent, useMemo, useRef, useStat
 import { createFrameBatcher } from './frameBatcher.js';
 import { applyHelpRequests, HELP_QUEUE_QUERY, useHelpQueuePolling } from './useQueue.js';
 import { getSocketUrl } from '../../ui/socketUrl.js';
+import { STATUS_KEY } from '../api/queryClient.js';
 import { refreshQueries } from '../api/refreshQueries.js';
 import { useIsSignedIn } from '../session/SessionGate.jsx';
+
+// A district has few consoles, so they need not spread their reconnects over 30 s as phones do.
+const MAX_RECONNECT_DELAY_MS = 4000;
 
 const SocketContext = createContext(null);
 
@@ -46,7 +50,7 @@ function listStaleKeys({ type, data }) {
     case 'conversation:updated':
       return listRecordKeys('/staff/conversations', data.id);
     case 'tip:updated':
-      return [...listRecordKeys('/staff/tips', data.id), ['/staff/status']];
+      return [...listRecordKeys('/staff/tips', data.id), STATUS_KEY];
     case 'walk:state':
       return [['/staff/walks']];
     case 'capDraft:updated':
@@ -54,7 +58,7 @@ function listStaleKeys({ type, data }) {
     case 'page:recorded':
       return [['/staff/help-requests'], ['/staff/walks']];
     case 'dutyDevice:updated':
-      return [['/staff/duty-devices'], ['/staff/status']];
+      return [['/staff/duty-devices'], STATUS_KEY];
     case 'testDevice:updated':
       return [['/staff/test-devices']];
     case 'helpRequest:state':
@@ -91,6 +95,7 @@ export function SocketProvider({ children }) {
     const client = createSocketClient({
       url: getSocketUrl(),
       WebSocket,
+      maxReconnectDelayMs: MAX_RECONNECT_DELAY_MS,
       onFrame: createFrameBatcher((frames) =>
         frameListeners.forEach((listener) => listener(frames))
       ),
@@ -98,7 +103,7 @@ export function SocketProvider({ children }) {
       onConnectionChange: (isConnected) => {
         setConnectionState(isConnected ? 'connected' : 'disconnected');
         // WebSocket does not expose a handshake's 401, so this request detects an ended session.
-        refreshQueries(['/staff/status']);
+        refreshQueries(STATUS_KEY);
       },
     });
     clientRef.current = client;
