@@ -28,6 +28,7 @@ import {
 import { createStylesHook, SPACING } from '../../styles/theme.js';
 import { ClosingNotices } from '../Alerts/ClosingNotices.js';
 import { AlertBanners } from '../Home/components/AlertBanners.js';
+import { InlineToast } from '../Root/Toast.js';
 import { ExpiredTimerNotice } from '../SafetyTimer/ExpiredTimerNotice.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useNow } from '../hooks/useNow.js';
@@ -224,13 +225,15 @@ export function HelpRequestScreen() {
         }
         style={hasMessages && styles.panelAboveThread}
       />
-      {hasMessages ? (
-        <View style={styles.thread}>
+      <View style={hasMessages && styles.thread}>
+        {/* Below the panel, a toast neither covers the status nor moves the quick answers. */}
+        <InlineToast />
+        {hasMessages ? (
           <MessageThread conversationKey={HELP_CONVERSATION_KEY} />
-        </View>
-      ) : (
-        <TypingIndicator conversationKey={HELP_CONVERSATION_KEY} />
-      )}
+        ) : (
+          <TypingIndicator conversationKey={HELP_CONVERSATION_KEY} />
+        )}
+      </View>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { PromptHost } from './PromptHost.js';
-import { Toast } from './Toast.js';
+import { OverlayToast } from './Toast.js';
 import { openModalCountAtom } from '../../state/ui/atoms.js';
 import { CallPrompt } from '../Emergency/CallPrompt.js';
 import { HelpCountdown } from '../Help/SendForHelp.js';
@@ -22,7 +22,7 @@ export function OverlayHost({ children }) {
           <HelpCountdown />
         </Portal.Host>
       </PromptHost>
-      <Toast />
+      <OverlayToast />
     </>
   );
 }

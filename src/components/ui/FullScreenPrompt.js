@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';
+import { useModalRegistration } from '../hooks/useModalRegistration.js';
 
 /**
  * The frame of a prompt in PromptHost. Android's back button and VoiceOver's escape gesture call
@@ -11,6 +12,7 @@ import { useBackHandler } from '../hooks/useBackHandler.js';
 export function FullScreenPrompt({ announcement, onClose, style, children }) {
   useAnnouncement(announcement);
   useBackHandler(onClose);
+  useModalRegistration();
   useEffect(() => {
     Keyboard.dismiss();
   }, []);

@@ -1,4 +1,3 @@
-import { useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -8,25 +7,23 @@ import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame.js';
 import { Sheet } from './Sheet.js';
 import { SlideIn } from './SlideIn.js';
 import { usePressHandler } from './usePressHandler.js';
-import { openModalCountAtom } from '../../state/ui/atoms.js';
 import { createStylesHook, SPACING } from '../../styles/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useBackHandler } from '../hooks/useBackHandler.js';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused.js';
+import { useModalRegistration } from '../hooks/useModalRegistration.js';
 
 function SheetPortal({ onClose, isDismissable = true, ...sheetProps }) {
   const styles = useStyles();
-  const setOpenModalCount = useSetAtom(openModalCountAtom);
   const onDismiss = isDismissable ? onClose : undefined;
   const handleBackdropPress = usePressHandler(onDismiss);
 
   useAnnouncement(sheetProps.title);
   useBackHandler(onClose);
+  useModalRegistration();
   useEffect(() => {
     Keyboard.dismiss();
-    setOpenModalCount((count) => count + 1);
-    return () => setOpenModalCount((count) => count - 1);
-  }, [setOpenModalCount]);
+  }, []);
 
   return (
     <Portal>
