@@ -91,7 +91,13 @@ const styles = StyleSheet.create({
     paddingTop: 60,
     pointerEvents: 'box-none',
   },
-  wrapper: { position: 'relative', alignSelf: 'center', maxWidth: CONTENT_MAX_WIDTH },
+  // Snackbar's default `paddingBottom` is the bottom inset.
+  wrapper: {
+    position: 'relative',
+    paddingBottom: 0,
+    alignSelf: 'center',
+    maxWidth: CONTENT_MAX_WIDTH,
+  },
   snackbar: { marginVertical: SPACING.xs, marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
   content: { marginVertical: 0, marginRight: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -65,6 +65,17 @@ test('a reply stays unread while the member has scrolled away from it', async ()
   await expectReadReceipt();
 });
 
+test('a reply stays unread while an emergency covers the chat', async () => {
+  const { store } = await openChat();
+  await server.sendAlert();
+  await screen.findByTestId('fullScreenPrompt');
+
+  await replyAsStaff('Hello');
+
+  await screen.findByLabelText('Staff: Hello', { includeHiddenElements: true });
+  expect(store.get(selectUnreadCount(CHAT_KEY))).toBe(1);
+});
+
 test('a reply that was read offline is confirmed on reconnecting', async () => {
   const { services } = await openChat();
   await pressButton('Back');
