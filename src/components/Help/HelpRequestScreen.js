@@ -14,6 +14,7 @@ import { EscortDetails } from './components/EscortDetails.js';
 import { LocationSharing } from './components/LocationSharing.js';
 import { QuickAnswers } from './components/QuickAnswers.js';
 import { StatusLine } from './components/StatusLine.js';
+import { UnseenEmergencyBar } from './components/UnseenEmergencyBar.js';
 import { isNetworkOnlineAtom } from '../../state/connection/atoms.js';
 import { startHelpCountdown, submitHelpRequest } from '../../state/help/actions.js';
 import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../../state/help/atoms.js';
@@ -228,6 +229,7 @@ export function HelpRequestScreen() {
       <View style={hasMessages && styles.thread}>
         {/* Below the panel, a toast neither covers the status nor moves the quick answers. */}
         <InlineToast />
+        <UnseenEmergencyBar />
         {hasMessages ? (
           <MessageThread conversationKey={HELP_CONVERSATION_KEY} />
         ) : (
