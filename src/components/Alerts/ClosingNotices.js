@@ -1,5 +1,6 @@
 import { isClosingKind } from '@quadlight/common/alerts.js';
 import { applyTranslation } from '@quadlight/common/text.js';
+import { toEpochMs } from '@quadlight/common/time.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { useTranslation } from 'react-i18next';
@@ -46,13 +47,17 @@ function ClosingNotice({ thread: { current, alerts }, now }) {
   );
 }
 
-/** The all-clears and cancellations that the member has not dismissed. */
-export function ClosingNotices() {
+/** The undismissed all-clears and cancellations, except those that arrived before `since`. */
+export function ClosingNotices({ since }) {
   const threads = useAtomValue(relevantThreadsAtom);
   const undismissedIds = useAtomValue(undismissedClosingIdsAtom);
   const now = useNow();
 
-  return selectClosingThreads(threads, { undismissedIds, now }).map((thread) => (
-    <ClosingNotice key={thread.id} thread={thread} now={now} />
-  ));
+  // A copy from a push has no `receivedAt`.
+  const hasArrivedSince = ({ current }) =>
+    !since || toEpochMs(current.receivedAt ?? current.sentAt) >= toEpochMs(since);
+
+  return selectClosingThreads(threads, { undismissedIds, now })
+    .filter(hasArrivedSince)
+    .map((thread) => <ClosingNotice key={thread.id} thread={thread} now={now} />);
 }

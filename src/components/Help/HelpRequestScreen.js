@@ -159,7 +159,8 @@ function RequestPanel({ request, actions, style, onLayout }) {
           shouldOfferAlternatives={shouldOfferEmergencyNumber}
         />
       )}
-      <ClosingNotices />
+      {/* An earlier all-clear would read as the answer to this request. */}
+      <ClosingNotices since={request.requestedAt} />
       {isActive && isTracked && <TrackingNotice />}
       {isActive && isUrgent && <QuickAnswers request={request} />}
       {isActive && isTracked && <LocationSharing record={record} />}

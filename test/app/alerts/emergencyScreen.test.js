@@ -9,6 +9,7 @@ import {
   COUNTDOWN_MS,
   expectQueuedRequest,
   renderDeliveredRequest,
+  sendRequestFromHome,
   startCountdownFromHome,
   waitForStatus,
 } from '../../support/app/help.js';
@@ -173,6 +174,17 @@ describe('an all-clear', () => {
     act(() => alerts.forEach((alert) => receiveAlert(store, alert)));
 
     expect(await screen.findByText('New alert: Title of lockdown')).toBeOnTheScreen();
+  });
+
+  test('does not show on a help request that is made afterwards', async () => {
+    const { alert } = await renderEmergency();
+    await server.sendFollowUp(alert.id, { kind: 'allClear' });
+    await screen.findByText(ENDED_TEXT);
+
+    await sendRequestFromHome();
+
+    await waitForStatus('noConsole');
+    expect(screen.queryByText(ENDED_TEXT)).toBeNull();
   });
 
   test('shows on the help screen', async () => {
