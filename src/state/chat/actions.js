@@ -17,6 +17,7 @@ import { createScopedAtom, scheduleAction } from '../core/abortScope.js';
 import { saveStoredValue } from '../core/storage.js';
 import { createSyncAction } from '../core/syncAction.js';
 import { getDeviceApi } from '../device/credentials.js';
+import { HELP_CONVERSATION_KEY } from '../help/atoms.js';
 import { addToOutbox, flushOutbox } from '../outbox/actions.js';
 
 const TYPING_REPORT_INTERVAL_MS = 3 * SECOND_MS;
@@ -75,7 +76,10 @@ async function fetchMissedMessages(store, conversation) {
     if (error.code !== 'not_found') {
       throw error;
     }
-    await removeConversation(store, id);
+    // `requeueHelpMessages` needs the texts of a help request that the server has lost.
+    if (findConversationKey(store, id) !== HELP_CONVERSATION_KEY) {
+      await removeConversation(store, id);
+    }
   }
 }
 

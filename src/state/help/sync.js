@@ -58,12 +58,21 @@ function adoptServerDetails(store, record) {
   updateHelpRequest(store, { details: Object.assign(pickDetails(record), ...unsentChanges) });
 }
 
+/** A repeated submission gets a new conversation if the server has lost or closed the request. */
+function requeueMessagesIfReplaced(store, record) {
+  const conversation = getConversation(store, HELP_CONVERSATION_KEY);
+  if (conversation && conversation.id !== record.conversationId) {
+    requeueHelpMessages(store);
+  }
+}
+
 export async function sendHelpSubmission(store, entry) {
   const sentAt = new Date().toISOString();
   const record = await postHelpRequest(getDeviceApi(store), { ...entry.payload, sentAt });
 
   if (isOfLatestSubmission(store, entry) && !store.get(helpRequestAtom).record) {
     adoptServerDetails(store, record);
+    requeueMessagesIfReplaced(store, record);
     await storeHelpRecord(store, record);
   }
   restoreUnfinishedRequest(store);

@@ -2,8 +2,8 @@
 import { DAY_MS } from '@quadlight/common/time.js';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { queueMessage } from '../../../src/state/chat/actions.js';
-import { saveHelpDetails } from '../../../src/state/help/actions.js';
+import { queueMessage, syncConversations } from '../../../src/state/chat/actions.js';
+import { saveHelpDetails, sendSilentRequest } from '../../../src/state/help/actions.js';
 import { HELP_CONVERSATION_KEY } from '../../../src/state/help/atoms.js';
 import { submitCheckIn } from '../../../src/state/rollCalls/actions.js';
 import { advanceTimers } from '../../support/app/environment.js';
@@ -73,6 +73,23 @@ test("a lost request's texts are sent again, before a newer one", async () => {
   await expectQueuedRequest({ lastMessageBody: 'He left' });
   const { messages } = await getQueuedRequest();
   expect(messages).toMatchObject([{ body: 'He is in the hall' }, { body: 'He left' }]);
+});
+
+test("a lost request's texts are sent again if its conversation is fetched first", async () => {
+  const { services, store } = await renderLostRequest();
+  await syncConversations(store);
+
+  services.appState.setForeground(true);
+
+  await expectQueuedRequest({ lastMessageBody: 'He is in the hall' });
+});
+
+test("a lost request's texts are sent again if the member asks again first", async () => {
+  const { store } = await renderLostRequest();
+
+  sendSilentRequest(store);
+
+  await expectQueuedRequest({ lastMessageBody: 'He is in the hall' });
 });
 
 test('a locked phone whose point is refused asks again and keeps tracking', async () => {
