@@ -2,6 +2,7 @@ import { isRealEmergency } from '@quadlight/common/alerts.js';
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Icon } from 'react-native-paper';
 
 import { seenAlertIdsAtom } from '../../../state/alerts/atoms.js';
@@ -16,7 +17,8 @@ import { Text } from '../../ui/Text.js';
 import { Touchable } from '../../ui/Touchable.js';
 
 function EmergencyBar({ alert, onPress }) {
-  const { title, label, icon, tone, isUnconfirmed } = useAlertPresentation(alert);
+  const { t } = useTranslation();
+  const { title, icon, tone, isUnconfirmed } = useAlertPresentation(alert);
   const styles = useStyles(tone);
 
   return (
@@ -27,7 +29,7 @@ function EmergencyBar({ alert, onPress }) {
         numberOfLines={2}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.title}>
-        {isUnconfirmed ? `${label} · ${title}` : title}
+        {isUnconfirmed ? `${t('alerts.unconfirmed.label')} · ${title}` : title}
       </Text>
       <Icon source="chevron-right" size={24} color={tone.onFill} />
     </Touchable>
