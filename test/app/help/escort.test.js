@@ -86,3 +86,9 @@ test('a campus with no escort hours offers none', async () => {
 
   expect(screen.queryByText('Ask for an escort')).toBeNull();
 });
+
+test('the form says that the answer comes in the app', async () => {
+  await renderEscortScreen();
+
+  expect(await screen.findByText(/Dispatch answers here in the app/)).toBeOnTheScreen();
+});

@@ -66,6 +66,14 @@ test('the walk runs with "while using" after background location is refused', as
   expect(services.locationTracker.isStarted()).toBe(true);
 });
 
+test('the explanation of background location names the safety timer', async () => {
+  await openWithPin(200);
+
+  await pressButton('Start walk');
+
+  expect(await screen.findByText(/only during a walk, a safety timer/)).toBeOnTheScreen();
+});
+
 test('only Android offers "Not now" before the system prompt', async () => {
   await openWithPin(200);
 
