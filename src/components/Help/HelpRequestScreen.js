@@ -14,7 +14,7 @@ import { EscortDetails } from './components/EscortDetails.js';
 import { LocationSharing } from './components/LocationSharing.js';
 import { QuickAnswers } from './components/QuickAnswers.js';
 import { StatusLine } from './components/StatusLine.js';
-import { UnseenEmergencyBar } from './components/UnseenEmergencyBar.js';
+import { UnseenEmergencyBar, useUnseenEmergency } from './components/UnseenEmergencyBar.js';
 import { isNetworkOnlineAtom } from '../../state/connection/atoms.js';
 import { startHelpCountdown, submitHelpRequest } from '../../state/help/actions.js';
 import { HELP_CONVERSATION_KEY, helpRequestAtom } from '../../state/help/atoms.js';
@@ -119,7 +119,7 @@ function StatusPillBar({ request }) {
 }
 
 /** Shows the status, details and actions of `request`, most urgent first. */
-function RequestPanel({ request, actions, style, onLayout }) {
+function RequestPanel({ request, actions, barAlertId, style, onLayout }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollRef = useRef(null);
@@ -175,7 +175,7 @@ function RequestPanel({ request, actions, style, onLayout }) {
         </>
       )}
       {!isActive && isQuiet && <QuietControl note={t('help.quietEndNote')} />}
-      <AlertBanners />
+      <AlertBanners excludedAlertId={barAlertId} />
     </ScrollView>
   );
 }
@@ -188,6 +188,7 @@ export function HelpRequestScreen() {
   const hasMessages = useAtomValue(hasHelpMessagesAtom);
   const canAnswer = useAtomValue(canAnswerAfterCancellationAtom);
   const [isStatusClipped, setIsStatusClipped] = useState(false);
+  const emergency = useUnseenEmergency();
   usePositionWatch();
 
   if (!request) {
@@ -222,6 +223,7 @@ export function HelpRequestScreen() {
       <RequestPanel
         request={request}
         actions={canAnswer && endedActions}
+        barAlertId={emergency?.alert.id}
         onLayout={({ nativeEvent }) =>
           setIsStatusClipped(nativeEvent.layout.height < STATUS_MIN_HEIGHT)
         }
@@ -230,7 +232,7 @@ export function HelpRequestScreen() {
       <View style={hasMessages && styles.thread}>
         {/* Below the panel, a toast neither covers the status nor moves the quick answers. */}
         <InlineToast />
-        <UnseenEmergencyBar />
+        {emergency && <UnseenEmergencyBar {...emergency} />}
         {hasMessages ? (
           <MessageThread conversationKey={HELP_CONVERSATION_KEY} />
         ) : (

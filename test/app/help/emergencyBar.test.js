@@ -20,6 +20,12 @@ test('an emergency stays in view on the help screen after its toast', async () =
   expect(queryBar()).toHaveTextContent(/Title of lockdown/);
 });
 
+test('an emergency on the bar has no banner as well', async () => {
+  await renderRequestInEmergency();
+
+  expect(screen.getAllByText(/Title of lockdown/)).toHaveLength(1);
+});
+
 test('a drill gets no bar', async () => {
   await renderRequestInEmergency({ mode: 'drill' });
 

@@ -16,11 +16,34 @@ import { BAR_MAX_FONT_SCALE } from '../../ui/PillBar.js';
 import { Text } from '../../ui/Text.js';
 import { Touchable } from '../../ui/Touchable.js';
 
-function EmergencyBar({ alert, onPress }) {
+/** Returns the `{alert, onPress}` of a real emergency that the member has not opened, or null. */
+export function useUnseenEmergency() {
+  const navigation = useNavigation();
+  const threads = useAtomValue(relevantThreadsAtom);
+  const seenIds = useAtomValue(seenAlertIdsAtom);
+  const [openedIds, setOpenedIds] = useState([]);
+  const now = useNow();
+  const alert = findUnseenEmergency(threads, { seenIds: [...seenIds, ...openedIds], now });
+
+  function openAlert() {
+    setOpenedIds([...openedIds, alert.id]);
+    navigation.navigate('AlertDetail', { alertId: alert.id });
+  }
+
+  return alert && isRealEmergency(alert) ? { alert, onPress: openAlert } : null;
+}
+
+/** An open request blocks an emergency's full-screen prompt, and a banner can scroll out of view. */
+export function UnseenEmergencyBar({ alert, onPress }) {
   const { t } = useTranslation();
   const { title, icon, tone, isUnconfirmed } = useAlertPresentation(alert);
   const styles = useStyles(tone);
+  const hasToast = useAtomValue(toastAtom) !== null;
 
+  // The bar and a toast together would leave no room for the newest message on a small phone.
+  if (hasToast) {
+    return null;
+  }
   return (
     <Touchable testID="emergencyBar" onPress={onPress} style={styles.bar}>
       <Icon source={icon} size={20} color={tone.onFill} />
@@ -34,31 +57,6 @@ function EmergencyBar({ alert, onPress }) {
       <Icon source="chevron-right" size={24} color={tone.onFill} />
     </Touchable>
   );
-}
-
-/**
- * Shows a real emergency until the member opens it. An open request blocks its full-screen prompt,
- * and its banner can be scrolled out of view.
- */
-export function UnseenEmergencyBar() {
-  const navigation = useNavigation();
-  const threads = useAtomValue(relevantThreadsAtom);
-  const seenIds = useAtomValue(seenAlertIdsAtom);
-  const hasToast = useAtomValue(toastAtom) !== null;
-  const [openedIds, setOpenedIds] = useState([]);
-  const now = useNow();
-  const alert = findUnseenEmergency(threads, { seenIds: [...seenIds, ...openedIds], now });
-
-  function openAlert() {
-    setOpenedIds([...openedIds, alert.id]);
-    navigation.navigate('AlertDetail', { alertId: alert.id });
-  }
-
-  // The bar and a toast together would leave no room for the newest message on a small phone.
-  if (hasToast || !alert || !isRealEmergency(alert)) {
-    return null;
-  }
-  return <EmergencyBar alert={alert} onPress={openAlert} />;
 }
 
 const useStyles = createStylesHook((theme, tone) => ({
