@@ -150,7 +150,7 @@ async function playScenes({ phones, buildings, dispatch, durationMs, reportProgr
   const alert = await dispatch.startIncident();
   reportProgress(`Open Incident in the console: /console/incidents/${alert.id}`);
   await Promise.all([
-    spreadActions(phones, 0.5 * durationMs, (phone) => phone.confirmAlert(alert.id)),
+    spreadActions(phones, 0.5 * durationMs, (phone) => phone.confirmAlerts([alert.id])),
     spreadActions(otherRequesters, 0.5 * durationMs, requestHelp),
   ]);
 

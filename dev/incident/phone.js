@@ -43,8 +43,7 @@ export function createPhone(serverUrl, { sendRequest, campusId }, role) {
     isTracked: () => helpRequest?.kind === 'silent' && helpRequest.lat !== null,
     sendText: (body = role.text) => postMessage(helpRequest.conversationId, body),
     sendChat: async (body) => postMessage((await sendRequest('POST', '/conversations')).id, body),
-    confirmAlert: (alertId) =>
-      sendRequest('POST', '/device/alert-receipts', { alertIds: [alertId] }),
+    confirmAlerts: (alertIds) => sendRequest('POST', '/device/alert-receipts', { alertIds }),
     sendCheckIn: (alertId) => sendRequest('PUT', `/device/check-ins/${alertId}`, role.checkIn),
   };
 }
