@@ -7,6 +7,7 @@ import { createDeviceLoaders } from './devices/authentication.js';
 import { createHelpRequestLoaders } from './helpRequests/views.js';
 import { createVersionedCache } from './infrastructure/cache.js';
 import { migrateDatabase } from './infrastructure/database/migrations.js';
+import { createReadPipeline } from './infrastructure/database/readPipeline.js';
 import { listenOnPort } from './infrastructure/http/connections.js';
 import { createApp } from './infrastructure/http/createApp.js';
 import { exposeMetrics } from './infrastructure/http/metricsServer.js';
@@ -25,6 +26,7 @@ export async function createContext({ config, services, logger }) {
   await migrateDatabase(databaseUrl);
   const pool = services.createPool(databaseUrl, logger, poolSize);
   const priorityPool = services.createPool(databaseUrl, logger, poolSize);
+  const readPipeline = createReadPipeline(priorityPool);
   const processId = randomUUID();
   const hub = createHub();
   return {
@@ -36,9 +38,9 @@ export async function createContext({ config, services, logger }) {
     listenerStatus: { isListening: false },
     processId,
     hub,
-    cache: createVersionedCache(priorityPool, services.clock),
-    deviceLoaders: createDeviceLoaders({ pool, priorityPool }),
-    helpRequestLoaders: createHelpRequestLoaders({ pool: priorityPool, hub, processId }),
+    cache: createVersionedCache(readPipeline, services.clock),
+    deviceLoaders: createDeviceLoaders({ pool, readPipeline }),
+    helpRequestLoaders: createHelpRequestLoaders(readPipeline, { hub, processId }),
     jobs: await createJobQueue({ pool: priorityPool, logger }),
   };
 }

@@ -91,12 +91,11 @@ export async function storeMessage(context, client, participant, request) {
   const sender = getSenderType(participant);
   const ownership = await requireConversation(client, participant, conversationId);
   // Under this lock, the order of `sentAt` is the order of the commits.
-  const conversation = requireRecord(
-    await lockConversation(client, conversationId),
-    'Conversation'
-  );
-
-  const existingMessage = await findMessage(client, id);
+  const [conversation, existingMessage] = await Promise.all([
+    lockConversation(client, conversationId),
+    findMessage(client, id),
+  ]);
+  requireRecord(conversation, 'Conversation');
   if (existingMessage) {
     requireRecord(existingMessage.conversationId === conversationId, 'Message');
     return { record: toParticipantView(participant, existingMessage), isCreated: false };
@@ -119,17 +118,20 @@ export async function storeMessage(context, client, participant, request) {
 
   const sentAt = getNextMessageTime(conversation, now);
   const fields = { id, conversationId, sender, body, sentAt, readAt: null };
-  requireRecord(await insertMessage(client, { ...fields, staffUserId: staffUser?.id }), 'Message');
-  const openConversation = await updateConversation(client, conversationId, {
+  const message = { ...fields, staffName: staffUser?.name ?? null };
+  const changes = {
     ...(await getWaitingChanges(context, client, participant, { conversation, body })),
     status: 'open',
     lastMessageAt: sentAt,
-  });
-  if (conversation.status === 'closed') {
-    await publishConversation(client, openConversation);
-  }
-  const message = { ...fields, staffName: staffUser?.name ?? null };
-  await publishFrames(client, listMessageFrames(ownership, message));
+  };
+  const [insertedMessage] = await Promise.all([
+    insertMessage(client, { ...fields, staffUserId: staffUser?.id }),
+    updateConversation(client, conversationId, changes),
+    conversation.status === 'closed' &&
+      publishConversation(client, { ...conversation, ...changes }),
+    publishFrames(client, listMessageFrames(ownership, message)),
+  ]);
+  requireRecord(insertedMessage, 'Message');
   return { record: toParticipantView(participant, message), isCreated: true };
 }
 

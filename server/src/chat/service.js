@@ -32,8 +32,8 @@ export async function requireConversation(database, { device, staffUser }, id) {
   return requireRecord(isAllowed && conversation, 'Conversation');
 }
 
-export function createHelpConversation(client, { campusId, createdAt }) {
-  return insertConversation(client, { campusId, createdAt });
+export function createHelpConversation(client, { conversationId, campusId, createdAt }) {
+  return insertConversation(client, { id: conversationId, campusId, createdAt });
 }
 
 export function publishConversations(client, conversations) {

@@ -14,13 +14,13 @@ import { hashToken } from '../infrastructure/tokens.js';
 const OPENING_BATCH_OPTIONS = { intervalMs: 40 };
 const UPLOAD_BATCH_OPTIONS = { intervalMs: 100 };
 
-export function createDeviceLoaders({ pool, priorityPool }) {
+export function createDeviceLoaders({ pool, readPipeline }) {
   const createLoader = (listRows, database, options) =>
     createBatchLoader('tokenHash', (tokenHashes) => listRows(database, tokenHashes), options);
   return {
-    request: createLoader(listDevicesByTokenHash, priorityPool),
-    upgrade: createLoader(listDevicesByTokenHash, priorityPool, OPENING_BATCH_OPTIONS),
-    summary: createLoader(listDeviceSummaries, priorityPool, OPENING_BATCH_OPTIONS),
+    request: createLoader(listDevicesByTokenHash, readPipeline),
+    upgrade: createLoader(listDevicesByTokenHash, readPipeline, OPENING_BATCH_OPTIONS),
+    summary: createLoader(listDeviceSummaries, readPipeline, OPENING_BATCH_OPTIONS),
     upload: createLoader(listDevicesByTokenHash, pool, UPLOAD_BATCH_OPTIONS),
   };
 }

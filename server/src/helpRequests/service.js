@@ -21,6 +21,7 @@ import {
 import { correctPhoneTime } from '@quadlight/common/serverClock.js';
 import { addDuration, getElapsedMs } from '@quadlight/common/time.js';
 import { max as getLatestTime } from 'date-fns/max';
+import { randomUUID } from 'node:crypto';
 
 import { requireEscortHours } from './escortHours.js';
 import {
@@ -139,12 +140,11 @@ async function isReplacement(client, helpRequest, { isAfterCancellation, request
 }
 
 async function createHelpRequest(client, fields) {
-  const conversation = await createHelpConversation(client, fields);
-  const helpRequest = await insertHelpRequest(client, {
-    ...fields,
-    conversationId: conversation.id,
-    alarmedAt: fields.createdAt,
-  });
+  const record = { ...fields, conversationId: randomUUID(), alarmedAt: fields.createdAt };
+  const [, helpRequest] = await Promise.all([
+    createHelpConversation(client, record),
+    insertHelpRequest(client, record),
+  ]);
   return requireRecord(helpRequest, 'Help request');
 }
 

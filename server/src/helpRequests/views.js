@@ -191,12 +191,12 @@ export function publishHelpPositions(database, ids) {
 }
 
 /** However many requests change or move, each loader sends one query for each of its intervals. */
-export function createHelpRequestLoaders({ pool, hub, processId }) {
-  const listRows = (ids) => listHelpRequests(pool, ids);
+export function createHelpRequestLoaders(database, { hub, processId }) {
+  const listRows = (ids) => listHelpRequests(database, ids);
   return {
     change: createBatchLoader('id', listRows, CHANGE_BATCH_OPTIONS),
     position: createBatchLoader('id', listRows, POSITION_BATCH_OPTIONS),
-    consolePresence: createSharedLoader(() => isConsoleConnected({ hub, processId }, pool)),
+    consolePresence: createSharedLoader(() => isConsoleConnected({ hub, processId }, database)),
   };
 }
 

@@ -21,7 +21,7 @@ function joinVersions(versions, resources) {
  * Creates a cache whose `loadValue` is never stale: each read first loads the resources' versions,
  * in a query that concurrent reads share. It does not depend on the event listener.
  */
-export function createVersionedCache(pool, clock) {
+export function createVersionedCache(database, clock) {
   const serverEntries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
   const clientEntries = new LRUCache({ max: 1000, maxSize: MAX_RESPONSE_BYTES });
   // One for each resource, so that alerts do not wait for a list that queues on a busier pool.
@@ -29,7 +29,7 @@ export function createVersionedCache(pool, clock) {
   let lastRead = { versions: {}, time: null };
 
   const loadVersions = createSharedLoader(async () => {
-    const rows = await queryRows(pool, 'SELECT resource, version FROM resource_versions');
+    const rows = await queryRows(database, 'SELECT resource, version FROM resource_versions');
     const versions = Object.fromEntries(rows.map(({ resource, version }) => [resource, version]));
     lastRead = { versions, time: clock.getCurrentTime() };
     return versions;
