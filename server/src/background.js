@@ -21,7 +21,7 @@ import { mailPage, pushPage, queueDuePages } from './escalation/pages/service.js
 import { storeClosingPlaces } from './helpRequests/closingPlaces/service.js';
 import { pushResponderLink } from './helpRequests/responders/linkPush.js';
 import { expireResponders } from './helpRequests/responders/service.js';
-import { forwardHelpPosition, forwardHelpRequest } from './helpRequests/views.js';
+import { forwardHelpRequest, forwardStaffView } from './helpRequests/views.js';
 import { forwardRollCall, pushRollCallBatch } from './incidents/rollCalls/delivery.js';
 import { startScheduler } from './infrastructure/jobs/scheduler.js';
 import { PRESENCE_TOPIC, renewPresence } from './infrastructure/presence/service.js';
@@ -60,7 +60,7 @@ async function handleNewAlert(context, event) {
 const EVENT_HANDLERS = {
   'alert:new': handleNewAlert,
   'helpRequest:changed': forwardHelpRequest,
-  'helpRequest:moved': forwardHelpPosition,
+  'helpRequest:changedForStaff': forwardStaffView,
   'rollCall:new': forwardRollCall,
   'walk:changed': forwardWalk,
   'jobs:queued': ({ jobs }, { queueName }) => jobs.wakeWorker(queueName),

@@ -17,7 +17,7 @@ import { getSenderType, publishConversation, requireConversation } from './servi
 import { queueReplyPushes } from '../channels/push/replyPush.js';
 import { isAlarmingText } from '../escalation/alarmWords.js';
 import { recordMemberMessage } from '../helpRequests/memberService.js';
-import { publishHelpRequests } from '../helpRequests/views.js';
+import { publishStaffViews } from '../helpRequests/views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { createRateLimitError, requireRecord } from '../infrastructure/errors.js';
 import { isConsoleConnected } from '../infrastructure/presence/service.js';
@@ -64,10 +64,8 @@ async function getWaitingChanges(context, client, { device }, { conversation, bo
 
 /** A help request's row in the queue shows its number of unread messages. */
 function publishUnreadCounts(client, conversations) {
-  const helpRequests = conversations
-    .filter(({ helpRequestId }) => helpRequestId)
-    .map(({ helpRequestId, ownerDeviceId }) => ({ id: helpRequestId, deviceId: ownerDeviceId }));
-  return publishHelpRequests(client, helpRequests);
+  const helpRequestIds = conversations.flatMap(({ helpRequestId }) => helpRequestId ?? []);
+  return publishStaffViews(client, helpRequestIds);
 }
 
 /** Returns the `{topics, frame}` that announce `message` to staff and to the member. */

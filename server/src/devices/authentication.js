@@ -12,7 +12,7 @@ import { hashToken } from '../infrastructure/tokens.js';
 // In an emergency every phone opens the app, and then uploads receipts and a help request's points.
 // These intervals bound the rate of their token queries, however many phones there are.
 const OPENING_BATCH_OPTIONS = { intervalMs: 40 };
-const UPLOAD_BATCH_OPTIONS = { intervalMs: 100 };
+const UPLOAD_BATCH_OPTIONS = { intervalMs: 250 };
 
 export function createDeviceLoaders({ pool, readPipeline }) {
   const createLoader = (listRows, database, options) =>

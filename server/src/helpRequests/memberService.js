@@ -10,7 +10,7 @@ import { addDuration } from '@quadlight/common/time.js';
 import { incrementRevision, lockHelpRequest, lockLatestHelpRequest } from './queries.js';
 import { getAlarmChanges, getRoomOriginChanges, saveHelpRequest } from './service.js';
 import { createTrackingEndedError } from './trail/service.js';
-import { publishHelpRequest } from './views.js';
+import { publishStaffViews } from './views.js';
 import { runTransaction } from '../infrastructure/database/pool.js';
 import { pickFields } from '../infrastructure/database/rows.js';
 import { ApiError, requireDeviceRecord } from '../infrastructure/errors.js';
@@ -58,11 +58,10 @@ export async function saveHelpDetails(context, device, id, details) {
  * finds the new revision, or this refuses a message that dispatch would no longer see.
  */
 export async function recordMemberMessage(client, id) {
-  const helpRequest = await incrementRevision(client, id);
-  if (!helpRequest) {
+  if (!(await incrementRevision(client, id))) {
     throw new ApiError(409, 'invalid_state', `Help request ${id} is closed`);
   }
-  await publishHelpRequest(client, helpRequest);
+  await publishStaffViews(client, [id]);
 }
 
 export function extendHelpTracking({ pool, clock }, device, id) {

@@ -87,7 +87,7 @@ export function incrementRevision(database, id) {
   return queryRow(
     database,
     `UPDATE help_requests SET revision = revision + 1 WHERE id = $1 AND closed_at IS NULL
-     RETURNING id, device_id`,
+     RETURNING id`,
     [id]
   );
 }

@@ -30,7 +30,7 @@ import { findActiveWalk } from '../walks/queries.js';
 const MESSAGE_PREVIEW_LENGTH = 200;
 const NEW_DEVICE_MAX_AGE_MS = HOUR_MS;
 const CHANGE_BATCH_OPTIONS = { intervalMs: 40 };
-const POSITION_BATCH_OPTIONS = { intervalMs: 100 };
+const STAFF_VIEW_BATCH_OPTIONS = { intervalMs: 100 };
 
 const MEMBER_FIELDS = [
   'id',
@@ -155,18 +155,17 @@ export async function getQueueSummaries({ pool, clock }) {
 export async function getHelpRequestDetail(context, id) {
   const { pool } = context;
   const helpRequest = requireRecord(await findHelpRequest(pool, id), 'Help request');
-  const walk = grantsWalkAccess(helpRequest)
-    ? await findActiveWalk(pool, helpRequest.deviceId)
-    : null;
-  return {
-    ...(await toStaffView(context, helpRequest)),
-    timeline: await listTimeline(pool, id),
-    messages: await listMessages(pool, helpRequest.conversationId),
-    points: await listTrailPoints(pool, id),
-    responders: await getStaffResponders(context, helpRequest),
-    earlierOutcomes: await listEarlierOutcomes(pool, helpRequest),
-    walkId: walk?.id ?? null,
-  };
+  const [view, timeline, messages, points, responders, earlierOutcomes, walk] = await Promise.all([
+    toStaffView(context, helpRequest),
+    listTimeline(pool, id),
+    listMessages(pool, helpRequest.conversationId),
+    listTrailPoints(pool, id),
+    getStaffResponders(context, helpRequest),
+    listEarlierOutcomes(pool, helpRequest),
+    grantsWalkAccess(helpRequest) ? findActiveWalk(pool, helpRequest.deviceId) : null,
+  ]);
+  const walkId = walk?.id ?? null;
+  return { ...view, timeline, messages, points, responders, earlierOutcomes, walkId };
 }
 
 function createChangeEvent({ id, deviceId }) {
@@ -182,11 +181,14 @@ export function publishHelpRequests(database, helpRequests) {
   return publishEvents(database, helpRequests.map(createChangeEvent));
 }
 
-/** Like publishHelpRequests, for consoles only: a phone has the response to its upload. */
-export function publishHelpPositions(database, ids) {
+/**
+ * Like publishHelpRequests, for a change that the phone needs no frame for: a position that it
+ * uploaded, or a count that only staff see.
+ */
+export function publishStaffViews(database, ids) {
   return publishEvents(
     database,
-    ids.map((id) => ({ type: 'helpRequest:moved', id }))
+    ids.map((id) => ({ type: 'helpRequest:changedForStaff', id }))
   );
 }
 
@@ -195,14 +197,14 @@ export function createHelpRequestLoaders(database, { hub, processId }) {
   const listRows = (ids) => listHelpRequests(database, ids);
   return {
     change: createBatchLoader('id', listRows, CHANGE_BATCH_OPTIONS),
-    position: createBatchLoader('id', listRows, POSITION_BATCH_OPTIONS),
+    staffView: createBatchLoader('id', listRows, STAFF_VIEW_BATCH_OPTIONS),
     consolePresence: createSharedLoader(() => isConsoleConnected({ hub, processId }, database)),
   };
 }
 
-export function forwardHelpPosition(context, { id }) {
+export function forwardStaffView(context, { id }) {
   return context.hub.sendViews('helpRequest:state', {
-    [STAFF_TOPIC]: async () => toStaffView(context, await context.helpRequestLoaders.position(id)),
+    [STAFF_TOPIC]: async () => toStaffView(context, await context.helpRequestLoaders.staffView(id)),
   });
 }
 

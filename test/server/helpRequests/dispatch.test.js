@@ -132,6 +132,16 @@ test("a member's message counts as unread on the queue row", async () => {
   expectFields((await listQueue())[0], { unreadCount: 1 });
 });
 
+test("a member's message sends consoles the request's new revision", async () => {
+  const socket = await server.dispatcher.openSocket();
+  const { revision } = await getDetail();
+
+  await device.post(`/conversations/${request.conversationId}/messages`, { body: 'Room 204' });
+
+  const record = await socket.waitForFrame('helpRequest:state', (data) => data.unreadCount === 1);
+  assert.equal(record.revision, revision + 1);
+});
+
 test('a group message acknowledges nobody', async () => {
   await server.dispatcher.post('/staff/help-requests/messages', {
     helpRequestIds: [request.id],

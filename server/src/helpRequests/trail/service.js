@@ -7,7 +7,7 @@ import { runTransaction } from '../../infrastructure/database/pool.js';
 import { ApiError } from '../../infrastructure/errors.js';
 import { loadDistrictMap } from '../../maps/points/service.js';
 import { insertTimelineEvent, lockSubmittedRequests } from '../queries.js';
-import { publishHelpPositions, toMemberViews } from '../views.js';
+import { publishStaffViews, toMemberViews } from '../views.js';
 
 /**
  * Stores the points and events of createTrailUpdate results. Start the update of the requests'
@@ -60,7 +60,7 @@ async function storeUploads(context, uploads) {
     const [records] = await Promise.all([
       updatePositions(client, trailUpdates),
       saveTrails(client, trailUpdates),
-      publishHelpPositions(
+      publishStaffViews(
         client,
         trailUpdates.map(({ helpRequestId }) => helpRequestId)
       ),

@@ -5,7 +5,7 @@ export const SESSION_COOKIE = 'quadlight_session';
 // Route options. A route that has none of them is closed to everyone but admins.
 export const PUBLIC = { config: { access: 'public' } };
 export const DEVICE = { config: { access: 'device' } };
-// Like DEVICE, for a background request whose token lookup may wait 100 ms for a shared query.
+// Like DEVICE, for a background request whose token lookup may wait 250 ms for a shared query.
 export const DEVICE_UPLOAD = { config: { access: 'device', deviceLoaderName: 'upload' } };
 export const STAFF = { config: { access: 'staff' } };
 
