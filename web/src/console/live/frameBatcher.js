@@ -1,4 +1,4 @@
-export const FRAME_BATCH_INTERVAL_MS = 400;
+export const FRAME_BATCH_INTERVAL_MS = 200;
 
 /**
  * Returns `addFrame(frame)`, which calls `onFrames(frames)` at most once per
