@@ -17,7 +17,7 @@ function canJoin({ pendingCount, error, startMs }) {
 export function createReadPipeline(pool) {
   let latestCheckout = null;
 
-  async function query(sql, parameters) {
+  async function sendRead(sql, parameters) {
     if (!latestCheckout || !canJoin(latestCheckout)) {
       latestCheckout = startCheckout(pool);
     }
@@ -39,5 +39,5 @@ export function createReadPipeline(pool) {
     }
   }
 
-  return { query };
+  return { query: sendRead };
 }
