@@ -20,3 +20,10 @@ test('repeated and late points never move the walk back', () => {
   });
   expectProperty(property);
 });
+
+test('the frame of a point that is already in the path updates lastPointAt', () => {
+  const frame = createPointFrame(2000);
+  const walk = { points: [{ recordedAt: frame.data.recordedAt }], lastPointAt: null };
+
+  assert.equal(applyWalkFrame(walk, frame).lastPointAt, frame.data.lastPointAt);
+});
